@@ -1,0 +1,63 @@
+/** Packages that publish ES modules, JSX or Flow, which Jest must transform. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  'firebase',
+  '@firebase',
+  '@sentry',
+  '@shopify/flash-list',
+  'lucide-react-native',
+  '@mapbox/tilebelt',
+  '@rapideditor/country-coder',
+  'flatbush',
+  'flatqueue',
+  'is-network-error',
+  'p-limit',
+  'p-retry',
+  'polylabel',
+  'tinyqueue',
+  'yocto-queue',
+  'react-error-boundary',
+];
+
+function createProject(platform) {
+  const preset = require(`jest-expo/${platform}/jest-preset`);
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  return {
+    displayName: platform,
+    testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+    roots: ['<rootDir>/test/screens'],
+    testEnvironment: '<rootDir>/test/support/screens/environment.js',
+    resolver: 'react-native-worklets/jest/resolver.js',
+    haste: preset.haste,
+    moduleFileExtensions: preset.moduleFileExtensions,
+    setupFiles: preset.setupFiles,
+    setupFilesAfterEnv: ['<rootDir>/test/support/screens/setup.ts'],
+    moduleNameMapper: {
+      // expo-router/testing-library installs this mock, under which actions-sheet does not open.
+      '^react-native-reanimated/mock$': '<rootDir>/test/support/screens/real-reanimated.js',
+      ...preset.moduleNameMapper,
+    },
+    transform: {
+      '^(?!.*/node_modules/).*/src/.+\\.tsx?$': [
+        'babel-jest',
+        { caller: { ...caller, supportsReactCompiler: true } },
+      ],
+      '\\.mjs$': ['babel-jest', { caller }],
+      ...preset.transform,
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 180_000,
+  workerIdleMemoryLimit: '1500MB',
+};

@@ -1,0 +1,7 @@
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+
+const config = getSentryExpoConfig(__dirname);
+// NTv2 datum grids.
+config.resolver.assetExts.push('gsb');
+
+module.exports = config;
