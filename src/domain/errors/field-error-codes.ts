@@ -1,0 +1,1 @@
+export const FIELD_ERROR_STATUSES = {} as const;

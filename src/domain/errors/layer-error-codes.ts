@@ -1,0 +1,1 @@
+export const LAYER_ERROR_STATUSES = {} as const;

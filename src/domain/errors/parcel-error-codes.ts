@@ -1,0 +1,1 @@
+export const PARCEL_ERROR_STATUSES = {} as const;

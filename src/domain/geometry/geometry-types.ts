@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+/** ETRS89 degrees, labelled "WGS84" for users. */
+export const latLonSchema = z.object({
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+});
+export type LatLon = z.infer<typeof latLonSchema>;
+
+/** Metres in a projected national CRS. */
+export interface GridPoint {
+  easting: number;
+  northing: number;
+}
+
+/** `[lon, lat]` or `[easting, northing]`, regardless of the EPSG axis order. */
+export const positionSchema = z.tuple([z.number(), z.number()]);
+export type Position = z.infer<typeof positionSchema>;
+
+/** A closed ring: the last position repeats the first. */
+export const ringSchema = z.array(positionSchema).min(4);
+export type Ring = Position[];
+
+/** A GeoJSON MultiPolygon. Each part is an exterior ring followed by its holes. */
+export const multiPolygonSchema = z.object({
+  type: z.literal('MultiPolygon'),
+  coordinates: z.array(z.array(ringSchema).min(1)).min(1),
+});
+export type MultiPolygon = z.infer<typeof multiPolygonSchema>;
+
+/** `[west, south, east, north]`, in degrees or in grid metres. */
+export const boundingBoxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
+export type BoundingBox = z.infer<typeof boundingBoxSchema>;
