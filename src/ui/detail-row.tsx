@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Row } from './layout';
+import { Text } from './text';
+import { SPACING } from './tokens';
+
+interface DetailRowProps {
+  label: string;
+  value: string;
+}
+
+/** A label and its value on one line. A long value moves to a second line. */
+export function DetailRow({ label, value }: DetailRowProps): ReactElement {
+  return (
+    <Row accessible canWrap justify="space-between" gap="none" style={styles.row}>
+      <Text color="textSecondary" style={styles.text}>
+        {label}
+      </Text>
+      <Text variant="strong" isNumeric selectable style={styles.text}>
+        {value}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { columnGap: SPACING.md },
+  text: { flexShrink: 1 },
+});

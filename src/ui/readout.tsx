@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { RADII, SPACING } from './tokens';
+
+interface ReadoutProps {
+  label: string;
+  value: string;
+  detail?: string;
+}
+
+/** A label-over-value tile. Tiles share the width of a wrapping `Row`. */
+export function Readout({ label, value, detail }: ReadoutProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View accessible style={[styles.tile, { backgroundColor: colors.surfaceSunken }]}>
+      <Text variant="label" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="readout" isNumeric>
+        {value}
+      </Text>
+      {detail !== undefined && (
+        <Text variant="metadata" color="textSecondary" isNumeric>
+          {detail}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignSelf: 'stretch',
+    gap: 2,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+  },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { getFontStyle } from './fonts';
+import { useTheme } from './theme';
+import { TYPE_SCALE, type ColorRole, type TextVariant } from './tokens';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorRole;
+  isCentered?: boolean;
+  /** Gives all digits one width, so that changing or stacked numbers stay aligned. */
+  isNumeric?: boolean;
+}
+
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  isCentered,
+  isNumeric,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors, language } = useTheme();
+  const { fontSize, lineHeight, weight } = TYPE_SCALE[variant];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[
+        { color: colors[color], fontSize, lineHeight },
+        getFontStyle(weight, language),
+        variant === 'label' && styles.label,
+        isCentered && styles.centered,
+        isNumeric && styles.numeric,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { letterSpacing: 0.5, textTransform: 'uppercase' },
+  centered: { textAlign: 'center' },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,61 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { Icon } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { useTheme } from './theme';
+import { FLOATING_SHADOW, RADII, SPACING, TONES } from './tokens';
+
+const TOAST_GLYPHS = { info: Info, success: CircleCheck, danger: CircleAlert };
+type ToastTone = keyof typeof TOAST_GLYPHS;
+
+const DURATIONS_MS: Record<ToastTone, number> = { info: 4000, success: 2500, danger: 6000 };
+
+export function showToast(tone: ToastTone, message: string): void {
+  Toast.show({ type: tone, text1: message, visibilityTime: DURATIONS_MS[tone] });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): ReactElement | null {
+  const { colors } = useTheme();
+  const { color, tint } = TONES[tone];
+  if (!message) {
+    return null;
+  }
+  return (
+    <Row style={[styles.card, { backgroundColor: colors[tint], borderColor: colors[color] }]}>
+      <Icon glyph={TOAST_GLYPHS[tone]} color={color} />
+      <Text variant="strong" style={styles.message}>
+        {message}
+      </Text>
+    </Row>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  info: ({ text1 }) => <ToastCard tone="info" message={text1} />,
+  success: ({ text1 }) => <ToastCard tone="success" message={text1} />,
+  danger: ({ text1 }) => <ToastCard tone="danger" message={text1} />,
+};
+
+/** Mounted at the root and in each modal, which covers the root. The newest host shows the toast. */
+export function ToastHost(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+}
+
+const styles = StyleSheet.create({
+  card: {
+    marginHorizontal: SPACING.lg,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flexShrink: 1 },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { PRESSED_OPACITY, SIZES } from './tokens';
+
+interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The base of every control: a role, a 48-point target and pressed feedback. */
+export function Touchable({
+  role = 'button',
+  style,
+  onPress,
+  ...pressableProps
+}: TouchableProps): ReactElement {
+  return (
+    <Pressable
+      role={role}
+      // The press event is dropped so that it cannot reach an optional parameter of `onPress`.
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+      {...pressableProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: SIZES.touchTarget, minWidth: SIZES.touchTarget },
+  pressed: { opacity: PRESSED_OPACITY },
+});
