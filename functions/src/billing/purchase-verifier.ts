@@ -1,0 +1,2 @@
+export interface PurchaseVerifier {}
+export const refusingPurchaseVerifier: PurchaseVerifier = {};

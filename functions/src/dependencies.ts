@@ -1,0 +1,40 @@
+import { refusingPurchaseVerifier, type PurchaseVerifier } from './billing/purchase-verifier';
+import type { Cadastre } from './cadastre/cadastre';
+import { createCadastre } from './cadastre/create-cadastre';
+import { createLandDataSource } from './land/create-land-data-source';
+import type { LandDataSource } from './land/land-data-source';
+import type { Mailer } from './mail/mailer';
+import { createSmtpMailer } from './mail/smtp-mailer';
+import { createLocalitySource } from './search/create-locality-source';
+import type { LocalitySource } from './search/locality-source';
+import type { ServerContext } from './server-context';
+import { createTileSource } from './tiles/create-tile-source';
+import type { TileSource } from './tiles/tile-source';
+
+export interface ServerAdapters {
+  cadastre: Cadastre;
+  localitySource: LocalitySource;
+  tileSource: TileSource;
+  landDataSource: LandDataSource;
+  mailer: Mailer;
+  purchaseVerifier: PurchaseVerifier;
+}
+
+export type Dependencies = ServerContext & ServerAdapters;
+
+/** Constructs the real adapter for each port that `overrides` does not supply. */
+export function createDependencies(
+  context: ServerContext,
+  overrides: Partial<ServerAdapters> = {},
+): Dependencies {
+  const cadastre = overrides.cadastre ?? createCadastre(context);
+  return {
+    ...context,
+    cadastre,
+    localitySource: overrides.localitySource ?? createLocalitySource(context),
+    tileSource: overrides.tileSource ?? createTileSource(context, cadastre),
+    landDataSource: overrides.landDataSource ?? createLandDataSource(context),
+    mailer: overrides.mailer ?? createSmtpMailer(context),
+    purchaseVerifier: overrides.purchaseVerifier ?? refusingPurchaseVerifier,
+  };
+}

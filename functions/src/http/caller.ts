@@ -1,0 +1,50 @@
+import type { Request } from 'express';
+import { z } from 'zod';
+import { INSTALLATION_ID_HEADER, type EndpointAccess } from '@/domain/api/endpoint';
+import { AppError } from '@/domain/errors/app-error';
+import { verifyAccount, type Account } from '../account/verify-account';
+import type { ServerContext } from '../server-context';
+
+export interface Caller<Access extends EndpointAccess = EndpointAccess> {
+  account: Access extends 'account' ? Account : Account | null;
+  installationId: string | null;
+  ipAddress: string;
+}
+
+const BEARER_PREFIX = 'Bearer ';
+const installationIdSchema = z.uuid();
+
+/** Google's front end appends the peer address, so only the last entry is not client-supplied. */
+export function getIpAddress(request: Request): string {
+  const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return forwardedAddress || (request.socket.remoteAddress ?? 'unknown');
+}
+
+async function findAccount(
+  context: ServerContext,
+  request: Request,
+  access: EndpointAccess,
+): Promise<Account | null> {
+  const authorization = request.get('authorization');
+  if (access === 'public' || (access === 'optional' && authorization === undefined)) {
+    return null;
+  }
+  if (!authorization?.startsWith(BEARER_PREFIX)) {
+    throw new AppError('unauthenticated', 'Authorization header must contain a Bearer ID token');
+  }
+  return verifyAccount(context, authorization.slice(BEARER_PREFIX.length));
+}
+
+/** Rejects with `unauthenticated` for an invalid ID token; its sender is never treated as a guest. */
+export async function identifyCaller<Access extends EndpointAccess>(
+  context: ServerContext,
+  request: Request,
+  access: Access,
+): Promise<Caller<Access>> {
+  return {
+    account: (await findAccount(context, request, access)) as Caller<Access>['account'],
+    installationId:
+      installationIdSchema.safeParse(request.get(INSTALLATION_ID_HEADER)).data ?? null,
+    ipAddress: getIpAddress(request),
+  };
+}

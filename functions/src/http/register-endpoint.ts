@@ -1,0 +1,48 @@
+import { json, type Request, type Router } from 'express';
+import type { z } from 'zod';
+import { DEFAULT_MAX_BODY_BYTES, type Endpoint, type EndpointAccess } from '@/domain/api/endpoint';
+import { AppError } from '@/domain/errors/app-error';
+import type { ServerContext } from '../server-context';
+import { identifyCaller, type Caller } from './caller';
+import { parseInput } from './parse-input';
+
+// Cloud Functions parses the body before Express runs and keeps the bytes in `rawBody`, so the
+// limit of `json()` alone would not apply in production.
+function checkBodySize(request: Request & { rawBody?: Buffer }, maxBodyBytes: number): void {
+  const bodyBytes = request.rawBody?.length ?? Number(request.get('content-length') ?? 0);
+  if (bodyBytes > maxBodyBytes) {
+    throw new AppError(
+      'request-too-large',
+      `bodyBytes=${bodyBytes} exceeds maxBodyBytes=${maxBodyBytes}`,
+    );
+  }
+}
+
+/** Adds a POST route that checks the body size, the caller and the schema before `handleRequest`. */
+export function registerEndpoint<
+  RequestSchema extends z.ZodType,
+  ResponseSchema extends z.ZodType,
+  Access extends EndpointAccess,
+>(
+  router: Router,
+  context: ServerContext,
+  endpoint: Endpoint<RequestSchema, ResponseSchema, Access>,
+  handleRequest: (
+    body: z.output<RequestSchema>,
+    caller: Caller<Access>,
+  ) => Promise<z.input<ResponseSchema>>,
+): void {
+  const { path, access, requestSchema, maxBodyBytes = DEFAULT_MAX_BODY_BYTES } = endpoint;
+  router.post(
+    path,
+    (request, _response, next) => {
+      checkBodySize(request, maxBodyBytes);
+      next();
+    },
+    json({ limit: maxBodyBytes }),
+    async (request, response) => {
+      const caller = await identifyCaller(context, request, access);
+      response.json(await handleRequest(parseInput(requestSchema, request.body), caller));
+    },
+  );
+}

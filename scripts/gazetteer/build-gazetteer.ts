@@ -1,0 +1,1 @@
+export async function buildGazetteer(assetDirectory: string): Promise<void> {}
