@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+/** Settings that belong to this device and are never synced. */
+export const deviceSettingsSchema = z.object({
+  appearance: z.enum(['system', 'light', 'dark']),
+  /** Selects the fixes that receive the epoch shift. `automatic` exempts Android mock providers. */
+  receiverMode: z.enum(['automatic', 'phone', 'external']),
+  hasCompletedOnboarding: z.boolean(),
+});
+export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
+
+export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
+  appearance: 'system',
+  receiverMode: 'automatic',
+  hasCompletedOnboarding: false,
+};

@@ -1,0 +1,3 @@
+export interface FieldAdapters {}
+
+export interface FieldServices {}

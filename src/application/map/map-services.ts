@@ -1,0 +1,3 @@
+export interface MapAdapters {}
+
+export interface MapServices {}

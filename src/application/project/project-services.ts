@@ -1,0 +1,3 @@
+export interface ProjectAdapters {}
+
+export interface ProjectServices {}

@@ -1,0 +1,82 @@
+import type { Tabs } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import MapGlyph from 'lucide-react-native/icons/map';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { RADII, SIZES, SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+type TabBarProps = Parameters<NonNullable<ComponentProps<typeof Tabs>['tabBar']>>[0];
+
+const TABS = [
+  { routeName: 'index', labelKey: 'tabs.map', glyph: MapGlyph },
+  { routeName: 'projects', labelKey: 'tabs.projects', glyph: FolderOpen },
+  { routeName: 'offline', labelKey: 'tabs.offline', glyph: Download },
+  { routeName: 'settings', labelKey: 'tabs.settings', glyph: Settings },
+] as const;
+
+export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <View
+      style={[
+        styles.bar,
+        {
+          paddingBottom: insets.bottom,
+          backgroundColor: colors.surface,
+          borderTopColor: colors.border,
+        },
+      ]}
+    >
+      <Row role="tablist" gap="none" align="stretch" style={styles.tabs}>
+        {TABS.map(({ routeName, labelKey, glyph }) => {
+          const isSelected = state.routes[state.index].name === routeName;
+          const color = isSelected ? 'onInfo' : 'textSecondary';
+          return (
+            <Touchable
+              key={routeName}
+              role="tab"
+              aria-label={t(labelKey)}
+              aria-selected={isSelected}
+              onPress={() => navigation.navigate(routeName)}
+              style={[styles.tab, isSelected && { backgroundColor: colors.info }]}
+            >
+              <Icon glyph={glyph} color={color} />
+              <Text
+                variant="metadata"
+                color={color}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1.2}
+              >
+                {t(labelKey)}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1 },
+  tabs: { height: SIZES.tabBar, padding: SPACING.xs },
+  tab: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.button,
+  },
+});

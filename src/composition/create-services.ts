@@ -1,0 +1,27 @@
+import type { Adapters, Services } from '@/application/services';
+import { upgradeStorageFormat } from '@/database/storage-format';
+import { createAccountServices } from './create-account-services';
+import { createCoreServices } from './create-core-services';
+import { createFieldServices } from './create-field-services';
+import { createLayerServices } from './create-layer-services';
+import { createMapServices } from './create-map-services';
+import { createOfflineServices } from './create-offline-services';
+import { createProjectServices } from './create-project-services';
+
+/** Builds each feature's services on those before it. It reads local storage and awaits no request. */
+export async function createServices(
+  adapters: Adapters,
+  shutdownSignal: AbortSignal,
+): Promise<Services> {
+  await upgradeStorageFormat(adapters);
+  const withCore = { ...adapters, ...(await createCoreServices(adapters, shutdownSignal)) };
+  const withAccount = { ...withCore, ...(await createAccountServices(withCore)) };
+  const withProjects = { ...withAccount, ...(await createProjectServices(withAccount)) };
+  const withOffline = { ...withProjects, ...(await createOfflineServices(withProjects)) };
+  const [layerServices, mapServices, fieldServices] = await Promise.all([
+    createLayerServices(withOffline),
+    createMapServices(withOffline),
+    createFieldServices(withOffline),
+  ]);
+  return { ...withOffline, ...layerServices, ...mapServices, ...fieldServices };
+}

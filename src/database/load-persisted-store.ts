@@ -1,0 +1,45 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { CoreAdapters } from '@/application/core/core-services';
+import type { PersistedStore, PersistedStoreDefinition } from '@/application/core/persisted-store';
+import { parseStoredJson } from './stored-json';
+
+type StoreAdapters = Pick<CoreAdapters, 'keyValueStore' | 'crashReporter'>;
+
+async function readState<State>(
+  { keyValueStore, crashReporter }: StoreAdapters,
+  { key, schema, defaultState }: PersistedStoreDefinition<State>,
+): Promise<State> {
+  const json = await keyValueStore.getItem(key);
+  if (json === null) {
+    return defaultState;
+  }
+  try {
+    return parseStoredJson(schema, json, key);
+  } catch (error) {
+    crashReporter.reportError(error);
+    await keyValueStore.setItem(`${key}.corrupt`, json);
+    return defaultState;
+  }
+}
+
+/** A corrupt value is copied to `<key>.corrupt` and replaced by `defaultState`. */
+export async function loadPersistedStore<State>(
+  adapters: StoreAdapters,
+  definition: PersistedStoreDefinition<State>,
+): Promise<PersistedStore<State>> {
+  const initialState = await readState(adapters, definition);
+  const { setState, ...store } = createStore<State>(() => initialState);
+  const runSerially = pLimit(1);
+  return {
+    ...store,
+    updateState: (computeNextState) =>
+      runSerially(async () => {
+        const nextState = computeNextState(store.getState());
+        if (nextState !== store.getState()) {
+          await adapters.keyValueStore.setItem(definition.key, JSON.stringify(nextState));
+          setState(nextState, true);
+        }
+      }),
+  };
+}

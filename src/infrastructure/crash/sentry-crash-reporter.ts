@@ -1,0 +1,18 @@
+import { captureException, init } from '@sentry/react-native';
+import type { CoreAdapters } from '@/application/core/core-services';
+import { redactCrashEvent } from './redact-crash-event';
+
+/** Installs Sentry's handlers for unhandled errors and rejections. */
+export function startSentryCrashReporter(dsn: string): CoreAdapters['crashReporter'] {
+  init({
+    dsn,
+    sendDefaultPii: false,
+    // Native iOS breadcrumbs bypass `beforeBreadcrumb`, and tile URLs reveal a location.
+    maxBreadcrumbs: 0,
+    enableCaptureFailedRequests: false,
+    enableAutoPerformanceTracing: false,
+    enableAutoSessionTracking: false,
+    beforeSend: redactCrashEvent,
+  });
+  return { reportError: (error) => void captureException(error) };
+}
