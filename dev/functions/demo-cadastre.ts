@@ -1,0 +1,3 @@
+export function createDemoCadastre(...args: unknown[]): never {
+  return {} as never;
+}

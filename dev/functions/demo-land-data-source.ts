@@ -1,0 +1,3 @@
+export function createDemoLandDataSource(...args: unknown[]): never {
+  return {} as never;
+}

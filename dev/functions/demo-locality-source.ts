@@ -1,0 +1,3 @@
+export function createDemoLocalitySource(...args: unknown[]): never {
+  return {} as never;
+}

@@ -1,0 +1,3 @@
+export function createDemoTileSource(...args: unknown[]): never {
+  return {} as never;
+}

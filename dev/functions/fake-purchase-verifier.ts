@@ -1,0 +1,3 @@
+export function createFakePurchaseVerifier(...args: unknown[]): never {
+  return {} as never;
+}

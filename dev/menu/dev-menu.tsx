@@ -1,0 +1,49 @@
+import Wrench from 'lucide-react-native/icons/wrench';
+import type { ReactElement } from 'react';
+import { Pressable, StyleSheet } from 'react-native';
+import { BottomSheet } from '@/ui/bottom-sheet';
+import { Icon } from '@/ui/icon';
+import { useTheme } from '@/ui/theme';
+import { RADII, SPACING } from '@/ui/tokens';
+import { useSheet } from '@/ui/use-sheet';
+import { AccountMenuSection } from '../account/account-menu-section';
+import { FieldMenuSection } from '../field/field-menu-section';
+import { MapMenuSection } from '../map/map-menu-section';
+import { ProjectMenuSection } from '../project/project-menu-section';
+
+/** A handle on the left edge that opens the test logins and the fakes' scenarios. */
+export function DevMenu(): ReactElement {
+  const sheet = useSheet();
+  const { colors } = useTheme();
+  return (
+    <>
+      <Pressable
+        role="button"
+        aria-label="Developer menu"
+        hitSlop={SPACING.sm}
+        onPress={sheet.open}
+        style={[styles.handle, { backgroundColor: colors.warningTint }]}
+      >
+        <Icon glyph={Wrench} color="warning" size={14} />
+      </Pressable>
+      <BottomSheet sheet={sheet} title="Developer menu">
+        <AccountMenuSection sheet={sheet} />
+        <MapMenuSection sheet={sheet} />
+        <FieldMenuSection sheet={sheet} />
+        <ProjectMenuSection sheet={sheet} />
+      </BottomSheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    position: 'absolute',
+    left: 0,
+    top: '30%',
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.md,
+    borderTopRightRadius: RADII.input,
+    borderBottomRightRadius: RADII.input,
+  },
+});

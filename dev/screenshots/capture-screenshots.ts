@@ -1,0 +1,86 @@
+// Usage: npm run screenshots -- [<file>[/<scene>]...] [--language de] [--width 320] [--height 568] [--output <directory>]
+import { spawn } from 'node:child_process';
+import { readdir } from 'node:fs/promises';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import pRetry from 'p-retry';
+import { languageSchema } from '@/domain/language';
+import { launchChromium } from '../../scripts/launch-chromium';
+import { runMain } from '../../scripts/run-main';
+import { PORTS } from '../backend-addresses';
+import type { Scenes } from './scene';
+import { createSceneTools, PREVIEW_URL, type CaptureOptions } from './scene-tools';
+
+const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
+
+const { values, positionals: scenePrefixes } = parseArgs({
+  options: {
+    language: { type: 'string', default: 'en' },
+    width: { type: 'string', default: '390' },
+    height: { type: 'string', default: '844' },
+    output: { type: 'string', default: 'screenshots' },
+  },
+  allowPositionals: true,
+});
+
+async function loadScenes(): Promise<Scenes> {
+  const selectedScenes: Scenes = {};
+  for (const fileName of await readdir(SCENE_DIRECTORY)) {
+    const { scenes }: { scenes: Scenes } = await import(path.join(SCENE_DIRECTORY, fileName));
+    for (const [sceneName, playScene] of Object.entries(scenes)) {
+      const sceneId = `${path.parse(fileName).name}/${sceneName}`;
+      if (
+        scenePrefixes.length === 0 ||
+        scenePrefixes.some((prefix) => sceneId.startsWith(prefix))
+      ) {
+        selectedScenes[sceneId] = playScene;
+      }
+    }
+  }
+  return selectedScenes;
+}
+
+async function captureScenes(options: CaptureOptions): Promise<void> {
+  const browser = await launchChromium();
+  for (const [sceneId, playScene] of Object.entries(await loadScenes())) {
+    const tools = await createSceneTools(browser, options);
+    try {
+      await playScene(tools);
+      console.log(`Captured ${sceneId}`);
+    } catch (error) {
+      const failurePath = path.join(
+        options.outputDirectory,
+        `failed-${sceneId.replace('/', '-')}.png`,
+      );
+      await tools.page.screenshot({ path: failurePath });
+      console.error(`sceneId=${sceneId} failed, see ${failurePath}: ${error}`);
+      process.exitCode = 1;
+    }
+    await tools.page.close();
+  }
+  await browser.close();
+}
+
+runMain(async () => {
+  const options = {
+    language: languageSchema.parse(values.language),
+    width: Number(values.width),
+    height: Number(values.height),
+    outputDirectory: values.output,
+  };
+  // CI=1 turns off Metro's file watcher, so an edit cannot reload a scene.
+  const metro = spawn('expo', ['start', 'dev', '--port', String(PORTS.metro)], {
+    env: { ...process.env, CI: '1' },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
+  try {
+    await pRetry(() => fetch(`${PREVIEW_URL}/status`), {
+      retries: 240,
+      factor: 1,
+      minTimeout: 500,
+    });
+    await captureScenes(options);
+  } finally {
+    metro.kill();
+  }
+});

@@ -1,0 +1,3 @@
+export function createTestProjectAdapters(core) {
+  return {};
+}

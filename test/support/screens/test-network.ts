@@ -1,0 +1,48 @@
+import { randomBytes } from 'node:crypto';
+import { createStore } from 'zustand/vanilla';
+import { API_BASE_URL, MAILBOX_URL } from '../../../dev/backend-addresses';
+
+let activeNetwork = null;
+
+function sendRequest(request) {
+  // A pooled socket can outlive the emulator's keep-alive period during a slow transform.
+  request.headers.set('connection', 'close');
+  return globalThis.nodeGlobals.fetch(request);
+}
+
+/** The global `fetch` of screen tests. The mailbox is the tester's, so it is never offline. */
+export function fetchThroughActiveNetwork(input, init) {
+  const request = new Request(input, init);
+  return activeNetwork && !request.url.startsWith(MAILBOX_URL)
+    ? activeNetwork.fetch(request)
+    : sendRequest(request);
+}
+
+/** One device's connection: the `network` port, and the transport of every request. */
+export function createTestNetwork() {
+  const store = createStore(() => ({ isOnline: true }));
+  // A header value from the IPv6 documentation prefix keeps the per-address rate limits separate.
+  const clientAddress = `2001:db8:${randomBytes(2).toString('hex')}:${randomBytes(2).toString('hex')}::1`;
+  const network = {
+    ...store,
+    /** The path of each request to the functions, in order. */
+    apiPaths: [],
+    /** Replace to delay, fail or answer a request. `send()` forwards it to the emulators. */
+    intercept: (_request, send) => send(),
+    setOnline: (isOnline) => store.setState({ isOnline }),
+    activate() {
+      activeNetwork = network;
+    },
+    async fetch(request) {
+      if (request.url.startsWith(API_BASE_URL)) {
+        network.apiPaths.push(request.url.slice(API_BASE_URL.length));
+        request.headers.set('x-forwarded-for', clientAddress);
+      }
+      if (!store.getState().isOnline) {
+        throw new TypeError('Network request failed');
+      }
+      return network.intercept(request, () => sendRequest(request));
+    },
+  };
+  return network;
+}
