@@ -1,0 +1,72 @@
+import { LIMITS } from '@/domain/limits';
+
+export interface DownloadOptions {
+  /** Sends a POST with this body instead of a GET. */
+  body?: string;
+  headers?: Record<string, string>;
+  /** Statuses besides 2xx that are an answer, such as 404 for "no match". */
+  acceptedStatuses?: readonly number[];
+}
+
+export interface Download {
+  status: number;
+  bytes: Buffer;
+}
+
+const MAX_REDIRECT_COUNT = 3;
+const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
+// Some services answer 403 to a request without a product User-Agent.
+const USER_AGENT = 'Merestone/1.0';
+
+export function assertSameOrigin(url: URL, expectedOrigin: string): void {
+  if (url.origin !== expectedOrigin) {
+    throw new Error(`origin=${url.origin} differs from expectedOrigin=${expectedOrigin}`);
+  }
+}
+
+async function fetchWithinOrigin(firstUrl: URL, init: RequestInit): Promise<Response> {
+  let url = firstUrl;
+  for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
+    const response = await fetch(url.href, { ...init, redirect: 'manual' });
+    const location = response.headers.get('location');
+    if (!REDIRECT_STATUSES.includes(response.status) || location === null) {
+      return response;
+    }
+    await response.body?.cancel();
+    url = new URL(location, url);
+    assertSameOrigin(url, firstUrl.origin);
+  }
+  throw new Error(`redirects exceed maxRedirectCount=${MAX_REDIRECT_COUNT}`);
+}
+
+/** Counts decompressed bytes as they arrive, because Content-Length may be absent or compressed. */
+async function readLimitedBody(response: Response): Promise<Buffer> {
+  const chunks: Uint8Array[] = [];
+  let byteCount = 0;
+  for await (const chunk of response.body ?? []) {
+    byteCount += chunk.length;
+    if (byteCount > LIMITS.sourceResponseBytes) {
+      throw new Error(`body exceeds sourceResponseBytes=${LIMITS.sourceResponseBytes}`);
+    }
+    chunks.push(chunk);
+  }
+  return Buffer.concat(chunks);
+}
+
+export async function downloadUrl(
+  url: URL,
+  { body, headers, acceptedStatuses = [] }: DownloadOptions,
+  signal: AbortSignal,
+): Promise<Download> {
+  const response = await fetchWithinOrigin(url, {
+    method: body === undefined ? 'GET' : 'POST',
+    headers: { 'user-agent': USER_AGENT, ...headers },
+    body,
+    signal,
+  });
+  if (!response.ok && !acceptedStatuses.includes(response.status)) {
+    await response.body?.cancel();
+    throw new Error(`unexpected status=${response.status}`);
+  }
+  return { status: response.status, bytes: await readLimitedBody(response) };
+}
