@@ -25,6 +25,7 @@ export const ERROR_STATUSES = {
   'storage-corrupt': 400,
   'storage-version-unsupported': 400,
   'pack-too-large': 400,
+  'pack-incomplete': 400,
   ...ACCOUNT_ERROR_STATUSES,
   ...EXPORT_ERROR_STATUSES,
   ...FIELD_ERROR_STATUSES,
