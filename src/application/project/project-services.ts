@@ -1,3 +1,51 @@
-export interface ProjectAdapters {}
+import type { Attachment } from '@/domain/project/entities';
+import type { RecordType } from '@/domain/sync/records';
+import type { SyncService } from '../sync/sync-service';
+import type { MediaStore } from './media-store';
+import type { PhotoPicker, PhotoSource } from './photo-picker';
+import type {
+  AttachmentRepository,
+  CornerRecordRepository,
+  DrawingRepository,
+  NoteRepository,
+  ProjectRepository,
+  SavedParcelRepository,
+} from './repositories';
 
-export interface ProjectServices {}
+export interface ProjectAdapters {
+  /** Null declares the store unavailable: files then stay on the device that added them. */
+  mediaStore: MediaStore | null;
+  photoPicker: PhotoPicker;
+}
+
+export interface RecordChange {
+  type: RecordType;
+  id: string;
+  /** Equals `id` for a project. */
+  projectId: string;
+  isDeleted: boolean;
+  /** `local` is an edit on this device; `sync` is a pulled record or a changed sync state. */
+  origin: 'local' | 'sync';
+}
+
+export interface ProjectServices {
+  projects: ProjectRepository;
+  savedParcels: SavedParcelRepository;
+  drawings: DrawingRepository;
+  notes: NoteRepository;
+  cornerRecords: CornerRecordRepository;
+  attachments: AttachmentRepository;
+  /** Operations on a project or an item of any type. */
+  records: { deleteRecord(recordId: string): Promise<void> };
+  sync: SyncService;
+  /**
+   * Opens the camera or the library and stores up to `maxCount` photos, 1 by default. Resolves to
+   * an empty array when the user cancels.
+   */
+  addPhotos(projectId: string, source: PhotoSource, maxCount?: number): Promise<Attachment[]>;
+  /**
+   * Calls `listener` after records of the signed-in account were written. Returns the function that
+   * unsubscribes. Components use `useProjectQuery` instead.
+   */
+  subscribeToProjectChanges(listener: (changes: RecordChange[]) => void): () => void;
+}

@@ -4,8 +4,10 @@ import { latLonSchema } from '../geometry/geometry-types';
 import { LIMITS } from '../limits';
 import { parcelReferenceSchema, parcelSchema } from '../parcel/parcel';
 
+const MAX_TIMESTAMP = Date.UTC(9999, 0);
+
 /** Epoch milliseconds. */
-const timestampSchema = z.int().nonnegative();
+const timestampSchema = z.int().min(0).max(MAX_TIMESTAMP);
 
 const entitySchema = z.object({
   id: z.uuid(),
@@ -13,7 +15,8 @@ const entitySchema = z.object({
   updatedAt: timestampSchema,
   deletedAt: timestampSchema.nullable(),
 });
-const projectItemSchema = entitySchema.extend({ projectId: z.uuid() });
+export const projectItemSchema = entitySchema.extend({ projectId: z.uuid() });
+export type ProjectItem = z.infer<typeof projectItemSchema>;
 
 export const projectNameSchema = z.string().trim().min(1).max(LIMITS.projectNameLength);
 export const projectSchema = entitySchema.extend({ name: projectNameSchema });
@@ -52,7 +55,11 @@ export const drawingSchema = projectItemSchema.extend({
 });
 export type Drawing = z.infer<typeof drawingSchema>;
 
-export const noteSchema = projectItemSchema.extend({ text: z.string().max(LIMITS.noteLength) });
+export const noteSchema = projectItemSchema.extend({
+  text: z.string().max(LIMITS.noteLength),
+  /** True for the losing text of two concurrent edits, until the user edits it. */
+  isConflictCopy: z.boolean().optional(),
+});
 export type Note = z.infer<typeof noteSchema>;
 
 export const attachmentSchema = projectItemSchema.extend({
@@ -83,7 +90,7 @@ export const cornerRecordSchema = projectItemSchema.extend({
 export type CornerRecord = z.infer<typeof cornerRecordSchema>;
 
 /** The fields of a project item that its creator supplies. */
-export type ItemDraft<Item> = Omit<Item, keyof z.infer<typeof projectItemSchema>>;
+export type ItemDraft<Item> = Omit<Item, keyof ProjectItem>;
 
 /** A project and its items that are not deleted, with geometry loaded. */
 export interface ProjectContent {

@@ -1,0 +1,20 @@
+import type { ReadonlyStore } from '../core/persisted-store';
+
+export interface SyncState {
+  isSyncing: boolean;
+  /** The failure of the last pass, or null. */
+  error: unknown;
+  /** The number of records that wait to be sent. */
+  waitingCount: number;
+  refusedCount: number;
+}
+
+export interface SyncService extends ReadonlyStore<SyncState> {
+  /** Runs a pass that also retries refused records. Rejects with the pass's failure. */
+  syncNow(): Promise<void>;
+  /**
+   * Resolves once the server holds the project as it is on this device. Rejects with the pass's
+   * failure, or with `project-not-synced` when the server refused the project or one of its items.
+   */
+  syncProject(projectId: string): Promise<void>;
+}

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { boundingBoxSchema } from '../geometry/geometry-types';
+import { parcelSummarySchema } from '../parcel/parcel';
+import {
+  attachmentSchema,
+  cornerRecordSchema,
+  drawingSchema,
+  noteSchema,
+  projectItemSchema,
+  projectNameSchema,
+} from '../project/entities';
+
+/** `mutationId` identifies one version of a record. */
+const versionShape = { mutationId: z.uuid() };
+
+/** The geometry is stored apart from the record. `geometryId` changes whenever its bytes do. */
+const geometryShape = { geometryId: z.uuid(), boundingBox: boundingBoxSchema };
+
+/** The synced form of each entity. The `projectId` of a project is its own `id`. */
+export const recordSchema = z.discriminatedUnion('type', [
+  projectItemSchema
+    .extend({ type: z.literal('project'), name: projectNameSchema, ...versionShape })
+    .refine(({ id, projectId }) => id === projectId, 'projectId of a project must equal its id'),
+  projectItemSchema.extend({
+    type: z.literal('parcel'),
+    summary: parcelSummarySchema,
+    ...geometryShape,
+    ...versionShape,
+  }),
+  drawingSchema
+    .omit({ points: true, holes: true })
+    .extend({ type: z.literal('drawing'), ...geometryShape, ...versionShape }),
+  noteSchema.extend({ type: z.literal('note'), ...versionShape }),
+  attachmentSchema.extend({
+    type: z.literal('attachment'),
+    attachmentType: attachmentSchema.shape.type,
+    ...versionShape,
+  }),
+  cornerRecordSchema.extend({ type: z.literal('corner-record'), ...versionShape }),
+]);
+export type SyncRecord = z.infer<typeof recordSchema>;
+
+export type RecordType = SyncRecord['type'];
+export type RecordOf<Type extends RecordType> = Extract<SyncRecord, { type: Type }>;
+export type GeometryRecord = RecordOf<'parcel' | 'drawing'>;
+
+export const ITEM_TYPES = ['parcel', 'drawing', 'note', 'attachment', 'corner-record'] as const;
+export const RECORD_TYPES = ['project', ...ITEM_TYPES] as const;
+
+export function hasGeometry(record: SyncRecord): record is GeometryRecord {
+  return record.type === 'parcel' || record.type === 'drawing';
+}
+
+export function isActive({ deletedAt }: Pick<SyncRecord, 'deletedAt'>): boolean {
+  return deletedAt === null;
+}
