@@ -9,7 +9,7 @@ export const localitySchema = latLonSchema.extend({
   name: z.string(),
   /** The administrative area, which tells same-named localities apart. */
   region: z.string().optional(),
-  /** The nearest larger settlement, which tells same-named localities apart. */
+  /** The nearest town, which tells same-named localities apart. */
   nearbyTown: z.string().optional(),
 });
 export type Locality = z.infer<typeof localitySchema>;

@@ -1,0 +1,85 @@
+import { normalizeSearchText } from '@/domain/search/normalize-search-text';
+import type { GazetteerEntry } from './gazetteer-file';
+
+export interface NameKey {
+  text: string;
+  /** Lower is better. */
+  tier: number;
+}
+
+interface IndexedKey extends NameKey {
+  entry: GazetteerEntry;
+}
+
+const TIERS = { name: 0, alternateName: 1, laterWords: 4 };
+/** Ranks a prefix of a name below every complete name. */
+const PREFIX_PENALTY = 2;
+
+function listSaintSpellings(text: string): string[] {
+  return /\b(st|saint)e? /.test(text)
+    ? [text.replace(/\bsaint(e?) /g, 'st$1 '), text.replace(/\bst(e?) /g, 'saint$1 ')]
+    : [text];
+}
+
+/** The normalised texts that find an entry: its names, and its name from each later word on. */
+export function listNameKeys({ name, alternateNames }: GazetteerEntry): NameKey[] {
+  const normalizedName = normalizeSearchText(name);
+  const words = normalizedName.split(' ');
+  return [
+    ...listSaintSpellings(normalizedName).map((text) => ({ text, tier: TIERS.name })),
+    ...alternateNames.map((alternateName) => ({
+      text: normalizeSearchText(alternateName),
+      tier: TIERS.alternateName,
+    })),
+    ...words
+      .slice(1)
+      .map((_word, index) => ({ text: words.slice(index + 1).join(' '), tier: TIERS.laterWords })),
+  ];
+}
+
+/** Orders keys that start with `query` by tier and then by population, and returns their entries. */
+export function rankMatches(
+  matches: IndexedKey[],
+  query: string,
+  maxCount: number,
+): GazetteerEntry[] {
+  // An alternate name typed in full, such as "München" for Munich, counts as the name itself.
+  const getRank = ({ text, tier }: IndexedKey): number =>
+    text === query ? Math.max(tier, TIERS.alternateName) : tier + PREFIX_PENALTY;
+  const sortedMatches = [...matches].sort(
+    (first, second) =>
+      getRank(first) - getRank(second) || second.entry.population - first.entry.population,
+  );
+  return [...new Set(sortedMatches.map(({ entry }) => entry))].slice(0, maxCount);
+}
+
+function findLowerBound(keys: IndexedKey[], text: string): number {
+  let low = 0;
+  let high = keys.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (keys[middle].text < text) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** Builds a sorted key array, in which the matches of a prefix are one contiguous range. */
+export function createNameIndex(
+  entries: GazetteerEntry[],
+): (text: string, maxCount: number) => GazetteerEntry[] {
+  const keys = entries.flatMap((entry) => listNameKeys(entry).map((key) => ({ ...key, entry })));
+  keys.sort((first, second) => Number(first.text > second.text) - Number(first.text < second.text));
+
+  return (text, maxCount) => {
+    const query = normalizeSearchText(text);
+    const matches =
+      query === ''
+        ? []
+        : keys.slice(findLowerBound(keys, query), findLowerBound(keys, `${query}\uffff`));
+    return rankMatches(matches, query, maxCount);
+  };
+}

@@ -1,0 +1,35 @@
+import { pointToTileFraction } from '@mapbox/tilebelt';
+import { distance } from '@turf/distance';
+import Flatbush from 'flatbush';
+import type { LatLon } from '@/domain/geometry/geometry-types';
+import type { GazetteerEntry } from './gazetteer-file';
+
+type FindNearestEntry = (
+  point: LatLon,
+  maxDistanceM: number,
+  isEligible?: (entry: GazetteerEntry) => boolean,
+) => GazetteerEntry | undefined;
+
+/** Indexes Web Mercator coordinates, which are conformal, so nearby distances keep their order. */
+export function createProximityIndex(entries: GazetteerEntry[]): FindNearestEntry {
+  if (entries.length === 0) {
+    return () => undefined;
+  }
+  const index = new Flatbush(entries.length);
+  for (const { lat, lon } of entries) {
+    const [x, y] = pointToTileFraction(lon, lat, 0);
+    index.add(x, y);
+  }
+  index.finish();
+
+  return ({ lat, lon }, maxDistanceM, isEligible = () => true) => {
+    const [x, y] = pointToTileFraction(lon, lat, 0);
+    return index
+      .neighbors(x, y, 1, Infinity, (entryIndex) => isEligible(entries[entryIndex]))
+      .map((entryIndex) => entries[entryIndex])
+      .find(
+        (entry) =>
+          distance([lon, lat], [entry.lon, entry.lat], { units: 'meters' }) <= maxDistanceM,
+      );
+  };
+}
