@@ -1,5 +1,11 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+
+const { permissions } = JSON.parse(
+  readFileSync(path.join(__dirname, 'src/i18n/locales/en/core.json'), 'utf8'),
+);
 
 const BRAND_COLOR = '#15174C';
 const APPLICATION_ID = 'app.merestone';
@@ -35,16 +41,49 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    // Auto Backup stops at 25 MB, so it would restore an outdated store. Sync restores projects.
+    allowBackup: false,
     adaptiveIcon: { foregroundImage: './assets/brand/mark.png', backgroundColor: BRAND_COLOR },
     // Without this permission Android 12+ samples the accelerometer at about 5 Hz.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.ACTIVITY_RECOGNITION',
+      'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
   plugins: [
     'expo-router',
+    'expo-font',
+    '@sentry/react-native/expo',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: permissions.location,
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: permissions.motion,
+      },
+    ],
+    ['expo-sensors', { motionPermission: permissions.motion }],
+    // App Store Connect requires a microphone text because the module links the recording API.
+    [
+      'expo-audio',
+      {
+        microphonePermission: permissions.microphone,
+        recordAudioAndroid: false,
+        enableBackgroundPlayback: false,
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: permissions.camera,
+        photosPermission: permissions.photos,
+        microphonePermission: permissions.microphone,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './assets/brand/mark.png', imageWidth: 240, backgroundColor: BRAND_COLOR },

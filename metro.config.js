@@ -1,6 +1,6 @@
 const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 
-const config = getSentryExpoConfig(__dirname);
+const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
 // NTv2 datum grids.
 config.resolver.assetExts.push('gsb');
 
