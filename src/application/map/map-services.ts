@@ -1,3 +1,7 @@
-export interface MapAdapters {}
+import type { MapViewComponent } from './map-view';
+
+export interface MapAdapters {
+  MapView: MapViewComponent;
+}
 
 export interface MapServices {}

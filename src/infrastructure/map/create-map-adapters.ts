@@ -1,6 +1,6 @@
-import type { CoreAdapters } from '@/application/core/core-services';
 import type { MapAdapters } from '@/application/map/map-services';
+import { NativeMapView } from './native-map-view';
 
-export function createMapAdapters(core: CoreAdapters): MapAdapters {
-  return {};
+export function createMapAdapters(): MapAdapters {
+  return { MapView: NativeMapView };
 }

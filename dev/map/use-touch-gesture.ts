@@ -1,0 +1,66 @@
+import { useRef } from 'react';
+import type { GestureResponderEvent, ViewProps } from 'react-native';
+import type { ScreenPoint } from '@/domain/map/viewport';
+
+const TAP_TOLERANCE_PX = 6;
+
+interface TouchSample extends ScreenPoint {
+  touchCount: number;
+  /** The distance between the first and the last touch. */
+  spanPx: number;
+}
+
+interface TouchGestureHandlers {
+  /** `location` is relative to the touched view. */
+  onTap: (location: ScreenPoint) => void;
+  /** Both values are relative to the previous call. */
+  onMove: (offset: ScreenPoint, scale: number) => void;
+  onMoveEnd: () => void;
+}
+
+function sampleTouches({ nativeEvent }: GestureResponderEvent): TouchSample {
+  const first = nativeEvent.touches[0] ?? nativeEvent;
+  const last = nativeEvent.touches[nativeEvent.touches.length - 1] ?? nativeEvent;
+  return {
+    x: (first.pageX + last.pageX) / 2,
+    y: (first.pageY + last.pageY) / 2,
+    touchCount: nativeEvent.touches.length,
+    spanPx: Math.hypot(first.pageX - last.pageX, first.pageY - last.pageY),
+  };
+}
+
+/** Returns the responder props of a view that can be tapped, dragged and pinched. */
+export function useTouchGesture({ onTap, onMove, onMoveEnd }: TouchGestureHandlers): ViewProps {
+  const sampleRef = useRef<TouchSample>({ x: 0, y: 0, touchCount: 0, spanPx: 0 });
+  const hasMovedRef = useRef(false);
+  return {
+    onStartShouldSetResponder: () => true,
+    onResponderTerminationRequest: () => false,
+    onResponderGrant: (event) => {
+      sampleRef.current = sampleTouches(event);
+      hasMovedRef.current = false;
+    },
+    onResponderMove: (event) => {
+      const previous = sampleRef.current;
+      const sample = sampleTouches(event);
+      const offset = { x: sample.x - previous.x, y: sample.y - previous.y };
+      if (sample.touchCount > 1 || Math.hypot(offset.x, offset.y) > TAP_TOLERANCE_PX) {
+        hasMovedRef.current = true;
+      }
+      if (!hasMovedRef.current) {
+        return;
+      }
+      sampleRef.current = sample;
+      if (sample.touchCount === previous.touchCount) {
+        onMove(offset, previous.spanPx > 0 ? sample.spanPx / previous.spanPx : 1);
+      }
+    },
+    onResponderRelease: ({ nativeEvent }) => {
+      if (hasMovedRef.current) {
+        onMoveEnd();
+      } else {
+        onTap({ x: nativeEvent.locationX, y: nativeEvent.locationY });
+      }
+    },
+  };
+}

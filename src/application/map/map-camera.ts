@@ -1,0 +1,9 @@
+import type { CameraTarget, Padding } from '@/domain/map/viewport';
+
+/** The map moves whenever this value changes, and otherwise stays where the user left it. */
+export type MapCamera = CameraTarget & {
+  /** The edges that other views cover. A margin for labels is added to it. */
+  padding?: Partial<Padding>;
+  /** Change it to return to an unchanged target. */
+  revision?: number;
+};

@@ -1,0 +1,91 @@
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useServices } from '@/application/core/use-services';
+import type { MapCamera } from '@/application/map/map-camera';
+import { useTileLayers } from '@/application/map/use-tile-layers';
+import type { LatLon } from '@/domain/geometry/geometry-types';
+import type { Viewport } from '@/domain/map/viewport';
+import { MAP_COLORS } from '@/ui/tokens';
+import { createAccuracyCircle, createShapeGroups } from './create-shape-groups';
+import { createPositionMarker, createViewMarkers } from './create-view-markers';
+import type { MapLine, MapMarker, MapOutline, MapPosition } from './map-features';
+import { useMapViewport } from './use-map-viewport';
+
+interface MapCanvasProps {
+  /** For example `{ boundingBox }` or `{ center, zoom: 18 }`. It is compared by value. */
+  camera: MapCamera;
+  outlines?: readonly MapOutline[];
+  lines?: readonly MapLine[];
+  /** In order of priority. About 40 that are in view and do not overlap are drawn. */
+  markers?: readonly MapMarker[];
+  /** Drawn as a dot in its accuracy circle. */
+  position?: MapPosition | null;
+  /** Lets the 3D relief layer tilt the camera. */
+  canTilt?: boolean;
+  /** The height of the view that covers the bottom of the map. The attribution stays above it. */
+  bottomInset?: number;
+  /** Never called where the native map cannot start, such as on Android without Play services. */
+  onReady?: () => void;
+  onPress?: (point: LatLon) => void;
+  /** Called at mount, when `camera` changes and when the map comes to rest. */
+  onViewportChange?: (viewport: Viewport) => void;
+  /** Defaults to the remaining space of the parent. */
+  style?: StyleProp<ViewStyle>;
+  /** Controls above the map, positioned absolutely. */
+  children?: ReactNode;
+}
+
+/** The map of every screen: imagery, parcel outlines, overlays, offline packs and attribution. */
+export function MapCanvas({
+  camera,
+  outlines,
+  lines,
+  markers,
+  position,
+  onReady,
+  onPress,
+  onViewportChange,
+  style,
+  children,
+}: MapCanvasProps): ReactElement {
+  const { t } = useTranslation();
+  const { MapView } = useServices();
+  const tileLayers = useTileLayers();
+  const { viewport, cameraBounds, cameraKey, handleLayout, handleBoundsChange } =
+    useMapViewport(camera);
+
+  const viewportKey = JSON.stringify(viewport);
+  const reportViewport = useEffectEvent(() => onViewportChange?.(viewport));
+  useEffect(() => {
+    reportViewport();
+  }, [viewportKey]);
+
+  const shapeGroups = createShapeGroups(outlines, lines);
+  const viewMarkers = createViewMarkers(markers ?? [], viewport);
+  return (
+    <View onLayout={handleLayout} style={[styles.canvas, style ?? styles.fill]}>
+      <MapView
+        cameraBounds={cameraBounds}
+        cameraKey={cameraKey}
+        isTilted={false}
+        tileLayers={tileLayers}
+        shapeGroups={[...shapeGroups, position ? [createAccuracyCircle(position)] : []]}
+        markers={
+          position
+            ? [...viewMarkers, createPositionMarker(position, t('map.yourPosition'))]
+            : viewMarkers
+        }
+        onReady={onReady}
+        onPress={(point) => onPress?.(point)}
+        onBoundsChange={handleBoundsChange}
+      />
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { overflow: 'hidden', backgroundColor: MAP_COLORS.background },
+  fill: { flex: 1 },
+});
