@@ -36,8 +36,11 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
-    // Files are backed up, so a restored phone needs the records that refer to them.
-    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+      // Files are backed up, so a restored phone needs the records that refer to them.
+      RCTAsyncStorageExcludeFromBackup: false,
+    },
   },
   android: {
     package: APPLICATION_ID,
