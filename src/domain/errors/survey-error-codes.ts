@@ -1,1 +1,5 @@
-export const SURVEY_ERROR_STATUSES = {} as const;
+export const SURVEY_ERROR_STATUSES = {
+  'outside-grid': 422,
+  'crs-unsupported': 502,
+  'outline-invalid': 502,
+} as const;

@@ -1,0 +1,118 @@
+import proj4 from 'proj4';
+import type { CountryCode } from '../country/country-code';
+import { AppError } from '../errors/app-error';
+import { isInBoundingBox } from '../geometry/bounding-box';
+import type { BoundingBox, MultiPolygon, Position, Ring } from '../geometry/geometry-types';
+import { closeRing, listDistinctVertices, mapRings, toLatLon } from '../geometry/positions';
+import type { Outline } from '../parcel/parcel';
+import { convertWithinGrid, loadGridConverter, type ReadGridFile } from './grid-converter';
+import { findGrid, selectGrid } from './grids';
+
+export interface SourceOutline {
+  countryCode: CountryCode;
+  /** Longitude or easting first, whatever the EPSG axis order. Rings may be unclosed. */
+  geometry: MultiPolygon;
+  /** A grid of the country, a geographic CRS such as 4326 or 4258, 3035 or 3857. */
+  sourceEpsgCode: number;
+}
+
+/** WGS84, ETRS89 and their national realisations. */
+const GEOGRAPHIC_EPSG_CODES = [4326, 4258, 4081, 4171, 6706];
+const CONTINENTAL_DEFINITIONS: Partial<Record<number, string>> = {
+  3035: '+proj=laea +lat_0=52 +lon_0=10 +x_0=4321000 +y_0=3210000 +ellps=GRS80',
+  3857: 'EPSG:3857',
+};
+const WORLD_BOUNDING_BOX: BoundingBox = [-180, -90, 180, 90];
+
+/** Computed coordinates are rounded to 1e-9° (0.1 mm) and 1 mm, which halves their stored size. */
+const STEPS_PER_DEGREE = 1e9;
+const STEPS_PER_METRE = 1e3;
+
+export function isGeographicCrs(epsgCode: number): boolean {
+  return GEOGRAPHIC_EPSG_CODES.includes(epsgCode);
+}
+
+function normalizeRing(ring: Ring): Ring {
+  const vertices = listDistinctVertices(ring);
+  if (vertices.length < 3) {
+    throw new AppError(
+      'outline-invalid',
+      `ring must have at least 3 vertices, got vertexCount=${vertices.length}`,
+    );
+  }
+  return closeRing(vertices);
+}
+
+function validateDegrees(ring: Ring): Ring {
+  const invalidVertex = ring.find((vertex) => !isInBoundingBox(vertex, WORLD_BOUNDING_BOX));
+  if (invalidVertex) {
+    throw new AppError('outline-invalid', `vertex=[${invalidVertex.join(', ')}] is not in degrees`);
+  }
+  return ring;
+}
+
+function convertGeometry(
+  geometry: MultiPolygon,
+  convertPosition: (position: Position) => Position,
+  stepsPerUnit: number,
+): MultiPolygon {
+  return mapRings(geometry, (ring) =>
+    ring.map((vertex) => {
+      const position = convertPosition(vertex);
+      return [
+        Math.round(position[0] * stepsPerUnit) / stepsPerUnit,
+        Math.round(position[1] * stepsPerUnit) / stepsPerUnit,
+      ];
+    }),
+  );
+}
+
+async function convertToDegrees(
+  { countryCode, geometry, sourceEpsgCode }: SourceOutline,
+  readGridFile: ReadGridFile,
+): Promise<MultiPolygon> {
+  if (isGeographicCrs(sourceEpsgCode)) {
+    return geometry;
+  }
+  const definition = CONTINENTAL_DEFINITIONS[sourceEpsgCode];
+  if (definition) {
+    return convertGeometry(geometry, proj4(definition).inverse, STEPS_PER_DEGREE);
+  }
+  const converter = await loadGridConverter(countryCode, sourceEpsgCode, readGridFile);
+  return convertGeometry(geometry, converter.unprojectPosition, STEPS_PER_DEGREE);
+}
+
+/**
+ * Expresses a source's geometry in degrees and in the national grid, without repeated vertices.
+ * Coordinates in the cadastre's own grid are kept unchanged, except where a nationwide zone is
+ * served outside its area. Throws `crs-unsupported`, `outline-invalid` or `outside-grid`.
+ */
+export async function createOutline(
+  source: SourceOutline,
+  readGridFile: ReadGridFile,
+): Promise<Outline> {
+  const { countryCode, sourceEpsgCode } = source;
+  const parts = source.geometry.coordinates;
+  if (parts.length === 0 || parts.some((rings) => rings.length === 0)) {
+    throw new AppError('outline-invalid', 'geometry must have an exterior ring in every part');
+  }
+  const sourceGeometry = mapRings(source.geometry, normalizeRing);
+  const geometry = mapRings(
+    await convertToDegrees({ countryCode, sourceEpsgCode, geometry: sourceGeometry }, readGridFile),
+    validateDegrees,
+  );
+
+  const sourceGrid = findGrid(countryCode, sourceEpsgCode);
+  const localGrid = selectGrid(countryCode, toLatLon(geometry.coordinates[0][0][0]));
+  if (sourceGrid && (sourceGrid === localGrid || !sourceGrid.isServedNationwide)) {
+    return { geometry, nationalGeometry: sourceGeometry, epsgCode: sourceGrid.epsgCode };
+  }
+  if (!localGrid) {
+    return { geometry, nationalGeometry: null, epsgCode: null };
+  }
+  const converter = await loadGridConverter(countryCode, localGrid.epsgCode, readGridFile);
+  const nationalGeometry = convertWithinGrid(() =>
+    convertGeometry(geometry, converter.projectPosition, STEPS_PER_METRE),
+  );
+  return { geometry, nationalGeometry, epsgCode: nationalGeometry && localGrid.epsgCode };
+}

@@ -1,0 +1,104 @@
+import { projectToLocalPlane } from '../geodesy/local-converter';
+import type { Outline } from '../parcel/parcel';
+import { measureGeodesic } from './geodesic';
+import type { GridPoint, LatLon } from './geometry-types';
+import { findMajorCornerIndexes } from './major-corners';
+import { listNumberedPaths, type VertexPath } from './numbering-order';
+import { computePlanarBearing, computePlanarDistance } from './planar';
+import { toGridPoint } from './positions';
+
+export interface Corner extends LatLon {
+  /** 1-based and continuous through holes and parts: `corners[number - 1]` is this corner. */
+  number: number;
+  /** Null where no national grid covers the shape. */
+  gridPoint: GridPoint | null;
+  isMajor: boolean;
+  /** The name of an imported point. */
+  name?: string;
+}
+
+export interface Side {
+  /** Equal to `from.number`: `sides[number - 1]` is this side. */
+  number: number;
+  from: Corner;
+  to: Corner;
+  lengthM: number;
+  /** Clockwise from grid north, or from true north without a grid. Not a compass bearing. */
+  bearingDeg: number;
+}
+
+/** An exterior ring, a hole of the preceding exterior ring, or the path of an open drawing. */
+export interface BoundaryRing {
+  isHole: boolean;
+  corners: Corner[];
+  sides: Side[];
+}
+
+export interface Boundary {
+  corners: Corner[];
+  sides: Side[];
+  /** The same corners and sides, grouped. */
+  rings: BoundaryRing[];
+  /** The grid of every `gridPoint`. */
+  epsgCode: number | null;
+}
+
+function createCorners(path: VertexPath, firstNumber: number, isClosed: boolean): Corner[] {
+  const { vertices, gridVertices } = path;
+  const corners = vertices.map((vertex, index) => ({
+    number: firstNumber + index,
+    lat: vertex[1],
+    lon: vertex[0],
+    gridPoint: gridVertices && toGridPoint(gridVertices[index]),
+    isMajor: false,
+  }));
+  const planarVertices = gridVertices ?? projectToLocalPlane(vertices);
+  for (const index of findMajorCornerIndexes(planarVertices, isClosed)) {
+    corners[index].isMajor = true;
+  }
+  return corners;
+}
+
+function createSides({ gridVertices }: VertexPath, corners: Corner[], isClosed: boolean): Side[] {
+  return (isClosed ? corners : corners.slice(0, -1)).map((from, fromIndex) => {
+    const toIndex = (fromIndex + 1) % corners.length;
+    const to = corners[toIndex];
+    if (!gridVertices) {
+      return { number: from.number, from, to, ...measureGeodesic(from, to) };
+    }
+    return {
+      number: from.number,
+      from,
+      to,
+      lengthM: computePlanarDistance(gridVertices[fromIndex], gridVertices[toIndex]),
+      bearingDeg: computePlanarBearing(gridVertices[fromIndex], gridVertices[toIndex]),
+    };
+  });
+}
+
+/** Numbers the vertices of `paths` in the given order. */
+export function createBoundary(
+  paths: readonly VertexPath[],
+  { isClosed, epsgCode }: { isClosed: boolean; epsgCode: number | null },
+): Boundary {
+  let cornerCount = 0;
+  const rings = paths.map((path) => {
+    const corners = createCorners(path, cornerCount + 1, isClosed);
+    cornerCount += corners.length;
+    return { isHole: path.isHole, corners, sides: createSides(path, corners, isClosed) };
+  });
+  return {
+    corners: rings.flatMap((ring) => ring.corners),
+    sides: rings.flatMap((ring) => ring.sides),
+    rings,
+    epsgCode,
+  };
+}
+
+/**
+ * The numbered corners and sides of a parcel, for every screen and export. Numbering starts at the
+ * northernmost vertex, runs clockwise and continues through holes and further parts.
+ */
+export function computeBoundary(outline: Outline): Boundary {
+  return createBoundary(listNumberedPaths(outline), { isClosed: true, epsgCode: outline.epsgCode });
+}

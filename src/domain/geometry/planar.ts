@@ -1,0 +1,51 @@
+import type { Position, Ring } from './geometry-types';
+
+const DEGREES_PER_RADIAN = 180 / Math.PI;
+
+export function computePlanarDistance(from: Position, to: Position): number {
+  const deltaX = to[0] - from[0];
+  const deltaY = to[1] - from[1];
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+/** Degrees clockwise from grid north, in [0, 360). */
+export function computePlanarBearing(from: Position, to: Position): number {
+  return (Math.atan2(to[0] - from[0], to[1] - from[1]) * DEGREES_PER_RADIAN + 360) % 360;
+}
+
+/** Twice the signed area of the triangle: positive when `point` is left of the directed line. */
+export function computeCrossProduct(from: Position, to: Position, point: Position): number {
+  return (to[0] - from[0]) * (point[1] - from[1]) - (to[1] - from[1]) * (point[0] - from[0]);
+}
+
+/**
+ * The shoelace formula for a closed or unclosed ring; positive when counter-clockwise. It is taken
+ * about the first vertex, because products of seven-digit coordinates lose precision.
+ */
+export function computeSignedArea(ring: readonly Position[]): number {
+  let doubleArea = 0;
+  for (let index = 2; index < ring.length; index++) {
+    doubleArea += computeCrossProduct(ring[0], ring[index - 1], ring[index]);
+  }
+  return doubleArea / 2;
+}
+
+export function computePlanarLength(path: readonly Position[]): number {
+  let length = 0;
+  for (let index = 1; index < path.length; index++) {
+    length += computePlanarDistance(path[index - 1], path[index]);
+  }
+  return length;
+}
+
+/** The area of the exterior rings minus that of the holes, in either winding order. */
+export function computePolygonsArea(
+  polygons: readonly Ring[][],
+  computeRingArea: (ring: Ring) => number = computeSignedArea,
+): number {
+  return polygons
+    .flatMap((rings) =>
+      rings.map((ring, ringIndex) => (ringIndex === 0 ? 1 : -1) * Math.abs(computeRingArea(ring))),
+    )
+    .reduce((totalArea, ringArea) => totalArea + ringArea, 0);
+}

@@ -1,0 +1,43 @@
+import type { GridPoint, LatLon, MultiPolygon, Position, Ring } from './geometry-types';
+
+export function toLonLatPosition({ lat, lon }: LatLon): Position {
+  return [lon, lat];
+}
+
+export function toLatLon(position: Position): LatLon {
+  return { lat: position[1], lon: position[0] };
+}
+
+export function toGridPosition({ easting, northing }: GridPoint): Position {
+  return [easting, northing];
+}
+
+export function toGridPoint(position: Position): GridPoint {
+  return { easting: position[0], northing: position[1] };
+}
+
+export function isSamePosition(first: Position, second: Position): boolean {
+  return first[0] === second[0] && first[1] === second[1];
+}
+
+/** Appends the first vertex. */
+export function closeRing(vertices: readonly Position[]): Ring {
+  return vertices.concat([vertices[0]]);
+}
+
+/** The vertices of a closed or unclosed ring, without the closing one and consecutive repeats. */
+export function listDistinctVertices(ring: readonly Position[]): Position[] {
+  return ring.filter((vertex, index) => !isSamePosition(vertex, ring[(index + 1) % ring.length]));
+}
+
+export function mapRings(geometry: MultiPolygon, mapRing: (ring: Ring) => Ring): MultiPolygon {
+  return {
+    type: 'MultiPolygon',
+    coordinates: geometry.coordinates.map((part) => part.map(mapRing)),
+  };
+}
+
+/** The closing position of each ring is not counted. */
+export function countVertices(geometry: MultiPolygon): number {
+  return geometry.coordinates.flat().reduce((count, ring) => count + ring.length - 1, 0);
+}
