@@ -1,8 +1,20 @@
 import type { CoreServices } from '@/application/core/core-services';
-import type { FieldAdapters, FieldServices } from '@/application/field/field-services';
+import type { FieldServices } from '@/application/field/field-services';
+import {
+  DEFAULT_GUIDANCE_SETTINGS,
+  guidanceSettingsSchema,
+} from '@/application/field/guidance-settings';
+import { loadPersistedStore } from '@/database/load-persisted-store';
+import { EMPTY_WALK, walkSchema } from '@/domain/navigation/walk';
 
-export async function createFieldServices(
-  base: CoreServices & FieldAdapters,
-): Promise<FieldServices> {
-  return {};
+export async function createFieldServices(base: CoreServices): Promise<FieldServices> {
+  const [guidanceSettings, walk] = await Promise.all([
+    loadPersistedStore(base, {
+      key: 'device/guidance-settings',
+      schema: guidanceSettingsSchema,
+      defaultState: DEFAULT_GUIDANCE_SETTINGS,
+    }),
+    loadPersistedStore(base, { key: 'device/walk', schema: walkSchema, defaultState: EMPTY_WALK }),
+  ]);
+  return { guidanceSettings, walk };
 }

@@ -1,3 +1,26 @@
-export interface FieldAdapters {}
+import type { Walk } from '@/domain/navigation/walk';
+import type { PersistedStore } from '../core/persisted-store';
+import type {
+  Accelerometer,
+  Beeper,
+  Compass,
+  KeepAwake,
+  LocationSource,
+  Vibration,
+} from './field-ports';
+import type { GuidanceSettings } from './guidance-settings';
 
-export interface FieldServices {}
+export interface FieldAdapters {
+  location: LocationSource;
+  compass: Compass;
+  accelerometer: Accelerometer;
+  beeper: Beeper;
+  vibration: Vibration;
+  keepAwake: KeepAwake;
+}
+
+export interface FieldServices {
+  guidanceSettings: PersistedStore<GuidanceSettings>;
+  /** Belongs to the device, so that a guest's walk survives the sign-in that saving needs. */
+  walk: PersistedStore<Walk>;
+}

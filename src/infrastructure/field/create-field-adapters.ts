@@ -1,6 +1,29 @@
+import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import type { CoreAdapters } from '@/application/core/core-services';
 import type { FieldAdapters } from '@/application/field/field-services';
+import { createExpoBeeper } from './expo-beeper';
+import { createExpoLocationSource } from './expo-location-source';
+import { createExpoAccelerometer, createExpoCompass } from './expo-motion-sensors';
 
-export function createFieldAdapters(core: CoreAdapters): FieldAdapters {
-  return {};
+export function createFieldAdapters({
+  clock,
+  crashReporter,
+  createUuid,
+}: CoreAdapters): FieldAdapters {
+  const reportError = (error: unknown): void => crashReporter.reportError(error);
+  return {
+    location: createExpoLocationSource(clock),
+    compass: createExpoCompass(clock),
+    accelerometer: createExpoAccelerometer(clock),
+    beeper: createExpoBeeper(reportError),
+    vibration: { playPulse: () => void impactAsync(ImpactFeedbackStyle.Heavy).catch(reportError) },
+    keepAwake: {
+      acquireLock() {
+        const tag = createUuid();
+        activateKeepAwakeAsync(tag).catch(reportError);
+        return () => void deactivateKeepAwake(tag).catch(reportError);
+      },
+    },
+  };
 }

@@ -1,0 +1,76 @@
+import { MotionDetector } from './motion-detector';
+import { hasWalkingVelocity, PositionTrack, type Activity } from './position-track';
+import type { AccelerationSample, Fix, HeadingSample } from './sensor-samples';
+import type { PositionEstimate } from './signal-quality';
+
+/** One more consecutive rejection means that the position or the clock really did jump. */
+const MAX_REJECTED_FIX_COUNT = 2;
+
+/**
+ * Steadies GNSS fixes with the accelerometer and the compass, either of which may be missing.
+ * It is causal and reads no clock: pass samples in the order of their arrival.
+ */
+export class PositionFilter {
+  private readonly motionDetector = new MotionDetector();
+  private track: PositionTrack | null = null;
+  private headingDeg: number | null = null;
+  private facingDeg: number | null = null;
+  private rejectedFixCount = 0;
+
+  addAcceleration(sample: AccelerationSample): void {
+    this.motionDetector.addSample(sample);
+  }
+
+  /** A phone seldom points along the course, so only changes of heading turn a known course. */
+  addHeading({ headingDeg }: HeadingSample): void {
+    const turnDeg = headingDeg - (this.headingDeg ?? headingDeg);
+    this.facingDeg = this.facingDeg === null ? headingDeg : this.facingDeg + turnDeg;
+    this.headingDeg = headingDeg;
+  }
+
+  addFix(fix: Fix): void {
+    const { track } = this;
+    // The fixes of different receivers are in different frames, so they are never averaged.
+    if (track?.lastFix.receiver !== fix.receiver) {
+      this.startTrack(fix);
+      return;
+    }
+    if (fix.timestampMs === track.lastFix.timestampMs) {
+      return;
+    }
+
+    const activity = this.getActivity(fix.timestampMs);
+    track.predict(fix.timestampMs, activity);
+    if (fix.timestampMs < track.lastFix.timestampMs || track.isOutlier(fix)) {
+      this.rejectFix(fix);
+      return;
+    }
+    this.rejectedFixCount = 0;
+    track.correct(fix, activity);
+    if (hasWalkingVelocity(fix, activity.motion)) {
+      this.facingDeg = fix.courseDeg;
+    }
+  }
+
+  /** Advances the estimate to `timestampMs`. Returns null before the first fix. */
+  estimatePosition(timestampMs: number): PositionEstimate | null {
+    this.track?.predict(timestampMs, this.getActivity(timestampMs));
+    return this.track?.getEstimate(timestampMs) ?? null;
+  }
+
+  private getActivity(timestampMs: number): Activity {
+    return { motion: this.motionDetector.getMotion(timestampMs), facingDeg: this.facingDeg };
+  }
+
+  private rejectFix(fix: Fix): void {
+    this.rejectedFixCount += 1;
+    if (this.rejectedFixCount > MAX_REJECTED_FIX_COUNT) {
+      this.startTrack(fix);
+    }
+  }
+
+  private startTrack(fix: Fix): void {
+    this.track = new PositionTrack(fix);
+    this.rejectedFixCount = 0;
+  }
+}

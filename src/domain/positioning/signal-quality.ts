@@ -1,0 +1,19 @@
+import type { MeasuredPoint } from './sensor-samples';
+
+const WEAK_SIGNAL_ACCURACY_M = 15;
+const MAX_FIX_AGE_MS = 10_000;
+
+/** `weak`: the accuracy is worse than 15 m. `stale`: the newest fix is over 10 s old. */
+export type SignalQuality = 'good' | 'weak' | 'stale';
+
+/** The filtered position, with the accuracy that the receiver reported for its newest fix. */
+export interface PositionEstimate extends MeasuredPoint {
+  signal: SignalQuality;
+}
+
+export function classifySignal(accuracyM: number, fixAgeMs: number): SignalQuality {
+  if (fixAgeMs > MAX_FIX_AGE_MS) {
+    return 'stale';
+  }
+  return accuracyM > WEAK_SIGNAL_ACCURACY_M ? 'weak' : 'good';
+}
