@@ -1,3 +1,7 @@
-export function createFakePurchaseVerifier(...args: unknown[]): never {
-  return {} as never;
+import type { PurchaseVerifier } from '../../functions/src/billing/purchase-verifier';
+import { decodeFakePurchaseToken } from '../account/fake-purchase-token';
+
+/** Accepts the tokens of `FakeBilling` and refuses all others. */
+export function createFakePurchaseVerifier(): PurchaseVerifier {
+  return { verifyPurchase: async (purchaseToken) => decodeFakePurchaseToken(purchaseToken) };
 }

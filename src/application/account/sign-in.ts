@@ -1,0 +1,50 @@
+import {
+  requestSignInCodeEndpoint,
+  verifySignInCodeEndpoint,
+  type SignInGrant,
+} from '@/domain/api/account-endpoints';
+import { hasErrorCode } from '@/domain/errors/app-error';
+import type { AccountContext } from './account-services';
+import { GUEST_SESSION } from './session';
+
+/** Also resolves during the resend cooldown, when the previous code is still valid. */
+export async function requestSignInCode(
+  { api, preferences }: AccountContext,
+  email: string,
+): Promise<void> {
+  const { language } = preferences.getState();
+  try {
+    await api.callEndpoint(requestSignInCodeEndpoint, { email, language });
+  } catch (error) {
+    if (!hasErrorCode(error, 'sign-in-code-cooldown')) {
+      throw error;
+    }
+  }
+}
+
+/** The account's stored preferences replace those of the device, which may be another user's. */
+export async function startSession(
+  context: AccountContext,
+  { customToken, account, entitlement, preferences }: SignInGrant,
+): Promise<void> {
+  await context.authenticator.signIn(customToken);
+  if (preferences) {
+    await context.preferences.updateState(() => preferences);
+  }
+  await context.session.updateState((session) => ({ ...session, account, entitlement }));
+}
+
+export async function signInWithCode(
+  context: AccountContext,
+  email: string,
+  code: string,
+): Promise<void> {
+  const grant = await context.api.callEndpoint(verifySignInCodeEndpoint, { email, code });
+  await startSession(context, grant);
+}
+
+/** The account's keys and files stay on the device, so unsynced work is there at the next sign-in. */
+export async function signOut({ session, authenticator }: AccountContext): Promise<void> {
+  await session.updateState(({ pendingErasureUids }) => ({ ...GUEST_SESSION, pendingErasureUids }));
+  await authenticator.signOut();
+}

@@ -1,0 +1,79 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
+import { getActivePlan, type Entitlement } from '@/domain/billing/entitlement';
+import { AppError } from '@/domain/errors/app-error';
+import type { AccountContext } from './account-services';
+import type { Session } from './session';
+
+/** Ignores a response that arrives after `uid` has signed out. */
+function replaceEntitlement(session: Session, uid: string, entitlement: Entitlement): Session {
+  const isChanged = session.account?.uid === uid && !shallow(session.entitlement, entitlement);
+  return isChanged ? { ...session, entitlement } : session;
+}
+
+/** Has the server verify `purchaseToken`, and caches the entitlement that it wrote. */
+export async function submitPurchase(
+  { api, session }: AccountContext,
+  uid: string,
+  purchaseToken: string,
+): Promise<void> {
+  const entitlement = await api.callEndpoint(verifyPurchaseEndpoint, { purchaseToken }, { uid });
+  await session.updateState((state) => replaceEntitlement(state, uid, entitlement));
+}
+
+async function downloadEntitlement(
+  { accountDocuments, session }: AccountContext,
+  uid: string,
+): Promise<Entitlement> {
+  const entitlementBeforeRead = session.getState().entitlement;
+  const entitlement = await accountDocuments.readEntitlement(uid);
+  // The result of a purchase that was verified during the read is newer than the read.
+  await session.updateState((state) =>
+    state.entitlement === entitlementBeforeRead
+      ? replaceEntitlement(state, uid, entitlement)
+      : state,
+  );
+  return entitlement;
+}
+
+/** Picks up an operator grant, a renewal, a lapse, or a purchase whose verification had failed. */
+export async function refreshEntitlement(context: AccountContext, uid: string): Promise<void> {
+  const { planExpiresAt } = await downloadEntitlement(context, uid);
+  const purchase = await context.billing.getCurrentPurchase();
+  if (purchase && purchase.expiresAt !== planExpiresAt) {
+    await submitPurchase(context, uid, purchase.purchaseToken);
+  }
+}
+
+function hasPaidPlan({ session, clock }: AccountContext): boolean {
+  return getActivePlan(session.getState().entitlement, clock.now()) === 'pro';
+}
+
+/** Reads the entitlement first, so that an account that already has the plan is not charged. */
+export async function purchaseSubscription(
+  context: AccountContext,
+  uid: string,
+  offeringId: string,
+): Promise<void> {
+  await downloadEntitlement(context, uid);
+  if (hasPaidPlan(context)) {
+    return;
+  }
+  const purchase = await context.billing.purchaseOffering(offeringId);
+  if (purchase) {
+    await submitPurchase(context, uid, purchase.purchaseToken);
+  }
+}
+
+/** Rejects with `purchase-not-found` when neither the account nor the store has an active plan. */
+export async function restoreSubscription(context: AccountContext, uid: string): Promise<void> {
+  const purchase = await context.billing.restorePurchase();
+  if (purchase) {
+    await submitPurchase(context, uid, purchase.purchaseToken);
+  } else {
+    await downloadEntitlement(context, uid);
+  }
+  if (!hasPaidPlan(context)) {
+    throw new AppError('purchase-not-found', 'the store account has no active purchase');
+  }
+}
