@@ -2,6 +2,7 @@ import { FieldValue, type Query } from 'firebase-admin/firestore';
 import type { ServerContext } from '../server-context';
 import {
   eraseLink,
+  getLinkCollection,
   getPhotoCollection,
   queryAccountLinks,
   queryProjectLinks,
@@ -37,9 +38,9 @@ export async function removePublishedPhoto(
 ): Promise<void> {
   await firestore.runTransaction(async (transaction) => {
     const { docs } = await transaction.get(
-      queryAccountLinks(firestore, uid).where('photoIds', 'array-contains', photoId),
+      getLinkCollection(firestore).where('photoIds', 'array-contains', photoId),
     );
-    for (const { ref } of docs) {
+    for (const { ref } of docs.filter((link) => link.data().uid === uid)) {
       transaction.update(ref, { photoIds: FieldValue.arrayRemove(photoId) });
       transaction.delete(getPhotoCollection(ref).doc(photoId));
     }

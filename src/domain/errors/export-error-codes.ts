@@ -1,1 +1,13 @@
-export const EXPORT_ERROR_STATUSES = {} as const;
+export const EXPORT_ERROR_STATUSES = {
+  'export-grid-missing': 400,
+  'export-print-failed': 400,
+  'export-image-failed': 400,
+  'export-photo-unreadable': 400,
+  'report-empty': 400,
+  'link-limit-reached': 409,
+  'link-incomplete': 409,
+  'email-report-limit-reached': 429,
+  'email-report-in-progress': 409,
+  'email-report-too-large': 413,
+  'email-report-failed': 502,
+} as const;

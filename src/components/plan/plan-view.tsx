@@ -1,0 +1,117 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import { measureDrawing, type DrawingGeometry } from '@/domain/drawing/measure-drawing';
+import { computeBoundary } from '@/domain/geometry/boundary';
+import type { LatLon } from '@/domain/geometry/geometry-types';
+import type { Outline } from '@/domain/parcel/parcel';
+import { drawPlan } from '@/domain/plan/draw-plan';
+import { createFittedFrame } from '@/domain/plan/plan-frame';
+import { getDrawingGeometryType, type PlanShape } from '@/domain/plan/plan-shape';
+import { useTheme } from '@/ui/theme';
+import { PLAN_EDGE_COLOR, RADII } from '@/ui/tokens';
+import { PlanSvg } from './plan-svg';
+
+type Decoration = Pick<PlanShape, 'label' | 'isHighlighted'>;
+
+interface PlanViewProps {
+  /** Edged red. A `Parcel` is an `Outline`. */
+  parcels?: readonly (Outline & Decoration)[];
+  /** Saved drawings or drafts, dashed blue. A highlighted shape is filled green. */
+  drawings?: readonly (DrawingGeometry & Decoration)[];
+  /** In points. The plan takes the width of its parent. */
+  height?: number;
+  /** Makes the plan a square of `height` without scale bar and north arrow, for a list row. */
+  isThumbnail?: boolean;
+  /** Shows the number, or the name, of each corner that has room for it. */
+  hasCornerLabels?: boolean;
+  /** Drawn thick and green. Takes a `Side`. */
+  highlightedSide?: { from: LatLon; to: LatLon };
+}
+
+const DEFAULT_HEIGHT = 220;
+/** The width that is drawn until the first layout. */
+const INITIAL_WIDTH = 350;
+const MARGIN = 30;
+const THUMBNAIL_MARGIN = 6;
+const FONT_SIZE = 11;
+
+function createParcelShape({ label, isHighlighted, ...outline }: Outline & Decoration): PlanShape {
+  const boundary = computeBoundary(outline);
+  return { kind: 'parcel', geometryType: 'polygon', boundary, label, isHighlighted };
+}
+
+function createDrawingShape(drawing: DrawingGeometry & Decoration): PlanShape {
+  const measurement = measureDrawing(drawing, null);
+  return {
+    kind: 'drawing',
+    geometryType: getDrawingGeometryType(measurement),
+    boundary: measurement.boundary,
+    label: drawing.label,
+    isHighlighted: drawing.isHighlighted,
+  };
+}
+
+/** A north-up plan in the colours of the theme. Without a corner to show, it is an empty tile. */
+export function PlanView({
+  parcels,
+  drawings,
+  height = DEFAULT_HEIGHT,
+  isThumbnail = false,
+  hasCornerLabels,
+  highlightedSide,
+}: PlanViewProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors, isDark } = useTheme();
+  const { lengthUnit } = usePreferences();
+  const { formatLength } = useFormatters();
+  const [measuredWidth, setMeasuredWidth] = useState(INITIAL_WIDTH);
+
+  const shapes = [
+    ...(parcels ?? []).map(createParcelShape),
+    ...(drawings ?? []).filter(({ points }) => points.length > 0).map(createDrawingShape),
+  ];
+  const size = isThumbnail
+    ? { width: height, height, margin: THUMBNAIL_MARGIN }
+    : { width: measuredWidth, height, margin: MARGIN };
+  const plan =
+    shapes.length > 0 &&
+    drawPlan({
+      frame: createFittedFrame(shapes, size),
+      shapes,
+      hasCornerLabels,
+      highlightedSide,
+      marginalia: isThumbnail
+        ? undefined
+        : { northLabel: t('plan.north'), lengthUnit, formatLength },
+      style: {
+        fontSize: FONT_SIZE,
+        backgroundColor: colors.surfaceSunken,
+        textColor: colors.text,
+        parcelColor: isDark ? colors.danger : PLAN_EDGE_COLOR,
+        drawingColor: colors.info,
+        highlightColor: colors.success,
+      },
+    });
+
+  return (
+    <View
+      accessible={!isThumbnail}
+      aria-hidden={isThumbnail}
+      role="img"
+      aria-label={t('plan.title')}
+      // A screen below the top of the stack reports a width of 0.
+      onLayout={({ nativeEvent }) => setMeasuredWidth(nativeEvent.layout.width || INITIAL_WIDTH)}
+      style={[
+        styles.frame,
+        { height, backgroundColor: colors.surfaceSunken },
+        isThumbnail && { width: height, borderRadius: RADII.input },
+      ]}
+    >
+      {plan && <PlanSvg plan={plan} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { borderRadius: RADII.button, overflow: 'hidden' } });

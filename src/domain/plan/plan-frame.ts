@@ -1,0 +1,118 @@
+import { computeBoundingBox } from '../geometry/bounding-box';
+import type { GridPoint, LatLon, Position } from '../geometry/geometry-types';
+import { createMercatorPlane, type PlacedTile } from './mercator-plane';
+import type { PlanSize } from './plan';
+import type { PlanShape } from './plan-shape';
+
+export type PlanPoint = LatLon & { gridPoint?: GridPoint | null };
+
+/** Maps the ground onto a plan, north up, with the shapes in its centre. */
+export interface PlanFrame extends PlanSize {
+  metresPerUnit: number;
+  projectPoint(point: PlanPoint): Position;
+}
+
+export interface FittedFrame extends PlanFrame {
+  /** The imagery tiles that cover the frame, in plan units. */
+  tiles: PlacedTile[];
+}
+
+export interface ScaledFrame extends PlanFrame {
+  /** 1250 for a scale of 1:1250, when one plan unit is printed as one point. */
+  scaleDenominator: number;
+  north: 'grid' | 'true';
+}
+
+export interface FrameSize extends PlanSize {
+  /** The least distance from a shape to the edge, which leaves room for labels. */
+  margin: number;
+}
+
+const PAPER_METRES_PER_POINT = 0.0254 / 72;
+/** The ground that a fitted plan of a single point shows. */
+const MIN_EXTENT_M = 10;
+
+/** 1:100, 1:200, 1:500 and 1:1250, then 1:2500, 1:5000 and 1:10000 times each power of ten. */
+const STANDARD_SCALES = [100, 200, 500, 1250].concat(
+  [1, 10, 100, 1e3, 1e4, 1e5].flatMap((factor) => [2500 * factor, 5000 * factor, 10_000 * factor]),
+);
+
+/** The largest standard scale whose denominator is at least `minDenominator`. */
+export function selectStandardScale(minDenominator: number): number {
+  return STANDARD_SCALES.find((scale) => scale >= minDenominator) ?? Math.ceil(minDenominator);
+}
+
+interface PlaneFit {
+  center: Position;
+  minMetresPerUnit: number;
+}
+
+/** `positions` are metres east and south. */
+function fitPositions(positions: Position[], { width, height, margin }: FrameSize): PlaneFit {
+  const [left, top, right, bottom] = computeBoundingBox(positions);
+  return {
+    center: [(left + right) / 2, (top + bottom) / 2],
+    minMetresPerUnit: Math.max(
+      Math.max(right - left, MIN_EXTENT_M) / (width - 2 * margin),
+      (bottom - top) / (height - 2 * margin),
+    ),
+  };
+}
+
+function createFrame(
+  projectToPlane: (point: PlanPoint) => Position,
+  center: Position,
+  metresPerUnit: number,
+  { width, height }: PlanSize,
+): PlanFrame {
+  return {
+    width,
+    height,
+    metresPerUnit,
+    projectPoint: (point) => {
+      const position = projectToPlane(point);
+      return [
+        width / 2 + (position[0] - center[0]) / metresPerUnit,
+        height / 2 + (position[1] - center[1]) / metresPerUnit,
+      ];
+    },
+  };
+}
+
+function listCorners(shapes: readonly PlanShape[]): PlanPoint[] {
+  return shapes.flatMap((shape) => shape.boundary.corners);
+}
+
+/** Shows `shapes` as large as `size` allows, with true north up. They must have a corner. */
+export function createFittedFrame(shapes: readonly PlanShape[], size: FrameSize): FittedFrame {
+  const corners = listCorners(shapes);
+  const plane = createMercatorPlane(corners);
+  const { center, minMetresPerUnit } = fitPositions(corners.map(plane.projectPoint), size);
+  return {
+    ...createFrame(plane.projectPoint, center, minMetresPerUnit, size),
+    tiles: plane.listTiles(center, minMetresPerUnit, size),
+  };
+}
+
+function projectToGrid({ gridPoint }: PlanPoint): Position {
+  if (!gridPoint) {
+    throw new Error('a frame with north=grid cannot project a point without gridPoint');
+  }
+  return [gridPoint.easting, -gridPoint.northing];
+}
+
+/** Shows `shapes` at the largest standard scale that fits, in their grid if they share one. */
+export function createScaledFrame(shapes: readonly PlanShape[], size: FrameSize): ScaledFrame {
+  const corners = listCorners(shapes);
+  const { epsgCode } = shapes[0].boundary;
+  const hasOneGrid =
+    epsgCode !== null && shapes.every((shape) => shape.boundary.epsgCode === epsgCode);
+  const projectToPlane = hasOneGrid ? projectToGrid : createMercatorPlane(corners).projectPoint;
+  const { center, minMetresPerUnit } = fitPositions(corners.map(projectToPlane), size);
+  const scaleDenominator = selectStandardScale(minMetresPerUnit / PAPER_METRES_PER_POINT);
+  return {
+    ...createFrame(projectToPlane, center, scaleDenominator * PAPER_METRES_PER_POINT, size),
+    scaleDenominator,
+    north: hasOneGrid ? 'grid' : 'true',
+  };
+}
