@@ -24,9 +24,11 @@ const CONTINENTAL_DEFINITIONS: Partial<Record<number, string>> = {
 };
 const WORLD_BOUNDING_BOX: BoundingBox = [-180, -90, 180, 90];
 
-/** Computed coordinates are rounded to 1e-9° (0.1 mm) and 1 mm, which halves their stored size. */
+/** Both resolve 0.1 mm, the precision at which outlines are stored. */
 const STEPS_PER_DEGREE = 1e9;
-const STEPS_PER_METRE = 1e3;
+const STEPS_PER_METRE = 1e4;
+/** Coarser, so that conversion noise cannot decide which of two level corners is numbered first. */
+const STEPS_PER_CONVERTED_METRE = 1e3;
 
 export function isGeographicCrs(epsgCode: number): boolean {
   return GEOGRAPHIC_EPSG_CODES.includes(epsgCode);
@@ -67,6 +69,16 @@ function convertGeometry(
   );
 }
 
+function normalizeGeometry({ geometry, sourceEpsgCode }: SourceOutline): MultiPolygon {
+  const parts = geometry.coordinates;
+  if (parts.length === 0 || parts.some((rings) => rings.length === 0)) {
+    throw new AppError('outline-invalid', 'geometry must have an exterior ring in every part');
+  }
+  const stepsPerUnit = isGeographicCrs(sourceEpsgCode) ? STEPS_PER_DEGREE : STEPS_PER_METRE;
+  const roundedGeometry = convertGeometry(geometry, (position) => position, stepsPerUnit);
+  return mapRings(roundedGeometry, normalizeRing);
+}
+
 async function convertToDegrees(
   { countryCode, geometry, sourceEpsgCode }: SourceOutline,
   readGridFile: ReadGridFile,
@@ -92,11 +104,7 @@ export async function createOutline(
   readGridFile: ReadGridFile,
 ): Promise<Outline> {
   const { countryCode, sourceEpsgCode } = source;
-  const parts = source.geometry.coordinates;
-  if (parts.length === 0 || parts.some((rings) => rings.length === 0)) {
-    throw new AppError('outline-invalid', 'geometry must have an exterior ring in every part');
-  }
-  const sourceGeometry = mapRings(source.geometry, normalizeRing);
+  const sourceGeometry = normalizeGeometry(source);
   const geometry = mapRings(
     await convertToDegrees({ countryCode, sourceEpsgCode, geometry: sourceGeometry }, readGridFile),
     validateDegrees,
@@ -112,7 +120,7 @@ export async function createOutline(
   }
   const converter = await loadGridConverter(countryCode, localGrid.epsgCode, readGridFile);
   const nationalGeometry = convertWithinGrid(() =>
-    convertGeometry(geometry, converter.projectPosition, STEPS_PER_METRE),
+    convertGeometry(geometry, converter.projectPosition, STEPS_PER_CONVERTED_METRE),
   );
   return { geometry, nationalGeometry, epsgCode: nationalGeometry && localGrid.epsgCode };
 }

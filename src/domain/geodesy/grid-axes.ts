@@ -63,3 +63,17 @@ export function getAxisValue(point: GridPoint, axis: GridAxis): number {
   const isNegated = axis.direction === 'west' || axis.direction === 'south';
   return isNegated ? -point[axis.coordinate] : point[axis.coordinate];
 }
+
+/** Countries whose plans follow the geodetic convention: X along the meridian, Y across it. */
+// prettier-ignore
+const X_NORTH_COUNTRIES: readonly CountryCode[] = [
+  'CH', 'CZ', 'EE', 'FI', 'HR', 'LT', 'LU', 'LV', 'NO', 'PL', 'RO', 'SI', 'SK',
+];
+
+/** The coordinate that a value labelled X or Y is in the country's convention. */
+export function getCartesianCoordinate(
+  letter: 'x' | 'y',
+  countryCode: CountryCode,
+): keyof GridPoint {
+  return (letter === 'x') === X_NORTH_COUNTRIES.includes(countryCode) ? 'northing' : 'easting';
+}
