@@ -1,0 +1,51 @@
+import { describe, expect, it } from 'vitest';
+import { getGrid } from '@/domain/geodesy/grids';
+import { parseAngleField, parseGridField } from '@/domain/geodesy/parse-coordinate-fields';
+import { parseDecimal } from '@/domain/geodesy/parse-decimal';
+
+describe('parseDecimal', () => {
+  it.each([
+    ['1.5', 1.5],
+    [' -1,5 ', -1.5],
+    ['1,234', 1.234],
+    ['1,234.5', 1234.5],
+    ['1.234.567,8', 1_234_567.8],
+    ['1\u00a0234,5', 1234.5],
+  ])('reads %j', (text, expectedValue) => {
+    expect(parseDecimal(text)).toBe(expectedValue);
+  });
+
+  it.each(['', '-', '1e3', '0x10', '12abc', '1,23,4', '1.234.5', '9'.repeat(400)])(
+    'rejects %j',
+    (text) => {
+      expect(parseDecimal(text)).toBeNull();
+    },
+  );
+});
+
+describe('parseAngleField', () => {
+  it('accepts a value whose fraction is still being typed', () => {
+    expect(parseAngleField('51.', 'lat')).toEqual({ kind: 'valid', value: 51 });
+  });
+
+  it('applies the range of its axis', () => {
+    expect(parseAngleField('120', 'lon').kind).toBe('valid');
+    expect(parseAngleField('120', 'lat').reason).toBe('latitude-out-of-range');
+  });
+
+  it('rejects the hemisphere of the other axis', () => {
+    expect(parseAngleField('0.12 W', 'lat').reason).toBe('conflicting-directions');
+  });
+});
+
+describe('parseGridField', () => {
+  const czechGrid = getGrid('CZ', 5514);
+
+  it.each(['742905,53', '-742905.53'])('stores the Czech Y %s as a negative easting', (text) => {
+    expect(parseGridField(text, czechGrid, czechGrid.axes[0]).value).toBe(-742_905.53);
+  });
+
+  it('rejects a value outside the bounds of its axis', () => {
+    expect(parseGridField('1043051', czechGrid, czechGrid.axes[0]).reason).toBe('outside-grid');
+  });
+});
