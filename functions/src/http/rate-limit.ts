@@ -1,6 +1,12 @@
 import { createHash } from 'node:crypto';
 import { millisecondsInSecond } from 'date-fns/constants';
-import { FieldValue, Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
+import {
+  FieldValue,
+  Timestamp,
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase-admin/firestore';
 import ipaddr from 'ipaddr.js';
 import { LRUCache } from 'lru-cache';
 import type { Clock } from '@/domain/clock';
@@ -54,6 +60,14 @@ function incrementCounter(counter: Counter | undefined, limit: RateLimit, now: n
   return { ...counter, count: counter.count + 1 };
 }
 
+function getCounterReference(
+  firestore: Firestore,
+  { limit, key }: RateLimitUse,
+): DocumentReference {
+  const counterId = createHash('sha256').update(`${limit.name}/${key}`).digest('hex');
+  return firestore.collection('rateLimits').doc(counterId);
+}
+
 function readCounter(snapshot: DocumentSnapshot): Counter | undefined {
   const stored = snapshot.data();
   return stored && { count: stored.count, expiresAt: stored.expiresAt.toMillis() };
@@ -67,11 +81,7 @@ export async function consumeRateLimits(
   { firestore, clock }: Pick<ServerContext, 'firestore' | 'clock'>,
   uses: readonly RateLimitUse[],
 ): Promise<{ refund(): Promise<void> }> {
-  const references = uses.map(({ limit, key }) =>
-    firestore
-      .collection('rateLimits')
-      .doc(createHash('sha256').update(`${limit.name}/${key}`).digest('hex')),
-  );
+  const references = uses.map((use) => getCounterReference(firestore, use));
   await firestore.runTransaction(async (transaction) => {
     const snapshots = await transaction.getAll(...references);
     snapshots.forEach((snapshot, index) => {
@@ -89,6 +99,13 @@ export async function consumeRateLimits(
       );
     },
   };
+}
+
+export async function resetRateLimit(
+  { firestore }: Pick<ServerContext, 'firestore'>,
+  use: RateLimitUse,
+): Promise<void> {
+  await getCounterReference(firestore, use).delete();
 }
 
 /**

@@ -1,0 +1,83 @@
+import type { SignInGrant } from '@/domain/api/account-endpoints';
+import { AppError } from '@/domain/errors/app-error';
+import type { Language } from '@/domain/language';
+import { preferencesSchema } from '@/domain/preferences';
+import { readEntitlement } from '../billing/entitlements';
+import { consumeRateLimits, getIpAddressKey, resetRateLimit } from '../http/rate-limit';
+import type { Mailer } from '../mail/mailer';
+import type { ServerContext } from '../server-context';
+import { findOrCreateUser } from './auth-users';
+import { eraseAccount } from './delete-account';
+import { isAccountDeleted } from './deletion-tombstones';
+import { generateSignInCode, type SignInCodeStore } from './sign-in-codes';
+import {
+  CODE_ATTEMPTS_PER_IP,
+  CODE_REQUESTS_PER_IP,
+  RESEND_COOLDOWN,
+  SENDS_PER_ADDRESS,
+  SENDS_PER_ADDRESS_AND_IP,
+} from './sign-in-limits';
+import { createSignInMail } from './sign-in-mail';
+import { getUserReference } from './user-reference';
+
+type SignInContext = ServerContext & { mailer: Mailer; signInCodes: SignInCodeStore };
+
+/** Reads no account data, so the response is the same for known and unknown addresses. */
+export async function sendSignInCode(
+  context: SignInContext,
+  { email, language }: { email: string; language: Language },
+  ipAddress: string,
+): Promise<void> {
+  const ipKey = getIpAddressKey(ipAddress);
+  const addressKey = context.signInCodes.getAddressKey(email);
+  await consumeRateLimits(context, [{ limit: CODE_REQUESTS_PER_IP, key: ipKey }]);
+  const sendCounts = await consumeRateLimits(context, [
+    { limit: RESEND_COOLDOWN, key: addressKey },
+    { limit: SENDS_PER_ADDRESS_AND_IP, key: `${addressKey}/${ipKey}` },
+    { limit: SENDS_PER_ADDRESS, key: addressKey },
+  ]);
+  const code = generateSignInCode();
+  try {
+    await context.mailer.sendMail(createSignInMail(email, code, language));
+  } catch (error) {
+    await sendCounts.refund();
+    throw error;
+  }
+  // Stored last: a refunded send must not give its caller a new code to guess.
+  await context.signInCodes.storeCode(email, code);
+}
+
+async function resolveUid(context: ServerContext, email: string): Promise<string> {
+  const { uid, disabled } = await findOrCreateUser(context.auth, email);
+  if (disabled) {
+    throw new AppError('account-disabled', 'the user of this email is disabled');
+  }
+  if (!(await isAccountDeleted(context.firestore, uid))) {
+    return uid;
+  }
+  // An interrupted deletion left the user behind. The address gets a new, empty account.
+  await eraseAccount(context, uid);
+  return (await findOrCreateUser(context.auth, email)).uid;
+}
+
+export async function redeemSignInCode(
+  context: SignInContext,
+  { email, code }: { email: string; code: string },
+  ipAddress: string,
+): Promise<SignInGrant> {
+  const { auth, firestore, signInCodes } = context;
+  await consumeRateLimits(context, [
+    { limit: CODE_ATTEMPTS_PER_IP, key: getIpAddressKey(ipAddress) },
+  ]);
+  await signInCodes.consumeCode(email, code);
+  await resetRateLimit(context, { limit: RESEND_COOLDOWN, key: signInCodes.getAddressKey(email) });
+
+  const uid = await resolveUid(context, email);
+  const [customToken, entitlement, profile] = await Promise.all([
+    auth.createCustomToken(uid),
+    readEntitlement(context, uid),
+    getUserReference(firestore, uid).get(),
+  ]);
+  const preferences = preferencesSchema.safeParse(profile.data()).data ?? null;
+  return { customToken, account: { uid, email }, entitlement, preferences };
+}

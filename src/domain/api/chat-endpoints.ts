@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { chatBodySchema, threadMessageSchema } from '../chat/chat-message';
+import { languageSchema } from '../language';
+import { defineEndpoint } from './endpoint';
+
+/** Idempotent: a repeated `id` stores nothing. */
+export const sendChatMessageEndpoint = defineEndpoint({
+  path: '/chat/send',
+  access: 'account',
+  requestSchema: z.strictObject({ id: z.uuid(), body: chatBodySchema, language: languageSchema }),
+  responseSchema: z.object({}),
+});
+
+export const listChatMessagesEndpoint = defineEndpoint({
+  path: '/chat/list',
+  access: 'account',
+  requestSchema: z.object({ cursor: z.int().nonnegative() }),
+  responseSchema: z.object({ messages: z.array(threadMessageSchema), hasMore: z.boolean() }),
+});
