@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/not-found-screen';
+export { OnboardingScreen as default } from '@/components/account/onboarding-screen';

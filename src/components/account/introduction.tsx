@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+
+interface IntroductionProps {
+  title: string;
+  message: string;
+}
+
+export function Introduction({ title, message }: IntroductionProps): ReactElement {
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="page">
+        {title}
+      </Text>
+      <Text color="textSecondary">{message}</Text>
+    </Column>
+  );
+}

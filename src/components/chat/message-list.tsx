@@ -1,0 +1,48 @@
+import { FlashList } from '@shopify/flash-list';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useChatMessages, useMarkThreadRead } from '@/application/chat/use-support-thread';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
+import { LoadingState } from '@/ui/loading-state';
+import { SPACING } from '@/ui/tokens';
+import { MessageBubble } from './message-bubble';
+
+/** Opens at the newest message, and follows new ones within one viewport of the end. */
+const CHAT_SCROLL_BEHAVIOUR = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 1 };
+
+export function MessageList({ uid }: { uid: string }): ReactElement {
+  const { t } = useTranslation();
+  const { data: messages, error, refetch } = useChatMessages();
+  useMarkThreadRead(uid);
+
+  if (error) {
+    return <ErrorState error={error} onRetry={refetch} />;
+  }
+  if (!messages) {
+    return <LoadingState />;
+  }
+  if (messages.length === 0) {
+    return (
+      <EmptyState
+        glyph={MessageCircle}
+        title={t('support.emptyTitle')}
+        message={t('support.emptyMessage')}
+      />
+    );
+  }
+  return (
+    <FlashList
+      data={messages}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <MessageBubble message={item} />}
+      maintainVisibleContentPosition={CHAT_SCROLL_BEHAVIOUR}
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.lg } });
