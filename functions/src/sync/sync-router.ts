@@ -1,6 +1,42 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
+import { syncEndpoint } from '@/domain/api/sync-endpoints';
+import type { SyncRecord } from '@/domain/sync/records';
 import type { Dependencies } from '../dependencies';
+import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
+import { registerEndpoint } from '../http/register-endpoint';
+import { removeProjectLinks, removePublishedPhoto } from '../links/remove-published-content';
+import type { ServerContext } from '../server-context';
+import { pullChanges } from './pull-changes';
+import { pushChanges } from './push-changes';
+
+const SYNC_RATE_LIMIT: RateLimit = { name: 'sync', maxCount: 600, windowMs: millisecondsInMinute };
+
+async function unpublishRecord(
+  context: ServerContext,
+  uid: string,
+  record: SyncRecord,
+): Promise<void> {
+  if (record.type === 'project') {
+    await removeProjectLinks(context, uid, record.id);
+  } else if (record.type === 'attachment' && record.attachmentType === 'photo') {
+    await removePublishedPhoto(context, uid, record.id);
+  }
+}
 
 export function createSyncRouter(dependencies: Dependencies): Router {
-  return Router();
+  const router = Router();
+  const countRequest = createMemoryRateLimiter(dependencies.clock, SYNC_RATE_LIMIT);
+
+  registerEndpoint(router, dependencies, syncEndpoint, async (request, { account: { uid } }) => {
+    countRequest(uid);
+    const { refusals, deletedRecords } = await pushChanges(dependencies, uid, request);
+    // A failure here fails the request, so the device sends the deletion again.
+    for (const record of deletedRecords) {
+      await unpublishRecord(dependencies, uid, record);
+    }
+    return { refusals, ...(await pullChanges(dependencies, uid, request)) };
+  });
+
+  return router;
 }

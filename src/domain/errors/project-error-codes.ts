@@ -2,6 +2,7 @@ export const PROJECT_ERROR_STATUSES = {
   'project-limit-reached': 402,
   'parcel-limit-reached': 409,
   'parcel-already-saved': 409,
+  'same-project': 409,
   'project-not-found': 404,
   'item-not-found': 404,
   'item-too-large': 413,

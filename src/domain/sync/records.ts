@@ -41,7 +41,7 @@ export const recordSchema = z.discriminatedUnion('type', [
 export type SyncRecord = z.infer<typeof recordSchema>;
 
 export type RecordType = SyncRecord['type'];
-export type RecordOf<Type extends RecordType> = Extract<SyncRecord, { type: Type }>;
+export type RecordOf<Type extends RecordType> = SyncRecord & { type: Type };
 export type GeometryRecord = RecordOf<'parcel' | 'drawing'>;
 
 export const ITEM_TYPES = ['parcel', 'drawing', 'note', 'attachment', 'corner-record'] as const;
@@ -53,4 +53,9 @@ export function hasGeometry(record: SyncRecord): record is GeometryRecord {
 
 export function isActive({ deletedAt }: Pick<SyncRecord, 'deletedAt'>): boolean {
   return deletedAt === null;
+}
+
+/** Gives the same order on every device and on the server. */
+export function compareByCreation(first: SyncRecord, second: SyncRecord): number {
+  return first.createdAt - second.createdAt || (first.id < second.id ? -1 : 1);
 }

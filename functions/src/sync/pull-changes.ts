@@ -1,0 +1,58 @@
+import type { PulledChange, SyncRequest, SyncResponse } from '@/domain/api/sync-endpoints';
+import { LIMITS } from '@/domain/limits';
+import { MAX_PAGE_BYTES } from '@/domain/sync/page-size';
+import { hasGeometry } from '@/domain/sync/records';
+import type { ServerContext } from '../server-context';
+import { getRecordCollection, HEADER_FIELDS, type RecordHeader } from './record-documents';
+
+type PulledPage = Omit<SyncResponse, 'refusals'>;
+
+function selectPage(headers: (RecordHeader & { id: string })[]): PulledChange[] {
+  const changes: PulledChange[] = [];
+  let pageBytes = 0;
+  for (const header of headers.slice(0, LIMITS.syncRecordCount)) {
+    pageBytes += header.record ? header.sizeBytes : 0;
+    if (pageBytes > MAX_PAGE_BYTES) {
+      break;
+    }
+    changes.push({ id: header.id, sequenceNumber: header.sequenceNumber, record: header.record });
+  }
+  return changes;
+}
+
+/** Reads the page after `request.cursor`. Only geometry that goes into the response is loaded. */
+export function pullChanges(
+  { firestore }: ServerContext,
+  uid: string,
+  request: SyncRequest,
+): Promise<PulledPage> {
+  const collection = getRecordCollection(firestore, uid);
+  const pushedMutationIds = new Set(request.changes.map(({ record }) => record.mutationId));
+  const headerQuery = collection
+    .where('sequenceNumber', '>', request.cursor)
+    .orderBy('sequenceNumber')
+    .limit(LIMITS.syncRecordCount + 1)
+    .select(...HEADER_FIELDS);
+
+  return firestore.runTransaction(
+    async (transaction) => {
+      async function attachGeometry(change: PulledChange): Promise<PulledChange> {
+        const { id, record } = change;
+        if (!record || !hasGeometry(record) || pushedMutationIds.has(record.mutationId)) {
+          return change;
+        }
+        const geometry: Buffer = (await transaction.get(collection.doc(id))).get('geometry');
+        return { ...change, geometry: geometry.toString('base64') };
+      }
+
+      const { docs } = await transaction.get(headerQuery);
+      const page = selectPage(docs.map((doc) => ({ ...(doc.data() as RecordHeader), id: doc.id })));
+      return {
+        changes: await Promise.all(page.map(attachGeometry)),
+        cursor: page.at(-1)?.sequenceNumber ?? request.cursor,
+        hasMore: page.length < docs.length,
+      };
+    },
+    { readOnly: true },
+  );
+}

@@ -1,0 +1,41 @@
+import type { PushedChange } from '../api/sync-endpoints';
+import type { PendingEntry } from './record-entry';
+import { compareByCreation, isActive } from './records';
+
+/** Deletions come first because they make room under a limit, and a new project precedes its items. */
+const PUSH_STAGES = ['item-of-deleted-project', 'deletion', 'project', 'item'] as const;
+
+function getPushStage({
+  record,
+  precedesProjectDeletion,
+}: PushedChange): (typeof PUSH_STAGES)[number] {
+  if (precedesProjectDeletion) {
+    return 'item-of-deleted-project';
+  }
+  if (!isActive(record)) {
+    return 'deletion';
+  }
+  return record.type === 'project' ? 'project' : 'item';
+}
+
+function compareByPushOrder(first: PushedChange, second: PushedChange): number {
+  return (
+    PUSH_STAGES.indexOf(getPushStage(first)) - PUSH_STAGES.indexOf(getPushStage(second)) ||
+    compareByCreation(first.record, second.record)
+  );
+}
+
+/** Converts all pending entries to changes without geometry, in the order in which to push them. */
+export function orderChanges(entries: PendingEntry[]): PushedChange[] {
+  const deletedIds = new Set(
+    entries.filter(({ record }) => !isActive(record)).map(({ record }) => record.id),
+  );
+  return entries
+    .map(({ record, pending: { branchId, baseMutationId } }) => ({
+      record,
+      branchId,
+      baseMutationId,
+      precedesProjectDeletion: record.type !== 'project' && deletedIds.has(record.projectId),
+    }))
+    .sort(compareByPushOrder);
+}
