@@ -1,6 +1,9 @@
-import type { CoreAdapters } from '@/application/core/core-services';
 import type { ProjectAdapters } from '@/application/project/project-services';
+import { createProjectAdapters } from '@/infrastructure/project/create-project-adapters';
+import { MemoryMediaStore } from './memory-media-store';
 
-export async function createDevProjectAdapters(core: CoreAdapters): Promise<ProjectAdapters> {
-  return {};
+export const devMediaStore = new MemoryMediaStore();
+
+export function createDevProjectAdapters(): ProjectAdapters {
+  return { ...createProjectAdapters(), mediaStore: devMediaStore };
 }

@@ -1,8 +1,98 @@
+import type { AccountServices } from '@/application/account/account-services';
 import type { CoreServices } from '@/application/core/core-services';
-import type { ProjectAdapters, ProjectServices } from '@/application/project/project-services';
+import { addPhotos, recoverPhotos } from '@/application/project/add-attachments';
+import type { TransferRepository } from '@/application/project/media-queue';
+import { createProjectPrompt } from '@/application/project/project-prompt';
+import type {
+  ProjectAdapters,
+  ProjectServices,
+  RecordChange,
+} from '@/application/project/project-services';
+import { refetchProjectQueries } from '@/application/project/project-queries';
+import { createSyncWorkers } from '@/application/sync/create-sync-workers';
+import type { RecordStore } from '@/database/records/record-store';
+import { createRecordStoreRegistry } from '@/database/records/record-store-registry';
+import { createRepositories } from '@/database/repositories/create-repositories';
+import { createSyncRepository } from '@/database/repositories/sync-repository';
+import { createTransferRepository } from '@/database/repositories/transfer-repository';
+import { canUseFeature } from '@/domain/billing/entitlement';
+import { LIMITS } from '@/domain/limits';
 
-export async function createProjectServices(
-  base: CoreServices & ProjectAdapters,
-): Promise<ProjectServices> {
-  return {};
+type BaseServices = CoreServices &
+  ProjectAdapters &
+  Pick<AccountServices, 'session' | 'accountErasureHandlers'>;
+
+/** The namespace that a guest reads. It stays empty, because a guest's project limit is 0. */
+const GUEST_UID = 'guest';
+
+function getProjectLimit({ session, clock }: BaseServices): number {
+  const { account, entitlement } = session.getState();
+  if (!account) {
+    return 0;
+  }
+  const isUnlimited = canUseFeature(entitlement, 'unlimited-projects', clock.now());
+  return isUnlimited ? Infinity : LIMITS.freeProjectCount;
+}
+
+export async function createProjectServices(base: BaseServices): Promise<ProjectServices> {
+  const { session, appState, mediaStore, crashReporter, shutdownSignal } = base;
+  const changeListeners = new Set<(changes: RecordChange[]) => void>();
+  const getUid = (): string => session.getState().account?.uid ?? GUEST_UID;
+  const refetchQueries = (): void => void refetchProjectQueries(base.queryClient);
+
+  const openStore = createRecordStoreRegistry(base, (uid) => ({
+    onCorruption: refetchQueries,
+    onChange: (changes) => {
+      if (uid === getUid()) {
+        refetchQueries();
+        changeListeners.forEach((listener) => listener(changes));
+      }
+    },
+  }));
+  const getStore = (): Promise<RecordStore> => openStore(getUid());
+  const getTransferRepository = (uid: string): TransferRepository =>
+    createTransferRepository(() => openStore(uid));
+  const subscribeToProjectChanges: ProjectServices['subscribeToProjectChanges'] = (listener) => {
+    changeListeners.add(listener);
+    return () => changeListeners.delete(listener);
+  };
+
+  const repositories = createRepositories(getStore, () => getProjectLimit(base));
+  const workers = createSyncWorkers({
+    ...base,
+    subscribeToProjectChanges,
+    getTransferRepository,
+    getSyncRepository: (uid) => createSyncRepository(() => openStore(uid)),
+  });
+  // A download changes the local path of an attachment, but not its record.
+  workers.mediaQueue.subscribe(refetchQueries);
+
+  const unsubscribe = appState.subscribe(({ isForeground }) => {
+    if (!isForeground) {
+      getStore()
+        .then((store) => store.saveStatistics())
+        .catch(crashReporter.reportError);
+    }
+  });
+  shutdownSignal.addEventListener('abort', unsubscribe);
+
+  base.accountErasureHandlers.add(async (uid) => {
+    // Waits for a write that is in progress, which would otherwise outlast the erasure.
+    await (await openStore(uid)).runExclusively(() => undefined);
+    for (const remoteKey of await getTransferRepository(uid).listRemoteKeys()) {
+      await mediaStore?.delete(remoteKey);
+    }
+  });
+
+  const attachmentContext = { ...base, ...repositories };
+  recoverPhotos(attachmentContext).catch(crashReporter.reportError);
+
+  return {
+    ...repositories,
+    ...workers,
+    subscribeToProjectChanges,
+    projectPrompt: createProjectPrompt(),
+    addPhotos: (projectId, source, maxCount) =>
+      addPhotos(attachmentContext, projectId, source, maxCount),
+  };
 }

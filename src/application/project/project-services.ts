@@ -1,16 +1,12 @@
 import type { Attachment } from '@/domain/project/entities';
 import type { RecordType } from '@/domain/sync/records';
+import type { ReadonlyStore } from '../core/persisted-store';
 import type { SyncService } from '../sync/sync-service';
+import type { MediaQueueState } from './media-queue';
 import type { MediaStore } from './media-store';
 import type { PhotoPicker, PhotoSource } from './photo-picker';
-import type {
-  AttachmentRepository,
-  CornerRecordRepository,
-  DrawingRepository,
-  NoteRepository,
-  ProjectRepository,
-  SavedParcelRepository,
-} from './repositories';
+import type { ProjectPrompt } from './project-prompt';
+import type { Repositories } from './repositories';
 
 export interface ProjectAdapters {
   /** Null declares the store unavailable: files then stay on the device that added them. */
@@ -28,16 +24,10 @@ export interface RecordChange {
   origin: 'local' | 'sync';
 }
 
-export interface ProjectServices {
-  projects: ProjectRepository;
-  savedParcels: SavedParcelRepository;
-  drawings: DrawingRepository;
-  notes: NoteRepository;
-  cornerRecords: CornerRecordRepository;
-  attachments: AttachmentRepository;
-  /** Operations on a project or an item of any type. */
-  records: { deleteRecord(recordId: string): Promise<void> };
+export interface ProjectServices extends Repositories {
   sync: SyncService;
+  mediaQueue: ReadonlyStore<MediaQueueState>;
+  projectPrompt: ProjectPrompt;
   /**
    * Opens the camera or the library and stores up to `maxCount` photos, 1 by default. Resolves to
    * an empty array when the user cancels.

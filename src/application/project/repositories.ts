@@ -1,3 +1,4 @@
+import type { RefusalReason } from '@/domain/api/sync-endpoints';
 import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
 import type { Parcel, ParcelReference, ParcelSummary } from '@/domain/parcel/parcel';
 import type {
@@ -11,10 +12,11 @@ import type {
   ProjectParcel,
 } from '@/domain/project/entities';
 import type { ProjectSummary } from '@/domain/project/project-summary';
+import type { SyncRecord } from '@/domain/sync/records';
 
-// Every repository acts on the account that is signed in when the method is called. For a guest,
-// reads are empty and writes reject with `unauthenticated`. A write resolves once it is on disk and
-// needs no network. Adding to a missing or deleted project rejects with `project-not-found`, and
+// Every repository acts on the account that is signed in when the method is called. A guest has no
+// projects and can create none. A write resolves once it is on disk and needs no network.
+// Adding to a missing or deleted project rejects with `project-not-found`, and
 // updating a missing or deleted item with `item-not-found`. Treat returned objects as immutable.
 
 export interface ProjectRepository {
@@ -24,6 +26,8 @@ export interface ProjectRepository {
   getProject(projectId: string): Promise<Project | null>;
   /** Items are in creation order. Resolves to null for a missing or deleted project. */
   loadProjectContent(projectId: string): Promise<ProjectContent | null>;
+  /** One box for each parcel and drawing. Reads no geometry. */
+  listItemBoundingBoxes(projectId: string): Promise<BoundingBox[]>;
   /** False when the account's plan allows no further project. */
   canCreateProject(): Promise<boolean>;
   /** Rejects with `project-limit-reached`. */
@@ -107,9 +111,47 @@ export interface AttachmentSource extends Pick<Attachment, 'type' | 'fileName' |
 }
 
 export interface AttachmentRepository {
-  /** Rejects with `document-too-large`. */
   addAttachment(projectId: string, source: AttachmentSource): Promise<Attachment>;
   getAttachment(attachmentId: string): Promise<Attachment | null>;
   /** The path in `documentFiles`, or null when the file is not on this device. */
   getLocalPath(attachmentId: string): Promise<string | null>;
+}
+
+export interface DeletedRecord {
+  record: SyncRecord;
+  /** Null for a project. */
+  projectName: string | null;
+  remainingDayCount: number;
+}
+
+export interface RefusedRecord {
+  record: SyncRecord;
+  reason: RefusalReason;
+}
+
+/** Operations on a project or an item of any type. */
+export interface RecordRepository {
+  deleteRecord(recordId: string): Promise<void>;
+  /** Rejects like adding the record would. */
+  restoreRecord(recordId: string): Promise<void>;
+  /**
+   * Moves an item, or all items of a project, into another project under new ids, and deletes the
+   * original. A parcel or drawing moves with its corner records and their photos.
+   */
+  moveRecord(recordId: string, projectId: string): Promise<void>;
+  /** The records that can be restored, most recently deleted first. */
+  listDeletedRecords(): Promise<DeletedRecord[]>;
+  listRefusedRecords(): Promise<RefusedRecord[]>;
+  /** The number of records that queries have found unreadable and left out. */
+  countCorruptRecords(): Promise<number>;
+}
+
+export interface Repositories {
+  projects: ProjectRepository;
+  savedParcels: SavedParcelRepository;
+  drawings: DrawingRepository;
+  notes: NoteRepository;
+  cornerRecords: CornerRecordRepository;
+  attachments: AttachmentRepository;
+  records: RecordRepository;
 }

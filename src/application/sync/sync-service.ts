@@ -17,4 +17,6 @@ export interface SyncService extends ReadonlyStore<SyncState> {
    * failure, or with `project-not-synced` when the server refused the project or one of its items.
    */
   syncProject(projectId: string): Promise<void>;
+  /** Sets corrupt records aside and pulls every record again. Rejects with the pass's failure. */
+  repairCorruptRecords(): Promise<void>;
 }

@@ -1,6 +1,6 @@
-import type { CoreAdapters } from '@/application/core/core-services';
 import type { ProjectAdapters } from '@/application/project/project-services';
+import { expoPhotoPicker } from './expo-photo-picker';
 
-export function createProjectAdapters(core: CoreAdapters): ProjectAdapters {
-  return {};
+export function createProjectAdapters(): ProjectAdapters {
+  return { mediaStore: null, photoPicker: expoPhotoPicker };
 }

@@ -1,0 +1,74 @@
+import { lightFormat } from 'date-fns/lightFormat';
+import { AppError } from '@/domain/errors/app-error';
+import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
+import type { Attachment } from '@/domain/project/entities';
+import type { CoreServices } from '../core/core-services';
+import type { PhotoPicker, PhotoSource } from './photo-picker';
+import type { AttachmentRepository } from './repositories';
+
+interface AttachmentContext extends Pick<CoreServices, 'keyValueStore' | 'clock' | 'filePicker'> {
+  photoPicker: PhotoPicker;
+  attachments: AttachmentRepository;
+}
+
+/** Holds the target project while the picker is open, during which Android may end the app. */
+const PHOTO_TARGET_KEY = 'device/photo-target';
+
+async function storePhotos(
+  { attachments, clock }: AttachmentContext,
+  projectId: string,
+  uris: string[],
+): Promise<Attachment[]> {
+  const timestamp = lightFormat(clock.now(), 'yyyyMMdd_HHmmss');
+  const photos: Attachment[] = [];
+  for (const uri of uris) {
+    const fileName = `IMG_${timestamp}_${photos.length + 1}.jpg`;
+    const source = { type: 'photo', mime: 'image/jpeg', fileName, uri } as const;
+    photos.push(await attachments.addAttachment(projectId, source));
+  }
+  return photos;
+}
+
+export async function addPhotos(
+  context: AttachmentContext,
+  projectId: string,
+  source: PhotoSource,
+  maxCount = 1,
+): Promise<Attachment[]> {
+  const { keyValueStore, photoPicker } = context;
+  await keyValueStore.setItem(PHOTO_TARGET_KEY, projectId);
+  try {
+    return await storePhotos(context, projectId, await photoPicker.pickPhotos(source, maxCount));
+  } finally {
+    await keyValueStore.removeItems([PHOTO_TARGET_KEY]);
+  }
+}
+
+/** Stores the photos of a pick that the end of the app's activity interrupted. */
+export async function recoverPhotos(context: AttachmentContext): Promise<void> {
+  const { keyValueStore, photoPicker } = context;
+  const projectId = await keyValueStore.getItem(PHOTO_TARGET_KEY);
+  if (projectId !== null) {
+    await keyValueStore.removeItems([PHOTO_TARGET_KEY]);
+    await storePhotos(context, projectId, await photoPicker.recoverPhotos());
+  }
+}
+
+/** Resolves to null when the user cancels. Rejects with `document-too-large`. */
+export async function addDocument(
+  { filePicker, attachments }: AttachmentContext,
+  projectId: string,
+): Promise<Attachment | null> {
+  const file = await filePicker.pickFile();
+  if (!file) {
+    return null;
+  }
+  if (file.sizeBytes > LIMITS.documentBytes) {
+    throw new AppError(
+      'document-too-large',
+      `sizeBytes=${file.sizeBytes} exceeds documentBytes=${LIMITS.documentBytes}`,
+      { details: { limitMb: LIMITS.documentBytes / BYTES_PER_MB } },
+    );
+  }
+  return attachments.addAttachment(projectId, { ...file, type: 'document' });
+}

@@ -1,0 +1,87 @@
+import { hasErrorCode } from '@/domain/errors/app-error';
+import type { CoreServices } from '../core/core-services';
+import { createBackgroundTask, type BackgroundTask } from '../sync/background-task';
+import type { MediaStore } from './media-store';
+
+export type Transfer = { attachmentId: string; remoteKey: string } & (
+  { kind: 'upload' | 'download'; path: string; mime: string } | { kind: 'delete' }
+);
+
+/** The queue has no storage of its own: its transfers follow from one account's records and files. */
+export interface TransferRepository {
+  listTransfers(): Promise<Transfer[]>;
+  /** Every key under which the account may have a file. */
+  listRemoteKeys(): Promise<string[]>;
+  completeUpload(attachmentId: string, remoteKey: string): Promise<void>;
+  completeDeletion(attachmentId: string): Promise<void>;
+}
+
+/** A `failed` transfer is retried with backoff, and a `refused` one at the next start of the app. */
+export type TransferFailure = 'failed' | 'refused';
+
+export interface MediaQueueState {
+  /** By attachment id. */
+  failures: ReadonlyMap<string, TransferFailure>;
+}
+
+interface MediaQueueContext extends Pick<CoreServices, 'documentFiles' | 'network'> {
+  mediaStore: MediaStore;
+  repository: TransferRepository;
+  /** Aborted when the account signs out. */
+  signal: AbortSignal;
+  publishState(state: MediaQueueState): void;
+}
+
+async function runTransfer(context: MediaQueueContext, transfer: Transfer): Promise<void> {
+  const { mediaStore, documentFiles, repository, signal } = context;
+  const { attachmentId, remoteKey } = transfer;
+  switch (transfer.kind) {
+    case 'upload':
+      await mediaStore.put(remoteKey, await documentFiles.readBytes(transfer.path), transfer.mime);
+      if (!signal.aborted) {
+        await repository.completeUpload(attachmentId, remoteKey);
+      }
+      break;
+    case 'download': {
+      const bytes = await mediaStore.get(remoteKey);
+      if (!signal.aborted) {
+        await documentFiles.writeFile(transfer.path, bytes);
+      }
+      break;
+    }
+    case 'delete':
+      await mediaStore.delete(remoteKey);
+      await repository.completeDeletion(attachmentId);
+  }
+}
+
+/** Transfers one file at a time, and publishes its state after each. A failure blocks no other file. */
+export function createMediaQueue(context: MediaQueueContext): BackgroundTask {
+  const { repository, network, signal, publishState } = context;
+  const failures = new Map<string, TransferFailure>();
+
+  async function runOnce(): Promise<void> {
+    const retryableErrors: unknown[] = [];
+    for (const transfer of await repository.listTransfers()) {
+      if (signal.aborted || failures.get(transfer.attachmentId) === 'refused') {
+        continue;
+      }
+      try {
+        await runTransfer(context, transfer);
+        failures.delete(transfer.attachmentId);
+      } catch (error) {
+        const isRefused = hasErrorCode(error, 'media-refused');
+        failures.set(transfer.attachmentId, isRefused ? 'refused' : 'failed');
+        if (!isRefused) {
+          retryableErrors.push(error);
+        }
+      }
+      publishState({ failures: new Map(failures) });
+    }
+    if (retryableErrors.length > 0) {
+      throw retryableErrors[0];
+    }
+  }
+
+  return createBackgroundTask({ runOnce, canRun: () => network.getState().isOnline, signal });
+}

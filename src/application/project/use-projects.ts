@@ -1,0 +1,22 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ProjectContent } from '@/domain/project/entities';
+import type { ProjectSummary } from '@/domain/project/project-summary';
+import { useServices } from '../core/use-services';
+import type { RefusedRecord } from './repositories';
+import { useProjectQuery } from './use-project-query';
+
+export function useProjects(): UseQueryResult<ProjectSummary[]> {
+  const { projects } = useServices();
+  return useProjectQuery(['projects'], () => projects.listProjects());
+}
+
+/** `data` is null for a missing or deleted project. */
+export function useProjectContent(projectId: string): UseQueryResult<ProjectContent | null> {
+  const { projects } = useServices();
+  return useProjectQuery(['content', projectId], () => projects.loadProjectContent(projectId));
+}
+
+export function useRefusedRecords(): UseQueryResult<RefusedRecord[]> {
+  const { records } = useServices();
+  return useProjectQuery(['refused'], () => records.listRefusedRecords());
+}

@@ -1,0 +1,111 @@
+import { AppError } from '@/domain/errors/app-error';
+import type { CoreServices } from '../core/core-services';
+import { createBackgroundTask } from './background-task';
+import { runSyncPass, type SyncPassContext } from './run-sync-pass';
+import type { SyncService, SyncState } from './sync-service';
+
+interface AccountSyncContext
+  extends SyncPassContext, Pick<CoreServices, 'network' | 'crashReporter'> {
+  publishState(changes: Partial<SyncState>): void;
+}
+
+export interface AccountSync extends Pick<
+  SyncService,
+  'syncNow' | 'syncProject' | 'repairCorruptRecords'
+> {
+  /** Starts a pass, unless the device is offline. */
+  schedulePass(): void;
+  /** Starts a pass once the user pauses, so that typing does not send a request for each key. */
+  schedulePassAfterEdit(): void;
+  /** Lets the next pass push the refused records again. */
+  clearRefusals(): void;
+}
+
+const EDIT_DEBOUNCE_MS = 800;
+
+/** The sync of one account, from its sign-in until `context.signal` aborts. */
+export function createAccountSync(context: AccountSyncContext): AccountSync {
+  const { repository, network, crashReporter, signal, publishState } = context;
+  let refusedMutationIds = new Set<string>();
+  let isRepairRequested = false;
+  let hasDeletedOrphans = false;
+
+  async function publishCounts(): Promise<void> {
+    try {
+      const entries = await repository.listPendingEntries();
+      const refusedCount = entries.filter(({ pending }) => pending.refusalReason).length;
+      publishState({ refusedCount, waitingCount: entries.length - refusedCount });
+    } catch (error) {
+      publishState({ error });
+    }
+  }
+
+  async function syncAndMaintainStore(): Promise<void> {
+    if (isRepairRequested) {
+      await repository.quarantineCorruptRecords();
+      isRepairRequested = false;
+    }
+    await runSyncPass(context, refusedMutationIds);
+    // Before a complete pull, a file without a record may be a photo from a device backup.
+    if (!hasDeletedOrphans && !signal.aborted) {
+      hasDeletedOrphans = true;
+      await repository.deleteOrphanFiles();
+    }
+  }
+
+  async function runOnce(): Promise<void> {
+    publishState({ isSyncing: true });
+    try {
+      await syncAndMaintainStore();
+      publishState({ error: null });
+    } catch (error) {
+      publishState({ error });
+      if (!(error instanceof AppError)) {
+        crashReporter.reportError(error);
+      }
+      throw error;
+    } finally {
+      await publishCounts();
+      publishState({ isSyncing: false });
+    }
+  }
+
+  const task = createBackgroundTask({ runOnce, canRun: () => network.getState().isOnline, signal });
+
+  function schedulePass(delayMs = 0): void {
+    void publishCounts();
+    task.scheduleRun(delayMs);
+  }
+
+  // A new set, because a pass that is running would add its refusals to a cleared one.
+  function clearRefusals(): void {
+    refusedMutationIds = new Set();
+  }
+
+  function syncNow(): Promise<void> {
+    clearRefusals();
+    return task.runNow();
+  }
+
+  return {
+    syncNow,
+    clearRefusals,
+    schedulePass: () => schedulePass(),
+    schedulePassAfterEdit: () => schedulePass(EDIT_DEBOUNCE_MS),
+
+    async syncProject(projectId) {
+      await syncNow();
+      const hasRefusal = (await repository.listPendingEntries()).some(
+        ({ record, pending }) => record.projectId === projectId && pending.refusalReason,
+      );
+      if (hasRefusal) {
+        throw new AppError('project-not-synced', `projectId=${projectId} has a refused record`);
+      }
+    },
+
+    repairCorruptRecords() {
+      isRepairRequested = true;
+      return syncNow();
+    },
+  };
+}

@@ -1,0 +1,142 @@
+import { createStore } from 'zustand/vanilla';
+import { AppError } from '@/domain/errors/app-error';
+import type { AccountServices } from '../account/account-services';
+import type { CoreServices } from '../core/core-services';
+import type { ReadonlyStore } from '../core/persisted-store';
+import {
+  createMediaQueue,
+  type MediaQueueState,
+  type TransferRepository,
+} from '../project/media-queue';
+import type { ProjectAdapters, RecordChange } from '../project/project-services';
+import { createAccountSync, type AccountSync } from './account-sync';
+import type { BackgroundTask } from './background-task';
+import type { SyncRepository } from './sync-repository';
+import type { SyncService, SyncState } from './sync-service';
+
+interface SyncWorkersContext
+  extends CoreServices, ProjectAdapters, Pick<AccountServices, 'session'> {
+  getSyncRepository(uid: string): SyncRepository;
+  getTransferRepository(uid: string): TransferRepository;
+  subscribeToProjectChanges(listener: (changes: RecordChange[]) => void): () => void;
+}
+
+interface AccountWorkers {
+  uid: string;
+  controller: AbortController;
+  sync: AccountSync;
+  /** Null when `mediaStore` is unavailable. */
+  mediaQueue: BackgroundTask | null;
+}
+
+const IDLE_SYNC_STATE: SyncState = {
+  isSyncing: false,
+  error: null,
+  waitingCount: 0,
+  refusedCount: 0,
+};
+const IDLE_MEDIA_STATE: MediaQueueState = { failures: new Map() };
+
+/**
+ * Runs sync and the media queue for the signed-in account: at sign-in, after an edit, on reconnection,
+ * on a change of plan, and when the app enters or leaves the foreground.
+ */
+export function createSyncWorkers(context: SyncWorkersContext): {
+  sync: SyncService;
+  mediaQueue: ReadonlyStore<MediaQueueState>;
+} {
+  const { session, network, appState, mediaStore, shutdownSignal } = context;
+  const syncState = createStore(() => IDLE_SYNC_STATE);
+  const mediaState = createStore(() => IDLE_MEDIA_STATE);
+  let workers: AccountWorkers | null = null;
+
+  function createAccountWorkers(uid: string): AccountWorkers {
+    const controller = new AbortController();
+    const { signal } = controller;
+    return {
+      uid,
+      controller,
+      sync: createAccountSync({
+        ...context,
+        uid,
+        signal,
+        repository: context.getSyncRepository(uid),
+        publishState: (changes) => signal.aborted || syncState.setState(changes),
+      }),
+      mediaQueue:
+        mediaStore &&
+        createMediaQueue({
+          ...context,
+          mediaStore,
+          signal,
+          repository: context.getTransferRepository(uid),
+          publishState: (state) => signal.aborted || mediaState.setState(state),
+        }),
+    };
+  }
+
+  function scheduleWork(): void {
+    workers?.sync.schedulePass();
+    workers?.mediaQueue?.scheduleRun();
+  }
+
+  function handleSessionChange(): void {
+    const uid = session.getState().account?.uid;
+    if (uid !== workers?.uid) {
+      workers?.controller.abort();
+      syncState.setState(IDLE_SYNC_STATE);
+      mediaState.setState(IDLE_MEDIA_STATE);
+      workers = uid === undefined ? null : createAccountWorkers(uid);
+      scheduleWork();
+    } else if (syncState.getState().refusedCount > 0 || syncState.getState().error) {
+      workers?.sync.clearRefusals();
+      scheduleWork();
+    }
+  }
+
+  function handleRecordChanges(changes: RecordChange[]): void {
+    if (changes.some(({ origin }) => origin === 'local')) {
+      workers?.sync.schedulePassAfterEdit();
+    }
+    if (changes.some(({ type }) => type === 'attachment' || type === 'project')) {
+      workers?.mediaQueue?.scheduleRun();
+    }
+  }
+
+  function getAccountSync(): AccountSync {
+    if (!workers) {
+      throw new AppError('unauthenticated', 'sync requires a signed-in account');
+    }
+    return workers.sync;
+  }
+
+  const unsubscribers = [
+    session.subscribe(handleSessionChange),
+    context.subscribeToProjectChanges(handleRecordChanges),
+    network.subscribe(({ isOnline }, previous) => {
+      if (isOnline && !previous.isOnline) {
+        scheduleWork();
+      }
+    }),
+    appState.subscribe(({ isForeground }) => {
+      if (isForeground || syncState.getState().waitingCount > 0) {
+        scheduleWork();
+      }
+    }),
+  ];
+  shutdownSignal.addEventListener('abort', () => {
+    unsubscribers.forEach((unsubscribe) => unsubscribe());
+    workers?.controller.abort();
+  });
+  handleSessionChange();
+
+  return {
+    mediaQueue: mediaState,
+    sync: {
+      ...syncState,
+      syncNow: async () => getAccountSync().syncNow(),
+      syncProject: async (projectId) => getAccountSync().syncProject(projectId),
+      repairCorruptRecords: async () => getAccountSync().repairCorruptRecords(),
+    },
+  };
+}

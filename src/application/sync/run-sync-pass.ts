@@ -1,0 +1,88 @@
+import { fromByteArray } from 'base64-js';
+import { syncEndpoint, type PulledChange, type PushedChange } from '@/domain/api/sync-endpoints';
+import { LIMITS } from '@/domain/limits';
+import { orderChanges } from '@/domain/sync/order-changes';
+import { estimateChangeBytes, MAX_PAGE_BYTES } from '@/domain/sync/page-size';
+import { hasGeometry, isActive } from '@/domain/sync/records';
+import type { ApiClient } from '../core/api-client';
+import type { SyncRepository } from './sync-repository';
+
+export interface SyncPassContext {
+  api: Pick<ApiClient, 'callEndpoint'>;
+  repository: SyncRepository;
+  uid: string;
+  /** Aborted when the account signs out. */
+  signal: AbortSignal;
+}
+
+/** Long enough for a full page on a slow connection, and the function's own timeout. */
+const SYNC_TIMEOUT_MS = 60_000;
+
+async function attachGeometry(
+  repository: SyncRepository,
+  change: PushedChange,
+): Promise<PushedChange> {
+  const bytes = hasGeometry(change.record) && (await repository.readEncodedGeometry(change.record));
+  return bytes ? { ...change, geometry: fromByteArray(bytes) } : change;
+}
+
+async function buildPage(
+  repository: SyncRepository,
+  queuedChanges: PushedChange[],
+): Promise<PushedChange[]> {
+  const page: PushedChange[] = [];
+  let pageBytes = 0;
+  for (const queuedChange of queuedChanges.slice(0, LIMITS.syncRecordCount)) {
+    const change = await attachGeometry(repository, queuedChange);
+    pageBytes += estimateChangeBytes(change);
+    if (pageBytes > MAX_PAGE_BYTES) {
+      break;
+    }
+    page.push(change);
+  }
+  return page;
+}
+
+function canResolveRefusal({ record }: PulledChange): boolean {
+  return record?.type === 'project' || (record?.type === 'parcel' && !isActive(record));
+}
+
+/**
+ * Exchanges pages until nothing is left to push or pull. A version in `refusedMutationIds` is not
+ * pushed again until a pulled record may have removed the cause; the pass updates that set.
+ */
+export async function runSyncPass(
+  { api, repository, uid, signal }: SyncPassContext,
+  refusedMutationIds: Set<string>,
+): Promise<void> {
+  async function listQueuedChanges(): Promise<PushedChange[]> {
+    return orderChanges(await repository.listPendingEntries()).filter(
+      ({ record }) => !refusedMutationIds.has(record.mutationId),
+    );
+  }
+
+  let queuedChanges = await listQueuedChanges();
+  let hasMore = true;
+  while (hasMore || queuedChanges.length > 0) {
+    const changes = await buildPage(repository, queuedChanges);
+    const response = await api.callEndpoint(
+      syncEndpoint,
+      { cursor: await repository.readCursor(), changes },
+      { uid, signal, timeoutMs: SYNC_TIMEOUT_MS },
+    );
+    if (signal.aborted) {
+      return;
+    }
+    await repository.applyResponse(changes, response);
+
+    const refusedIds = new Set(response.refusals.map(({ id }) => id));
+    for (const { record } of changes.filter((change) => refusedIds.has(change.record.id))) {
+      refusedMutationIds.add(record.mutationId);
+    }
+    if (response.changes.some(canResolveRefusal)) {
+      refusedMutationIds.clear();
+    }
+    hasMore = response.hasMore;
+    queuedChanges = await listQueuedChanges();
+  }
+}

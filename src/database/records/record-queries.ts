@@ -1,0 +1,97 @@
+import { AppError } from '@/domain/errors/app-error';
+import { doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
+import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import { isPending, type PendingEntry, type RecordEntry } from '@/domain/sync/record-entry';
+import {
+  compareByCreation,
+  isActive,
+  ITEM_TYPES,
+  type GeometryRecord,
+  type RecordOf,
+  type RecordType,
+} from '@/domain/sync/records';
+import type { RecordStore } from './record-store';
+
+// A record is visible when neither it nor its project is deleted.
+
+export async function findVisibleEntry<Type extends RecordType>(
+  store: RecordStore,
+  type: Type,
+  id: string,
+): Promise<RecordEntry<Type> | null> {
+  const entry = await store.getEntry(type, id);
+  const project = entry && (await store.getEntry('project', entry.record.projectId));
+  return project && isActive(project.record) && isActive(entry.record) ? entry : null;
+}
+
+export async function requireVisibleEntry<Type extends RecordType>(
+  store: RecordStore,
+  type: Type,
+  id: string,
+): Promise<RecordEntry<Type>> {
+  const entry = await findVisibleEntry(store, type, id);
+  if (!entry) {
+    const code = type === 'project' ? 'project-not-found' : 'item-not-found';
+    throw new AppError(code, `record of type=${type} and id=${id} is missing or deleted`);
+  }
+  return entry;
+}
+
+interface RecordFilter<Type extends RecordType> {
+  projectId?: string;
+  isMatch?: (record: RecordOf<Type>) => boolean;
+}
+
+/** In creation order. */
+export async function listVisibleRecords<Type extends RecordType>(
+  store: RecordStore,
+  type: Type,
+  { projectId, isMatch = () => true }: RecordFilter<Type> = {},
+): Promise<RecordOf<Type>[]> {
+  const projectIds = new Set((await listActiveProjects(store)).map(({ id }) => id));
+  return (await store.listEntries(type, projectId))
+    .map(({ record }) => record)
+    .filter((record) => isActive(record) && projectIds.has(record.projectId) && isMatch(record))
+    .sort(compareByCreation);
+}
+
+export async function listActiveProjects(store: RecordStore): Promise<RecordOf<'project'>[]> {
+  return (await store.listEntries('project')).map(({ record }) => record).filter(isActive);
+}
+
+/** In creation order. Reads the records of only those projects that intersect `boundingBox`. */
+export async function listShapesInBoundingBox<Type extends GeometryRecord['type']>(
+  store: RecordStore,
+  type: Type,
+  boundingBox: BoundingBox,
+): Promise<RecordOf<Type>[]> {
+  const isCandidate = (box: BoundingBox | null): boolean =>
+    box !== null && doBoundingBoxesIntersect(box, boundingBox);
+  const projectIds = (await listActiveProjects(store)).map(({ id }) => id);
+  const statistics = await store.loadStatistics(projectIds);
+  const entries = await Promise.all(
+    projectIds
+      .filter((_, index) => isCandidate(statistics[index].boundingBox))
+      .map((projectId) => store.listEntries(type, projectId)),
+  );
+  return entries
+    .flat()
+    .map(({ record }) => record)
+    .filter((record) => isActive(record) && isCandidate((record as GeometryRecord).boundingBox))
+    .sort(compareByCreation);
+}
+
+/** Reads the items of only those projects that have pending ones, including erased projects. */
+export async function listPendingEntries(store: RecordStore): Promise<PendingEntry[]> {
+  const idsByType = await Promise.all(
+    ITEM_TYPES.map((type) => store.getTable(type).listProjectIds()),
+  );
+  const projectIds = [...new Set(idsByType.flat())];
+  const statistics = await store.loadStatistics(projectIds);
+  const items = await Promise.all(
+    projectIds
+      .filter((_, index) => statistics[index].pendingCount > 0)
+      .map((projectId) => store.listItemEntries(projectId)),
+  );
+  return [...(await store.listEntries('project')), ...items.flat()].filter(isPending);
+}

@@ -1,0 +1,33 @@
+import type { AttachmentRepository } from '@/application/project/repositories';
+import { convertToAttachment } from '@/domain/sync/record-conversion';
+import { createEntry, createIdentity, runWrite } from '../records/record-edits';
+import { findVisibleEntry, requireVisibleEntry } from '../records/record-queries';
+import type { GetRecordStore } from '../records/record-store';
+
+export function createAttachmentRepository(getStore: GetRecordStore): AttachmentRepository {
+  return {
+    addAttachment: (projectId, { type, fileName, mime, uri }) =>
+      runWrite(getStore, async (store) => {
+        const { documentFiles } = store.context;
+        await requireVisibleEntry(store, 'project', projectId);
+        const fields = { attachmentType: type, fileName, mime, sizeBytes: 0, remoteKey: null };
+        const entry = createEntry(store, 'attachment', createIdentity(store, projectId), fields);
+        const path = store.files.getPath(entry.record);
+        await documentFiles.copyFromUri(uri, path);
+        const record = { ...entry.record, sizeBytes: (await documentFiles.getFileSize(path)) ?? 0 };
+        await store.putEntry({ ...entry, record }, 'local');
+        return convertToAttachment(record);
+      }),
+
+    async getAttachment(attachmentId) {
+      const entry = await findVisibleEntry(await getStore(), 'attachment', attachmentId);
+      return entry && convertToAttachment(entry.record);
+    },
+
+    async getLocalPath(attachmentId) {
+      const store = await getStore();
+      const record = (await store.getEntry('attachment', attachmentId))?.record;
+      return record && (await store.files.isStored(record)) ? store.files.getPath(record) : null;
+    },
+  };
+}

@@ -1,0 +1,51 @@
+import type { RecordEntry } from '@/domain/sync/record-entry';
+import { isActive, type SyncRecord } from '@/domain/sync/records';
+import { createEntry, createIdentity } from '../records/record-edits';
+import { hasFile } from '../records/record-files';
+import type { RecordStore } from '../records/record-store';
+
+/** The items that move with `entry`, each before any record that refers to it. */
+export async function listMovedEntries(
+  store: RecordStore,
+  entry: RecordEntry,
+): Promise<RecordEntry[]> {
+  const { type, id, projectId } = entry.record;
+  if (type === 'project') {
+    return (await store.listItemEntries(id)).filter(({ record }) => isActive(record));
+  }
+  const cornerRecords = (await store.listEntries('corner-record', projectId)).filter(
+    ({ record }) => isActive(record) && record.itemId === id,
+  );
+  const photoIds = new Set(cornerRecords.map(({ record }) => record.photoId));
+  const photos = (await store.listEntries('attachment', projectId)).filter(
+    ({ record }) => isActive(record) && photoIds.has(record.id),
+  );
+  return [entry, ...photos, ...cornerRecords];
+}
+
+/** Copies items and their files into a project under new ids, entirely or not at all. */
+export async function copyItems(
+  store: RecordStore,
+  items: SyncRecord[],
+  projectId: string,
+): Promise<void> {
+  const { files } = store;
+  const { documentFiles } = store.context;
+  const newIds = new Map<string | null, string>();
+  const copies: RecordEntry[] = [];
+  for (const record of items) {
+    const references = record.type === 'corner-record' && {
+      itemId: newIds.get(record.itemId) ?? record.itemId,
+      photoId: newIds.get(record.photoId) ?? null,
+    };
+    const identity = createIdentity(store, projectId);
+    const copy = createEntry(store, record.type, identity, { ...record, ...references });
+    if (hasFile(record) && hasFile(copy.record) && (await files.isStored(record))) {
+      const sourceUri = documentFiles.getUri(files.getPath(record));
+      await documentFiles.copyFromUri(sourceUri, files.getPath(copy.record));
+    }
+    newIds.set(record.id, identity.id);
+    copies.push(copy);
+  }
+  await store.insertEntries(copies);
+}

@@ -1,0 +1,62 @@
+import type { Attachment, ProjectContent, ProjectItem } from '@/domain/project/entities';
+import type { RecordEntry } from '@/domain/sync/record-entry';
+import type { RecordOf } from '@/domain/sync/records';
+import { encodeDrawing, encodeParcel } from '../records/encode-shapes';
+import { createEntry, createIdentity, type RecordIdentity } from '../records/record-edits';
+import { checkParcelCount } from '../records/record-limits';
+import type { RecordStore } from '../records/record-store';
+
+/** Writes the files and then the records as one batch. Files without a record are orphans. */
+export async function insertProjectContent(
+  store: RecordStore,
+  content: ProjectContent,
+  getAttachmentUri: (attachment: Attachment) => string | null,
+): Promise<RecordOf<'project'>> {
+  checkParcelCount(content.parcels.length);
+  const { createUuid, documentFiles } = store.context;
+  const project = createEntry(store, 'project', createIdentity(store), content.project);
+  const entries: RecordEntry[] = [project];
+  const newIds = new Map<string | null, string>();
+
+  function assignIdentity({ id, createdAt }: ProjectItem): RecordIdentity {
+    const newId = createUuid();
+    newIds.set(id, newId);
+    return { id: newId, projectId: project.record.id, createdAt };
+  }
+
+  for (const parcel of content.parcels) {
+    const { fields, geometry } = encodeParcel(parcel.snapshot, createUuid());
+    const entry = createEntry(store, 'parcel', assignIdentity(parcel), fields);
+    await documentFiles.writeFile(store.files.getPath(entry.record), geometry);
+    entries.push(entry);
+  }
+  for (const drawing of content.drawings) {
+    const { fields, geometry } = encodeDrawing(drawing, createUuid());
+    const entry = createEntry(store, 'drawing', assignIdentity(drawing), fields);
+    await documentFiles.writeFile(store.files.getPath(entry.record), geometry);
+    entries.push(entry);
+  }
+  for (const note of content.notes) {
+    entries.push(createEntry(store, 'note', assignIdentity(note), note));
+  }
+  for (const attachment of content.attachments) {
+    const fields = { ...attachment, attachmentType: attachment.type, remoteKey: null };
+    const entry = createEntry(store, 'attachment', assignIdentity(attachment), fields);
+    const uri = getAttachmentUri(attachment);
+    if (uri !== null) {
+      await documentFiles.copyFromUri(uri, store.files.getPath(entry.record));
+    }
+    entries.push(entry);
+  }
+  for (const cornerRecord of content.cornerRecords) {
+    const fields = {
+      ...cornerRecord,
+      itemId: newIds.get(cornerRecord.itemId) ?? createUuid(),
+      photoId: newIds.get(cornerRecord.photoId) ?? null,
+    };
+    entries.push(createEntry(store, 'corner-record', assignIdentity(cornerRecord), fields));
+  }
+
+  await store.insertEntries(entries);
+  return project.record;
+}

@@ -1,0 +1,77 @@
+import type { ProjectRepository } from '@/application/project/repositories';
+import { assembleProjectContent } from '@/domain/sync/assemble-project-content';
+import { convertToProject } from '@/domain/sync/record-conversion';
+import { createEntry, createIdentity, editEntry, runWrite } from '../records/record-edits';
+import { canAddProject, checkProjectLimit, type GetProjectLimit } from '../records/record-limits';
+import {
+  findVisibleEntry,
+  listActiveProjects,
+  listVisibleRecords,
+  requireVisibleEntry,
+} from '../records/record-queries';
+import type { GetRecordStore } from '../records/record-store';
+import { insertProjectContent } from './insert-project-content';
+
+export function createProjectRepository(
+  getStore: GetRecordStore,
+  getProjectLimit: GetProjectLimit,
+): ProjectRepository {
+  return {
+    async listProjects() {
+      const store = await getStore();
+      const projects = await listActiveProjects(store);
+      const statistics = await store.loadStatistics(projects.map(({ id }) => id));
+      return projects
+        .map((project, index) => ({
+          ...convertToProject(project),
+          ...statistics[index],
+          lastEditedAt: Math.max(project.updatedAt, statistics[index].lastEditedAt),
+        }))
+        .sort((first, second) => second.lastEditedAt - first.lastEditedAt);
+    },
+
+    async getProject(projectId) {
+      const entry = await findVisibleEntry(await getStore(), 'project', projectId);
+      return entry && convertToProject(entry.record);
+    },
+
+    async loadProjectContent(projectId) {
+      const store = await getStore();
+      const project = await findVisibleEntry(store, 'project', projectId);
+      if (!project) {
+        return null;
+      }
+      const items = (await store.listItemEntries(projectId)).map(({ record }) => record);
+      return assembleProjectContent(project.record, items, store.files);
+    },
+
+    async listItemBoundingBoxes(projectId) {
+      const store = await getStore();
+      const parcels = await listVisibleRecords(store, 'parcel', { projectId });
+      const drawings = await listVisibleRecords(store, 'drawing', { projectId });
+      return [...parcels, ...drawings].map(({ boundingBox }) => boundingBox);
+    },
+
+    canCreateProject: async () => canAddProject(await getStore(), getProjectLimit()),
+
+    createProject: (name) =>
+      runWrite(getStore, async (store) => {
+        await checkProjectLimit(store, getProjectLimit());
+        const entry = createEntry(store, 'project', createIdentity(store), { name });
+        await store.putEntry(entry, 'local');
+        return convertToProject(entry.record);
+      }),
+
+    importProject: (content, getAttachmentUri) =>
+      runWrite(getStore, async (store) => {
+        await checkProjectLimit(store, getProjectLimit());
+        return convertToProject(await insertProjectContent(store, content, getAttachmentUri));
+      }),
+
+    renameProject: (projectId, name) =>
+      runWrite(getStore, async (store) => {
+        const entry = await requireVisibleEntry(store, 'project', projectId);
+        await store.putEntry(editEntry(store, entry, { name }), 'local');
+      }),
+  };
+}

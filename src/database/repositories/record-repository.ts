@@ -1,0 +1,108 @@
+import type { RecordRepository } from '@/application/project/repositories';
+import { AppError } from '@/domain/errors/app-error';
+import { countRestoreDays } from '@/domain/project/restore-period';
+import type { RecordEntry } from '@/domain/sync/record-entry';
+import { isActive, type SyncRecord } from '@/domain/sync/records';
+import { editEntry, runWrite } from '../records/record-edits';
+import {
+  checkParcelAddition,
+  checkProjectLimit,
+  type GetProjectLimit,
+} from '../records/record-limits';
+import {
+  listActiveProjects,
+  listPendingEntries,
+  requireVisibleEntry,
+} from '../records/record-queries';
+import type { GetRecordStore, RecordStore } from '../records/record-store';
+import { copyItems, listMovedEntries } from './copy-items';
+
+async function requireEntry(store: RecordStore, recordId: string): Promise<RecordEntry> {
+  const entry = await store.findEntry(recordId);
+  if (!entry) {
+    throw new AppError('item-not-found', `no record has recordId=${recordId}`);
+  }
+  return entry;
+}
+
+async function checkItemAddition(
+  store: RecordStore,
+  projectId: string,
+  items: SyncRecord[],
+): Promise<void> {
+  await requireVisibleEntry(store, 'project', projectId);
+  const parcels = items.flatMap((item) => (item.type === 'parcel' ? item.summary : []));
+  await checkParcelAddition(store, projectId, parcels);
+}
+
+async function deleteEntry(store: RecordStore, entry: RecordEntry): Promise<void> {
+  if (isActive(entry.record)) {
+    const deletedAt = store.context.clock.now();
+    await store.putEntry(editEntry(store, entry, { deletedAt }), 'local');
+  }
+}
+
+export function createRecordRepository(
+  getStore: GetRecordStore,
+  getProjectLimit: GetProjectLimit,
+): RecordRepository {
+  return {
+    deleteRecord: (recordId) =>
+      runWrite(getStore, async (store) => deleteEntry(store, await requireEntry(store, recordId))),
+
+    restoreRecord: (recordId) =>
+      runWrite(getStore, async (store) => {
+        const entry = await requireEntry(store, recordId);
+        const { record } = entry;
+        if (isActive(record)) {
+          return;
+        }
+        await (record.type === 'project'
+          ? checkProjectLimit(store, getProjectLimit())
+          : checkItemAddition(store, record.projectId, [record]));
+        await store.putEntry(editEntry(store, entry, { deletedAt: null }), 'local');
+      }),
+
+    moveRecord: (recordId, projectId) =>
+      runWrite(getStore, async (store) => {
+        const entry = await requireEntry(store, recordId);
+        if (entry.record.projectId === projectId) {
+          throw new AppError('same-project', `the record is already in projectId=${projectId}`);
+        }
+        const movedEntries = await listMovedEntries(store, entry);
+        const items = movedEntries.map(({ record }) => record);
+        await checkItemAddition(store, projectId, items);
+        await copyItems(store, items, projectId);
+        // The originals are deleted last, so an interruption duplicates an item and never loses it.
+        for (const original of entry.record.type === 'project' ? [entry] : movedEntries) {
+          await deleteEntry(store, original);
+        }
+      }),
+
+    async listDeletedRecords() {
+      const store = await getStore();
+      const now = store.context.clock.now();
+      const projects = await listActiveProjects(store);
+      const projectNames = new Map(projects.map(({ id, name }) => [id, name]));
+      const entries = [...(await store.listEntries('project')), ...(await store.listItemEntries())];
+      return entries
+        .map(({ record }) => ({
+          record,
+          projectName: projectNames.get(record.projectId) ?? null,
+          remainingDayCount:
+            record.deletedAt === null ? 0 : countRestoreDays(record.deletedAt, now),
+        }))
+        .filter(({ remainingDayCount }) => remainingDayCount > 0)
+        .filter(({ record, projectName }) => record.type === 'project' || projectName !== null)
+        .sort((first, second) => second.record.updatedAt - first.record.updatedAt);
+    },
+
+    async listRefusedRecords() {
+      return (await listPendingEntries(await getStore())).flatMap(({ record, pending }) =>
+        pending.refusalReason ? { record, reason: pending.refusalReason } : [],
+      );
+    },
+
+    countCorruptRecords: async () => (await getStore()).corruptIds.size,
+  };
+}

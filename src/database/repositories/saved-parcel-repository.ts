@@ -1,0 +1,127 @@
+import type { SavedParcelRepository, SavedParcelSummary } from '@/application/project/repositories';
+import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import { isPointInOutline } from '@/domain/geometry/point-in-outline';
+import { getParcelKey } from '@/domain/parcel/parcel';
+import type { ProjectParcel } from '@/domain/project/entities';
+import { normalizeSearchText } from '@/domain/search/normalize-search-text';
+import { decodeSnapshot } from '@/domain/sync/geometry-codec';
+import { convertToParcel } from '@/domain/sync/record-conversion';
+import type { RecordOf } from '@/domain/sync/records';
+import { encodeParcel } from '../records/encode-shapes';
+import {
+  amendEntry,
+  createEntry,
+  createIdentity,
+  editEntry,
+  putShape,
+  runWrite,
+} from '../records/record-edits';
+import { checkParcelAddition } from '../records/record-limits';
+import {
+  findVisibleEntry,
+  listShapesInBoundingBox,
+  listVisibleRecords,
+  requireVisibleEntry,
+} from '../records/record-queries';
+import type { GetRecordStore, RecordStore } from '../records/record-store';
+
+type ParcelRecord = RecordOf<'parcel'>;
+
+/** `records` must be in creation order. */
+function selectNewestOfEachParcel(records: ParcelRecord[]): ParcelRecord[] {
+  return [...new Map(records.map((record) => [getParcelKey(record.summary), record])).values()];
+}
+
+function convertToSummary({
+  id,
+  projectId,
+  boundingBox,
+  summary,
+}: ParcelRecord): SavedParcelSummary {
+  return { ...summary, itemId: id, projectId, boundingBox };
+}
+
+async function loadParcel(
+  store: RecordStore,
+  record: ParcelRecord | undefined,
+): Promise<ProjectParcel | null> {
+  return (await store.files.loadParcels(record ? [record] : []))[0] ?? null;
+}
+
+export function createSavedParcelRepository(getStore: GetRecordStore): SavedParcelRepository {
+  async function listInBoundingBox(boundingBox: BoundingBox): Promise<ProjectParcel[]> {
+    const store = await getStore();
+    const records = await listShapesInBoundingBox(store, 'parcel', boundingBox);
+    return store.files.loadParcels(selectNewestOfEachParcel(records));
+  }
+
+  return {
+    addParcel: (projectId, parcel) =>
+      runWrite(getStore, async (store) => {
+        await requireVisibleEntry(store, 'project', projectId);
+        await checkParcelAddition(store, projectId, [parcel]);
+        const { fields, geometry } = encodeParcel(parcel, store.context.createUuid());
+        const entry = createEntry(store, 'parcel', createIdentity(store, projectId), fields);
+        await putShape(store, entry, geometry);
+        return convertToParcel(entry.record, decodeSnapshot(geometry));
+      }),
+
+    replaceSnapshot: (itemId, snapshot) =>
+      runWrite(getStore, async (store) => {
+        const entry = await requireVisibleEntry(store, 'parcel', itemId);
+        const { fields, geometry } = encodeParcel(snapshot, store.context.createUuid());
+        await putShape(store, editEntry(store, entry, fields), geometry);
+      }),
+
+    updateSnapshot: (itemId, computeSnapshot) =>
+      runWrite(getStore, async (store) => {
+        const entry = await requireVisibleEntry(store, 'parcel', itemId);
+        const parcel = await loadParcel(store, entry.record);
+        if (parcel) {
+          const snapshot = computeSnapshot(parcel.snapshot);
+          const { fields, geometry } = encodeParcel(snapshot, store.context.createUuid());
+          await putShape(store, amendEntry(store, entry, fields), geometry);
+        }
+      }),
+
+    async getParcel(itemId) {
+      const store = await getStore();
+      return loadParcel(store, (await findVisibleEntry(store, 'parcel', itemId))?.record);
+    },
+
+    async findByReference({ countryCode, inspireId }) {
+      const store = await getStore();
+      const records = await listVisibleRecords(store, 'parcel', {
+        isMatch: ({ summary }) =>
+          summary.inspireId === inspireId && summary.countryCode === countryCode,
+      });
+      return loadParcel(store, records.at(-1));
+    },
+
+    async listAtPoint(point) {
+      const candidates = await listInBoundingBox([point.lon, point.lat, point.lon, point.lat]);
+      return candidates
+        .filter(({ snapshot }) => isPointInOutline(point, snapshot))
+        .sort((first, second) => first.snapshot.areaM2 - second.snapshot.areaM2);
+    },
+
+    listInBoundingBox,
+
+    async listSummaries(projectId) {
+      const records = await listVisibleRecords(await getStore(), 'parcel', { projectId });
+      return records.map(convertToSummary);
+    },
+
+    async searchByText(text) {
+      const query = normalizeSearchText(text);
+      const records = await listVisibleRecords(await getStore(), 'parcel', {
+        isMatch: ({ summary }) =>
+          query !== '' &&
+          [summary.inspireId, summary.nationalReference, summary.locality].some(
+            (field) => field !== undefined && normalizeSearchText(field).includes(query),
+          ),
+      });
+      return selectNewestOfEachParcel(records).map(convertToSummary);
+    },
+  };
+}
