@@ -1,7 +1,38 @@
+import { z } from 'zod';
+import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
+import type { MeasureDraft } from '@/domain/map/measure-draft';
+import type { Parcel, ParcelReference, ParcelSummary } from '@/domain/parcel/parcel';
+import type { PersistedStore } from '../core/persisted-store';
 import type { MapViewComponent } from './map-view';
+
+export const LAST_CAMERA_KEY = 'device/last-camera';
+export const lastCameraSchema = z.object({ center: latLonSchema, zoom: z.number() }).nullable();
+export type LastCamera = z.infer<typeof lastCameraSchema>;
 
 export interface MapAdapters {
   MapView: MapViewComponent;
+  /** The URL that opens `destination` in the platform's navigation app. */
+  createNavigationUrl(destination: LatLon): string;
 }
 
-export interface MapServices {}
+/** The parcels that this installation has viewed. "Today" is the quota day of a parcel's country. */
+export interface ViewedParcelCache {
+  /** Never rejects: a parcel that cannot be written is kept in memory only. */
+  storeParcel(parcel: Parcel): Promise<void>;
+  /** Today's parcels. It reads no file. */
+  listParcels(): ParcelSummary[];
+  findParcel(reference: ParcelReference): Promise<Parcel | null>;
+  /** Like `findParcel`, but it also finds a parcel that is still open from an earlier day. */
+  findOpenParcel(reference: ParcelReference): Promise<Parcel | null>;
+  /** Today's parcels that contain `point`. */
+  listAtPoint(point: LatLon): Promise<Parcel[]>;
+  clearParcels(): Promise<void>;
+}
+
+export interface MapServices {
+  /** Where the Map tab last came to rest; null on a new installation. */
+  lastCamera: PersistedStore<LastCamera>;
+  viewedParcels: ViewedParcelCache;
+  /** It belongs to the device, so that it outlasts the sign-in on the way to saving it. */
+  measureDraft: PersistedStore<MeasureDraft>;
+}

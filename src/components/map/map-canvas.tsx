@@ -2,11 +2,13 @@ import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 're
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '@/application/core/use-services';
+import { useMapLayers } from '@/application/layer/use-map-layers';
 import type { MapCamera } from '@/application/map/map-camera';
 import { useTileLayers } from '@/application/map/use-tile-layers';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { Viewport } from '@/domain/map/viewport';
-import { MAP_COLORS } from '@/ui/tokens';
+import { MAP_COLORS, SIZES, SPACING } from '@/ui/tokens';
+import { MapAttribution } from '../layer/map-attribution';
 import { createAccuracyCircle, createShapeGroups } from './create-shape-groups';
 import { createPositionMarker, createViewMarkers } from './create-view-markers';
 import type { MapLine, MapMarker, MapOutline, MapPosition } from './map-features';
@@ -43,6 +45,8 @@ export function MapCanvas({
   lines,
   markers,
   position,
+  canTilt = false,
+  bottomInset = 0,
   onReady,
   onPress,
   onViewportChange,
@@ -52,6 +56,7 @@ export function MapCanvas({
   const { t } = useTranslation();
   const { MapView } = useServices();
   const tileLayers = useTileLayers();
+  const { isReliefEnabled } = useMapLayers();
   const { viewport, cameraBounds, cameraKey, handleLayout, handleBoundsChange } =
     useMapViewport(camera);
 
@@ -68,7 +73,7 @@ export function MapCanvas({
       <MapView
         cameraBounds={cameraBounds}
         cameraKey={cameraKey}
-        isTilted={false}
+        isTilted={canTilt && isReliefEnabled}
         tileLayers={tileLayers}
         shapeGroups={[...shapeGroups, position ? [createAccuracyCircle(position)] : []]}
         markers={
@@ -80,6 +85,9 @@ export function MapCanvas({
         onPress={(point) => onPress?.(point)}
         onBoundsChange={handleBoundsChange}
       />
+      <View style={[styles.attribution, { bottom: bottomInset + SPACING.xs }]}>
+        <MapAttribution center={viewport.center} />
+      </View>
       {children}
     </View>
   );
@@ -88,4 +96,11 @@ export function MapCanvas({
 const styles = StyleSheet.create({
   canvas: { overflow: 'hidden', backgroundColor: MAP_COLORS.background },
   fill: { flex: 1 },
+  attribution: {
+    position: 'absolute',
+    left: SPACING.xs,
+    right: SIZES.touchTarget + SPACING.lg,
+    alignItems: 'flex-start',
+    pointerEvents: 'box-none',
+  },
 });

@@ -11,6 +11,7 @@ const PIN_SIZE = 40;
 const DISC_SIZE = 22;
 const SELECTED_DISC_SIZE = 30;
 const LABEL_HEIGHT = 20;
+const MAX_LABEL_WIDTH = 150;
 const CHARACTER_WIDTH = 7;
 const TEXT_PADDING = 12;
 
@@ -29,7 +30,8 @@ export function getMarkerSize({ kind, text = '', isSelected }: MapMarker): Size 
   }
   const discSize = isSelected ? SELECTED_DISC_SIZE : DISC_SIZE;
   const height = kind === 'label' ? LABEL_HEIGHT : discSize;
-  return { width: Math.max(height, text.length * CHARACTER_WIDTH + TEXT_PADDING), height };
+  const textWidth = text.length * CHARACTER_WIDTH + TEXT_PADDING;
+  return { width: Math.min(MAX_LABEL_WIDTH, Math.max(height, textWidth)), height };
 }
 
 export function MarkerContent({ marker }: { marker: MapMarker }): ReactElement {

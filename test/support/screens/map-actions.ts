@@ -1,6 +1,9 @@
 import { act, screen, within } from '@testing-library/react-native';
 import MapView, { Marker, Polygon, Polyline, UrlTile } from 'react-native-maps';
+import { expandBoundingBox } from '@/domain/geometry/bounding-box';
 import { convertToLatLng, convertToRegion } from '@/infrastructure/map/native-geometry';
+
+const VIEW_RADIUS_M = 150;
 
 function sendNativeEvent(element, handlerName, nativeEvent) {
   let target = element;
@@ -17,7 +20,13 @@ export async function findReadyMap() {
   return map;
 }
 
+/** Brings `point` into view at the scale of a field, as a user would, and taps it. */
 export async function tapMap(point) {
+  await panMap(expandBoundingBox([point.lon, point.lat, point.lon, point.lat], VIEW_RADIUS_M));
+  await tapMapWithoutPanning(point);
+}
+
+export async function tapMapWithoutPanning(point) {
   await sendNativeEvent(await findReadyMap(), 'onPress', { coordinate: convertToLatLng(point) });
 }
 

@@ -1,0 +1,67 @@
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { z } from 'zod';
+import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
+import { parcelReferenceSchema, type ParcelSummary } from '@/domain/parcel/parcel';
+import type { ParcelRequest } from './open-parcel';
+
+const POINT_ZOOMS = { pin: 18, postcode: 18, settlement: 16 };
+type PointKind = keyof typeof POINT_ZOOMS;
+
+/** What the Map tab's route parameters ask it to show. */
+export type MapLink =
+  | { kind: 'parcel'; request: ParcelRequest }
+  | { kind: 'point'; center: LatLon; zoom: number; hasPin: boolean };
+
+const pointParamsSchema = z
+  .object({ lat: z.coerce.number(), lon: z.coerce.number() })
+  .pipe(latLonSchema);
+const itemParamsSchema = z.object({ itemId: z.uuid() });
+const pointKindSchema = z.enum(['pin', 'postcode', 'settlement']).catch('pin');
+
+function parseMapLink(params: Record<string, unknown>): MapLink | null {
+  const { data: item } = itemParamsSchema.safeParse(params);
+  if (item) {
+    return { kind: 'parcel', request: { kind: 'item', ...item } };
+  }
+  const { data: point } = pointParamsSchema.safeParse(params);
+  const { data: reference } = parcelReferenceSchema.safeParse(params);
+  if (reference) {
+    return { kind: 'parcel', request: { kind: 'id', ...reference, lookupPoint: point } };
+  }
+  if (!point) {
+    return null;
+  }
+  const pointKind = pointKindSchema.parse(params.pointKind);
+  return {
+    kind: 'point',
+    center: point,
+    zoom: POINT_ZOOMS[pointKind],
+    hasPin: pointKind === 'pin',
+  };
+}
+
+export function showParcelOnMap({ countryCode, inspireId, lookupPoint }: ParcelSummary): void {
+  router.dismissTo({ pathname: '/', params: { countryCode, inspireId, ...lookupPoint } });
+}
+
+export function showPointOnMap({ lat, lon }: LatLon, pointKind: PointKind): void {
+  router.dismissTo({ pathname: '/', params: { lat, lon, pointKind } });
+}
+
+/** Calls `onLink` once for each link, then clears its parameters so that it can be followed again. */
+export function useMapLink(onLink: (link: MapLink) => void): void {
+  const params = useLocalSearchParams();
+  const navigation = useNavigation<{ replaceParams(params: object): void }>();
+  const link = parseMapLink(params);
+  const linkKey = JSON.stringify(link);
+  const consumeLink = useEffectEvent(() => {
+    if (link) {
+      onLink(link);
+      navigation.replaceParams({});
+    }
+  });
+  useEffect(() => {
+    consumeLink();
+  }, [linkKey]);
+}

@@ -1,0 +1,20 @@
+import { useQuery } from '@tanstack/react-query';
+import { loadDrawingConverter, selectDrawingGrid } from '@/domain/drawing/load-drawing-converter';
+import {
+  measureDrawing,
+  type DrawingGeometry,
+  type DrawingMeasurement,
+} from '@/domain/drawing/measure-drawing';
+import { useServices } from '../core/use-services';
+
+/** Measures a drawing in progress in its national grid, or geodesically until that has loaded. */
+export function useDrawingMeasurement(drawing: DrawingGeometry): DrawingMeasurement {
+  const { readGridFile } = useServices();
+  const grid = selectDrawingGrid(drawing.points);
+  const { data: converter = null } = useQuery({
+    queryKey: ['drawing-converter', grid],
+    queryFn: () => loadDrawingConverter({ points: [], grid }, readGridFile),
+    staleTime: Infinity,
+  });
+  return measureDrawing(drawing, converter);
+}

@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import type { DrawingShape } from '@/domain/map/shape';
+import { computeAreaUncertaintyM2 } from '@/domain/positioning/area-uncertainty';
+import { formatAreaUncertainty } from '@/domain/positioning/format-uncertainty';
+import { DetailRow } from '@/ui/detail-row';
+import { Column, Row } from '@/ui/layout';
+import { SPACING } from '@/ui/tokens';
+import { CornerProgress } from '../field/corner-progress';
+import { MeasureReadouts } from '../measure/measure-readouts';
+import { BoundaryDetails } from '../shape/boundary-details';
+import { NavigateButton } from '../shape/navigate-button';
+import { getNavigatorHref } from '../shape/navigator-href';
+import { ShapeActionList } from '../shape/shape-action-list';
+import type { ShapeTabProps } from '../shape/shape-tab-props';
+
+export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): ReactElement {
+  const { shape, onNavigate } = props;
+  const { drawing, lengthM, areaM2 } = shape;
+  const { t } = useTranslation();
+  const { areaUnit } = usePreferences();
+  const formatters = useFormatters();
+  const uncertaintyM2 = computeAreaUncertaintyM2(drawing.points);
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <Column gap="sm">
+        {drawing.connected && (
+          <MeasureReadouts
+            isClosed={drawing.closed}
+            lengthM={lengthM}
+            areaM2={areaM2}
+            areaDetail={
+              uncertaintyM2 === null
+                ? undefined
+                : formatAreaUncertainty(uncertaintyM2, areaUnit, formatters)
+            }
+          />
+        )}
+        <Row>
+          <NavigateButton {...props} variant="navigation" />
+        </Row>
+        <CornerProgress
+          shape={shape}
+          onNavigate={(cornerNumber) => onNavigate(getNavigatorHref(shape, cornerNumber))}
+        />
+      </Column>
+      <Column style={styles.details}>
+        <DetailRow label={t('common.source')} value={t(`shape.drawingKinds.${drawing.kind}`)} />
+        <DetailRow label={t('shape.created')} value={formatters.formatDate(drawing.createdAt)} />
+        <BoundaryDetails shape={shape} />
+      </Column>
+      <ShapeActionList {...props} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.lg, padding: SPACING.md },
+  details: { paddingHorizontal: SPACING.sm },
+});

@@ -1,0 +1,108 @@
+import { useMutation } from '@tanstack/react-query';
+import { router, useLocalSearchParams } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/application/core/use-services';
+import { useShape } from '@/application/map/use-shape';
+import type { DrawingShape } from '@/domain/map/shape';
+import type { Viewport } from '@/domain/map/viewport';
+import { ErrorState } from '@/ui/error-state';
+import { IconButton } from '@/ui/icon-button';
+import { LoadingState } from '@/ui/loading-state';
+import type { Option } from '@/ui/option';
+import { Screen } from '@/ui/screen';
+import { TabStrip } from '@/ui/tab-strip';
+import { useTheme } from '@/ui/theme';
+import { useSheet } from '@/ui/use-sheet';
+import { GuideButton } from '../guide/guide-button';
+import { createHighlightLines, type Highlight } from '../map/highlight';
+import { MapCanvas } from '../map/map-canvas';
+import { createShapeFeatures, mergeFeatures } from '../map/shape-features';
+import { useBoundaryMarkers } from '../map/use-boundary-markers';
+import { CornersTab } from '../shape/corners-tab';
+import { SidesTab } from '../shape/sides-tab';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { DrawingDataTab } from './drawing-data-tab';
+import { DrawingNameSheet } from './drawing-name-sheet';
+
+type DrawingTab = 'data' | 'corners' | 'sides';
+
+function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { drawings } = useServices();
+  const { boundary, boundingBox, drawing } = shape;
+  const nameSheet = useSheet();
+  const [tab, setTab] = useState<DrawingTab>('data');
+  const [highlight, setHighlight] = useState<Highlight | null>(null);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const { mutate: renameDrawing } = useMutation({
+    mutationFn: (name: string) => drawings.updateDrawing(drawing.id, { name }),
+  });
+
+  const tabProps = { shape, highlight, onHighlight: setHighlight, onNavigate: router.push };
+  const markers = useBoundaryMarkers({ ...tabProps, boundary, viewport, cornerKind: 'vertex' });
+  const features = mergeFeatures([
+    createShapeFeatures(shape),
+    { lines: createHighlightLines(boundary, highlight) },
+  ]);
+  const tabs: Option<DrawingTab>[] = [
+    { value: 'data', label: t('shape.data') },
+    { value: 'corners', label: t('common.corners') },
+    { value: 'sides', label: t('common.sides') },
+  ];
+
+  return (
+    <Screen
+      title={shape.title}
+      isScrollable={false}
+      headerActions={
+        <>
+          <IconButton label={t('common.rename')} glyph={Pencil} onPress={nameSheet.open} />
+          <GuideButton article="measuring" />
+        </>
+      }
+    >
+      <MapCanvas
+        {...features}
+        camera={{ boundingBox }}
+        markers={markers}
+        onViewportChange={setViewport}
+        style={styles.map}
+      />
+      <View style={[styles.details, { backgroundColor: colors.surface }]}>
+        <TabStrip
+          tabs={tabs.filter(({ value }) => value !== 'sides' || boundary.sides.length > 0)}
+          value={tab}
+          onChange={setTab}
+        />
+        {tab === 'data' && <DrawingDataTab {...tabProps} />}
+        {tab === 'corners' && <CornersTab {...tabProps} />}
+        {tab === 'sides' && <SidesTab {...tabProps} />}
+      </View>
+      <DrawingNameSheet
+        sheet={nameSheet}
+        title={t('common.rename')}
+        name={drawing.name}
+        onSubmit={renameDrawing}
+      />
+    </Screen>
+  );
+}
+
+export function DrawingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { data: shape, error, refetch } = useShape(useLocalSearchParams());
+  if (shape === undefined) {
+    return (
+      <Screen title={t('common.drawings')}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+      </Screen>
+    );
+  }
+  return shape?.drawing ? <DrawingDetail shape={shape} /> : <NotFoundScreen />;
+}
+
+const styles = StyleSheet.create({ map: { flex: 4 }, details: { flex: 5 } });

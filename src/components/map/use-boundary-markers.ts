@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/application/core/use-preferences';
+import type { Boundary, Corner, Side } from '@/domain/geometry/boundary';
+import { getSideMidpoint, selectBoundaryLabels } from '@/domain/map/boundary-labels';
+import type { Viewport } from '@/domain/map/viewport';
+import { getHighlightedParts, type Highlight } from './highlight';
+import type { MapMarker } from './map-features';
+
+interface BoundaryMarkerOptions {
+  boundary: Boundary | undefined;
+  viewport: Viewport | null;
+  cornerKind?: 'corner' | 'vertex';
+  highlight?: Highlight | null;
+  onHighlight?: (highlight: Highlight) => void;
+}
+
+/** Corner numbers and side lengths for `MapCanvas`, in order of priority. */
+export function useBoundaryMarkers({
+  boundary,
+  viewport,
+  cornerKind = 'corner',
+  highlight = null,
+  onHighlight,
+}: BoundaryMarkerOptions): MapMarker[] {
+  const { t } = useTranslation();
+  const { formatLength } = useFormatters();
+  if (!boundary || !viewport) {
+    return [];
+  }
+
+  const createCornerMarker = (corner: Corner): MapMarker => ({
+    id: `corner-${corner.number}`,
+    kind: cornerKind,
+    point: corner,
+    text: String(corner.number),
+    accessibilityLabel: t('common.cornerNumber', { number: corner.number }),
+    onPress: () => onHighlight?.({ kind: 'corner', number: corner.number }),
+  });
+  const createSideMarker = (side: Side): MapMarker => ({
+    id: `side-${side.number}`,
+    kind: 'label',
+    point: getSideMidpoint(side),
+    text: formatLength(side.lengthM),
+    onPress: () => onHighlight?.({ kind: 'side', number: side.number }),
+  });
+
+  const { corner, side } = getHighlightedParts(boundary, highlight);
+  const { majorCorners, minorCorners, sides } = selectBoundaryLabels(boundary, viewport);
+  // The highlighted marker comes first, so culling drops its plain twin at the same point.
+  return [
+    ...(corner ? [{ ...createCornerMarker(corner), isSelected: true }] : []),
+    ...(side ? [{ ...createSideMarker(side), isSelected: true }] : []),
+    ...majorCorners.map(createCornerMarker),
+    ...sides.map(createSideMarker),
+    ...minorCorners.map(createCornerMarker),
+  ];
+}

@@ -1,0 +1,82 @@
+import { useIsFocused } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { MapCamera } from '@/application/map/map-camera';
+import type { OpenedParcel } from '@/application/map/open-parcel';
+import { useOpenParcel, type ParcelLookup } from '@/application/map/use-open-parcel';
+import { useOpenedShape } from '@/application/map/use-opened-shape';
+import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
+import type { LatLon } from '@/domain/geometry/geometry-types';
+import type { ParcelShape } from '@/domain/map/shape';
+import { getParcelKey, type Parcel } from '@/domain/parcel/parcel';
+import { SIZES, SPACING } from '@/ui/tokens';
+import { useSheet, type Sheet } from '@/ui/use-sheet';
+import { usePanelHeight } from '../parcel/use-panel-height';
+import type { Highlight } from './highlight';
+
+interface ParcelSelection {
+  lookup: ParcelLookup;
+  shape: ParcelShape | null;
+  localTapPoint: LatLon | undefined;
+  highlight: Highlight | null;
+  setHighlight(highlight: Highlight | null): void;
+  panelSheet: Sheet;
+  isPanelOpen: boolean;
+  /** The height of the part of the map that the open panel covers. */
+  panelOverlap: number;
+  /** Shows the panel and fits `parcel` above it. */
+  openPanel(parcel: Parcel): void;
+  handlePanelClosed(): void;
+  clearSelection(): void;
+}
+
+/** The Map tab's open parcel and its panel. */
+export function useParcelSelection(moveCamera: (camera: MapCamera) => void): ParcelSelection {
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const panelSheet = useSheet();
+  const panelOverlap = usePanelHeight() - SIZES.tabBar;
+  const [opened, setOpened] = useState<OpenedParcel | null>(null);
+  const [highlight, setHighlight] = useState<Highlight | null>(null);
+  const [isPanelRequested, setIsPanelRequested] = useState(false);
+  const shape = useOpenedShape(opened);
+
+  function openPanel({ geometry }: Parcel): void {
+    setIsPanelRequested(true);
+    moveCamera({
+      boundingBox: computeGeometryBoundingBox(geometry),
+      padding: { top: insets.top + SPACING.lg, bottom: panelOverlap + SPACING.md },
+    });
+  }
+
+  const lookup = useOpenParcel((openedParcel) => {
+    setOpened(openedParcel);
+    setHighlight(null);
+    openPanel(openedParcel.parcel);
+  });
+
+  // The panel is a modal, so a response that arrives on another screen waits for the map's return.
+  const panelKey = shape && isPanelRequested && isFocused ? getParcelKey(shape.parcel) : null;
+  useEffect(() => {
+    if (panelKey !== null) {
+      panelSheet.open();
+    }
+  }, [panelKey, panelSheet]);
+
+  return {
+    lookup,
+    shape,
+    localTapPoint: opened?.localTapPoint,
+    highlight,
+    setHighlight,
+    panelSheet,
+    isPanelOpen: panelKey !== null,
+    panelOverlap,
+    openPanel,
+    handlePanelClosed: () => setIsPanelRequested(false),
+    clearSelection: () => {
+      lookup.resetLookup();
+      setOpened(null);
+    },
+  };
+}

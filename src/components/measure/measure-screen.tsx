@@ -1,0 +1,103 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { useDrawingMeasurement } from '@/application/map/use-drawing-measurement';
+import { useMeasureDraft } from '@/application/map/use-measure-draft';
+import { useSaveMeasureDraft } from '@/application/map/use-save-measure-draft';
+import { useShape } from '@/application/map/use-shape';
+import { canCloseDraft, closeDraft, createEmptyDraft } from '@/domain/map/measure-draft';
+import type { Drawing } from '@/domain/project/entities';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { showToast } from '@/ui/toast';
+import { useSheet } from '@/ui/use-sheet';
+import { DrawingNameSheet } from '../drawing/drawing-name-sheet';
+import { GuideButton } from '../guide/guide-button';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { MeasureMap } from './measure-map';
+import { MeasureReadouts } from './measure-readouts';
+import { useMeasureCamera } from './use-measure-camera';
+
+const paramsSchema = z.object({ projectId: z.uuid().optional() });
+
+function MeasureTool({ projectId }: z.infer<typeof paramsSchema>): ReactElement {
+  const { t } = useTranslation();
+  const { data: openShape = null } = useShape(useLocalSearchParams());
+  const { camera, leaveResumedDraft } = useMeasureCamera(projectId);
+  const editor = useMeasureDraft();
+  const { draft, editDraft } = editor;
+  const { boundary, lengthM, areaM2 } = useDrawingMeasurement(draft);
+  const saveDraft = useSaveMeasureDraft(projectId);
+  const nameSheet = useSheet();
+  const isEmpty = draft.points.length === 0;
+
+  function clearDraft(): void {
+    editDraft(createEmptyDraft);
+    leaveResumedDraft();
+  }
+
+  function showSavedDrawing(drawing: Drawing | null): void {
+    if (drawing) {
+      showToast('success', t('measure.saved'));
+      router.replace({ pathname: '/drawing', params: { itemId: drawing.id } });
+    }
+  }
+
+  return (
+    <Screen
+      title={t('measure.title')}
+      subtitle={t('common.cornerCount', { count: draft.points.length })}
+      isScrollable={false}
+      headerActions={
+        <>
+          <IconButton
+            label={t('measure.clear')}
+            glyph={Trash2}
+            isDisabled={isEmpty}
+            onPress={clearDraft}
+          />
+          <GuideButton article="measuring" />
+        </>
+      }
+      footer={
+        <>
+          <MeasureReadouts isClosed={draft.closed} lengthM={lengthM} areaM2={areaM2} />
+          <Row canWrap>
+            {!draft.closed && (
+              <Button
+                variant="secondary"
+                isFlexible
+                label={t('measure.closeShape')}
+                isDisabled={!canCloseDraft(draft)}
+                onPress={() => editDraft(closeDraft)}
+              />
+            )}
+            <Button
+              isFlexible
+              label={t('measure.save')}
+              isDisabled={isEmpty}
+              isBusy={saveDraft.isPending}
+              onPress={nameSheet.open}
+            />
+          </Row>
+        </>
+      }
+    >
+      <MeasureMap camera={camera} editor={editor} boundary={boundary} openShape={openShape} />
+      <DrawingNameSheet
+        sheet={nameSheet}
+        title={t('measure.save')}
+        onSubmit={(name) => saveDraft.mutate(name, { onSuccess: showSavedDrawing })}
+      />
+    </Screen>
+  );
+}
+
+export function MeasureScreen(): ReactElement {
+  const { data: params } = paramsSchema.safeParse(useLocalSearchParams());
+  return params ? <MeasureTool {...params} /> : <NotFoundScreen />;
+}

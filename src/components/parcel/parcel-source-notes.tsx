@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters } from '@/application/core/use-preferences';
+import type { ParcelShape } from '@/domain/map/shape';
+import { getSourceAttribution } from '@/domain/parcel/source-attributions';
+import { DetailRow } from '@/ui/detail-row';
+import { Column } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import { ConversionAccuracyNotice } from '../shape/conversion-accuracy-notice';
+
+export function ParcelSourceNotes({
+  shape: { parcel, grid },
+}: {
+  shape: ParcelShape;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const attribution = getSourceAttribution(parcel);
+  return (
+    <Column>
+      {attribution && <DetailRow label={t('common.source')} value={attribution.name} />}
+      {parcel.dataDate !== undefined && (
+        <DetailRow label={t('parcelPanel.dataDate')} value={formatDate(parcel.dataDate)} />
+      )}
+      <DetailRow label={t('parcelPanel.retrieved')} value={formatDate(parcel.fetchedAt)} />
+      {parcel.countryCode === 'GB' && <Notice message={t('parcelPanel.generalBoundaries')} />}
+      <ConversionAccuracyNotice grid={grid} />
+      {attribution?.notices.map((notice) => (
+        <Text key={notice} variant="metadata" color="textHint">
+          {notice}
+        </Text>
+      ))}
+    </Column>
+  );
+}

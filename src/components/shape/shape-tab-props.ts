@@ -1,0 +1,13 @@
+import type { Href } from 'expo-router';
+import type { Shape } from '@/domain/map/shape';
+import type { Highlight } from '../map/highlight';
+
+/** What the Parcel Panel and the Drawing screen pass to the views that they share. */
+export interface ShapeTabProps {
+  shape: Shape;
+  highlight: Highlight | null;
+  onHighlight: (highlight: Highlight | null) => void;
+  /** Opens another screen, after closing the sheet if there is one. */
+  onNavigate: (href: Href) => void;
+  isInSheet?: boolean;
+}

@@ -1,0 +1,34 @@
+import type { Boundary, Corner, Side } from '../geometry/boundary';
+import { isInBoundingBox } from '../geometry/bounding-box';
+import type { LatLon } from '../geometry/geometry-types';
+import { toLonLatPosition } from '../geometry/positions';
+import { MAX_LABEL_COUNT } from './cull-labels';
+import { getMetresPerPixel, getViewportBounds, type Viewport } from './viewport';
+
+/** A shorter side has no room for its length between its two corner numbers. */
+const MIN_LABELLED_SIDE_PX = 56;
+/** More minor corners than this would hide the outline behind their numbers. */
+const MAX_MINOR_CORNER_COUNT = MAX_LABEL_COUNT / 2;
+
+export function getSideMidpoint({ from, to }: Side): LatLon {
+  return { lat: (from.lat + to.lat) / 2, lon: (from.lon + to.lon) / 2 };
+}
+
+/** The corners and sides in view that are worth a label at the viewport's scale. */
+export function selectBoundaryLabels(
+  { corners, sides }: Boundary,
+  viewport: Viewport,
+): { majorCorners: Corner[]; minorCorners: Corner[]; sides: Side[] } {
+  const bounds = getViewportBounds(viewport);
+  const isVisible = (point: LatLon): boolean => isInBoundingBox(toLonLatPosition(point), bounds);
+  const minSideLengthM = MIN_LABELLED_SIDE_PX * getMetresPerPixel(viewport);
+  const visibleCorners = corners.filter(isVisible);
+  const minorCorners = visibleCorners.filter(({ isMajor }) => !isMajor);
+  return {
+    majorCorners: visibleCorners.filter(({ isMajor }) => isMajor),
+    minorCorners: minorCorners.length > MAX_MINOR_CORNER_COUNT ? [] : minorCorners,
+    sides: sides.filter(
+      (side) => side.lengthM >= minSideLengthM && isVisible(getSideMidpoint(side)),
+    ),
+  };
+}
