@@ -1,16 +1,9 @@
 export const WGS84_EPSG_CODE = 4326;
 
-/** WGS84, ETRS89 and Italy's realisation of ETRS89. */
-const GEOGRAPHIC_EPSG_CODES = [WGS84_EPSG_CODE, 4258, 6706];
-
 // prettier-ignore
 const NORTHING_FIRST_EPSG_CODES = [
-  ...GEOGRAPHIC_EPSG_CODES, 2176, 2177, 2178, 2179, 2180, 3035, 3044, 3045, 3059, 3301, 3346, 3844,
+  2176, 2177, 2178, 2179, 2180, 3035, 3044, 3045, 3059, 3301, 3346, 3844, 4258, 4326, 6706,
 ];
-
-export function isGeographicCrs(epsgCode: number): boolean {
-  return GEOGRAPHIC_EPSG_CODES.includes(epsgCode);
-}
 
 /** Whether the EPSG registry, and therefore WFS 2.0 and GML, puts latitude or northing first. */
 export function isNorthingFirst(epsgCode: number): boolean {

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import type { MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
-
-const MIN_RING_POSITION_COUNT = 4;
+import { isSamePosition, listDistinctVertices } from '@/domain/geometry/positions';
 
 const polygonCoordinatesSchema = z.array(z.array(z.array(z.number()).min(2)));
 const polygonalGeometrySchema = z.discriminatedUnion('type', [
@@ -10,8 +9,7 @@ const polygonalGeometrySchema = z.discriminatedUnion('type', [
 ]);
 
 function isClosedRing(ring: Ring): boolean {
-  const [first, last] = [ring[0], ring[ring.length - 1]];
-  return ring.length >= MIN_RING_POSITION_COUNT && first[0] === last[0] && first[1] === last[1];
+  return listDistinctVertices(ring).length >= 3 && isSamePosition(ring[0], ring[ring.length - 1]);
 }
 
 /** Returns null unless `parts` has at least one ring in each part and every ring is closed. */
