@@ -1,9 +1,19 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { CoreAdapters } from '@/application/core/core-services';
-import type { MapAdapters } from '@/application/map/map-services';
+import { LAST_CAMERA_KEY, type LastCamera, type MapAdapters } from '@/application/map/map-services';
 import { createNavigationUrl } from '@/infrastructure/map/navigation-url';
+import { DEMO_FARM_CENTER } from '../demo/demo-locations';
 import { SvgMapView } from './svg-map-view';
+
+const DEMO_CAMERA: LastCamera = { center: DEMO_FARM_CENTER, zoom: 17 };
+
+/** A new installation starts on the demo farm. */
+async function seedLastCamera({ keyValueStore }: CoreAdapters): Promise<void> {
+  if ((await keyValueStore.getItem(LAST_CAMERA_KEY)) === null) {
+    await keyValueStore.setItem(LAST_CAMERA_KEY, JSON.stringify(DEMO_CAMERA));
+  }
+}
 
 function canUseNativeMap(): boolean {
   const hasAndroidMapKey = Constants.expoConfig?.extra?.hasAndroidMapKey === true;
@@ -11,6 +21,7 @@ function canUseNativeMap(): boolean {
 }
 
 export async function createDevMapAdapters(core: CoreAdapters): Promise<MapAdapters> {
+  await seedLastCamera(core);
   if (!canUseNativeMap()) {
     return { MapView: SvgMapView, createNavigationUrl };
   }

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/not-found-screen';
+export { MapScreen as default } from '@/components/map/map-screen';

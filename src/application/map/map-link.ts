@@ -41,12 +41,25 @@ function parseMapLink(params: Record<string, unknown>): MapLink | null {
   };
 }
 
-export function showParcelOnMap({ countryCode, inspireId, lookupPoint }: ParcelSummary): void {
-  router.dismissTo({ pathname: '/', params: { countryCode, inspireId, ...lookupPoint } });
+function returnToMap(params: Record<string, string | number>): void {
+  const href = { pathname: '/', params } as const;
+  if (router.canDismiss()) {
+    router.dismissTo(href);
+  } else {
+    router.navigate(href);
+  }
+}
+
+export function showParcelOnMap({
+  countryCode,
+  inspireId,
+  lookupPoint,
+}: Omit<ParcelSummary, 'areaM2'>): void {
+  returnToMap({ countryCode, inspireId, ...lookupPoint });
 }
 
 export function showPointOnMap({ lat, lon }: LatLon, pointKind: PointKind): void {
-  router.dismissTo({ pathname: '/', params: { lat, lon, pointKind } });
+  returnToMap({ lat, lon, pointKind });
 }
 
 /** Calls `onLink` once for each link, then clears its parameters so that it can be followed again. */

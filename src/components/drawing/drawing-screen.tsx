@@ -1,16 +1,13 @@
 import { useMutation } from '@tanstack/react-query';
-import { router, useLocalSearchParams } from 'expo-router';
+import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/application/core/use-services';
-import { useShape } from '@/application/map/use-shape';
 import type { DrawingShape } from '@/domain/map/shape';
 import type { Viewport } from '@/domain/map/viewport';
-import { ErrorState } from '@/ui/error-state';
 import { IconButton } from '@/ui/icon-button';
-import { LoadingState } from '@/ui/loading-state';
 import type { Option } from '@/ui/option';
 import { Screen } from '@/ui/screen';
 import { TabStrip } from '@/ui/tab-strip';
@@ -24,6 +21,7 @@ import { useBoundaryMarkers } from '../map/use-boundary-markers';
 import { CornersTab } from '../shape/corners-tab';
 import { SidesTab } from '../shape/sides-tab';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { ShapeRoute } from '../shell/shape-route';
 import { DrawingDataTab } from './drawing-data-tab';
 import { DrawingNameSheet } from './drawing-name-sheet';
 
@@ -94,15 +92,14 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
 
 export function DrawingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { data: shape, error, refetch } = useShape(useLocalSearchParams());
-  if (shape === undefined) {
-    return (
-      <Screen title={t('common.drawings')}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-      </Screen>
-    );
-  }
-  return shape?.drawing ? <DrawingDetail shape={shape} /> : <NotFoundScreen />;
+  return (
+    <ShapeRoute
+      title={t('common.drawings')}
+      renderScreen={(shape) =>
+        shape.drawing ? <DrawingDetail shape={shape} /> : <NotFoundScreen />
+      }
+    />
+  );
 }
 
 const styles = StyleSheet.create({ map: { flex: 4 }, details: { flex: 5 } });

@@ -13,6 +13,7 @@ import { Column } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
 import { TabStrip } from '@/ui/tab-strip';
 import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
 import { SPACING } from '@/ui/tokens';
 import type { Sheet } from '@/ui/use-sheet';
 import { ReliefView } from '../land/relief-view';
@@ -63,6 +64,13 @@ export function ParcelPanel({
     isInSheet: true,
   };
 
+  async function addToProject(): Promise<void> {
+    await sheet.close();
+    if (await addParcelToProject(parcel)) {
+      showToast('success', t('projects.parcelAdded'));
+    }
+  }
+
   return (
     <BottomSheet
       sheet={sheet}
@@ -95,7 +103,7 @@ export function ParcelPanel({
           {page === 'data' && (
             <ParcelDataTab
               {...tabProps}
-              onAddToProject={() => sheet.close().then(() => addParcelToProject(parcel))}
+              onAddToProject={addToProject}
               onShowOverlaps={() => setPage('neighbours')}
             />
           )}

@@ -5,6 +5,7 @@ import { COUNTRY_CODES, type CountryCode } from '@/domain/country/country-code';
 import { SelectRow } from '@/ui/select-row';
 
 interface CountryRowProps {
+  title?: string;
   value: CountryCode;
   onChange: (countryCode: CountryCode) => void;
 }
@@ -14,5 +15,5 @@ export function CountryRow(props: CountryRowProps): ReactElement {
   const options = COUNTRY_CODES.map((value) => ({ value, label: t(`countries.${value}`) })).sort(
     (first, second) => first.label.localeCompare(second.label, i18n.language),
   );
-  return <SelectRow {...props} glyph={Globe} title={t('common.country')} options={options} />;
+  return <SelectRow glyph={Globe} title={t('common.country')} options={options} {...props} />;
 }

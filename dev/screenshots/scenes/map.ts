@@ -1,0 +1,97 @@
+import { DEMO_PARCELS } from '../../demo/demo-locations';
+import type { Scenes, SceneTools } from '../scene';
+
+/** Fractions of the map's width and height. */
+const DRAWING_CORNERS = [
+  [0.2, 0.25],
+  [0.7, 0.2],
+  [0.75, 0.6],
+  [0.25, 0.7],
+];
+
+async function captureMap({ page, captureScreen }: SceneTools, name: string): Promise<void> {
+  await page.waitForTimeout(500);
+  await page.waitForFunction('[...document.images].every((image) => image.complete)');
+  await captureScreen(name);
+}
+
+async function tapMap({ page }: SceneTools, [xFraction, yFraction]: number[]): Promise<void> {
+  const map = page.getByTestId('map-view').last();
+  const { width = 0, height = 0 } = (await map.boundingBox()) ?? {};
+  await map.click({ position: { x: width * xFraction, y: height * yFraction } });
+}
+
+export const scenes: Scenes = {
+  parcel: async (tools) => {
+    const { page, t, openUrl, runDevAction, pressControl } = tools;
+    await openUrl('/');
+    await captureMap(tools, 'map');
+    await runDevAction('Open demo parcel');
+    await page.getByRole('heading', { name: DEMO_PARCELS.field.inspireId }).waitFor();
+    await captureMap(tools, 'parcel-data');
+    await pressControl(t('common.corners'), 'tab');
+    await pressControl(/^2\s?E/);
+    await captureMap(tools, 'parcel-corners');
+    await pressControl(t('common.sides'), 'tab');
+    await pressControl(/^1–2/);
+    await captureMap(tools, 'parcel-sides');
+    await pressControl(t('parcelPanel.neighbours'), 'tab');
+    await captureMap(tools, 'parcel-neighbours');
+    await pressControl(t('common.moreActions'));
+    await captureMap(tools, 'parcel-actions');
+    await pressControl(t('common.close'));
+    await captureMap(tools, 'parcel-summary');
+  },
+
+  'other-parcels': async (tools) => {
+    const { t, openUrl, runDevAction, pressControl } = tools;
+    await openUrl('/');
+    await runDevAction('Open the wood of 4,323 corners');
+    await pressControl(t('common.corners'), 'tab');
+    await captureMap(tools, 'parcel-large');
+    await pressControl(t('common.close'));
+    await runDevAction('Open a French parcel');
+    await pressControl(t('shape.data'), 'tab');
+    await captureMap(tools, 'parcel-registered-area');
+  },
+
+  search: async (tools) => {
+    const { page, t, openUrl, pressControl, captureScreen } = tools;
+    await openUrl('/');
+    await pressControl(t('search.title'));
+    await captureScreen('search');
+    await page.getByLabel(t('search.label')).fill('Mere');
+    await page.getByText('Merebrook').first().waitFor();
+    await captureScreen('search-results');
+    await pressControl(t('common.back'));
+    await pressControl(t('coordinateJump.title'));
+    await page.getByRole('textbox').first().fill('409000');
+    await page.getByRole('textbox').last().fill('212550');
+    await captureScreen('coordinate-jump');
+    await page.getByRole('textbox').last().press('Enter');
+    await page.getByText(t('map.openParcelAtPin')).waitFor();
+    await captureMap(tools, 'map-pin');
+  },
+
+  measure: async (tools) => {
+    const { page, t, openUrl, runDevAction, pressControl } = tools;
+    await openUrl('/');
+    await runDevAction('Sign in as new free user');
+    await openUrl('/measure');
+    for (const corner of DRAWING_CORNERS) {
+      await tapMap(tools, corner);
+    }
+    await captureMap(tools, 'measure-open');
+    await pressControl(t('measure.closeShape'));
+    await captureMap(tools, 'measure-closed');
+    await pressControl(t('measure.save'));
+    await page.getByRole('textbox').fill('New paddock');
+    await page.getByRole('textbox').press('Enter');
+    await page.getByRole('textbox').last().fill('Farm North');
+    await page.getByRole('textbox').last().press('Enter');
+    await page.getByRole('heading', { name: 'New paddock' }).waitFor();
+    await page.reload();
+    await page.getByRole('heading', { name: 'New paddock' }).waitFor();
+    await captureMap(tools, 'drawing');
+  },
+};

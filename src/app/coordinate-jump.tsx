@@ -1,0 +1,1 @@
+export { CoordinateJumpScreen as default } from '@/components/search/coordinate-jump-screen';

@@ -1,0 +1,1 @@
+export { DrawingScreen as default } from '@/components/drawing/drawing-screen';

@@ -1,0 +1,1 @@
+export { MeasureScreen as default } from '@/components/measure/measure-screen';
