@@ -1,1 +1,1 @@
-export const LAYER_ERROR_STATUSES = {} as const;
+export const LAYER_ERROR_STATUSES = { 'land-area-too-large': 400 } as const;

@@ -35,11 +35,11 @@ export const MAX_TILE_ZOOM = 19;
 export const MIN_TILE_ZOOMS: Record<TileLayer, number> = {
   imagery: 0,
   relief: 5,
-  forests: 8,
-  'protected-areas': 8,
-  'flood-zones': 10,
-  water: 8,
-  terrain: 10,
+  forests: 11,
+  'protected-areas': 11,
+  'flood-zones': 13,
+  water: 10,
+  terrain: 11,
   outlines: 16,
 };
 

@@ -1,0 +1,138 @@
+import type { TFunction } from 'i18next';
+import type { Formatters } from '../format/formatters';
+import { formatCredits } from '../tiles/layer-attribution';
+import { MAP_SOURCE_IDS, MAP_SOURCES } from '../tiles/map-sources';
+import {
+  UNAVAILABLE,
+  ZONE_SECTIONS,
+  type LandData,
+  type LandPrice,
+  type ZoneSection,
+} from './land-data';
+
+export interface LandDataRow {
+  /** Unique among the rows of one parcel. */
+  key: string;
+  label: string;
+  value: string;
+}
+
+const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
+/** Heights and slopes from data at least this coarse are marked as approximate. */
+const APPROXIMATE_RESOLUTION_M = 20;
+
+function describeZones(
+  section: ZoneSection,
+  landData: LandData,
+  t: TFunction,
+  { formatPercent }: Formatters,
+): LandDataRow[] {
+  const shares = landData[section];
+  if (shares === undefined) {
+    return [];
+  }
+  if (shares === UNAVAILABLE || shares.length === 0) {
+    const value = shares === UNAVAILABLE ? t('common.unavailable') : t('land.noneMapped');
+    return [{ key: section, label: t(`land.sections.${section}`), value }];
+  }
+  return shares.map(({ kind, name, fraction }) => ({
+    key: `${kind}/${name}`,
+    label: name ? `${name} (${t(`land.zones.${kind}`)})` : t(`land.zones.${kind}`),
+    value: formatPercent(fraction, 2),
+  }));
+}
+
+function describeAspect(aspectDeg: number | null, t: TFunction): string {
+  if (aspectDeg === null) {
+    return t('land.aspects.none');
+  }
+  const pointIndex = Math.round((aspectDeg / 360) * COMPASS_POINTS.length) % COMPASS_POINTS.length;
+  return t(`land.aspects.${COMPASS_POINTS[pointIndex]}`);
+}
+
+function describeTerrain(
+  { terrain }: LandData,
+  t: TFunction,
+  { formatLength, formatNumber }: Formatters,
+): LandDataRow[] {
+  if (terrain === UNAVAILABLE) {
+    return [{ key: 'elevation', label: t('land.elevation'), value: t('common.unavailable') }];
+  }
+  const isApproximate = terrain.resolutionM >= APPROXIMATE_RESOLUTION_M;
+  const prefix = isApproximate ? '≈ ' : '';
+  const decimalCount = isApproximate ? 0 : 1;
+  const range = [terrain.minElevationM, terrain.maxElevationM]
+    .map((elevationM) => formatLength(elevationM, decimalCount))
+    .join(' – ');
+  return [
+    { key: 'elevation', label: t('land.elevation'), value: `${prefix}${range}` },
+    {
+      key: 'slope',
+      label: t('land.meanSlope'),
+      value: `${prefix}${formatNumber(terrain.meanSlopeDeg, decimalCount)}°`,
+    },
+    { key: 'aspect', label: t('land.aspect'), value: describeAspect(terrain.aspectDeg, t) },
+    { key: 'resolution', label: t('land.resolution'), value: formatLength(terrain.resolutionM, 0) },
+  ];
+}
+
+function describePrice(
+  { kind, amountEur, useCode, referenceDate }: LandPrice,
+  t: TFunction,
+  { formatNumber, formatDate }: Formatters,
+): Omit<LandDataRow, 'key'> {
+  const qualifier = [useCode, referenceDate && formatDate(referenceDate)]
+    .filter(Boolean)
+    .join(', ');
+  return {
+    label: qualifier ? `${t(`land.prices.${kind}`)} (${qualifier})` : t(`land.prices.${kind}`),
+    value:
+      kind === 'taxable-value'
+        ? `${formatNumber(amountEur)} €`
+        : `${formatNumber(amountEur, 2)} €/m²`,
+  };
+}
+
+function describeValuation(
+  { valuation }: LandData,
+  t: TFunction,
+  formatters: Formatters,
+): LandDataRow[] {
+  if (valuation === undefined) {
+    return [];
+  }
+  if (valuation === UNAVAILABLE) {
+    return [{ key: 'valuation', label: t('land.landValues'), value: t('common.unavailable') }];
+  }
+  const priceRows = valuation.priceGrid.map((price, priceIndex) => ({
+    key: `price/${priceIndex}`,
+    ...describePrice(price, t, formatters),
+  }));
+  return valuation.fiscalZone
+    ? [
+        { key: 'fiscalZone', label: t('land.fiscalZone'), value: valuation.fiscalZone },
+        ...priceRows,
+      ]
+    : priceRows;
+}
+
+/** The rows of the Parcel Panel and of reports. A section without a source has no row. */
+export function describeLandData(
+  landData: LandData,
+  t: TFunction,
+  formatters: Formatters,
+): LandDataRow[] {
+  return [
+    ...ZONE_SECTIONS.flatMap((section) => describeZones(section, landData, t, formatters)),
+    ...describeTerrain(landData, t, formatters),
+    ...describeValuation(landData, t, formatters),
+  ];
+}
+
+/** The credit line that must accompany the rows. Null when no source answered. */
+export function getLandDataAttribution({ sourceIds }: LandData): string | null {
+  const sources = MAP_SOURCE_IDS.filter((id) => sourceIds.includes(id)).map(
+    (id) => MAP_SOURCES[id],
+  );
+  return sources.length > 0 ? formatCredits(sources) : null;
+}
