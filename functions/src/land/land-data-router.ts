@@ -1,6 +1,56 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
+import { landDataEndpoint, type LandDataRequest } from '@/domain/api/land-endpoints';
+import { AppError } from '@/domain/errors/app-error';
+import { computeBoundingBox, isInBoundingBox } from '@/domain/geometry/bounding-box';
+import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import { countVertices } from '@/domain/geometry/positions';
+import { LIMITS } from '@/domain/limits';
 import type { Dependencies } from '../dependencies';
+import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../http/rate-limit';
+import { registerEndpoint } from '../http/register-endpoint';
+import { measureBoxSizeM } from './compute-terrain';
+
+const REQUEST_LIMIT: RateLimit = {
+  name: 'land-data',
+  maxCount: 120,
+  windowMs: millisecondsInMinute,
+};
+const MAX_PARCEL_SIZE_KM = 30;
+/** Inside Web Mercator, and clear of the antimeridian. */
+const SUPPORTED_BOUNDS: BoundingBox = [-170, -82, 170, 82];
+
+function validateGeometry({ geometry }: LandDataRequest): void {
+  const vertexCount = countVertices(geometry);
+  if (vertexCount > LIMITS.parcelVertexCount) {
+    throw new AppError(
+      'request-too-large',
+      `vertexCount=${vertexCount} exceeds parcelVertexCount=${LIMITS.parcelVertexCount}`,
+    );
+  }
+  const positions = geometry.coordinates.flat(2);
+  if (!positions.every((position) => isInBoundingBox(position, SUPPORTED_BOUNDS))) {
+    throw new AppError('invalid-request', `geometry must lie within bounds=${SUPPORTED_BOUNDS}`);
+  }
+  const sizeKm = measureBoxSizeM(computeBoundingBox(positions)) / 1000;
+  if (sizeKm > MAX_PARCEL_SIZE_KM) {
+    throw new AppError(
+      'land-area-too-large',
+      `sizeKm=${sizeKm} exceeds maxSizeKm=${MAX_PARCEL_SIZE_KM}`,
+      {
+        details: { limit: MAX_PARCEL_SIZE_KM },
+      },
+    );
+  }
+}
 
 export function createLandDataRouter(dependencies: Dependencies): Router {
-  return Router();
+  const router = Router();
+  const countRequest = createMemoryRateLimiter(dependencies.clock, REQUEST_LIMIT);
+  registerEndpoint(router, dependencies, landDataEndpoint, async (request, caller) => {
+    countRequest(caller.account?.uid ?? getIpAddressKey(caller.ipAddress));
+    validateGeometry(request);
+    return dependencies.landDataSource.getLandData(request);
+  });
+  return router;
 }

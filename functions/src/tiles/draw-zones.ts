@@ -1,0 +1,28 @@
+import type { ZoneKind } from '@/domain/land/land-data';
+import { OVERLAY_STYLES, type OverlayStyleId } from '@/domain/tiles/overlay-styles';
+import type { Tile } from '@/domain/tiles/tile-layers';
+import type { Zone } from '../land/find-zones';
+import { formatTilePath, rasterizeTileSvg } from './draw-polygons';
+import type { Pixels } from './tile-pixels';
+
+/** In painting order. */
+const ZONE_STYLES: { styleId: OverlayStyleId; kinds: ZoneKind[] }[] = [
+  { styleId: 'woodland', kinds: ['woodland'] },
+  { styleId: 'protectedArea', kinds: ['sssi', 'natura-2000', 'national-designation'] },
+  { styleId: 'lowerFloodRisk', kinds: ['flood-zone-2', 'flood-low'] },
+  { styleId: 'higherFloodRisk', kinds: ['flood-zone-3', 'flood-high', 'flood-medium'] },
+];
+
+/** Resolves to null for a tile without zones. */
+export async function drawZones(zones: Zone[], tile: Tile): Promise<Pixels | null> {
+  const groups = ZONE_STYLES.map(({ styleId, kinds }) => {
+    const { color, opacity } = OVERLAY_STYLES[styleId];
+    const paths = zones
+      .filter(({ kind }) => kinds.includes(kind))
+      .map(({ geometry }) => formatTilePath(geometry, tile))
+      .map((path) => path && `<path d="${path}"/>`)
+      .join('');
+    return paths && `<g fill="${color}" fill-rule="evenodd" opacity="${opacity}">${paths}</g>`;
+  }).join('');
+  return groups === '' ? null : rasterizeTileSvg(groups);
+}
