@@ -1,0 +1,92 @@
+import Droplet from 'lucide-react-native/icons/droplet';
+import Mountain from 'lucide-react-native/icons/mountain';
+import Rotate3d from 'lucide-react-native/icons/rotate-3d';
+import Shield from 'lucide-react-native/icons/shield';
+import Trees from 'lucide-react-native/icons/trees';
+import WavesArrowUp from 'lucide-react-native/icons/waves-arrow-up';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/application/core/use-is-online';
+import { useMapLayers } from '@/application/layer/use-map-layers';
+import type { LatLon } from '@/domain/geometry/geometry-types';
+import {
+  findRegionsAtPoint,
+  formatCredits,
+  listLayerSources,
+} from '@/domain/tiles/layer-attribution';
+import { getLayerNote } from '@/domain/tiles/layer-note';
+import type { OverlayLayer } from '@/domain/tiles/tile-layers';
+import { BottomSheet } from '@/ui/bottom-sheet';
+import type { Glyph } from '@/ui/icon';
+import { Column } from '@/ui/layout';
+import { ListGroup } from '@/ui/list-group';
+import { SwitchRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Text } from '@/ui/text';
+import type { Sheet } from '@/ui/use-sheet';
+import { LayerLegend } from './layer-legend';
+
+interface MapPosition {
+  center: LatLon;
+  /** Enables the note that a layer appears only at a higher zoom. */
+  zoom?: number;
+}
+
+interface LayerChoice {
+  layer: OverlayLayer;
+  glyph: Glyph;
+}
+
+const LAYER_CHOICES: LayerChoice[] = [
+  { layer: 'forests', glyph: Trees },
+  { layer: 'water', glyph: Droplet },
+  { layer: 'flood-zones', glyph: WavesArrowUp },
+  { layer: 'protected-areas', glyph: Shield },
+  { layer: 'terrain', glyph: Mountain },
+  { layer: 'relief', glyph: Rotate3d },
+];
+
+function LayerRow({ layer, glyph, center, zoom }: LayerChoice & MapPosition): ReactElement {
+  const { t } = useTranslation();
+  const { overlays, setOverlayEnabled } = useMapLayers();
+  const isEnabled = overlays.includes(layer);
+  const sources = listLayerSources(layer, findRegionsAtPoint(center));
+  const note = getLayerNote(layer, sources, isEnabled ? zoom : undefined);
+  return (
+    <SwitchRow
+      title={t(`layers.names.${layer}`)}
+      glyph={glyph}
+      isChecked={isEnabled}
+      onChange={(isChecked) => setOverlayEnabled(layer, isChecked)}
+    >
+      <Column isFlexible gap="xs">
+        {sources.length > 0 && <LayerLegend layer={layer} />}
+        {note && (
+          <Text variant="secondaryStrong" color="warning">
+            {t(`layers.${note}`)}
+          </Text>
+        )}
+        {sources.length > 0 && (
+          <Text variant="metadata" color="textHint">
+            {formatCredits(sources)}
+          </Text>
+        )}
+      </Column>
+    </SwitchRow>
+  );
+}
+
+export function LayerSheet({ sheet, ...position }: { sheet: Sheet } & MapPosition): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <BottomSheet sheet={sheet} title={t('layers.title')} hasClearBackdrop>
+      {!isOnline && <Notice tone="warning" message={t('layers.offline')} />}
+      <ListGroup>
+        {LAYER_CHOICES.map((choice) => (
+          <LayerRow key={choice.layer} {...choice} {...position} />
+        ))}
+      </ListGroup>
+    </BottomSheet>
+  );
+}
