@@ -1,3 +1,4 @@
+import type { AccountServices } from '@/application/account/account-services';
 import type { CoreServices } from '@/application/core/core-services';
 import type { FieldServices } from '@/application/field/field-services';
 import {
@@ -7,7 +8,9 @@ import {
 import { loadPersistedStore } from '@/database/load-persisted-store';
 import { EMPTY_WALK, walkSchema } from '@/domain/navigation/walk';
 
-export async function createFieldServices(base: CoreServices): Promise<FieldServices> {
+export async function createFieldServices(
+  base: CoreServices & Pick<AccountServices, 'accountErasureHandlers'>,
+): Promise<FieldServices> {
   const [guidanceSettings, walk] = await Promise.all([
     loadPersistedStore(base, {
       key: 'device/guidance-settings',
@@ -16,5 +19,6 @@ export async function createFieldServices(base: CoreServices): Promise<FieldServ
     }),
     loadPersistedStore(base, { key: 'device/walk', schema: walkSchema, defaultState: EMPTY_WALK }),
   ]);
+  base.accountErasureHandlers.add(() => walk.updateState(() => EMPTY_WALK));
   return { guidanceSettings, walk };
 }

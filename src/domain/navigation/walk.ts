@@ -10,10 +10,12 @@ export const MARK_DURATION_MS = 5000;
 export const walkSchema = z.object({
   /** In walking order. */
   points: z.array(drawingPointSchema),
+  name: z.string(),
+  closed: z.boolean(),
 });
 export type Walk = z.infer<typeof walkSchema>;
 
-export const EMPTY_WALK: Walk = { points: [] };
+export const EMPTY_WALK: Walk = { points: [], name: '', closed: true };
 
 export function appendCorner(walk: Walk, point: DrawingPoint): Walk {
   const limit = LIMITS.drawingVertexCount;
@@ -22,11 +24,11 @@ export function appendCorner(walk: Walk, point: DrawingPoint): Walk {
       details: { limit },
     });
   }
-  return { points: [...walk.points, point] };
+  return { ...walk, points: [...walk.points, point] };
 }
 
 export function removeLastCorner(walk: Walk): Walk {
-  return { points: walk.points.slice(0, -1) };
+  return { ...walk, points: walk.points.slice(0, -1) };
 }
 
 /**

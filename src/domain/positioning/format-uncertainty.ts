@@ -1,20 +1,25 @@
 import type { Formatters } from '../format/formatters';
 import { AREA_UNITS } from '../format/units';
 import type { AreaUnit } from '../preferences';
+import type { MeasuredPoint } from './sensor-samples';
 
-/** For example `±8 m`, `±1.5 m` or, from an RTK receiver, `±0.02 m`. */
+/** Only an RTK receiver reports an accuracy below this. */
+const CENTIMETRE_ACCURACY_M = 0.1;
+const WHOLE_METRE_ACCURACY_M = 3;
+
+/** The decimals that a distance measured from `position` deserves. */
+export function countDistanceDecimals(position: Pick<MeasuredPoint, 'accuracyM'> | null): number {
+  return position && position.accuracyM < CENTIMETRE_ACCURACY_M ? 2 : 1;
+}
+
+/** For example `±8 m`, `±1.5 m` or `±0.02 m`. */
 export function formatAccuracy(accuracyM: number, formatters: Formatters): string {
-  return `±${formatters.formatLength(accuracyM, countAccuracyDecimals(accuracyM))}`;
+  const decimalCount =
+    accuracyM < WHOLE_METRE_ACCURACY_M ? countDistanceDecimals({ accuracyM }) : 0;
+  return `±${formatters.formatLength(accuracyM, decimalCount)}`;
 }
 
-function countAccuracyDecimals(accuracyM: number): number {
-  if (accuracyM < 0.1) {
-    return 2;
-  }
-  return accuracyM < 3 ? 1 : 0;
-}
-
-/** For example `± 0.08 ha`. Hectares and acres get more decimals only where two would show zero. */
+/** For example `± 0.08 ha`, with more decimals only where two would show zero. */
 export function formatAreaUncertainty(
   uncertaintyM2: number,
   areaUnit: AreaUnit,

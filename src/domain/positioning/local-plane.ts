@@ -27,7 +27,10 @@ export interface LocalPlane {
   unprojectOffset(offset: Offset): LatLon;
 }
 
-/** The projection's error is about 2 mm at 100 m from `origin` and grows with the square of that. */
+/**
+ * A linear projection, cheap enough to construct for every fix. Its error is about 2 mm at 100 m
+ * from `origin` and grows quadratically; use `createLocalConverter` for whole outlines.
+ */
 export function createLocalPlane(origin: LatLon): LocalPlane {
   const { primeVerticalM, meridianM } = computeCurvatureRadii(origin.lat);
   const parallelM = primeVerticalM * Math.cos(degreesToRadians(origin.lat));

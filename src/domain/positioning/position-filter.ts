@@ -1,5 +1,6 @@
+import { hasWalkingVelocity, type Activity } from './activity';
 import { MotionDetector } from './motion-detector';
-import { hasWalkingVelocity, PositionTrack, type Activity } from './position-track';
+import { PositionTrack } from './position-track';
 import type { AccelerationSample, Fix, HeadingSample } from './sensor-samples';
 import type { PositionEstimate } from './signal-quality';
 

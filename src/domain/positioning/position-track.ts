@@ -1,5 +1,6 @@
-import { computeTurnDeg, createOffset } from './angles';
-import { FixWindow, type FixProgress } from './fix-window';
+import { hasWalkingVelocity, isUserMoving, type Activity } from './activity';
+import { createOffset } from './angles';
+import { FixWindow } from './fix-window';
 import {
   addOffsets,
   createLocalPlane,
@@ -8,7 +9,6 @@ import {
   type LocalPlane,
   type Offset,
 } from './local-plane';
-import type { Motion } from './motion-detector';
 import type { Fix } from './sensor-samples';
 import { classifySignal, type PositionEstimate } from './signal-quality';
 import { computeSmoothingGain } from './smoothing-gain';
@@ -17,48 +17,11 @@ import { computeSmoothingGain } from './smoothing-gain';
 const WARM_UP_MS = 10_000;
 const FOLLOW_TIME_CONSTANT_MS = 800;
 const MAX_PREDICTION_MS = 5000;
-const MIN_PREDICTION_SPEED_MPS = 0.3;
-/** Over the fix window this is 0.15 m/s. */
-const MIN_PROGRESS_M = 0.6;
-const MAX_FACING_ERROR_DEG = 25;
 /** GNSS error is slow drift, so the position at a stop outweighs this duration of later fixes. */
 const STOP_WEIGHT_MS = 120_000;
 /** A fix farther than this many accuracy radii from the estimate is not drift. */
 const MAX_DRIFT_RADII = 2;
 const MAX_UNREPORTED_SPEED_MPS = 3;
-
-/** What the motion sensors say at one moment. */
-export interface Activity {
-  motion: Motion;
-  /** The direction in which the user would walk on. Null when unknown. */
-  facingDeg: number | null;
-}
-
-/** Fixes also move by drift, so their progress counts only when another sensor agrees. */
-function isUserMoving(progress: FixProgress, { motion, facingDeg }: Activity): boolean {
-  if (progress.distanceM < MIN_PROGRESS_M) {
-    return false;
-  }
-  if (motion === 'walking' || motion === 'slight') {
-    return true;
-  }
-  const isForward =
-    facingDeg === null ||
-    Math.abs(computeTurnDeg(facingDeg, progress.directionDeg)) <= MAX_FACING_ERROR_DEG;
-  return progress.isStraight && (motion === 'unknown' || isForward);
-}
-
-/** True when `fix` has a velocity that the accelerometer does not contradict. */
-export function hasWalkingVelocity(
-  fix: Fix,
-  motion: Motion,
-): fix is Fix & { speedMps: number; courseDeg: number } {
-  return (
-    (motion === 'walking' || motion === 'unknown') &&
-    fix.courseDeg !== null &&
-    (fix.speedMps ?? 0) >= MIN_PREDICTION_SPEED_MPS
-  );
-}
 
 /** The estimate for one continuous run of fixes: it follows them in motion and averages at rest. */
 export class PositionTrack {
@@ -67,16 +30,14 @@ export class PositionTrack {
   private readonly window = new FixWindow();
   private readonly warmUpEndMs: number;
   private position: Offset = { eastM: 0, northM: 0 };
-  private predictedUntilMs: number;
+  private predictedUntilMs = -Infinity;
   /** The sum of duration divided by squared accuracy over the averaged fixes. */
-  private averageWeight: number;
+  private averageWeight = 0;
 
   constructor(firstFix: Fix) {
     this.lastFix = firstFix;
     this.plane = createLocalPlane(firstFix);
     this.warmUpEndMs = firstFix.timestampMs + WARM_UP_MS;
-    this.predictedUntilMs = firstFix.timestampMs;
-    this.averageWeight = 0;
     this.window.addFix(firstFix.timestampMs, this.position);
   }
 
@@ -84,7 +45,7 @@ export class PositionTrack {
   predict(timestampMs: number, { motion, facingDeg }: Activity): void {
     const { lastFix } = this;
     const untilMs = Math.min(timestampMs, lastFix.timestampMs + MAX_PREDICTION_MS);
-    const elapsedMs = untilMs - this.predictedUntilMs;
+    const elapsedMs = untilMs - Math.max(this.predictedUntilMs, lastFix.timestampMs);
     if (elapsedMs <= 0) {
       return;
     }
@@ -97,7 +58,7 @@ export class PositionTrack {
 
   /** True when neither drift nor travel since the last fix explains `fix`. */
   isOutlier(fix: Fix): boolean {
-    const driftM = MAX_DRIFT_RADII * Math.min(fix.accuracyM, this.lastFix.accuracyM);
+    const driftM = MAX_DRIFT_RADII * this.lastFix.accuracyM;
     const speedMps = MAX_UNREPORTED_SPEED_MPS + (this.lastFix.speedMps ?? 0);
     const travelM = (speedMps * (fix.timestampMs - this.lastFix.timestampMs)) / 1000;
     return measureOffsetM(this.computeResidual(fix)) > driftM + travelM;
@@ -113,10 +74,11 @@ export class PositionTrack {
       fix.timestampMs < this.warmUpEndMs ||
       measureOffsetM(residual) > MAX_DRIFT_RADII * fix.accuracyM ||
       hasWalkingVelocity(fix, activity.motion) ||
-      isUserMoving(progress, activity);
+      isUserMoving(progress, residual, activity);
 
     if (shouldFollow) {
-      const gain = computeSmoothingGain(elapsedMs, FOLLOW_TIME_CONSTANT_MS);
+      const varianceRatio = (fix.accuracyM / this.lastFix.accuracyM) ** 2;
+      const gain = computeSmoothingGain(elapsedMs, FOLLOW_TIME_CONSTANT_MS * varianceRatio);
       this.position = addOffsets(this.position, residual, gain);
       this.averageWeight = STOP_WEIGHT_MS / fix.accuracyM ** 2;
     } else if (!isFrozen) {

@@ -1,0 +1,1 @@
+export { BoundaryLineScreen as default } from '@/components/field/boundary-line-screen';

@@ -1,0 +1,1 @@
+export { CornerRecordScreen as default } from '@/components/field/corner-record-screen';

@@ -1,0 +1,1 @@
+export { NavigatorScreen as default } from '@/components/field/navigator-screen';

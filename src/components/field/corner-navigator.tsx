@@ -1,0 +1,133 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Funnel from 'lucide-react-native/icons/funnel';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useBoundaryInspection } from '@/application/field/use-boundary-inspection';
+import { useFieldTracker } from '@/application/field/use-position-tracker';
+import type { Corner } from '@/domain/geometry/boundary';
+import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
+import type { Shape } from '@/domain/map/shape';
+import { computeCornerGuidance } from '@/domain/navigation/corner-guidance';
+import { findNearestCorner, findNext, findPrevious } from '@/domain/navigation/corner-selection';
+import { Button } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { GuideButton } from '../guide/guide-button';
+import { CloseRangeView } from './close-range-view';
+import { CornerProgress } from './corner-progress';
+import { CornerReadout } from './corner-readout';
+import { CueToggles } from './cue-toggles';
+import { FieldIconButton } from './field-icon-button';
+import { FieldMap } from './field-map';
+import { NearestCornerButton } from './nearest-corner-button';
+import { ReadoutPanel } from './readout-panel';
+import { useRecordCorner } from './use-record-corner';
+
+interface CornerNavigatorProps {
+  shape: Shape;
+  corner: Corner;
+  onSelectCorner: (cornerNumber: number) => void;
+}
+
+export function CornerNavigator({
+  shape,
+  corner,
+  onSelectCorner,
+}: CornerNavigatorProps): ReactElement {
+  const { t } = useTranslation();
+  const tracker = useFieldTracker();
+  const recordCorner = useRecordCorner(shape, tracker);
+  const { recordsByCorner } = useBoundaryInspection(shape);
+  const [isMajorOnly, setIsMajorOnly] = useState(corner.isMajor);
+  const hasPosition = useStore(tracker, ({ estimate }) => estimate !== null);
+  const isCloseRange = useStore(
+    tracker,
+    ({ estimate }) => estimate !== null && computeCornerGuidance(estimate, corner).isCloseRange,
+  );
+
+  const { corners, sides } = shape.boundary;
+  const majorCorners = corners.filter(({ isMajor }) => isMajor);
+  const selectableCorners = isMajorOnly ? majorCorners : corners;
+
+  function selectNearestCorner(): void {
+    const { estimate } = tracker.getState();
+    if (estimate) {
+      onSelectCorner(findNearestCorner(selectableCorners, estimate).number);
+    }
+  }
+
+  return (
+    <Screen
+      title={t('navigator.title')}
+      subtitle={shape.title}
+      isScrollable={false}
+      headerActions={
+        <>
+          {majorCorners.length < corners.length && (
+            <IconButton
+              label={t('navigator.mainCornersOnly')}
+              glyph={Funnel}
+              isChecked={isMajorOnly}
+              onPress={() => setIsMajorOnly(!isMajorOnly)}
+            />
+          )}
+          <GuideButton article="finding-a-corner" />
+        </>
+      }
+      footer={
+        <Row>
+          <FieldIconButton
+            label={t('navigator.previous')}
+            glyph={ChevronLeft}
+            onPress={() => onSelectCorner(findPrevious(selectableCorners, corner.number).number)}
+          />
+          <Button
+            isLarge
+            isFlexible
+            label={t('navigator.record')}
+            onPress={() => recordCorner(corner)}
+          />
+          <FieldIconButton
+            label={t('navigator.next')}
+            glyph={ChevronRight}
+            onPress={() => onSelectCorner(findNext(selectableCorners, corner.number).number)}
+          />
+        </Row>
+      }
+    >
+      <ReadoutPanel>
+        <CornerReadout
+          tracker={tracker}
+          corner={corner}
+          record={recordsByCorner.get(corner.number)}
+        />
+        <CornerProgress
+          shape={shape}
+          currentCornerNumber={corner.number}
+          onNavigate={onSelectCorner}
+        />
+      </ReadoutPanel>
+      <FieldMap
+        tracker={tracker}
+        subject={computePointsBoundingBox([corner])}
+        overview={shape.boundingBox}
+        boundary={shape.boundary}
+        isDrawing={shape.drawing !== null}
+        selectedCorner={corner}
+        onCornerPress={onSelectCorner}
+        renderOverlay={(size) =>
+          isCloseRange ? (
+            <CloseRangeView tracker={tracker} size={size} corner={corner} sides={sides} />
+          ) : (
+            hasPosition && <NearestCornerButton onPress={selectNearestCorner} />
+          )
+        }
+      >
+        <CueToggles />
+      </FieldMap>
+    </Screen>
+  );
+}

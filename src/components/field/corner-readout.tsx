@@ -1,0 +1,108 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useFormatters } from '@/application/core/use-preferences';
+import type { PositionTracker } from '@/application/field/position-tracker';
+import { useProximityCues } from '@/application/field/use-proximity-cues';
+import type { Corner } from '@/domain/geometry/boundary';
+import { computeCornerGuidance, type CornerGuidance } from '@/domain/navigation/corner-guidance';
+import { countDistanceDecimals } from '@/domain/positioning/format-uncertainty';
+import type { CornerRecord } from '@/domain/project/entities';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { CornerStatusBadge } from './corner-status-badge';
+import { describeDirection, DirectionDial } from './direction-dial';
+import { DistanceReadout } from './distance-readout';
+
+interface DirectionTextProps {
+  tracker: PositionTracker;
+  guidance: CornerGuidance;
+  decimalCount: number;
+}
+
+/** The turn to make, or the east and north offsets at close range and without a compass. */
+function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatLength } = useFormatters();
+  const headingDeg = useStore(tracker, (state) => state.headingDeg);
+  if (headingDeg !== null && !guidance.isCloseRange) {
+    return (
+      <Text variant="readout" isCentered isNumeric>
+        {describeDirection(t, guidance.bearingDeg, headingDeg)}
+      </Text>
+    );
+  }
+
+  const { eastM, northM } = guidance.offset;
+  return (
+    <Column gap="none">
+      <Row canWrap justify="space-evenly" style={{ rowGap: 0 }}>
+        <Text variant="readout" isNumeric>
+          {t(eastM < 0 ? 'guidance.west' : 'guidance.east', {
+            distance: formatLength(Math.abs(eastM), decimalCount),
+          })}
+        </Text>
+        <Text variant="readout" isNumeric>
+          {t(northM < 0 ? 'guidance.south' : 'guidance.north', {
+            distance: formatLength(Math.abs(northM), decimalCount),
+          })}
+        </Text>
+      </Row>
+      {headingDeg === null && (
+        <Text variant="secondary" color="textSecondary" isCentered>
+          {t('guidance.northUp')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+interface CornerReadoutProps {
+  tracker: PositionTracker;
+  corner: Corner;
+  record: CornerRecord | undefined;
+}
+
+/** The live guidance to `corner`: arrow, distance, accuracy, sound and vibration. */
+export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): ReactElement {
+  const { t } = useTranslation();
+  const position = useStore(tracker, (state) => state.estimate);
+  const guidance = position && computeCornerGuidance(position, corner);
+  const decimalCount = countDistanceDecimals(position);
+  useProximityCues(guidance?.distanceM, position?.signal);
+
+  const numberLabel = t('common.cornerNumber', { number: corner.number });
+  const title = corner.name ? `${numberLabel} · ${corner.name}` : numberLabel;
+  return (
+    <Column gap="xs">
+      <Row gap="md">
+        <DirectionDial
+          tracker={tracker}
+          bearingDeg={guidance?.bearingDeg}
+          hasArrived={guidance?.hasArrived}
+        />
+        <Column isFlexible gap="none">
+          <Row canWrap style={{ rowGap: 0 }}>
+            <Text role="heading" variant="section" color="info" numberOfLines={2}>
+              {title}
+            </Text>
+            {record && <CornerStatusBadge status={record.status} />}
+          </Row>
+          <DistanceReadout
+            distanceM={guidance?.distanceM}
+            maxDecimalCount={decimalCount}
+            position={position}
+            successLabel={guidance?.hasArrived ? t('navigator.arrived') : undefined}
+          />
+        </Column>
+      </Row>
+      {guidance ? (
+        <DirectionText tracker={tracker} guidance={guidance} decimalCount={decimalCount} />
+      ) : (
+        <Text color="textSecondary" isCentered>
+          {t('gpsSignal.advice')}
+        </Text>
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import { formatDistanceParts } from '@/domain/navigation/format-distance';
+import { formatAccuracy } from '@/domain/positioning/format-uncertainty';
+import type { PositionEstimate } from '@/domain/positioning/signal-quality';
+import { Badge } from '@/ui/badge';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { TYPE_SCALE } from '@/ui/tokens';
+
+const SIGNAL_TONES = { waiting: 'neutral', weak: 'warning', stale: 'danger' } as const;
+const NO_DISTANCE = { value: '–', symbol: '' };
+
+interface DistanceReadoutProps {
+  distanceM: number | undefined;
+  maxDecimalCount: number;
+  position: PositionEstimate | null;
+  /** The state to announce beside the accuracy, such as "Arrived". */
+  successLabel?: string;
+}
+
+/** The 60-point distance, always with its accuracy radius and any signal warning. */
+export function DistanceReadout({
+  distanceM,
+  maxDecimalCount,
+  position,
+  successLabel,
+}: DistanceReadoutProps): ReactElement {
+  const { lengthUnit } = usePreferences();
+  const formatters = useFormatters();
+  const { value, symbol } =
+    distanceM === undefined
+      ? NO_DISTANCE
+      : formatDistanceParts(distanceM, { lengthUnit, maxDecimalCount, formatters });
+  const currentColor = successLabel ? 'success' : 'text';
+  const color = position && position.signal !== 'stale' ? currentColor : 'textHint';
+  const unitText = ` ${symbol}`;
+  return (
+    <Column gap="none">
+      <Text
+        variant="fieldReadout"
+        color={color}
+        isNumeric
+        numberOfLines={1}
+        allowFontScaling={false}
+      >
+        {value}
+        <Text
+          variant="page"
+          color={color}
+          allowFontScaling={false}
+          style={{ lineHeight: TYPE_SCALE.fieldReadout.lineHeight }}
+        >
+          {unitText}
+        </Text>
+      </Text>
+      <SignalStatus position={position} successLabel={successLabel} />
+    </Column>
+  );
+}
+
+export function SignalStatus({
+  position,
+  successLabel,
+}: Pick<DistanceReadoutProps, 'position' | 'successLabel'>): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const signal = position?.signal ?? 'waiting';
+  return (
+    <Row canWrap style={{ rowGap: 0 }}>
+      {successLabel !== undefined && (
+        <Text role="alert" aria-live="assertive" variant="readout" color="success">
+          {successLabel}
+        </Text>
+      )}
+      {position && (
+        <Text variant="readout" color="textSecondary" isNumeric>
+          {formatAccuracy(position.accuracyM, formatters)}
+        </Text>
+      )}
+      {signal !== 'good' && <Badge tone={SIGNAL_TONES[signal]} label={t(`gpsSignal.${signal}`)} />}
+    </Row>
+  );
+}

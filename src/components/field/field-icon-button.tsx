@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type Glyph } from '@/ui/icon';
+import { useTheme } from '@/ui/theme';
+import { RADII, SIZES } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+interface FieldIconButtonProps {
+  /** Read by screen readers. */
+  label: string;
+  glyph: Glyph;
+  onPress: () => void;
+  isDisabled?: boolean;
+}
+
+/** A 64-point square button beside the main action of a field screen. */
+export function FieldIconButton({
+  label,
+  glyph,
+  onPress,
+  isDisabled,
+}: FieldIconButtonProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.button, { borderColor: isDisabled ? colors.border : colors.controlBorder }]}
+    >
+      <Icon glyph={glyph} color={isDisabled ? 'controlBorder' : 'text'} size={30} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    width: SIZES.fieldButton,
+    minHeight: SIZES.fieldButton,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADII.button,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,64 @@
+import LocateOff from 'lucide-react-native/icons/locate-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/application/core/use-services';
+import type { LocationAccess } from '@/application/field/field-ports';
+import {
+  useLocationAccess,
+  useRequestLocationAccess,
+} from '@/application/field/use-location-access';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
+import { LoadingState } from '@/ui/loading-state';
+import { Screen } from '@/ui/screen';
+
+function AccessExplanation({
+  access,
+}: {
+  access: Exclude<LocationAccess, 'granted'>;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { linking } = useServices();
+  const requestAccess = useRequestLocationAccess();
+  const canPrompt = access === 'undetermined';
+  const reason = canPrompt ? 'denied' : access;
+  return (
+    <EmptyState
+      glyph={LocateOff}
+      tone={canPrompt ? 'info' : 'warning'}
+      title={t(`locationAccess.${reason}Title`)}
+      message={t(`locationAccess.${reason}Message`)}
+    >
+      {canPrompt && <Button isLarge label={t('common.continue')} onPress={requestAccess} />}
+      <Button
+        isLarge={!canPrompt}
+        variant={canPrompt ? 'secondary' : 'primary'}
+        label={t('common.openSettings')}
+        onPress={() => linking.openSettings()}
+      />
+    </EmptyState>
+  );
+}
+
+interface LocationGateProps {
+  title: string;
+  /** An action that needs no location, shown below the explanation. */
+  footer?: ReactNode;
+  /** A whole screen, mounted only while precise location is available. */
+  children: ReactElement;
+}
+
+export function LocationGate({ title, footer, children }: LocationGateProps): ReactElement {
+  const { data: access, error, isPending, refetch } = useLocationAccess();
+  if (access === 'granted') {
+    return children;
+  }
+  return (
+    <Screen title={title} footer={footer}>
+      {isPending && <LoadingState />}
+      {access && <AccessExplanation access={access} />}
+      {!access && error && <ErrorState error={error} onRetry={refetch} />}
+    </Screen>
+  );
+}

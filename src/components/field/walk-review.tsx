@@ -1,0 +1,119 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useEffect, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useSaveWalk, useUpdateWalk } from '@/application/field/use-walk';
+import { useDrawingMeasurement } from '@/application/map/use-drawing-measurement';
+import { MIN_CLOSED_POINT_COUNT } from '@/domain/drawing/measure-drawing';
+import { LIMITS } from '@/domain/limits';
+import { EMPTY_WALK, type Walk } from '@/domain/navigation/walk';
+import { drawingSchema, type Drawing } from '@/domain/project/entities';
+import { Button } from '@/ui/button';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { FormTextField } from '@/ui/form-text-field';
+import { ListGroup } from '@/ui/list-group';
+import { ListRow, SwitchRow } from '@/ui/list-row';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { closeScreen } from '@/ui/screen-header';
+import { showToast } from '@/ui/toast';
+import { useSheet } from '@/ui/use-sheet';
+import { PlanView } from '../plan/plan-view';
+import { WalkTotals } from './walk-totals';
+
+const detailsSchema = drawingSchema.pick({ name: true, closed: true });
+
+interface WalkReviewProps {
+  walk: Walk;
+  projectId: string | undefined;
+  onResume: () => void;
+}
+
+export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): ReactElement {
+  const { t } = useTranslation();
+  const updateWalk = useUpdateWalk();
+  const { mutate: saveWalk, isPending } = useSaveWalk(projectId);
+  const discardSheet = useSheet();
+  const { control, handleSubmit, subscribe } = useForm({
+    resolver: zodResolver(detailsSchema),
+    defaultValues: { name: walk.name, closed: walk.closed },
+  });
+  const { field: closed } = useController({ control, name: 'closed' });
+  const { points } = walk;
+  const measurement = useDrawingMeasurement({ points, closed: closed.value });
+
+  // The details are stored with the walk, so leaving the screen loses nothing.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) => updateWalk((storedWalk) => ({ ...storedWalk, ...values })),
+      }),
+    [subscribe, updateWalk],
+  );
+
+  function openDrawing(drawing: Drawing | null): void {
+    if (drawing) {
+      showToast('success', t('walk.saved'));
+      router.replace({ pathname: '/drawing', params: { itemId: drawing.id } });
+    }
+  }
+
+  return (
+    <Screen
+      title={t('walk.reviewTitle')}
+      onBack={onResume}
+      footer={
+        <Button
+          isLarge
+          label={t('walk.save')}
+          isBusy={isPending}
+          onPress={handleSubmit((details) =>
+            saveWalk({ ...details, points }, { onSuccess: openDrawing }),
+          )}
+        />
+      }
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        invalidMessage={t('walk.nameTooLong', { limit: LIMITS.projectNameLength })}
+        returnKeyType="done"
+      />
+      <WalkTotals points={points} measurement={measurement} />
+      {measurement.hasCrossingSides && (
+        <Notice tone="warning" message={t('walk.sidesCrossMessage')} />
+      )}
+      <PlanView drawings={[{ points, closed: closed.value }]} hasCornerLabels />
+      <ListGroup>
+        {points.length >= MIN_CLOSED_POINT_COUNT && (
+          <SwitchRow
+            title={t('walk.closeShape')}
+            isChecked={closed.value}
+            onChange={closed.onChange}
+          />
+        )}
+        <ListRow
+          title={t('walk.discard')}
+          glyph={Trash}
+          isDestructive
+          onPress={discardSheet.open}
+        />
+      </ListGroup>
+      <ConfirmSheet
+        sheet={discardSheet}
+        title={t('walk.discard')}
+        message={t('walk.discardMessage')}
+        confirmLabel={t('common.discard')}
+        isDestructive
+        onConfirm={() => {
+          updateWalk(() => EMPTY_WALK);
+          closeScreen();
+        }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,57 @@
+import { computeDirectionDeg, computeTurnDeg } from './angles';
+import type { FixProgress } from './fix-window';
+import type { Offset } from './local-plane';
+import type { Motion } from './motion-detector';
+import type { Fix } from './sensor-samples';
+
+const MIN_WALKING_SPEED_MPS = 0.3;
+/** Over the fix window this is 0.15 m/s. */
+const MIN_PROGRESS_M = 0.6;
+const MAX_DIRECTION_ERROR_DEG = 30;
+
+/** What the motion sensors say at one moment. */
+export interface Activity {
+  motion: Motion;
+  /** The direction in which the user would walk on. Null when unknown. */
+  facingDeg: number | null;
+}
+
+/**
+ * Tells a user's movement from GNSS drift, which can be as fast. `residual` leads from the estimate
+ * to the newest fix. Steps too gentle for the accelerometer count only when the fixes advance in a
+ * line, away from the estimate and in the direction that the user faces.
+ */
+export function isUserMoving(
+  progress: FixProgress,
+  residual: Offset,
+  { motion, facingDeg }: Activity,
+): boolean {
+  if (progress.distanceM < MIN_PROGRESS_M) {
+    return false;
+  }
+  if (motion === 'walking' || motion === 'slight') {
+    return true;
+  }
+  if (motion === 'unknown') {
+    return progress.isStraight;
+  }
+  const isAlongProgress = (directionDeg: number): boolean =>
+    Math.abs(computeTurnDeg(progress.directionDeg, directionDeg)) <= MAX_DIRECTION_ERROR_DEG;
+  return (
+    progress.isStraight &&
+    isAlongProgress(computeDirectionDeg(residual)) &&
+    (facingDeg === null || isAlongProgress(facingDeg))
+  );
+}
+
+/** True when `fix` has a velocity that the accelerometer does not contradict. */
+export function hasWalkingVelocity(
+  fix: Fix,
+  motion: Motion,
+): fix is Fix & { speedMps: number; courseDeg: number } {
+  return (
+    (motion === 'walking' || motion === 'unknown') &&
+    fix.courseDeg !== null &&
+    (fix.speedMps ?? 0) >= MIN_WALKING_SPEED_MPS
+  );
+}
