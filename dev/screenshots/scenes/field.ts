@@ -1,0 +1,81 @@
+import { DEMO_PARCELS } from '../../demo/demo-locations';
+import type { Scenes, SceneTools } from '../scene';
+
+const FIELD_QUERY = `countryCode=GB&inspireId=${DEMO_PARCELS.field.inspireId}`;
+/** The filter accepts a jump of the simulated position on its third fix. */
+const JUMP_MS = 3500;
+
+async function openFieldTool(
+  { openUrl, runDevAction, page, t }: SceneTools,
+  routePath: string,
+): Promise<void> {
+  await openUrl('/');
+  await runDevAction('Sign in as new free user');
+  await runDevAction('Open sample project');
+  await page.getByText(DEMO_PARCELS.field.inspireId).last().waitFor();
+  await openUrl(`${routePath}?${FIELD_QUERY}`);
+  await page.getByRole('switch', { name: t('guidance.sound') }).waitFor();
+}
+
+async function simulate({ runDevAction, page }: SceneTools, scenario: string): Promise<void> {
+  await runDevAction(scenario);
+  await page.waitForTimeout(JUMP_MS);
+}
+
+export const scenes: Scenes = {
+  navigator: async (tools) => {
+    const { t, page, pressControl, captureScreen } = tools;
+    await openFieldTool(tools, '/navigator');
+    await page.getByText('±').waitFor();
+    await captureScreen('navigator');
+
+    await simulate(tools, 'Weak signal');
+    await pressControl(t('guidance.satelliteMap'), 'switch');
+    await captureScreen('navigator-sketch');
+    await pressControl(t('guidance.satelliteMap'), 'switch');
+
+    await simulate(tools, 'Stand near corner 1');
+    await captureScreen('navigator-close-range');
+
+    await simulate(tools, 'Stand at the next corner');
+    await simulate(tools, 'Stand at corner 1');
+    await pressControl(t('navigator.record'));
+    await page.getByText(t('cornerRecord.offset')).waitFor();
+    await captureScreen('corner-record');
+
+    await pressControl(t('common.save'));
+    await page.getByText(t('navigator.arrived')).waitFor();
+    await page.waitForTimeout(JUMP_MS);
+    await captureScreen('navigator-arrived');
+  },
+
+  'boundary-line': async (tools) => {
+    await openFieldTool(tools, '/boundary-line');
+    await simulate(tools, 'Walk around the demo field');
+    await tools.captureScreen('boundary-line');
+  },
+
+  walk: async (tools) => {
+    const { t, page, openUrl, pressControl, runDevAction, captureScreen } = tools;
+    await openUrl('/walk');
+    await page.getByText(t('walk.introTitle')).waitFor();
+    await captureScreen('walk-start');
+
+    await pressControl(t('walk.start'));
+    for (const number of [1, 2, 3, 4]) {
+      await simulate(tools, 'Stand at the next corner');
+      await pressControl(t('walk.mark'));
+      await page.getByText(t('guidance.fromCorner', { number })).waitFor();
+    }
+    await simulate(tools, 'Stand at the next corner');
+    await captureScreen('walk');
+
+    await pressControl(t('walk.finish'));
+    await captureScreen('walk-review');
+
+    await pressControl(t('common.back'));
+    await runDevAction('Deny location access');
+    await page.getByText(t('locationAccess.deniedTitle')).waitFor();
+    await captureScreen('location-denied');
+  },
+};
