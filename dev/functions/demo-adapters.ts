@@ -10,7 +10,7 @@ export async function createDemoAdapters(context: ServerContext): Promise<Partia
   const cadastre = await createDemoCadastre(context);
   return {
     cadastre,
-    localitySource: await createDemoLocalitySource(context),
+    localitySource: createDemoLocalitySource(context),
     tileSource: await createDemoTileSource(context, cadastre),
     landDataSource: await createDemoLandDataSource(context),
   };

@@ -1,6 +1,27 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
+import { searchLocalitiesEndpoint } from '@/domain/api/locality-endpoints';
 import type { Dependencies } from '../dependencies';
+import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../http/rate-limit';
+import { registerEndpoint } from '../http/register-endpoint';
+
+const SEARCH_RATE_LIMIT: RateLimit = {
+  name: 'locality-search',
+  maxCount: 120,
+  windowMs: millisecondsInMinute,
+};
 
 export function createSearchRouter(dependencies: Dependencies): Router {
-  return Router();
+  const router = Router();
+  const consumeRateLimit = createMemoryRateLimiter(dependencies.clock, SEARCH_RATE_LIMIT);
+  registerEndpoint(
+    router,
+    dependencies,
+    searchLocalitiesEndpoint,
+    async ({ text, countryCode }, { account, ipAddress }) => {
+      consumeRateLimit(account?.uid ?? getIpAddressKey(ipAddress));
+      return { localities: await dependencies.localitySource.searchLocalities(text, countryCode) };
+    },
+  );
+  return router;
 }
