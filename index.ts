@@ -2,7 +2,10 @@ import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import type { Adapters } from '@/application/services';
 import { AppRoot } from '@/composition/app-root';
-import { createAccountAdapters } from '@/infrastructure/account/create-account-adapters';
+import {
+  createAccountAdapters,
+  createFirebaseClient,
+} from '@/infrastructure/account/create-account-adapters';
 import { readConfiguration } from '@/infrastructure/configuration';
 import { createCoreAdapters } from '@/infrastructure/core/create-core-adapters';
 import { startSentryCrashReporter } from '@/infrastructure/crash/sentry-crash-reporter';
@@ -13,14 +16,15 @@ import { createProjectAdapters } from '@/infrastructure/project/create-project-a
 
 const configuration = readConfiguration();
 const crashReporter = startSentryCrashReporter(configuration.sentryDsn);
+const firebaseClient = createFirebaseClient(configuration.firebase);
 
 async function loadAdapters(): Promise<Adapters> {
   const core = createCoreAdapters({ apiBaseUrl: configuration.apiBaseUrl, crashReporter });
   return {
     ...core,
-    ...(await createAccountAdapters(core, configuration.firebase)),
-    ...createProjectAdapters(core),
-    ...createMapAdapters(core),
+    ...createAccountAdapters(firebaseClient),
+    ...createProjectAdapters(),
+    ...createMapAdapters(),
     ...createFieldAdapters(core),
     ...createExportAdapters(core),
   };

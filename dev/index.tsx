@@ -24,7 +24,7 @@ async function loadAdapters(): Promise<Adapters> {
   return {
     ...core,
     ...(await createDevAccountAdapters(core)),
-    ...(await createDevProjectAdapters(core)),
+    ...createDevProjectAdapters(),
     ...(await createDevMapAdapters(core)),
     ...(await createDevFieldAdapters(core)),
     ...(await createDevExportAdapters(core)),

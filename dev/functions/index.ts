@@ -12,7 +12,7 @@ export const api = defineApiFunction(
   async () =>
     createDependencies(context, {
       ...(process.env.DATA_SOURCES === 'live' ? {} : await createDemoAdapters(context)),
-      purchaseVerifier: createFakePurchaseVerifier(context),
+      purchaseVerifier: createFakePurchaseVerifier(),
     }),
   // The browser preview has another origin.
   { cors: true },

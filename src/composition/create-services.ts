@@ -1,3 +1,4 @@
+import { startAccountTasks } from '@/application/account/start-account-tasks';
 import type { Adapters, Services } from '@/application/services';
 import { upgradeStorageFormat } from '@/database/storage-format';
 import { createAccountServices } from './create-account-services';
@@ -23,5 +24,8 @@ export async function createServices(
     createMapServices(withOffline),
     createFieldServices(withOffline),
   ]);
-  return { ...withOffline, ...layerServices, ...mapServices, ...fieldServices };
+  const services = { ...withOffline, ...layerServices, ...mapServices, ...fieldServices };
+  // A resumed account deletion needs the erasure handlers of every feature.
+  startAccountTasks(services);
+  return services;
 }

@@ -1,8 +1,9 @@
 import type { Request } from 'express';
 import { z } from 'zod';
+import type { Account } from '@/domain/account/account';
 import { INSTALLATION_ID_HEADER, type EndpointAccess } from '@/domain/api/endpoint';
 import { AppError } from '@/domain/errors/app-error';
-import { verifyAccount, type Account } from '../account/verify-account';
+import { verifyAccount } from '../account/verify-account';
 import type { ServerContext } from '../server-context';
 
 export interface Caller<Access extends EndpointAccess = EndpointAccess> {

@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/not-found-screen';
+export { OfflineScreen as default } from '@/components/offline/offline-screen';

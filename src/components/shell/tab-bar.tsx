@@ -6,6 +6,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import type { ComponentProps, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useUnreadMessageCount } from '@/application/chat/use-support-thread';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -25,6 +26,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const unreadCount = useUnreadMessageCount();
   return (
     <View
       style={[
@@ -40,16 +42,30 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
         {TABS.map(({ routeName, labelKey, glyph }) => {
           const isSelected = state.routes[state.index].name === routeName;
           const color = isSelected ? 'onInfo' : 'textSecondary';
+          const hasUnreadDot = routeName === 'settings' && unreadCount > 0;
           return (
             <Touchable
               key={routeName}
               role="tab"
               aria-label={t(labelKey)}
               aria-selected={isSelected}
+              accessibilityHint={
+                hasUnreadDot ? t('support.unread', { count: unreadCount }) : undefined
+              }
               onPress={() => navigation.navigate(routeName)}
               style={[styles.tab, isSelected && { backgroundColor: colors.info }]}
             >
-              <Icon glyph={glyph} color={color} />
+              <View>
+                <Icon glyph={glyph} color={color} />
+                {hasUnreadDot && (
+                  <View
+                    style={[
+                      styles.dot,
+                      { backgroundColor: isSelected ? colors.onInfo : colors.info },
+                    ]}
+                  />
+                )}
+              </View>
               <Text
                 variant="metadata"
                 color={color}
@@ -69,6 +85,7 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
 
 const styles = StyleSheet.create({
   bar: { borderTopWidth: 1 },
+  dot: { position: 'absolute', top: -2, right: -8, width: 9, height: 9, borderRadius: RADII.full },
   tabs: { height: SIZES.tabBar, padding: SPACING.xs },
   tab: {
     flexGrow: 1,

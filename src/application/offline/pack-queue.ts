@@ -1,0 +1,36 @@
+import pLimit from 'p-limit';
+import type { CoreServices } from '../core/core-services';
+import type { PackStore } from './pack-store';
+import { processPacks } from './process-packs';
+
+/** Stops the running download, applies `change`, and starts processing the packs again. */
+export type ChangeQueue = (change: () => Promise<void> | void) => Promise<void>;
+
+/** No change overlaps a download or another change, so neither has to guard against the other. */
+export function createPackQueue(services: CoreServices, store: PackStore): ChangeQueue {
+  const runSerially = pLimit(1);
+  let controller = new AbortController();
+  let processing = Promise.resolve();
+
+  services.shutdownSignal.addEventListener('abort', () => controller.abort());
+
+  function startProcessing(): void {
+    if (!services.shutdownSignal.aborted) {
+      controller = new AbortController();
+      processing = processPacks(services, store, controller.signal).catch((error: unknown) =>
+        services.crashReporter.reportError(error),
+      );
+    }
+  }
+
+  return (change) =>
+    runSerially(async () => {
+      controller.abort();
+      await processing;
+      try {
+        await change();
+      } finally {
+        startProcessing();
+      }
+    });
+}

@@ -1,0 +1,64 @@
+import type { AccountServices } from '../account/account-services';
+import type { CoreServices } from '../core/core-services';
+import type { OfflinePacks } from './offline-services';
+import { createPackCommands } from './pack-commands';
+import { createPackLookups } from './pack-lookups';
+import { createPackQueue } from './pack-queue';
+import type { PackRepository } from './pack-repository';
+import { createPackStore } from './pack-store';
+
+/** Loads the account's packs, and continues their downloads at start-up, on reconnection and on foreground. */
+export async function startOfflinePacks(
+  services: CoreServices & Pick<AccountServices, 'session' | 'accountErasureHandlers'>,
+  repository: PackRepository,
+): Promise<OfflinePacks> {
+  const { session, network, appState, crashReporter } = services;
+  const store = createPackStore(repository);
+  const changeQueue = createPackQueue(services, store);
+
+  async function loadAccountPacks(): Promise<void> {
+    const { account } = session.getState();
+    store.clearPacks();
+    if (account) {
+      await store
+        .loadPacks(account.uid)
+        .catch((error: unknown) => crashReporter.reportError(error));
+    }
+  }
+
+  function requeueFailedPacks(): void {
+    const { uid, packs } = store.getState();
+    for (const pack of packs) {
+      if (uid !== null && pack.state === 'failed') {
+        store.publishPack(uid, { ...pack, state: 'queued', errorCode: null });
+      }
+    }
+  }
+
+  const unsubscribers = [
+    session.subscribe(({ account }, previous) => {
+      if (account?.uid !== previous.account?.uid) {
+        store.clearPacks();
+        void changeQueue(loadAccountPacks);
+      }
+    }),
+    network.subscribe(
+      ({ isOnline }, previous) => isOnline !== previous.isOnline && changeQueue(requeueFailedPacks),
+    ),
+    appState.subscribe(({ isForeground }) => isForeground && changeQueue(requeueFailedPacks)),
+  ];
+  services.shutdownSignal.addEventListener('abort', () =>
+    unsubscribers.forEach((unsubscribe) => unsubscribe()),
+  );
+  // Waits for the download to stop, so that no tile is written after the directory is removed.
+  services.accountErasureHandlers.add(() => changeQueue(() => undefined));
+
+  await changeQueue(loadAccountPacks);
+  return {
+    getState: store.getState,
+    getInitialState: store.getInitialState,
+    subscribe: store.subscribe,
+    ...createPackCommands(services, store, repository, changeQueue),
+    ...createPackLookups(services, store, repository),
+  };
+}

@@ -1,0 +1,49 @@
+import { getAccountDirectory, getAccountKeyPrefix } from '@/application/core/account-namespace';
+import type { CoreAdapters } from '@/application/core/core-services';
+import type { PackRepository } from '@/application/offline/pack-repository';
+import { offlinePackSchema, type OfflinePack } from '@/domain/offline/offline-pack';
+import { parcelSchema } from '@/domain/parcel/parcel';
+import { parseStoredJson } from './stored-json';
+
+function getKeyPrefix(uid: string): string {
+  return `${getAccountKeyPrefix(uid)}offline-packs/`;
+}
+
+function getParcelPath(uid: string, packId: string): string {
+  return `${getAccountDirectory(uid)}/offline/parcels/${packId}.json`;
+}
+
+export function createPackRepository({
+  keyValueStore,
+  documentFiles,
+  crashReporter,
+}: CoreAdapters): PackRepository {
+  function parsePack(json: string | null, key: string): OfflinePack[] {
+    try {
+      return [parseStoredJson(offlinePackSchema, json ?? '', key)];
+    } catch (error) {
+      crashReporter.reportError(error);
+      return [];
+    }
+  }
+
+  return {
+    async loadPacks(uid) {
+      const keys = await keyValueStore.listKeys(getKeyPrefix(uid));
+      const values = await keyValueStore.getItems(keys);
+      return values.flatMap((json, index) => parsePack(json, keys[index]));
+    },
+    savePack: (uid, pack) =>
+      keyValueStore.setItem(getKeyPrefix(uid) + pack.id, JSON.stringify(pack)),
+    async removePack(uid, packId) {
+      await documentFiles.deleteFile(getParcelPath(uid, packId));
+      await keyValueStore.removeItems([getKeyPrefix(uid) + packId]);
+    },
+    async loadParcel(uid, packId) {
+      const path = getParcelPath(uid, packId);
+      return parseStoredJson(parcelSchema, await documentFiles.readText(path), path);
+    },
+    saveParcel: (uid, packId, parcel) =>
+      documentFiles.writeFile(getParcelPath(uid, packId), JSON.stringify(parcel)),
+  };
+}

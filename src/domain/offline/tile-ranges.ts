@@ -1,0 +1,40 @@
+import { pointToTile } from '@mapbox/tilebelt';
+import type { BoundingBox } from '../geometry/geometry-types';
+import { mergeIntervals, type Interval } from '../geometry/intervals';
+
+export interface TileRange {
+  columns: Interval;
+  rows: Interval;
+}
+
+function getTileRange([west, south, east, north]: BoundingBox, zoom: number): TileRange {
+  const [minX, minY] = pointToTile(west, north, zoom);
+  const [maxX, maxY] = pointToTile(east, south, zoom);
+  return { columns: { start: minX, end: maxX + 1 }, rows: { start: minY, end: maxY + 1 } };
+}
+
+export function containsIndex({ start, end }: Interval, index: number): boolean {
+  return start <= index && index < end;
+}
+
+/** Returns the union of the regions' tiles as disjoint ranges, without enumerating the tiles. */
+export function listTileRanges(regions: readonly BoundingBox[], zoom: number): TileRange[] {
+  const ranges = regions.map((region) => getTileRange(region, zoom));
+  const columnEdges = [
+    ...new Set(ranges.flatMap(({ columns }) => [columns.start, columns.end])),
+  ].sort((first, second) => first - second);
+  return columnEdges.slice(1).flatMap((end, stripIndex) => {
+    const columns = { start: columnEdges[stripIndex], end };
+    const stripRows = ranges
+      .filter((range) => containsIndex(range.columns, columns.start))
+      .map((range) => range.rows);
+    return mergeIntervals(stripRows).map((rows) => ({ columns, rows }));
+  });
+}
+
+export function countRangeTiles(ranges: TileRange[]): number {
+  return ranges.reduce(
+    (sum, { columns, rows }) => sum + (columns.end - columns.start) * (rows.end - rows.start),
+    0,
+  );
+}
