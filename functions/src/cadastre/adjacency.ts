@@ -6,7 +6,11 @@ import {
   expandBoundingBox,
 } from '@/domain/geometry/bounding-box';
 import type { MultiPolygon, Position } from '@/domain/geometry/geometry-types';
-import { computeCrossProduct, computePlanarDistance } from '@/domain/geometry/planar';
+import {
+  computeCrossProduct,
+  computePlanarDistance,
+  computeSignedArea,
+} from '@/domain/geometry/planar';
 import type { CadastreParcel } from './cadastre';
 
 type ParcelGeometry = Pick<CadastreParcel, 'inspireId' | 'geometry'>;
@@ -17,17 +21,23 @@ export const ADJACENCY_TOLERANCE_M = 0.2;
 /** Parcels that meet only at a corner can be within the tolerance along two sides of it. */
 const MIN_SHARED_LENGTH_M = 2 * ADJACENCY_TOLERANCE_M;
 
-/** The sides of a geometry in degrees, in metres from `origin`. */
+/** The sides of a geometry in degrees, in metres from `origin`, with the interior on their left. */
 function listSegments({ coordinates }: MultiPolygon, origin: Position): Segment[] {
   const [, , east, north] = expandBoundingBox([...origin, ...origin], 1);
   const [lonPerMetre, latPerMetre] = [east - origin[0], north - origin[1]];
-  return coordinates.flat().flatMap((ring) => {
-    const positions = ring.map(([lon, lat]): Position => [
-      (lon - origin[0]) / lonPerMetre,
-      (lat - origin[1]) / latPerMetre,
-    ]);
-    return positions.slice(1).map((end, index): Segment => [positions[index], end]);
-  });
+  return coordinates.flatMap((rings) =>
+    rings.flatMap((ring, ringIndex) => {
+      const positions = ring.map(([lon, lat]): Position => [
+        (lon - origin[0]) / lonPerMetre,
+        (lat - origin[1]) / latPerMetre,
+      ]);
+      const isCounterClockwise = computeSignedArea(positions) > 0;
+      if (isCounterClockwise !== (ringIndex === 0)) {
+        positions.reverse();
+      }
+      return positions.slice(1).map((end, index): Segment => [positions[index], end]);
+    }),
+  );
 }
 
 /** `position` as its distance along `segment` and its signed distance from that line. */
@@ -37,13 +47,16 @@ function projectOntoSegment(position: Position, [start, end]: Segment, lengthM: 
   return [dotProduct / lengthM, computeCrossProduct(start, end, position) / lengthM];
 }
 
-/** The length of `side` along which `other` runs within the tolerance. */
+/**
+ * The length of `side` along which `other` runs within the tolerance and in the opposite direction.
+ * Sides in the same direction belong to titles that cover the same ground.
+ */
 function measureSharedLength(side: Segment, other: Segment): number {
   const lengthM = computePlanarDistance(...side);
   const [startAlongM, startOffsetM] = projectOntoSegment(other[0], side, lengthM);
   const [endAlongM, endOffsetM] = projectOntoSegment(other[1], side, lengthM);
-  const fromM = Math.max(0, Math.min(startAlongM, endAlongM));
-  const toM = Math.min(lengthM, Math.max(startAlongM, endAlongM));
+  const fromM = Math.max(0, endAlongM);
+  const toM = Math.min(lengthM, startAlongM);
   const slope = (endOffsetM - startOffsetM) / (endAlongM - startAlongM);
   const isWithinTolerance = (alongM: number): boolean =>
     Math.abs(startOffsetM + slope * (alongM - startAlongM)) <= ADJACENCY_TOLERANCE_M;

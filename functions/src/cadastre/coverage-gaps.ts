@@ -4,7 +4,7 @@ import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
 import { toLonLatPosition } from '@/domain/geometry/positions';
 
 const COVERAGE_GAPS: Partial<Record<CountryCode, BoundingBox[]>> = {
-  // Bavaria, Bremen and Bremerhaven.
+  // Bavaria and Bremen.
   DE: [
     [8.97, 47.27, 13.84, 50.57],
     [8.48, 53.01, 8.99, 53.61],

@@ -4,14 +4,25 @@ import { GmlFeatureBuilder, type XmlAttributes } from './gml-feature-builder';
 
 const MEMBER_NAMES = ['member', 'featureMember', 'featureMembers'];
 const EXCEPTION_TEXT_NAMES = ['ExceptionText', 'ServiceException'];
-/** A feature's ancestors are the collection and the member. */
-const FEATURE_DEPTH = 2;
+/** Contains an exception report, but means only that the page is full. */
+const TRUNCATION_NAME = 'truncatedResponse';
 
 interface GmlParser {
   /** Returns the features that `chunk` completes. */
   parseChunk(chunk: string): Feature[];
-  /** Returns the root's attributes. Throws unless the input was one complete FeatureCollection. */
-  finishDocument(): XmlAttributes;
+  /** Throws unless the input was one complete document of features. */
+  finishDocument(): Omit<FeaturePage, 'features'>;
+}
+
+/** `GetFeatureById` answers with the feature itself as the root. */
+function isFeatureElement(
+  name: string,
+  attributes: XmlAttributes,
+  ancestorNames: string[],
+): boolean {
+  return ancestorNames.length === 0
+    ? name !== 'FeatureCollection' && attributes['gml:id'] !== undefined
+    : ancestorNames.length === 2 && MEMBER_NAMES.includes(ancestorNames[1]);
 }
 
 function createGmlParser(): GmlParser {
@@ -19,15 +30,21 @@ function createGmlParser(): GmlParser {
   const parser = new SaxesParser({ xmlns: false });
   const openNames: string[] = [];
   const features: Feature[] = [];
-  let root: { name: string; attributes: XmlAttributes } | undefined;
+  let page: Omit<FeaturePage, 'features'> | undefined;
   let builder: GmlFeatureBuilder | undefined;
+  let featureDepth = 0;
   let text = '';
 
   parser.on('opentag', ({ name: qualifiedName, attributes }) => {
     const name = qualifiedName.slice(qualifiedName.indexOf(':') + 1);
-    root ??= { name, attributes };
-    if (openNames.length === FEATURE_DEPTH && MEMBER_NAMES.includes(openNames[1])) {
+    if (isFeatureElement(name, attributes, openNames)) {
+      page ??= { isPartial: false };
       builder = new GmlFeatureBuilder();
+      featureDepth = openNames.length;
+    } else if (name === 'FeatureCollection') {
+      page ??= { isPartial: attributes.next !== undefined, nextUrl: attributes.next };
+    } else if (name === TRUNCATION_NAME) {
+      page = { ...page, isPartial: true };
     }
     builder?.openElement(name, attributes);
     openNames.push(name);
@@ -37,7 +54,7 @@ function createGmlParser(): GmlParser {
   parser.on('cdata', (value) => (text += value));
   parser.on('closetag', () => {
     const name = openNames.pop() ?? '';
-    if (!builder && EXCEPTION_TEXT_NAMES.includes(name)) {
+    if (!builder && EXCEPTION_TEXT_NAMES.includes(name) && !openNames.includes(TRUNCATION_NAME)) {
       throw new ServiceException(text.trim());
     }
     builder?.closeElement(name, text.trim());
@@ -55,10 +72,10 @@ function createGmlParser(): GmlParser {
     },
     finishDocument() {
       parser.close();
-      if (root?.name !== 'FeatureCollection') {
-        throw new Error(`root element must be FeatureCollection, got name=${root?.name}`);
+      if (!page) {
+        throw new Error('root element must be a FeatureCollection or a feature');
       }
-      return root.attributes;
+      return page;
     },
   };
 }
@@ -66,8 +83,7 @@ function createGmlParser(): GmlParser {
 export function parseGml(text: string): FeaturePage {
   const parser = createGmlParser();
   const features = parser.parseChunk(text);
-  const { next } = parser.finishDocument();
-  return { features, isPartial: next !== undefined, nextUrl: next };
+  return { features, ...parser.finishDocument() };
 }
 
 /** Holds one chunk in memory at a time. Rejects at the end of a truncated document. */

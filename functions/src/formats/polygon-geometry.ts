@@ -1,5 +1,6 @@
+import type { Polygon } from 'geojson';
 import { z } from 'zod';
-import type { MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
+import type { BoundingBox, MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
 import { isSamePosition, listDistinctVertices } from '@/domain/geometry/positions';
 
 const polygonCoordinatesSchema = z.array(z.array(z.array(z.number()).min(2)));
@@ -29,4 +30,10 @@ export function readPolygonGeometry(geometry: unknown): MultiPolygon | null {
   return createMultiPolygon(
     parts.map((rings) => rings.map((ring) => ring.map(([x, y]): Position => [x, y]))),
   );
+}
+
+export function createBoxPolygon([west, south, east, north]: BoundingBox): Polygon {
+  // prettier-ignore
+  const ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  return { type: 'Polygon', coordinates: [ring] };
 }

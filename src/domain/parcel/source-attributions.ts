@@ -41,8 +41,10 @@ const SCOTTISH_TERMS = {
 
 const ATTRIBUTION_ROWS = {
   'be-finance': ['BE', 'FPS Finance', null],
+  'ch-geodienste': ['CH', 'geodienste.ch, Amtliche Vermessung der Kantone', null],
   'ch-swisstopo': ['CH', 'swisstopo, Amtliche Vermessung der Kantone', null],
   'cz-cuzk': ['CZ', 'ČÚZK', CC_BY],
+  'cz-ruian': ['CZ', 'ČÚZK, RÚIAN', CC_BY],
   'de-bb': ['DE', 'GeoBasis-DE/LGB', DL_DE_BY],
   'de-be': ['DE', 'Geoportal Berlin', DL_DE_ZERO],
   'de-bw': ['DE', 'LGL Baden-Württemberg', null],
@@ -59,6 +61,7 @@ const ATTRIBUTION_ROWS = {
   'de-th': ['DE', 'GDI-Th', null],
   'ee-land-board': ['EE', 'Maa- ja Ruumiamet', null],
   'es-catastro': ['ES', 'Dirección General del Catastro', null],
+  'es-catastro-canarias': ['ES', 'Dirección General del Catastro, Canarias', null],
   'fi-nls': ['FI', 'Maanmittauslaitos', CC_BY],
   'fr-ign': ['FR', 'IGN, DGFiP', 'Licence Ouverte 2.0'],
   'gb-hmlr': ['GB', 'HM Land Registry', OGL, LAND_REGISTRY_TERMS],

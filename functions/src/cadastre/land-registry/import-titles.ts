@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import { countVertices } from '@/domain/geometry/positions';
 import { countAuthorityTitles, findMatchingAuthority, queryAuthorityTitles } from './authorities';
 import { readTitleFile, type TitleRecord } from './read-title-file';
 import {
@@ -8,7 +9,6 @@ import {
   getTitleCollection,
   MAX_GEOMETRY_BYTES,
 } from './title-documents';
-import { countVertices } from '@/domain/geometry/positions';
 
 export interface ImportReport {
   authorityId: string;

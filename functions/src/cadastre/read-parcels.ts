@@ -1,0 +1,80 @@
+import { AppError } from '@/domain/errors/app-error';
+import type { MultiPolygon } from '@/domain/geometry/geometry-types';
+import { parcelIdSchema } from '@/domain/parcel/parcel';
+import { WGS84_EPSG_CODE } from '../formats/crs-name';
+import type { Feature } from '../formats/feature';
+import type { ParcelAttributes } from './cadastre';
+import type { CadastreSourceDefinition } from './cadastre-source';
+import type { SourceParcel } from './source-parcel';
+
+export interface ParcelList {
+  parcels: SourceParcel[];
+  /** Parcels that are not in `parcels`, because their geometry is not a supported polygon. */
+  unsupportedIds: string[];
+}
+
+type FeatureGroup = { attributes: ParcelAttributes; features: Feature[] };
+
+function groupFeaturesByParcel(
+  source: CadastreSourceDefinition,
+  features: Feature[],
+): FeatureGroup[] {
+  const groups = new Map<string, FeatureGroup>();
+  for (const feature of features) {
+    const attributes = source.readAttributes(feature.properties);
+    if (attributes) {
+      const inspireId = parcelIdSchema.parse(attributes.inspireId);
+      const group = groups.get(inspireId) ?? {
+        attributes: { ...attributes, inspireId },
+        features: [],
+      };
+      group.features.push(feature);
+      groups.set(inspireId, group);
+    }
+  }
+  return [...groups.values()];
+}
+
+function removeDuplicates<Value>(values: Value[]): Value[] {
+  return values.length === 1
+    ? values
+    : [...new Map(values.map((value) => [JSON.stringify(value), value])).values()];
+}
+
+/** Spain repeats members and rings, which would multiply the computed area. */
+function mergeGeometries(geometries: MultiPolygon[]): MultiPolygon {
+  const parts = geometries.flatMap(({ coordinates }) => coordinates.map(removeDuplicates));
+  return { type: 'MultiPolygon', coordinates: removeDuplicates(parts) };
+}
+
+function inferEpsgCode({ coordinates }: MultiPolygon, gridEpsgCode = WGS84_EPSG_CODE): number {
+  const isInDegrees = coordinates[0][0][0].every((value) => Math.abs(value) <= 180);
+  return isInDegrees ? WGS84_EPSG_CODE : gridEpsgCode;
+}
+
+/** Features with the same identifier become one parcel. Throws for a parcel with no identifier. */
+export function readParcels(source: CadastreSourceDefinition, allFeatures: Feature[]): ParcelList {
+  const list: ParcelList = { parcels: [], unsupportedIds: [] };
+  for (const { attributes, features } of groupFeaturesByParcel(source, allFeatures)) {
+    const geometries = features.map(({ geometry }) => geometry);
+    if (geometries.every((geometry) => geometry !== null)) {
+      const geometry = mergeGeometries(geometries);
+      const epsgCode = features[0].epsgCode ?? inferEpsgCode(geometry, source.gridEpsgCode);
+      list.parcels.push({ ...attributes, geometry, epsgCode });
+    } else {
+      list.unsupportedIds.push(attributes.inspireId);
+    }
+  }
+  return list;
+}
+
+/** Throws `parcel-geometry-unsupported` unless `parcels` is everything that the source sent. */
+export function requireSupportedParcels({ parcels, unsupportedIds }: ParcelList): SourceParcel[] {
+  if (unsupportedIds.length > 0) {
+    throw new AppError(
+      'parcel-geometry-unsupported',
+      `geometry of inspireId=${unsupportedIds[0]} is not a polygon with straight sides`,
+    );
+  }
+  return parcels;
+}
