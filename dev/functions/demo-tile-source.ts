@@ -1,3 +1,70 @@
-export function createDemoTileSource(...args: unknown[]): never {
-  return {} as never;
+import { findCountryAtPoint } from '@/domain/country/find-country';
+import { getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
+import type { Tile } from '@/domain/tiles/tile-layers';
+import type { Cadastre } from '../../functions/src/cadastre/cadastre';
+import type { ServerContext } from '../../functions/src/server-context';
+import { drawFills, drawZones } from '../../functions/src/tiles/draw-zones';
+import { createOutlineDrawer } from '../../functions/src/tiles/outline-drawer';
+import {
+  createTerrainRenderer,
+  paintContours,
+  paintHillshade,
+} from '../../functions/src/tiles/terrain-renderer';
+import { getTileBoundingBox } from '../../functions/src/tiles/tile-math';
+import type { Pixels } from '../../functions/src/tiles/tile-pixels';
+import {
+  settleTile,
+  stackSourceImages,
+  type TileRenderer,
+} from '../../functions/src/tiles/tile-rendering';
+import type { TileSource } from '../../functions/src/tiles/tile-source';
+import { createFakeTileSource } from '../../test/fakes/fake-tile-source';
+import { loadDemoLandCover } from '../demo/demo-land-cover';
+import type { LandCoverArea } from '../demo/demo-sites';
+import { createImageryPainter } from './demo-imagery/create-imagery-painter';
+import { createDemoZones, demoElevationSource, listCoverGeometries } from './demo-landscape';
+
+type CoverLayer = 'imagery' | 'forests' | 'water' | 'flood-zones' | 'protected-areas';
+type CoverPainters = Record<CoverLayer, (tile: Tile) => Promise<Pixels | null>>;
+
+function createCoverPainters(landCover: LandCoverArea[]): CoverPainters {
+  const zones = createDemoZones(landCover);
+  const water = listCoverGeometries(landCover, 'water');
+  return {
+    imagery: createImageryPainter(landCover),
+    forests: (tile) => drawZones(zones.woodland, tile),
+    water: (tile) => drawFills([{ styleId: 'water', geometries: water }], tile),
+    'flood-zones': (tile) => drawZones(zones.floodZones, tile),
+    'protected-areas': (tile) => drawZones(zones.protectedAreas, tile),
+  };
+}
+
+/** Generated imagery, and the real outline, zone and terrain renderers on the demo data. */
+export function createDemoTileSource(
+  { readGridFile }: Pick<ServerContext, 'readGridFile'>,
+  cadastre: Pick<Cadastre, 'findParcelsInBox'>,
+): TileSource {
+  const drawOutlines = createOutlineDrawer(cadastre);
+  let painters: Promise<CoverPainters> | undefined;
+
+  function createCoverRenderer(layer: CoverLayer): TileRenderer {
+    return async ({ tile }) => {
+      painters ??= loadDemoLandCover(readGridFile).then(createCoverPainters);
+      return settleTile((await painters)[layer](tile));
+    };
+  }
+
+  return createFakeTileSource({
+    imagery: createCoverRenderer('imagery'),
+    forests: createCoverRenderer('forests'),
+    water: createCoverRenderer('water'),
+    'flood-zones': createCoverRenderer('flood-zones'),
+    'protected-areas': createCoverRenderer('protected-areas'),
+    terrain: createTerrainRenderer([demoElevationSource], paintContours),
+    relief: createTerrainRenderer([demoElevationSource], paintHillshade),
+    outlines: ({ tile }) => {
+      const countryCode = findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile)));
+      return stackSourceImages(countryCode ? [drawOutlines(countryCode, tile)] : []);
+    },
+  });
 }

@@ -1,4 +1,8 @@
 import { round } from '@turf/helpers';
+import {
+  computeGeometryBoundingBox,
+  doBoundingBoxesIntersect,
+} from '@/domain/geometry/bounding-box';
 import type { MultiPolygon } from '@/domain/geometry/geometry-types';
 import { ZONE_KINDS, type ZoneShare } from '@/domain/land/land-data';
 import { createCoverMeter } from './covered-fraction';
@@ -10,11 +14,15 @@ const FRACTION_DECIMAL_COUNT = 4;
 
 /** One share for each kind and name. Overlapping zones of one kind and name count once. */
 export function computeZoneShares(parcelGeometry: MultiPolygon, zones: Zone[]): ZoneShare[] {
-  if (zones.length === 0) {
+  const parcelBox = computeGeometryBoundingBox(parcelGeometry);
+  const nearbyZones = zones.filter(({ geometry }) =>
+    doBoundingBoxesIntersect(computeGeometryBoundingBox(geometry), parcelBox),
+  );
+  if (nearbyZones.length === 0) {
     return [];
   }
   const groups = new Map<string, Zone[]>();
-  for (const zone of zones) {
+  for (const zone of nearbyZones) {
     const key = `${zone.kind}/${zone.name}`;
     const group = groups.get(key) ?? [];
     group.push(zone);
