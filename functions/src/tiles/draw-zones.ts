@@ -1,3 +1,4 @@
+import type { MultiPolygon } from '@/domain/geometry/geometry-types';
 import type { ZoneKind } from '@/domain/land/land-data';
 import { OVERLAY_STYLES, type OverlayStyleId } from '@/domain/tiles/overlay-styles';
 import type { Tile } from '@/domain/tiles/tile-layers';
@@ -13,16 +14,31 @@ const ZONE_STYLES: { styleId: OverlayStyleId; kinds: ZoneKind[] }[] = [
   { styleId: 'higherFloodRisk', kinds: ['flood-zone-3', 'flood-high', 'flood-medium'] },
 ];
 
-/** Resolves to null for a tile without zones. */
-export async function drawZones(zones: Zone[], tile: Tile): Promise<Pixels | null> {
-  const groups = ZONE_STYLES.map(({ styleId, kinds }) => {
-    const { color, opacity } = OVERLAY_STYLES[styleId];
-    const paths = zones
-      .filter(({ kind }) => kinds.includes(kind))
-      .map(({ geometry }) => formatTilePath(geometry, tile))
-      .map((path) => path && `<path d="${path}"/>`)
-      .join('');
-    return paths && `<g fill="${color}" fill-rule="evenodd" opacity="${opacity}">${paths}</g>`;
-  }).join('');
+interface Fill {
+  styleId: OverlayStyleId;
+  geometries: MultiPolygon[];
+}
+
+/** The opacity is the group's, so that overlapping polygons do not darken each other. */
+function formatFillGroup({ styleId, geometries }: Fill, tile: Tile): string {
+  const { color, opacity } = OVERLAY_STYLES[styleId];
+  const paths = geometries
+    .map((geometry) => formatTilePath(geometry, tile))
+    .map((path) => path && `<path d="${path}"/>`)
+    .join('');
+  return paths && `<g fill="${color}" fill-rule="evenodd" opacity="${opacity}">${paths}</g>`;
+}
+
+/** Resolves to null when nothing lies in the tile. */
+export async function drawFills(fills: Fill[], tile: Tile): Promise<Pixels | null> {
+  const groups = fills.map((fill) => formatFillGroup(fill, tile)).join('');
   return groups === '' ? null : rasterizeTileSvg(groups);
+}
+
+export function drawZones(zones: Zone[], tile: Tile): Promise<Pixels | null> {
+  const fills = ZONE_STYLES.map(({ styleId, kinds }) => ({
+    styleId,
+    geometries: zones.filter(({ kind }) => kinds.includes(kind)).map(({ geometry }) => geometry),
+  }));
+  return drawFills(fills, tile);
 }
