@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '@/components/shell/not-found-screen';
+export { ProjectsScreen as default } from '@/components/project/projects-screen';

@@ -1,4 +1,5 @@
 import { hasErrorCode } from '@/domain/errors/app-error';
+import type { TransferFailure } from '@/domain/project/attachment-status';
 import type { CoreServices } from '../core/core-services';
 import { createBackgroundTask, type BackgroundTask } from '../sync/background-task';
 import type { MediaStore } from './media-store';
@@ -15,9 +16,6 @@ export interface TransferRepository {
   completeUpload(attachmentId: string, remoteKey: string): Promise<void>;
   completeDeletion(attachmentId: string): Promise<void>;
 }
-
-/** A `failed` transfer is retried with backoff, and a `refused` one at the next start of the app. */
-export type TransferFailure = 'failed' | 'refused';
 
 export interface MediaQueueState {
   /** By attachment id. */

@@ -14,14 +14,18 @@ import type { RecordStore } from './record-store';
 
 // A record is visible when neither it nor its project is deleted.
 
+/** Also finds a refused item of a deleted project, so that the user can export it. */
 export async function findVisibleEntry<Type extends RecordType>(
   store: RecordStore,
   type: Type,
   id: string,
 ): Promise<RecordEntry<Type> | null> {
   const entry = await store.getEntry(type, id);
-  const project = entry && (await store.getEntry('project', entry.record.projectId));
-  return project && isActive(project.record) && isActive(entry.record) ? entry : null;
+  if (!entry || !isActive(entry.record)) {
+    return null;
+  }
+  const project = await store.getEntry('project', entry.record.projectId);
+  return (project && isActive(project.record)) || entry.pending?.refusalReason ? entry : null;
 }
 
 export async function requireVisibleEntry<Type extends RecordType>(

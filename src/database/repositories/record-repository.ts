@@ -66,8 +66,8 @@ export function createRecordRepository(
     moveRecord: (recordId, projectId) =>
       runWrite(getStore, async (store) => {
         const entry = await requireEntry(store, recordId);
-        if (entry.record.projectId === projectId) {
-          throw new AppError('same-project', `the record is already in projectId=${projectId}`);
+        if (recordId === projectId) {
+          throw new AppError('same-project', `projectId=${projectId} cannot move into itself`);
         }
         const movedEntries = await listMovedEntries(store, entry);
         const items = movedEntries.map(({ record }) => record);

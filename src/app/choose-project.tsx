@@ -1,0 +1,1 @@
+export { ChooseProjectScreen as default } from '@/components/project/choose-project-screen';

@@ -1,0 +1,1 @@
+export { NotSyncedScreen as default } from '@/components/project/not-synced-screen';

@@ -1,0 +1,1 @@
+export { ParcelChangesScreen as default } from '@/components/project/parcel-changes-screen';

@@ -1,0 +1,1 @@
+export { RecentlyDeletedScreen as default } from '@/components/project/recently-deleted-screen';

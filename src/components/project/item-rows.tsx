@@ -1,0 +1,138 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters } from '@/application/core/use-preferences';
+import { useServices } from '@/application/core/use-services';
+import { shareAttachment } from '@/application/project/share-attachment';
+import { useAttachmentFile } from '@/application/project/use-attachment-file';
+import { getParcelTitle } from '@/domain/map/shape';
+import type { Attachment, Drawing, Note, ProjectParcel } from '@/domain/project/entities';
+import { Badge } from '@/ui/badge';
+import type { Glyph } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { Divider } from '@/ui/list-group';
+import { ListRow } from '@/ui/list-row';
+import { NumberBadge } from '@/ui/number-badge';
+import { useTheme } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
+import { useDescribeParcel } from '../parcel/use-describe-parcel';
+import { AttachmentBadge } from './attachment-badge';
+import { getNoteTitle, RECORD_GLYPHS } from './record-titles';
+import { RefusalBadge } from './refusal-badge';
+import type { DeletionTarget } from './use-deletion-prompt';
+
+interface RowProps<Item> {
+  item: Item;
+  onDelete: (target: DeletionTarget) => void;
+}
+
+interface ItemRowProps extends RowProps<{ id: string }> {
+  title: string;
+  description: string;
+  glyph?: Glyph;
+  leading?: ReactNode;
+  onPress?: () => void;
+  children?: ReactNode;
+}
+
+function ItemRow({ item: { id }, onDelete, children, ...rowProps }: ItemRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const name = rowProps.title;
+  return (
+    <>
+      <View style={[styles.row, { backgroundColor: colors.surface }]}>
+        <ListRow
+          {...rowProps}
+          trailing={
+            <IconButton
+              label={t('deletion.deleteNamed', { name })}
+              glyph={Trash2}
+              onPress={() => onDelete({ id, name })}
+            />
+          }
+        >
+          {children}
+          <RefusalBadge recordId={id} />
+        </ListRow>
+      </View>
+      <Divider />
+    </>
+  );
+}
+
+/** `number` is the parcel's label on the project's plan. */
+export function ParcelRow({
+  number,
+  ...props
+}: RowProps<ProjectParcel> & { number: number }): ReactElement {
+  const describeParcel = useDescribeParcel();
+  const { id, snapshot } = props.item;
+  return (
+    <ItemRow
+      {...props}
+      leading={<NumberBadge value={number} />}
+      title={getParcelTitle(snapshot)}
+      description={describeParcel(snapshot)}
+      onPress={() => router.dismissTo({ pathname: '/', params: { itemId: id } })}
+    />
+  );
+}
+
+export function DrawingRow(props: RowProps<Drawing>): ReactElement {
+  const { t } = useTranslation();
+  const { formatArea } = useFormatters();
+  const { id, name, kind, areaM2, points } = props.item;
+  const size =
+    areaM2 === null ? t('common.pointCount', { count: points.length }) : formatArea(areaM2);
+  return (
+    <ItemRow
+      {...props}
+      glyph={RECORD_GLYPHS.drawing}
+      title={name || t('shape.untitledDrawing')}
+      description={`${t(`projectDetail.drawingKind.${kind}`)} · ${size}`}
+      onPress={() => router.push({ pathname: '/drawing', params: { itemId: id } })}
+    />
+  );
+}
+
+export function NoteRow(props: RowProps<Note>): ReactElement {
+  const { t } = useTranslation();
+  const { formatDateTime } = useFormatters();
+  const { id, projectId, text, updatedAt, isConflictCopy } = props.item;
+  return (
+    <ItemRow
+      {...props}
+      glyph={RECORD_GLYPHS.note}
+      title={getNoteTitle(t, text)}
+      description={formatDateTime(updatedAt)}
+      onPress={() => router.push({ pathname: '/note', params: { projectId, noteId: id } })}
+    >
+      {isConflictCopy && <Badge tone="warning" label={t('note.conflictCopy')} />}
+    </ItemRow>
+  );
+}
+
+export function DocumentRow(props: RowProps<Attachment>): ReactElement {
+  const services = useServices();
+  const { formatFileSize, formatDate } = useFormatters();
+  const { item } = props;
+  const file = useAttachmentFile(item);
+  const sharing = useMutation({ mutationFn: () => shareAttachment(services, item) });
+  return (
+    <ItemRow
+      {...props}
+      glyph={RECORD_GLYPHS.document}
+      title={item.fileName}
+      description={`${formatFileSize(item.sizeBytes)} · ${formatDate(item.createdAt)}`}
+      onPress={file?.uri && !sharing.isPending ? sharing.mutate : undefined}
+    >
+      <AttachmentBadge status={file?.status} />
+    </ItemRow>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingLeft: SPACING.sm } });

@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
+import type { ProjectContent } from '@/domain/project/entities';
+import { EmptyState } from '@/ui/empty-state';
+import { IconButton } from '@/ui/icon-button';
+import { Screen } from '@/ui/screen';
+import { TabStrip } from '@/ui/tab-strip';
+import { useTheme } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
+import { useSheet } from '@/ui/use-sheet';
+import { AddItemActions } from './add-item-actions';
+import { ProjectMenu } from './project-menu';
+import { ProjectOverview } from './project-overview';
+import { ProjectRoute } from './project-route';
+import { createTabRows, PROJECT_TAB_IDS, PROJECT_TABS, type ProjectTab } from './project-tabs';
+import { SyncPill } from './sync-pill';
+import { useDeletionPrompt } from './use-deletion-prompt';
+
+function EmptyTab({ tab }: { tab: ProjectTab }): ReactElement {
+  const { t } = useTranslation();
+  const limitMb = LIMITS.documentBytes / BYTES_PER_MB;
+  return (
+    <EmptyState
+      glyph={PROJECT_TABS[tab].glyph}
+      title={t(`projectDetail.emptyTitle.${tab}`)}
+      message={t(`projectDetail.emptyMessage.${tab}`, { limitMb })}
+    />
+  );
+}
+
+function ProjectDetail({ content }: { content: ProjectContent }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const [tab, setTab] = useState<ProjectTab>('parcels');
+  const menuSheet = useSheet();
+  const { requestDeletion, confirmationSheet } = useDeletionPrompt();
+  const tabs = PROJECT_TAB_IDS.map((value) => ({ value, label: t(PROJECT_TABS[value].labelKey) }));
+  return (
+    <Screen
+      title={content.project.name}
+      isScrollable={false}
+      headerActions={
+        <>
+          <SyncPill />
+          <IconButton
+            label={t('common.moreActions')}
+            glyph={EllipsisVertical}
+            onPress={menuSheet.open}
+          />
+        </>
+      }
+      footer={<AddItemActions projectId={content.project.id} tab={tab} />}
+    >
+      <FlashList
+        data={createTabRows(tab, content, requestDeletion)}
+        keyExtractor={({ key }) => String(key)}
+        renderItem={({ item }) => item}
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListHeaderComponent={
+          <View style={{ backgroundColor: colors.surface }}>
+            <ProjectOverview content={content} />
+            <TabStrip tabs={tabs} value={tab} onChange={setTab} />
+          </View>
+        }
+        ListEmptyComponent={<EmptyTab tab={tab} />}
+        contentContainerStyle={styles.list}
+      />
+      <ProjectMenu sheet={menuSheet} content={content} onDelete={requestDeletion} />
+      {confirmationSheet}
+    </Screen>
+  );
+}
+
+export function ProjectDetailScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ProjectRoute
+      title={t('projects.project')}
+      renderScreen={(content) => <ProjectDetail content={content} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingBottom: SPACING.lg } });

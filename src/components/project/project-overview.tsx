@@ -1,0 +1,88 @@
+import { router } from 'expo-router';
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Link from 'lucide-react-native/icons/link';
+import Mail from 'lucide-react-native/icons/mail';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useFormatters } from '@/application/core/use-preferences';
+import type { ProjectContent } from '@/domain/project/entities';
+import { computeTotalAreaM2 } from '@/domain/project/project-summary';
+import { Icon } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Readout } from '@/ui/readout';
+import { Text } from '@/ui/text';
+import { SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+import { PlanView } from '../plan/plan-view';
+import { StorageNotices } from './storage-notices';
+
+const SHORTCUTS = [
+  { pathname: '/export', labelKey: 'projectDetail.export', glyph: FileUp },
+  { pathname: '/share', labelKey: 'projectDetail.shareLink', glyph: Link },
+  { pathname: '/email-report', labelKey: 'projectDetail.emailReport', glyph: Mail },
+  { pathname: '/download', labelKey: 'projectDetail.download', glyph: CloudDownload },
+] as const;
+
+/** Leaves the tabs visible on a small phone. */
+const PLAN_HEIGHT_FRACTION = 0.22;
+
+function ProjectPlan({
+  parcels,
+  drawings,
+}: Pick<ProjectContent, 'parcels' | 'drawings'>): ReactElement {
+  const { height } = useWindowDimensions();
+  return (
+    <PlanView
+      height={Math.round(height * PLAN_HEIGHT_FRACTION)}
+      parcels={parcels.map(({ snapshot }, index) => ({ ...snapshot, label: String(index + 1) }))}
+      drawings={drawings}
+    />
+  );
+}
+
+function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Row canWrap gap="none">
+      {SHORTCUTS.map(({ pathname, labelKey, glyph }) => (
+        <Touchable
+          key={pathname}
+          aria-label={t(labelKey)}
+          onPress={() => router.push({ pathname, params: { projectId } })}
+          style={styles.shortcut}
+        >
+          <Icon glyph={glyph} color="info" />
+          <Text variant="metadata" color="info" isCentered>
+            {t(labelKey)}
+          </Text>
+        </Touchable>
+      ))}
+    </Row>
+  );
+}
+
+export function ProjectOverview({ content }: { content: ProjectContent }): ReactElement {
+  const { t } = useTranslation();
+  const { formatArea, formatNumber } = useFormatters();
+  const { project, parcels, drawings } = content;
+  const hasShapes = parcels.length + drawings.length > 0;
+  const totalAreaM2 = computeTotalAreaM2(parcels.map(({ snapshot }) => snapshot));
+  return (
+    <Column gap="sm" style={styles.overview}>
+      <StorageNotices />
+      {hasShapes && <ProjectPlan parcels={parcels} drawings={drawings} />}
+      <Row canWrap>
+        <Readout label={t('common.totalArea')} value={formatArea(totalAreaM2)} />
+        <Readout label={t('common.parcels')} value={formatNumber(parcels.length)} />
+      </Row>
+      <ProjectShortcuts projectId={project.id} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  overview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+});

@@ -1,0 +1,92 @@
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/application/core/use-services';
+import type { RefusedRecord } from '@/application/project/repositories';
+import { shareAttachment } from '@/application/project/share-attachment';
+import { useChooseProject } from '@/application/project/use-choose-project';
+import type { Services } from '@/application/services';
+import type { SyncRecord } from '@/domain/sync/records';
+import { Button } from '@/ui/button';
+import { Card } from '@/ui/card';
+import { Icon } from '@/ui/icon';
+import { IconButton } from '@/ui/icon-button';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
+import { getRecordGlyph, getRecordTitle } from './record-titles';
+import type { DeletionTarget } from './use-deletion-prompt';
+
+interface RefusedRecordCardProps extends RefusedRecord {
+  onDelete: (target: DeletionTarget) => void;
+}
+
+/** A corner record has a meaning only with its parcel or drawing, so the two move together. */
+function getMovedRecordId(record: SyncRecord): string {
+  return record.type === 'corner-record' ? record.itemId : record.id;
+}
+
+async function exportRecord(services: Services, record: SyncRecord): Promise<void> {
+  switch (record.type) {
+    case 'project':
+      return router.push({ pathname: '/archive-export', params: { projectId: record.id } });
+    case 'note':
+      return services.shareSheet.shareText(record.text);
+    case 'attachment':
+      return shareAttachment(services, record);
+    default:
+      return router.push({ pathname: '/export', params: { itemId: record.id } });
+  }
+}
+
+export function RefusedRecordCard({
+  record,
+  reason,
+  onDelete,
+}: RefusedRecordCardProps): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const chooseProject = useChooseProject();
+  const { mutate: startExport } = useMutation({ mutationFn: () => exportRecord(services, record) });
+  const { mutate: startMove } = useMutation({
+    mutationFn: async () => {
+      const projectId = await chooseProject();
+      if (projectId !== null) {
+        await services.records.moveRecord(getMovedRecordId(record), projectId);
+        showToast('success', t('sync.moved'));
+      }
+    },
+  });
+  const name = getRecordTitle(t, record);
+  return (
+    <Card>
+      <Row gap="md" align="flex-start">
+        <Icon glyph={getRecordGlyph(record)} color="warning" />
+        <Column isFlexible gap="xs">
+          <Text variant="strong">{name}</Text>
+          <Text variant="secondary" color="textSecondary">
+            {t(`sync.refusalReason.${reason}`)}
+          </Text>
+        </Column>
+      </Row>
+      <Row canWrap>
+        <Button isFlexible variant="secondary" label={t('sync.move')} onPress={startMove} />
+        {record.type !== 'corner-record' && (
+          <Button
+            isFlexible
+            variant="secondary"
+            label={t('projectDetail.export')}
+            onPress={startExport}
+          />
+        )}
+        <IconButton
+          label={t('deletion.deleteNamed', { name })}
+          glyph={Trash2}
+          onPress={() => onDelete({ id: record.id, name })}
+        />
+      </Row>
+    </Card>
+  );
+}

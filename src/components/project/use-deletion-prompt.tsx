@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '@/application/core/use-services';
+import { LIMITS } from '@/domain/limits';
+import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { useSheet } from '@/ui/use-sheet';
+
+export interface DeletionTarget {
+  id: string;
+  name: string;
+  isProject?: boolean;
+  onDeleted?: () => void;
+}
+
+interface DeletionPrompt {
+  requestDeletion: (target: DeletionTarget) => void;
+  /** Render this once in the screen. */
+  confirmationSheet: ReactElement;
+}
+
+export function useDeletionPrompt(): DeletionPrompt {
+  const { t } = useTranslation();
+  const { records } = useServices();
+  const sheet = useSheet();
+  const [target, setTarget] = useState<DeletionTarget | null>(null);
+  const { mutate: deleteTarget } = useMutation({
+    mutationFn: async ({ id, onDeleted }: DeletionTarget) => {
+      await records.deleteRecord(id);
+      onDeleted?.();
+    },
+  });
+  const messageKey = target?.isProject
+    ? 'deletion.confirmProjectMessage'
+    : 'deletion.confirmMessage';
+  return {
+    requestDeletion: (nextTarget) => {
+      setTarget(nextTarget);
+      sheet.open();
+    },
+    confirmationSheet: (
+      <ConfirmSheet
+        sheet={sheet}
+        title={t('deletion.confirmTitle', { name: target?.name })}
+        message={t(messageKey, { days: LIMITS.restoreDays })}
+        confirmLabel={t('common.delete')}
+        isDestructive
+        onConfirm={() => target && deleteTarget(target)}
+      />
+    ),
+  };
+}
