@@ -8,7 +8,7 @@ function PlanSvgElement({ element }: { element: PlanElement }): ReactElement {
   const { language } = useTheme();
   switch (element.type) {
     case 'path':
-      return <Path {...PLAN_GROUP_ATTRIBUTES} {...element.attributes} />;
+      return <Path {...element.attributes} />;
     case 'image':
       return <Image {...element.attributes} preserveAspectRatio="none" />;
     case 'text': {

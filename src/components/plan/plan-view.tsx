@@ -8,7 +8,7 @@ import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { Outline } from '@/domain/parcel/parcel';
 import { drawPlan } from '@/domain/plan/draw-plan';
 import { createFittedFrame } from '@/domain/plan/plan-frame';
-import { getDrawingGeometryType, type PlanShape } from '@/domain/plan/plan-shape';
+import { getGeometryType, type PlanShape } from '@/domain/plan/plan-shape';
 import { useTheme } from '@/ui/theme';
 import { PLAN_EDGE_COLOR, RADII } from '@/ui/tokens';
 import { PlanSvg } from './plan-svg';
@@ -37,16 +37,16 @@ const MARGIN = 30;
 const THUMBNAIL_MARGIN = 6;
 const FONT_SIZE = 11;
 
-function createParcelShape({ label, isHighlighted, ...outline }: Outline & Decoration): PlanShape {
+function convertParcel({ label, isHighlighted, ...outline }: Outline & Decoration): PlanShape {
   const boundary = computeBoundary(outline);
   return { kind: 'parcel', geometryType: 'polygon', boundary, label, isHighlighted };
 }
 
-function createDrawingShape(drawing: DrawingGeometry & Decoration): PlanShape {
+function convertDrawing(drawing: DrawingGeometry & Decoration): PlanShape {
   const measurement = measureDrawing(drawing, null);
   return {
     kind: 'drawing',
-    geometryType: getDrawingGeometryType(measurement),
+    geometryType: getGeometryType(measurement),
     boundary: measurement.boundary,
     label: drawing.label,
     isHighlighted: drawing.isHighlighted,
@@ -69,8 +69,8 @@ export function PlanView({
   const [measuredWidth, setMeasuredWidth] = useState(INITIAL_WIDTH);
 
   const shapes = [
-    ...(parcels ?? []).map(createParcelShape),
-    ...(drawings ?? []).filter(({ points }) => points.length > 0).map(createDrawingShape),
+    ...(parcels ?? []).map(convertParcel),
+    ...(drawings ?? []).filter(({ points }) => points.length > 0).map(convertDrawing),
   ];
   const size = isThumbnail
     ? { width: height, height, margin: THUMBNAIL_MARGIN }

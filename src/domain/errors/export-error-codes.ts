@@ -1,4 +1,5 @@
 export const EXPORT_ERROR_STATUSES = {
+  'export-cancelled': 400,
   'export-grid-missing': 400,
   'export-print-failed': 400,
   'export-image-failed': 400,
@@ -9,5 +10,4 @@ export const EXPORT_ERROR_STATUSES = {
   'email-report-limit-reached': 429,
   'email-report-in-progress': 409,
   'email-report-too-large': 413,
-  'email-report-failed': 502,
 } as const;

@@ -1,5 +1,5 @@
-import type { DrawingMeasurement } from '../drawing/measure-drawing';
 import type { Boundary, BoundaryRing, Corner } from '../geometry/boundary';
+import type { Shape } from '../map/shape';
 
 export type GeometryType = 'polygon' | 'line' | 'points';
 
@@ -13,11 +13,19 @@ export interface PlanShape {
 }
 
 /** A closed drawing whose sides cross encloses no area, so it is a line. */
-export function getDrawingGeometryType({ outline, boundary }: DrawingMeasurement): GeometryType {
+export function getGeometryType({
+  outline,
+  boundary,
+}: Pick<Shape, 'outline' | 'boundary'>): GeometryType {
   if (outline) {
     return 'polygon';
   }
   return boundary.sides.length > 0 ? 'line' : 'points';
+}
+
+export function createPlanShape(shape: Shape, label?: string): PlanShape {
+  const kind = shape.parcel ? 'parcel' : 'drawing';
+  return { kind, geometryType: getGeometryType(shape), boundary: shape.boundary, label };
 }
 
 export function isRingClosed({ corners, sides }: BoundaryRing): boolean {
