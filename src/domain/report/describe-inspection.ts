@@ -1,0 +1,87 @@
+import { formatLatLon } from '../geodesy/format-coordinate';
+import type { Shape } from '../map/shape';
+import {
+  summarizeInspection,
+  type BoundaryInspection,
+  type InspectionEntry,
+} from '../navigation/boundary-inspection';
+import { formatAccuracy } from '../positioning/format-uncertainty';
+import type { CornerRecord } from '../project/entities';
+import type { ReportBlock, ReportContext } from './report';
+import { createTable, type ColumnDefinition } from './table';
+
+export function inspectShape(shape: Shape, records: readonly CornerRecord[]): BoundaryInspection {
+  return summarizeInspection(
+    shape.boundary,
+    records.filter((record) => record.itemId === shape.item?.id),
+  );
+}
+
+/** A corner that the outline no longer has is identified by its position. */
+export function formatInspectedCorner(
+  { corner, record }: InspectionEntry,
+  { t }: ReportContext,
+): string {
+  return corner
+    ? t('common.cornerNumber', { number: corner.number })
+    : t('report.formerCorner', { position: formatLatLon(record.cornerPosition) });
+}
+
+function listInspectionColumns(context: ReportContext): ColumnDefinition<InspectionEntry>[] {
+  const { t, formatters } = context;
+  return [
+    {
+      label: t('common.corner'),
+      weight: 3,
+      formatCell: (entry) => formatInspectedCorner(entry, context),
+    },
+    {
+      label: t('report.result'),
+      weight: 3,
+      formatCell: ({ record }) => t(`cornerRecord.status.${record.status}`),
+    },
+    {
+      label: t('cornerRecord.markerLabel'),
+      weight: 3,
+      formatCell: ({ record: { markerType } }) =>
+        markerType ? t(`cornerRecord.marker.${markerType}`) : '–',
+    },
+    {
+      label: t('cornerRecord.offset'),
+      weight: 4,
+      formatCell: ({ record: { measurement } }) =>
+        measurement
+          ? `${formatters.formatLength(measurement.offsetM)} (${formatAccuracy(measurement.accuracyM, formatters)})`
+          : '–',
+    },
+    {
+      label: t('report.date'),
+      weight: 3,
+      formatCell: ({ record }) => formatters.formatDate(record.recordedAt),
+    },
+  ];
+}
+
+/** The boundary inspection table of a shape, followed by the notes taken at its corners. */
+export function describeInspection(
+  shape: Shape,
+  records: readonly CornerRecord[],
+  context: ReportContext,
+): ReportBlock[] {
+  const { entries, foundCount, totalCount } = inspectShape(shape, records);
+  if (entries.length === 0) {
+    return [];
+  }
+  const title = context.t('report.inspection', { found: foundCount, total: totalCount });
+  const notes = entries
+    .filter(({ record }) => record.note.trim() !== '')
+    .map((entry): ReportBlock => ({
+      type: 'text',
+      title: formatInspectedCorner(entry, context),
+      text: entry.record.note.trim(),
+    }));
+  return [
+    { type: 'tables', tables: [createTable(title, listInspectionColumns(context), entries)] },
+    ...notes,
+  ];
+}

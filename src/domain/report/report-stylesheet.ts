@@ -1,0 +1,43 @@
+import { markup } from '../export/markup';
+
+/** The app's light theme. Mail clients do not support CSS variables, so the values are inserted. */
+export const DOCUMENT_COLORS = {
+  canvas: '#F7F9FC',
+  tile: '#EEF2F7',
+  border: '#D9E0EA',
+  text: '#171A2B',
+  secondaryText: '#465064',
+  brand: '#15174C',
+  link: '#1257DE',
+};
+
+/** The rules that the PDF, the link page and the email share. Each adds its own sizes. */
+export const REPORT_STYLESHEET = markup`
+body, div, p, h1, h2, h3, dl, dd, figure, th, td { box-sizing: border-box; margin: 0; }
+body {
+  color: ${DOCUMENT_COLORS.text};
+  font-family: Helvetica, Arial, sans-serif;
+  font-variant-numeric: tabular-nums;
+  overflow-wrap: break-word;
+  -webkit-text-size-adjust: 100%;
+  -webkit-print-color-adjust: exact;
+}
+h1, h2, .brand { color: ${DOCUMENT_COLORS.brand}; font-weight: 700; }
+h3, caption, dd { font-weight: 700; text-align: left; }
+.overline { font-weight: 700; letter-spacing: 0.05em; text-transform: uppercase; }
+.overline, .footnote, figcaption, th { color: ${DOCUMENT_COLORS.secondaryText}; }
+.text, .footnote { white-space: pre-line; }
+.readout { background: ${DOCUMENT_COLORS.tile}; }
+.picture svg, .picture img, .photo img { display: block; width: 100%; }
+table { width: 100%; border-spacing: 0; }
+th, td {
+  border-bottom: 1px solid ${DOCUMENT_COLORS.border};
+  font-weight: 400;
+  text-align: left;
+  vertical-align: top;
+}
+caption { border-bottom: 1px solid ${DOCUMENT_COLORS.brand}; }
+thead th { background: ${DOCUMENT_COLORS.tile}; font-weight: 700; }
+.numeric { text-align: right; }
+td.numeric { white-space: nowrap; }
+`;
