@@ -1,0 +1,114 @@
+import Braces from 'lucide-react-native/icons/braces';
+import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
+import Earth from 'lucide-react-native/icons/earth';
+import FileText from 'lucide-react-native/icons/file-text';
+import Image from 'lucide-react-native/icons/image';
+import Lock from 'lucide-react-native/icons/lock';
+import Table from 'lucide-react-native/icons/table';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  EXPORT_FORMAT_IDS,
+  EXPORT_FORMATS,
+  type ExportFormat,
+} from '@/domain/export/export-format';
+import { Icon, type Glyph } from '@/ui/icon';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { RADII, SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+const FORMAT_GLYPHS: Record<ExportFormat, Glyph> = {
+  pdf: FileText,
+  png: Image,
+  dxf: DraftingCompass,
+  kml: Earth,
+  geojson: Braces,
+  csv: Table,
+};
+
+interface FormatTileProps {
+  format: ExportFormat;
+  isChecked: boolean;
+  isLocked: boolean;
+  onPress: () => void;
+}
+
+function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[
+        styles.tile,
+        isChecked
+          ? { backgroundColor: colors.infoTint, borderColor: colors.info }
+          : { backgroundColor: colors.surface, borderColor: colors.border },
+      ]}
+    >
+      <Row canWrap>
+        <Icon
+          glyph={isLocked ? Lock : FORMAT_GLYPHS[format]}
+          color={isChecked ? 'info' : 'textSecondary'}
+          size={20}
+        />
+        <Text variant="strong" color={isChecked ? 'info' : 'text'}>
+          {EXPORT_FORMATS[format].name}
+        </Text>
+        {isLocked && (
+          <Text variant="label" color="info">
+            {t('common.pro')}
+          </Text>
+        )}
+      </Row>
+      <Text variant="secondary" color="textSecondary">
+        {t(`export.formats.${format}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+interface FormatPickerProps {
+  value: ExportFormat;
+  isDxfLocked: boolean;
+  onSelect: (format: ExportFormat) => void;
+}
+
+export function FormatPicker({ value, isDxfLocked, onSelect }: FormatPickerProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="sm">
+      <Text role="heading" variant="label" color="textSecondary" style={styles.heading}>
+        {t('export.format')}
+      </Text>
+      <Row role="radiogroup" aria-label={t('export.format')} canWrap align="stretch">
+        {EXPORT_FORMAT_IDS.map((format) => (
+          <FormatTile
+            key={format}
+            format={format}
+            isChecked={format === value}
+            isLocked={format === 'dxf' && isDxfLocked}
+            onPress={() => onSelect(format)}
+          />
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { paddingHorizontal: SPACING.xs },
+  tile: {
+    flexBasis: '40%',
+    flexGrow: 1,
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+  },
+});
