@@ -1,6 +1,72 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { Router } from 'express';
-import type { Dependencies } from '../dependencies';
+import { z } from 'zod';
+import {
+  createLinkDraftEndpoint,
+  listLinksEndpoint,
+  publishLinkEndpoint,
+  revokeLinkEndpoint,
+  uploadLinkPhotoEndpoint,
+  type PublicLink,
+} from '@/domain/api/sharing-endpoints';
+import { requireFeature } from '../billing/entitlements';
+import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
+import { registerEndpoint } from '../http/register-endpoint';
+import type { ServerContext } from '../server-context';
+import { createLinkPageRouter, LINK_PAGE_PATH } from './link-page-router';
+import { eraseLink, isLinkActive, queryProjectLinks, type StoredLink } from './link-store';
+import { createLinkDraft, findOwnLink, publishLink, storeLinkPhoto } from './manage-links';
 
-export function createLinkRouter(dependencies: Dependencies): Router {
-  return Router();
+const DRAFT_LIMIT: RateLimit = { name: 'link-drafts', maxCount: 60, windowMs: millisecondsInHour };
+
+const environmentSchema = z.object({
+  PUBLIC_BASE_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
+});
+
+export function createLinkRouter(context: ServerContext): Router {
+  const { PUBLIC_BASE_URL } = environmentSchema.parse(context.environment);
+  const countDraft = createMemoryRateLimiter(context.clock, DRAFT_LIMIT);
+  const router = Router().use(createLinkPageRouter(context));
+
+  function describeLink(
+    id: string,
+    { createdAt, includesNotes, photoIds }: StoredLink,
+  ): PublicLink {
+    const url = `${PUBLIC_BASE_URL}${LINK_PAGE_PATH}/${id}`;
+    return { id, url, createdAt, includesNotes, photoCount: photoIds.length };
+  }
+
+  registerEndpoint(router, context, createLinkDraftEndpoint, async (draft, { account }) => {
+    countDraft(account.uid);
+    await requireFeature(context, account.uid, 'public-links');
+    return { linkId: await createLinkDraft(context, account.uid, draft) };
+  });
+
+  registerEndpoint(router, context, uploadLinkPhotoEndpoint, async (upload, { account }) => {
+    const link = await findOwnLink(context, account.uid, upload.linkId);
+    await storeLinkPhoto(link, upload.photoId, Buffer.from(upload.jpegBase64, 'base64'));
+    return {};
+  });
+
+  registerEndpoint(router, context, publishLinkEndpoint, async ({ linkId }, { account }) => {
+    await requireFeature(context, account.uid, 'public-links');
+    const link = await findOwnLink(context, account.uid, linkId);
+    return describeLink(linkId, await publishLink(context, link));
+  });
+
+  registerEndpoint(router, context, listLinksEndpoint, async ({ projectId }, { account }) => {
+    const { docs } = await queryProjectLinks(context.firestore, account.uid, projectId).get();
+    const links = docs
+      .filter((document) => isLinkActive(document.data()))
+      .map((document) => describeLink(document.id, document.data()))
+      .sort((first, second) => second.createdAt - first.createdAt);
+    return { links };
+  });
+
+  registerEndpoint(router, context, revokeLinkEndpoint, async ({ linkId }, { account }) => {
+    await eraseLink(await findOwnLink(context, account.uid, linkId), context.clock.now());
+    return {};
+  });
+
+  return router;
 }

@@ -4,6 +4,7 @@ import type {
   Firestore,
   Query,
 } from 'firebase-admin/firestore';
+import { AppError } from '@/domain/errors/app-error';
 
 /** The document `links/{linkId}`. Times are epoch milliseconds. */
 export interface StoredLink {
@@ -51,6 +52,31 @@ export function getPhotoCollection(link: LinkReference): CollectionReference<Sto
 
 export function isLinkActive(link: StoredLink): boolean {
   return link.publishedAt !== null && link.revokedAt === null;
+}
+
+/** Resolves to null for an unknown link, a draft and a revoked link. */
+export async function readActiveLink(link: LinkReference): Promise<StoredLink | null> {
+  const stored = (await link.get()).data();
+  return stored && isLinkActive(stored) ? stored : null;
+}
+
+/**
+ * Stores a chunk or a photo in a transaction with the check that the link is still a draft. Thus a
+ * published link never changes, and nothing is written after the link was erased.
+ */
+export function writeDraftContent(
+  link: LinkReference,
+  document: DocumentReference<StoredBytes>,
+  bytes: Buffer,
+  isExpected: (draft: StoredLink) => boolean = () => true,
+): Promise<void> {
+  return link.firestore.runTransaction(async (transaction) => {
+    const draft = (await transaction.get(link)).data();
+    if (draft?.publishedAt !== null || draft.revokedAt !== null || !isExpected(draft)) {
+      throw new AppError('link-incomplete', `no draft link expects documentId=${document.id}`);
+    }
+    transaction.set(document, { bytes });
+  });
 }
 
 /**

@@ -1,0 +1,1 @@
+export { EmailReportScreen as default } from '@/components/share/email-report-screen';

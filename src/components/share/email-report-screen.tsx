@@ -1,0 +1,131 @@
+import { useLocalSearchParams } from 'expo-router';
+import { zodResolver } from '@hookform/resolvers/zod';
+import Languages from 'lucide-react-native/icons/languages';
+import MailCheck from 'lucide-react-native/icons/mail-check';
+import Send from 'lucide-react-native/icons/send';
+import { useState, type ReactElement } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '@/application/account/use-account';
+import { useIsOnline } from '@/application/core/use-is-online';
+import { usePreferences } from '@/application/core/use-preferences';
+import type { ExportSubject } from '@/application/export/export-subject';
+import { useExportSubject } from '@/application/export/use-export-subject';
+import { useSendEmailReport } from '@/application/export/use-send-email-report';
+import { sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
+import { hasShapes } from '@/domain/export/load-shapes';
+import { translateError } from '@/i18n/translate-error';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { FormTextField } from '@/ui/form-text-field';
+import { ListGroup } from '@/ui/list-group';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { closeScreen } from '@/ui/screen-header';
+import { SelectRow } from '@/ui/select-row';
+import { NoShapesState } from '../export/no-shapes-state';
+import { QueryRoute } from '../shell/query-route';
+import { GuideButton } from '../guide/guide-button';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { LANGUAGE_OPTIONS } from './language-options';
+import { SubjectSummary } from './subject-summary';
+
+const formSchema = sendEmailReportEndpoint.requestSchema.pick({ recipient: true });
+
+function EmailReportForm({
+  projectId,
+  subject,
+}: {
+  projectId: string;
+  subject: ExportSubject;
+}): ReactElement {
+  const { t } = useTranslation();
+  const account = useAccount();
+  const isOnline = useIsOnline();
+  const preferences = usePreferences();
+  const [language, setLanguage] = useState(preferences.language);
+  const sending = useSendEmailReport(projectId);
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(formSchema),
+    defaultValues: { recipient: '' },
+  });
+  const header = { title: t('emailReport.title'), subtitle: subject.title };
+  const replyHint = t('emailReport.replyHint', { email: account?.email });
+
+  if (!hasShapes(subject)) {
+    return (
+      <Screen {...header}>
+        <NoShapesState />
+      </Screen>
+    );
+  }
+  if (sending.isSuccess) {
+    const title = t('emailReport.sent', { email: sending.variables.recipient });
+    return (
+      <Screen {...header} footer={<Button label={t('common.done')} onPress={closeScreen} />}>
+        <EmptyState glyph={MailCheck} tone="success" title={title} message={replyHint} />
+      </Screen>
+    );
+  }
+
+  return (
+    <Screen
+      {...header}
+      headerActions={<GuideButton article="sharing" />}
+      footer={
+        <>
+          {sending.isError && <Notice tone="danger" message={translateError(t, sending.error)} />}
+          <Button
+            glyph={Send}
+            label={t('emailReport.send')}
+            isBusy={sending.isPending}
+            isDisabled={!isOnline}
+            onPress={handleSubmit(({ recipient }) => sending.mutate({ recipient, language }))}
+          />
+        </>
+      }
+    >
+      {!isOnline && <Notice tone="warning" message={t('emailReport.offline')} />}
+      <FormTextField
+        control={control}
+        name="recipient"
+        label={t('emailReport.recipient')}
+        hint={replyHint}
+        invalidMessage={t('emailReport.invalidRecipient')}
+        keyboardType="email-address"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <ListGroup>
+        <SelectRow
+          glyph={Languages}
+          title={t('emailReport.language')}
+          options={LANGUAGE_OPTIONS}
+          value={language}
+          onChange={setLanguage}
+        />
+      </ListGroup>
+      <ListGroup title={t('export.contents')} footnote={t('emailReport.contentsHint')}>
+        <SubjectSummary subject={subject} />
+      </ListGroup>
+    </Screen>
+  );
+}
+
+export function EmailReportScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useExportSubject(useLocalSearchParams());
+  return (
+    <QueryRoute
+      query={query}
+      title={t('emailReport.title')}
+      renderScreen={(subject) =>
+        subject.projectId ? (
+          <EmailReportForm projectId={subject.projectId} subject={subject} />
+        ) : (
+          <NotFoundScreen />
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,78 @@
+import { FlashList } from '@shopify/flash-list';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Image, StyleSheet, View } from 'react-native';
+import type { LocalPhoto } from '@/application/export/export-subject';
+import { LIMITS } from '@/domain/limits';
+import { Icon } from '@/ui/icon';
+import { Column } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { showToast } from '@/ui/toast';
+import { RADII, SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+interface PhotoSelectorProps {
+  photos: LocalPhoto[];
+  selectedIds: string[];
+  onChange: (selectedIds: string[]) => void;
+}
+
+const THUMBNAIL_SIZE = 84;
+
+export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const limitMessage = t('publicLink.photoLimit', { limit: LIMITS.linkPhotoCount });
+
+  function togglePhoto(photoId: string): void {
+    if (selectedIds.includes(photoId)) {
+      onChange(selectedIds.filter((id) => id !== photoId));
+    } else if (selectedIds.length < LIMITS.linkPhotoCount) {
+      onChange([...selectedIds, photoId]);
+    } else {
+      showToast('info', limitMessage);
+    }
+  }
+
+  return (
+    <Column gap="sm" style={styles.selector}>
+      <View style={styles.list}>
+        <FlashList
+          horizontal
+          data={photos}
+          keyExtractor={(photo) => photo.id}
+          renderItem={({ item: { id, uri }, index }) => (
+            <Touchable
+              role="checkbox"
+              aria-label={t('report.photoNumber', { number: index + 1 })}
+              aria-checked={selectedIds.includes(id)}
+              onPress={() => togglePhoto(id)}
+              style={styles.photo}
+            >
+              <Image source={{ uri }} resizeMethod="resize" style={styles.thumbnail} />
+              <View style={[styles.checkbox, { backgroundColor: colors.surface }]}>
+                <Icon glyph={selectedIds.includes(id) ? SquareCheck : Square} color="info" />
+              </View>
+            </Touchable>
+          )}
+        />
+      </View>
+      {photos.length > LIMITS.linkPhotoCount && (
+        <Text variant="secondary" color="textSecondary">
+          {limitMessage}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  selector: { padding: SPACING.md },
+  list: { height: THUMBNAIL_SIZE },
+  photo: { marginRight: SPACING.sm },
+  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.input },
+  checkbox: { position: 'absolute', top: SPACING.xs, right: SPACING.xs, borderRadius: SPACING.xs },
+});

@@ -1,0 +1,32 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/application/core/use-is-online';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { GuideButton } from '../guide/guide-button';
+
+interface ShareScreenFrameProps {
+  subtitle: string;
+  onBack?: () => void;
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The header and the offline notice of every state of the Share screen. */
+export function ShareScreenFrame({
+  children,
+  ...screenProps
+}: ShareScreenFrameProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <Screen
+      title={t('publicLink.title')}
+      headerActions={<GuideButton article="sharing" />}
+      {...screenProps}
+    >
+      {!isOnline && <Notice tone="warning" message={t('publicLink.offline')} />}
+      {children}
+    </Screen>
+  );
+}

@@ -1,0 +1,82 @@
+import { useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/application/core/use-is-online';
+import type { ExportSubject } from '@/application/export/export-subject';
+import { useExportSubject } from '@/application/export/use-export-subject';
+import { usePublicLinks } from '@/application/export/use-public-links';
+import { hasShapes } from '@/domain/export/load-shapes';
+import { LinkButton } from '@/ui/button';
+import { ErrorState } from '@/ui/error-state';
+import { LoadingState } from '@/ui/loading-state';
+import { Text } from '@/ui/text';
+import { NoShapesState } from '../export/no-shapes-state';
+import { QueryRoute } from '../shell/query-route';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { LinkCard } from './link-card';
+import { NewLinkScreen } from './new-link-screen';
+import { ShareScreenFrame } from './share-screen-frame';
+
+function ProjectLinks({
+  projectId,
+  subject,
+}: {
+  projectId: string;
+  subject: ExportSubject;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { data: links, error, refetch } = usePublicLinks(projectId);
+  const [isAddingLink, setIsAddingLink] = useState(false);
+
+  if (!links && isOnline) {
+    return (
+      <ShareScreenFrame subtitle={subject.title}>
+        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+      </ShareScreenFrame>
+    );
+  }
+  const hasLinks = links !== undefined && links.length > 0;
+  if (hasLinks && !isAddingLink) {
+    return (
+      <ShareScreenFrame subtitle={subject.title}>
+        <Text color="textSecondary">{t('publicLink.accessNotice')}</Text>
+        {links.map((link) => (
+          <LinkCard key={link.id} projectId={projectId} link={link} />
+        ))}
+        <LinkButton
+          glyph={Plus}
+          label={t('publicLink.createAnother')}
+          onPress={() => setIsAddingLink(true)}
+        />
+      </ShareScreenFrame>
+    );
+  }
+  const showLinks = hasLinks ? () => setIsAddingLink(false) : undefined;
+  return hasShapes(subject) ? (
+    <NewLinkScreen projectId={projectId} subject={subject} onClose={showLinks} />
+  ) : (
+    <ShareScreenFrame subtitle={subject.title} onBack={showLinks}>
+      <NoShapesState />
+    </ShareScreenFrame>
+  );
+}
+
+export function ShareScreen(): ReactElement {
+  const { t } = useTranslation();
+  const query = useExportSubject(useLocalSearchParams());
+  return (
+    <QueryRoute
+      query={query}
+      title={t('publicLink.title')}
+      renderScreen={(subject) =>
+        subject.projectId ? (
+          <ProjectLinks projectId={subject.projectId} subject={subject} />
+        ) : (
+          <NotFoundScreen />
+        )
+      }
+    />
+  );
+}
