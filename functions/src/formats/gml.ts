@@ -58,7 +58,7 @@ function createGmlParser(): GmlParser {
       throw new ServiceException(text.trim());
     }
     builder?.closeElement(name, text.trim());
-    if (builder && openNames.length === FEATURE_DEPTH) {
+    if (builder && openNames.length === featureDepth) {
       features.push(builder.buildFeature());
       builder = undefined;
     }
