@@ -1,0 +1,1 @@
+export { ArchiveExportScreen as default } from '@/components/archive/archive-export-screen';

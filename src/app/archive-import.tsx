@@ -1,0 +1,1 @@
+export { ArchiveImportScreen as default } from '@/components/archive/archive-import-screen';

@@ -1,0 +1,120 @@
+import type { z } from 'zod';
+import { AppError } from '../errors/app-error';
+import { findGrid } from '../geodesy/grids';
+import type { MultiPolygon } from '../geometry/geometry-types';
+import {
+  drawingSchema,
+  projectParcelSchema,
+  type ProjectContent,
+  type ProjectParcel,
+} from '../project/entities';
+import { listZipEntries, readZipEntryText, type ByteSource, type ZipEntry } from '../zip/read-zip';
+import {
+  ARCHIVE_VERSION,
+  assertArchiveLimits,
+  getAttachmentEntryPath,
+  getDrawingPath,
+  getParcelPath,
+  MANIFEST_PATH,
+  manifestHeaderSchema,
+  manifestSchema,
+  type Manifest,
+} from './archive-format';
+
+export interface Archive {
+  content: ProjectContent;
+  /** The entry of each attachment that has a file, by attachment id. These are not yet verified. */
+  fileEntries: Map<string, ZipEntry>;
+}
+
+interface OpenZip {
+  source: ByteSource;
+  entriesByPath: Map<string, ZipEntry>;
+}
+
+/** An absolute path, a drive or scheme, a backslash, or a parent directory segment. */
+const UNSAFE_PATH = /^\/|[:\\]|(?:^|\/)\.\.(?:\/|$)/;
+
+function hasMatchingGeometries({ snapshot }: ProjectParcel): boolean {
+  const getRingSizes = ({ coordinates }: MultiPolygon): string =>
+    JSON.stringify(coordinates.map((rings) => rings.map((ring) => ring.length)));
+  const { geometry, nationalGeometry } = snapshot;
+  return !nationalGeometry || getRingSizes(nationalGeometry) === getRingSizes(geometry);
+}
+
+function hasUniqueIds(manifest: Manifest): boolean {
+  const { project, notes, cornerRecords, attachments, parcelIds, drawingIds } = manifest;
+  const entities = [project, ...notes, ...cornerRecords, ...attachments];
+  const ids = [...entities.map(({ id }) => id), ...parcelIds, ...drawingIds];
+  return new Set(ids).size === ids.length;
+}
+
+const consistentManifestSchema = manifestSchema.refine(hasUniqueIds);
+const consistentParcelSchema = projectParcelSchema.refine(hasMatchingGeometries);
+const consistentDrawingSchema = drawingSchema.refine(
+  ({ grid }) => !grid || findGrid(grid.countryCode, grid.epsgCode),
+);
+
+function openZip(source: ByteSource): OpenZip {
+  const entries = listZipEntries(source);
+  const unsafeEntry = entries.find(({ path }) => UNSAFE_PATH.test(path));
+  if (unsafeEntry) {
+    throw new AppError('archive-unsafe', `entry path=${unsafeEntry.path} leaves the archive root`);
+  }
+  assertArchiveLimits(entries);
+  return { source, entriesByPath: new Map(entries.map((entry) => [entry.path, entry])) };
+}
+
+function getEntry({ entriesByPath }: OpenZip, path: string): ZipEntry {
+  const entry = entriesByPath.get(path);
+  if (!entry) {
+    throw new AppError('file-damaged', `archive has no entry at path=${path}`);
+  }
+  return entry;
+}
+
+function readRecord<Value>(zip: OpenZip, path: string, schema: z.ZodType<Value>): Value {
+  const text = readZipEntryText(zip.source, getEntry(zip, path));
+  try {
+    return schema.parse(JSON.parse(text));
+  } catch (error) {
+    throw new AppError('file-damaged', `entry at path=${path} is invalid`, { cause: error });
+  }
+}
+
+function readManifest(zip: OpenZip): Manifest {
+  if (!zip.entriesByPath.has(MANIFEST_PATH)) {
+    throw new AppError('archive-unrecognised', `ZIP file has no ${MANIFEST_PATH}`);
+  }
+  const { version } = readRecord(zip, MANIFEST_PATH, manifestHeaderSchema);
+  if (version > ARCHIVE_VERSION) {
+    throw new AppError(
+      'archive-version-unsupported',
+      `version=${version} is newer than supportedVersion=${ARCHIVE_VERSION}`,
+    );
+  }
+  return readRecord(zip, MANIFEST_PATH, consistentManifestSchema);
+}
+
+/** Reads and validates every record of a project archive, but no photo or document. */
+export function readArchive(source: ByteSource): Archive {
+  const zip = openZip(source);
+  const manifest = readManifest(zip);
+  const { project, notes, cornerRecords, attachments } = manifest;
+  const parcels = manifest.parcelIds.map((id) =>
+    readRecord(zip, getParcelPath(id), consistentParcelSchema),
+  );
+  const drawings = manifest.drawingIds.map((id) =>
+    readRecord(zip, getDrawingPath(id), consistentDrawingSchema),
+  );
+  const storedIds = new Set(manifest.storedAttachmentIds);
+  const fileEntries = new Map(
+    attachments
+      .filter(({ id }) => storedIds.has(id))
+      .map((attachment) => [attachment.id, getEntry(zip, getAttachmentEntryPath(attachment))]),
+  );
+  return {
+    content: { project, parcels, drawings, notes, cornerRecords, attachments },
+    fileEntries,
+  };
+}
