@@ -60,3 +60,8 @@ export function selectGrid(countryCode: CountryCode, point: LatLon): Grid | null
 export function isInGridBounds(point: GridPoint, grid: Grid): boolean {
   return isInBoundingBox(toGridPosition(point), grid.bounds);
 }
+
+/** The grids that have `epsgCode`, which several countries can share. */
+export function listGridsByEpsgCode(epsgCode: number): Grid[] {
+  return COUNTRY_CODES.flatMap((countryCode) => findGrid(countryCode, epsgCode) ?? []);
+}

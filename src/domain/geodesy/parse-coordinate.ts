@@ -8,14 +8,16 @@ import { findAngleRangeError, normalizeCoordinateText, parseAngle } from './pars
 import { parseGridReference } from './parse-grid-reference';
 import { parseGridValue } from './parse-grid-value';
 import {
-  isPlausibleGridValue,
+  arePlausibleGridValues,
   listGridsWithDistinctAxes,
   matchGridPoint,
-  type GridMatch,
 } from './written-grid-values';
 
 export type ParsedCoordinate =
-  ({ kind: 'wgs84' } & LatLon) | ({ kind: 'grid' } & GridMatch) | InvalidCoordinate;
+  | ({ kind: 'wgs84' } & LatLon)
+  /** `epsgCodes` are the country's grids whose bounds contain the point. */
+  | ({ kind: 'grid'; epsgCodes: number[] } & GridPoint)
+  | InvalidCoordinate;
 
 type TextPair = [first: string, second: string];
 
@@ -79,7 +81,9 @@ function resolveGridPoint(point: GridPoint, countryCode: CountryCode): ParsedCoo
   const match =
     matchGridPoint(point, listGrids(countryCode)) ??
     matchGridPoint(swappedPoint, listGridsWithDistinctAxes(countryCode));
-  return match ? { kind: 'grid', ...match } : rejectCoordinate('outside-grid');
+  return match
+    ? { kind: 'grid', ...match.point, epsgCodes: match.grids.map((grid) => grid.epsgCode) }
+    : rejectCoordinate('outside-grid');
 }
 
 function parseGridPair(pair: TextPair, countryCode: CountryCode): ParsedCoordinate {
@@ -88,10 +92,7 @@ function parseGridPair(pair: TextPair, countryCode: CountryCode): ParsedCoordina
     return rejectCoordinate('unrecognised');
   }
   const values = [first.value, second.value];
-  const areMetres =
-    values.every((value) => isPlausibleGridValue(value, countryCode)) &&
-    values.some((value) => Math.abs(value) > 360);
-  if (!areMetres) {
+  if (!arePlausibleGridValues(values, countryCode)) {
     return rejectCoordinate('unrecognised');
   }
   if (first.coordinate !== null && first.coordinate === second.coordinate) {

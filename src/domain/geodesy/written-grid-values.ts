@@ -2,17 +2,27 @@ import type { CountryCode } from '../country/country-code';
 import type { GridPoint } from '../geometry/geometry-types';
 import { listGrids, type Grid } from './grids';
 
-export interface GridMatch extends GridPoint {
-  /** The grids of the country whose bounds contain the point. The values do not identify one. */
-  epsgCodes: number[];
+export interface GridMatch {
+  point: GridPoint;
+  /** The grids whose bounds contain the point. The values alone do not identify a zone. */
+  grids: Grid[];
 }
 
 const ZONE_PREFIX_UNIT_M = 1_000_000;
 const MIN_LAND_COORDINATE_M = 1000;
+const MAX_ANGLE_DEG = 360;
 
 /** Only Portugal's grid has its origin on land; in the others, land is over 1 km from each axis. */
 export function isPlausibleGridValue(value: number, countryCode: CountryCode): boolean {
   return countryCode === 'PT' || Math.abs(value) >= MIN_LAND_COORDINATE_M;
+}
+
+/** False also for a pair that is small enough to be degrees. */
+export function arePlausibleGridValues(values: number[], countryCode: CountryCode): boolean {
+  return (
+    values.every((value) => isPlausibleGridValue(value, countryCode)) &&
+    values.some((value) => Math.abs(value) > MAX_ANGLE_DEG)
+  );
 }
 
 /**
@@ -40,8 +50,8 @@ export function matchGridPoint(writtenPoint: GridPoint, grids: readonly Grid[]):
     const easting = resolveGridValue(writtenPoint.easting, 'easting', grid);
     const northing = resolveGridValue(writtenPoint.northing, 'northing', grid);
     if (easting !== null && northing !== null) {
-      match ??= { easting, northing, epsgCodes: [] };
-      match.epsgCodes.push(grid.epsgCode);
+      match ??= { point: { easting, northing }, grids: [] };
+      match.grids.push(grid);
     }
   }
   return match;

@@ -1,0 +1,50 @@
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Waypoints from 'lucide-react-native/icons/waypoints';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Grid } from '@/domain/geodesy/grids';
+import { listSelectableGrids } from '@/domain/import/create-import-drafts';
+import type { ImportedShape } from '@/domain/import/imported-shape';
+import { SelectRow } from '@/ui/select-row';
+
+interface OptionRowProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+const POINT_LIST_TYPES = ['points', 'line', 'polygon'] as const;
+
+export function ZoneRow({
+  shapes,
+  value,
+  onChange,
+}: OptionRowProps<Grid> & { shapes: ImportedShape[] }): ReactElement {
+  const { t } = useTranslation();
+  const grids = listSelectableGrids(shapes);
+  return (
+    <SelectRow
+      glyph={Grid3x3}
+      title={t('coordinateJump.zone')}
+      options={grids.map(({ name, countryCode, epsgCode }, index) => ({
+        value: index,
+        label: name,
+        description: t('import.zoneDetail', { country: t(`countries.${countryCode}`), epsgCode }),
+      }))}
+      value={grids.indexOf(value)}
+      onChange={(index) => onChange(grids[index])}
+    />
+  );
+}
+
+export function PointListTypeRow(
+  props: OptionRowProps<ImportedShape['geometryType']>,
+): ReactElement {
+  const { t } = useTranslation();
+  const options = POINT_LIST_TYPES.map((value) => ({
+    value,
+    label: t(`import.pointListTypes.${value}`),
+  }));
+  return (
+    <SelectRow glyph={Waypoints} title={t('import.pointListType')} options={options} {...props} />
+  );
+}

@@ -1,0 +1,56 @@
+export type ColumnRole =
+  | 'easting'
+  | 'northing'
+  | 'x'
+  | 'y'
+  | 'lon'
+  | 'lat'
+  | 'grid-reference'
+  | 'epsg'
+  | 'name'
+  | 'identifier';
+
+/** Columns that describe a coordinate, such as "Easting RMS", or another point's. */
+const DERIVED_VALUE =
+  /\b(?:rms|sd|std|stdev|sigma|err|error|acc|accuracy|precision|delta|diff|offset|base)\b/;
+const NON_METRE_UNIT = /\b(?:ft|usft|feet|foot|km|cm|mm|yd|yards?)\b/;
+
+/** Tried in order, on the words of a heading in lower case and without diacritics. */
+const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
+  ['lat', /\b(?:lat|latitud\w*|breite\w*|breedte\w*|szerokosc|sirka)\b/],
+  ['lon', /\b(?:lon|lng|long|longitud\w*|lange\w*|lengte\w*|długosc|delka|dlzka)\b/],
+  ['easting', /\b(?:east|eastings?|este?|ost|ostwert|oost|rechts|rechtswert|rw|ita)\b|øst/],
+  ['northing', /\b(?:north|northings?|nord|norte|nordwert|noord|hoch|hochwert|hw|pohjoinen)\b/],
+  ['x', /\b(?:coord)?x(?:coord\w*|m)?\b/],
+  ['y', /\b(?:coord)?y(?:coord\w*|m)?\b/],
+  ['easting', /\be\b/],
+  ['northing', /\bn\b/],
+  ['grid-reference', /\b(?:ngr|(?:os ?)?grid ?ref(?:erence)?)\b/],
+  ['epsg', /^epsg(?: code)?$/],
+  ['name', /\b(?:(?:point)?name|label|title|nom|nombre|nome|nume|naam|nazwa|nazev|nimi|navn)\b/],
+  ['identifier', /\b(?:point\w*|pt|pnt|pkt|punkt\w*|punto|punct|corner|station|id|no|nr|num\w*)\b/],
+];
+
+/** `PointID (m)` becomes `point id m`. */
+export function normalizeHeading(heading: string): string {
+  return heading
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/\bn\.?[°º]/, 'no')
+    .replace(/[^a-zøł]+/g, ' ')
+    .trim();
+}
+
+export function findColumnRole(heading: string): ColumnRole | null {
+  const words = normalizeHeading(heading);
+  if (DERIVED_VALUE.test(words)) {
+    return null;
+  }
+  return ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+}
+
+export function hasNonMetreUnit(heading: string): boolean {
+  return NON_METRE_UNIT.test(normalizeHeading(heading));
+}

@@ -1,0 +1,57 @@
+import type { CountryCode } from '../country/country-code';
+import { AppError } from '../errors/app-error';
+import { findCoordinateColumns } from './find-coordinate-columns';
+import type { CoordinateColumns } from './point-cells';
+import { readPointTable } from './point-table';
+import { readPoints, type PointList } from './read-points';
+
+export type ParsedPointList =
+  | ({ kind: 'parsed' } & PointList)
+  /** `readings` has the points of each possibility, the country's usual order first. */
+  | { kind: 'ambiguous'; reason: 'axis-order' | 'columns'; readings: PointList[] }
+  /** `reason` is the message of `error`, and names the row and value of a bad cell. */
+  | { kind: 'invalid'; reason: string; error: AppError };
+
+function catchAppError<Result>(operation: () => Result): Result | AppError {
+  try {
+    return operation();
+  } catch (error) {
+    if (error instanceof AppError) {
+      return error;
+    }
+    throw error;
+  }
+}
+
+function areSwapped(first: CoordinateColumns, second: CoordinateColumns): boolean {
+  return first.eastIndex === second.northIndex && first.northIndex === second.eastIndex;
+}
+
+function readPointList(text: string, countryCode: CountryCode): ParsedPointList {
+  const table = readPointTable(text, countryCode);
+  const candidateColumns = findCoordinateColumns(table);
+  if (table.rows.length === 0 || candidateColumns.length === 0) {
+    throw new AppError('import-empty', 'text has no row with a coordinate pair');
+  }
+  const results = candidateColumns.map((columns) =>
+    catchAppError(() => readPoints(table, columns)),
+  );
+  const readings = results.filter((result): result is PointList => !(result instanceof AppError));
+  if (readings.length === 0) {
+    throw results[0];
+  }
+  if (readings.length === 1) {
+    return { kind: 'parsed', ...readings[0] };
+  }
+  const [first, ...others] = candidateColumns;
+  const isAxisOrder = others.every((columns) => areSwapped(first, columns));
+  return { kind: 'ambiguous', reason: isAxisOrder ? 'axis-order' : 'columns', readings };
+}
+
+/** Reads a CSV, TSV or TXT point list as people save it. X and Y follow the country's convention. */
+export function parsePointList(text: string, countryCode: CountryCode): ParsedPointList {
+  const result = catchAppError(() => readPointList(text, countryCode));
+  return result instanceof AppError
+    ? { kind: 'invalid', reason: result.message, error: result }
+    : result;
+}

@@ -1,0 +1,165 @@
+import { z } from 'zod';
+import { AppError } from '../errors/app-error';
+import { isGeographicCrs } from '../geodesy/create-outline';
+import { isInGridBounds, listGridsByEpsgCode, type Grid } from '../geodesy/grids';
+import type { Position } from '../geometry/geometry-types';
+import { listDistinctVertices, toGridPoint, toLatLon } from '../geometry/positions';
+import { groupByShapeName, type ImportedPoint, type ImportedShape } from './imported-shape';
+
+export interface FeatureShapes {
+  shapes: ImportedShape[];
+  /** Features without coordinates, and KML image overlays. */
+  skippedFeatureCount: number;
+}
+
+const positionSchema = z.tuple([z.number(), z.number()], z.unknown());
+const pathSchema = z.array(positionSchema);
+
+const geometrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Point'), coordinates: positionSchema }),
+  z.object({ type: z.enum(['MultiPoint', 'LineString']), coordinates: pathSchema }),
+  z.object({ type: z.enum(['MultiLineString', 'Polygon']), coordinates: z.array(pathSchema) }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(pathSchema)) }),
+]);
+type Geometry = z.infer<typeof geometrySchema>;
+
+const geometryListSchema = z.union([
+  geometrySchema.transform((geometry) => [geometry]),
+  z.object({ geometries: z.array(geometrySchema) }).transform(({ geometries }) => geometries),
+]);
+
+const featureSchema = z.object({
+  geometry: geometryListSchema.nullable(),
+  properties: z.record(z.string(), z.unknown()).nullish(),
+});
+type Feature = z.infer<typeof featureSchema>;
+
+const featureListSchema = z.union([
+  z.object({ features: z.array(featureSchema) }).transform(({ features }) => features),
+  featureSchema.transform((feature) => [feature]),
+  geometryListSchema.transform((geometry): Feature[] => [{ geometry }]),
+]);
+
+/** The `crs` member of the 2008 specification, which QGIS and GDAL write for a national grid. */
+const crsSchema = z.object({ crs: z.object({ properties: z.object({ name: z.string() }) }) });
+
+const NAME_KEYS = ['name', 'title', 'label', 'id'];
+
+interface GeometryPart {
+  geometryType: ImportedShape['geometryType'];
+  rings: z.infer<typeof pathSchema>[];
+}
+
+function listGeometryParts({ type, coordinates }: Geometry): GeometryPart[] {
+  switch (type) {
+    case 'Point':
+      return [{ geometryType: 'points', rings: [[coordinates]] }];
+    case 'MultiPoint':
+      return [{ geometryType: 'points', rings: [coordinates] }];
+    case 'LineString':
+      return [{ geometryType: 'line', rings: [coordinates] }];
+    case 'MultiLineString':
+      return coordinates.map((path) => ({ geometryType: 'line', rings: [path] }));
+    case 'Polygon':
+      return [{ geometryType: 'polygon', rings: coordinates }];
+    case 'MultiPolygon':
+      return coordinates.map((rings) => ({ geometryType: 'polygon', rings }));
+  }
+}
+
+function listFeatureParts({ geometry, properties }: Feature): GeometryPart[] {
+  const isOverlay = properties?.['@geometry-type'] === 'groundoverlay';
+  const parts = geometry && !isOverlay ? geometry.flatMap(listGeometryParts) : [];
+  return parts.filter(({ rings }) => rings.length > 0 && rings[0].length > 0);
+}
+
+/** The text of the first of `keys` that the feature has, in any case. */
+function findPropertyText({ properties }: Feature, keys: string[]): string {
+  const entries = Object.entries(properties ?? {}).filter(([, value]) =>
+    ['string', 'number'].includes(typeof value),
+  );
+  const texts = keys.map((key) => entries.find(([name]) => name.toLowerCase() === key)?.[1] ?? '');
+  return String(texts.find((text) => text !== '') ?? '').trim();
+}
+
+/** Empty for a document in degrees. */
+function listDocumentGrids(document: unknown): Grid[] {
+  const crsName = crsSchema.safeParse(document).data?.crs.properties.name ?? 'CRS84';
+  const epsgCode = Number(crsName.split(/[:/]/).pop());
+  if (crsName.endsWith('CRS84') || isGeographicCrs(epsgCode)) {
+    return [];
+  }
+  const grids = listGridsByEpsgCode(epsgCode);
+  if (grids.length === 0) {
+    throw new AppError('crs-unsupported', `epsgCode=${epsgCode} is not a supported grid`);
+  }
+  return grids;
+}
+
+export function createCoordinateError(value: string): AppError {
+  return new AppError('import-coordinate-invalid', `value="${value}" is not a valid coordinate`, {
+    details: { value },
+  });
+}
+
+function createPoint(position: Position, grids: Grid[]): ImportedPoint {
+  const isValid =
+    grids.length > 0
+      ? grids.some((grid) => isInGridBounds(toGridPoint(position), grid))
+      : Math.abs(position[0]) <= 180 && Math.abs(position[1]) <= 90;
+  if (!isValid) {
+    throw createCoordinateError(position.join(', '));
+  }
+  return grids.length > 0 ? toGridPoint(position) : toLatLon(position);
+}
+
+function createShape(
+  name: string,
+  { geometryType, rings }: GeometryPart,
+  grids: Grid[],
+): ImportedShape {
+  const [points, ...holes] = rings.map((ring) => {
+    const positions = ring.map((position): Position => [position[0], position[1]]);
+    const vertices = geometryType === 'polygon' ? listDistinctVertices(positions) : positions;
+    if (geometryType === 'polygon' && vertices.length < 3) {
+      throw new AppError('outline-invalid', `ring has only vertexCount=${vertices.length}`);
+    }
+    return vertices.map((position) => createPoint(position, grids));
+  });
+  const firstGridPoint = { easting: rings[0][0][0], northing: rings[0][0][1] };
+  const shapeGrids = grids.filter((grid) => isInGridBounds(firstGridPoint, grid));
+  return { name, geometryType, points, holes, grids: shapeGrids };
+}
+
+/** Reads a parsed GeoJSON value. Each line and polygon is a shape, and the points form lists. */
+export function readGeoJson(document: unknown): FeatureShapes {
+  const { data: features, error } = featureListSchema.safeParse(document);
+  if (!features) {
+    throw new AppError('file-damaged', 'document is not valid GeoJSON', { cause: error });
+  }
+  const grids = listDocumentGrids(document);
+  const itemsByFeature = features.map((feature) =>
+    listFeatureParts(feature).map((part) => ({
+      shape: createShape(findPropertyText(feature, NAME_KEYS), part, grids),
+      // A Merestone export names the list of each point in this property.
+      shapeName: findPropertyText(feature, ['drawing']),
+    })),
+  );
+  const items = itemsByFeature.flat();
+  const pointLists = groupByShapeName(
+    items.filter(({ shape }) => shape.geometryType === 'points'),
+  ).map((group) => ({
+    ...group[0].shape,
+    name: group[0].shapeName,
+    points: group.flatMap(({ shape }) =>
+      shape.points.map((point) => (shape.name ? { ...point, name: shape.name } : point)),
+    ),
+  }));
+  const connectedShapes = items
+    .map(({ shape }) => shape)
+    .filter((shape) => shape.geometryType !== 'points');
+  return {
+    shapes: [...connectedShapes, ...pointLists],
+    skippedFeatureCount: itemsByFeature.filter((featureItems) => featureItems.length === 0).length,
+  };
+}
