@@ -1,3 +1,5 @@
+import type { BoundingBox, MultiPolygon } from '@/domain/geometry/geometry-types';
+import { closeRing } from '@/domain/geometry/positions';
 import { ELEVATION_GRID_SIZE, type LandData } from '@/domain/land/land-data';
 
 /** Complete land data whose grid covers `SQUARE_S` and falls towards the south. */
@@ -23,4 +25,14 @@ export function createTestLandData(overrides: Partial<LandData> = {}): LandData 
     sourceIds: ['gb-eng-flood', 'mapterhorn'],
     ...overrides,
   };
+}
+
+export function createBoxGeometry([west, south, east, north]: BoundingBox): MultiPolygon {
+  const ring = closeRing([
+    [west, south],
+    [east, south],
+    [east, north],
+    [west, north],
+  ]);
+  return { type: 'MultiPolygon', coordinates: [[ring]] };
 }

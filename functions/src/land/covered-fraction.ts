@@ -1,4 +1,8 @@
-import { computeBoundingBox } from '@/domain/geometry/bounding-box';
+import {
+  computeBoundingBox,
+  computeGeometryBoundingBox,
+  doBoundingBoxesIntersect,
+} from '@/domain/geometry/bounding-box';
 import type { MultiPolygon, Ring } from '@/domain/geometry/geometry-types';
 import { mergeIntervals, type Interval } from '@/domain/geometry/intervals';
 
@@ -13,8 +17,9 @@ interface Scanline {
 
 /** Bounds the error at each east–west side of a zone to about 0.006 percentage points. */
 const SCANLINE_COUNT = 8192;
-/** Bounds the time and memory that one polygon can take. */
-const MAX_CROSSING_COUNT = 4_000_000;
+/** These bound time and memory. The outline comes from the client, so its limit is lower. */
+const MAX_OUTLINE_CROSSING_COUNT = 600_000;
+const MAX_COVER_CROSSING_COUNT = 4_000_000;
 
 /** In ascending latitude. No line is spent on the gaps between distant parts. */
 function createScanlines({ coordinates }: MultiPolygon): Scanline[] {
@@ -76,12 +81,16 @@ function findCrossings(
 }
 
 /** For each line, the longitude intervals that lie inside any of `polygons`, by the even-odd rule. */
-function findSpans(polygons: Ring[][], scanlines: Scanline[]): Interval[][] {
+function findSpans(
+  polygons: Ring[][],
+  scanlines: Scanline[],
+  maxCrossingCount: number,
+): Interval[][] {
   let crossingCount = 0;
   function countCrossings(count: number): void {
     crossingCount += count;
-    if (crossingCount > MAX_CROSSING_COUNT) {
-      throw new Error(`polygons exceed maxCrossingCount=${MAX_CROSSING_COUNT}`);
+    if (crossingCount > maxCrossingCount) {
+      throw new Error(`polygons exceed maxCrossingCount=${maxCrossingCount}`);
     }
   }
 
@@ -122,7 +131,7 @@ function measureOverlap(firstList: Interval[], secondList: Interval[]): number {
 /** Returns a function that gives the fraction of `geometry`'s area inside the union of `covers`. */
 export function createCoverMeter(geometry: MultiPolygon): (covers: MultiPolygon[]) => number {
   const scanlines = createScanlines(geometry);
-  const ownSpans = findSpans(geometry.coordinates, scanlines);
+  const ownSpans = findSpans(geometry.coordinates, scanlines, MAX_OUTLINE_CROSSING_COUNT);
   const measureSharedArea = (spans: Interval[][]): number =>
     scanlines.reduce(
       (sum, { heightDeg }, index) =>
@@ -133,8 +142,13 @@ export function createCoverMeter(geometry: MultiPolygon): (covers: MultiPolygon[
   if (ownArea === 0) {
     throw new Error('geometry must have a positive area');
   }
+  const ownBox = computeGeometryBoundingBox(geometry);
   return (covers) => {
-    const polygons = covers.flatMap(({ coordinates }) => coordinates);
-    return measureSharedArea(findSpans(polygons, scanlines)) / ownArea;
+    const polygons = covers
+      .flatMap(({ coordinates }) => coordinates)
+      .map((rings) =>
+        rings.filter((ring) => doBoundingBoxesIntersect(computeBoundingBox(ring), ownBox)),
+      );
+    return measureSharedArea(findSpans(polygons, scanlines, MAX_COVER_CROSSING_COUNT)) / ownArea;
   };
 }

@@ -12,7 +12,7 @@ import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../htt
 /** One view with every layer enabled is about 200 tiles, and an office shares one address. */
 export const SCREEN_TILE_LIMIT: RateLimit = {
   name: 'screen-tiles',
-  maxCount: 6000,
+  maxCount: 3000,
   windowMs: millisecondsInMinute,
 };
 const PACK_TILE_LIMIT: RateLimit = {
