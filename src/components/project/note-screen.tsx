@@ -4,10 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '@/application/core/use-services';
-import { Screen } from '@/ui/screen';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { QueryRoute } from '../shell/query-route';
 import { NoteEditor } from './note-editor';
-import { QueryFallback } from './query-fallback';
 
 const paramsSchema = z.object({ projectId: z.uuid(), noteId: z.uuid().optional() });
 
@@ -21,15 +20,13 @@ function StoredNoteScreen({ noteId }: { noteId: string }): ReactElement {
     staleTime: Infinity,
     gcTime: 0,
   });
-  const note = query.data;
-  if (note === undefined) {
-    return (
-      <Screen title={t('note.title')}>
-        <QueryFallback query={query} />
-      </Screen>
-    );
-  }
-  return note ? <NoteEditor projectId={note.projectId} initialNote={note} /> : <NotFoundScreen />;
+  return (
+    <QueryRoute
+      title={t('note.title')}
+      query={query}
+      renderScreen={(note) => <NoteEditor projectId={note.projectId} initialNote={note} />}
+    />
+  );
 }
 
 export function NoteScreen(): ReactElement {

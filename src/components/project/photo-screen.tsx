@@ -16,7 +16,6 @@ import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
-import { closeScreen } from '@/ui/screen-header';
 import { AttachmentBadge } from './attachment-badge';
 import { ProjectRoute } from './project-route';
 import { useDeletionPrompt } from './use-deletion-prompt';
@@ -53,7 +52,7 @@ function PhotoViewer({ photos, index }: { photos: Attachment[]; index: number })
           <IconButton
             label={t('deletion.deleteNamed', { name })}
             glyph={Trash2}
-            onPress={() => requestDeletion({ id: photo.id, name, onDeleted: closeScreen })}
+            onPress={() => requestDeletion({ id: photo.id, name, closesScreen: true })}
           />
         </>
       }

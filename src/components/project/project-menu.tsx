@@ -12,7 +12,6 @@ import type { ProjectContent } from '@/domain/project/entities';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
-import { closeScreen } from '@/ui/screen-header';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
 import { openGuideArticle } from '../guide/guide-button';
 import { ProjectNameForm } from './project-name-form';
@@ -42,7 +41,7 @@ export function ProjectMenu({ sheet, content, onDelete }: ProjectMenuProps): Rea
   }
 
   function requestDeletion(): void {
-    onDelete({ id: projectId, name, isProject: true, onDeleted: closeScreen });
+    onDelete({ id: projectId, name, isProject: true, closesScreen: true });
   }
 
   return (

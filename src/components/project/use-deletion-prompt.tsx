@@ -4,13 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
 import { LIMITS } from '@/domain/limits';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
+import { closeScreen } from '@/ui/screen-header';
 import { useSheet } from '@/ui/use-sheet';
 
 export interface DeletionTarget {
   id: string;
   name: string;
   isProject?: boolean;
-  onDeleted?: () => void;
+  /** Set when the current screen shows the record, and so must close with it. */
+  closesScreen?: boolean;
 }
 
 interface DeletionPrompt {
@@ -25,9 +27,11 @@ export function useDeletionPrompt(): DeletionPrompt {
   const sheet = useSheet();
   const [target, setTarget] = useState<DeletionTarget | null>(null);
   const { mutate: deleteTarget } = useMutation({
-    mutationFn: async ({ id, onDeleted }: DeletionTarget) => {
-      await records.deleteRecord(id);
-      onDeleted?.();
+    mutationFn: ({ id, closesScreen }: DeletionTarget) => {
+      if (closesScreen) {
+        closeScreen();
+      }
+      return records.deleteRecord(id);
     },
   });
   const messageKey = target?.isProject

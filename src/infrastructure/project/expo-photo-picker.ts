@@ -14,7 +14,7 @@ const MAX_SIDE_PIXELS = 2560;
 const JPEG_QUALITY = 0.8;
 
 /** Decoding applies the EXIF orientation, and the new file has no EXIF data, so no position. */
-async function reencodePhoto(uri: string): Promise<string> {
+export async function reencodePhoto(uri: string): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   try {
     let image = await context.renderAsync();
