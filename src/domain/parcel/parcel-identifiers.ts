@@ -133,7 +133,7 @@ const IDENTIFIER_SYNTAXES: Record<CountryCode, IdentifierSyntax> = {
     example: '804096_9179/3.C',
     forms: [
       [
-        /^(?:SK\.ESKN\.CP\.)?(\d{6})[ _-](\d[\d/-]{0,14})(?:[ .]?([CE]))?$/,
+        /^(?:SK\.ESKN\.CP\.)?(\d{6})[ _-]((?:\d{1,2}-)?\d{1,5}(?:\/\d{1,4})?)(?:[ .]?([CE]))?$/,
         (area, number, register = 'C') => `${area}_${number}.${register}`,
       ],
     ],
