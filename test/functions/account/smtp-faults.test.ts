@@ -1,0 +1,74 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { requestSignInCodeEndpoint } from '@/domain/api/account-endpoints';
+import { BYTES_PER_MB } from '@/domain/limits';
+import { createSmtpError, startRawSmtpServer } from '../../support/functions/smtp-faults';
+import { startTestServer } from '../../support/functions/test-server';
+
+const CONNECTION_FAULTS = {
+  'never greets': () => undefined,
+  'stalls after its greeting': (socket) => socket.write('220 ready\r\n'),
+  'disconnects within a reply': (socket) => {
+    socket.write('220 ready\r\n');
+    socket.once('data', () => socket.end('25'));
+  },
+  'speaks another protocol': (socket) => socket.end('HTTP/1.1 400 Bad Request\r\n\r\n'),
+  'sends an oversized reply': (socket) => socket.write('2'.repeat(12 * BYTES_PER_MB)),
+};
+
+async function startServer(options) {
+  const server = await startTestServer(options);
+  onTestFinished(() => server.stop());
+  return server;
+}
+
+function requestCode(server) {
+  return server
+    .createClient()
+    .callEndpoint(requestSignInCodeEndpoint, { email: 'farm@example.test', language: 'en' });
+}
+
+/** Answers the first `RCPT TO` with `responseCode` and accepts later ones. */
+function refuseFirstRecipient(responseCode) {
+  const errors = [createSmtpError(responseCode)];
+  return { onRcptTo: (_address, _session, callback) => callback(errors.shift()) };
+}
+
+test.each(Object.entries(CONNECTION_FAULTS))(
+  'reports mail as unavailable when the SMTP server %s',
+  async (_description, handleConnection) => {
+    const server = await startServer({
+      environment: { SMTP_URL: await startRawSmtpServer(handleConnection), SMTP_TIMEOUT_MS: '200' },
+    });
+
+    expect((await requestCode(server)).body.error.code).toBe('mail-unavailable');
+  },
+);
+
+test.each([
+  { responseCode: 451, expectedCode: 'mail-unavailable' },
+  { responseCode: 550, expectedCode: 'mail-recipient-refused' },
+])(
+  'reports reply $responseCode to the recipient as $expectedCode',
+  async ({ responseCode, expectedCode }) => {
+    const server = await startServer({ smtpOptions: refuseFirstRecipient(responseCode) });
+
+    expect((await requestCode(server)).body.error.code).toBe(expectedCode);
+  },
+);
+
+test('starts no cooldown after a failed send', async () => {
+  const server = await startServer({ smtpOptions: refuseFirstRecipient(451) });
+  await requestCode(server);
+
+  await requestCode(server);
+
+  expect(server.sentMessages).toHaveLength(1);
+});
+
+test('stores no code after a failed send', async () => {
+  const server = await startServer({ smtpOptions: refuseFirstRecipient(451) });
+
+  await requestCode(server);
+
+  expect(await server.firestore.collection('signInCodes').listDocuments()).toEqual([]);
+});
