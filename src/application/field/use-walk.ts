@@ -1,11 +1,10 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import { createDrawingDraft } from '@/domain/drawing/create-drawing-draft';
-import { EMPTY_WALK, type Walk } from '@/domain/navigation/walk';
+import type { Walk } from '@/domain/navigation/walk';
 import type { Drawing } from '@/domain/project/entities';
 import { useServices } from '../core/use-services';
 import { useChooseProject } from '../project/use-choose-project';
-import type { Services } from '../services';
+import { saveWalk } from './save-walk';
 
 export function useWalk(): Walk {
   return useStore(useServices().walk);
@@ -14,14 +13,6 @@ export function useWalk(): Walk {
 export function useUpdateWalk(): (computeNextWalk: (walk: Walk) => Walk) => void {
   const { walk } = useServices();
   return useMutation({ mutationFn: walk.updateState }).mutate;
-}
-
-/** The walk is cleared only after the drawing is on disk. */
-async function saveWalk(services: Services, walk: Walk, projectId: string): Promise<Drawing> {
-  const draft = await createDrawingDraft({ ...walk, kind: 'walk' }, services.readGridFile);
-  const drawing = await services.drawings.addDrawing(projectId, draft);
-  await services.walk.updateState(() => EMPTY_WALK);
-  return drawing;
 }
 
 /**

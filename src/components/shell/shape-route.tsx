@@ -2,10 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useShape } from '@/application/map/use-shape';
 import type { Shape } from '@/domain/map/shape';
-import { ErrorState } from '@/ui/error-state';
-import { LoadingState } from '@/ui/loading-state';
-import { Screen } from '@/ui/screen';
-import { NotFoundScreen } from './not-found-screen';
+import { QueryRoute } from './query-route';
 
 interface ShapeRouteProps {
   /** The title of the loading and error states. */
@@ -15,16 +12,6 @@ interface ShapeRouteProps {
 
 /** Loads the parcel or drawing that the route parameters name. */
 export function ShapeRoute({ title, renderScreen }: ShapeRouteProps): ReactElement {
-  const { data: shape, error, refetch } = useShape(useLocalSearchParams());
-  if (shape) {
-    return renderScreen(shape);
-  }
-  if (shape === null) {
-    return <NotFoundScreen />;
-  }
-  return (
-    <Screen title={title}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-    </Screen>
-  );
+  const query = useShape(useLocalSearchParams());
+  return <QueryRoute title={title} query={query} renderScreen={renderScreen} />;
 }

@@ -1,12 +1,12 @@
 import { computeDirectionDeg, computeTurnDeg } from './angles';
-import type { FixProgress } from './fix-window';
-import type { Offset } from './local-plane';
+import type { FixTrend } from './fix-window';
+import { measureOffsetM, type Offset } from './local-plane';
 import type { Motion } from './motion-detector';
 import type { Fix } from './sensor-samples';
 
 const MIN_WALKING_SPEED_MPS = 0.3;
-/** Over the fix window this is 0.15 m/s. */
-const MIN_PROGRESS_M = 0.6;
+const MIN_TREND_SPEED_MPS = 0.13;
+const MIN_RESIDUAL_M = 0.2;
 const MAX_DIRECTION_ERROR_DEG = 30;
 
 /** What the motion sensors say at one moment. */
@@ -22,25 +22,25 @@ export interface Activity {
  * line, away from the estimate and in the direction that the user faces.
  */
 export function isUserMoving(
-  progress: FixProgress,
+  trend: FixTrend,
   residual: Offset,
   { motion, facingDeg }: Activity,
 ): boolean {
-  if (progress.distanceM < MIN_PROGRESS_M) {
+  if (trend.speedMps < MIN_TREND_SPEED_MPS || measureOffsetM(residual) < MIN_RESIDUAL_M) {
     return false;
   }
   if (motion === 'walking' || motion === 'slight') {
     return true;
   }
   if (motion === 'unknown') {
-    return progress.isStraight;
+    return trend.isStraight;
   }
-  const isAlongProgress = (directionDeg: number): boolean =>
-    Math.abs(computeTurnDeg(progress.directionDeg, directionDeg)) <= MAX_DIRECTION_ERROR_DEG;
+  const isAlongTrend = (directionDeg: number): boolean =>
+    Math.abs(computeTurnDeg(trend.directionDeg, directionDeg)) <= MAX_DIRECTION_ERROR_DEG;
   return (
-    progress.isStraight &&
-    isAlongProgress(computeDirectionDeg(residual)) &&
-    (facingDeg === null || isAlongProgress(facingDeg))
+    trend.isStraight &&
+    isAlongTrend(computeDirectionDeg(residual)) &&
+    (facingDeg === null || isAlongTrend(facingDeg))
   );
 }
 

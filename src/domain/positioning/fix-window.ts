@@ -1,41 +1,72 @@
 import { computeDirectionDeg } from './angles';
-import { measureOffsetM, subtractOffsets, type Offset } from './local-plane';
+import { addOffsets, measureOffsetM, subtractOffsets, type Offset } from './local-plane';
 
-/** Half a period less than 4 s, so that a 1 Hz stream always fills the window with five fixes. */
-const MIN_WINDOW_MS = 3500;
-const MIN_STRAIGHTNESS = 0.8;
+/** Seven fixes at 1 Hz. */
+const WINDOW_MS = 6500;
+/** A trend is straight when it covers the distance of its own scatter within this time. */
+const MAX_SCATTER_DURATION_S = 1.5;
+const ZERO_OFFSET: Offset = { eastM: 0, northM: 0 };
 
-export interface FixProgress {
-  distanceM: number;
+/** The straight, steady movement that fits the recent fixes best. */
+export interface FixTrend {
+  speedMps: number;
   directionDeg: number;
-  /** The fixes advance along a line, which scatter does not. */
+  /** The RMS distance of the fixes from that movement. */
+  scatterM: number;
+  /** The movement stands out from the scatter. */
   isStraight: boolean;
 }
 
-/** The fixes of the last four seconds. */
+interface Entry {
+  timestampMs: number;
+  position: Offset;
+}
+
+/** A least-squares line through `entries`. */
+function fitTrend(entries: readonly Entry[]): FixTrend {
+  const share = 1 / entries.length;
+  const meanTimeMs = entries.reduce((sum, entry) => sum + share * entry.timestampMs, 0);
+  const centroid = entries.reduce(
+    (sum, entry) => addOffsets(sum, entry.position, share),
+    ZERO_OFFSET,
+  );
+  const samples = entries.map((entry) => ({
+    timeS: (entry.timestampMs - meanTimeMs) / 1000,
+    offset: subtractOffsets(entry.position, centroid),
+  }));
+
+  const squaredTimeSum = samples.reduce((sum, { timeS }) => sum + timeS ** 2, 0);
+  const velocity = samples.reduce(
+    (sum, { timeS, offset }) => addOffsets(sum, offset, timeS / squaredTimeSum),
+    ZERO_OFFSET,
+  );
+  const varianceM2 = samples.reduce(
+    (sum, { timeS, offset }) =>
+      sum + share * measureOffsetM(addOffsets(offset, velocity, -timeS)) ** 2,
+    0,
+  );
+  const speedMps = measureOffsetM(velocity);
+  const scatterM = Math.sqrt(varianceM2);
+  return {
+    speedMps,
+    directionDeg: computeDirectionDeg(velocity),
+    scatterM,
+    isStraight: scatterM <= speedMps * MAX_SCATTER_DURATION_S,
+  };
+}
+
+/** The fixes of the last six seconds. */
 export class FixWindow {
-  private readonly entries: { timestampMs: number; position: Offset }[] = [];
+  private entries: Entry[] = [];
 
-  /** Adds a fix and returns the movement from the oldest fix in the window to it. */
-  addFix(timestampMs: number, position: Offset): FixProgress {
-    const { entries } = this;
-    entries.push({ timestampMs, position });
-    while (entries.length > 1 && timestampMs - entries[1].timestampMs >= MIN_WINDOW_MS) {
-      entries.shift();
-    }
-
-    let pathM = 0;
-    for (let index = 1; index < entries.length; index++) {
-      pathM += measureOffsetM(
-        subtractOffsets(entries[index].position, entries[index - 1].position),
-      );
-    }
-    const displacement = subtractOffsets(position, entries[0].position);
-    const distanceM = measureOffsetM(displacement);
-    return {
-      distanceM,
-      directionDeg: computeDirectionDeg(displacement),
-      isStraight: entries.length > 2 && distanceM >= MIN_STRAIGHTNESS * pathM,
-    };
+  /** Adds a fix, which must be newer than the previous one, and returns the trend up to it. */
+  addFix(timestampMs: number, position: Offset): FixTrend {
+    const recentEntries = this.entries.filter(
+      (entry) => timestampMs - entry.timestampMs <= WINDOW_MS,
+    );
+    this.entries = [...recentEntries, { timestampMs, position }];
+    return recentEntries.length > 0
+      ? fitTrend(this.entries)
+      : { speedMps: 0, directionDeg: 0, scatterM: 0, isStraight: false };
   }
 }

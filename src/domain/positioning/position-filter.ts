@@ -2,7 +2,7 @@ import { hasWalkingVelocity, type Activity } from './activity';
 import { MotionDetector } from './motion-detector';
 import { PositionTrack } from './position-track';
 import type { AccelerationSample, Fix, HeadingSample } from './sensor-samples';
-import type { PositionEstimate } from './signal-quality';
+import { classifySignal, type PositionEstimate } from './signal-quality';
 
 /** One more consecutive rejection means that the position or the clock really did jump. */
 const MAX_REJECTED_FIX_COUNT = 2;
@@ -17,6 +17,8 @@ export class PositionFilter {
   private headingDeg: number | null = null;
   private facingDeg: number | null = null;
   private rejectedFixCount = 0;
+  /** Includes rejected fixes, which are often the first sign of a weak signal. */
+  private newestAccuracyM = 0;
 
   addAcceleration(sample: AccelerationSample): void {
     this.motionDetector.addSample(sample);
@@ -31,6 +33,7 @@ export class PositionFilter {
 
   addFix(fix: Fix): void {
     const { track } = this;
+    this.newestAccuracyM = fix.accuracyM;
     // The fixes of different receivers are in different frames, so they are never averaged.
     if (track?.lastFix.receiver !== fix.receiver) {
       this.startTrack(fix);
@@ -46,17 +49,20 @@ export class PositionFilter {
       this.rejectFix(fix);
       return;
     }
-    this.rejectedFixCount = 0;
     track.correct(fix, activity);
-    if (hasWalkingVelocity(fix, activity.motion)) {
-      this.facingDeg = fix.courseDeg;
-    }
+    this.recordAcceptedFix(fix);
   }
 
   /** Advances the estimate to `timestampMs`. Returns null before the first fix. */
   estimatePosition(timestampMs: number): PositionEstimate | null {
-    this.track?.predict(timestampMs, this.getActivity(timestampMs));
-    return this.track?.getEstimate(timestampMs) ?? null;
+    const { track } = this;
+    if (!track) {
+      return null;
+    }
+    track.predict(timestampMs, this.getActivity(timestampMs));
+    const accuracyM = Math.max(track.lastFix.accuracyM, this.newestAccuracyM);
+    const signal = classifySignal(accuracyM, timestampMs - track.lastFix.timestampMs);
+    return { ...track.getPoint(), accuracyM, signal };
   }
 
   private getActivity(timestampMs: number): Activity {
@@ -72,6 +78,13 @@ export class PositionFilter {
 
   private startTrack(fix: Fix): void {
     this.track = new PositionTrack(fix);
+    this.recordAcceptedFix(fix);
+  }
+
+  private recordAcceptedFix(fix: Fix): void {
     this.rejectedFixCount = 0;
+    if (hasWalkingVelocity(fix, this.motionDetector.getMotion(fix.timestampMs))) {
+      this.facingDeg = fix.courseDeg;
+    }
   }
 }

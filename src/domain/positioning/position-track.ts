@@ -1,6 +1,7 @@
+import type { LatLon } from '../geometry/geometry-types';
 import { hasWalkingVelocity, isUserMoving, type Activity } from './activity';
 import { createOffset } from './angles';
-import { FixWindow } from './fix-window';
+import { FixWindow, type FixTrend } from './fix-window';
 import {
   addOffsets,
   createLocalPlane,
@@ -10,7 +11,6 @@ import {
   type Offset,
 } from './local-plane';
 import type { Fix } from './sensor-samples';
-import { classifySignal, type PositionEstimate } from './signal-quality';
 import { computeSmoothingGain } from './smoothing-gain';
 
 /** A receiver's first fixes can be tens of metres out, so they stay out of the average. */
@@ -19,9 +19,17 @@ const FOLLOW_TIME_CONSTANT_MS = 800;
 const MAX_PREDICTION_MS = 5000;
 /** GNSS error is slow drift, so the position at a stop outweighs this duration of later fixes. */
 const STOP_WEIGHT_MS = 120_000;
+/** Scatter above this is noise, which a short average removes better than a held position. */
+const MIN_NOISE_M = 0.5;
+const NOISE_WEIGHT_MS = 10_000;
 /** A fix farther than this many accuracy radii from the estimate is not drift. */
 const MAX_DRIFT_RADII = 2;
 const MAX_UNREPORTED_SPEED_MPS = 3;
+
+/** Cubed rather than squared, so that a position held since a poor fix yields to better ones. */
+function computeWeight({ accuracyM }: Fix, durationMs: number): number {
+  return durationMs / accuracyM ** 3;
+}
 
 /** The estimate for one continuous run of fixes: it follows them in motion and averages at rest. */
 export class PositionTrack {
@@ -31,7 +39,6 @@ export class PositionTrack {
   private readonly warmUpEndMs: number;
   private position: Offset = { eastM: 0, northM: 0 };
   private predictedUntilMs = -Infinity;
-  /** The sum of duration divided by squared accuracy over the averaged fixes. */
   private averageWeight = 0;
 
   constructor(firstFix: Fix) {
@@ -66,36 +73,46 @@ export class PositionTrack {
 
   /** `fix` must be newer than `lastFix`. */
   correct(fix: Fix, activity: Activity): void {
-    const elapsedMs = fix.timestampMs - this.lastFix.timestampMs;
     const residual = this.computeResidual(fix);
-    const progress = this.window.addFix(fix.timestampMs, this.plane.projectPoint(fix));
-    const isFrozen = fix.lat === this.lastFix.lat && fix.lon === this.lastFix.lon;
+    const trend = this.window.addFix(fix.timestampMs, this.plane.projectPoint(fix));
     const shouldFollow =
       fix.timestampMs < this.warmUpEndMs ||
       measureOffsetM(residual) > MAX_DRIFT_RADII * fix.accuracyM ||
       hasWalkingVelocity(fix, activity.motion) ||
-      isUserMoving(progress, residual, activity);
+      isUserMoving(trend, residual, activity);
+    const isFrozen = fix.lat === this.lastFix.lat && fix.lon === this.lastFix.lon;
 
     if (shouldFollow) {
-      const varianceRatio = (fix.accuracyM / this.lastFix.accuracyM) ** 2;
-      const gain = computeSmoothingGain(elapsedMs, FOLLOW_TIME_CONSTANT_MS * varianceRatio);
-      this.position = addOffsets(this.position, residual, gain);
-      this.averageWeight = STOP_WEIGHT_MS / fix.accuracyM ** 2;
+      this.followFix(fix);
     } else if (!isFrozen) {
-      const fixWeight = elapsedMs / fix.accuracyM ** 2;
-      this.averageWeight += fixWeight;
-      this.position = addOffsets(this.position, residual, fixWeight / this.averageWeight);
+      this.averageFix(fix, trend);
     }
     this.lastFix = fix;
   }
 
-  getEstimate(timestampMs: number): PositionEstimate {
-    const { accuracyM, timestampMs: fixTimestampMs } = this.lastFix;
-    return {
-      ...this.plane.unprojectOffset(this.position),
-      accuracyM,
-      signal: classifySignal(accuracyM, timestampMs - fixTimestampMs),
-    };
+  getPoint(): LatLon {
+    return this.plane.unprojectOffset(this.position);
+  }
+
+  private followFix(fix: Fix): void {
+    const elapsedMs = fix.timestampMs - this.lastFix.timestampMs;
+    const varianceRatio = (fix.accuracyM / this.lastFix.accuracyM) ** 2;
+    const gain = computeSmoothingGain(elapsedMs, FOLLOW_TIME_CONSTANT_MS * varianceRatio);
+    this.position = addOffsets(this.position, this.computeResidual(fix), gain);
+    this.averageWeight = computeWeight(fix, STOP_WEIGHT_MS);
+  }
+
+  private averageFix(fix: Fix, { scatterM, isStraight }: FixTrend): void {
+    if (scatterM > MIN_NOISE_M && !isStraight) {
+      this.averageWeight = Math.min(this.averageWeight, computeWeight(fix, NOISE_WEIGHT_MS));
+    }
+    const fixWeight = computeWeight(fix, fix.timestampMs - this.lastFix.timestampMs);
+    this.averageWeight += fixWeight;
+    this.position = addOffsets(
+      this.position,
+      this.computeResidual(fix),
+      fixWeight / this.averageWeight,
+    );
   }
 
   private computeResidual(fix: Fix): Offset {

@@ -1,0 +1,55 @@
+import { expect, onTestFinished, test } from 'vitest';
+import { saveCornerRecord } from '@/application/field/save-corner-record';
+import { saveWalk } from '@/application/field/save-walk';
+import { createFieldServices } from '@/composition/create-field-services';
+import { computeBoundary } from '@/domain/geometry/boundary';
+import { EMPTY_WALK } from '@/domain/navigation/walk';
+import { createPickedPhoto } from '../../support/adapters/project-adapters';
+import { startProjectDevice } from '../../support/project-device';
+import { convertGridPositions, createTestParcel, SQUARE_S } from '../../support/test-parcels';
+
+/** The last count is more than either save needs. */
+const WRITE_COUNTS = [0, 1, 2, 3, 4, 20];
+
+async function startDevice() {
+  const device = await startProjectDevice();
+  onTestFinished(device.stop);
+  Object.assign(device, await createFieldServices(device));
+  const project = await device.projects.createProject('Farm North');
+  return { device, projectId: project.id };
+}
+
+test.each(WRITE_COUNTS)('a walk survives a save that stops after %i writes', async (writeCount) => {
+  const { device, projectId } = await startDevice();
+  const walk = { ...EMPTY_WALK, points: await convertGridPositions(SQUARE_S) };
+  await device.walk.updateState(() => walk);
+
+  device.disk.failAfterWrites(writeCount);
+  await Promise.allSettled([saveWalk(device, walk, projectId)]);
+  await device.restart();
+
+  const { drawings } = await device.projects.loadProjectContent(projectId);
+  const storedWalk = (await createFieldServices(device)).walk.getState();
+  expect((drawings[0] ?? storedWalk).points).toHaveLength(4);
+});
+
+test.each(WRITE_COUNTS)(
+  'a corner record exists, with its photo, only if a save of at most %i writes confirmed it',
+  async (writeCount) => {
+    const { device, projectId } = await startDevice();
+    const item = await device.savedParcels.addParcel(projectId, await createTestParcel());
+    const visit = { item, corner: computeBoundary(item.snapshot).corners[0], measurement: null };
+    const photoUri = createPickedPhoto(device.cacheFiles);
+    const finding = { status: 'found', markerType: null, note: '', photoUri };
+
+    device.disk.failAfterWrites(writeCount);
+    const [{ status }] = await Promise.allSettled([saveCornerRecord(device, visit, finding)]);
+    await device.restart();
+
+    const records = await device.cornerRecords.listCornerRecords(item.id);
+    const photoPaths = await Promise.all(
+      records.map(({ photoId }) => device.attachments.getLocalPath(photoId)),
+    );
+    expect(photoPaths).toEqual(status === 'fulfilled' ? [expect.any(String)] : []);
+  },
+);

@@ -1,0 +1,67 @@
+import { describe, expect, test } from 'vitest';
+import { LIMITS } from '@/domain/limits';
+import { appendCorner, averageFixes, EMPTY_WALK } from '@/domain/navigation/walk';
+import { computeAreaUncertaintyM2 } from '@/domain/positioning/area-uncertainty';
+import { computeOffset } from '@/domain/positioning/local-plane';
+import { createTestFix, ORIGIN } from '../../support/field/synthetic-walk';
+import { convertGridPositions, SQUARE_S } from '../../support/test-parcels';
+
+describe('averageFixes', () => {
+  test('weights fixes by their accuracy', () => {
+    const fixes = [createTestFix({ accuracyM: 2 }), createTestFix({ northM: 5, accuracyM: 4 })];
+
+    expect(computeOffset(ORIGIN, averageFixes(fixes, 0)).northM).toBeCloseTo(1, 3);
+  });
+
+  test('does not reduce the accuracy by averaging', () => {
+    const fixes = Array(5).fill(createTestFix({ accuracyM: 6 }));
+
+    expect(averageFixes(fixes, 0).accuracyM).toBe(6);
+  });
+
+  test('uses only the fixes of the newest receiver', () => {
+    const externalFix = createTestFix({ northM: 1, receiver: 'external' });
+
+    expect(averageFixes([createTestFix(), externalFix], 0)).toMatchObject({
+      lat: expect.closeTo(externalFix.lat, 9),
+      receiver: 'external',
+    });
+  });
+
+  test('refuses a cached fix that is 120 s old', () => {
+    expect(() => averageFixes([createTestFix()], 120_000)).toThrow(
+      expect.objectContaining({ code: 'no-recent-fix' }),
+    );
+  });
+});
+
+describe('appendCorner', () => {
+  const createWalk = (pointCount) => ({ ...EMPTY_WALK, points: Array(pointCount).fill(ORIGIN) });
+
+  test('accepts the last corner within the drawing limit', () => {
+    const walk = appendCorner(createWalk(LIMITS.drawingVertexCount - 1), ORIGIN);
+
+    expect(walk.points).toHaveLength(LIMITS.drawingVertexCount);
+  });
+
+  test('refuses a corner beyond the drawing limit', () => {
+    expect(() => appendCorner(createWalk(LIMITS.drawingVertexCount), ORIGIN)).toThrow(
+      expect.objectContaining({ code: 'walk-full' }),
+    );
+  });
+});
+
+describe('computeAreaUncertaintyM2', () => {
+  test('is 707 m² for a hectare whose four corners are accurate to 5 m', async () => {
+    const points = (await convertGridPositions(SQUARE_S)).map((point) => ({
+      ...point,
+      accuracyM: 5,
+    }));
+
+    expect(computeAreaUncertaintyM2(points)).toBeCloseTo(707, 0);
+  });
+
+  test('is null for a drawing that was not walked', async () => {
+    expect(computeAreaUncertaintyM2(await convertGridPositions(SQUARE_S))).toBeNull();
+  });
+});
