@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { CoreAdapters, PickedFile } from '@/application/core/core-services';
 import { loadGridAssetUri } from '@/infrastructure/core/grid-assets';
 import { fetchBytes, loadBrowserFileStore } from './browser-file-store';
+import { browserNetwork } from './browser-network';
 
 async function pickBrowserFile(): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync();
@@ -35,6 +36,7 @@ export async function loadBrowserAdapters(): Promise<Partial<CoreAdapters>> {
   return {
     documentFiles,
     cacheFiles,
+    network: browserNetwork,
     readGridFile: async (fileName) => (await fetchBytes(await loadGridAssetUri(fileName))).buffer,
     filePicker: { pickFile: pickBrowserFile },
     shareSheet: {

@@ -1,12 +1,13 @@
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { Platform, Pressable, StyleSheet } from 'react-native';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { Icon } from '@/ui/icon';
 import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { useSheet } from '@/ui/use-sheet';
 import { AccountMenuSection } from '../account/account-menu-section';
+import { NetworkMenuSection } from '../core/network-menu-section';
 import { FieldMenuSection } from '../field/field-menu-section';
 import { MapMenuSection } from '../map/map-menu-section';
 import { ProjectMenuSection } from '../project/project-menu-section';
@@ -31,6 +32,7 @@ export function DevMenu(): ReactElement {
         <MapMenuSection sheet={sheet} />
         <FieldMenuSection sheet={sheet} />
         <ProjectMenuSection sheet={sheet} />
+        {Platform.OS === 'web' && <NetworkMenuSection sheet={sheet} />}
       </BottomSheet>
     </>
   );
