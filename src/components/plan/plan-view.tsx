@@ -82,9 +82,7 @@ export function PlanView({
       shapes,
       hasCornerLabels,
       highlightedSide,
-      marginalia: isThumbnail
-        ? undefined
-        : { northLabel: t('plan.north'), lengthUnit, formatLength },
+      marginalia: isThumbnail ? undefined : { lengthUnit, formatLength },
       style: {
         fontSize: FONT_SIZE,
         backgroundColor: colors.surfaceSunken,

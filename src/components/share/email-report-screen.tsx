@@ -27,7 +27,7 @@ import { NoShapesState } from '../export/no-shapes-state';
 import { QueryRoute } from '../shell/query-route';
 import { GuideButton } from '../guide/guide-button';
 import { NotFoundScreen } from '../shell/not-found-screen';
-import { LANGUAGE_OPTIONS } from './language-options';
+import { LANGUAGE_OPTIONS } from '../settings/region-rows';
 import { SubjectSummary } from './subject-summary';
 
 const formSchema = sendEmailReportEndpoint.requestSchema.pick({ recipient: true });

@@ -23,7 +23,7 @@ import { ProgressBar } from '@/ui/progress-bar';
 import { SelectRow } from '@/ui/select-row';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
-import { LANGUAGE_OPTIONS } from './language-options';
+import { LANGUAGE_OPTIONS } from '../settings/region-rows';
 import { PhotoSelector } from './photo-selector';
 import { ShareScreenFrame } from './share-screen-frame';
 import { SubjectSummary } from './subject-summary';

@@ -6,6 +6,7 @@ import {
   point3d,
   type DxfWriter,
 } from '@tarikjabiri/dxf';
+import { clamp } from '../clamp';
 import { formatDecimal } from '../geodesy/format-coordinate';
 import type { Corner, Side } from '../geometry/boundary';
 import type { Position } from '../geometry/geometry-types';
@@ -13,9 +14,9 @@ import { findLabelPosition } from '../geometry/interior-point';
 import type { Shape } from '../map/shape';
 import { computeUprightRotationDeg } from '../plan/place-labels';
 import { isRingClosed } from '../plan/plan-shape';
+import { roundDecimal } from '../round-decimal';
 import { encodeMTextLines } from './dxf-text';
 import { METRE_DECIMAL_COUNT, requireGridPoint } from './file-encoder';
-import { roundDecimal } from './shape-features';
 
 /** Layer names are fixed, because a parcel ID can hold characters that a layer name cannot. */
 export const DXF_LAYER_COLORS = {
@@ -34,6 +35,8 @@ interface TextOptions {
   rotation?: number;
 }
 
+const MIN_TEXT_HEIGHT_M = 0.1;
+const MAX_TEXT_HEIGHT_M = 2.5;
 const LINE_SPACING = 1.6;
 const TITLE_HEIGHT_FACTOR = 1.6;
 
@@ -45,7 +48,7 @@ export function getGridPosition(corner: Corner, shape: Shape): Position {
 /** A height in metres at which a side length fits along a side of average length. */
 export function selectTextHeightM({ lengthM, boundary }: Shape): number {
   const meanSideLengthM = boundary.sides.length > 0 ? lengthM / boundary.sides.length : 10;
-  return roundDecimal(Math.min(Math.max(meanSideLengthM / 20, 0.1), 2.5), 2);
+  return roundDecimal(clamp(meanSideLengthM / 20, MIN_TEXT_HEIGHT_M, MAX_TEXT_HEIGHT_M), 2);
 }
 
 /** Adds each paragraph below the previous one. */

@@ -3,6 +3,7 @@ import type { Position, Ring } from '../geometry/geometry-types';
 import { computeSignedArea } from '../geometry/planar';
 import type { Shape } from '../map/shape';
 import { getGeometryType, listParts, listPathCorners } from '../plan/plan-shape';
+import { roundDecimal } from '../round-decimal';
 import { DEGREE_DECIMAL_COUNT, METRE_DECIMAL_COUNT } from './file-encoder';
 import { listSourceNotices } from './source-notices';
 
@@ -23,11 +24,6 @@ export interface ShapeFeature {
   type: 'Feature';
   properties: FeatureProperties;
   geometry: FeatureGeometry;
-}
-
-export function roundDecimal(value: number, decimalCount: number): number {
-  const factor = 10 ** decimalCount;
-  return Math.round(value * factor) / factor;
 }
 
 function getPosition({ lon, lat }: Corner): Position {

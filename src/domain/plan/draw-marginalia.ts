@@ -8,8 +8,6 @@ import type { PlanFrame } from './plan-frame';
 import { estimateTextWidth } from './text-metrics';
 
 export interface MarginaliaOptions {
-  /** The letter above the north arrow. */
-  northLabel: string;
   lengthUnit: LengthUnit;
   formatLength: Formatters['formatLength'];
 }
@@ -20,6 +18,8 @@ interface Marginal {
   elements: PlanElement[];
 }
 
+/** The international symbol, which is not translated. */
+const NORTH_SYMBOL = 'N';
 const INSET = 4;
 const PADDING = 4;
 const MAX_BAR_FRACTION = 0.3;
@@ -53,7 +53,7 @@ function addBackground({ box, elements }: Marginal, style: PlanStyle): Marginal 
   return { box, elements: [{ type: 'path', attributes }, ...elements] };
 }
 
-function drawNorthArrow(frame: PlanFrame, northLabel: string, style: PlanStyle): Marginal {
+function drawNorthArrow(frame: PlanFrame, style: PlanStyle): Marginal {
   const { fontSize } = style;
   const x = frame.width - INSET - PADDING - fontSize / 2;
   const tipY = INSET + PADDING + fontSize + 1;
@@ -66,7 +66,7 @@ function drawNorthArrow(frame: PlanFrame, northLabel: string, style: PlanStyle):
     );
   return {
     box: [x - fontSize / 2 - PADDING, INSET, frame.width - INSET, tipY + height + PADDING],
-    elements: [drawText(northLabel, x, tipY - 3, style), drawHalf(-1), drawHalf(1)],
+    elements: [drawText(NORTH_SYMBOL, x, tipY - 3, style), drawHalf(-1), drawHalf(1)],
   };
 }
 
@@ -104,8 +104,7 @@ export function drawMarginalia(
   options: MarginaliaOptions,
   style: PlanStyle,
 ): Marginal[] {
-  return [
-    drawNorthArrow(frame, options.northLabel, style),
-    drawScaleBar(frame, options, style),
-  ].map((marginal) => addBackground(marginal, style));
+  return [drawNorthArrow(frame, style), drawScaleBar(frame, options, style)].map((marginal) =>
+    addBackground(marginal, style),
+  );
 }

@@ -125,12 +125,32 @@ function drawLabel(label: Label, style: PlanStyle): PlanElement[] {
   ];
 }
 
+/** A dot marks each end of a labelled side, which can be only part of a straight run. */
+function drawDimensions(
+  shape: ProjectedShape,
+  space: LabelSpace,
+  { style, hasCornerLabels, formatSideLength }: PlanOptions,
+): PlanElement[] {
+  const color = getShapeColor(shape, style);
+  const corners = hasCornerLabels ? placeCornerLabels(shape, space, style.fontSize) : [];
+  const sides = formatSideLength
+    ? placeSideLabels(shape, space, style.fontSize, formatSideLength)
+    : [];
+  return [
+    ...sides
+      .flatMap((side) => side.endPositions)
+      .map((position) => drawPath({ d: createCircleData(position, MARKER_RADIUS), fill: color })),
+    ...corners.map(({ cornerPosition }) => drawCornerMarker(cornerPosition, color, style)),
+    ...[...corners, ...sides].flatMap(({ label }) => drawLabel(label, style)),
+  ];
+}
+
 function drawLabels(
   shapes: ProjectedShape[],
   reservedBoxes: BoundingBox[],
-  { frame, style, hasCornerLabels, formatSideLength }: PlanOptions,
+  options: PlanOptions,
 ): PlanElement[] {
-  const { fontSize } = style;
+  const { frame, style } = options;
   const space = new LabelSpace(frame);
   reservedBoxes.forEach((box) => space.reserveBox(box));
   for (const shape of shapes.filter(({ geometryType }) => geometryType !== 'points')) {
@@ -139,18 +159,13 @@ function drawLabels(
     }
   }
 
-  const markers: PlanElement[] = [];
-  const labels = shapes.flatMap((shape) => placeShapeLabel(shape, space, fontSize + 1) ?? []);
-  for (const shape of hasCornerLabels ? shapes : []) {
-    for (const { label, cornerPosition } of placeCornerLabels(shape, space, fontSize)) {
-      markers.push(drawCornerMarker(cornerPosition, getShapeColor(shape, style), style));
-      labels.push(label);
-    }
-  }
-  const sideLabels = formatSideLength
-    ? shapes.flatMap((shape) => placeSideLabels(shape, space, fontSize, formatSideLength))
-    : [];
-  return [...markers, ...[...labels, ...sideLabels].flatMap((label) => drawLabel(label, style))];
+  const shapeLabels = shapes.flatMap(
+    (shape) => placeShapeLabel(shape, space, style.fontSize + 1) ?? [],
+  );
+  return [
+    ...shapes.flatMap((shape) => drawDimensions(shape, space, options)),
+    ...shapeLabels.flatMap((label) => drawLabel(label, style)),
+  ];
 }
 
 /** Draws the plan of every screen, image and report. No label overlaps another. */

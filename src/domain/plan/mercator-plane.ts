@@ -1,4 +1,5 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
+import { clamp } from '../clamp';
 import { computePointsBoundingBox, getBoundingBoxCenter } from '../geometry/bounding-box';
 import { measureGeodesic } from '../geometry/geodesic';
 import type { LatLon, Position } from '../geometry/geometry-types';
@@ -26,7 +27,7 @@ const MAX_TILE_UNITS = 220;
 
 /** The world is the unit square. */
 function projectToWorld({ lat, lon }: LatLon): Position {
-  const clampedLat = Math.max(-MAX_LATITUDE_DEG, Math.min(MAX_LATITUDE_DEG, lat));
+  const clampedLat = clamp(lat, -MAX_LATITUDE_DEG, MAX_LATITUDE_DEG);
   const fraction = pointToTileFraction(lon, clampedLat, 0);
   return [fraction[0], fraction[1]];
 }
@@ -69,7 +70,7 @@ export function createMercatorPlane(points: readonly LatLon[]): MercatorPlane {
       const worldWidth = worldWidthM / metresPerUnit;
       const worldHeight = worldHeightM / metresPerUnit;
       const sharpZoom = Math.ceil(Math.log2(worldWidth / MAX_TILE_UNITS));
-      const z = Math.max(0, Math.min(sharpZoom, MAX_TILE_ZOOM));
+      const z = clamp(sharpZoom, 0, MAX_TILE_ZOOM);
       const columns = listTileSpans(centerX / metresPerUnit, worldWidth, width, 2 ** z);
       const rows = listTileSpans(centerY / metresPerUnit, worldHeight, height, 2 ** z);
       return rows.flatMap((row) =>

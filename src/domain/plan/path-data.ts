@@ -1,10 +1,11 @@
 import type { Position } from '../geometry/geometry-types';
+import { roundDecimal } from '../round-decimal';
 
 /** Vertices closer than this many plan units (0.07 mm on paper) are drawn as one. */
 const MIN_VERTEX_SPACING = 0.2;
 
 export function roundUnits(value: number): number {
-  return Math.round(value * 100) / 100;
+  return roundDecimal(value, 2);
 }
 
 function formatPosition(position: Position): string {

@@ -17,6 +17,11 @@ export interface CornerLabel {
   cornerPosition: Position;
 }
 
+export interface SideLabel {
+  label: Label;
+  endPositions: Position[];
+}
+
 interface CornerAnchor {
   corner: Corner;
   position: Position;
@@ -123,7 +128,7 @@ export function placeSideLabels(
   space: LabelSpace,
   fontSize: number,
   formatLength: (lengthM: number) => string,
-): Label[] {
+): SideLabel[] {
   return shape.boundary.rings.flatMap((ring) => {
     const turnRad = getOutwardTurnRad(listPositions(shape, ring.corners));
     return ring.sides.flatMap((side) => {
@@ -141,7 +146,8 @@ export function placeSideLabels(
       const candidates = [distance, -distance].map((offset) => {
         return { text, fontSize, rotationDeg, center: movePosition(midpoint, outwardRad, offset) };
       });
-      return space.placeLabel(candidates) ?? [];
+      const label = space.placeLabel(candidates);
+      return label ? [{ label, endPositions: [from, to] }] : [];
     });
   });
 }

@@ -32,8 +32,8 @@ const PAPER_METRES_PER_POINT = 0.0254 / 72;
 /** The ground that a fitted plan of a single point shows. */
 const MIN_EXTENT_M = 10;
 
-/** 1:100, 1:200, 1:500 and 1:1250, then 1:2500, 1:5000 and 1:10000 times each power of ten. */
-const STANDARD_SCALES = [100, 200, 500, 1250].concat(
+/** The site plan scales, then 1:2500, 1:5000 and 1:10000 times each power of ten. */
+const STANDARD_SCALES = [100, 200, 250, 500, 1250].concat(
   [1, 10, 100, 1e3, 1e4, 1e5].flatMap((factor) => [2500 * factor, 5000 * factor, 10_000 * factor]),
 );
 

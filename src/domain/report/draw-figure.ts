@@ -8,7 +8,7 @@ import type { PlanFigure, ReportContext } from './report';
 export function drawFigure(
   { shapes, isDetailed }: PlanFigure,
   frame: PlanFrame,
-  { t, lengthUnit, formatters: { formatLength } }: ReportContext,
+  { lengthUnit, formatters: { formatLength } }: ReportContext,
   { fontSize, images }: { fontSize: number; images?: readonly ImageAttributes[] },
 ): Plan {
   return drawPlan({
@@ -18,7 +18,7 @@ export function drawFigure(
     style: { ...DOCUMENT_PLAN_STYLE, fontSize },
     hasCornerLabels: isDetailed,
     formatSideLength: isDetailed ? formatLength : undefined,
-    marginalia: { northLabel: t('plan.north'), lengthUnit, formatLength },
+    marginalia: { lengthUnit, formatLength },
   });
 }
 

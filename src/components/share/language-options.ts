@@ -1,3 +1,0 @@
-import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/language';
-
-export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }));
