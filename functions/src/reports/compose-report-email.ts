@@ -1,3 +1,4 @@
+import type { Account } from '@/domain/account/account';
 import type { EmailReportRequest } from '@/domain/api/sharing-endpoints';
 import { AppError } from '@/domain/errors/app-error';
 import { createCsvEncoder } from '@/domain/export/csv-encoder';
@@ -22,7 +23,6 @@ import {
 } from '@/domain/report/report';
 import { generateReportSections } from '@/domain/report/report-sections';
 import { createTranslator } from '@/i18n/create-i18n';
-import type { Account } from '../account/verify-account';
 import type { Dependencies } from '../dependencies';
 import type { MailAttachment, MailMessage } from '../mail/mailer';
 import { rasterizePlan } from './rasterize-plan';

@@ -1,11 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { DocumentReference } from 'firebase-admin/firestore';
+import type { Account } from '@/domain/account/account';
 import type { EmailReportRequest } from '@/domain/api/sharing-endpoints';
 import { getActivePlan, type Plan } from '@/domain/billing/entitlement';
-import { AppError } from '@/domain/errors/app-error';
+import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import { LIMITS } from '@/domain/limits';
 import { getUserReference } from '../account/user-reference';
-import type { Account } from '../account/verify-account';
 import { readEntitlement } from '../billing/entitlements';
 import type { Dependencies } from '../dependencies';
 import { consumeRateLimits, type RateLimit } from '../http/rate-limit';
@@ -32,7 +32,7 @@ function claimRequest(
   });
 }
 
-/** A report that fails does not count towards the daily limit. */
+/** A report that certainly failed does not count towards the daily limit. */
 async function sendWithinDailyLimit(
   dependencies: Dependencies,
   account: Account,
@@ -49,12 +49,17 @@ async function sendWithinDailyLimit(
   try {
     await dependencies.mailer.sendMail(await composeReportEmail(dependencies, account, request));
   } catch (error) {
+    if (error instanceof AppError && error.details.delivery === 'unknown') {
+      throw new AppError('email-report-unconfirmed', 'the SMTP server sent no reply', {
+        cause: error,
+      });
+    }
     await refund();
     throw error;
   }
 }
 
-/** Sends the report at most once for each `requestId`, and allows a retry after a failure. */
+/** Sends the report at most once for each `requestId`, and allows a retry after a refusal. */
 export async function sendEmailReport(
   dependencies: Dependencies,
   account: Account,
@@ -70,13 +75,15 @@ export async function sendEmailReport(
     return;
   }
   if (previousState === 'sending') {
-    throw new AppError('email-report-in-progress', `requestId=${requestId} has state=sending`);
+    throw new AppError('email-report-unconfirmed', `requestId=${requestId} has state=sending`);
   }
 
   try {
     await sendWithinDailyLimit(dependencies, account, request);
   } catch (error) {
-    await reference.delete();
+    if (!hasErrorCode(error, 'email-report-unconfirmed')) {
+      await reference.delete();
+    }
     throw error;
   }
   await reference.update({ state: 'sent' });

@@ -4,8 +4,8 @@ import { BYTES_PER_MB, LIMITS } from '../limits';
 import { reportSettingsSchema } from '../report/report';
 import { defineEndpoint } from './endpoint';
 
-/** 128 random bits in base64url. */
-export const linkIdSchema = z.string().regex(/^[\w-]{22}$/);
+/** 128 random bits in base64url. Firestore reserves ids of the form `__name__`. */
+export const linkIdSchema = z.string().regex(/^(?!__.*__$)[\w-]{22}$/);
 
 const publicLinkSchema = z.object({
   id: linkIdSchema,

@@ -8,6 +8,6 @@ export const EXPORT_ERROR_STATUSES = {
   'link-limit-reached': 409,
   'link-incomplete': 409,
   'email-report-limit-reached': 429,
-  'email-report-in-progress': 409,
+  'email-report-unconfirmed': 409,
   'email-report-too-large': 413,
 } as const;
