@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams, useRoute } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
@@ -62,19 +62,13 @@ export function showPointOnMap({ lat, lon }: LatLon, pointKind: PointKind): void
   returnToMap({ lat, lon, pointKind });
 }
 
-/** Calls `onLink` once for each link, then clears its parameters so that it can be followed again. */
+/** Calls `onLink` each time that a link is followed, even if it equals the previous one. */
 export function useMapLink(onLink: (link: MapLink) => void): void {
-  const params = useLocalSearchParams();
-  const navigation = useNavigation<{ replaceParams(params: object): void }>();
-  const link = parseMapLink(params);
-  const linkKey = JSON.stringify(link);
-  const consumeLink = useEffectEvent(() => {
-    if (link) {
-      onLink(link);
-      navigation.replaceParams({});
-    }
-  });
+  const link = parseMapLink(useLocalSearchParams());
+  // Each navigation creates a new `params` object, which then stays the same between renders.
+  const { params } = useRoute();
+  const followLink = useEffectEvent(() => link && onLink(link));
   useEffect(() => {
-    consumeLink();
-  }, [linkKey]);
+    followLink();
+  }, [params]);
 }

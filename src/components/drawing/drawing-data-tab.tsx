@@ -22,7 +22,7 @@ export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): 
   const { t } = useTranslation();
   const { areaUnit } = usePreferences();
   const formatters = useFormatters();
-  const uncertaintyM2 = computeAreaUncertaintyM2(drawing.points);
+  const uncertaintyM2 = areaM2 === null ? null : computeAreaUncertaintyM2(drawing.points);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Column gap="sm">

@@ -22,6 +22,7 @@ import type { MapMarker } from './map-features';
 import { MapSearchBar } from './map-search-bar';
 import { MapStatusBadges } from './map-status-badges';
 import { PinCard } from './pin-card';
+import { ResumeWalkCard } from './resume-walk-card';
 import { createSavedFeatures, createShapeFeatures, mergeFeatures } from './shape-features';
 import { useBoundaryMarkers } from './use-boundary-markers';
 import { useDrawingMarkers } from './use-drawing-markers';
@@ -94,6 +95,7 @@ export function MapScreen(): ReactElement {
       {isFocused && <StatusBar style="light" />}
       <Column gap="sm" style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
         {!isPanelOpen && <MapSearchBar />}
+        {!isPanelOpen && <ResumeWalkCard />}
         {viewport && <MapStatusBadges viewport={viewport} openParcel={shape?.parcel} />}
       </Column>
       {!isPanelOpen && viewport && (

@@ -36,7 +36,7 @@ export function MeasureReadouts({
         <Readout
           label={t('common.area')}
           value={areaM2 === null ? NO_VALUE : formatArea(areaM2)}
-          detail={areaM2 === null ? undefined : areaDetail}
+          detail={areaDetail}
         />
         <Readout
           label={t(isClosed ? 'common.perimeter' : 'common.length')}

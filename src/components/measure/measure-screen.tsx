@@ -18,8 +18,8 @@ import { useSheet } from '@/ui/use-sheet';
 import { DrawingNameSheet } from '../drawing/drawing-name-sheet';
 import { GuideButton } from '../guide/guide-button';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { DraftReadouts } from './draft-readouts';
 import { MeasureMap } from './measure-map';
-import { MeasureReadouts } from './measure-readouts';
 import { useMeasureCamera } from './use-measure-camera';
 
 const paramsSchema = z.object({ projectId: z.uuid().optional() });
@@ -30,7 +30,7 @@ function MeasureTool({ projectId }: z.infer<typeof paramsSchema>): ReactElement 
   const { camera, leaveResumedDraft } = useMeasureCamera(projectId);
   const editor = useMeasureDraft();
   const { draft, editDraft } = editor;
-  const { boundary, lengthM, areaM2 } = useDrawingMeasurement(draft);
+  const { boundary, lengthM } = useDrawingMeasurement(draft);
   const saveDraft = useSaveMeasureDraft(projectId);
   const nameSheet = useSheet();
   const isEmpty = draft.points.length === 0;
@@ -65,7 +65,7 @@ function MeasureTool({ projectId }: z.infer<typeof paramsSchema>): ReactElement 
       }
       footer={
         <>
-          <MeasureReadouts isClosed={draft.closed} lengthM={lengthM} areaM2={areaM2} />
+          <DraftReadouts draft={draft} lengthM={lengthM} />
           <Row canWrap>
             {!draft.closed && (
               <Button

@@ -38,7 +38,7 @@ export function NeighboursTab({
       />
       <ParcelSummaryList
         title={t('parcelPanel.neighbours')}
-        parcels={listRelatedParcels(neighbourIds)}
+        parcels={listRelatedParcels(neighbourIds.filter((id) => !overlappingIds.includes(id)))}
         onSelect={openRelatedParcel}
       />
       {neighbourStatus === 'complete' && neighbourIds.length === 0 && (

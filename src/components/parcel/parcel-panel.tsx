@@ -2,7 +2,7 @@ import { router, type Href } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { ParcelRequest } from '@/application/map/open-parcel';
 import { useAddParcelToProject } from '@/application/project/use-add-parcel-to-project';
 import type { LatLon } from '@/domain/geometry/geometry-types';
@@ -12,9 +12,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
 import { TabStrip } from '@/ui/tab-strip';
-import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
-import { SPACING } from '@/ui/tokens';
 import type { Sheet } from '@/ui/use-sheet';
 import { ReliefView } from '../land/relief-view';
 import { CornersTab } from '../shape/corners-tab';
@@ -22,6 +20,7 @@ import { ShapeActionList } from '../shape/shape-action-list';
 import type { ShapeTabProps } from '../shape/shape-tab-props';
 import { SidesTab } from '../shape/sides-tab';
 import { NeighboursTab } from './neighbours-tab';
+import { PanelFooter } from './panel-footer';
 import { PanelScrollView } from './panel-scroll-view';
 import { ParcelDataTab } from './parcel-data-tab';
 import { useDescribeParcel } from './use-describe-parcel';
@@ -29,9 +28,6 @@ import { PANEL_HEADER_HEIGHT, usePanelHeight } from './use-panel-height';
 
 /** `actions` has no tab: the header's button shows it. */
 type PanelPage = 'data' | 'corners' | 'sides' | 'neighbours' | 'relief' | 'actions';
-
-/** The disclaimer never scrolls away, so at large text sizes it must leave room for the tabs. */
-const MAX_DISCLAIMER_FONT_SCALE = 1.3;
 
 interface ParcelPanelProps extends Pick<ShapeTabProps, 'highlight' | 'onHighlight'> {
   sheet: Sheet;
@@ -128,18 +124,8 @@ export function ParcelPanel({
           )}
         </Column>
         <Divider />
-        <Text
-          variant="metadata"
-          color="textHint"
-          isCentered
-          maxFontSizeMultiplier={MAX_DISCLAIMER_FONT_SCALE}
-          style={styles.disclaimer}
-        >
-          {t('common.disclaimer')}
-        </Text>
+        <PanelFooter parcel={parcel} />
       </View>
     </BottomSheet>
   );
 }
-
-const styles = StyleSheet.create({ disclaimer: { padding: SPACING.xs } });

@@ -1,19 +1,8 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
 import type { MapShape, MapViewProps } from '@/application/map/map-view';
 import { convertToLatLng, convertToLatLngs } from './native-geometry';
-
-const shapeKeys = new WeakMap<MapShape, string>();
-
-/**
- * After returning to a screen, Android restores a shape from its first options. Keying it by its
- * geometry and style replaces a changed shape instead of updating it.
- */
-function getShapeKey(shape: MapShape): string {
-  const key = shapeKeys.get(shape) ?? JSON.stringify(shape);
-  shapeKeys.set(shape, key);
-  return key;
-}
+import { getShapeKey } from './shape-key';
 
 function NativeShape({ shape, zIndex }: { shape: MapShape; zIndex: number }): ReactElement {
   const strokeProps = { strokeColor: shape.strokeColor, strokeWidth: shape.strokeWidth, zIndex };
@@ -48,6 +37,9 @@ function NativeShape({ shape, zIndex }: { shape: MapShape; zIndex: number }): Re
   }
 }
 
+/** Shapes with one key are equal, so a mounted shape never renders again. */
+const KeyedShape = memo(NativeShape, () => true);
+
 interface NativeShapeGroupsProps extends Pick<MapViewProps, 'shapeGroups'> {
   groupIndex?: number;
 }
@@ -64,7 +56,7 @@ export function NativeShapeGroups({
   return (
     <>
       {shapes.map((shape) => (
-        <NativeShape key={getShapeKey(shape)} shape={shape} zIndex={groupIndex + 1} />
+        <KeyedShape key={getShapeKey(shape)} shape={shape} zIndex={groupIndex + 1} />
       ))}
       <NativeShapeGroups
         key={shapes.map(getShapeKey).join()}

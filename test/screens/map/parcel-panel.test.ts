@@ -1,0 +1,192 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { MAP_COLORS } from '@/ui/tokens';
+import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
+import { findReadyMap, getMapContent, tapMarker } from '../../support/screens/map-actions';
+import {
+  closeParcelPanel,
+  findParcelPanel,
+  renderAppWithProject,
+  tapDemoParcel,
+} from '../../support/screens/parcel-actions';
+import { renderApp } from '../../support/screens/render-app';
+import { pressButton, pressControl, pressTab } from '../../support/screens/user-actions';
+import {
+  createRectangle,
+  createTestParcel,
+  densifyRing,
+  SQUARE_S,
+} from '../../support/test-parcels';
+
+const { field, orchard, barn, paddock, wood } = DEMO_PARCELS;
+
+async function openDemoParcel(demoParcel) {
+  const app = await renderApp();
+  await tapDemoParcel(demoParcel);
+  return app;
+}
+
+async function openSavedParcel(parcelOptions) {
+  const parcel = await createTestParcel(parcelOptions);
+  const app = await renderAppWithProject({ parcels: [parcel] });
+  await findReadyMap();
+  await app.openUrl(`/?itemId=${app.content.parcels[0].id}`);
+  await findParcelPanel(parcel);
+  return app;
+}
+
+function listCornerRowLabels() {
+  return screen.getAllByLabelText(/^Copy corner/).map(({ props }) => props.accessibilityLabel);
+}
+
+describe('Data', () => {
+  test('shows the computed and the registered area, each with its label', async () => {
+    await openSavedParcel({ registeredAreaM2: 10_600 });
+
+    expect(screen.root).toHaveTextContent(/Area2\.4711 ac10,000 m²Registered area2\.6193 ac/);
+  });
+
+  test('hides a missing registered area', async () => {
+    await openSavedParcel();
+
+    expect(screen.queryByText('Registered area')).not.toBeOnTheScreen();
+  });
+
+  test('states the source, date, disclaimer and general-boundaries caveat', async () => {
+    await openSavedParcel({ dataDate: '2026-03-01' });
+
+    for (const text of [
+      'HM Land Registry',
+      '1 Mar 2026',
+      /Not an official/,
+      /general boundaries/,
+    ]) {
+      expect(screen.getByText(text)).toBeOnTheScreen();
+    }
+  });
+
+  test('states the accuracy of converted Romanian coordinates', async () => {
+    const ring = createRectangle(587_000, 326_000, 100);
+    await openSavedParcel({ countryCode: 'RO', sourceEpsgCode: 3844, ring });
+
+    expect(screen.getByText(/can differ from the official ones by up to 1\.5 m/)).toBeOnTheScreen();
+  });
+
+  test("passes the centroid to the platform's navigation app", async () => {
+    const { device } = await openSavedParcel();
+
+    await pressButton('Open in navigation app');
+
+    const expectedUrl = {
+      ios: 'https://maps.apple.com/?daddr=51.504430,-0.127590',
+      android: 'geo:51.504430,-0.127590?q=51.504430,-0.127590',
+    }[Platform.OS];
+    await waitFor(() => expect(device.linking.openedUrls).toEqual([expectedUrl]));
+  });
+});
+
+describe('Corners', () => {
+  test('acceptance 3: copy-all in WGS84 writes one line of 6 decimals per corner', async () => {
+    const { device } = await openDemoParcel(field);
+    await pressTab('Corners');
+    await pressControl('radio', 'WGS84');
+    await screen.findByRole('radio', { name: 'WGS84', checked: true });
+
+    await pressButton('Copy all');
+
+    await screen.findByText('12 corners copied');
+    expect(device.clipboard.text.split('\n')).toEqual(
+      Array(12).fill(expect.stringMatching(/^51\.\d{6}, -1\.\d{6}$/)),
+    );
+  });
+
+  test('copies one corner in the national grid', async () => {
+    const { device } = await openSavedParcel();
+    await pressTab('Corners');
+
+    await pressButton('Copy corner 4');
+
+    await waitFor(() => expect(device.clipboard.text).toBe('E 530000.00, N 180000.00'));
+  });
+
+  test('lists only the main corners without renumbering them', async () => {
+    await openSavedParcel({ ring: densifyRing(SQUARE_S, 100) });
+    await pressTab('Corners');
+
+    fireEvent(screen.getByLabelText('Main corners'), 'valueChange', true);
+
+    expect(listCornerRowLabels()).toEqual(
+      [1, 101, 201, 301].map((number) => `Copy corner ${number}`),
+    );
+  });
+
+  test('mounts a few dozen rows and labels for a title of 4,323 corners', async () => {
+    await openDemoParcel(wood);
+
+    await pressTab('Corners');
+
+    expect(screen.getByText(/of 4,323$/)).toBeOnTheScreen();
+    expect(listCornerRowLabels().length).toBeLessThanOrEqual(40);
+    expect(getMapContent().markers.length).toBeGreaterThan(3);
+    expect(getMapContent().markers.length).toBeLessThanOrEqual(40);
+  });
+});
+
+test('highlights the selected side on the map', async () => {
+  await openSavedParcel();
+  await pressTab('Sides');
+
+  await pressButton(/1–2/);
+
+  const { polylines } = getMapContent();
+  const highlights = polylines.filter(({ strokeColor }) => strokeColor === MAP_COLORS.highlight);
+  expect(highlights.map(({ coordinates }) => coordinates.length)).toEqual([2]);
+});
+
+describe('Neighbours', () => {
+  test('opens a neighbour', async () => {
+    await openDemoParcel(field);
+    await pressTab('Neighbours');
+
+    await pressButton(new RegExp(orchard.inspireId));
+
+    expect(await findParcelPanel(orchard)).toBeOnTheScreen();
+  });
+
+  test('opens the smallest of overlapping titles and lists the other', async () => {
+    await openDemoParcel(barn);
+
+    await pressButton('Show titles');
+
+    expect(screen.getByRole('heading', { name: 'Overlapping titles' })).toBeOnTheScreen();
+    expect(screen.getByText(paddock.inspireId)).toBeOnTheScreen();
+  });
+
+  test('says when the source does not list neighbours', async () => {
+    await openSavedParcel({ neighbourStatus: 'unsupported' });
+
+    await pressTab('Neighbours');
+
+    expect(screen.getByText(/does not list neighbours/)).toBeOnTheScreen();
+  });
+});
+
+describe('summary card', () => {
+  test('reopens the dismissed panel', async () => {
+    await openDemoParcel(field);
+    await closeParcelPanel();
+
+    await pressButton(new RegExp(field.inspireId));
+
+    expect(await findParcelPanel(field)).toBeOnTheScreen();
+  });
+
+  test('shows the coordinates of a corner that is tapped on the map', async () => {
+    await openSavedParcel();
+    await closeParcelPanel();
+
+    await tapMarker('Corner 2');
+
+    expect(await screen.findByText('E 530100.00, N 180100.00')).toBeOnTheScreen();
+  });
+});

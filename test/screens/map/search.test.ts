@@ -1,0 +1,153 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { DEMO_PARCELS, DEMO_VILLAGES } from '../../../dev/demo/demo-locations';
+import {
+  closeParcelPanel,
+  countParcelLookups,
+  findParcelPanel,
+  renderAppWithProject,
+} from '../../support/screens/parcel-actions';
+import { renderApp } from '../../support/screens/render-app';
+import { enterText, pressButton, pressControl } from '../../support/screens/user-actions';
+import { createTestParcel } from '../../support/test-parcels';
+
+const { field } = DEMO_PARCELS;
+
+async function searchFor(text) {
+  await pressButton('Search');
+  await enterText('Parcel ID, place or coordinate', text);
+}
+
+async function openParcelBySearch(parcel) {
+  await searchFor(parcel.inspireId);
+  await pressButton(new RegExp(parcel.inspireId));
+}
+
+describe('Search', () => {
+  test('lists a parcel with its ID, locality and area', async () => {
+    await renderApp();
+
+    await searchFor(field.inspireId);
+
+    const row = await screen.findByRole('button', { name: new RegExp(field.inspireId) });
+    expect(row).toHaveTextContent(/Merebrook · \d+\.\d{4} ac/);
+  });
+
+  test('opens a result again without a second lookup', async () => {
+    const { device } = await renderApp();
+    await openParcelBySearch(field);
+    await findParcelPanel(field);
+    await closeParcelPanel();
+
+    await openParcelBySearch(field);
+
+    await findParcelPanel(field);
+    expect(countParcelLookups(device)).toBe(1);
+  });
+
+  test('centres the map on a chosen locality', async () => {
+    const { services } = await renderApp();
+    await searchFor('merebrook');
+
+    await pressButton(/^Merebrook/);
+
+    const expectedLon = DEMO_VILLAGES[0].center.lon;
+    await waitFor(() =>
+      expect(services.lastCamera.getState().center.lon).toBeCloseTo(expectedLon, 5),
+    );
+  });
+
+  test.each([
+    ['51,507351, -0,127758', /51\.507351/, '51.507351, -0.127758'],
+    ['51:30:26.46 -0:07:39.93', /51\.507350/, '51.507350, -0.127758'],
+    ['E 530624.974, N 178388.464', /E 530624\.97/, /51\.489366, -0\.11992[56]/],
+  ])('drops a pin at the pasted coordinate %s', async (text, resultName, expectedPin) => {
+    await renderApp();
+    await searchFor(text);
+
+    await pressButton(resultName);
+
+    const pinCard = await screen.findByRole('button', { name: /Open the parcel here/ });
+    expect(pinCard).toHaveTextContent(expectedPin, { exact: false });
+  });
+
+  test('names the cause of an invalid grid reference', async () => {
+    await renderApp();
+
+    await searchFor('TQ 300 80');
+
+    expect(await screen.findByText(/need the same number of digits/)).toBeOnTheScreen();
+  });
+
+  test('says when nothing is found', async () => {
+    await renderApp();
+
+    await searchFor('Qqqqzzzz');
+
+    expect(await screen.findByText('No parcel or place found')).toBeOnTheScreen();
+  });
+
+  test('names the limit for text that is too long', async () => {
+    await renderApp();
+
+    await searchFor('a'.repeat(20_000));
+
+    expect(await screen.findByText(/character limit is 200/)).toBeOnTheScreen();
+  });
+
+  test('finds a saved parcel offline without a request', async () => {
+    const parcel = await createTestParcel();
+    const { device } = await renderAppWithProject({ parcels: [parcel] });
+    device.network.setOnline(false);
+
+    await openParcelBySearch(parcel);
+
+    expect(await findParcelPanel(parcel)).toBeOnTheScreen();
+    expect(device.network.apiPaths).not.toContain('/parcels/search');
+  });
+});
+
+describe('Coordinate Jump', () => {
+  async function openCoordinateJump(mapCenter = field.point) {
+    await renderApp({
+      prepare: ({ lastCamera }) => lastCamera.updateState(() => ({ center: mapCenter, zoom: 16 })),
+    });
+    await pressButton('Go to coordinate');
+  }
+
+  test('reads a Polish X as the northing', async () => {
+    await openCoordinateJump({ lat: 52.2, lon: 21 });
+    await enterText('X (north)', '486000');
+    await enterText('Y (east)', '637000');
+
+    await pressButton('Go');
+
+    expect(await screen.findByText('52.222990, 21.006299')).toBeOnTheScreen();
+  });
+
+  test('presets the zone from the map centre', async () => {
+    await openCoordinateJump({ lat: 51.05, lon: 13.74 });
+
+    expect(await screen.findByRole('button', { name: /^Zone/ })).toHaveTextContent(/33/);
+  });
+
+  test('keeps Go disabled for a latitude that is out of range, and says why', async () => {
+    await openCoordinateJump();
+    await pressControl('radio', 'WGS84');
+
+    await enterText('Longitude', '-0.127758');
+    await enterText('Latitude', '91');
+
+    expect(await screen.findByText('Latitude must be between -90 and 90.')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Go' })).toBeDisabled();
+  });
+
+  test('offers a keyboard with a minus key', async () => {
+    await openCoordinateJump();
+
+    await pressControl('radio', 'WGS84');
+
+    const expectedKeyboard = { ios: 'numbers-and-punctuation', android: 'numeric' }[Platform.OS];
+    expect(screen.getByLabelText('Longitude')).toHaveProp('keyboardType', expectedKeyboard);
+  });
+});
