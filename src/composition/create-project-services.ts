@@ -68,9 +68,9 @@ export async function createProjectServices(base: BaseServices): Promise<Project
   workers.mediaQueue.subscribe(refetchQueries);
 
   const unsubscribe = appState.subscribe(({ isForeground }) => {
-    if (!isForeground) {
+    if (!isForeground && session.getState().account) {
       getStore()
-        .then((store) => store.saveStatistics())
+        .then((store) => store.saveDigests())
         .catch(crashReporter.reportError);
     }
   });
@@ -78,7 +78,7 @@ export async function createProjectServices(base: BaseServices): Promise<Project
 
   base.accountErasureHandlers.add(async (uid) => {
     // Waits for a write that is in progress, which would otherwise outlast the erasure.
-    await (await openStore(uid)).runExclusively(() => undefined);
+    await (await openStore(uid)).runExclusively(async () => undefined);
     for (const remoteKey of await getTransferRepository(uid).listRemoteKeys()) {
       await mediaStore?.delete(remoteKey);
     }

@@ -7,6 +7,7 @@ import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
 import type { ProjectContent } from '@/domain/project/entities';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
+import { Divider } from '@/ui/list-group';
 import { Screen } from '@/ui/screen';
 import { TabStrip } from '@/ui/tab-strip';
 import { useTheme } from '@/ui/theme';
@@ -63,6 +64,7 @@ function ProjectDetail({ content }: { content: ProjectContent }): ReactElement {
         ListHeaderComponent={
           <View style={{ backgroundColor: colors.surface }}>
             <ProjectOverview content={content} />
+            <Divider />
             <TabStrip tabs={tabs} value={tab} onChange={setTab} />
           </View>
         }

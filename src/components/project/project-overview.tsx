@@ -83,6 +83,6 @@ export function ProjectOverview({ content }: { content: ProjectContent }): React
 }
 
 const styles = StyleSheet.create({
-  overview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+  overview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
   shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
 });

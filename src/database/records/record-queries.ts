@@ -5,7 +5,6 @@ import { isPending, type PendingEntry, type RecordEntry } from '@/domain/sync/re
 import {
   compareByCreation,
   isActive,
-  ITEM_TYPES,
   type GeometryRecord,
   type RecordOf,
   type RecordType,
@@ -71,12 +70,10 @@ export async function listShapesInBoundingBox<Type extends GeometryRecord['type'
 ): Promise<RecordOf<Type>[]> {
   const isCandidate = (box: BoundingBox | null): boolean =>
     box !== null && doBoundingBoxesIntersect(box, boundingBox);
-  const projectIds = (await listActiveProjects(store)).map(({ id }) => id);
-  const statistics = await store.loadStatistics(projectIds);
   const entries = await Promise.all(
-    projectIds
-      .filter((_, index) => isCandidate(statistics[index].boundingBox))
-      .map((projectId) => store.listEntries(type, projectId)),
+    (await store.listDigests())
+      .filter(({ summary }) => summary && isCandidate(summary.boundingBox))
+      .map(({ projectId }) => store.listEntries(type, projectId)),
   );
   return entries
     .flat()
@@ -85,17 +82,12 @@ export async function listShapesInBoundingBox<Type extends GeometryRecord['type'
     .sort(compareByCreation);
 }
 
-/** Reads the items of only those projects that have pending ones, including erased projects. */
+/** Reads the records of only those projects that have pending ones. */
 export async function listPendingEntries(store: RecordStore): Promise<PendingEntry[]> {
-  const idsByType = await Promise.all(
-    ITEM_TYPES.map((type) => store.getTable(type).listProjectIds()),
+  const entries = await Promise.all(
+    (await store.listDigests())
+      .filter(({ hasPendingRecords }) => hasPendingRecords)
+      .map(({ projectId }) => store.listAllEntries(projectId)),
   );
-  const projectIds = [...new Set(idsByType.flat())];
-  const statistics = await store.loadStatistics(projectIds);
-  const items = await Promise.all(
-    projectIds
-      .filter((_, index) => statistics[index].pendingCount > 0)
-      .map((projectId) => store.listItemEntries(projectId)),
-  );
-  return [...(await store.listEntries('project')), ...items.flat()].filter(isPending);
+  return entries.flat().filter(isPending);
 }

@@ -1,13 +1,13 @@
 import pLimit from 'p-limit';
 import { getAccountKeyPrefix } from '@/application/core/account-namespace';
 import type { RecordChange } from '@/application/project/project-services';
-import { computeItemStatistics, type ItemStatistics } from '@/domain/project/project-summary';
+import { computeProjectDigest, type ProjectDigest } from '@/domain/project/project-summary';
 import type { RecordEntry } from '@/domain/sync/record-entry';
-import { isActive, ITEM_TYPES, RECORD_TYPES, type RecordType } from '@/domain/sync/records';
-import { insertBatch, rollBackInterruptedBatches } from './batch-journal';
+import { isActive, RECORD_TYPES, type RecordType } from '@/domain/sync/records';
+import { insertBatch, rollBackBatch } from './batch-journal';
+import { ProjectIndex } from './project-index';
 import { RecordFiles } from './record-files';
 import { RecordTable } from './record-table';
-import { StatisticsCache } from './statistics-cache';
 import type { StorageContext } from './storage-context';
 
 export interface RecordStoreListener {
@@ -25,10 +25,11 @@ export class RecordStore {
   readonly keyPrefix: string;
   readonly files: RecordFiles;
   readonly corruptIds = new Set<string>();
-  /** Runs one operation at a time. It is not reentrant. */
-  readonly runExclusively = pLimit(1);
+  private readonly runSerially = pLimit(1);
+  private readonly unreportedChanges: RecordChange[] = [];
   private readonly tables = new Map<RecordType, RecordTable>();
-  private readonly statistics: StatisticsCache;
+  private readonly index: ProjectIndex;
+  private readonly journalKey: string;
 
   private constructor(
     readonly context: StorageContext,
@@ -39,11 +40,14 @@ export class RecordStore {
     this.files = new RecordFiles(context.documentFiles, uid, (id, error) =>
       this.reportCorruption(id, error),
     );
-    this.statistics = new StatisticsCache(
-      context.keyValueStore,
-      `${this.keyPrefix}statistics/`,
-      async (projectId) => computeItemStatistics(await this.listItemEntries(projectId)),
-    );
+    this.journalKey = `${this.keyPrefix}journal`;
+    this.index = new ProjectIndex(context.keyValueStore, `${this.keyPrefix}project-index`, {
+      listProjectIds: async () =>
+        (
+          await Promise.all(RECORD_TYPES.map((type) => this.getTable(type).listProjectIds()))
+        ).flat(),
+      computeDigest: async (id) => computeProjectDigest(id, await this.listAllEntries(id)),
+    });
   }
 
   static async open(
@@ -52,8 +56,21 @@ export class RecordStore {
     listener: RecordStoreListener,
   ): Promise<RecordStore> {
     const store = new RecordStore(context, uid, listener);
-    await rollBackInterruptedBatches(context.keyValueStore, store.getJournalKeyPrefix());
+    await rollBackBatch(context.keyValueStore, store.journalKey);
     return store;
+  }
+
+  /** Runs one operation at a time and then reports its changes together. It is not reentrant. */
+  runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
+    return this.runSerially(async () => {
+      try {
+        return await operation();
+      } finally {
+        if (this.unreportedChanges.length > 0) {
+          this.listener.onChange(this.unreportedChanges.splice(0));
+        }
+      }
+    });
   }
 
   getTable(type: RecordType): RecordTable {
@@ -79,8 +96,11 @@ export class RecordStore {
     return this.getTable(type).listEntries(projectId) as Promise<RecordEntry<Type>[]>;
   }
 
-  async listItemEntries(projectId?: string): Promise<RecordEntry[]> {
-    return (await Promise.all(ITEM_TYPES.map((type) => this.listEntries(type, projectId)))).flat();
+  /** The entries of every type, in the order of `RECORD_TYPES`; of one project, or of all. */
+  async listAllEntries(projectId?: string): Promise<RecordEntry[]> {
+    return (
+      await Promise.all(RECORD_TYPES.map((type) => this.listEntries(type, projectId)))
+    ).flat();
   }
 
   /** Finds the key of a record of any type, without reading its value. */
@@ -100,19 +120,19 @@ export class RecordStore {
   }
 
   /** Must not be called within `runExclusively`. */
-  loadStatistics(projectIds: string[]): Promise<ItemStatistics[]> {
-    return this.runExclusively(() => this.statistics.load(projectIds));
+  listDigests(): Promise<ProjectDigest[]> {
+    return this.runExclusively(() => this.index.listDigests());
   }
 
   /** Must not be called within `runExclusively`. */
-  saveStatistics(): Promise<void> {
-    return this.runExclusively(() => this.statistics.save());
+  saveDigests(): Promise<void> {
+    return this.runExclusively(() => this.index.saveDigests());
   }
 
   async putEntry(entry: RecordEntry, origin: RecordChange['origin']): Promise<void> {
     const key = await this.prepareWrite(entry.record);
     await this.context.keyValueStore.setItem(key, JSON.stringify(entry));
-    this.publishEntries([entry], origin);
+    this.publishEntry(entry, origin);
   }
 
   /** Stores all of the new `entries` or none. */
@@ -121,40 +141,35 @@ export class RecordStore {
     for (const entry of entries) {
       valuesByKey.set(await this.prepareWrite(entry.record), JSON.stringify(entry));
     }
-    const journalKey = this.getJournalKeyPrefix() + this.context.createUuid();
-    await insertBatch(this.context.keyValueStore, journalKey, valuesByKey);
-    this.publishEntries(entries, 'local');
+    await insertBatch(this.context.keyValueStore, this.journalKey, valuesByKey);
+    entries.forEach((entry) => this.publishEntry(entry, 'local'));
   }
 
   async removeEntry({ type, id, projectId }: RecordLocation): Promise<void> {
     await this.prepareWrite({ type, id, projectId });
     await this.getTable(type).removeEntry(id);
     this.corruptIds.delete(id);
-    this.listener.onChange([{ type, id, projectId, isDeleted: true, origin: 'sync' }]);
-  }
-
-  private getJournalKeyPrefix(): string {
-    return `${this.keyPrefix}journals/`;
+    this.unreportedChanges.push({ type, id, projectId, isDeleted: true, origin: 'sync' });
   }
 
   /** Resolves to the record's key. The keys are listed first, so no query sees a partial batch. */
   private async prepareWrite(location: RecordLocation): Promise<string> {
     const table = this.getTable(location.type);
     await table.loadKeys();
-    await this.statistics.invalidate(location.projectId);
+    await this.index.invalidateProject(location.projectId);
     return table.getKey(location);
   }
 
-  private publishEntries(entries: RecordEntry[], origin: RecordChange['origin']): void {
-    for (const entry of entries) {
-      this.getTable(entry.record.type).setEntry(entry);
-    }
-    this.listener.onChange(
-      entries.map(({ record }) => {
-        const { type, id, projectId } = record;
-        return { type, id, projectId, isDeleted: !isActive(record), origin };
-      }),
-    );
+  private publishEntry(entry: RecordEntry, origin: RecordChange['origin']): void {
+    const { type, id, projectId } = entry.record;
+    this.getTable(type).setEntry(entry);
+    this.unreportedChanges.push({
+      type,
+      id,
+      projectId,
+      isDeleted: !isActive(entry.record),
+      origin,
+    });
   }
 
   private reportCorruption(id: string, error: unknown): void {

@@ -11,7 +11,9 @@ export async function listMovedEntries(
 ): Promise<RecordEntry[]> {
   const { type, id, projectId } = entry.record;
   if (type === 'project') {
-    return (await store.listItemEntries(id)).filter(({ record }) => isActive(record));
+    return (await store.listAllEntries(id)).filter(
+      ({ record }) => record.id !== id && isActive(record),
+    );
   }
   const cornerRecords = (await store.listEntries('corner-record', projectId)).filter(
     ({ record }) => isActive(record) && record.itemId === id,

@@ -5,7 +5,6 @@ import { createEntry, createIdentity, editEntry, runWrite } from '../records/rec
 import { canAddProject, checkProjectLimit, type GetProjectLimit } from '../records/record-limits';
 import {
   findVisibleEntry,
-  listActiveProjects,
   listVisibleRecords,
   requireVisibleEntry,
 } from '../records/record-queries';
@@ -19,14 +18,8 @@ export function createProjectRepository(
   return {
     async listProjects() {
       const store = await getStore();
-      const projects = await listActiveProjects(store);
-      const statistics = await store.loadStatistics(projects.map(({ id }) => id));
-      return projects
-        .map((project, index) => ({
-          ...convertToProject(project),
-          ...statistics[index],
-          lastEditedAt: Math.max(project.updatedAt, statistics[index].lastEditedAt),
-        }))
+      return (await store.listDigests())
+        .flatMap(({ summary }) => summary ?? [])
         .sort((first, second) => second.lastEditedAt - first.lastEditedAt);
     },
 
@@ -41,8 +34,8 @@ export function createProjectRepository(
       if (!project) {
         return null;
       }
-      const items = (await store.listItemEntries(projectId)).map(({ record }) => record);
-      return assembleProjectContent(project.record, items, store.files);
+      const records = (await store.listAllEntries(projectId)).map(({ record }) => record);
+      return assembleProjectContent(project.record, records, store.files);
     },
 
     async listItemBoundingBoxes(projectId) {

@@ -84,7 +84,7 @@ export function createRecordRepository(
       const now = store.context.clock.now();
       const projects = await listActiveProjects(store);
       const projectNames = new Map(projects.map(({ id, name }) => [id, name]));
-      const entries = [...(await store.listEntries('project')), ...(await store.listItemEntries())];
+      const entries = await store.listAllEntries();
       return entries
         .map(({ record }) => ({
           record,

@@ -3,24 +3,29 @@ import { mergeBoundingBoxes } from '../geometry/bounding-box';
 import { boundingBoxSchema } from '../geometry/geometry-types';
 import { getParcelKey, type ParcelSummary } from '../parcel/parcel';
 import { isPending, type RecordEntry } from '../sync/record-entry';
-import { hasGeometry, isActive } from '../sync/records';
-import type { Project } from './entities';
+import { hasGeometry, isActive, type SyncRecord } from '../sync/records';
 
-/** Figures derived from the items of one project. */
-export const itemStatisticsSchema = z.object({
+const projectSummarySchema = z.object({
+  id: z.string(),
+  name: z.string(),
   parcelCount: z.number(),
   /** The total area of the parcels. */
   areaM2: z.number(),
   /** Encloses the parcels and drawings; null when there are none. */
   boundingBox: boundingBoxSchema.nullable(),
-  /** Epoch milliseconds. */
+  /** The last change to the project or an item, in epoch milliseconds. */
   lastEditedAt: z.number(),
-  /** The number of items that the server has not accepted yet, including the refused ones. */
-  pendingCount: z.number(),
 });
-export type ItemStatistics = z.infer<typeof itemStatisticsSchema>;
+export type ProjectSummary = z.infer<typeof projectSummarySchema>;
 
-export type ProjectSummary = Project & ItemStatistics;
+/** What the project list, the map and sync need to know of a project without reading its records. */
+export const projectDigestSchema = z.object({
+  projectId: z.string(),
+  /** Null for a project that is deleted or erased. */
+  summary: projectSummarySchema.nullable(),
+  hasPendingRecords: z.boolean(),
+});
+export type ProjectDigest = z.infer<typeof projectDigestSchema>;
 
 /** A parcel that two devices added to the same project counts once. */
 export function computeTotalAreaM2(parcels: ParcelSummary[]): number {
@@ -28,16 +33,30 @@ export function computeTotalAreaM2(parcels: ParcelSummary[]): number {
   return [...areaByKey.values()].reduce((sum, areaM2) => sum + areaM2, 0);
 }
 
-export function computeItemStatistics(itemEntries: RecordEntry[]): ItemStatistics {
-  const items = itemEntries.map(({ record }) => record);
-  const shapes = items.filter(isActive).filter(hasGeometry);
+function summarizeProject(records: SyncRecord[]): ProjectSummary | null {
+  const activeRecords = records.filter(isActive);
+  const project = activeRecords.find((record) => record.type === 'project');
+  if (!project) {
+    return null;
+  }
+  const shapes = activeRecords.filter(hasGeometry);
   const parcels = shapes.filter((shape) => shape.type === 'parcel');
   return {
+    id: project.id,
+    name: project.name,
     parcelCount: parcels.length,
     areaM2: computeTotalAreaM2(parcels.map(({ summary }) => summary)),
     boundingBox:
       shapes.length > 0 ? mergeBoundingBoxes(shapes.map(({ boundingBox }) => boundingBox)) : null,
-    lastEditedAt: items.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt), 0),
-    pendingCount: itemEntries.filter(isPending).length,
+    lastEditedAt: records.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt), 0),
+  };
+}
+
+/** `entries` are those of the project itself and of all its items. */
+export function computeProjectDigest(projectId: string, entries: RecordEntry[]): ProjectDigest {
+  return {
+    projectId,
+    summary: summarizeProject(entries.map(({ record }) => record)),
+    hasPendingRecords: entries.some(isPending),
   };
 }

@@ -16,10 +16,10 @@ export interface GeometryLoader {
 /** Omits deleted items, and the corner records of deleted parcels and drawings. */
 export async function assembleProjectContent(
   project: RecordOf<'project'>,
-  itemRecords: SyncRecord[],
+  projectRecords: SyncRecord[],
   geometryLoader: GeometryLoader,
 ): Promise<ProjectContent> {
-  const items = itemRecords.filter(isActive).sort(compareByCreation);
+  const items = projectRecords.filter(isActive).sort(compareByCreation);
   const [parcels, drawings] = await Promise.all([
     geometryLoader.loadParcels(items.filter((item) => item.type === 'parcel')),
     geometryLoader.loadDrawings(items.filter((item) => item.type === 'drawing')),

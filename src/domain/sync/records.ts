@@ -44,8 +44,15 @@ export type RecordType = SyncRecord['type'];
 export type RecordOf<Type extends RecordType> = SyncRecord & { type: Type };
 export type GeometryRecord = RecordOf<'parcel' | 'drawing'>;
 
-export const ITEM_TYPES = ['parcel', 'drawing', 'note', 'attachment', 'corner-record'] as const;
-export const RECORD_TYPES = ['project', ...ITEM_TYPES] as const;
+/** A record refers only to records of the types before its own. */
+export const RECORD_TYPES: readonly RecordType[] = [
+  'project',
+  'parcel',
+  'drawing',
+  'note',
+  'attachment',
+  'corner-record',
+];
 
 export function hasGeometry(record: SyncRecord): record is GeometryRecord {
   return record.type === 'parcel' || record.type === 'drawing';

@@ -1,4 +1,3 @@
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import {
   getPendingResultAsync,
   launchCameraAsync,
@@ -8,6 +7,7 @@ import {
 } from 'expo-image-picker';
 import type { PhotoPicker } from '@/application/project/photo-picker';
 import { AppError } from '@/domain/errors/app-error';
+import { saveReducedJpeg } from '../photo/save-reduced-jpeg';
 
 /** Enough to read an inscription or a page, at about 1 MB a photo. */
 const MAX_SIDE_PIXELS = 2560;
@@ -15,20 +15,10 @@ const JPEG_QUALITY = 0.8;
 
 /** Decoding applies the EXIF orientation, and the new file has no EXIF data, so no position. */
 export async function reencodePhoto(uri: string): Promise<string> {
-  const context = ImageManipulator.manipulate(uri);
   try {
-    let image = await context.renderAsync();
-    const scale = MAX_SIDE_PIXELS / Math.max(image.width, image.height);
-    if (scale < 1) {
-      image = await context.resize({ width: Math.round(image.width * scale) }).renderAsync();
-    }
-    const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
-    image.release();
-    return result.uri;
+    return (await saveReducedJpeg(uri, MAX_SIDE_PIXELS, { compress: JPEG_QUALITY })).uri;
   } catch (cause) {
     throw new AppError('photo-unreadable', 'the picked image could not be re-encoded', { cause });
-  } finally {
-    context.release();
   }
 }
 

@@ -78,9 +78,9 @@ describe('a process that ends at any write', () => {
       operation: ({ device, content }) =>
         device.projects.importProject(content, () => createPickedPhoto(device.cacheFiles)),
       readValue: async ({ device }) =>
-        (await device.projects.listProjects()).map(({ pendingCount }) => pendingCount),
-      oldValue: [4],
-      newValue: [4, 4],
+        (await device.keyValueStore.listKeys('accounts/user-1/records/')).length,
+      oldValue: 5,
+      newValue: 10,
     }));
 
   it('never lists a photo without its file', () =>

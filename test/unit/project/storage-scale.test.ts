@@ -29,9 +29,7 @@ async function measureNoteSaveBytes(projectCount) {
 
 async function moveToBackground(device) {
   device.appState.setState({ isForeground: false });
-  await vi.waitFor(async () =>
-    expect(await device.keyValueStore.listKeys('accounts/user-1/statistics/')).not.toEqual([]),
-  );
+  await vi.waitUntil(() => device.keyValueStore.getItem('accounts/user-1/project-index'));
 }
 
 describe('storage at scale', () => {

@@ -91,7 +91,7 @@ describe('sync scheduling', () => {
 });
 
 describe('start-up', () => {
-  it('lists synced projects and syncs without reading an item record', async () => {
+  it('lists synced projects and syncs without reading a record', async () => {
     const { device } = await startOnlineDevice();
     await createTestProject(device, { parcels: [await createTestParcel()], notes: ['Gate'] });
     await device.sync.syncNow();
@@ -103,9 +103,7 @@ describe('start-up', () => {
     await vi.runAllTimersAsync();
 
     expect(await device.projects.listProjects()).toMatchObject([{ parcelCount: 1 }]);
-    expect(readValues.mock.calls.flat(2).filter((key) => /\/(parcel|note)\//.test(key))).toEqual(
-      [],
-    );
+    expect(readValues).not.toHaveBeenCalled();
   });
 
   it('deletes replaced geometry and files without a record, and keeps the rest', async () => {
