@@ -32,3 +32,19 @@ export async function syncTestProject(client, options) {
   await device.sync.syncProject(content.project.id);
   return { ...content, device };
 }
+
+/** Runs a pass whose first request reaches the server and whose response is lost. */
+export async function syncAndDropResponse({ connection, sync }) {
+  const { intercept } = connection;
+  const droppedError = new AppError('request-timeout', 'the test dropped the response');
+  connection.intercept = async (send) => {
+    await send();
+    throw droppedError;
+  };
+  await sync.syncNow().catch((error) => {
+    if (error !== droppedError) {
+      throw error;
+    }
+  });
+  connection.intercept = intercept;
+}
