@@ -6,7 +6,9 @@ import { isPointInOutline } from './point-in-outline';
 import { mapRings, toLatLon } from './positions';
 
 /** The precision of a label position, as a fraction of the polygon's mean width. */
-const LABEL_PRECISION_FRACTION = 0.01;
+const LABEL_PRECISION_FRACTION = 0.05;
+/** polylabel's work grows with length over precision, so a sliver is treated as this wide. */
+const MAX_ASPECT_RATIO = 200;
 
 /**
  * The centre of mass of a geometry in degrees, allowing for holes and parts, which Turf's
@@ -43,7 +45,8 @@ export function findLabelPosition({ coordinates }: MultiPolygon): Position {
     return rings[0][0];
   }
   const [west, south, east, north] = computeBoundingBox(rings[0]);
-  const meanWidth = maxArea / Math.hypot(east - west, north - south);
+  const diagonal = Math.hypot(east - west, north - south);
+  const meanWidth = Math.max(maxArea / diagonal, diagonal / MAX_ASPECT_RATIO);
   const [x, y] = polylabel(rings, meanWidth * LABEL_PRECISION_FRACTION);
   return [x, y];
 }
