@@ -34,39 +34,25 @@ export function isGeographicCrs(epsgCode: number): boolean {
   return GEOGRAPHIC_EPSG_CODES.includes(epsgCode);
 }
 
-function normalizeRing(ring: Ring): Ring {
-  const vertices = listDistinctVertices(ring);
-  if (vertices.length < 3) {
-    throw new AppError(
-      'outline-invalid',
-      `ring must have at least 3 vertices, got vertexCount=${vertices.length}`,
-    );
-  }
-  return closeRing(vertices);
+function roundPosition(position: Position, stepsPerUnit: number): Position {
+  return [
+    Math.round(position[0] * stepsPerUnit) / stepsPerUnit,
+    Math.round(position[1] * stepsPerUnit) / stepsPerUnit,
+  ];
 }
 
-function validateDegrees(ring: Ring): Ring {
-  const invalidVertex = ring.find((vertex) => !isInBoundingBox(vertex, WORLD_BOUNDING_BOX));
-  if (invalidVertex) {
-    throw new AppError('outline-invalid', `vertex=[${invalidVertex.join(', ')}] is not in degrees`);
+function normalizeDegrees(position: Position): Position {
+  if (!isInBoundingBox(position, WORLD_BOUNDING_BOX)) {
+    throw new AppError('outline-invalid', `position=[${position.join(', ')}] is not in degrees`);
   }
-  return ring;
+  return roundPosition(position, STEPS_PER_DEGREE);
 }
 
-function convertGeometry(
-  geometry: MultiPolygon,
-  convertPosition: (position: Position) => Position,
-  stepsPerUnit: number,
-): MultiPolygon {
-  return mapRings(geometry, (ring) =>
-    ring.map((vertex) => {
-      const position = convertPosition(vertex);
-      return [
-        Math.round(position[0] * stepsPerUnit) / stepsPerUnit,
-        Math.round(position[1] * stepsPerUnit) / stepsPerUnit,
-      ];
-    }),
-  );
+function normalizeMetres(position: Position): Position {
+  if (!Number.isFinite(position[0] + position[1])) {
+    throw new AppError('outline-invalid', `position=[${position.join(', ')}] is not finite`);
+  }
+  return roundPosition(position, STEPS_PER_METRE);
 }
 
 function normalizeGeometry({ geometry, sourceEpsgCode }: SourceOutline): MultiPolygon {
@@ -74,24 +60,39 @@ function normalizeGeometry({ geometry, sourceEpsgCode }: SourceOutline): MultiPo
   if (parts.length === 0 || parts.some((rings) => rings.length === 0)) {
     throw new AppError('outline-invalid', 'geometry must have an exterior ring in every part');
   }
-  const stepsPerUnit = isGeographicCrs(sourceEpsgCode) ? STEPS_PER_DEGREE : STEPS_PER_METRE;
-  const roundedGeometry = convertGeometry(geometry, (position) => position, stepsPerUnit);
-  return mapRings(roundedGeometry, normalizeRing);
+  const normalizePosition = isGeographicCrs(sourceEpsgCode) ? normalizeDegrees : normalizeMetres;
+  return mapRings(geometry, (ring) => {
+    const vertices = listDistinctVertices(ring.map(normalizePosition));
+    if (vertices.length < 3) {
+      throw new AppError(
+        'outline-invalid',
+        `ring must have at least 3 vertices, got vertexCount=${vertices.length}`,
+      );
+    }
+    return closeRing(vertices);
+  });
+}
+
+function convertVertices(
+  geometry: MultiPolygon,
+  convertVertex: (vertex: Position) => Position,
+): MultiPolygon {
+  return mapRings(geometry, (ring) => closeRing(ring.slice(0, -1).map(convertVertex)));
 }
 
 async function convertToDegrees(
   { countryCode, geometry, sourceEpsgCode }: SourceOutline,
   readGridFile: ReadGridFile,
 ): Promise<MultiPolygon> {
-  if (isGeographicCrs(sourceEpsgCode)) {
-    return geometry;
-  }
   const definition = CONTINENTAL_DEFINITIONS[sourceEpsgCode];
   if (definition) {
-    return convertGeometry(geometry, proj4(definition).inverse, STEPS_PER_DEGREE);
+    const projection = proj4(definition);
+    return convertVertices(geometry, (vertex) => normalizeDegrees(projection.inverse(vertex)));
   }
   const converter = await loadGridConverter(countryCode, sourceEpsgCode, readGridFile);
-  return convertGeometry(geometry, converter.unprojectPosition, STEPS_PER_DEGREE);
+  return convertVertices(geometry, (vertex) =>
+    normalizeDegrees(converter.unprojectPosition(vertex)),
+  );
 }
 
 /**
@@ -105,10 +106,9 @@ export async function createOutline(
 ): Promise<Outline> {
   const { countryCode, sourceEpsgCode } = source;
   const sourceGeometry = normalizeGeometry(source);
-  const geometry = mapRings(
-    await convertToDegrees({ countryCode, sourceEpsgCode, geometry: sourceGeometry }, readGridFile),
-    validateDegrees,
-  );
+  const geometry = isGeographicCrs(sourceEpsgCode)
+    ? sourceGeometry
+    : await convertToDegrees({ ...source, geometry: sourceGeometry }, readGridFile);
 
   const sourceGrid = findGrid(countryCode, sourceEpsgCode);
   const localGrid = selectGrid(countryCode, toLatLon(geometry.coordinates[0][0][0]));
@@ -120,7 +120,9 @@ export async function createOutline(
   }
   const converter = await loadGridConverter(countryCode, localGrid.epsgCode, readGridFile);
   const nationalGeometry = convertWithinGrid(() =>
-    convertGeometry(geometry, converter.projectPosition, STEPS_PER_CONVERTED_METRE),
+    convertVertices(geometry, (vertex) =>
+      roundPosition(converter.projectPosition(vertex), STEPS_PER_CONVERTED_METRE),
+    ),
   );
   return { geometry, nationalGeometry, epsgCode: nationalGeometry && localGrid.epsgCode };
 }

@@ -21,27 +21,21 @@ export interface GridConverter extends PlaneConverter {
 
 const converterCache = new Map<Grid, Promise<GridConverter>>();
 
-function createOutsideGridError(position: Position, grid: Grid, cause?: unknown): AppError {
+function createOutsideGridError(position: Position, grid: Grid): AppError {
   const message = `position=[${position.join(', ')}] is outside epsgCode=${grid.epsgCode}`;
-  return new AppError('outside-grid', message, { cause });
+  return new AppError('outside-grid', message);
 }
 
-/** proj4 returns NaN outside a datum grid, and throws on its edge and for non-finite input. */
+/** proj4 returns NaN outside a datum grid, but throws on its edge and for non-finite input. */
 function transformPosition(
-  position: Position,
   transform: (position: Position) => Position,
-  grid: Grid,
+  position: Position,
 ): Position {
-  let result: Position;
   try {
-    result = transform(position);
-  } catch (error) {
-    throw createOutsideGridError(position, grid, error);
+    return transform(position);
+  } catch {
+    return [NaN, NaN];
   }
-  if (!Number.isFinite(result[0] + result[1])) {
-    throw createOutsideGridError(position, grid);
-  }
-  return result;
 }
 
 async function createGridConverter(grid: Grid, readGridFile: ReadGridFile): Promise<GridConverter> {
@@ -52,7 +46,7 @@ async function createGridConverter(grid: Grid, readGridFile: ReadGridFile): Prom
   const { forward, inverse } = proj4(grid.definition);
 
   function projectPosition(position: Position): Position {
-    const gridPosition = transformPosition(position, forward, grid);
+    const gridPosition = transformPosition(forward, position);
     if (!isInBoundingBox(gridPosition, grid.bounds)) {
       throw createOutsideGridError(position, grid);
     }
@@ -60,10 +54,12 @@ async function createGridConverter(grid: Grid, readGridFile: ReadGridFile): Prom
   }
 
   function unprojectPosition(gridPosition: Position): Position {
-    if (!isInBoundingBox(gridPosition, grid.bounds)) {
+    const position =
+      isInBoundingBox(gridPosition, grid.bounds) && transformPosition(inverse, gridPosition);
+    if (!position || !Number.isFinite(position[0] + position[1])) {
       throw createOutsideGridError(gridPosition, grid);
     }
-    return transformPosition(gridPosition, inverse, grid);
+    return position;
   }
 
   return {

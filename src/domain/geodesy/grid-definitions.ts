@@ -169,8 +169,9 @@ export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
     {
       epsgCode: 27700,
       name: 'British National Grid',
+      // `+approx` is the faster classical series, which is within about 1 mm on British land.
       definition:
-        '+proj=tmerc +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy +nadgrids=gb',
+        '+proj=tmerc +approx +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy +nadgrids=gb',
       datumGrid: { key: 'gb', fileName: 'gb_ostn15_stride4.gsb' },
       bounds: [0, 0, 700000, 1250000],
     },

@@ -4,6 +4,7 @@ import { closeRing } from './positions';
 
 const MIN_TURN_DEG = 20;
 const MIN_TOLERANCE_M = 0.1;
+const MAX_TOLERANCE_M = 2;
 /** Detail smaller than this fraction of a path's extent makes no major corner. */
 const TOLERANCE_FRACTION = 0.005;
 
@@ -45,14 +46,17 @@ function simplifyPath(path: readonly Position[]): number[] {
     findFarthestVertex(path, 0, lastIndex).distanceM,
     computePlanarDistance(path[0], path[lastIndex]),
   );
-  const toleranceM = Math.max(MIN_TOLERANCE_M, extentM * TOLERANCE_FRACTION);
+  const toleranceM = Math.min(
+    Math.max(extentM * TOLERANCE_FRACTION, MIN_TOLERANCE_M),
+    MAX_TOLERANCE_M,
+  );
   const retainedIndexes = [0];
   const pendingIndexes = [lastIndex];
   while (pendingIndexes.length > 0) {
     const startIndex = retainedIndexes[retainedIndexes.length - 1];
     const endIndex = pendingIndexes[pendingIndexes.length - 1];
-    const farthest = findFarthestVertex(path, startIndex, endIndex);
-    if (farthest.distanceM > toleranceM) {
+    const farthest = endIndex > startIndex + 1 && findFarthestVertex(path, startIndex, endIndex);
+    if (farthest && farthest.distanceM > toleranceM) {
       pendingIndexes.push(farthest.index);
     } else {
       retainedIndexes.push(endIndex);
