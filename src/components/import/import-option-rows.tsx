@@ -2,8 +2,7 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Grid } from '@/domain/geodesy/grids';
-import { listSelectableGrids } from '@/domain/import/create-import-drafts';
+import { getGrid, type Grid } from '@/domain/geodesy/grids';
 import type { ImportedShape } from '@/domain/import/imported-shape';
 import { SelectRow } from '@/ui/select-row';
 
@@ -15,23 +14,22 @@ interface OptionRowProps<Value> {
 const POINT_LIST_TYPES = ['points', 'line', 'polygon'] as const;
 
 export function ZoneRow({
-  shapes,
+  grids,
   value,
   onChange,
-}: OptionRowProps<Grid> & { shapes: ImportedShape[] }): ReactElement {
+}: OptionRowProps<Grid> & { grids: readonly Grid[] }): ReactElement {
   const { t } = useTranslation();
-  const grids = listSelectableGrids(shapes);
   return (
     <SelectRow
       glyph={Grid3x3}
       title={t('coordinateJump.zone')}
-      options={grids.map(({ name, countryCode, epsgCode }, index) => ({
-        value: index,
+      options={grids.map(({ name, epsgCode }) => ({
+        value: epsgCode,
         label: name,
-        description: t('import.zoneDetail', { country: t(`countries.${countryCode}`), epsgCode }),
+        description: `EPSG:${epsgCode}`,
       }))}
-      value={grids.indexOf(value)}
-      onChange={(index) => onChange(grids[index])}
+      value={value.epsgCode}
+      onChange={(epsgCode) => onChange(getGrid(value.countryCode, epsgCode))}
     />
   );
 }

@@ -8,6 +8,7 @@ import { useImportPreview, type ImportChoices } from '@/application/import/use-i
 import { useMapOrigin } from '@/application/map/use-map-origin';
 import type { CountryCode } from '@/domain/country/country-code';
 import { hasErrorCode } from '@/domain/errors/app-error';
+import { listSelectableGrids } from '@/domain/import/create-import-drafts';
 import type { Project } from '@/domain/project/entities';
 import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
@@ -42,6 +43,7 @@ export function ImportReview({ project, file, onPickFile }: ImportReviewProps): 
   const { data: preview, error, isPending, isPlaceholderData } = useImportPreview(file, choices);
   const drafts = preview?.drafts ?? [];
   const shapes = preview?.reading?.shapes ?? [];
+  const zones = listSelectableGrids(shapes);
   const saving = useMutation({
     mutationFn: () => drawings.addDrawings(project.id, drafts),
     onSuccess: ({ length: count }) => showToast('success', t('import.saved', { count })),
@@ -94,9 +96,9 @@ export function ImportReview({ project, file, onPickFile }: ImportReviewProps): 
               onChange={(countryCode) => setChoices(createDefaultChoices(countryCode))}
             />
           )}
-          {preview?.grid && shapes.some(({ grids }) => grids.length > 1) && (
+          {preview?.grid && zones.length > 0 && (
             <ZoneRow
-              shapes={shapes}
+              grids={zones}
               value={preview.grid}
               onChange={(grid) => setChoices({ ...choices, grid })}
             />

@@ -1,6 +1,12 @@
+import { findCountryAtPoint } from '../country/find-country';
 import { createDrawingDraft } from '../drawing/create-drawing-draft';
 import { abbreviateText } from '../format/abbreviate-text';
-import { loadGridConverter, type ReadGridFile } from '../geodesy/grid-converter';
+import {
+  convertWithinGrid,
+  loadGridConverter,
+  type GridConverter,
+  type ReadGridFile,
+} from '../geodesy/grid-converter';
 import type { Grid } from '../geodesy/grids';
 import { LIMITS } from '../limits';
 import type { Drawing, DrawingPoint, ItemDraft } from '../project/entities';
@@ -15,9 +21,11 @@ export interface ImportOptions {
   pointListType: ImportedShape['geometryType'];
 }
 
-/** The options of the zone picker: empty when the coordinates leave no choice. */
+/** The options of the zone picker: empty when the file leaves no choice. */
 export function listSelectableGrids(shapes: readonly ImportedShape[]): Grid[] {
-  return [...new Set(shapes.flatMap(({ grids }) => (grids.length > 1 ? grids : [])))];
+  const hasSeveralZones = ({ grids }: ImportedShape): boolean =>
+    grids.some((grid) => grid.epsgCode !== grids[0].epsgCode);
+  return [...new Set(shapes.filter(hasSeveralZones).flatMap(({ grids }) => grids))];
 }
 
 /** Undefined for a shape in degrees. */
@@ -28,14 +36,32 @@ export function findShapeGrid(
   return grids.find((grid) => grid === preferredGrid) ?? grids[0];
 }
 
+/** An EPSG code in a file can belong to several countries, so the shape's position decides. */
+async function loadShapeConverter(
+  { grids, points: [firstPoint] }: ImportedShape,
+  epsgCode: number,
+  readGridFile: ReadGridFile,
+): Promise<GridConverter> {
+  const converters = await Promise.all(
+    grids
+      .filter((grid) => grid.epsgCode === epsgCode)
+      .map(({ countryCode }) => loadGridConverter(countryCode, epsgCode, readGridFile)),
+  );
+  const isInOwnCountry = ({ grid, convertToWgs84 }: GridConverter): boolean => {
+    const point =
+      'easting' in firstPoint ? convertWithinGrid(() => convertToWgs84(firstPoint)) : null;
+    return point !== null && findCountryAtPoint(point) === grid.countryCode;
+  };
+  return converters.find(isInOwnCountry) ?? converters[0];
+}
+
 async function createImportDraft(
   shape: ImportedShape,
   { defaultName, preferredGrid, pointListType }: ImportOptions,
   readGridFile: ReadGridFile,
 ): Promise<ItemDraft<Drawing>> {
   const grid = findShapeGrid(shape, preferredGrid);
-  const converter =
-    grid && (await loadGridConverter(grid.countryCode, grid.epsgCode, readGridFile));
+  const converter = grid && (await loadShapeConverter(shape, grid.epsgCode, readGridFile));
 
   function convertPoint(point: ImportedPoint): DrawingPoint {
     if ('lat' in point) {
@@ -57,7 +83,7 @@ async function createImportDraft(
       closed: geometryType === 'polygon',
       connected: geometryType !== 'points',
       // Keeping the file's grid shows the user the values that the file has.
-      grid: grid?.isServedNationwide ? undefined : grid,
+      grid: grid?.isServedNationwide ? undefined : converter?.grid,
     },
     readGridFile,
   );

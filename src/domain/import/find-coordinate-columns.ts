@@ -82,6 +82,7 @@ function listUnnamedHypotheses(table: PointTable, sampleRows: TableRow[]): Hypot
       notation: 'grid-reference',
       pairs: table.countryCode === 'GB' ? indexes.map((index) => [index, index]) : [],
     },
+    { notation: 'degrees', pairs: degreePairs },
   ];
 }
 

@@ -30,7 +30,7 @@ function areSwapped(first: CoordinateColumns, second: CoordinateColumns): boolea
 function readPointList(text: string, countryCode: CountryCode): ParsedPointList {
   const table = readPointTable(text, countryCode);
   const candidateColumns = findCoordinateColumns(table);
-  if (table.rows.length === 0 || candidateColumns.length === 0) {
+  if (candidateColumns.length === 0) {
     throw new AppError('import-empty', 'text has no row with a coordinate pair');
   }
   const results = candidateColumns.map((columns) =>

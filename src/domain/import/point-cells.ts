@@ -21,16 +21,29 @@ export type CellReading =
   { kind: 'valid'; point: LatLon | GridPoint; grids: readonly Grid[] } | InvalidCell;
 
 const MAX_NUMERIC_CELL_LENGTH = 60;
+/** Excludes `5.30E+05`, which a spreadsheet has rounded by up to 500 m. */
+const UNROUNDED_EXPONENT = /^-?\d(?:[.,]\d{5,}e\+?|(?:[.,]\d+)?e-)\d{1,3}$/i;
+
+function expandExponent(cell: string): string {
+  return UNROUNDED_EXPONENT.test(cell) ? Number(cell.replace(',', '.')).toFixed(10) : cell;
+}
 
 /** Whether a trimmed cell is a number, an angle or a grid reference. */
-export function isNumericCell(cell: string): boolean {
-  if (cell.length > MAX_NUMERIC_CELL_LENGTH) {
+export function isNumericCell(text: string): boolean {
+  if (text.length > MAX_NUMERIC_CELL_LENGTH) {
     return false;
   }
+  const cell = expandExponent(text);
   // The country decides only what an axis label means, not whether the cell is a number.
   return Boolean(
     parseGridValue(cell, 'GB') || parseAngle(cell).kind === 'angle' || parseGridReference(cell),
   );
+}
+
+/** The numeric cells of a row that has enough of them for a point, and otherwise none. */
+export function listPointCells(cells: readonly string[]): string[] {
+  const numericCells = cells.map((cell) => cell.trim()).filter(isNumericCell);
+  return numericCells.length >= 2 || numericCells.some(parseGridReference) ? numericCells : [];
 }
 
 function readDegreeCells(lonCell: string, latCell: string): CellReading {
@@ -79,8 +92,8 @@ export function readCoordinateCells(
   { notation, eastIndex, northIndex }: CoordinateColumns,
   grids: readonly Grid[],
 ): CellReading {
-  const eastCell = getCellText(cells, eastIndex);
-  const northCell = getCellText(cells, northIndex);
+  const eastCell = expandExponent(getCellText(cells, eastIndex));
+  const northCell = expandExponent(getCellText(cells, northIndex));
   switch (notation) {
     case 'degrees':
       return readDegreeCells(eastCell, northCell);

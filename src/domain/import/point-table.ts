@@ -5,7 +5,7 @@ import { listGrids, listGridsByEpsgCode, type Grid } from '../geodesy/grids';
 import { findColumnRole, type ColumnRole } from './header-roles';
 import { abbreviateValue } from './imported-shape';
 import {
-  isNumericCell,
+  listPointCells,
   readCoordinateCells,
   type CellReading,
   type CoordinateColumns,
@@ -14,7 +14,8 @@ import { readTable, SAMPLE_ROW_COUNT, type TableRow } from './read-table';
 
 export interface PointTable {
   countryCode: CountryCode;
-  /** Empty when no row names the coordinate columns. */
+  /** Null when no row names the coordinate columns. */
+  headerRowNumber: number | null;
   headings: string[];
   /** The role of each heading. */
   roles: (ColumnRole | null)[];
@@ -23,8 +24,8 @@ export interface PointTable {
 }
 
 const MAX_HEADING_COUNT = 500;
-/** "X2000" is a heading, whereas "E 530000" and "N51.50" are values. */
-const MAX_NUMBERED_HEADING_LENGTH = 5;
+/** Such as "X2000", which would otherwise be read as a labelled value. */
+const NUMBERED_HEADING = /^[a-z]+ ?\d{1,4}$/i;
 const AXIS_ROLE_PAIRS: [ColumnRole, ColumnRole][] = [
   ['easting', 'northing'],
   ['x', 'y'],
@@ -33,28 +34,39 @@ const AXIS_ROLE_PAIRS: [ColumnRole, ColumnRole][] = [
 ];
 
 function listRoles({ cells }: TableRow): (ColumnRole | null)[] {
-  return cells
-    .slice(0, MAX_HEADING_COUNT)
-    .map((cell) =>
-      cell.length > MAX_NUMBERED_HEADING_LENGTH && isNumericCell(cell)
-        ? null
-        : findColumnRole(cell),
-    );
+  return cells.slice(0, MAX_HEADING_COUNT).map(findColumnRole);
 }
 
-function isHeader(row: TableRow): boolean {
+function hasCoordinateHeadings(row: TableRow): boolean {
   const roles = listRoles(row);
   return AXIS_ROLE_PAIRS.some((pair) => pair.every((role) => roles.includes(role)));
 }
 
+/** A title can have compass words too, so the header is the last candidate above the first point. */
+function findHeader(rows: TableRow[]): TableRow | undefined {
+  let header: TableRow | undefined;
+  for (const row of rows.slice(0, SAMPLE_ROW_COUNT)) {
+    const isPoint =
+      listPointCells(row.cells.filter((cell) => !NUMBERED_HEADING.test(cell))).length > 0;
+    if (isPoint && header) {
+      break;
+    }
+    if (!isPoint && hasCoordinateHeadings(row)) {
+      header = row;
+    }
+  }
+  return header;
+}
+
 export function readPointTable(text: string, countryCode: CountryCode): PointTable {
   const rows = readTable(text);
-  const header = rows.slice(0, SAMPLE_ROW_COUNT).find(isHeader);
+  const header = findHeader(rows);
   if (!header) {
-    return { countryCode, headings: [], roles: [], rows };
+    return { countryCode, headerRowNumber: null, headings: [], roles: [], rows };
   }
   return {
     countryCode,
+    headerRowNumber: header.rowNumber,
     headings: header.cells,
     roles: listRoles(header),
     rows: rows.filter(({ cells }) => cells.some((cell, index) => cell !== header.cells[index])),

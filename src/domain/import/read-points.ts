@@ -35,6 +35,7 @@ interface PointRow {
 /** The columns of a Merestone CSV export that name the shape of a row. */
 const SHAPE_NAME_HEADINGS = ['parcel id', 'drawing'];
 const COMMENT_MARKER = /^(?:#|\/\/)/;
+const UNIT_OR_RULE = /^[([]?(?:m|metres|meters|deg|degrees|°|-{3,}|={3,})[)\]]?$/i;
 
 function createCellError({ rowNumber }: TableRow, { reason, value }: InvalidCell): AppError {
   const details = { row: rowNumber, value: abbreviateValue(value) };
@@ -46,16 +47,21 @@ function createCellError({ rowNumber }: TableRow, { reason, value }: InvalidCell
   return new AppError(code, message, { details });
 }
 
-/** Data starts at the first row with a number in a coordinate column, even if that row is bad. */
-function listDataRows({ rows }: PointTable, columns: CoordinateColumns): TableRow[] {
-  const hasNumber = ({ cells }: TableRow): boolean =>
-    [columns.eastIndex, columns.northIndex].some((index) =>
-      isNumericCell(getCellText(cells, index)),
-    );
-  const startIndex = Math.max(rows.findIndex(hasNumber), 0);
-  return rows
-    .slice(startIndex)
-    .filter((row) => !COMMENT_MARKER.test(row.cells[0]) || hasNumber(row));
+/** Every row below the titles that is not a comment or a row of units, whether or not it is valid. */
+function listDataRows(table: PointTable, columns: CoordinateColumns): TableRow[] {
+  const { rows, headerRowNumber } = table;
+  const listCoordinateCells = ({ cells }: TableRow): string[] =>
+    [columns.eastIndex, columns.northIndex].map((index) => getCellText(cells, index));
+  const hasNumber = (row: TableRow): boolean => listCoordinateCells(row).some(isNumericCell);
+  const isAnnotation = (row: TableRow): boolean =>
+    COMMENT_MARKER.test(row.cells[0])
+      ? !hasNumber(row)
+      : listCoordinateCells(row).every((cell) => UNIT_OR_RULE.test(cell));
+
+  const startIndex = rows.findIndex((row) =>
+    headerRowNumber === null ? hasNumber(row) : row.rowNumber > headerRowNumber,
+  );
+  return startIndex < 0 ? [] : rows.slice(startIndex).filter((row) => !isAnnotation(row));
 }
 
 function listShapeNameIndexes({ headings }: PointTable): number[] {
@@ -78,7 +84,9 @@ function listNameIndexes(table: PointTable, columns: CoordinateColumns, row: Tab
 }
 
 function findFirstText({ cells }: TableRow, indexes: number[]): string | undefined {
-  return indexes.map((index) => getCellText(cells, index)).find((text) => text !== '');
+  return indexes
+    .map((index) => getCellText(cells, index).replace(/\s+/g, ' '))
+    .find((text) => text !== '');
 }
 
 function assertMetres({ headings }: PointTable, columns: CoordinateColumns): void {
@@ -116,6 +124,9 @@ function createShape(pointRows: PointRow[]): ImportedShape {
 /** Reads every data row with `columns`. Throws an `AppError` that names the first bad row. */
 export function readPoints(table: PointTable, columns: CoordinateColumns): PointList {
   const dataRows = listDataRows(table, columns);
+  if (dataRows.length === 0) {
+    throw new AppError('import-empty', 'table has no data row');
+  }
   assertImportPointLimit(dataRows.length);
   assertMetres(table, columns);
   const nameIndexes = listNameIndexes(table, columns, dataRows[0]);

@@ -1,7 +1,7 @@
 import Papa from 'papaparse';
 import { AppError } from '../errors/app-error';
 import { parseGridReference } from '../geodesy/parse-grid-reference';
-import { isNumericCell } from './point-cells';
+import { listPointCells } from './point-cells';
 
 export interface TableRow {
   /** 1-based, counting empty rows, as a spreadsheet shows it. */
@@ -12,6 +12,8 @@ export interface TableRow {
 /** The number of leading rows from which the delimiter and the columns are determined. */
 export const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 50_000;
+/** Splitting at spaces also finds the numbers in names, so the best score alone is misleading. */
+const MIN_SCORE_FRACTION = 2 / 3;
 
 const SEPARATOR_LINE = /^"?sep=(.)"?[\t;,|]*$/im;
 /** Cells of aligned columns, which can contain single spaces. */
@@ -45,20 +47,18 @@ const ROW_SPLITTERS = [
   ...[ALIGNED_CELL, SPACED_CELL].map(createWhitespaceSplitter),
 ];
 
-/** Counts the digits in the numeric cells of a row that has enough of them for a point. */
-function scoreRow(cells: string[]): number {
-  const numericCells = cells.map((cell) => cell.trim()).filter(isNumericCell);
-  const hasPoint = numericCells.length >= 2 || numericCells.some(parseGridReference);
-  return hasPoint ? numericCells.join('').replace(/\D/g, '').length : 0;
+function countPointDigits(cells: string[]): number {
+  return listPointCells(cells).join('').replace(/\D/g, '').length;
 }
 
 /** Papa Parse detects by cell counts, which title rows and decimal commas mislead. */
 function detectRowSplitter(text: string): RowSplitter {
   const sample = text.slice(0, SAMPLE_LENGTH).split(/\n+/, SAMPLE_ROW_COUNT).join('\n');
   const scores = ROW_SPLITTERS.map((splitRows) =>
-    splitRows(sample).rows.reduce((score, cells) => score + scoreRow(cells), 0),
+    splitRows(sample).rows.reduce((score, cells) => score + countPointDigits(cells), 0),
   );
-  return ROW_SPLITTERS[scores.indexOf(Math.max(...scores))];
+  const minScore = Math.max(...scores) * MIN_SCORE_FRACTION;
+  return ROW_SPLITTERS[scores.findIndex((score) => score >= minScore)];
 }
 
 export function createRowError(rowNumber: number, problem: string): AppError {

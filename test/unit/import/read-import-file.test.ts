@@ -1,0 +1,177 @@
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import { AppError } from '@/domain/errors/app-error';
+import { readImportFile } from '@/domain/import/read-import-file';
+import { LIMITS } from '@/domain/limits';
+
+const TRIANGLE = [
+  [-0.1, 51.5],
+  [-0.099, 51.5],
+  [-0.099, 51.501],
+  [-0.1, 51.5],
+];
+const GPX = `<?xml version="1.0"?><gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">
+  <wpt lat="51.5" lon="-0.1"><name>Gate</name></wpt>
+  <trk><name>Hedge</name><trkseg>
+    <trkpt lat="51.5" lon="-0.1"><ele>12</ele></trkpt><trkpt lat="51.501" lon="-0.1"/>
+  </trkseg></trk></gpx>`;
+
+function createKml(content) {
+  return `<kml xmlns="http://www.opengis.net/kml/2.2"><Document>${content}</Document></kml>`;
+}
+
+function createLineKml(coordinates = '-0.1,51.5,0 -0.1,51.501,0') {
+  return createKml(
+    `<Placemark><name>Hedge</name><LineString><coordinates>${coordinates}</coordinates></LineString></Placemark>`,
+  );
+}
+
+function readFile(content) {
+  if (content instanceof Uint8Array) {
+    return readImportFile(content, 'GB')[0];
+  }
+  return readFile(strToU8(typeof content === 'string' ? content : JSON.stringify(content)));
+}
+
+/** The code of the typed error that `content` raises; undefined when it is read. */
+function findErrorCode(content) {
+  try {
+    readFile(content);
+  } catch (error) {
+    expect(error).toBeInstanceOf(AppError);
+    return error.code;
+  }
+}
+
+const HEDGE = {
+  name: 'Hedge',
+  geometryType: 'line',
+  points: [
+    { lat: 51.5, lon: -0.1 },
+    { lat: 51.501, lon: -0.1 },
+  ],
+};
+
+describe('KML, KMZ and GPX', () => {
+  it('reads KML with a byte-order mark and spaces after commas', () => {
+    expect(readFile(`\ufeff${createLineKml('-0.1, 51.5 -0.1, 51.501')}`).shapes).toMatchObject([
+      HEDGE,
+    ]);
+  });
+
+  it('reads the KML in a KMZ', () => {
+    const kmz = zipSync({
+      'files/icon.png': new Uint8Array(8),
+      'doc.kml': strToU8(createLineKml()),
+    });
+    expect(readFile(kmz).shapes).toMatchObject([HEDGE]);
+  });
+
+  it('reads GPX tracks as lines and waypoints as a named list', () => {
+    expect(readFile(GPX).shapes).toMatchObject([
+      HEDGE,
+      { geometryType: 'points', points: [{ name: 'Gate', lat: 51.5, lon: -0.1 }] },
+    ]);
+  });
+
+  it.each([
+    ['KML', createLineKml('-0.1,51.5 -0.1,5l.501 -0.1,51.502')],
+    ['GPX', GPX.replace('lat="51.501"', 'lat=""')],
+  ])('refuses a malformed %s coordinate instead of dropping it', (_name, text) => {
+    expect(findErrorCode(text)).toBe('import-coordinate-invalid');
+  });
+});
+
+describe('GeoJSON', () => {
+  it('makes one shape of each part of a multipolygon', () => {
+    const geometry = { type: 'MultiPolygon', coordinates: [[TRIANGLE], [TRIANGLE]] };
+    const { shapes } = readFile({ type: 'Feature', properties: { NAME: 'Wood' }, geometry });
+    expect(shapes.map(({ name, points }) => [name, points.length])).toEqual([
+      ['Wood', 3],
+      ['Wood', 3],
+    ]);
+  });
+
+  it('counts features without geometry', () => {
+    const features = [null, { type: 'Point', coordinates: [0, 51] }].map((geometry) => ({
+      geometry,
+    }));
+    expect(readFile({ type: 'FeatureCollection', features }).skippedFeatureCount).toBe(1);
+  });
+
+  it('reads the national grid that a crs member names', () => {
+    const crs = { type: 'name', properties: { name: 'urn:ogc:def:crs:EPSG::27700' } };
+    expect(readFile({ type: 'Point', coordinates: [530_000, 180_000], crs }).shapes).toMatchObject([
+      { points: [{ easting: 530_000, northing: 180_000 }], grids: [{ epsgCode: 27700 }] },
+    ]);
+  });
+
+  it.each([
+    [
+      'metres without a crs',
+      { type: 'Point', coordinates: [530_000, 180_000] },
+      'import-coordinate-invalid',
+    ],
+    [
+      'a ring of two vertices',
+      { type: 'Polygon', coordinates: [TRIANGLE.slice(0, 2)] },
+      'outline-invalid',
+    ],
+    ['no features', { type: 'FeatureCollection', features: [] }, 'import-empty'],
+    ['truncated text', '{"type":"Point","coordinates":[0,', 'file-damaged'],
+  ])('refuses %s', (_name, content, expectedCode) => {
+    expect(findErrorCode(content)).toBe(expectedCode);
+  });
+});
+
+describe('limits', () => {
+  const createPointList = (pointCount) => `E,N\n${'530000,180000\n'.repeat(pointCount)}`;
+
+  it('accepts a file of exactly 5 MB', () => {
+    expect(readFile(createLineKml().padEnd(LIMITS.importFileBytes)).shapes).toHaveLength(1);
+  });
+
+  it('refuses a larger file', () => {
+    expect(findErrorCode(new Uint8Array(10 * LIMITS.importFileBytes))).toBe('import-too-large');
+  });
+
+  it('refuses a KMZ that expands beyond the limit', () => {
+    const kmz = zipSync({ 'doc.kml': new Uint8Array(2 * LIMITS.importFileBytes) });
+    expect(findErrorCode(kmz)).toBe('import-too-large');
+  });
+
+  it('accepts 5,000 points in a list', () => {
+    expect(readFile(createPointList(5000)).shapes[0].points).toHaveLength(5000);
+  });
+
+  it('refuses 5,001 points in a list', () => {
+    expect(findErrorCode(createPointList(5001))).toBe('drawing-too-large');
+  });
+
+  it('refuses 501 shapes', () => {
+    const geometry = { type: 'MultiLineString', coordinates: Array(501).fill(TRIANGLE) };
+    expect(findErrorCode(geometry)).toBe('import-too-many-shapes');
+  });
+});
+
+it('raises only typed errors for corrupted files of every format', () => {
+  const texts = [
+    createLineKml(),
+    GPX,
+    JSON.stringify({ type: 'Polygon', coordinates: [TRIANGLE] }),
+  ];
+  const samples = [
+    ...texts.map((text) => strToU8(text)),
+    zipSync({ 'doc.kml': strToU8(texts[0]) }),
+  ];
+  const editsArbitrary = fc.array(fc.tuple(fc.nat(), fc.nat(255)), { maxLength: 3 });
+  fc.assert(
+    fc.property(fc.constantFrom(...samples), editsArbitrary, (sample, edits) => {
+      const bytes = sample.slice();
+      edits.forEach(([index, byte]) => bytes.set([byte], index % bytes.length));
+      expect(findErrorCode(bytes)).not.toBe('internal');
+    }),
+    { numRuns: 1000 },
+  );
+});
