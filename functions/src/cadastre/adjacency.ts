@@ -1,7 +1,6 @@
 import Flatbush from 'flatbush';
 import {
   computeBoundingBox,
-  computeGeometryBoundingBox,
   doBoundingBoxesIntersect,
   expandBoundingBox,
 } from '@/domain/geometry/bounding-box';
@@ -13,7 +12,7 @@ import {
 } from '@/domain/geometry/planar';
 import type { CadastreParcel } from './cadastre';
 
-type ParcelGeometry = Pick<CadastreParcel, 'inspireId' | 'geometry'>;
+type ParcelGeometry = Pick<CadastreParcel, 'inspireId' | 'geometry' | 'boundingBox'>;
 type Segment = [start: Position, end: Position];
 
 /** The widest gap within a shared boundary. Degrees with 6 decimals are 0.11 m apart. */
@@ -79,14 +78,10 @@ export function findAdjacentParcels<Candidate extends ParcelGeometry>(
   parcel: ParcelGeometry,
   candidates: readonly Candidate[],
 ): Candidate[] {
-  const box = expandBoundingBox(computeGeometryBoundingBox(parcel.geometry), ADJACENCY_TOLERANCE_M);
+  const box = expandBoundingBox(parcel.boundingBox, ADJACENCY_TOLERANCE_M);
   const origin = parcel.geometry.coordinates[0][0][0];
   const sides = listSegments(parcel.geometry, origin);
   const sideIndex = indexSegments(sides);
-
-  function isNearParcel({ coordinates }: MultiPolygon): boolean {
-    return coordinates.some((rings) => doBoundingBoxesIntersect(computeBoundingBox(rings[0]), box));
-  }
 
   function hasSharedBoundary(geometry: MultiPolygon): boolean {
     let sharedLengthM = 0;
@@ -99,7 +94,9 @@ export function findAdjacentParcels<Candidate extends ParcelGeometry>(
   }
 
   return candidates.filter(
-    ({ inspireId, geometry }) =>
-      isNearParcel(geometry) && inspireId !== parcel.inspireId && hasSharedBoundary(geometry),
+    ({ inspireId, geometry, boundingBox }) =>
+      doBoundingBoxesIntersect(boundingBox, box) &&
+      inspireId !== parcel.inspireId &&
+      hasSharedBoundary(geometry),
   );
 }

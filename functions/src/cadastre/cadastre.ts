@@ -8,10 +8,11 @@ export type ParcelAttributes = Pick<
   'inspireId' | 'nationalReference' | 'locality' | 'registeredAreaM2' | 'landUse' | 'dataDate'
 >;
 
-/** `geometry` is in longitude and latitude. */
+/** `geometry` and `boundingBox` are in longitude and latitude. */
 export interface CadastreParcel extends ParcelAttributes, Outline {
   countryCode: CountryCode;
   sourceId: string;
+  boundingBox: BoundingBox;
   /** False where the source can find this parcel again only by a point. */
   hasIdLookup: boolean;
 }

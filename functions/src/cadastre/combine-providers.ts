@@ -1,10 +1,6 @@
 import type { CountryCode } from '@/domain/country/country-code';
 import { AppError } from '@/domain/errors/app-error';
-import {
-  computeGeometryBoundingBox,
-  computePointsBoundingBox,
-  doBoundingBoxesIntersect,
-} from '@/domain/geometry/bounding-box';
+import { computePointsBoundingBox, doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { normalizeParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
@@ -74,8 +70,8 @@ export function combineProviders(providers: readonly ParcelProvider[]): Cadastre
       return findFirstMatch(
         coveringProviders,
         async (provider) =>
-          (await provider.findInBox(box)).filter(({ geometry }) =>
-            doBoundingBoxesIntersect(computeGeometryBoundingBox(geometry), box),
+          (await provider.findInBox(box)).filter(({ boundingBox }) =>
+            doBoundingBoxesIntersect(boundingBox, box),
           ),
         'region-not-covered',
       );

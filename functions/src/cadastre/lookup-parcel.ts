@@ -116,7 +116,7 @@ export async function lookUpParcel(
   const relatedById = new Map(
     [...overlappingParcels, ...neighbours].map((related) => [related.inspireId, related]),
   );
-  const { hasIdLookup, ...sourceFields } = parcel;
+  const { hasIdLookup, boundingBox, ...sourceFields } = parcel;
   return {
     ...sourceFields,
     ...(await summarizeParcel(localitySource, parcel)),

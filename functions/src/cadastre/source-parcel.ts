@@ -2,6 +2,7 @@ import { findCountriesNearPoint } from '@/domain/country/find-country';
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import { createOutline } from '@/domain/geodesy/create-outline';
 import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
+import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
 import type { MultiPolygon } from '@/domain/geometry/geometry-types';
 import { toLatLon } from '@/domain/geometry/positions';
 import type { CadastreParcel, ParcelAttributes } from './cadastre';
@@ -39,7 +40,9 @@ export async function convertSourceParcel(
     const isSourceFault = hasErrorCode(error, 'crs-unsupported', 'outline-invalid', 'outside-grid');
     throw isSourceFault ? createError(error) : error;
   });
-  const parcel = { ...attributes, ...origin, ...outline };
+  const boundingBox = computeGeometryBoundingBox(outline.geometry);
+  // With a leading spread, V8 gives each parcel its own hidden class, which slows every scan.
+  const parcel = { boundingBox, ...attributes, ...origin, ...outline };
   if (!isInOwnCountry(parcel)) {
     throw createError();
   }

@@ -1,5 +1,5 @@
 import { findInteriorPoint } from '@/domain/geometry/interior-point';
-import { computeGeometryBoundingBox, getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
+import { getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
 import { measureOutline } from '@/domain/geometry/measure-outline';
 import type { ParcelSummary } from '@/domain/parcel/parcel';
 import type { LocalitySource } from '../search/locality-source';
@@ -7,9 +7,9 @@ import type { CadastreParcel } from './cadastre';
 
 async function findLocalityName(
   localitySource: LocalitySource,
-  { geometry, countryCode }: CadastreParcel,
+  { boundingBox, countryCode }: CadastreParcel,
 ): Promise<string | undefined> {
-  const center = getBoundingBoxCenter(computeGeometryBoundingBox(geometry));
+  const center = getBoundingBoxCenter(boundingBox);
   return (await localitySource.findNearestLocality(center, countryCode))?.name;
 }
 

@@ -121,9 +121,10 @@ export async function recordParcelView(
         details: { countryCode, day },
       });
     }
-    for (const { reference, viewedIds } of states) {
-      transaction.set(reference, { day, viewedIds: [...viewedIds, inspireId], expiresAt });
+    for (const state of states) {
+      state.viewedIds = [...new Set([...state.viewedIds, inspireId])];
+      transaction.set(state.reference, { day, viewedIds: state.viewedIds, expiresAt });
     }
-    return { countryCode, day, remainingViews: remainingViews - 1 };
+    return { countryCode, day, remainingViews: countRemainingViews(states) };
   });
 }

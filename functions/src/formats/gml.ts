@@ -27,7 +27,7 @@ function isFeatureElement(
 
 function createGmlParser(): GmlParser {
   // Prefixes differ between servers, so elements are matched by local name.
-  const parser = new SaxesParser({ xmlns: false });
+  const parser = new SaxesParser({ xmlns: false, position: false });
   const openNames: string[] = [];
   const features: Feature[] = [];
   let page: Omit<FeaturePage, 'features'> | undefined;

@@ -156,7 +156,7 @@ describe('guests at one IP address', () => {
   it('share a daily limit however many installations they have', async () => {
     const ipAddress = '192.0.2.1';
     for (let viewCount = 0; viewCount < GUEST_VIEWS_PER_IP_ADDRESS; viewCount++) {
-      await viewParcel(server.createClient({ ipAddress }), 1);
+      await viewParcel(server.createClient({ ipAddress }), viewCount + 2);
     }
 
     expect((await viewParcel(server.createClient({ ipAddress }), 1)).error.code).toBe(

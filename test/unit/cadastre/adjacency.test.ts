@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { createLocalConverter } from '@/domain/geodesy/local-converter';
+import { computeBoundingBox } from '@/domain/geometry/bounding-box';
 import { toGridPoint, toLonLatPosition } from '@/domain/geometry/positions';
 import { findAdjacentParcels } from '../../../functions/src/cadastre/adjacency';
 import { createSquareRing } from '../../support/cadastre-fixtures';
@@ -11,7 +12,11 @@ function createParcel(inspireId, ringsInMetres) {
   const rings = ringsInMetres.map((ring) =>
     ring.map((position) => toLonLatPosition(convertToWgs84(toGridPoint(position)))),
   );
-  return { inspireId, geometry: { type: 'MultiPolygon', coordinates: [rings] } };
+  return {
+    inspireId,
+    boundingBox: computeBoundingBox(rings[0]),
+    geometry: { type: 'MultiPolygon', coordinates: [rings] },
+  };
 }
 
 function isAdjacent(parcelRings, candidateRing) {
