@@ -2,11 +2,10 @@ import { readFile } from 'node:fs/promises';
 import type { Scenes, SceneTools } from '../scene';
 
 const POINT_ROWS = [
-  'Gate,409020.15,212410.80',
-  'Oak,409012.62,212498.31',
-  'P3,409071.40,212531.07',
-  'P4,409148.93,212506.55',
-  'Trough,409139.28,212421.12',
+  'Gate,408990.15,212550.80',
+  'Oak,408982.62,212638.31',
+  'P3,409071.40,212671.07',
+  'Trough,409089.28,212581.12',
 ];
 
 async function pickFile(

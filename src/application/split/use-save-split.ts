@@ -4,18 +4,13 @@ import { createDrawingDraft } from '@/domain/drawing/create-drawing-draft';
 import { assertDrawingPointLimit } from '@/domain/drawing/drawing-limits';
 import { abbreviateText } from '@/domain/format/abbreviate-text';
 import type { Shape } from '@/domain/map/shape';
-import type { Drawing, DrawingPoint, ItemDraft } from '@/domain/project/entities';
-import type { SplitPart, SplitPoint } from '@/domain/split/split-boundary';
+import type { Drawing, ItemDraft } from '@/domain/project/entities';
+import type { SplitPart } from '@/domain/split/split-boundary';
 import { useServices } from '../core/use-services';
 import { useChooseProject } from '../project/use-choose-project';
 
 /** Leaves room for the translated suffix within the length limit of a drawing's name. */
 const MAX_TITLE_LENGTH = 50;
-
-/** A part numbers its own corners, so only the letters of the new ones are kept. */
-function toDrawingPoint({ lat, lon, name, isNew }: SplitPoint): DrawingPoint {
-  return isNew ? { lat, lon, name } : { lat, lon };
-}
 
 /**
  * Saves the parts in the shape's project, or in one that the user chooses. `data` is null when the
@@ -35,14 +30,7 @@ export function useSaveSplit(
     const title = abbreviateText(shape.title, MAX_TITLE_LENGTH);
     const name = t('split.partName', { title, number: index + 1 });
     return createDrawingDraft(
-      {
-        kind: 'split',
-        name,
-        points: points.map(toDrawingPoint),
-        holes: holes.map((hole) => hole.map(toDrawingPoint)),
-        closed: true,
-        grid: shape.grid,
-      },
+      { kind: 'split', name, points, holes, closed: true, grid: shape.grid },
       readGridFile,
     );
   }

@@ -81,7 +81,12 @@ export function ImportReview({ project, file, onPickFile }: ImportReviewProps): 
           onSelect={(readingIndex) => setChoices({ ...choices, readingIndex })}
         />
       )}
-      {drafts.length > 0 && <PlanView drawings={drafts} hasCornerLabels={drafts.length === 1} />}
+      {drafts.length > 0 && (
+        <PlanView
+          parcels={preview?.nearbyParcels}
+          drawings={drafts.map((draft) => ({ ...draft, hasCornerLabels: drafts.length === 1 }))}
+        />
+      )}
       {!isPending && (
         <ListGroup>
           <ListRow

@@ -28,7 +28,7 @@ export function SplitForm({ shape, totalAreaM2, isSaving, onSave }: SplitFormPro
   const [sideNumber, setSideNumber] = useState<number>();
   const side =
     boundary.sides.find(({ number }) => number === sideNumber) ?? findLongestSide(boundary.sides);
-  const { control, targetAreaM2 } = useTargetForm(totalAreaM2);
+  const { control, unit, targetAreaM2 } = useTargetForm(totalAreaM2);
   const { data: split, error, refetch, isPlaceholderData } = useSplit(shape, side, targetAreaM2);
 
   return (
@@ -51,8 +51,8 @@ export function SplitForm({ shape, totalAreaM2, isSaving, onSave }: SplitFormPro
         side={side}
         onChange={({ number }) => setSideNumber(number)}
       />
-      <SplitPlan shape={shape} side={side} parts={split?.parts} />
-      {split && <SplitSummary split={split} />}
+      <SplitPlan shape={shape} side={side} parts={split?.parts ?? []} />
+      {split && <SplitSummary split={split} unit={unit} />}
       {error && <ErrorState error={error} onRetry={refetch} />}
     </Screen>
   );

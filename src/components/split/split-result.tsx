@@ -2,8 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
+import type { Shape } from '@/domain/map/shape';
 import type { Drawing } from '@/domain/project/entities';
-import { listNewCorners } from '@/domain/split/new-corners';
+import { listNewCorners, type NewCorner } from '@/domain/split/new-corners';
+import type { SplitPart } from '@/domain/split/split-boundary';
 import { Button } from '@/ui/button';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
@@ -11,33 +13,47 @@ import { Notice } from '@/ui/notice';
 import { NumberBadge } from '@/ui/number-badge';
 import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
-import { PlanView } from '../plan/plan-view';
+import { SplitPlan } from './split-plan';
 
-export function SplitResult({ title, parts }: { title: string; parts: Drawing[] }): ReactElement {
+interface SplitResultProps {
+  shape: Shape;
+  parts: SplitPart[];
+  /** The saved drawing of each part. */
+  drawings: Drawing[];
+}
+
+export function SplitResult({ shape, parts, drawings }: SplitResultProps): ReactElement {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
+  const newCorners = listNewCorners(parts);
+
+  function openNavigator({ partIndex, cornerNumber }: NewCorner): void {
+    const params = { itemId: drawings[partIndex].id, corner: cornerNumber };
+    router.push({ pathname: '/navigator', params });
+  }
+
   return (
     <Screen
       title={t('split.title')}
-      subtitle={title}
+      subtitle={shape.title}
       footer={<Button label={t('common.done')} onPress={closeScreen} />}
     >
       <Notice tone="success" message={t('split.saved')} />
-      <PlanView hasCornerLabels drawings={parts} />
-      <ListGroup title={t('split.newCorners')}>
-        {listNewCorners(parts).map(({ name, itemId, cornerNumber }) => (
-          <ListRow
-            key={name}
-            leading={<NumberBadge value={name} />}
-            title={t('split.stakeOut', { name })}
-            onPress={() =>
-              router.push({ pathname: '/navigator', params: { itemId, corner: cornerNumber } })
-            }
-          />
-        ))}
-      </ListGroup>
+      <SplitPlan shape={shape} parts={parts} />
+      {newCorners.length > 0 && (
+        <ListGroup title={t('split.newCorners')}>
+          {newCorners.map((corner) => (
+            <ListRow
+              key={corner.name}
+              leading={<NumberBadge value={corner.name} />}
+              title={t('split.stakeOut', { name: corner.name })}
+              onPress={() => openNavigator(corner)}
+            />
+          ))}
+        </ListGroup>
+      )}
       <ListGroup title={t('common.drawings')}>
-        {parts.map(({ id, name, areaM2 }) => (
+        {drawings.map(({ id, name, areaM2 }) => (
           <ListRow
             key={id}
             title={name}

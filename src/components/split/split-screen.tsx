@@ -19,9 +19,9 @@ export function SplitScreen(): ReactElement {
 
 function ShapeSplit({ shape }: { shape: Shape }): ReactElement {
   const { t } = useTranslation();
-  const { data: savedParts, mutate: saveParts, isPending } = useSaveSplit(shape);
-  if (savedParts) {
-    return <SplitResult title={shape.title} parts={savedParts} />;
+  const { data: drawings, variables: parts, mutate: saveParts, isPending } = useSaveSplit(shape);
+  if (drawings) {
+    return <SplitResult shape={shape} parts={parts} drawings={drawings} />;
   }
   if (shape.areaM2 === null || !canSplitArea(shape.areaM2)) {
     return (

@@ -10,6 +10,7 @@ import {
   parseSplitTarget,
   SPLIT_UNITS,
   type SplitTarget,
+  type SplitUnit,
 } from '@/domain/split/split-target';
 import { FormTextField } from '@/ui/form-text-field';
 import { Column } from '@/ui/layout';
@@ -17,6 +18,7 @@ import { SegmentedControl } from '@/ui/segmented-control';
 
 interface TargetForm {
   control: Control<SplitTarget>;
+  unit: SplitUnit;
   /** Null while the amount is invalid. */
   targetAreaM2: number | null;
 }
@@ -36,7 +38,7 @@ export function useTargetForm(totalAreaM2: number): TargetForm {
     resolver: zodResolver(createSplitTargetSchema(totalAreaM2)),
   });
   const [amount, unit] = useWatch({ control, name: ['amount', 'unit'] });
-  return { control, targetAreaM2: parseSplitTarget({ amount, unit }, totalAreaM2) };
+  return { control, unit, targetAreaM2: parseSplitTarget({ amount, unit }, totalAreaM2) };
 }
 
 export function TargetFields({ control, totalAreaM2 }: TargetFieldsProps): ReactElement {

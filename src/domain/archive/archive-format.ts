@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { AppError } from '../errors/app-error';
-import { BYTES_PER_MB } from '../limits';
+import { BYTES_PER_MB, LIMITS } from '../limits';
 import {
   attachmentSchema,
   cornerRecordSchema,
@@ -20,7 +20,7 @@ export const ARCHIVE_LIMITS = {
   expandedBytes: 2000 * BYTES_PER_MB,
   /** The expanded size plus an allowance for ZIP headers. */
   fileBytes: 2010 * BYTES_PER_MB,
-  entryBytes: 32 * BYTES_PER_MB,
+  entryBytes: LIMITS.documentBytes,
   /** All entries other than photos and documents, which are held in memory together. */
   recordBytes: 128 * BYTES_PER_MB,
 } as const;

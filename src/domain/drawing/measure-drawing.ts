@@ -1,5 +1,4 @@
 import { convertWithinGrid, type GridConverter } from '../geodesy/grid-converter';
-import { projectToLocalPlane } from '../geodesy/local-converter';
 import { createBoundary, type Boundary } from '../geometry/boundary';
 import { hasCrossingSides } from '../geometry/crossing-sides';
 import type { MultiPolygon, Position } from '../geometry/geometry-types';
@@ -68,9 +67,7 @@ export function measureDrawing(
   });
   const boundary = connected ? joinedBoundary : removeSides(joinedBoundary);
 
-  const isCrossing =
-    isClosed &&
-    hasCrossingSides(gridRings ?? rings.map((ring) => projectToLocalPlane(ring, rings[0][0])));
+  const isCrossing = isClosed && hasCrossingSides(gridRings ?? rings);
   const outline =
     isClosed && !isCrossing
       ? {

@@ -2,7 +2,7 @@ import proj4 from 'proj4';
 import type { CountryCode } from '../country/country-code';
 import { AppError } from '../errors/app-error';
 import { isInBoundingBox } from '../geometry/bounding-box';
-import type { BoundingBox, MultiPolygon, Position, Ring } from '../geometry/geometry-types';
+import type { BoundingBox, MultiPolygon, Position } from '../geometry/geometry-types';
 import { closeRing, listDistinctVertices, mapRings, toLatLon } from '../geometry/positions';
 import type { Outline } from '../parcel/parcel';
 import { convertWithinGrid, loadGridConverter, type ReadGridFile } from './grid-converter';

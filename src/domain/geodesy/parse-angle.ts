@@ -11,7 +11,8 @@ export interface Angle {
   partCount: number;
 }
 
-const MAX_ANGLE_LENGTH = 60;
+/** Bounds the work of the regular expressions that read one value. */
+export const MAX_VALUE_LENGTH = 60;
 const DEGREES = String.raw`(\d+(?:[.,]\d+)?|\.\d+)`;
 const SIXTIETHS = String.raw`(\d{1,2}(?:[.,]\d+)?)`;
 /** Captures: label, leading hemisphere, sign, degrees, minutes, seconds, trailing hemisphere. */
@@ -38,7 +39,7 @@ function findAngleAxes(label?: string, hemisphere?: string): (keyof LatLon)[] {
 
 /** Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds, in any range. */
 export function parseAngle(text: string): Angle | InvalidCoordinate {
-  const match = text.length <= MAX_ANGLE_LENGTH && ANGLE.exec(normalizeCoordinateText(text));
+  const match = text.length <= MAX_VALUE_LENGTH && ANGLE.exec(normalizeCoordinateText(text));
   if (!match) {
     return rejectCoordinate('unrecognised');
   }

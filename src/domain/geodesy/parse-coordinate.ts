@@ -23,6 +23,7 @@ type TextPair = [first: string, second: string];
 
 /** The degrees in a `geo:` URI or a map link. */
 const LINK_COORDINATES = /(?:^geo:|\/@|[?&](?:q|ll|query)=)(-?\d{1,2}\.\d+,-?\d{1,3}\.\d+)/;
+const MAX_LINK_LENGTH = 2000;
 const DECIMAL_COMMA_NUMBER = /^[+-]?\d{1,3},\d+$/;
 /** A separator, or the position of a direction letter that is written without one. */
 const PAIR_BOUNDARY = / ?[,;/|] ?| |(?=[nsewxy][\d-])/g;
@@ -120,7 +121,7 @@ export function parseCoordinate(text: string, countryCode: CountryCode): ParsedC
   if (text.trim() === '') {
     return rejectCoordinate('empty');
   }
-  const pairText = extractPairText(text, countryCode);
+  const pairText = text.length <= MAX_LINK_LENGTH ? extractPairText(text, countryCode) : text;
   if (pairText.length > LIMITS.searchTextLength || DECIMAL_COMMA_NUMBER.test(pairText)) {
     return rejectCoordinate('unrecognised');
   }

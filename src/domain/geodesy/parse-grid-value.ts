@@ -1,7 +1,7 @@
 import type { CountryCode } from '../country/country-code';
 import type { GridPoint } from '../geometry/geometry-types';
 import { getCartesianCoordinate } from './grid-axes';
-import { normalizeCoordinateText } from './parse-angle';
+import { MAX_VALUE_LENGTH, normalizeCoordinateText } from './parse-angle';
 import { parseDecimal, parseGroupedDecimal } from './parse-decimal';
 import { isPlausibleGridValue } from './written-grid-values';
 
@@ -39,7 +39,8 @@ function parseGridNumber(text: string, countryCode: CountryCode): number | null 
 
 /** Reads one grid value such as `530000`, `E 530 000.00`, `X=486000,5` or `530000mE`. */
 export function parseGridValue(text: string, countryCode: CountryCode): WrittenGridValue | null {
-  const match = LABELLED_NUMBER.exec(normalizeCoordinateText(text));
+  const match =
+    text.length <= MAX_VALUE_LENGTH && LABELLED_NUMBER.exec(normalizeCoordinateText(text));
   if (!match) {
     return null;
   }

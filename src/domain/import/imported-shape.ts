@@ -51,12 +51,12 @@ export function assertImportLimits(shapes: readonly ImportedShape[]): void {
 }
 
 /** Groups `items` by name, in order of first occurrence. */
-export function groupByShapeName<Item extends { shapeName: string }>(items: Item[]): Item[][] {
+export function groupByName<Item extends { name: string }>(items: Item[]): Item[][] {
   const groups = new Map<string, Item[]>();
   for (const item of items) {
-    const group = groups.get(item.shapeName) ?? [];
+    const group = groups.get(item.name) ?? [];
     group.push(item);
-    groups.set(item.shapeName, group);
+    groups.set(item.name, group);
   }
   return [...groups.values()];
 }

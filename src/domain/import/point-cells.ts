@@ -20,7 +20,6 @@ export type InvalidCell = InvalidCoordinate & { value: string };
 export type CellReading =
   { kind: 'valid'; point: LatLon | GridPoint; grids: readonly Grid[] } | InvalidCell;
 
-const MAX_NUMERIC_CELL_LENGTH = 60;
 /** Excludes `5.30E+05`, which a spreadsheet has rounded by up to 500 m. */
 const UNROUNDED_EXPONENT = /^-?\d(?:[.,]\d{5,}e\+?|(?:[.,]\d+)?e-)\d{1,3}$/i;
 
@@ -30,9 +29,6 @@ function expandExponent(cell: string): string {
 
 /** Whether a trimmed cell is a number, an angle or a grid reference. */
 export function isNumericCell(text: string): boolean {
-  if (text.length > MAX_NUMERIC_CELL_LENGTH) {
-    return false;
-  }
   const cell = expandExponent(text);
   // The country decides only what an axis label means, not whether the cell is a number.
   return Boolean(

@@ -23,7 +23,6 @@ export interface PointTable {
   rows: TableRow[];
 }
 
-const MAX_HEADING_COUNT = 500;
 /** Such as "X2000", which would otherwise be read as a labelled value. */
 const NUMBERED_HEADING = /^[a-z]+ ?\d{1,4}$/i;
 const AXIS_ROLE_PAIRS: [ColumnRole, ColumnRole][] = [
@@ -34,7 +33,7 @@ const AXIS_ROLE_PAIRS: [ColumnRole, ColumnRole][] = [
 ];
 
 function listRoles({ cells }: TableRow): (ColumnRole | null)[] {
-  return cells.slice(0, MAX_HEADING_COUNT).map(findColumnRole);
+  return cells.map(findColumnRole);
 }
 
 function hasCoordinateHeadings(row: TableRow): boolean {

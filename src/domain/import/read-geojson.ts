@@ -1,10 +1,16 @@
-import { z } from 'zod';
 import { AppError } from '../errors/app-error';
 import { isGeographicCrs } from '../geodesy/create-outline';
 import { isInGridBounds, listGridsByEpsgCode, type Grid } from '../geodesy/grids';
 import type { Position } from '../geometry/geometry-types';
 import { listDistinctVertices, toGridPoint, toLatLon } from '../geometry/positions';
-import { groupByShapeName, type ImportedPoint, type ImportedShape } from './imported-shape';
+import {
+  crsSchema,
+  featureListSchema,
+  type Feature,
+  type Geometry,
+  type Path,
+} from './geojson-schemas';
+import { groupByName, type ImportedPoint, type ImportedShape } from './imported-shape';
 
 export interface FeatureShapes {
   shapes: ImportedShape[];
@@ -12,42 +18,11 @@ export interface FeatureShapes {
   skippedFeatureCount: number;
 }
 
-const positionSchema = z.tuple([z.number(), z.number()], z.unknown());
-const pathSchema = z.array(positionSchema);
-
-const geometrySchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('Point'), coordinates: positionSchema }),
-  z.object({ type: z.enum(['MultiPoint', 'LineString']), coordinates: pathSchema }),
-  z.object({ type: z.enum(['MultiLineString', 'Polygon']), coordinates: z.array(pathSchema) }),
-  z.object({ type: z.literal('MultiPolygon'), coordinates: z.array(z.array(pathSchema)) }),
-]);
-type Geometry = z.infer<typeof geometrySchema>;
-
-const geometryListSchema = z.union([
-  geometrySchema.transform((geometry) => [geometry]),
-  z.object({ geometries: z.array(geometrySchema) }).transform(({ geometries }) => geometries),
-]);
-
-const featureSchema = z.object({
-  geometry: geometryListSchema.nullable(),
-  properties: z.record(z.string(), z.unknown()).nullish(),
-});
-type Feature = z.infer<typeof featureSchema>;
-
-const featureListSchema = z.union([
-  z.object({ features: z.array(featureSchema) }).transform(({ features }) => features),
-  featureSchema.transform((feature) => [feature]),
-  geometryListSchema.transform((geometry): Feature[] => [{ geometry }]),
-]);
-
-/** The `crs` member of the 2008 specification, which QGIS and GDAL write for a national grid. */
-const crsSchema = z.object({ crs: z.object({ properties: z.object({ name: z.string() }) }) });
-
 const NAME_KEYS = ['name', 'title', 'label', 'id'];
 
 interface GeometryPart {
   geometryType: ImportedShape['geometryType'];
-  rings: z.infer<typeof pathSchema>[];
+  rings: Path[];
 }
 
 function listGeometryParts({ type, coordinates }: Geometry): GeometryPart[] {
@@ -114,10 +89,9 @@ function createPoint(position: Position, grids: Grid[]): ImportedPoint {
 }
 
 function createShape(
-  name: string,
   { geometryType, rings }: GeometryPart,
   grids: Grid[],
-): ImportedShape {
+): Omit<ImportedShape, 'name'> {
   const [points, ...holes] = rings.map((ring) => {
     const positions = ring.map((position): Position => [position[0], position[1]]);
     const vertices = geometryType === 'polygon' ? listDistinctVertices(positions) : positions;
@@ -128,7 +102,30 @@ function createShape(
   });
   const firstGridPoint = { easting: rings[0][0][0], northing: rings[0][0][1] };
   const shapeGrids = grids.filter((grid) => isInGridBounds(firstGridPoint, grid));
-  return { name, geometryType, points, holes, grids: shapeGrids };
+  return { geometryType, points, holes, grids: shapeGrids };
+}
+
+function nameShape(shape: Omit<ImportedShape, 'name'>, feature: Feature): ImportedShape {
+  const featureName = findPropertyText(feature, NAME_KEYS);
+  if (shape.geometryType !== 'points') {
+    return { ...shape, name: featureName };
+  }
+  return {
+    ...shape,
+    // A Merestone export names the list of each point in this property.
+    name: findPropertyText(feature, ['drawing']),
+    points: shape.points.map((point) => ({ ...point, name: featureName || undefined })),
+  };
+}
+
+/** Joins the point shapes that have one name, and puts them after the lines and polygons. */
+function mergePointLists(shapes: ImportedShape[]): ImportedShape[] {
+  const pointShapes = shapes.filter((shape) => shape.geometryType === 'points');
+  const pointLists = groupByName(pointShapes).map((group) => ({
+    ...group[0],
+    points: group.flatMap((shape) => shape.points),
+  }));
+  return [...shapes.filter((shape) => shape.geometryType !== 'points'), ...pointLists];
 }
 
 /** Reads a parsed GeoJSON value. Each line and polygon is a shape, and the points form lists. */
@@ -138,28 +135,11 @@ export function readGeoJson(document: unknown): FeatureShapes {
     throw new AppError('file-damaged', 'document is not valid GeoJSON', { cause: error });
   }
   const grids = listDocumentGrids(document);
-  const itemsByFeature = features.map((feature) =>
-    listFeatureParts(feature).map((part) => ({
-      shape: createShape(findPropertyText(feature, NAME_KEYS), part, grids),
-      // A Merestone export names the list of each point in this property.
-      shapeName: findPropertyText(feature, ['drawing']),
-    })),
+  const shapesByFeature = features.map((feature) =>
+    listFeatureParts(feature).map((part) => nameShape(createShape(part, grids), feature)),
   );
-  const items = itemsByFeature.flat();
-  const pointLists = groupByShapeName(
-    items.filter(({ shape }) => shape.geometryType === 'points'),
-  ).map((group) => ({
-    ...group[0].shape,
-    name: group[0].shapeName,
-    points: group.flatMap(({ shape }) =>
-      shape.points.map((point) => (shape.name ? { ...point, name: shape.name } : point)),
-    ),
-  }));
-  const connectedShapes = items
-    .map(({ shape }) => shape)
-    .filter((shape) => shape.geometryType !== 'points');
   return {
-    shapes: [...connectedShapes, ...pointLists],
-    skippedFeatureCount: itemsByFeature.filter((featureItems) => featureItems.length === 0).length,
+    shapes: mergePointLists(shapesByFeature.flat()),
+    skippedFeatureCount: shapesByFeature.filter((shapes) => shapes.length === 0).length,
   };
 }

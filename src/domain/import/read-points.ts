@@ -4,7 +4,7 @@ import { hasNonMetreUnit, normalizeHeading } from './header-roles';
 import {
   abbreviateValue,
   assertImportPointLimit,
-  groupByShapeName,
+  groupByName,
   type ImportedPoint,
   type ImportedShape,
 } from './imported-shape';
@@ -28,7 +28,8 @@ export interface PointList {
 
 interface PointRow {
   point: PointList['points'][number];
-  shapeName: string;
+  /** The name of the point's shape. */
+  name: string;
   grids: readonly Grid[];
 }
 
@@ -112,13 +113,13 @@ function assertUnsplitNumbers(table: PointTable, row: TableRow, columns: Coordin
 }
 
 function createShape(pointRows: PointRow[]): ImportedShape {
-  const [{ shapeName, grids: firstGrids }] = pointRows;
+  const [{ name, grids: firstGrids }] = pointRows;
   const grids = firstGrids.filter((grid) => pointRows.every((row) => row.grids.includes(grid)));
   if (firstGrids.length > 0 && grids.length === 0) {
     throw new AppError('import-zones-mixed', 'no single grid contains every point of the list');
   }
   const points = pointRows.map(({ point }) => point);
-  return { name: shapeName, geometryType: 'points', points, holes: [], grids };
+  return { name, geometryType: 'points', points, holes: [], grids };
 }
 
 /** Reads every data row with `columns`. Throws an `AppError` that names the first bad row. */
@@ -140,7 +141,7 @@ export function readPoints(table: PointTable, columns: CoordinateColumns): Point
     assertUnsplitNumbers(table, row, columns);
     return {
       point: { name: findFirstText(row, nameIndexes) ?? String(index + 1), ...reading.point },
-      shapeName: findFirstText(row, shapeNameIndexes) ?? '',
+      name: findFirstText(row, shapeNameIndexes) ?? '',
       grids: reading.grids,
     };
   });
@@ -148,7 +149,7 @@ export function readPoints(table: PointTable, columns: CoordinateColumns): Point
   const dataRowSet = new Set(dataRows);
   return {
     points: pointRows.map(({ point }) => point),
-    shapes: groupByShapeName(pointRows).map(createShape),
+    shapes: groupByName(pointRows).map(createShape),
     skippedRowNumbers: table.rows.filter((row) => !dataRowSet.has(row)).map((row) => row.rowNumber),
   };
 }

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { AppError } from '../errors/app-error';
-import { parseGridReference } from '../geodesy/parse-grid-reference';
+import { assertImportPointLimit } from './imported-shape';
 import { listPointCells } from './point-cells';
 
 export interface TableRow {
@@ -12,6 +12,8 @@ export interface TableRow {
 /** The number of leading rows from which the delimiter and the columns are determined. */
 export const SAMPLE_ROW_COUNT = 100;
 const SAMPLE_LENGTH = 50_000;
+/** Coordinates and names are looked for in this many leading columns. */
+const MAX_COLUMN_COUNT = 200;
 /** Splitting at spaces also finds the numbers in names, so the best score alone is misleading. */
 const MIN_SCORE_FRACTION = 2 / 3;
 
@@ -20,25 +22,31 @@ const SEPARATOR_LINE = /^"?sep=(.)"?[\t;,|]*$/im;
 const ALIGNED_CELL = /"[^"]*"|\S+(?: \S+)*/g;
 const SPACED_CELL = /"[^"]*"|\S+(?: [([]\S*[)\]])?/g;
 
-type RowSplitter = (text: string) => { rows: string[][]; unclosedQuoteRowIndex?: number };
+/** Calls `visitRow` for every row, so that empty and surplus rows are never held in memory. */
+type RowSplitter = (
+  text: string,
+  visitRow: (cells: string[], hasQuoteError: boolean) => void,
+) => void;
 
 function createDelimiterSplitter(delimiter: string): RowSplitter {
-  return (text) => {
-    const { data, errors } = Papa.parse<string[]>(
-      text.split(`${delimiter} "`).join(`${delimiter}"`),
-      {
-        delimiter,
-        newline: '\n',
-      },
-    );
-    return { rows: data, unclosedQuoteRowIndex: errors.find(({ type }) => type === 'Quotes')?.row };
+  return (text, visitRow) => {
+    // Papa Parse recognises an opening quote only directly after the delimiter.
+    Papa.parse<string[]>(text.split(`${delimiter} "`).join(`${delimiter}"`), {
+      delimiter,
+      newline: '\n',
+      step: ({ data, errors }) =>
+        visitRow(
+          data,
+          errors.some(({ type }) => type === 'Quotes'),
+        ),
+    });
   };
 }
 
 function createWhitespaceSplitter(cellPattern: RegExp): RowSplitter {
   const splitLine = (line: string): string[] =>
     (line.match(cellPattern) ?? []).map((cell) => cell.replace(/^"(.*)"$/, '$1'));
-  return (text) => ({ rows: text.split('\n').map(splitLine) });
+  return (text, visitRow) => text.split('\n').forEach((line) => visitRow(splitLine(line), false));
 }
 
 /** In order of preference. */
@@ -47,16 +55,18 @@ const ROW_SPLITTERS = [
   ...[ALIGNED_CELL, SPACED_CELL].map(createWhitespaceSplitter),
 ];
 
-function countPointDigits(cells: string[]): number {
-  return listPointCells(cells).join('').replace(/\D/g, '').length;
+function countPointDigits(text: string, splitRows: RowSplitter): number {
+  let digitCount = 0;
+  splitRows(text, (cells) => {
+    digitCount += listPointCells(cells).join('').replace(/\D/g, '').length;
+  });
+  return digitCount;
 }
 
 /** Papa Parse detects by cell counts, which title rows and decimal commas mislead. */
 function detectRowSplitter(text: string): RowSplitter {
   const sample = text.slice(0, SAMPLE_LENGTH).split(/\n+/, SAMPLE_ROW_COUNT).join('\n');
-  const scores = ROW_SPLITTERS.map((splitRows) =>
-    splitRows(sample).rows.reduce((score, cells) => score + countPointDigits(cells), 0),
-  );
+  const scores = ROW_SPLITTERS.map((splitRows) => countPointDigits(sample, splitRows));
   const minScore = Math.max(...scores) * MIN_SCORE_FRACTION;
   return ROW_SPLITTERS[scores.findIndex((score) => score >= minScore)];
 }
@@ -76,13 +86,19 @@ export function readTable(fileText: string): TableRow[] {
     ? createDelimiterSplitter(declaredDelimiter)
     : detectRowSplitter(text);
 
-  const { rows, unclosedQuoteRowIndex } = splitRows(text);
-  if (unclosedQuoteRowIndex !== undefined) {
-    throw createRowError(unclosedQuoteRowIndex + 1, 'an unbalanced quote');
-  }
-  return rows.flatMap((cells, index) =>
-    cells.some((cell) => cell.trim() !== '')
-      ? [{ rowNumber: index + 1, cells: cells.map((cell) => cell.trim()) }]
-      : [],
-  );
+  const rows: TableRow[] = [];
+  let rowNumber = 0;
+  splitRows(text, (rawCells, hasQuoteError) => {
+    rowNumber += 1;
+    if (hasQuoteError) {
+      throw createRowError(rowNumber, 'an unbalanced quote');
+    }
+    const cells = rawCells.slice(0, MAX_COLUMN_COUNT).map((cell) => cell.trim());
+    if (cells.some((cell) => cell !== '')) {
+      rows.push({ rowNumber, cells });
+      // Up to `SAMPLE_ROW_COUNT` rows can be titles.
+      assertImportPointLimit(rows.length - SAMPLE_ROW_COUNT);
+    }
+  });
+  return rows;
 }

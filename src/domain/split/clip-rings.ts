@@ -107,17 +107,25 @@ function separateLoops(ring: Position[]): Position[][] {
   return [...loops, path].filter((loop) => loop.length >= 3);
 }
 
+/** Tests the middle of a side, because a vertex of the hole can be on the exterior ring. */
+function containsHole(exteriorRing: Position[], [from, to]: Position[]): boolean {
+  const midpoint = [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
+  return booleanPointInPolygon(midpoint, {
+    type: 'Polygon',
+    coordinates: [closeRing(exteriorRing)],
+  });
+}
+
+/** Gives each hole to the smallest exterior ring that contains it. */
 function groupRings(rings: Position[][]): Position[][][] {
-  const holes = rings.filter((ring) => computeSignedArea(ring) < 0);
-  return rings
-    .filter((ring) => computeSignedArea(ring) > 0)
-    .map((exteriorRing) => {
-      const polygon = { type: 'Polygon' as const, coordinates: [closeRing(exteriorRing)] };
-      const ownHoles = holes.filter(([first, second]) =>
-        booleanPointInPolygon([(first[0] + second[0]) / 2, (first[1] + second[1]) / 2], polygon),
-      );
-      return [exteriorRing, ...ownHoles];
-    });
+  const polygons = rings.filter((ring) => computeSignedArea(ring) > 0).map((ring) => [ring]);
+  const polygonsByArea = [...polygons].sort(
+    ([first], [second]) => computeSignedArea(first) - computeSignedArea(second),
+  );
+  for (const hole of rings.filter((ring) => computeSignedArea(ring) < 0)) {
+    polygonsByArea.find(([exteriorRing]) => containsHole(exteriorRing, hole))?.push(hole);
+  }
+  return polygons;
 }
 
 /** The polygons, each an exterior ring and its holes, that remain of `rings` in `halfPlane`. */

@@ -1,9 +1,10 @@
+import type { LatLon } from '../geometry/geometry-types';
 import type { Drawing } from '../project/entities';
 
-export interface NewCorner {
+export interface NewCorner extends LatLon {
   name: string;
-  /** A saved part that has the corner, and the corner's number in it. */
-  itemId: string;
+  /** The first part that has the corner, and the corner's number in it. */
+  partIndex: number;
   cornerNumber: number;
 }
 
@@ -15,13 +16,13 @@ export function getNewCornerName(index: number): string {
   return `${LETTERS[index % LETTERS.length]}${cycle > 0 ? cycle + 1 : ''}`;
 }
 
-/** The corners that a split created, which are the only named ones. Each is in its first part. */
-export function listNewCorners(parts: readonly Drawing[]): NewCorner[] {
+/** The corners that a split created, which are the only named ones. */
+export function listNewCorners(parts: readonly Pick<Drawing, 'points' | 'holes'>[]): NewCorner[] {
   const cornersByName = new Map<string, NewCorner>();
-  for (const { id: itemId, points, holes } of parts) {
-    [points, ...holes].flat().forEach(({ name }, index) => {
+  for (const [partIndex, { points, holes }] of parts.entries()) {
+    [points, ...holes].flat().forEach(({ lat, lon, name }, index) => {
       if (name && !cornersByName.has(name)) {
-        cornersByName.set(name, { name, itemId, cornerNumber: index + 1 });
+        cornersByName.set(name, { lat, lon, name, partIndex, cornerNumber: index + 1 });
       }
     });
   }

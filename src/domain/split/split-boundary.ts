@@ -2,9 +2,10 @@ import { AppError } from '../errors/app-error';
 import { createLocalConverter, type PlaneConverter } from '../geodesy/local-converter';
 import type { Boundary, BoundaryRing, Corner, Side } from '../geometry/boundary';
 import { computeBoundingBox } from '../geometry/bounding-box';
-import type { LatLon, Position } from '../geometry/geometry-types';
+import type { Position } from '../geometry/geometry-types';
 import { computePolygonsArea, computeSignedArea } from '../geometry/planar';
 import { toLonLatPosition } from '../geometry/positions';
+import type { Drawing, DrawingPoint } from '../project/entities';
 import { clipRings } from './clip-rings';
 import { findDividingLineY } from './find-dividing-line';
 import { getNewCornerName } from './new-corners';
@@ -19,16 +20,8 @@ export interface SplitRequest {
   converter: PlaneConverter | null;
 }
 
-export interface SplitPoint extends LatLon {
-  /** A letter for a corner that the split creates; otherwise the number in the undivided shape. */
-  name: string;
-  isNew: boolean;
-}
-
-export interface SplitPart {
-  /** Clockwise, as the corners of a parcel are. */
-  points: SplitPoint[];
-  holes: SplitPoint[][];
+/** Its corners run clockwise, and those that the split creates are named A, B, C along the line. */
+export interface SplitPart extends Pick<Drawing, 'points' | 'holes'> {
   /** True for the target area, false for the remainder. A concave shape can have several of each. */
   isCutOff: boolean;
   areaM2: number;
@@ -74,11 +67,11 @@ function assertValidTarget(targetAreaM2: number, rings: Position[][]): void {
 /** Cuts `targetAreaM2` off the end of a shape at which `side` lies, with a line parallel to it. */
 export function splitBoundary(request: SplitRequest): Split {
   const frame = createInwardFrame(request);
-  const pointsByVertex = new Map<Position, SplitPoint>();
+  const pointsByVertex = new Map<Position, DrawingPoint>();
   const rings = request.boundary.rings.map((ring) =>
-    listCornersWithInteriorOnLeft(ring).map(({ lat, lon, number }) => {
+    listCornersWithInteriorOnLeft(ring).map(({ lat, lon }) => {
       const vertex = frame.projectPoint({ lat, lon });
-      pointsByVertex.set(vertex, { lat, lon, name: String(number), isNew: false });
+      pointsByVertex.set(vertex, { lat, lon });
       return vertex;
     }),
   );
@@ -95,7 +88,6 @@ export function splitBoundary(request: SplitRequest): Split {
   const newCorners = newXs.map((x, index) => ({
     ...frame.unprojectPosition([x, lineY]),
     name: getNewCornerName(index),
-    isNew: true,
   }));
 
   const parts = polygons.map((polygon, index) => {

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { measureDrawing } from '@/domain/drawing/measure-drawing';
 import { loadGridConverter } from '@/domain/geodesy/grid-converter';
@@ -68,6 +69,19 @@ describe('measureDrawing', () => {
   it('subtracts holes', async () => {
     const holes = [await convertGridPositions(createRectangle(530_040, 180_040, 20))];
     expect((await measureRing(SQUARE_S, { holes })).areaM2).toBeCloseTo(9600, 2);
+  });
+
+  it('gives finite results for points anywhere on Earth', () => {
+    const pointArbitrary = fc.record({
+      lat: fc.double({ min: -90, max: 90, noNaN: true }),
+      lon: fc.double({ min: -180, max: 180, noNaN: true }),
+    });
+    fc.assert(
+      fc.property(fc.array(pointArbitrary), (points) => {
+        const { lengthM, areaM2 } = measureDrawing({ points, closed: true }, null);
+        return Number.isFinite(lengthM + (areaM2 ?? 0));
+      }),
+    );
   });
 
   it('measures 5,000 points', async () => {

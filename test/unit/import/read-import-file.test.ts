@@ -149,6 +149,14 @@ describe('limits', () => {
     expect(findErrorCode(createPointList(5001))).toBe('drawing-too-large');
   });
 
+  it.each([
+    ['short rows', '1\n', 'import-too-many-points'],
+    ['one row', '1,', 'import-row-outside-grid'],
+    ['one cell', '11', 'import-empty'],
+  ])('refuses 5 MB of %s', (_name, unit, expectedCode) => {
+    expect(findErrorCode(unit.repeat(LIMITS.importFileBytes / 2))).toBe(expectedCode);
+  });
+
   it('refuses 501 shapes', () => {
     const geometry = { type: 'MultiLineString', coordinates: Array(501).fill(TRIANGLE) };
     expect(findErrorCode(geometry)).toBe('import-too-many-shapes');

@@ -58,7 +58,7 @@ describe('a square', () => {
       SOUTH_SIDE_NUMBER,
       ACRE_M2,
     );
-    const newCorners = parts[0].boundary.corners.filter(({ name }) => /[AB]/.test(name));
+    const newCorners = parts[0].boundary.corners.filter(({ name }) => name);
     expect(newCorners.map(({ gridPoint }) => gridPoint.northing.toFixed(2))).toEqual([
       '180040.47',
       '180040.47',
@@ -69,7 +69,7 @@ describe('a square', () => {
   it('uses existing corners that are on the line', async () => {
     const parcel = await createTestParcel({ ring: densifyRing(SQUARE_S, 2) });
     const { parts } = await splitParcel(parcel, 1, 5000);
-    expect(parts.flatMap((part) => part.points).filter((point) => point.isNew)).toEqual([]);
+    expect(parts.flatMap((part) => part.points).filter((point) => point.name)).toEqual([]);
   });
 
   it.each([0, 10_001, NaN])('rejects a target of %d m²', async (targetAreaM2) => {
@@ -96,6 +96,16 @@ describe('holes', () => {
     expect(describeParts(split)).toEqual([
       ['cut', 4800, 8, 0],
       ['remainder', 4800, 8, 0],
+    ]);
+  });
+
+  it('of an island belong to the island alone', async () => {
+    const island = [createRectangle(530_042, 180_042, 16), createRectangle(530_048, 180_048, 4)];
+    const parcel = await createTestParcel({ parts: [[SQUARE_S, ...holes], island] });
+    expect(describeParts(await splitParcel(parcel, SOUTH_SIDE_NUMBER, 2000))).toEqual([
+      ['cut', 2000, 4, 0],
+      ['remainder', 7600, 4, 1],
+      ['remainder', 240, 4, 1],
     ]);
   });
 
