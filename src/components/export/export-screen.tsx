@@ -36,7 +36,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
   const preferences = usePreferences();
   const canExportDxf = useCanUseFeature('dxf-export');
   const requireFeature = useRequireFeature();
-  const { startExport, cancelExport, isExporting, progressFraction, error } = useExport();
+  const exportTask = useExport();
   const [options, setOptions] = useState(createDefaultExportOptions(preferences.coordDisplay));
   const svgRef = useRef<Svg>(null);
 
@@ -46,7 +46,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
   const planQuery = usePlanImage(selection, hasPreview);
 
   function changeOptions(changes: Partial<ExportOptions>): void {
-    cancelExport();
+    exportTask.cancel();
     setOptions((current) => ({ ...current, ...changes }));
   }
 
@@ -64,7 +64,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
     // The plan can lapse while the screen is open.
     if (await requireFormat(format)) {
       const context = createReportContext({ ...preferences, coordDisplay: coordinateSystem }, t);
-      startExport({
+      exportTask.start({
         format,
         subject: selection,
         context,
@@ -77,13 +77,15 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
   const progressFooter = (
     <>
       <Text variant="secondaryStrong">{t('export.progress')}</Text>
-      <ProgressBar label={t('export.progress')} fraction={progressFraction} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={cancelExport} />
+      <ProgressBar label={t('export.progress')} fraction={exportTask.progressFraction} />
+      <Button variant="secondary" label={t('common.cancel')} onPress={exportTask.cancel} />
     </>
   );
   const actionFooter = (
     <>
-      {error !== null && <Notice tone="danger" message={translateError(t, error)} />}
+      {exportTask.error !== null && (
+        <Notice tone="danger" message={translateError(t, exportTask.error)} />
+      )}
       {!hasShapes(selection) && <Notice message={t('export.nothingSelected')} />}
       <Button
         glyph={Share}
@@ -99,7 +101,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
       title={t('export.title')}
       subtitle={subject.title}
       headerActions={<GuideButton article="exporting" />}
-      footer={isExporting ? progressFooter : actionFooter}
+      footer={exportTask.isRunning ? progressFooter : actionFooter}
     >
       <FormatPicker value={format} isDxfLocked={!canExportDxf} onSelect={selectFormat} />
       {hasPreview && <ImagePreview planQuery={planQuery} svgRef={svgRef} />}

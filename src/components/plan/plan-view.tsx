@@ -13,7 +13,7 @@ import { useTheme } from '@/ui/theme';
 import { PLAN_EDGE_COLOR, RADII } from '@/ui/tokens';
 import { PlanSvg } from './plan-svg';
 
-type Decoration = Pick<PlanShape, 'label' | 'isHighlighted'>;
+type Decoration = Pick<PlanShape, 'label' | 'isHighlighted' | 'hasCornerLabels'>;
 
 interface PlanViewProps {
   /** Edged red. A `Parcel` is an `Outline`. */
@@ -37,19 +37,17 @@ const MARGIN = 30;
 const THUMBNAIL_MARGIN = 6;
 const FONT_SIZE = 11;
 
-function convertParcel({ label, isHighlighted, ...outline }: Outline & Decoration): PlanShape {
-  const boundary = computeBoundary(outline);
-  return { kind: 'parcel', geometryType: 'polygon', boundary, label, isHighlighted };
+function convertParcel(parcel: Outline & Decoration): PlanShape {
+  return { ...parcel, kind: 'parcel', geometryType: 'polygon', boundary: computeBoundary(parcel) };
 }
 
 function convertDrawing(drawing: DrawingGeometry & Decoration): PlanShape {
-  const measurement = measureDrawing(drawing, null);
+  const { outline, boundary } = measureDrawing(drawing, null);
   return {
+    ...drawing,
     kind: 'drawing',
-    geometryType: getGeometryType(measurement),
-    boundary: measurement.boundary,
-    label: drawing.label,
-    isHighlighted: drawing.isHighlighted,
+    geometryType: getGeometryType({ outline, boundary }),
+    boundary,
   };
 }
 

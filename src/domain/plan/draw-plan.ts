@@ -132,7 +132,10 @@ function drawDimensions(
   { style, hasCornerLabels, formatSideLength }: PlanOptions,
 ): PlanElement[] {
   const color = getShapeColor(shape, style);
-  const corners = hasCornerLabels ? placeCornerLabels(shape, space, style.fontSize) : [];
+  const corners =
+    (shape.hasCornerLabels ?? hasCornerLabels)
+      ? placeCornerLabels(shape, space, style.fontSize)
+      : [];
   const sides = formatSideLength
     ? placeSideLabels(shape, space, style.fontSize, formatSideLength)
     : [];

@@ -10,6 +10,8 @@ export interface PlanShape {
   /** Written inside or beside the shape, where it fits. */
   label?: string;
   isHighlighted?: boolean;
+  /** Overrides the option of the plan. */
+  hasCornerLabels?: boolean;
 }
 
 /** A closed drawing whose sides cross encloses no area, so it is a line. */

@@ -10,15 +10,16 @@ export interface Page {
   content: (Markup | null)[];
 }
 
-/** A block starts on the next page rather than leave fewer rows at the foot of this one. */
-const MIN_LEADING_ROW_COUNT = 3;
-const MAX_LEADING_HEIGHT = 220;
+/** A block of up to this many points moves to the next page rather than being split. */
+const MAX_UNBROKEN_HEIGHT = 300;
+const MIN_LEADING_HEIGHT = 60;
 
+/** The height that must be free for `block` to start on a page. */
 function measureLeadingRows({ fixedHeight, rowHeights }: MeasuredBlock): number {
-  const rowsHeight = rowHeights
-    .slice(0, MIN_LEADING_ROW_COUNT)
-    .reduce((sum, height) => sum + height);
-  return fixedHeight + Math.max(rowHeights[0], Math.min(rowsHeight, MAX_LEADING_HEIGHT));
+  const totalHeight = rowHeights.reduce((sum, height) => sum + height, fixedHeight);
+  return totalHeight <= MAX_UNBROKEN_HEIGHT
+    ? totalHeight
+    : fixedHeight + Math.max(rowHeights[0], MIN_LEADING_HEIGHT);
 }
 
 /** Breaks pages itself, because WebViews differ in how they break tables and repeat headers. */

@@ -6,7 +6,7 @@ import { DOCUMENT_COLORS, REPORT_STYLESHEET } from './report-stylesheet';
 export const A4_SIZE = { width: 595, height: 842 };
 const PAGE_MARGIN = 42.5;
 export const CONTENT_WIDTH = A4_SIZE.width - 2 * PAGE_MARGIN;
-export const CONTENT_HEIGHT = 717;
+export const CONTENT_HEIGHT = 729;
 const CONTENT_TOP = 66;
 
 export const BLOCK_GAP = 9;

@@ -1,0 +1,153 @@
+import { pointToTileFraction } from '@mapbox/tilebelt';
+import fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { computePlanarDistance } from '@/domain/geometry/planar';
+import { drawPlan } from '@/domain/plan/draw-plan';
+import { DOCUMENT_PLAN_STYLE } from '@/domain/plan/plan';
+import { createFittedFrame, createScaledFrame } from '@/domain/plan/plan-frame';
+import { createPlanShape } from '@/domain/plan/plan-shape';
+import { renderPlanSvg } from '@/domain/plan/render-plan-svg';
+import { estimateTextWidth, wrapText } from '@/domain/plan/text-metrics';
+import { PLAN_SIZE } from '@/domain/report/print-layout';
+import {
+  createRectangle,
+  createTestDrawingDraft,
+  createTestParcel,
+  densifyRing,
+  SQUARE_S,
+} from '../../support/test-parcels';
+import { loadTestShapes, OFFSHORE_POINTS } from '../../support/test-reports';
+
+async function loadPlanShapes(items) {
+  return (await loadTestShapes(items)).map((shape) => createPlanShape(shape));
+}
+
+async function loadRingShapes(ring) {
+  return loadPlanShapes({ parcels: [await createTestParcel({ ring })] });
+}
+
+function listLabels(shapes, options) {
+  const frame = createScaledFrame(shapes, PLAN_SIZE);
+  const { elements } = drawPlan({ frame, shapes, style: DOCUMENT_PLAN_STYLE, ...options });
+  return elements
+    .filter(({ type, attributes }) => type === 'text' && !attributes.stroke)
+    .map(({ text }) => text);
+}
+
+test.each([
+  [5, 100],
+  [30, 500],
+  [100, 1250],
+  [200, 2500],
+  [14_000, 250_000],
+])('draws a square of %i m at 1:%i', async (sizeM, expectedDenominator) => {
+  const shapes = await loadRingShapes(createRectangle(530_000, 180_000, sizeM));
+
+  expect(createScaledFrame(shapes, PLAN_SIZE).scaleDenominator).toBe(expectedDenominator);
+});
+
+test('keeps a true scale on both axes without a national grid', async () => {
+  const shapes = await loadPlanShapes({
+    drawings: [await createTestDrawingDraft({ points: OFFSHORE_POINTS })],
+  });
+
+  const { projectPoint, metresPerUnit } = createScaledFrame(shapes, PLAN_SIZE);
+
+  for (const { from, to, lengthM } of shapes[0].boundary.sides) {
+    expect(computePlanarDistance(projectPoint(from), projectPoint(to)) * metresPerUnit).toBeCloseTo(
+      lengthM,
+      2,
+    );
+  }
+});
+
+test('aligns the imagery with the corners', async () => {
+  const shapes = await loadRingShapes(SQUARE_S);
+
+  const { tiles, projectPoint } = createFittedFrame(shapes, PLAN_SIZE);
+
+  for (const corner of shapes[0].boundary.corners) {
+    const [tileX, tileY] = pointToTileFraction(corner.lon, corner.lat, tiles[0].tile.z);
+    const { x, y, width, height } = tiles.find(
+      ({ tile }) => tile.x === Math.floor(tileX) && tile.y === Math.floor(tileY),
+    );
+    expect(projectPoint(corner)).toEqual([
+      expect.closeTo(x + (tileX % 1) * width),
+      expect.closeTo(y + (tileY % 1) * height),
+    ]);
+  }
+});
+
+test('labels every corner when there is room', async () => {
+  const shapes = await loadRingShapes(densifyRing(SQUARE_S, 2));
+
+  expect(listLabels(shapes, { hasCornerLabels: true })).toEqual([
+    '1',
+    '2',
+    '3',
+    '4',
+    '5',
+    '6',
+    '7',
+    '8',
+  ]);
+});
+
+test('labels only the major corners of a crowded plan, with their own numbers', async () => {
+  const shapes = await loadRingShapes(densifyRing(SQUARE_S, 100));
+
+  expect(listLabels(shapes, { hasCornerLabels: true })).toEqual(['1', '101', '201', '301']);
+});
+
+test('omits the length of a side that is shorter than its text', async () => {
+  const shapes = await loadRingShapes(createRectangle(530_000, 180_000, 100, 4));
+
+  expect(listLabels(shapes, { formatSideLength: (lengthM) => `${lengthM} m` })).toEqual([
+    '100 m',
+    '100 m',
+  ]);
+});
+
+test('draws finite coordinates and few tiles for points anywhere in one hemisphere', async () => {
+  const point = fc.record({
+    lat: fc.double({ min: -89, max: 90, noNaN: true }),
+    lon: fc.double({ min: -89, max: 89, noNaN: true }),
+  });
+  const marginalia = { lengthUnit: 'ft', formatLength: String };
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.array(point, { minLength: 1, maxLength: 5 }),
+      fc.boolean(),
+      async (points, closed) => {
+        const [shape] = await loadTestShapes({
+          drawings: [await createTestDrawingDraft({ points, closed, grid: null })],
+        });
+        const shapes = [createPlanShape(shape, 'Label')];
+        const frame = createFittedFrame(shapes, PLAN_SIZE);
+
+        const plan = drawPlan({
+          frame,
+          shapes,
+          style: DOCUMENT_PLAN_STYLE,
+          hasCornerLabels: true,
+          marginalia,
+        });
+
+        expect(renderPlanSvg(plan, 'Plan').source).not.toMatch(/NaN|Infinity/);
+        expect(frame.tiles.length).toBeLessThanOrEqual(30);
+      },
+    ),
+  );
+});
+
+test('wraps any text within the width without losing a character', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 80, size: 'max' }), (text) => {
+      const lines = wrapText(text, 10, 100);
+
+      expect(lines.join('')).toBe(text);
+      expect(Math.max(...lines.map((line) => estimateTextWidth(line, 10)))).toBeLessThan(100.001);
+    }),
+  );
+});
