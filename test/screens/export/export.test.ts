@@ -1,0 +1,88 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { millisecondsInYear } from 'date-fns/constants';
+import { pressButton, pressControl } from '../../support/screens/user-actions';
+import { openProjectAction } from './open-project-action';
+
+async function exportFile({ shareSheet }, formatName) {
+  await pressButton(`Export ${formatName}`);
+  await waitFor(() => expect(shareSheet.sharedFiles).toHaveLength(1));
+  const { fileName, bytes } = shareSheet.sharedFiles.pop();
+  return { fileName, text: Buffer.from(bytes).toString() };
+}
+
+test('acceptance 8: a free user gets every format, also offline, except the locked DXF', async () => {
+  const { device } = await openProjectAction('Export', 'free');
+  act(() => device.network.setOnline(false));
+
+  const files = [];
+  for (const formatName of ['PDF', 'PNG', 'KML', 'GeoJSON', 'CSV']) {
+    await pressControl('radio', formatName);
+    files.push(await exportFile(device, formatName));
+  }
+  await pressControl('radio', 'DXF');
+
+  expect(files).toEqual([
+    {
+      fileName: 'Farm North.pdf',
+      text: expect.stringMatching(/10000002.*Hedge replanted.*data:image\/jpeg/s),
+    },
+    { fileName: 'Farm North.png', text: expect.stringContaining('PNG') },
+    { fileName: 'Farm North.kml', text: expect.stringMatching(/10000001.*10000002.*Paddock/s) },
+    { fileName: 'Farm North.geojson', text: expect.stringMatching(/10000001.*10000002.*Paddock/s) },
+    { fileName: 'Farm North.csv', text: expect.stringMatching(/10000001.*10000002.*Paddock/s) },
+  ]);
+  expect(await screen.findByRole('heading', { name: 'Merestone Pro' })).toBeOnTheScreen();
+});
+
+test('exports DXF for a paid user until the plan lapses', async () => {
+  const { device } = await openProjectAction('Export', 'pro');
+  await pressControl('radio', 'DXF');
+  expect(await exportFile(device, 'DXF')).toEqual({
+    fileName: 'Farm North.dxf',
+    text: expect.stringContaining('LWPOLYLINE'),
+  });
+
+  device.clock.offsetMs = millisecondsInYear;
+  await pressButton('Export DXF');
+
+  expect(await screen.findByRole('heading', { name: 'Merestone Pro' })).toBeOnTheScreen();
+  expect(device.shareSheet.sharedFiles).toEqual([]);
+});
+
+test('exports the selected parcels in the chosen coordinate format', async () => {
+  const { device } = await openProjectAction('Export', 'free');
+  await pressControl('radio', 'CSV');
+  fireEvent(await screen.findByLabelText('Decimal comma'), 'valueChange', true);
+  await pressButton('2 of 2 selected');
+  await pressControl('checkbox', '10000001');
+  await pressButton('Close');
+  await waitFor(() => expect(screen.queryAllByRole('checkbox').length).toBe(0));
+  await pressButton('Coordinate system');
+  await pressControl('radio', 'WGS84');
+
+  const { text } = await exportFile(device, 'CSV');
+
+  expect(text).toMatch(/^10000002;1;51,\d{8};-0,\d{8};4326;/m);
+  expect(text).not.toContain('10000001');
+});
+
+test('names the cause of a failed export', async () => {
+  const { device } = await openProjectAction('Export', 'free');
+  device.disk.availableBytes = 0;
+
+  await pressButton('Export PDF');
+
+  expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+  expect(device.shareSheet.sharedFiles).toEqual([]);
+});
+
+test('exports a single parcel under its own name', async () => {
+  const { device, openUrl } = await openProjectAction('Export', 'free');
+
+  await openUrl('/export?countryCode=GB&inspireId=10000002');
+
+  expect(await exportFile(device, 'PDF')).toEqual({
+    fileName: '10000002.pdf',
+    text: expect.not.stringContaining('10000001'),
+  });
+});

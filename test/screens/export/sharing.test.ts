@@ -1,0 +1,104 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { publishLinkEndpoint, sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
+import { readMailbox } from '../../../dev/read-mailbox';
+import { createTestEmail } from '../../support/screens/sign-in';
+import { enterText, pressButton } from '../../support/screens/user-actions';
+import { openProjectAction } from './open-project-action';
+
+/** The next request to `endpoint` reaches the server, but its response is lost. */
+function dropNextResponse({ network }, endpoint) {
+  network.intercept = async (request, send) => {
+    const response = await send();
+    if (!request.url.endsWith(endpoint.path)) {
+      return response;
+    }
+    network.intercept = (_request, sendNext) => sendNext();
+    throw new TypeError('Network request failed');
+  };
+}
+
+async function copyLink({ clipboard }) {
+  await pressButton('Copy');
+  await screen.findByText('Copied');
+  return clipboard.text;
+}
+
+async function fetchPage(url) {
+  return (await fetch(url)).text();
+}
+
+test('acceptance 9: the page of a revoked link reports that it is no longer available', async () => {
+  const { device } = await openProjectAction('Share link', 'pro');
+  await pressButton('Create link');
+  const url = await copyLink(device);
+  expect(await fetchPage(url)).toContain('Hedge replanted');
+
+  await pressButton('Revoke link');
+  await screen.findByText('Revoke this link?');
+  await pressButton('Revoke link');
+  await screen.findByText('Link revoked');
+
+  expect(await fetchPage(url)).toContain('Link no longer available');
+});
+
+test('publishes photos without notes when the owner chooses so', async () => {
+  const { device } = await openProjectAction('Share link', 'pro');
+  fireEvent(await screen.findByLabelText('Include notes'), 'valueChange', false);
+  fireEvent(await screen.findByLabelText('Include photos'), 'valueChange', true);
+
+  await pressButton('Create link');
+
+  const html = await fetchPage(await copyLink(device));
+  expect(html).toContain('Photo 1');
+  expect(html).not.toContain('Hedge replanted');
+});
+
+test('shows a link that was published although its response was lost', async () => {
+  const { device } = await openProjectAction('Share link', 'pro');
+  dropNextResponse(device, publishLinkEndpoint);
+
+  await pressButton('Create link');
+
+  expect(await screen.findByRole('button', { name: 'Revoke link' })).toBeOnTheScreen();
+});
+
+test('leads a free user through the Paywall to the link', async () => {
+  await openProjectAction('Share link', 'free');
+
+  await pressButton('Create link');
+  await pressButton('Subscribe');
+
+  expect(await screen.findByRole('button', { name: 'Revoke link' })).toBeOnTheScreen();
+});
+
+test('explains that links need a connection', async () => {
+  const { device } = await openProjectAction('Share link', 'pro');
+
+  act(() => device.network.setOnline(false));
+
+  expect(await screen.findByText(/Connect to create or revoke links/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Create link' })).toBeDisabled();
+});
+
+test('asks for a valid recipient of the email report', async () => {
+  await openProjectAction('Email report', 'free');
+  await enterText('Recipient’s email address', 'solicitor');
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText(/Enter one email address/)).toBeOnTheScreen();
+});
+
+test('sends one email when the user retries after a lost response', async () => {
+  const recipient = createTestEmail();
+  const { device } = await openProjectAction('Email report', 'free');
+  dropNextResponse(device, sendEmailReportEndpoint);
+  await enterText('Recipient’s email address', recipient);
+  await pressButton('Send report');
+  await screen.findByText(/No connection/);
+
+  await pressButton('Send report');
+
+  expect(await screen.findByText(`Report sent to ${recipient}`)).toBeOnTheScreen();
+  expect(await readMailbox(recipient)).toMatchObject([{ subject: 'Land report: Farm North' }]);
+});
