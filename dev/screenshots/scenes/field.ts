@@ -2,8 +2,8 @@ import { DEMO_PARCELS } from '../../demo/demo-locations';
 import type { Scenes, SceneTools } from '../scene';
 
 const FIELD_QUERY = `countryCode=GB&inspireId=${DEMO_PARCELS.field.inspireId}`;
-/** The filter accepts a jump of the simulated position on its third fix. */
-const JUMP_MS = 3500;
+/** Covers loading tiles, a toast, and the three fixes after which the filter accepts a jump. */
+const SETTLE_MS = 3500;
 
 async function openFieldTool(
   { openUrl, runDevAction, page, t }: SceneTools,
@@ -19,7 +19,7 @@ async function openFieldTool(
 
 async function simulate({ runDevAction, page }: SceneTools, scenario: string): Promise<void> {
   await runDevAction(scenario);
-  await page.waitForTimeout(JUMP_MS);
+  await page.waitForTimeout(SETTLE_MS);
 }
 
 export const scenes: Scenes = {
@@ -27,6 +27,7 @@ export const scenes: Scenes = {
     const { t, page, pressControl, captureScreen } = tools;
     await openFieldTool(tools, '/navigator');
     await page.getByText('±').waitFor();
+    await page.waitForTimeout(SETTLE_MS);
     await captureScreen('navigator');
 
     await simulate(tools, 'Weak signal');
@@ -45,7 +46,7 @@ export const scenes: Scenes = {
 
     await pressControl(t('common.save'));
     await page.getByText(t('navigator.arrived')).waitFor();
-    await page.waitForTimeout(JUMP_MS);
+    await page.waitForTimeout(SETTLE_MS);
     await captureScreen('navigator-arrived');
   },
 

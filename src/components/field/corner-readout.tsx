@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormatters } from '@/application/core/use-preferences';
 import type { PositionTracker } from '@/application/field/position-tracker';
@@ -10,6 +11,8 @@ import { countDistanceDecimals } from '@/domain/positioning/format-uncertainty';
 import type { CornerRecord } from '@/domain/project/entities';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { RADII, SPACING } from '@/ui/tokens';
 import { CornerStatusBadge } from './corner-status-badge';
 import { describeDirection, DirectionDial } from './direction-dial';
 import { DistanceReadout } from './distance-readout';
@@ -36,7 +39,7 @@ function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps):
   const { eastM, northM } = guidance.offset;
   return (
     <Column gap="none">
-      <Row canWrap justify="space-evenly" style={{ rowGap: 0 }}>
+      <Row canWrap justify="space-evenly" style={styles.wrappingRow}>
         <Text variant="readout" isNumeric>
           {t(eastM < 0 ? 'guidance.west' : 'guidance.east', {
             distance: formatLength(Math.abs(eastM), decimalCount),
@@ -66,6 +69,7 @@ interface CornerReadoutProps {
 /** The live guidance to `corner`: arrow, distance, accuracy, sound and vibration. */
 export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const position = useStore(tracker, (state) => state.estimate);
   const guidance = position && computeCornerGuidance(position, corner);
   const decimalCount = countDistanceDecimals(position);
@@ -74,7 +78,7 @@ export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): 
   const numberLabel = t('common.cornerNumber', { number: corner.number });
   const title = corner.name ? `${numberLabel} · ${corner.name}` : numberLabel;
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       <Row gap="md">
         <DirectionDial
           tracker={tracker}
@@ -82,7 +86,7 @@ export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): 
           hasArrived={guidance?.hasArrived}
         />
         <Column isFlexible gap="none">
-          <Row canWrap style={{ rowGap: 0 }}>
+          <Row canWrap style={styles.wrappingRow}>
             <Text role="heading" variant="section" color="info" numberOfLines={2}>
               {title}
             </Text>
@@ -96,13 +100,20 @@ export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): 
           />
         </Column>
       </Row>
-      {guidance ? (
-        <DirectionText tracker={tracker} guidance={guidance} decimalCount={decimalCount} />
-      ) : (
-        <Text color="textSecondary" isCentered>
-          {t('gpsSignal.advice')}
-        </Text>
-      )}
+      <View style={[styles.instruction, { backgroundColor: colors.surfaceSunken }]}>
+        {guidance ? (
+          <DirectionText tracker={tracker} guidance={guidance} decimalCount={decimalCount} />
+        ) : (
+          <Text color="textSecondary" isCentered>
+            {t('gpsSignal.advice')}
+          </Text>
+        )}
+      </View>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  wrappingRow: { rowGap: 0 },
+  instruction: { padding: SPACING.xs, borderRadius: RADII.button },
+});

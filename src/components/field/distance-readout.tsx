@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import { formatDistanceParts } from '@/domain/navigation/format-distance';
 import { formatAccuracy } from '@/domain/positioning/format-uncertainty';
@@ -40,18 +41,14 @@ export function DistanceReadout({
     <Column gap="none">
       <Text
         variant="fieldReadout"
+        style={styles.distance}
         color={color}
         isNumeric
         numberOfLines={1}
         allowFontScaling={false}
       >
         {value}
-        <Text
-          variant="page"
-          color={color}
-          allowFontScaling={false}
-          style={{ lineHeight: TYPE_SCALE.fieldReadout.lineHeight }}
-        >
+        <Text variant="page" color={color} allowFontScaling={false} style={styles.unit}>
           {unitText}
         </Text>
       </Text>
@@ -68,7 +65,7 @@ export function SignalStatus({
   const formatters = useFormatters();
   const signal = position?.signal ?? 'waiting';
   return (
-    <Row canWrap style={{ rowGap: 0 }}>
+    <Row canWrap style={styles.status}>
       {successLabel !== undefined && (
         <Text role="alert" aria-live="assertive" variant="readout" color="success">
           {successLabel}
@@ -83,3 +80,10 @@ export function SignalStatus({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  distance: { height: TYPE_SCALE.fieldReadout.lineHeight },
+  // The line height of nested text applies to the whole line.
+  unit: { lineHeight: TYPE_SCALE.fieldReadout.lineHeight },
+  status: { rowGap: 0 },
+});

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Corner } from '@/domain/geometry/boundary';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import type { MeasuredPoint } from '@/domain/positioning/sensor-samples';
+import { SIZES } from '@/ui/tokens';
 import { MapCanvas } from '../map/map-canvas';
 import type { MapLine, MapMarker } from '../map/map-features';
 import type { FieldTarget } from './outline-sketch';
@@ -55,7 +56,7 @@ export function FieldMapCanvas({
 
   return (
     <MapCanvas
-      camera={{ boundingBox: frame }}
+      camera={{ boundingBox: frame, padding: { right: SIZES.touchTarget } }}
       lines={[...ringLines, ...sideLines]}
       markers={[...(selectedCorner ? [selectedCorner] : []), ...otherCorners].map(createMarker)}
       position={position}

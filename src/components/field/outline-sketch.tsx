@@ -43,8 +43,7 @@ export function OutlineSketch({
     corners.length > 0 ? mergeBoundingBoxes([frame, computePointsBoundingBox(corners)]) : frame;
   const viewport = frameCameraTarget({ boundingBox }, size, PADDING);
   const majorCorners = corners.filter((corner) => corner.isMajor);
-  const numberedCorners =
-    [corners, majorCorners].find(({ length }) => length <= MAX_NUMBERED_CORNER_COUNT) ?? [];
+  const numberedCorners = majorCorners.length <= MAX_NUMBERED_CORNER_COUNT ? majorCorners : [];
   return (
     <SketchLayer label={t('guidance.sketch')}>
       <Svg width={size.width} height={size.height}>

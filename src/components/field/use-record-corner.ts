@@ -19,7 +19,7 @@ export function useRecordCorner(
         : {};
     const item = shape.item ?? (shape.parcel && (await addParcelToProject(shape.parcel)));
     if (item) {
-      router.push({
+      router.navigate({
         pathname: '/corner-record',
         params: { itemId: item.id, corner: corner.number, ...position },
       });

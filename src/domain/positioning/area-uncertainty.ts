@@ -5,17 +5,20 @@ import { computeOffset, measureOffsetM } from './local-plane';
  * The uncertainty of the area of the closed ring `points`, or null when no point was walked.
  *
  * Moving a corner by `accuracyM` changes the area by up to `accuracyM` times half the distance
- * between its two neighbours. The corners' terms are independent, so they add in quadrature.
+ * between its two neighbours. These terms add in quadrature. Nearby corners share their error, so
+ * the result is at least half the terms' sum, and marking more corners does not reduce it.
  */
 export function computeAreaUncertaintyM2(points: readonly DrawingPoint[]): number | null {
   if (points.length < 3 || points.every((point) => point.accuracyM === undefined)) {
     return null;
   }
-  const varianceM4 = points.reduce((sum, { accuracyM = 0 }, index) => {
+  const termsM2 = points.map(({ accuracyM = 0 }, index) => {
     const previousPoint = points[(index + points.length - 1) % points.length];
     const nextPoint = points[(index + 1) % points.length];
     const spanM = measureOffsetM(computeOffset(previousPoint, nextPoint));
-    return sum + ((accuracyM * spanM) / 2) ** 2;
-  }, 0);
-  return Math.sqrt(varianceM4);
+    return (accuracyM * spanM) / 2;
+  });
+  const sumM2 = termsM2.reduce((sum, termM2) => sum + termM2, 0);
+  const squareSumM4 = termsM2.reduce((sum, termM2) => sum + termM2 ** 2, 0);
+  return Math.max(Math.sqrt(squareSumM4), sumM2 / 2);
 }

@@ -4,7 +4,7 @@ import { appendCorner, averageFixes, EMPTY_WALK } from '@/domain/navigation/walk
 import { computeAreaUncertaintyM2 } from '@/domain/positioning/area-uncertainty';
 import { computeOffset } from '@/domain/positioning/local-plane';
 import { createTestFix, ORIGIN } from '../../support/field/synthetic-walk';
-import { convertGridPositions, SQUARE_S } from '../../support/test-parcels';
+import { convertGridPositions, densifyRing, SQUARE_S } from '../../support/test-parcels';
 
 describe('averageFixes', () => {
   test('weights fixes by their accuracy', () => {
@@ -59,6 +59,16 @@ describe('computeAreaUncertaintyM2', () => {
     }));
 
     expect(computeAreaUncertaintyM2(points)).toBeCloseTo(707, 0);
+  });
+
+  test('does not shrink when the same sides get more marks', async () => {
+    const points = await convertGridPositions(densifyRing(SQUARE_S, 20));
+
+    const uncertaintyM2 = computeAreaUncertaintyM2(
+      points.map((point) => ({ ...point, accuracyM: 5 })),
+    );
+
+    expect(uncertaintyM2).toBeGreaterThan(707);
   });
 
   test('is null for a drawing that was not walked', async () => {
