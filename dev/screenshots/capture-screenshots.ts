@@ -73,14 +73,12 @@ runMain(async () => {
     env: { ...process.env, CI: '1' },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
-  try {
-    await pRetry(() => fetch(`${PREVIEW_URL}/status`), {
-      retries: 240,
-      factor: 1,
-      minTimeout: 500,
-    });
-    await captureScenes(options);
-  } finally {
-    metro.kill();
-  }
+  metro.unref();
+  process.on('exit', () => metro.kill());
+  await pRetry(() => fetch(`${PREVIEW_URL}/status`), {
+    retries: 240,
+    factor: 1,
+    minTimeout: 500,
+  });
+  await captureScenes(options);
 });
