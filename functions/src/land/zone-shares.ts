@@ -5,7 +5,7 @@ import {
 } from '@/domain/geometry/bounding-box';
 import type { MultiPolygon } from '@/domain/geometry/geometry-types';
 import { ZONE_KINDS, type ZoneShare } from '@/domain/land/land-data';
-import { createCoverMeter } from './covered-fraction';
+import { computeCoveredFraction } from './covered-fraction';
 import type { Zone } from './find-zones';
 
 const KIND_ORDER = Object.values(ZONE_KINDS).flat();
@@ -28,12 +28,17 @@ export function computeZoneShares(parcelGeometry: MultiPolygon, zones: Zone[]): 
     group.push(zone);
     groups.set(key, group);
   }
-  const measureCover = createCoverMeter(parcelGeometry);
   return [...groups.values()]
     .map((group) => ({
       kind: group[0].kind,
       name: group[0].name,
-      fraction: round(measureCover(group.map(({ geometry }) => geometry)), FRACTION_DECIMAL_COUNT),
+      fraction: round(
+        computeCoveredFraction(
+          parcelGeometry,
+          group.map(({ geometry }) => geometry),
+        ),
+        FRACTION_DECIMAL_COUNT,
+      ),
     }))
     .filter(({ fraction }) => fraction > 0)
     .sort((first, second) => KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind));

@@ -3,7 +3,7 @@ import { intersection } from 'polyclip-ts';
 import { expect, test } from 'vitest';
 import { computePolygonsArea } from '@/domain/geometry/planar';
 import { closeRing } from '@/domain/geometry/positions';
-import { createCoverMeter } from '../../../functions/src/land/covered-fraction';
+import { computeCoveredFraction } from '../../../functions/src/land/covered-fraction';
 import { computeZoneShares } from '../../../functions/src/land/zone-shares';
 import { createBoxGeometry } from '../../support/test-land-data';
 
@@ -87,7 +87,9 @@ test('refuses an outline with too many crossings to measure quickly', () => {
     10 * (index % 2),
   ]);
 
-  expect(() => createCoverMeter(createGeometry([closeRing(zigzag)]))).toThrow('maxCrossingCount');
+  expect(() => computeCoveredFraction(createGeometry([closeRing(zigzag)]), [PARCEL])).toThrow(
+    'maxCrossingCount',
+  );
 });
 
 test('agrees with polygon clipping on random star-shaped polygons', () => {
@@ -104,7 +106,7 @@ test('agrees with polygon clipping on random star-shaped polygons', () => {
   fc.assert(
     fc.property(starArbitrary, starArbitrary, (parcel, zone) => {
       const sharedArea = computePolygonsArea(intersection(parcel.coordinates, zone.coordinates));
-      expect(createCoverMeter(parcel)([zone])).toBeCloseTo(
+      expect(computeCoveredFraction(parcel, [zone])).toBeCloseTo(
         sharedArea / computePolygonsArea(parcel.coordinates),
         3,
       );
