@@ -35,15 +35,15 @@ export function createImageryRenderer(
   const licensedServices = listLicensedImagery(environment);
   const openServices = listEnabledOrthophotos(environment);
 
-  function listOrthophotos(tile: Tile, regions: Region[]): RasterService[] {
+  function listOrthophotos({ tile, purpose }: TileRequest, regions: Region[]): RasterService[] {
     if (tile.z < MIN_ORTHOPHOTO_ZOOM) {
       return [];
     }
     return [
       ...licensedServices.filter(({ countryCode }) => regions.includes(countryCode)),
-      ...openServices.filter(
-        ({ id, minZoom = 0 }) => tile.z >= minZoom && isSourceInRegions(id, regions),
-      ),
+      ...openServices
+        .filter(({ isOnlineOnly }) => purpose === 'screen' || !isOnlineOnly)
+        .filter(({ id, minZoom = 0 }) => tile.z >= minZoom && isSourceInRegions(id, regions)),
     ];
   }
 
@@ -72,10 +72,11 @@ export function createImageryRenderer(
     };
   }
 
-  return async ({ tile, purpose }) => {
+  return async (request) => {
+    const { tile, purpose } = request;
     const regions = findRegions(getTileBoundingBox(tile));
     const upperTiles: RenderedTile[] = [];
-    for (const service of listOrthophotos(tile, regions)) {
+    for (const service of listOrthophotos(request, regions)) {
       const orthophoto = await settleTile(loadOrthophoto(clients[purpose], service, tile));
       upperTiles.unshift(orthophoto);
       if (orthophoto.pixels && isOpaque(orthophoto.pixels)) {

@@ -17,6 +17,8 @@ export interface ImageryService extends RasterService {
   minZoom?: number;
   /** The service is used only when its URL is configured, with the key in the query. */
   needsApiKey?: boolean;
+  /** Packs use the next source, because they could rarely be completed from this one. */
+  isOnlineOnly?: boolean;
 }
 
 export const SENTINEL_SERVICE: ImageryService = {
@@ -151,6 +153,7 @@ export const ORTHOPHOTO_SERVICES: ImageryService[] = [
   {
     id: 'ro-orthophoto',
     defaultUrl: 'https://inspire.geomil.ro/network/rest/services/INSPIRE/OI_View/MapServer',
+    isOnlineOnly: true,
     createRequest: defineExportRequest(),
     maxZoom: 18,
   },

@@ -19,6 +19,18 @@ const OUTLINE_STROKES = [
   'stroke="#FFF3D6" stroke-opacity="0.85" stroke-width="1.1"',
 ];
 
+export async function drawOutlines(geometries: MultiPolygon[], tile: Tile): Promise<Pixels | null> {
+  const path = geometries.map((geometry) => formatTilePath(geometry, tile)).join('');
+  if (path === '') {
+    return null;
+  }
+  return rasterizeTileSvg(
+    OUTLINE_STROKES.map(
+      (stroke) => `<path d="${path}" fill="none" stroke-linejoin="round" ${stroke}/>`,
+    ).join(''),
+  );
+}
+
 /** One cadastre query for a tile of the layer's lowest zoom serves all the tiles inside it. */
 export function createOutlineDrawer(cadastre: Pick<Cadastre, 'findParcelsInBox'>): OutlineDrawer {
   const loadCached = createLoadingCache<MultiPolygon[]>({
@@ -46,14 +58,6 @@ export function createOutlineDrawer(cadastre: Pick<Cadastre, 'findParcelsInBox'>
     const geometries = await loadCached(`${countryCode}/${getTileKey(queryTile)}`, () =>
       findGeometries(countryCode, queryTile),
     );
-    const path = geometries.map((geometry) => formatTilePath(geometry, tile)).join('');
-    if (path === '') {
-      return null;
-    }
-    return rasterizeTileSvg(
-      OUTLINE_STROKES.map(
-        (stroke) => `<path d="${path}" fill="none" stroke-linejoin="round" ${stroke}/>`,
-      ).join(''),
-    );
+    return drawOutlines(geometries, tile);
   };
 }

@@ -19,6 +19,7 @@ const OXFORD = { lat: 51.75, lon: -1.26 };
 const PERTH = { lat: 56.4, lon: -3.43 };
 const ROME = { lat: 41.85, lon: 12.5 };
 const HELSINKI = { lat: 60.2, lon: 24.9 };
+const BUCHAREST = { lat: 44.43, lon: 26.1 };
 const LYON = { lat: 45.76, lon: 4.84 };
 
 const RED = [200, 40, 40];
@@ -183,6 +184,14 @@ describe('imagery', () => {
     expect(listRequestedSources()).toEqual(['sentinel-2']);
   });
 
+  test('gives a Romanian pack Sentinel-2 without trying the unreliable orthophoto', async () => {
+    const getTile = createTileGetter({ 'sentinel-2': SATELLITE });
+
+    await getTile('imagery', getTileAtPoint(BUCHAREST, 17), { purpose: 'pack' });
+
+    expect(listRequestedSources()).toEqual(['sentinel-2']);
+  });
+
   test('uses the licensed source that is configured for a country', async () => {
     const environment = { IMAGERY_URL_GB: `${sourceServer.url}/aerial/{z}/{x}/{y}.jpg?key=secret` };
     const getTile = createTileGetter({ 'gb-licensed-imagery': ORTHOPHOTO }, { environment });
@@ -269,7 +278,7 @@ describe('outlines', () => {
   test.each([
     ['Spain', MADRID],
     ['Italy', ROME],
-    ['Romania', { lat: 44.43, lon: 26.1 }],
+    ['Romania', BUCHAREST],
   ])(
     'gives a pack in %s a final empty tile although the source is failing',
     async (_name, point) => {
