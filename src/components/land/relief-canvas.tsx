@@ -33,15 +33,15 @@ function CornerLabel({ number, x, y }: ReliefFrame['cornerLabels'][number]): Rea
         width={width}
         height={LABEL_HEIGHT}
         rx={LABEL_HEIGHT / 2}
-        fill={MAP_COLORS.casing}
-        stroke={MAP_COLORS.selection}
+        fill={MAP_COLORS.selection}
+        stroke={MAP_COLORS.casing}
       />
       <SvgText
         y={4}
         textAnchor="middle"
         fontSize={LABEL_FONT_SIZE}
         fontFamily={getFontStyle('600', language).fontFamily}
-        fill={MAP_COLORS.label}
+        fill={MAP_COLORS.casing}
       >
         {number}
       </SvgText>

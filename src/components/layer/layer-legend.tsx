@@ -11,7 +11,6 @@ import {
 import type { OverlayLayer } from '@/domain/tiles/tile-layers';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { SPACING } from '@/ui/tokens';
 
 /** A swatch is painted over this typical field colour, so that it looks as it does on the map. */
 const IMAGERY_COLOR = '#66784A';
@@ -39,7 +38,7 @@ function LegendEntry({ styleId }: { styleId: OverlayStyleId }): ReactElement {
 
 export function LayerLegend({ layer }: { layer: OverlayLayer }): ReactElement {
   return (
-    <Row canWrap gap="none" style={styles.legend}>
+    <Row canWrap>
       {OVERLAY_LEGENDS[layer].map((styleId) => (
         <LegendEntry key={styleId} styleId={styleId} />
       ))}
@@ -48,7 +47,6 @@ export function LayerLegend({ layer }: { layer: OverlayLayer }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: SPACING.md },
   shrinking: { flexShrink: 1 },
   swatch: {
     width: 14,
@@ -56,6 +54,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: 3,
+    borderWidth: 1,
+    borderColor: IMAGERY_COLOR,
     backgroundColor: IMAGERY_COLOR,
   },
   fill: { flex: 1 },
