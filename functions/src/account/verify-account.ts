@@ -5,8 +5,6 @@ import type { ServerContext } from '../server-context';
 import { hasAuthErrorCode } from './auth-users';
 import { isAccountDeleted } from './deletion-tombstones';
 
-export type { Account };
-
 const INVALID_TOKEN_CODES = [
   'auth/argument-error',
   'auth/id-token-expired',

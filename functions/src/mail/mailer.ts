@@ -21,7 +21,8 @@ export interface MailMessage {
 export interface Mailer {
   /**
    * Resolves once the SMTP server has accepted `message`. Rejects with `mail-recipient-refused` or
-   * `mail-unavailable`.
+   * `mail-unavailable`, whose `details.delivery` is `unknown` when the server may have taken the
+   * message without replying, and otherwise `failed`.
    */
   sendMail(message: MailMessage): Promise<void>;
 }

@@ -18,6 +18,13 @@ const recipientRefusalSchema = z.object({
   responseCode: z.int().min(500),
 });
 
+/** The connection stalled or closed without a reply, so the server may have taken the message. */
+const lostReplySchema = z.union([
+  z.object({ timeoutType: z.literal('SOCKET_TIMEOUT') }),
+  z.object({ code: z.literal('ECONNECTION'), responseCode: z.undefined().optional() }),
+  z.object({ originalCode: z.literal('ECONNRESET') }),
+]);
+
 export function createSmtpMailer({ environment, logger }: ServerContext): Mailer {
   const { SMTP_URL, SMTP_TIMEOUT_MS, MAIL_FROM } = environmentSchema.parse(environment);
   const transport = createTransport({
@@ -38,7 +45,11 @@ export function createSmtpMailer({ environment, logger }: ServerContext): Mailer
           throw new AppError('mail-recipient-refused', 'SMTP server refused message.to', { cause });
         }
         logger.warn('SMTP delivery failed', cause);
-        throw new AppError('mail-unavailable', 'SMTP server did not accept the message', { cause });
+        const delivery = lostReplySchema.safeParse(cause).success ? 'unknown' : 'failed';
+        throw new AppError('mail-unavailable', `SMTP session ended with delivery=${delivery}`, {
+          details: { delivery },
+          cause,
+        });
       }
     },
   };

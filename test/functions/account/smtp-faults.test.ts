@@ -56,6 +56,15 @@ test.each([
   },
 );
 
+test('reports the delivery as unknown when the SMTP server does not confirm the message', async () => {
+  const server = await startServer({
+    environment: { SMTP_TIMEOUT_MS: '3000' },
+    smtpOptions: { onData: (stream) => stream.resume() },
+  });
+
+  expect((await requestCode(server)).body.error.details).toEqual({ delivery: 'unknown' });
+});
+
 test('starts no cooldown after a failed send', async () => {
   const server = await startServer({ smtpOptions: refuseFirstRecipient(451) });
   await requestCode(server);
