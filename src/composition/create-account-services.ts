@@ -19,12 +19,14 @@ export async function createAccountServices(
     base.authenticator.signOut().catch(base.crashReporter.reportError);
   }
   const chatRepository = createChatRepository(base);
+  const supportChat = createSupportChat({ ...base, chatRepository });
   return {
     session,
-    accountErasureHandlers: new Set(),
+    // A running pull would otherwise store messages after the erasure.
+    accountErasureHandlers: new Set([supportChat.waitUntilIdle]),
     signInPrompt: createScreenPrompt(),
     paywallPrompt: createScreenPrompt(),
     chatRepository,
-    supportChat: createSupportChat({ ...base, chatRepository }),
+    supportChat,
   };
 }

@@ -16,6 +16,8 @@ export interface SupportChat {
   /** Sends the queued messages in order and pulls new ones. Calls run one at a time. */
   syncThread(uid: string): Promise<void>;
   markThreadRead(uid: string): Promise<void>;
+  /** Resolves once every earlier `syncThread` call has settled. */
+  waitUntilIdle(): Promise<void>;
 }
 
 export interface ChatServices {

@@ -91,5 +91,6 @@ export function createSupportChat(context: ChatContext): SupportChat {
     queueMessage: (uid, body) => queueMessage(context, uid, body),
     syncThread: (uid) => runSerially(() => syncThread(context, uid)),
     markThreadRead: (uid) => markThreadRead(context, uid),
+    waitUntilIdle: () => runSerially(() => undefined),
   };
 }

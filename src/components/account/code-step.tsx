@@ -11,6 +11,7 @@ import { translateError } from '@/i18n/translate-error';
 import { Button, LinkButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { closeScreen } from '@/ui/screen-header';
 import { CodeInput } from './code-input';
 import { Introduction } from './introduction';
 
@@ -37,15 +38,14 @@ function ResendButton({ request, onCodeSent }: ResendProps): ReactElement {
 
 interface CodeStepProps extends ResendProps {
   onBack: () => void;
-  onSignedIn: () => void;
 }
 
-export function CodeStep({ request, onCodeSent, onBack, onSignedIn }: CodeStepProps): ReactElement {
+export function CodeStep({ request, onCodeSent, onBack }: CodeStepProps): ReactElement {
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const { mutate: signIn, isPending, error, reset: clearError } = useSignInWithCode(request.email);
   const submitCode = (completeCode: string): void =>
-    signIn(completeCode, { onSuccess: onSignedIn });
+    signIn(completeCode, { onSuccess: closeScreen });
 
   function changeCode(nextCode: string): void {
     clearError();

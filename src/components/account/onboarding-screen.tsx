@@ -2,7 +2,7 @@ import { Redirect } from 'expo-router';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useRequireAccount } from '@/application/account/use-require-account';
 import { useDeviceSettings, useUpdateDeviceSettings } from '@/application/core/use-device-settings';
@@ -15,15 +15,18 @@ import { ListGroup } from '@/ui/list-group';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SIZES, SPACING } from '@/ui/tokens';
-import { CountryRow, LanguageRow } from '../settings/region-rows';
+import { DefaultCountryRow, LanguageRow } from '../settings/region-rows';
 import { Introduction } from './introduction';
 import { ParcelIllustration } from './parcel-illustration';
 
 const BRAND_MARK_SIZE = 40;
+/** In a lower window, the illustration would push the pickers out of view. */
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 640;
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const windowHeight = useWindowDimensions().height;
   const { hasCompletedOnboarding } = useDeviceSettings();
   const updateDeviceSettings = useUpdateDeviceSettings();
   const updatePreferences = useUpdatePreferences();
@@ -46,11 +49,11 @@ export function OnboardingScreen(): ReactElement {
           <BrandMark size={BRAND_MARK_SIZE} />
           <Text variant="readout">{t('common.appName')}</Text>
         </Row>
-        <ParcelIllustration />
+        {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ParcelIllustration />}
         <Introduction title={t('onboarding.heading')} message={t('onboarding.message')} />
         <ListGroup>
           <LanguageRow />
-          <CountryRow
+          <DefaultCountryRow
             onChange={(defaultCountry) =>
               updatePreferences({ defaultCountry, ...getDefaultUnits(defaultCountry) })
             }

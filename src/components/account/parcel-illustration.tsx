@@ -17,8 +17,8 @@ const POSITION = { x: 168, y: 164 };
 const NEIGHBOUR_PATH = [
   'M112 104 96 30 104-10M112 104 38 122-10 112M96 30 20 44-10 30M20 44 38 122 52 226',
   'M214 84 204 18 96 30M204 18 210-10M204 18 296 34 312-10M296 34 322 112 268 136M322 112 370 98',
-  'M232 206 256 240M322 112 338 196M128 214 52 226-10 216M128 214 134 262M52 226 56 272',
-  'M96 286 100 310M208 270 220 310M310 232 344 310',
+  'M232 206 252 241M322 112 337 194M128 214 52 226-10 216M128 214 134 266M52 226 56 271',
+  'M96 285 100 310M208 269 220 310M308 229 344 310',
 ].join('');
 const LANE_PATH = 'M-10 284C110 276 250 274 370 180';
 
@@ -49,7 +49,7 @@ export function ParcelIllustration(): ReactElement {
         />
         <Polygon
           points={CORNERS.join(' ')}
-          fill={MAP_COLORS.selectionFill}
+          fill={MAP_COLORS.accuracyFill}
           stroke={MAP_COLORS.selection}
           strokeWidth={3}
         />

@@ -44,7 +44,7 @@ export function PaywallScreen(): ReactElement {
       ) : (
         <Introduction title={t('paywall.heading')} message={reason} />
       )}
-      <BenefitList requestedFeature={params.feature} />
+      <BenefitList requestedFeature={activePlan === 'free' ? params.feature : undefined} />
     </Screen>
   );
 }

@@ -2,7 +2,6 @@ import { useEffect, useState, type ReactElement } from 'react';
 import type { CodeRequest } from '@/application/account/use-sign-in';
 import { useAccount } from '@/application/account/use-account';
 import { useServices } from '@/application/core/use-services';
-import { closeScreen } from '@/ui/screen-header';
 import { CodeStep } from './code-step';
 import { EmailStep } from './email-step';
 
@@ -25,7 +24,6 @@ export function SignInScreen(): ReactElement {
       request={step.request}
       onCodeSent={showCodeStep}
       onBack={() => setStep({ kind: 'email', email: step.request.email })}
-      onSignedIn={closeScreen}
     />
   );
 }

@@ -1,11 +1,10 @@
-import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSaveChatDraft, useSendChatMessage } from '@/application/chat/use-chat-composer';
 import { chatBodySchema } from '@/domain/chat/chat-message';
 import { LIMITS } from '@/domain/limits';
-import { IconButton } from '@/ui/icon-button';
+import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { TextField } from '@/ui/text-field';
 
@@ -41,10 +40,8 @@ export function MessageComposer({ uid, initialBody }: MessageComposerProps): Rea
           style={styles.input}
         />
       </Column>
-      <IconButton
-        variant="outlined"
+      <Button
         label={t('support.send')}
-        glyph={SendHorizontal}
         isDisabled={!body || isPending}
         onPress={() => body && sendMessage(body, { onSuccess: () => changeText('') })}
       />

@@ -6,7 +6,7 @@ import { useDeviceSettings, useUpdateDeviceSettings } from '@/application/core/u
 import { useUpdatePreferences } from '@/application/core/use-preferences';
 import { ListGroup } from '@/ui/list-group';
 import { SelectRow } from '@/ui/select-row';
-import { CountryRow, LanguageRow } from './region-rows';
+import { DefaultCountryRow, LanguageRow } from './region-rows';
 
 const APPEARANCES = deviceSettingsSchema.shape.appearance.options;
 
@@ -17,7 +17,7 @@ export function GeneralGroup(): ReactElement {
   const updateDeviceSettings = useUpdateDeviceSettings();
   return (
     <ListGroup title={t('settings.general')}>
-      <CountryRow onChange={(defaultCountry) => updatePreferences({ defaultCountry })} />
+      <DefaultCountryRow onChange={(defaultCountry) => updatePreferences({ defaultCountry })} />
       <LanguageRow />
       <SelectRow
         glyph={SunMoon}

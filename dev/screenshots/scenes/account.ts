@@ -1,0 +1,75 @@
+import { randomInt } from 'node:crypto';
+import { replyToThread } from '../../../functions/src/chat/support-threads';
+import { createOperatorContext } from '../../../scripts/operator-context';
+import { readSignInCode } from '../../account/read-sign-in-code';
+import type { Scenes, SceneTools } from '../scene';
+
+function createEmail(): string {
+  return `surveyor${randomInt(1000, 10_000)}@example.test`;
+}
+
+async function requestCode({ page, t, pressControl }: SceneTools, email: string): Promise<string> {
+  await page.getByLabel(t('signIn.emailLabel')).fill(email);
+  await pressControl(t('signIn.sendCode'));
+  await page.getByLabel(t('signIn.codeLabel')).waitFor();
+  return readSignInCode(email);
+}
+
+export const scenes: Scenes = {
+  onboarding: async (tools) => {
+    const { page, t, openUrl, pressControl, captureScreen } = tools;
+    await openUrl('/settings');
+    await page.evaluate(() => localStorage.clear());
+    await openUrl('/');
+    await captureScreen('onboarding');
+    await pressControl(t('onboarding.signIn'));
+    await captureScreen('sign-in-email');
+    const code = await requestCode(tools, createEmail());
+    await page.getByLabel(t('signIn.codeLabel')).fill(code.slice(0, 4));
+    await captureScreen('sign-in-code');
+  },
+
+  settings: async ({ t, openUrl, pressControl, runDevAction, captureScreen }) => {
+    await openUrl('/settings');
+    await runDevAction('Sign in as new paid user');
+    await captureScreen('settings');
+    await pressControl(t('settings.receiver'));
+    await captureScreen('settings-receiver');
+    await pressControl(t('common.close'));
+    await pressControl(t('accountDeletion.title'));
+    await captureScreen('delete-account');
+  },
+
+  paywall: async ({ page, t, openUrl, runDevAction, captureScreen }) => {
+    await openUrl('/paywall?feature=unlimited-views');
+    await page.getByRole('button', { name: t('paywall.subscribe'), exact: true }).waitFor();
+    await captureScreen('paywall');
+    await runDevAction('Sign in as new paid user');
+    await captureScreen('paywall-subscribed');
+  },
+
+  support: async (tools) => {
+    const { page, t, openUrl, pressControl, captureScreen } = tools;
+    const email = createEmail();
+    await openUrl('/support');
+    await pressControl(t('signIn.title'));
+    await page.getByLabel(t('signIn.codeLabel')).fill(await requestCode(tools, email));
+    const messageField = page.getByRole('textbox', { name: t('support.messageLabel') });
+    await messageField.waitFor();
+    await captureScreen('support-empty');
+
+    await messageField.fill('The area of my field differs from the title plan. Which is right?');
+    await pressControl(t('support.send'));
+    await page.getByText(t('support.states.sent'), { exact: true }).waitFor();
+    const operator = createOperatorContext();
+    const { uid } = await operator.auth.getUserByEmail(email);
+    await replyToThread(
+      operator,
+      uid,
+      'We compute the area from the published outline, which shows general boundaries. A small difference is normal.',
+    );
+    await page.getByText('We compute the area').waitFor();
+    await messageField.fill('Thank you');
+    await captureScreen('support');
+  },
+};
