@@ -87,6 +87,7 @@ export const scenes: Scenes = {
     await pressControl(t('measure.save'));
     await page.getByRole('textbox').fill('New paddock');
     await page.getByRole('textbox').press('Enter');
+    await page.waitForURL(/choose-project/);
     await page.getByRole('textbox').last().fill('Farm North');
     await page.getByRole('textbox').last().press('Enter');
     await page.getByRole('heading', { name: 'New paddock' }).waitFor();

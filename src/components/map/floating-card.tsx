@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/ui/theme';
-import { FLOATING_SHADOW, RADII } from '@/ui/tokens';
+import { FLOATING_SHADOW, RADII, SPACING } from '@/ui/tokens';
 
 /** An unpadded surface over the map. */
 export function FloatingCard({ children }: { children: ReactNode }): ReactElement {
@@ -10,5 +10,10 @@ export function FloatingCard({ children }: { children: ReactNode }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  card: { overflow: 'hidden', borderRadius: RADII.card, boxShadow: FLOATING_SHADOW },
+  card: {
+    marginBottom: SPACING.sm,
+    overflow: 'hidden',
+    borderRadius: RADII.card,
+    boxShadow: FLOATING_SHADOW,
+  },
 });

@@ -13,16 +13,13 @@ import { getParcelKey } from '@/domain/parcel/parcel';
 import { Column } from '@/ui/layout';
 import { SPACING } from '@/ui/tokens';
 import { ParcelPanel } from '../parcel/parcel-panel';
-import { ParcelSummaryCard } from '../parcel/parcel-summary-card';
 import { createHighlightLines } from './highlight';
-import { LookupStatusCard } from './lookup-status-card';
 import { MapCanvas } from './map-canvas';
+import { MapCard } from './map-card';
 import { MapControls } from './map-controls';
 import type { MapMarker } from './map-features';
 import { MapSearchBar } from './map-search-bar';
 import { MapStatusBadges } from './map-status-badges';
-import { PinCard } from './pin-card';
-import { ResumeWalkCard } from './resume-walk-card';
 import { createSavedFeatures, createShapeFeatures, mergeFeatures } from './shape-features';
 import { useBoundaryMarkers } from './use-boundary-markers';
 import { useDrawingMarkers } from './use-drawing-markers';
@@ -93,9 +90,8 @@ export function MapScreen(): ReactElement {
       onViewportChange={handleViewportChange}
     >
       {isFocused && <StatusBar style="light" />}
-      <Column gap="sm" style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
+      <Column gap="none" style={[styles.overlay, { top: insets.top + SPACING.sm }]}>
         {!isPanelOpen && <MapSearchBar />}
-        {!isPanelOpen && <ResumeWalkCard />}
         {viewport && <MapStatusBadges viewport={viewport} openParcel={shape?.parcel} />}
       </Column>
       {!isPanelOpen && viewport && (
@@ -111,26 +107,8 @@ export function MapScreen(): ReactElement {
               )
             }
           />
-          <View
-            onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}
-            style={(request ?? shape ?? pin) && styles.card}
-          >
-            {request && <LookupStatusCard lookup={lookup} />}
-            {!request && shape && (
-              <ParcelSummaryCard
-                {...highlightProps}
-                shape={shape}
-                onOpenPanel={() => selection.openPanel(shape.parcel)}
-                onClose={selection.clearSelection}
-              />
-            )}
-            {!request && !shape && pin && (
-              <PinCard
-                point={pin}
-                onOpenParcel={() => lookup.requestParcel({ kind: 'point', point: pin })}
-                onRemove={() => setPin(null)}
-              />
-            )}
+          <View onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
+            <MapCard selection={selection} pin={pin} onRemovePin={() => setPin(null)} />
           </View>
         </Column>
       )}
@@ -152,5 +130,4 @@ export function MapScreen(): ReactElement {
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', left: SPACING.md, right: SPACING.md, pointerEvents: 'box-none' },
   bottomOverlay: { bottom: 0 },
-  card: { paddingBottom: SPACING.md },
 });

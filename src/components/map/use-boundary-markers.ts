@@ -51,7 +51,7 @@ export function useBoundaryMarkers({
     ...(corner ? [{ ...createCornerMarker(corner), isSelected: true }] : []),
     ...(side ? [{ ...createSideMarker(side), isSelected: true }] : []),
     ...majorCorners.map(createCornerMarker),
-    ...sides.map(createSideMarker),
     ...minorCorners.map(createCornerMarker),
+    ...sides.map(createSideMarker),
   ];
 }

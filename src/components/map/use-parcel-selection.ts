@@ -14,7 +14,10 @@ import { useSheet, type Sheet } from '@/ui/use-sheet';
 import { usePanelHeight } from '../parcel/use-panel-height';
 import type { Highlight } from './highlight';
 
-interface ParcelSelection {
+/** The search bar with its badges covers this much of the map, and the lower controls twice that. */
+const CONTROLS_HEIGHT = 88;
+
+export interface ParcelSelection {
   lookup: ParcelLookup;
   shape: ParcelShape | null;
   localTapPoint: LatLon | undefined;
@@ -49,6 +52,14 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
     });
   }
 
+  function handlePanelClosed(): void {
+    setIsPanelRequested(false);
+    if (shape) {
+      const padding = { top: insets.top + CONTROLS_HEIGHT, bottom: 2 * CONTROLS_HEIGHT };
+      moveCamera({ boundingBox: shape.boundingBox, padding });
+    }
+  }
+
   const lookup = useOpenParcel((openedParcel) => {
     setOpened(openedParcel);
     setHighlight(null);
@@ -73,7 +84,7 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
     isPanelOpen: panelKey !== null,
     panelOverlap,
     openPanel,
-    handlePanelClosed: () => setIsPanelRequested(false),
+    handlePanelClosed,
     clearSelection: () => {
       lookup.resetLookup();
       setOpened(null);

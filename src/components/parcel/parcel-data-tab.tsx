@@ -2,14 +2,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters, usePreferences } from '@/application/core/use-preferences';
-import { createFormatters } from '@/domain/format/formatters';
+import { useFormatters } from '@/application/core/use-preferences';
 import type { ParcelShape } from '@/domain/map/shape';
 import { Button, LinkButton } from '@/ui/button';
 import { DetailRow } from '@/ui/detail-row';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
-import { Readout } from '@/ui/readout';
 import { SPACING } from '@/ui/tokens';
 import { LandDataSection } from '../land/land-data-section';
 import { BoundaryDetails } from '../shape/boundary-details';
@@ -17,6 +15,7 @@ import { NavigateButton } from '../shape/navigate-button';
 import { ShapeActionList } from '../shape/shape-action-list';
 import type { ShapeTabProps } from '../shape/shape-tab-props';
 import { PanelScrollView } from './panel-scroll-view';
+import { ParcelReadouts } from './parcel-readouts';
 import { ParcelSourceNotes } from './parcel-source-notes';
 
 interface ParcelDataTabProps extends ShapeTabProps {
@@ -29,10 +28,13 @@ export function ParcelDataTab(props: ParcelDataTabProps): ReactElement {
   const { shape, onAddToProject, onShowOverlaps } = props;
   const { parcel } = shape;
   const { t } = useTranslation();
-  const preferences = usePreferences();
-  const { formatArea, formatLength } = useFormatters();
-  const metricArea = createFormatters({ ...preferences, areaUnit: 'm2' }).formatArea(parcel.areaM2);
+  const { formatLength } = useFormatters();
+  const isPerimeterInReadouts = parcel.registeredAreaM2 === undefined;
   const details = [
+    {
+      label: t('common.perimeter'),
+      value: isPerimeterInReadouts ? undefined : formatLength(parcel.perimeterM),
+    },
     { label: t('common.parcelId'), value: parcel.inspireId },
     { label: t('common.locality'), value: parcel.locality },
     { label: t('parcelPanel.landUse'), value: parcel.landUse },
@@ -41,20 +43,7 @@ export function ParcelDataTab(props: ParcelDataTabProps): ReactElement {
   return (
     <PanelScrollView>
       <Column gap="sm">
-        <Row canWrap>
-          <Readout
-            label={t('common.area')}
-            value={formatArea(parcel.areaM2)}
-            detail={preferences.areaUnit === 'm2' ? undefined : metricArea}
-          />
-          {parcel.registeredAreaM2 !== undefined && (
-            <Readout
-              label={t('common.registeredArea')}
-              value={formatArea(parcel.registeredAreaM2)}
-            />
-          )}
-          <Readout label={t('common.perimeter')} value={formatLength(parcel.perimeterM)} />
-        </Row>
+        <ParcelReadouts parcel={parcel} />
         <Row canWrap>
           <Button
             isFlexible
