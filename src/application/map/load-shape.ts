@@ -7,6 +7,7 @@ import {
 } from '@/domain/map/shape';
 import type { ParcelReference } from '@/domain/parcel/parcel';
 import type { Services } from '../services';
+import { findAccountParcel } from './open-parcel';
 
 async function loadItemShape(services: Services, itemId: string): Promise<Shape | null> {
   const savedParcel = await services.savedParcels.getParcel(itemId);
@@ -22,15 +23,12 @@ async function loadItemShape(services: Services, itemId: string): Promise<Shape 
 }
 
 async function loadParcelShape(
-  { savedParcels, offlinePacks, viewedParcels }: Services,
+  services: Services,
   reference: ParcelReference,
 ): Promise<Shape | null> {
-  const savedParcel = await savedParcels.findByReference(reference);
-  const parcel =
-    savedParcel?.snapshot ??
-    (await offlinePacks.findParcel(reference)) ??
-    (await viewedParcels.findOpenParcel(reference));
-  return parcel && createParcelShape(parcel, savedParcel);
+  const accountParcel = await findAccountParcel(services, reference);
+  const parcel = accountParcel?.parcel ?? (await services.viewedParcels.findOpenParcel(reference));
+  return parcel && createParcelShape(parcel, accountParcel?.item ?? null);
 }
 
 /** Reads local data only. Resolves to null when the shape is not on this device. */

@@ -40,16 +40,26 @@ async function findLocalParcelAtPoint(
   return candidates.length > 0 ? { ...candidates[0], localTapPoint: point } : null;
 }
 
-async function findLocalParcelById(
-  { savedParcels, offlinePacks, viewedParcels }: Services,
+/** Looks in the account's projects and then in its downloads. */
+export async function findAccountParcel(
+  { savedParcels, offlinePacks }: Services,
   reference: ParcelReference,
 ): Promise<OpenedParcel | null> {
   const item = await savedParcels.findByReference(reference);
-  const parcel =
-    item?.snapshot ??
-    (await offlinePacks.findParcel(reference)) ??
-    (await viewedParcels.findParcel(reference));
+  const parcel = item?.snapshot ?? (await offlinePacks.findParcel(reference));
   return parcel && { parcel, item };
+}
+
+async function findLocalParcelById(
+  services: Services,
+  reference: ParcelReference,
+): Promise<OpenedParcel | null> {
+  const accountParcel = await findAccountParcel(services, reference);
+  if (accountParcel) {
+    return accountParcel;
+  }
+  const parcel = await services.viewedParcels.findParcel(reference);
+  return parcel && { parcel, item: null };
 }
 
 async function loadItem({ savedParcels }: Services, itemId: string): Promise<OpenedParcel> {

@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { Fragment, useRef, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { type MapPressEvent, type Region } from 'react-native-maps';
 import type { MapViewProps } from '@/application/map/map-view';
@@ -6,14 +6,9 @@ import { convertFromLatLng, convertFromRegion, convertToRegion } from './native-
 import { NativeMarker } from './native-marker';
 import { NativeShapeGroups } from './native-shapes';
 import { NativeTileLayer } from './native-tile-layer';
+import { useNativeCamera } from './use-native-camera';
 
-const CAMERA_ANIMATION_MS = 400;
-const TILTED_PITCH_DEG = 50;
-
-/**
- * The react-native-maps adapter. It moves by region and sets no zoom limits, because camera `zoom`
- * is Google-only and the limits can freeze MapKit.
- */
+/** The react-native-maps adapter. It sets no zoom limits, which can freeze MapKit. */
 export function NativeMapView({
   cameraBounds,
   cameraKey,
@@ -26,33 +21,8 @@ export function NativeMapView({
   onBoundsChange,
 }: MapViewProps): ReactElement {
   const mapRef = useRef<MapView>(null);
-  const appliedPitchDegRef = useRef(0);
-  const [isReady, setIsReady] = useState(false);
+  const camera = useNativeCamera(mapRef, { cameraBounds, cameraKey, isTilted });
   const [initialRegion] = useState(() => convertToRegion(cameraBounds));
-  const pitchDeg = isTilted ? TILTED_PITCH_DEG : 0;
-
-  function applyPitch(): void {
-    if (appliedPitchDegRef.current !== pitchDeg) {
-      appliedPitchDegRef.current = pitchDeg;
-      mapRef.current?.animateCamera({ pitch: pitchDeg }, { duration: CAMERA_ANIMATION_MS });
-    }
-  }
-
-  const handleCameraChange = useEffectEvent(() => {
-    // Moving to a region levels the camera. The pitch is restored when the map comes to rest.
-    appliedPitchDegRef.current = 0;
-    mapRef.current?.animateToRegion(convertToRegion(cameraBounds), CAMERA_ANIMATION_MS);
-  });
-  useEffect(() => {
-    if (isReady) {
-      handleCameraChange();
-    }
-  }, [isReady, cameraKey]);
-
-  const handlePitchChange = useEffectEvent(() => isReady && applyPitch());
-  useEffect(() => {
-    handlePitchChange();
-  }, [pitchDeg]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action !== 'marker-press') {
@@ -61,9 +31,9 @@ export function NativeMapView({
   }
 
   function handleRegionChangeComplete(region: Region): void {
-    if (isReady) {
+    if (camera.isReady) {
       onBoundsChange(convertFromRegion(region));
-      applyPitch();
+      camera.handleMoveEnd();
     }
   }
 
@@ -83,7 +53,7 @@ export function NativeMapView({
       showsBuildings={false}
       showsPointsOfInterests={false}
       onMapReady={() => {
-        setIsReady(true);
+        camera.handleMapReady();
         onReady?.();
       }}
       onPress={handlePress}

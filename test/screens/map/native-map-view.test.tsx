@@ -129,6 +129,16 @@ describe('camera', () => {
     ]);
   });
 
+  test('repeats an unfinished move when the map becomes ready again', async () => {
+    const update = await renderMapView();
+    update({ cameraBounds: [2, 48, 4, 49], cameraKey: 'moved' });
+    const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion');
+
+    await findReadyMap();
+
+    expect(animateToRegion.mock.calls.map(([region]) => region.longitude)).toEqual([3]);
+  });
+
   test('restores the tilt once after a move', async () => {
     await renderMapView({ isTilted: true });
     const animateCamera = jest.spyOn(MapView.prototype, 'animateCamera');

@@ -85,6 +85,16 @@ describe('Data', () => {
   });
 });
 
+test('adds the parcel to a project and marks it on the summary card', async () => {
+  await renderAppWithProject();
+  await tapDemoParcel(field);
+
+  await pressButton('Add to project');
+  await pressButton(/Farm North/);
+
+  expect(await screen.findByText('In a project')).toBeOnTheScreen();
+});
+
 describe('Corners', () => {
   test('acceptance 3: copy-all in WGS84 writes one line of 6 decimals per corner', async () => {
     const { device } = await openDemoParcel(field);
