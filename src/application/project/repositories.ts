@@ -1,4 +1,3 @@
-import type { RefusalReason } from '@/domain/api/sync-endpoints';
 import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
 import type { Parcel, ParcelReference, ParcelSummary } from '@/domain/parcel/parcel';
 import type {
@@ -12,12 +11,13 @@ import type {
   ProjectParcel,
 } from '@/domain/project/entities';
 import type { ProjectSummary } from '@/domain/project/project-summary';
+import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import type { SyncRecord } from '@/domain/sync/records';
 
 // Every repository acts on the account that is signed in when the method is called. A guest has no
-// projects and can create none. A write resolves once it is on disk and needs no network.
-// Adding to a missing or deleted project rejects with `project-not-found`, and
-// updating a missing or deleted item with `item-not-found`. Treat returned objects as immutable.
+// projects and can create none. A write resolves once it is on disk and needs no network. Adding to
+// a missing or deleted project rejects with `project-not-found`, and updating a missing or deleted
+// item with `item-not-found`. Treat returned objects as immutable.
 
 export interface ProjectRepository {
   /** Most recently edited first. Reads no geometry. */
@@ -122,11 +122,6 @@ export interface DeletedRecord {
   /** Null for a project. */
   projectName: string | null;
   remainingDayCount: number;
-}
-
-export interface RefusedRecord {
-  record: SyncRecord;
-  reason: RefusalReason;
 }
 
 /** Operations on a project or an item of any type. */

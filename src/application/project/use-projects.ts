@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ProjectContent } from '@/domain/project/entities';
 import type { ProjectSummary } from '@/domain/project/project-summary';
+import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import { useServices } from '../core/use-services';
-import type { RefusedRecord } from './repositories';
 import { useProjectQuery } from './use-project-query';
 
 export function useProjects(): UseQueryResult<ProjectSummary[]> {

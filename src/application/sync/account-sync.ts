@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/errors/app-error';
+import { selectRefusedRecords } from '@/domain/sync/pending-changes';
 import type { CoreServices } from '../core/core-services';
 import { createBackgroundTask } from './background-task';
 import { runSyncPass, type SyncPassContext } from './run-sync-pass';
@@ -26,14 +27,14 @@ const EDIT_DEBOUNCE_MS = 800;
 /** The sync of one account, from its sign-in until `context.signal` aborts. */
 export function createAccountSync(context: AccountSyncContext): AccountSync {
   const { repository, network, crashReporter, signal, publishState } = context;
-  let refusedMutationIds = new Set<string>();
+  let refusedChangeKeys = new Set<string>();
   let isRepairRequested = false;
   let hasDeletedOrphans = false;
 
   async function publishCounts(): Promise<void> {
     try {
       const entries = await repository.listPendingEntries();
-      const refusedCount = entries.filter(({ pending }) => pending.refusalReason).length;
+      const refusedCount = selectRefusedRecords(entries).length;
       publishState({ refusedCount, waitingCount: entries.length - refusedCount });
     } catch (error) {
       publishState({ error });
@@ -45,7 +46,7 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
       await repository.quarantineCorruptRecords();
       isRepairRequested = false;
     }
-    await runSyncPass(context, refusedMutationIds);
+    await runSyncPass(context, refusedChangeKeys);
     // Before a complete pull, a file without a record may be a photo from a device backup.
     if (!hasDeletedOrphans && !signal.aborted) {
       hasDeletedOrphans = true;
@@ -79,7 +80,7 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
 
   // A new set, because a pass that is running would add its refusals to a cleared one.
   function clearRefusals(): void {
-    refusedMutationIds = new Set();
+    refusedChangeKeys = new Set();
   }
 
   function syncNow(): Promise<void> {
@@ -95,8 +96,8 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
 
     async syncProject(projectId) {
       await syncNow();
-      const hasRefusal = (await repository.listPendingEntries()).some(
-        ({ record, pending }) => record.projectId === projectId && pending.refusalReason,
+      const hasRefusal = selectRefusedRecords(await repository.listPendingEntries()).some(
+        ({ record }) => record.projectId === projectId,
       );
       if (hasRefusal) {
         throw new AppError('project-not-synced', `projectId=${projectId} has a refused record`);

@@ -1,8 +1,8 @@
 import { fromByteArray } from 'base64-js';
 import { syncEndpoint, type PulledChange, type PushedChange } from '@/domain/api/sync-endpoints';
 import { LIMITS } from '@/domain/limits';
-import { orderChanges } from '@/domain/sync/order-changes';
 import { estimateChangeBytes, MAX_PAGE_BYTES } from '@/domain/sync/page-size';
+import { orderChanges } from '@/domain/sync/pending-changes';
 import { hasGeometry, isActive } from '@/domain/sync/records';
 import type { ApiClient } from '../core/api-client';
 import type { SyncRepository } from './sync-repository';
@@ -43,21 +43,26 @@ async function buildPage(
   return page;
 }
 
+/** Deleting a project gives its refused items a new key, because the server then accepts them. */
+function getChangeKey({ record, precedesProjectDeletion }: PushedChange): string {
+  return `${record.mutationId}/${precedesProjectDeletion}`;
+}
+
 function canResolveRefusal({ record }: PulledChange): boolean {
   return record?.type === 'project' || (record?.type === 'parcel' && !isActive(record));
 }
 
 /**
- * Exchanges pages until nothing is left to push or pull. A version in `refusedMutationIds` is not
+ * Exchanges pages until nothing is left to push or pull. A change in `refusedChangeKeys` is not
  * pushed again until a pulled record may have removed the cause; the pass updates that set.
  */
 export async function runSyncPass(
   { api, repository, uid, signal }: SyncPassContext,
-  refusedMutationIds: Set<string>,
+  refusedChangeKeys: Set<string>,
 ): Promise<void> {
   async function listQueuedChanges(): Promise<PushedChange[]> {
     return orderChanges(await repository.listPendingEntries()).filter(
-      ({ record }) => !refusedMutationIds.has(record.mutationId),
+      (change) => !refusedChangeKeys.has(getChangeKey(change)),
     );
   }
 
@@ -76,11 +81,11 @@ export async function runSyncPass(
     await repository.applyResponse(changes, response);
 
     const refusedIds = new Set(response.refusals.map(({ id }) => id));
-    for (const { record } of changes.filter((change) => refusedIds.has(change.record.id))) {
-      refusedMutationIds.add(record.mutationId);
+    for (const change of changes.filter(({ record }) => refusedIds.has(record.id))) {
+      refusedChangeKeys.add(getChangeKey(change));
     }
     if (response.changes.some(canResolveRefusal)) {
-      refusedMutationIds.clear();
+      refusedChangeKeys.clear();
     }
     hasMore = response.hasMore;
     queuedChanges = await listQueuedChanges();

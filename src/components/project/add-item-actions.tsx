@@ -12,6 +12,7 @@ import { addDocument } from '@/application/project/add-attachments';
 import type { PhotoSource } from '@/application/project/photo-picker';
 import { hasErrorCode } from '@/domain/errors/app-error';
 import { Button, LinkButton } from '@/ui/button';
+import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import type { ProjectTab } from './project-tabs';
 
@@ -46,7 +47,7 @@ function PhotoActions({ projectId }: { projectId: string }): ReactElement {
   });
   return (
     <>
-      <Row canWrap>
+      <Row>
         <Button
           isFlexible
           glyph={Camera}
@@ -54,9 +55,8 @@ function PhotoActions({ projectId }: { projectId: string }): ReactElement {
           isBusy={isPending}
           onPress={() => mutate('camera')}
         />
-        <Button
-          isFlexible
-          variant="secondary"
+        <IconButton
+          variant="outlined"
           glyph={Images}
           label={t('projectDetail.choosePhotos')}
           isDisabled={isPending}

@@ -5,7 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
 import type { ProjectContent } from '@/domain/project/entities';
 import { computeTotalAreaM2 } from '@/domain/project/project-summary';
@@ -45,7 +45,12 @@ function ProjectPlan({
 function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row canWrap gap="none">
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.shortcutBar}
+      contentContainerStyle={styles.shortcuts}
+    >
       {SHORTCUTS.map(({ pathname, labelKey, glyph }) => (
         <Touchable
           key={pathname}
@@ -59,7 +64,7 @@ function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
           </Text>
         </Touchable>
       ))}
-    </Row>
+    </ScrollView>
   );
 }
 
@@ -84,5 +89,7 @@ export function ProjectOverview({ content }: { content: ProjectContent }): React
 
 const styles = StyleSheet.create({
   overview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  shortcutBar: { marginHorizontal: -SPACING.lg },
+  shortcuts: { flexGrow: 1, paddingHorizontal: SPACING.md },
   shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
 });

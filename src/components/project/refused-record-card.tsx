@@ -3,11 +3,13 @@ import { router } from 'expo-router';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCanUseFeature } from '@/application/account/use-can-use-feature';
+import { useRequireFeature } from '@/application/account/use-require-feature';
 import { useServices } from '@/application/core/use-services';
-import type { RefusedRecord } from '@/application/project/repositories';
 import { shareAttachment } from '@/application/project/share-attachment';
 import { useChooseProject } from '@/application/project/use-choose-project';
 import type { Services } from '@/application/services';
+import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import type { SyncRecord } from '@/domain/sync/records';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -48,6 +50,8 @@ export function RefusedRecordCard({
 }: RefusedRecordCardProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
+  const hasUnlimitedProjects = useCanUseFeature('unlimited-projects');
+  const requireFeature = useRequireFeature();
   const chooseProject = useChooseProject();
   const { mutate: startExport } = useMutation({ mutationFn: () => exportRecord(services, record) });
   const { mutate: startMove } = useMutation({
@@ -71,6 +75,13 @@ export function RefusedRecordCard({
           </Text>
         </Column>
       </Row>
+      {reason === 'project-limit' && !hasUnlimitedProjects && (
+        <Button
+          variant="secondary"
+          label={t('paywall.subscribe')}
+          onPress={() => requireFeature('unlimited-projects')}
+        />
+      )}
       <Row canWrap>
         <Button isFlexible variant="secondary" label={t('sync.move')} onPress={startMove} />
         {record.type !== 'corner-record' && (

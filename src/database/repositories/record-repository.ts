@@ -1,6 +1,7 @@
 import type { RecordRepository } from '@/application/project/repositories';
 import { AppError } from '@/domain/errors/app-error';
 import { countRestoreDays } from '@/domain/project/restore-period';
+import { selectRefusedRecords } from '@/domain/sync/pending-changes';
 import type { RecordEntry } from '@/domain/sync/record-entry';
 import { isActive, type SyncRecord } from '@/domain/sync/records';
 import { editEntry, runWrite } from '../records/record-edits';
@@ -97,11 +98,8 @@ export function createRecordRepository(
         .sort((first, second) => second.record.updatedAt - first.record.updatedAt);
     },
 
-    async listRefusedRecords() {
-      return (await listPendingEntries(await getStore())).flatMap(({ record, pending }) =>
-        pending.refusalReason ? { record, reason: pending.refusalReason } : [],
-      );
-    },
+    listRefusedRecords: async () =>
+      selectRefusedRecords(await listPendingEntries(await getStore())),
 
     countCorruptRecords: async () => (await getStore()).corruptIds.size,
   };

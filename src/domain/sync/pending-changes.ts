@@ -1,6 +1,11 @@
-import type { PushedChange } from '../api/sync-endpoints';
+import type { PushedChange, RefusalReason } from '../api/sync-endpoints';
 import type { PendingEntry } from './record-entry';
-import { compareByCreation, isActive } from './records';
+import { compareByCreation, isActive, type SyncRecord } from './records';
+
+export interface RefusedRecord {
+  record: SyncRecord;
+  reason: RefusalReason;
+}
 
 /** Deletions come first because they make room under a limit, and a new project precedes its items. */
 const PUSH_STAGES = ['item-of-deleted-project', 'deletion', 'project', 'item'] as const;
@@ -25,11 +30,21 @@ function compareByPushOrder(first: PushedChange, second: PushedChange): number {
   );
 }
 
+function collectDeletedIds(entries: PendingEntry[]): Set<string> {
+  return new Set(entries.filter(({ record }) => !isActive(record)).map(({ record }) => record.id));
+}
+
+/** Omits the items of a project whose deletion is pending: the user has discarded them. */
+export function selectRefusedRecords(entries: PendingEntry[]): RefusedRecord[] {
+  const deletedIds = collectDeletedIds(entries);
+  return entries.flatMap(({ record, pending: { refusalReason } }) =>
+    refusalReason && !deletedIds.has(record.projectId) ? { record, reason: refusalReason } : [],
+  );
+}
+
 /** Converts all pending entries to changes without geometry, in the order in which to push them. */
 export function orderChanges(entries: PendingEntry[]): PushedChange[] {
-  const deletedIds = new Set(
-    entries.filter(({ record }) => !isActive(record)).map(({ record }) => record.id),
-  );
+  const deletedIds = collectDeletedIds(entries);
   return entries
     .map(({ record, pending: { branchId, baseMutationId } }) => ({
       record,
