@@ -74,6 +74,7 @@ export const scenes: Scenes = {
     await changeFieldAtSource(tools);
     await pressControl(t('parcelChanges.title'));
     await page.getByText(t('parcelChanges.changed'), { exact: true }).waitFor();
+    await page.getByText(t('parcelChanges.unchanged'), { exact: true }).nth(1).waitFor();
     await captureScreen('project-parcel-changes');
   },
 

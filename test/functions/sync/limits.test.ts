@@ -79,6 +79,14 @@ describe('project limit', () => {
     expect(await listRefusalReasons(deviceA)).toEqual([]);
   });
 
+  it('stops listing the items of a refused project as soon as it is deleted', async () => {
+    const { deviceA, refusedProjectId } = await createRefusedProject();
+
+    await deviceA.records.deleteRecord(refusedProjectId);
+
+    expect(await listRefusalReasons(deviceA)).toEqual([]);
+  });
+
   it('refuses to restore a project beyond the limit', async () => {
     const { deviceA, projectId } = await createSyncedAccount(server);
     await deviceA.records.deleteRecord(projectId);
