@@ -1,5 +1,10 @@
-// Usage: tsx dev/run-with-backend.ts [--live] [--no-functions] [--data <directory>] -- <command...>
-// Starts the emulators and the SMTP server, loads the demo data, runs the command, and stops them.
+// Usage: tsx dev/run-with-backend.ts [options] -- <command...>
+// Starts the emulators, the SMTP server and the dev functions, runs the command, and stops them.
+//   --live               Uses the public services instead of the demo data.
+//   --print-mail         Prints each email.
+//   --data <directory>   Keeps the emulators' data between runs.
+//   --no-functions       Does not start the dev functions.
+//   --release-functions  Runs the production entry in the Functions emulator.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
@@ -7,9 +12,11 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { createServerContext } from '../functions/src/create-server-context';
-import { API_BASE_URL, PORTS, PROJECT_ID } from './backend-addresses';
+import { bundleFunctions } from '../scripts/build/bundle-functions';
+import { PORTS, PROJECT_ID } from './backend-addresses';
 import { BACKEND_ENVIRONMENT } from './backend/backend-environment';
 import { startEmulators } from './backend/emulators';
+import { startFunctionServer } from './backend/function-server';
 import { startMailServer, type ReceivedMail } from './backend/mail-server';
 import { startMailboxServer } from './backend/mailbox-server';
 import { loadDemoData } from './demo/load-demo-data';
@@ -20,6 +27,7 @@ const { values: options, positionals } = parseArgs({
   options: {
     live: { type: 'boolean' },
     'no-functions': { type: 'boolean' },
+    'release-functions': { type: 'boolean', default: false },
     'print-mail': { type: 'boolean' },
     data: { type: 'string' },
   },
@@ -35,15 +43,10 @@ function printMessage({ recipients, subject, text }: ReceivedMail): void {
   console.log(`\nMail to ${recipients.join(', ')}: ${subject}\n${text}`);
 }
 
-async function prepareFunctions(assetDirectory: string): Promise<void> {
-  // The emulator starts the function's process on its first request.
-  const firstResponse = fetch(API_BASE_URL);
-  if (!options.live) {
-    const firebaseApp = initializeApp({ projectId: PROJECT_ID });
-    await loadDemoData(createServerContext(firebaseApp, assetDirectory));
-    await deleteApp(firebaseApp);
-  }
-  await firstResponse;
+async function seedFirestore(assetDirectory: string): Promise<void> {
+  const firebaseApp = initializeApp({ projectId: PROJECT_ID }, 'demo-data');
+  await loadDemoData(createServerContext(firebaseApp, assetDirectory));
+  await deleteApp(firebaseApp);
 }
 
 async function runCommand([command, ...commandArguments]: string[]): Promise<number> {
@@ -57,7 +60,8 @@ async function runCommand([command, ...commandArguments]: string[]): Promise<num
 async function runWithBackend(): Promise<number> {
   await mkdir(CACHE_DIRECTORY, { recursive: true });
   const workingDirectory = await mkdtemp(path.join(CACHE_DIRECTORY, 'backend-'));
-  const assetDirectory = path.join(workingDirectory, 'functions/lib/assets');
+  const bundleDirectory = path.join(workingDirectory, 'functions/lib');
+  const assetDirectory = path.join(bundleDirectory, 'assets');
   Object.assign(process.env, BACKEND_ENVIRONMENT, {
     FUNCTIONS_ASSET_DIRECTORY: assetDirectory,
     DATA_SOURCES: options.live ? 'live' : 'demo',
@@ -70,16 +74,23 @@ async function runWithBackend(): Promise<number> {
   await startMailboxServer(mailServer.messages);
 
   console.log('Starting the Firebase emulators');
-  const hasFunctions = !options['no-functions'];
+  const isRelease = options['release-functions'];
   let stopEmulators: (() => Promise<void>) | undefined;
   try {
+    await bundleFunctions(
+      isRelease ? 'functions/src/index.ts' : 'dev/functions/index.ts',
+      bundleDirectory,
+    );
     stopEmulators = await startEmulators({
       workingDirectory,
       dataDirectory: options.data,
-      hasFunctions,
+      hasFunctions: isRelease,
     });
-    if (hasFunctions) {
-      await prepareFunctions(assetDirectory);
+    if (!options['no-functions']) {
+      if (!options.live) {
+        await seedFirestore(assetDirectory);
+      }
+      await startFunctionServer(path.join(bundleDirectory, 'index.js'));
     }
     return await runCommand(positionals);
   } finally {

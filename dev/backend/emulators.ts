@@ -3,11 +3,10 @@ import { once } from 'node:events';
 import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
-import { bundleFunctions } from '../../scripts/build/bundle-functions';
 import { BACKEND_HOST, PORTS, PROJECT_ID } from '../backend-addresses';
 
 export interface EmulatorOptions {
-  /** An empty directory from which Node resolves this repository's packages. */
+  /** Contains the bundle in `functions/lib`. */
   workingDirectory: string;
   /** Imported at start-up and exported on exit. */
   dataDirectory?: string;
@@ -15,7 +14,7 @@ export interface EmulatorOptions {
 }
 
 const READY_MESSAGE = 'All emulators ready';
-/** The Functions emulator logs two lines for every request, including each map tile. */
+/** The Functions emulator logs two lines for every request. */
 const ROUTINE_LOG_PATTERN = /Beginning execution|Finished ".*" in|^[┌├│└]|^\s*$/;
 
 async function writeFirebaseProject(workingDirectory: string): Promise<void> {
@@ -31,7 +30,6 @@ async function writeFirebaseProject(workingDirectory: string): Promise<void> {
       singleProjectMode: false,
     },
   };
-  await bundleFunctions('dev/functions/index.ts', path.join(workingDirectory, 'functions/lib'));
   await copyFile('functions/package.json', path.join(workingDirectory, 'functions/package.json'));
   await copyFile('firestore.rules', path.join(workingDirectory, 'firestore.rules'));
   await writeFile(path.join(workingDirectory, 'firebase.json'), JSON.stringify(firebaseConfig));
