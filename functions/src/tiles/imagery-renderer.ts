@@ -1,7 +1,8 @@
 import { isSourceInRegions } from '@/domain/tiles/map-sources';
 import { findRegions, type Region } from '@/domain/tiles/regions';
 import type { Tile } from '@/domain/tiles/tile-layers';
-import type { Environment } from '../server-context';
+import type { ServerContext } from '../server-context';
+import { addCircuitBreaker } from '../upstream/circuit-breaker';
 import type { UpstreamClient } from '../upstream/upstream-client';
 import { ENGLISH_LIDAR_SERVICE, SENTINEL_SERVICE } from './imagery-services';
 import { blendHillshade, clearWhiteMargin, isUniform } from './pixel-filters';
@@ -15,10 +16,8 @@ import type { TileRequest } from './tile-source';
 /** Below this zoom Sentinel-2 is as sharp as an orthophoto, and has no seams at borders. */
 const MIN_ORTHOPHOTO_ZOOM = 12;
 
-export type TileClients = Record<TileRequest['purpose'], UpstreamClient>;
-
 /** Resolves to null for a blank image, and is transparent beyond the service's coverage. */
-export function loadOrthophoto(
+function loadOrthophoto(
   client: UpstreamClient,
   service: RasterService,
   tile: Tile,
@@ -29,9 +28,12 @@ export function loadOrthophoto(
 }
 
 export function createImageryRenderer(
-  clients: TileClients,
-  environment: Environment,
+  { environment, clock }: Pick<ServerContext, 'environment' | 'clock'>,
+  client: UpstreamClient,
 ): TileRenderer {
+  // Skipping a failing source helps only where a substitute is of use: not for a pack, and not for
+  // Sentinel-2, which has none.
+  const detailClients = { screen: addCircuitBreaker(client, clock), pack: client };
   const licensedServices = listLicensedImagery(environment);
   const openServices = listEnabledOrthophotos(environment);
 
@@ -49,8 +51,7 @@ export function createImageryRenderer(
 
   /** In England the LIDAR surface hillshade adds the hedges and buildings that 10 m pixels lack. */
   async function renderSatelliteTile(
-    client: UpstreamClient,
-    tile: Tile,
+    { tile, purpose }: TileRequest,
     regions: Region[],
   ): Promise<RenderedTile> {
     const hasHillshade =
@@ -60,7 +61,9 @@ export function createImageryRenderer(
     const [satellite, hillshade] = await Promise.all([
       settleTile(loadRasterTile(client, SENTINEL_SERVICE, tile)),
       settleTile(
-        hasHillshade ? loadOrthophoto(client, ENGLISH_LIDAR_SERVICE, tile) : Promise.resolve(null),
+        hasHillshade
+          ? loadOrthophoto(detailClients[purpose], ENGLISH_LIDAR_SERVICE, tile)
+          : Promise.resolve(null),
       ),
     ]);
     return {
@@ -77,12 +80,12 @@ export function createImageryRenderer(
     const regions = findRegions(getTileBoundingBox(tile));
     const upperTiles: RenderedTile[] = [];
     for (const service of listOrthophotos(request, regions)) {
-      const orthophoto = await settleTile(loadOrthophoto(clients[purpose], service, tile));
+      const orthophoto = await settleTile(loadOrthophoto(detailClients[purpose], service, tile));
       upperTiles.unshift(orthophoto);
       if (orthophoto.pixels && isOpaque(orthophoto.pixels)) {
         return stackTiles(upperTiles);
       }
     }
-    return stackTiles([await renderSatelliteTile(clients[purpose], tile, regions), ...upperTiles]);
+    return stackTiles([await renderSatelliteTile(request, regions), ...upperTiles]);
   };
 }

@@ -3,7 +3,7 @@ import { COUNTRY_CODES } from '@/domain/country/country-code';
 import { findRegions } from '@/domain/tiles/regions';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import type { ServerContext } from '../server-context';
-import type { TileClients } from './imagery-renderer';
+import type { UpstreamClient } from '../upstream/upstream-client';
 import type { OutlineDrawer } from './outline-drawer';
 import { ONLINE_ONLY_OUTLINE_COUNTRIES, OUTLINE_SERVICES } from './outline-services';
 import { loadRasterTile } from './raster-service';
@@ -19,8 +19,8 @@ const CLIENT_LIMIT: RateLimit = {
 
 export function createOutlineRenderer(
   { environment, clock }: Pick<ServerContext, 'environment' | 'clock'>,
-  clients: TileClients,
-  drawOutlines: OutlineDrawer,
+  client: UpstreamClient,
+  drawCountryOutlines: OutlineDrawer,
 ): TileRenderer {
   const countClientRequest = createMemoryRateLimiter(clock, CLIENT_LIMIT);
   const services = OUTLINE_SERVICES.filter(({ id }) => isSourceEnabled(environment, id));
@@ -37,7 +37,7 @@ export function createOutlineRenderer(
     const providerImages = services
       .filter(({ region, minZoom }) => tile.z >= minZoom && regions.includes(region))
       .map((service) =>
-        loadRasterTile(clients[purpose], service, tile, {
+        loadRasterTile(client, service, tile, {
           onCacheMiss: service.isLimitedPerClient
             ? async () => countClientRequest(clientKey)
             : undefined,
@@ -45,7 +45,7 @@ export function createOutlineRenderer(
       );
     const drawnImages = drawnCountryCodes
       .filter((countryCode) => regions.includes(countryCode))
-      .map((countryCode) => drawOutlines(countryCode, tile));
+      .map((countryCode) => drawCountryOutlines(countryCode, tile));
     return stackSourceImages([...providerImages, ...drawnImages]);
   };
 }
