@@ -1,6 +1,8 @@
 import pLimit from 'p-limit';
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import { isLandDataComplete, mergeLandData } from '@/domain/land/land-data';
+import type { ParcelReference } from '@/domain/parcel/parcel';
+import type { ProjectParcel } from '@/domain/project/entities';
 import type { AccountServices } from '../account/account-services';
 import { getAccountKeyPrefix } from '../core/account-namespace';
 import type { CoreServices } from '../core/core-services';
@@ -14,6 +16,8 @@ export type BackfillContext = CoreServices &
 export interface LandDataBackfill {
   /** Tries each pending parcel once. Never rejects. */
   retryPending(): Promise<void>;
+  /** Includes a saved parcel that is not pending, such as one from another device. Never rejects. */
+  includeParcel(reference: ParcelReference): Promise<void>;
 }
 
 /** One key marks each pending parcel, so that start-up finds them without reading snapshots. */
@@ -45,7 +49,8 @@ async function completeSnapshot(context: BackfillContext, itemId: string): Promi
  * section has loaded, and is retried at start-up, on reconnection and on return to the foreground.
  */
 export function startLandDataBackfill(context: BackfillContext): LandDataBackfill {
-  const { keyValueStore, network, appState, session, crashReporter, shutdownSignal } = context;
+  const { keyValueStore, savedParcels, network, appState, session, crashReporter, shutdownSignal } =
+    context;
   const runSerially = pLimit(1);
 
   function reportUntypedError(error: unknown): void {
@@ -68,12 +73,11 @@ export function startLandDataBackfill(context: BackfillContext): LandDataBackfil
     }
   }
 
-  async function addParcel(itemId: string): Promise<void> {
+  async function enqueueParcel(item: ProjectParcel | null): Promise<void> {
     const keyPrefix = getPendingKeyPrefix(context);
-    const item = await context.savedParcels.getParcel(itemId);
     if (keyPrefix && item && !isLandDataComplete(item.snapshot.landData)) {
-      await keyValueStore.setItem(keyPrefix + itemId, 'true');
-      await runSerially(() => processParcel(keyPrefix, itemId));
+      await keyValueStore.setItem(keyPrefix + item.id, 'true');
+      await runSerially(() => processParcel(keyPrefix, item.id));
     }
   }
 
@@ -94,7 +98,9 @@ export function startLandDataBackfill(context: BackfillContext): LandDataBackfil
         .filter(
           ({ type, origin, isDeleted }) => type === 'parcel' && origin === 'local' && !isDeleted,
         )
-        .forEach(({ id }) => addParcel(id).catch(reportUntypedError)),
+        .forEach(({ id }) =>
+          savedParcels.getParcel(id).then(enqueueParcel).catch(reportUntypedError),
+        ),
     ),
     network.subscribe(({ isOnline }) => isOnline && retryPending()),
     appState.subscribe(({ isForeground }) => isForeground && retryPending()),
@@ -106,5 +112,9 @@ export function startLandDataBackfill(context: BackfillContext): LandDataBackfil
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
   );
   void retryPending();
-  return { retryPending };
+  return {
+    retryPending,
+    includeParcel: (reference) =>
+      savedParcels.findByReference(reference).then(enqueueParcel).catch(reportUntypedError),
+  };
 }

@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { isLandDataComplete, mergeLandData, type LandData } from '@/domain/land/land-data';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { useIsOnline } from '../core/use-is-online';
@@ -20,6 +21,14 @@ export function useLandData(parcel: Parcel): LandDataState {
     ...createLandDataQuery(api, parcel),
     enabled: isOnline && !isLandDataComplete(parcel.landData),
   });
+
+  const { countryCode, inspireId } = parcel;
+  useEffect(() => {
+    if (data) {
+      void landDataBackfill.includeParcel({ countryCode, inspireId });
+    }
+  }, [data, landDataBackfill, countryCode, inspireId]);
+
   return {
     landData: data ? mergeLandData(parcel.landData, data) : parcel.landData,
     isLoading: isFetching,

@@ -89,6 +89,27 @@ test('fills an unavailable section after a restart', async () => {
   expect(callEndpoint).toHaveBeenCalledTimes(2);
 });
 
+test('completes a saved parcel that was never marked as pending once it is included', async () => {
+  const device = await startProjectDevice();
+  onTestFinished(() => device.stop());
+  const parcel = await createTestParcel();
+  await device.savedParcels.addParcel(
+    (await device.projects.createProject('Farm North')).id,
+    parcel,
+  );
+  const backfill = startLandDataBackfill({
+    ...device,
+    network: createStore(() => ({ isOnline: true })),
+    api: { callEndpoint: async () => LAND_DATA },
+    queryClient: new QueryClient(),
+    shutdownSignal: new AbortController().signal,
+  });
+
+  await backfill.includeParcel(parcel);
+
+  expect((await device.savedParcels.findByReference(parcel)).snapshot.landData).toEqual(LAND_DATA);
+});
+
 test('stops retrying a parcel that is too large', async () => {
   const callEndpoint = vi.fn().mockRejectedValue(new AppError('land-area-too-large', 'sizeKm=40'));
   const { backfill } = await saveParcel({ callEndpoint });
