@@ -1,0 +1,136 @@
+import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
+import { afterAll, describe, expect, test } from 'vitest';
+import { renderPrintReport } from '@/domain/report/render-print-report';
+import { createFieldRing } from '../../../bench/support/field-ring';
+import { printHtml } from '../../../bench/support/print-html';
+import { launchChromium } from '../../../scripts/launch-chromium';
+import { TEST_PHOTO_BYTES } from '../../support/adapters/project-adapters';
+import { createTestLandData } from '../../support/test-land-data';
+import { createTestParcel } from '../../support/test-parcels';
+import {
+  createTestCornerRecord,
+  createTestReport,
+  createTestReportContext,
+  loadTestShapes,
+  REPORT_DATE,
+} from '../../support/test-reports';
+
+const MM_PER_POINT = 25.4 / 72;
+const EDGE_COLOR = '#d92d20';
+
+// PDF.js needs this method of Node 21 to list the drawing operators of a page.
+Object.assign(ArrayBuffer.prototype, {
+  transferToFixedLength(byteLength) {
+    return this.slice(0, byteLength);
+  },
+});
+
+const browser = await launchChromium();
+afterAll(() => browser.close());
+
+/** The size of the first path on `page` that is stroked in the red of a parcel's edging. */
+async function measureRedPathMm(page) {
+  const { OPS } = await getResolvedPDFJS();
+  const { fnArray, argsArray } = await page.getOperatorList();
+  const states = [{ scale: 1, strokeColor: null }];
+  for (const [index, operator] of fnArray.entries()) {
+    const operands = argsArray[index];
+    const state = states.at(-1);
+    if (operator === OPS.save) {
+      states.push({ ...state });
+    } else if (operator === OPS.restore) {
+      states.pop();
+    } else if (operator === OPS.transform) {
+      state.scale *= operands[0];
+    } else if (operator === OPS.setStrokeRGBColor) {
+      state.strokeColor = operands[0];
+    } else if (operator === OPS.constructPath && state.strokeColor === EDGE_COLOR) {
+      const [left, top, right, bottom] = operands[2];
+      return [right - left, bottom - top].map((length) => length * state.scale * MM_PER_POINT);
+    }
+  }
+}
+
+test('prints a 100 m square on A4 at 1:1250 with sides of 80.0 mm', async () => {
+  const report = createTestReport(await loadTestShapes({ parcels: [await createTestParcel()] }));
+
+  const pdf = await printHtml(browser, await renderPrintReport(report, createTestReportContext()));
+
+  const document = await getDocumentProxy(pdf);
+  const page = await document.getPage(2);
+  expect(page.view.map(Math.round)).toEqual([0, 0, 595, 842]);
+  expect((await extractText(document)).text[1]).toContain('Scale 1:1250');
+  expect(await measureRedPathMm(page)).toEqual([expect.closeTo(80, 1), expect.closeTo(80, 1)]);
+});
+
+describe('a report with crowded plans and long texts', async () => {
+  const longText = 'Grundstücksgrenze am WALDRAND, Межа ділянки. ';
+  const parcels = await Promise.all(
+    [25, 70, 300].map((cornerCount) =>
+      createTestParcel({
+        inspireId: 'W'.repeat(200),
+        locality: longText.repeat(3),
+        landData: createTestLandData(),
+        ring: createFieldRing(cornerCount),
+      }),
+    ),
+  );
+  const shapes = await loadTestShapes({ parcels });
+  const photoUrl = `data:image/jpeg;base64,${Buffer.from(TEST_PHOTO_BYTES).toString('base64')}`;
+  const report = createTestReport(shapes, {
+    title: 'W'.repeat(80),
+    notes: [longText.repeat(110), 'm'.repeat(5000), 'Line\n'.repeat(90)].map((text) => ({
+      text,
+      updatedAt: REPORT_DATE,
+    })),
+    cornerRecords: shapes[1].boundary.corners.map(({ number }) =>
+      createTestCornerRecord(shapes[1], number),
+    ),
+    photos: Array(9).fill({ id: 'photo', url: photoUrl, createdAt: REPORT_DATE }),
+  });
+  const html = await renderPrintReport(report, createTestReportContext());
+
+  async function evaluateReport(evaluate) {
+    const page = await browser.newPage();
+    await page.setContent(html);
+    return page.evaluate(evaluate);
+  }
+
+  test('has the disclaimer and the right page number on every page', async () => {
+    const { text: pageTexts, totalPages } = await extractText(await printHtml(browser, html));
+
+    pageTexts.forEach((pageText, index) => {
+      expect(pageText).toContain('for information only');
+      expect(pageText).toContain(`Page ${index + 1} of ${totalPages}`);
+    });
+  });
+
+  test('keeps the content of every page above its footer', async () => {
+    const clearances = await evaluateReport(() =>
+      [...document.querySelectorAll('.page-footer')].map(
+        (footer) =>
+          footer.getBoundingClientRect().top -
+          footer.previousElementSibling.getBoundingClientRect().bottom,
+      ),
+    );
+
+    expect(Math.min(...clearances)).toBeGreaterThan(0);
+  });
+
+  test('has no upright label that overlaps another', async () => {
+    const boxes = await evaluateReport(() =>
+      [...document.querySelectorAll('svg text:not([stroke], [transform])')].map((text) =>
+        text.getBoundingClientRect().toJSON(),
+      ),
+    );
+
+    // The box of a line of text is taller than its glyphs, which fill its middle 70%.
+    const doOverlap = (first, second) =>
+      first !== second &&
+      first.left < second.right &&
+      second.left < first.right &&
+      Math.abs(first.top - second.top) < 0.7 * first.height;
+    expect(boxes.length).toBeGreaterThan(50);
+    expect(boxes.filter((first) => boxes.some((second) => doOverlap(first, second)))).toEqual([]);
+  });
+});
