@@ -14,8 +14,8 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { CornerStatusBadge } from './corner-status-badge';
-import { describeDirection, DirectionDial } from './direction-dial';
-import { DistanceReadout } from './distance-readout';
+import { describeDirection } from './direction-dial';
+import { TargetReadout } from './target-readout';
 
 interface DirectionTextProps {
   tracker: PositionTracker;
@@ -79,27 +79,16 @@ export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): 
   const title = corner.name ? `${numberLabel} · ${corner.name}` : numberLabel;
   return (
     <Column gap="sm">
-      <Row gap="md">
-        <DirectionDial
-          tracker={tracker}
-          bearingDeg={guidance?.bearingDeg}
-          hasArrived={guidance?.hasArrived}
-        />
-        <Column isFlexible gap="none">
-          <Row canWrap style={styles.wrappingRow}>
-            <Text role="heading" variant="section" color="info" numberOfLines={2}>
-              {title}
-            </Text>
-            {record && <CornerStatusBadge status={record.status} />}
-          </Row>
-          <DistanceReadout
-            distanceM={guidance?.distanceM}
-            maxDecimalCount={decimalCount}
-            position={position}
-            successLabel={guidance?.hasArrived ? t('navigator.arrived') : undefined}
-          />
-        </Column>
-      </Row>
+      <TargetReadout
+        tracker={tracker}
+        title={title}
+        guidance={guidance}
+        position={position}
+        maxDecimalCount={decimalCount}
+        successLabel={guidance?.hasArrived ? t('navigator.arrived') : undefined}
+      >
+        {record && <CornerStatusBadge status={record.status} />}
+      </TargetReadout>
       <View style={[styles.instruction, { backgroundColor: colors.surfaceSunken }]}>
         {guidance ? (
           <DirectionText tracker={tracker} guidance={guidance} decimalCount={decimalCount} />

@@ -20,7 +20,7 @@ interface DirectionDialProps {
   tracker: PositionTracker;
   /** To the target, clockwise from north. Undefined without a position. */
   bearingDeg: number | undefined;
-  hasArrived: boolean | undefined;
+  hasArrived: boolean;
 }
 
 export function describeDirection(

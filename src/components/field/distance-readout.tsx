@@ -13,7 +13,7 @@ import { TYPE_SCALE } from '@/ui/tokens';
 const SIGNAL_TONES = { waiting: 'neutral', weak: 'warning', stale: 'danger' } as const;
 const NO_DISTANCE = { value: '–', symbol: '' };
 
-interface DistanceReadoutProps {
+export interface DistanceReadoutProps {
   distanceM: number | undefined;
   maxDecimalCount: number;
   position: PositionEstimate | null;

@@ -8,8 +8,7 @@ import type { PositionEstimate } from '@/domain/positioning/signal-quality';
 import { Column, Row } from '@/ui/layout';
 import { Readout } from '@/ui/readout';
 import { Text } from '@/ui/text';
-import { DirectionDial } from './direction-dial';
-import { DistanceReadout } from './distance-readout';
+import { TargetReadout } from './target-readout';
 
 interface LineReadoutProps {
   tracker: PositionTracker;
@@ -22,38 +21,25 @@ interface LineReadoutProps {
 export function LineReadout({ tracker, side, position, guidance }: LineReadoutProps): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
+  const title = side
+    ? t('boundaryLine.side', { from: side.from.number, to: side.to.number })
+    : t('boundaryLine.nearest');
   return (
     <Column gap="sm">
-      <Row gap="md">
-        <DirectionDial
-          tracker={tracker}
-          bearingDeg={guidance?.bearingDeg}
-          hasArrived={guidance?.isOnLine}
-        />
-        <Column isFlexible gap="none">
-          <Row canWrap style={{ rowGap: 0 }}>
-            <Text role="heading" variant="section" color="info">
-              {side
-                ? t('boundaryLine.side', { from: side.from.number, to: side.to.number })
-                : t('boundaryLine.nearest')}
-            </Text>
-            {guidance?.placement && (
-              <Text
-                variant="section"
-                color={guidance.placement === 'inside' ? 'success' : 'warning'}
-              >
-                {t(`boundaryLine.${guidance.placement}`)}
-              </Text>
-            )}
-          </Row>
-          <DistanceReadout
-            distanceM={guidance?.distanceM}
-            maxDecimalCount={2}
-            position={position}
-            successLabel={guidance?.isOnLine ? t('boundaryLine.onLine') : undefined}
-          />
-        </Column>
-      </Row>
+      <TargetReadout
+        tracker={tracker}
+        title={title}
+        guidance={guidance}
+        position={position}
+        maxDecimalCount={2}
+        successLabel={guidance?.isOnLine ? t('boundaryLine.onLine') : undefined}
+      >
+        {guidance?.placement && (
+          <Text variant="section" color={guidance.placement === 'inside' ? 'success' : 'warning'}>
+            {t(`boundaryLine.${guidance.placement}`)}
+          </Text>
+        )}
+      </TargetReadout>
       {guidance ? (
         <Row>
           <Readout
