@@ -25,6 +25,7 @@ const OWNER_OPERATIONS = {
   'users/owner/viewCounters/GB': [],
   'entitlements/owner': ['get'],
   'accountDeletions/owner': [],
+  'landRegistryCells/cell': [],
   'landRegistryTitles/title': [],
   'links/link': [],
   'links/link/linkChunks/chunk': [],

@@ -55,8 +55,8 @@ test('acceptance 6: shows the map, outline and distance of a downloaded project 
 
   expect(await screen.findByText(/^20(\.0)? m$/)).toBeOnTheScreen();
   await findReadyMap();
-  const { tileLayers, polygons } = getMapContent();
-  expect(polygons.length).toBeGreaterThan(0);
+  const { tileLayers, polylines } = getMapContent();
+  expect(polylines[0].coordinates).toHaveLength(5);
   expect(tileLayers.map(({ offlineMode }) => offlineMode)).toEqual([true, true]);
   const imageryDirectory = device.documentFiles.getPath(`file://${tileLayers[0].tileCachePath}`);
   expect(await device.documentFiles.listDirectory(imageryDirectory)).toEqual(
