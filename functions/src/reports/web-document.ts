@@ -43,6 +43,7 @@ dd { font-size: 19px; }
 .picture { border: 1px solid ${DOCUMENT_COLORS.border}; }
 figcaption, caption { padding: 4px 0; }
 th, td { padding: 6px 4px; font-size: 14px; overflow-wrap: anywhere; }
+thead th:first-child { white-space: nowrap; }
 summary { padding: 13px 4px; color: ${DOCUMENT_COLORS.link}; font-weight: 700; text-align: right; cursor: pointer; }
 details a { display: inline-block; min-width: 128px; padding: 12px 4px; }
 @media (max-width: 480px) {

@@ -1,4 +1,3 @@
-import { useLocalSearchParams } from 'expo-router';
 import { zodResolver } from '@hookform/resolvers/zod';
 import Languages from 'lucide-react-native/icons/languages';
 import MailCheck from 'lucide-react-native/icons/mail-check';
@@ -9,8 +8,6 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/application/account/use-account';
 import { useIsOnline } from '@/application/core/use-is-online';
 import { usePreferences } from '@/application/core/use-preferences';
-import type { ExportSubject } from '@/application/export/export-subject';
-import { useExportSubject } from '@/application/export/use-export-subject';
 import { useSendEmailReport } from '@/application/export/use-send-email-report';
 import { sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import { hasShapes } from '@/domain/export/load-shapes';
@@ -24,21 +21,14 @@ import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
 import { SelectRow } from '@/ui/select-row';
 import { NoShapesState } from '../export/no-shapes-state';
-import { QueryRoute } from '../shell/query-route';
 import { GuideButton } from '../guide/guide-button';
-import { NotFoundScreen } from '../shell/not-found-screen';
 import { LANGUAGE_OPTIONS } from '../settings/region-rows';
+import { ProjectSubjectRoute, type ProjectSubjectProps } from './project-subject-route';
 import { SubjectSummary } from './subject-summary';
 
 const formSchema = sendEmailReportEndpoint.requestSchema.pick({ recipient: true });
 
-function EmailReportForm({
-  projectId,
-  subject,
-}: {
-  projectId: string;
-  subject: ExportSubject;
-}): ReactElement {
+function EmailReportForm({ projectId, subject }: ProjectSubjectProps): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const isOnline = useIsOnline();
@@ -114,18 +104,5 @@ function EmailReportForm({
 
 export function EmailReportScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useExportSubject(useLocalSearchParams());
-  return (
-    <QueryRoute
-      query={query}
-      title={t('emailReport.title')}
-      renderScreen={(subject) =>
-        subject.projectId ? (
-          <EmailReportForm projectId={subject.projectId} subject={subject} />
-        ) : (
-          <NotFoundScreen />
-        )
-      }
-    />
-  );
+  return <ProjectSubjectRoute title={t('emailReport.title')} component={EmailReportForm} />;
 }

@@ -1,10 +1,7 @@
-import { useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
-import type { ExportSubject } from '@/application/export/export-subject';
-import { useExportSubject } from '@/application/export/use-export-subject';
 import { usePublicLinks } from '@/application/export/use-public-links';
 import { hasShapes } from '@/domain/export/load-shapes';
 import { LinkButton } from '@/ui/button';
@@ -12,19 +9,12 @@ import { ErrorState } from '@/ui/error-state';
 import { LoadingState } from '@/ui/loading-state';
 import { Text } from '@/ui/text';
 import { NoShapesState } from '../export/no-shapes-state';
-import { QueryRoute } from '../shell/query-route';
-import { NotFoundScreen } from '../shell/not-found-screen';
 import { LinkCard } from './link-card';
 import { NewLinkScreen } from './new-link-screen';
+import { ProjectSubjectRoute, type ProjectSubjectProps } from './project-subject-route';
 import { ShareScreenFrame } from './share-screen-frame';
 
-function ProjectLinks({
-  projectId,
-  subject,
-}: {
-  projectId: string;
-  subject: ExportSubject;
-}): ReactElement {
+function ProjectLinks({ projectId, subject }: ProjectSubjectProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { data: links, error, refetch } = usePublicLinks(projectId);
@@ -65,18 +55,5 @@ function ProjectLinks({
 
 export function ShareScreen(): ReactElement {
   const { t } = useTranslation();
-  const query = useExportSubject(useLocalSearchParams());
-  return (
-    <QueryRoute
-      query={query}
-      title={t('publicLink.title')}
-      renderScreen={(subject) =>
-        subject.projectId ? (
-          <ProjectLinks projectId={subject.projectId} subject={subject} />
-        ) : (
-          <NotFoundScreen />
-        )
-      }
-    />
-  );
+  return <ProjectSubjectRoute title={t('publicLink.title')} component={ProjectLinks} />;
 }

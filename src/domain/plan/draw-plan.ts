@@ -5,10 +5,10 @@ import { createCircleData, createLineData, createRectangleData, roundUnits } fro
 import {
   listPositions,
   placeCornerLabels,
-  placeShapeLabel,
   placeSideLabels,
   type ProjectedShape,
 } from './place-labels';
+import { placeShapeLabels } from './place-shape-labels';
 import type { ImageAttributes, PathAttributes, Plan, PlanElement, PlanStyle } from './plan';
 import type { PlanFrame, PlanPoint } from './plan-frame';
 import { isRingClosed, listPathCorners, type PlanShape } from './plan-shape';
@@ -28,9 +28,11 @@ export interface PlanOptions {
 }
 
 const EDGE_WIDTH = 1.6;
+const IMAGERY_EDGE_WIDTH = 2.4;
+const CASING_WIDTH = 3.6;
 const HIGHLIGHT_WIDTH = 4.5;
 const MARKER_RADIUS = 2;
-const DRAWING_DASHES = '5 3.5';
+const DRAWING_DASHES = '5 4.5';
 /** Tiles overlap by this many plan units, which hides the anti-aliased seam between them. */
 const TILE_OVERLAP = 0.5;
 /** From the centre of a line of digits down to its baseline, as a fraction of the font size. */
@@ -60,10 +62,7 @@ function getShapeColor({ kind, isHighlighted }: PlanShape, style: PlanStyle): st
   return kind === 'parcel' ? style.parcelColor : style.drawingColor;
 }
 
-function createShapePath(
-  shape: ProjectedShape,
-  color: string,
-): PathAttributes & { strokeWidth: number } {
+function createShapePath(shape: ProjectedShape, color: string): PathAttributes {
   if (shape.geometryType === 'points') {
     const d = shape.positions.map((position) => createCircleData(position, 1)).join('');
     return { d, fill: 'none', stroke: color, strokeWidth: MARKER_RADIUS };
@@ -83,13 +82,17 @@ function createShapePath(
 
 function drawShapes(shapes: ProjectedShape[], { style, images = [] }: PlanOptions): PlanElement[] {
   const paths = shapes.map((shape) => createShapePath(shape, getShapeColor(shape, style)));
-  const casings = paths.map(({ d, strokeWidth }) => ({
+  if (images.length === 0) {
+    return paths.map(drawPath);
+  }
+  const widePaths = paths.map((path) => ({ ...path, strokeWidth: IMAGERY_EDGE_WIDTH }));
+  const casings = paths.map(({ d }) => ({
     d,
     fill: 'none',
     stroke: style.backgroundColor,
-    strokeWidth: strokeWidth + EDGE_WIDTH,
+    strokeWidth: CASING_WIDTH,
   }));
-  return (images.length > 0 ? [...casings, ...paths] : paths).map(drawPath);
+  return [...casings, ...widePaths].map(drawPath);
 }
 
 function drawHighlightedSide({ frame, style, highlightedSide }: PlanOptions): PlanElement[] {
@@ -162,9 +165,7 @@ function drawLabels(
     }
   }
 
-  const shapeLabels = shapes.flatMap(
-    (shape) => placeShapeLabel(shape, space, style.fontSize + 1) ?? [],
-  );
+  const shapeLabels = placeShapeLabels(shapes, space, style.fontSize + 1);
   return [
     ...shapes.flatMap((shape) => drawDimensions(shape, space, options)),
     ...shapeLabels.flatMap((label) => drawLabel(label, style)),

@@ -1,10 +1,8 @@
 import type { Corner } from '../geometry/boundary';
-import { computeBoundingBox } from '../geometry/bounding-box';
 import type { Position } from '../geometry/geometry-types';
-import { findLabelPosition } from '../geometry/interior-point';
 import { computePlanarDistance, computeSignedArea } from '../geometry/planar';
 import type { Label, LabelSpace } from './label-space';
-import { listParts, listPathCorners, type PlanShape } from './plan-shape';
+import type { PlanShape } from './plan-shape';
 import { estimateTextWidth } from './text-metrics';
 
 /** A shape on a plan: `positions[corner.number - 1]` is the corner's position in plan units. */
@@ -31,10 +29,9 @@ interface CornerAnchor {
 
 const MAX_CORNER_LABEL_COUNT = 80;
 /** The clearance between a label and its corner or side, in plan units. */
-const LABEL_GAP = 3.5;
+export const LABEL_GAP = 3.5;
 /** The directions in which a corner's label is tried, relative to the outward one. */
 const CORNER_DIRECTIONS_RAD = [0, 0.7, -0.7, Math.PI];
-const SHAPE_DIRECTIONS_RAD = [-Math.PI / 2, Math.PI / 2, 0, Math.PI];
 
 export function listPositions(shape: ProjectedShape, corners: readonly Corner[]): Position[] {
   return corners.map((corner) => shape.positions[corner.number - 1]);
@@ -58,7 +55,7 @@ function getOutwardTurnRad(ringPositions: Position[]): number {
   return computeSignedArea(ringPositions) >= 0 ? -Math.PI / 2 : Math.PI / 2;
 }
 
-function createLabelBeside(
+export function createLabelBeside(
   { text, fontSize }: Pick<Label, 'text' | 'fontSize'>,
   position: Position,
   angleRad: number,
@@ -150,38 +147,4 @@ export function placeSideLabels(
       return label ? [{ label, endPositions: [from, to] }] : [];
     });
   });
-}
-
-function findInteriorPosition(shape: ProjectedShape): Position {
-  return findLabelPosition({
-    type: 'MultiPolygon',
-    coordinates: listParts(shape.boundary).map((rings) =>
-      rings.map((ring) => listPositions(shape, listPathCorners(ring))),
-    ),
-  });
-}
-
-/** Labels a polygon inside, and a line, a point list or a tiny polygon beside. */
-export function placeShapeLabel(
-  shape: ProjectedShape,
-  space: LabelSpace,
-  fontSize: number,
-): Label | null {
-  const { label: text, positions, geometryType } = shape;
-  if (!text) {
-    return null;
-  }
-  const [left, top, right, bottom] = computeBoundingBox(positions);
-  const radius = Math.max(right - left, bottom - top) / 2;
-  const isTiny = radius < fontSize;
-  if (geometryType === 'polygon' && !isTiny) {
-    const center = findInteriorPosition(shape);
-    return space.placeLabel([{ text, fontSize, center, mayCoverLines: true }]);
-  }
-  const anchor: Position = isTiny ? [(left + right) / 2, (top + bottom) / 2] : positions[0];
-  const gap = isTiny ? radius + LABEL_GAP / 2 : LABEL_GAP;
-  const candidates = SHAPE_DIRECTIONS_RAD.map((directionRad) =>
-    createLabelBeside({ text, fontSize }, anchor, directionRad, gap),
-  );
-  return space.placeLabel([...candidates, { ...candidates[0], mayCoverLines: true }]);
 }

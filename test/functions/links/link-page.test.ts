@@ -110,6 +110,13 @@ test('serves a snapshot of several chunks, with its long tables on their own pag
   ]);
 });
 
+test('uses only relative URLs, which work under the path prefix of the function', async () => {
+  const owner = await createLinkOwner(server, { photoCount: 1 });
+  const link = await owner.createLink({ photoIds: owner.photoIds });
+
+  expect((await visitLink(server, link.id)).html).not.toMatch(/(href|src)="(\/|http)/);
+});
+
 test('opens a URL with a trailing slash', async () => {
   const link = await (await createLinkOwner(server)).createLink();
 

@@ -99,6 +99,18 @@ test('labels only the major corners of a crowded plan, with their own numbers', 
   expect(listLabels(shapes, { hasCornerLabels: true })).toEqual(['1', '101', '201', '301']);
 });
 
+test('labels both a parcel and a drawing at its centre', async () => {
+  const shapes = await loadTestShapes({
+    parcels: [await createTestParcel()],
+    drawings: [await createTestDrawingDraft({ ring: createRectangle(530_035, 180_035, 30) })],
+  });
+
+  expect(listLabels(shapes.map((shape) => createPlanShape(shape, shape.title)))).toEqual([
+    '10000001',
+    'Paddock',
+  ]);
+});
+
 test('omits the length of a side that is shorter than its text', async () => {
   const shapes = await loadRingShapes(createRectangle(530_000, 180_000, 100, 4));
 
