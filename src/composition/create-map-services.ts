@@ -6,8 +6,8 @@ import {
   type MapServices,
 } from '@/application/map/map-services';
 import { loadPersistedStore } from '@/database/load-persisted-store';
+import { loadMeasureDraftStore } from '@/database/map/measure-draft-store';
 import { loadViewedParcelCache } from '@/database/map/viewed-parcel-cache';
-import { createEmptyDraft, measureDraftSchema } from '@/domain/map/measure-draft';
 
 export async function createMapServices(
   base: CoreServices & AccountServices,
@@ -19,16 +19,17 @@ export async function createMapServices(
       defaultState: null,
     }),
     loadViewedParcelCache(base),
-    loadPersistedStore(base, {
-      key: 'device/measure-draft',
-      schema: measureDraftSchema,
-      defaultState: createEmptyDraft(),
-    }),
+    loadMeasureDraftStore(base),
   ]);
 
+  // Search lists the viewed parcels, which the next account must not see.
+  base.session.subscribe(({ account }, { account: previousAccount }) => {
+    if (previousAccount && previousAccount.uid !== account?.uid) {
+      viewedParcels.clearParcels().catch(base.crashReporter.reportError);
+    }
+  });
   base.accountErasureHandlers.add(async () => {
     await viewedParcels.clearParcels();
-    await measureDraft.updateState(createEmptyDraft);
     await lastCamera.updateState(() => null);
   });
 

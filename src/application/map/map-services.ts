@@ -33,6 +33,6 @@ export interface MapServices {
   /** Where the Map tab last came to rest; null on a new installation. */
   lastCamera: PersistedStore<LastCamera>;
   viewedParcels: ViewedParcelCache;
-  /** It belongs to the device, so that it outlasts the sign-in on the way to saving it. */
+  /** The unsaved drawing of the signed-in account, or of the guest. */
   measureDraft: PersistedStore<MeasureDraft>;
 }

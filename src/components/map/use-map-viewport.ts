@@ -12,6 +12,8 @@ import {
 
 /** Keeps the labels on the edge of a fitted shape in view. */
 const LABEL_MARGIN = 28;
+/** Also keeps them above the attribution. */
+const BOTTOM_LABEL_MARGIN = 40;
 
 interface MapViewport {
   /** Where the map last came to rest, or where it is moving to. */
@@ -24,10 +26,13 @@ interface MapViewport {
 
 function frameCamera(camera: MapCamera, size: Size): Viewport {
   const { top = 0, right = 0, bottom = 0, left = 0 } = camera.padding ?? {};
+  if ('center' in camera) {
+    return frameCameraTarget(camera, size, { top, right, bottom, left });
+  }
   return frameCameraTarget(camera, size, {
     top: top + LABEL_MARGIN,
     right: right + LABEL_MARGIN,
-    bottom: bottom + LABEL_MARGIN,
+    bottom: bottom + BOTTOM_LABEL_MARGIN,
     left: left + LABEL_MARGIN,
   });
 }

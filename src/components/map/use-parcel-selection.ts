@@ -48,7 +48,7 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
     setIsPanelRequested(true);
     moveCamera({
       boundingBox: computeGeometryBoundingBox(geometry),
-      padding: { top: insets.top + SPACING.lg, bottom: panelOverlap + SPACING.md },
+      padding: { top: insets.top + SPACING.lg, bottom: panelOverlap },
     });
   }
 

@@ -2,7 +2,7 @@ import { useWindowDimensions } from 'react-native';
 
 /** The drag handle and title row of `BottomSheet`. */
 export const PANEL_HEADER_HEIGHT = 60;
-/** Below this height the tabs and the disclaimer would leave the list fewer than four rows. */
+/** Below this height the tabs and the disclaimer would leave the list fewer than three rows. */
 const MIN_PANEL_HEIGHT = 390;
 const PANEL_HEIGHT_FRACTION = 0.52;
 
