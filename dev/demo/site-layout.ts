@@ -1,6 +1,6 @@
 // A site is laid out in metres with straight sides: x along its lane, y across it.
-import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { computeBoundingBox } from '@/domain/geometry/bounding-box';
+import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { computeCrossProduct, computeSignedArea } from '@/domain/geometry/planar';
 
 export type LandCoverKind =

@@ -14,7 +14,7 @@ import type { UpstreamClient } from '../upstream/upstream-client';
 import type { UpstreamSource } from '../upstream/upstream-source';
 import type { CadastreParcel, ParcelAttributes } from './cadastre';
 import type { CadastreSource } from './cadastre-source';
-import { projectBox } from './project-box';
+import { projectBox } from './planar-box';
 import { readParcels, type ParcelList } from './read-parcels';
 
 export interface SourceConnection {

@@ -1,5 +1,5 @@
-import { findInteriorPoint } from '@/domain/geometry/interior-point';
 import { getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
+import { findInteriorPoint } from '@/domain/geometry/interior-point';
 import { measureOutline } from '@/domain/geometry/measure-outline';
 import type { ParcelSummary } from '@/domain/parcel/parcel';
 import type { LocalitySource } from '../search/locality-source';

@@ -1,4 +1,5 @@
 import type { CountryCode } from '../country/country-code';
+import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL } from '../tiles/licences';
 
 /** Names, licence titles and notices are the publisher's own wording and are not translated. */
 export interface SourceAttribution {
@@ -19,11 +20,6 @@ type AttributionRow = [
   licence: string | null,
   terms?: { licenceUrl?: string; notices: string[] },
 ];
-
-const OGL = 'Open Government Licence v3.0';
-const CC_BY = 'CC BY 4.0';
-const DL_DE_ZERO = 'dl-de/zero-2-0';
-const DL_DE_BY = 'dl-de/by-2-0';
 
 const LAND_REGISTRY_TERMS = {
   licenceUrl: 'https://use-land-property-data.service.gov.uk/datasets/inspire/#conditions',

@@ -1,12 +1,16 @@
-import type { Firestore, Query } from 'firebase-admin/firestore';
+import { Readable } from 'node:stream';
+import {
+  FieldValue,
+  type Firestore,
+  type Query,
+  type QueryDocumentSnapshot,
+} from 'firebase-admin/firestore';
+import { updateCells } from './cell-documents';
 import { getTitleCollection, type TitleDocument } from './title-documents';
 
 const SAMPLE_SIZE = 300;
 
-export function queryAuthorityTitles(
-  firestore: Firestore,
-  authorityId: string,
-): Query<TitleDocument> {
+function queryAuthorityTitles(firestore: Firestore, authorityId: string): Query<TitleDocument> {
   return getTitleCollection(firestore).where('authorityIds', 'array-contains', authorityId);
 }
 
@@ -47,4 +51,39 @@ export async function findMatchingAuthority(
     }
   }
   return null;
+}
+
+/** The title is deleted only when no other authority's file has it. */
+async function withdrawTitle(
+  firestore: Firestore,
+  authorityId: string,
+  snapshot: QueryDocumentSnapshot,
+): Promise<void> {
+  const batch = firestore.batch();
+  const precondition = { lastUpdateTime: snapshot.updateTime };
+  if (snapshot.get('authorityIds').length > 1) {
+    batch.update(snapshot.ref, { authorityIds: FieldValue.arrayRemove(authorityId) }, precondition);
+  } else {
+    batch.delete(snapshot.ref, precondition);
+    updateCells(firestore, batch, [
+      { inspireId: snapshot.id, previousBox: snapshot.get('gridBox') },
+    ]);
+  }
+  await batch.commit();
+}
+
+/** Withdraws the authority's titles that are not in `currentIds`, and resolves to their number. */
+export async function removeWithdrawnTitles(
+  firestore: Firestore,
+  authorityId: string,
+  currentIds: ReadonlySet<string>,
+): Promise<number> {
+  const query = queryAuthorityTitles(firestore, authorityId).select('authorityIds', 'gridBox');
+  const snapshots: QueryDocumentSnapshot[] = await Readable.from(query.stream())
+    .filter(({ id }) => !currentIds.has(id))
+    .toArray();
+  for (const snapshot of snapshots) {
+    await withdrawTitle(firestore, authorityId, snapshot);
+  }
+  return snapshots.length;
 }

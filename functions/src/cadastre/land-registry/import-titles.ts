@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 import { countVertices } from '@/domain/geometry/positions';
-import { countAuthorityTitles, findMatchingAuthority, queryAuthorityTitles } from './authorities';
+import { countAuthorityTitles, findMatchingAuthority, removeWithdrawnTitles } from './authorities';
+import { updateCells, type TitleChange } from './cell-documents';
 import { readTitleFile, type TitleRecord } from './read-title-file';
 import {
   computeTitleHash,
@@ -74,10 +75,11 @@ async function writeChangedTitles(
   const snapshots = await firestore.getAll(
     ...records.map(({ inspireId }) => titles.doc(inspireId)),
     {
-      fieldMask: ['contentHash', 'authorityIds'],
+      fieldMask: ['contentHash', 'authorityIds', 'gridBox'],
     },
   );
   const batch = firestore.batch();
+  const changes: TitleChange[] = [];
   for (const [index, { geometry, ...attributes }] of records.entries()) {
     const title = geometry && { ...attributes, geometry };
     const stored = snapshots[index].data();
@@ -90,37 +92,18 @@ async function writeChangedTitles(
     if (document && document.geometry.length <= MAX_GEOMETRY_BYTES) {
       const authorityIds = FieldValue.arrayUnion(report.authorityId);
       batch.set(snapshots[index].ref, { ...document, authorityIds }, { merge: true });
-      report.writtenCount += 1;
+      changes.push({
+        inspireId: attributes.inspireId,
+        previousBox: stored?.gridBox,
+        gridBox: document.gridBox,
+      });
     } else {
       report.skippedIds.push(attributes.inspireId);
     }
   }
+  updateCells(firestore, batch, changes);
   await batch.commit();
-}
-
-/** A withdrawn title is deleted only when no other authority's file has it. */
-async function removeWithdrawnTitles(
-  firestore: Firestore,
-  currentIds: ReadonlySet<string>,
-  report: ImportReport,
-): Promise<void> {
-  const query = queryAuthorityTitles(firestore, report.authorityId)
-    .select('authorityIds')
-    .limit(TITLES_PER_BATCH);
-  let page = await query.get();
-  while (!page.empty) {
-    const batch = firestore.batch();
-    for (const snapshot of page.docs.filter(({ id }) => !currentIds.has(id))) {
-      if (snapshot.get('authorityIds').length > 1) {
-        batch.update(snapshot.ref, { authorityIds: FieldValue.arrayRemove(report.authorityId) });
-      } else {
-        batch.delete(snapshot.ref, { lastUpdateTime: snapshot.updateTime });
-      }
-      report.withdrawnCount += 1;
-    }
-    await batch.commit();
-    page = await query.startAfter(page.docs.at(-1)).get();
-  }
+  report.writtenCount += changes.length;
 }
 
 /** Makes the stored titles of one authority equal to its file. Repeat it after an interruption. */
@@ -138,13 +121,13 @@ export async function importTitles(
     withdrawnCount: 0,
     skippedIds: [],
   };
-  const previousCount = await countAuthorityTitles(firestore, report.authorityId);
   for await (const records of readBatches(openFile())) {
     await writeChangedTitles(firestore, records, report);
     onProgress?.(report);
   }
-  if (previousCount > 0) {
-    await removeWithdrawnTitles(firestore, inspireIds, report);
+  const storedCount = await countAuthorityTitles(firestore, report.authorityId);
+  if (storedCount > report.titleCount - report.skippedIds.length) {
+    report.withdrawnCount = await removeWithdrawnTitles(firestore, report.authorityId, inspireIds);
   }
   return report;
 }

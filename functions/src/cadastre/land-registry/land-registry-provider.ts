@@ -1,9 +1,8 @@
-import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import { LRUCache } from 'lru-cache';
 import { AppError } from '@/domain/errors/app-error';
 import {
+  computeGeometryBoundingBox,
   computePointsBoundingBox,
-  doBoundingBoxesIntersect,
   expandBoundingBox,
 } from '@/domain/geometry/bounding-box';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
@@ -12,17 +11,14 @@ import type { ServerContext } from '../../server-context';
 import { ADJACENCY_TOLERANCE_M } from '../adjacency';
 import type { CadastreParcel } from '../cadastre';
 import type { ParcelProvider } from '../parcel-provider';
-import { projectBox } from '../project-box';
+import { expandPlanarBox, projectBox } from '../planar-box';
 import { convertSourceParcel } from '../source-parcel';
+import { findTitleIds, isCellImported } from './cell-documents';
 import { NATIONAL_GRID } from './read-title-file';
-import { getRegionCellId, listBoundaryCellIds, listQueryCellIds } from './title-cells';
+import { listBoundaryCellIds, listQueryCellIds } from './title-cells';
 import { decodeTitle, getTitleCollection, type TitleDocument } from './title-documents';
 
-type TitleSnapshot = QueryDocumentSnapshot<TitleDocument>;
-
 const ORIGIN = { sourceId: 'gb-hmlr', countryCode: 'GB', hasIdLookup: true } as const;
-/** Firestore's limit for `array-contains-any`. */
-const CELLS_PER_QUERY = 30;
 const CACHED_VERTEX_COUNT = 300_000;
 const POINT_MARGIN_M = 0.1;
 
@@ -49,30 +45,20 @@ export function createLandRegistryProvider({
     return parcel;
   }
 
-  function convertTitles(snapshots: TitleSnapshot[]): Promise<CadastreParcel[]> {
-    return Promise.all(snapshots.map((snapshot) => convertTitle(snapshot.id, snapshot.data())));
-  }
-
-  async function readCells(cellIds: string[]): Promise<TitleSnapshot[]> {
-    const queries = [];
-    for (let start = 0; start < cellIds.length; start += CELLS_PER_QUERY) {
-      const queryCellIds = cellIds.slice(start, start + CELLS_PER_QUERY);
-      queries.push(titles.where('cellIds', 'array-contains-any', queryCellIds).get());
+  async function readTitles(inspireIds: string[]): Promise<CadastreParcel[]> {
+    if (inspireIds.length === 0) {
+      return [];
     }
-    const snapshots = (await Promise.all(queries)).flatMap(({ docs }) => docs);
-    return [...new Map(snapshots.map((snapshot) => [snapshot.id, snapshot])).values()];
-  }
-
-  async function findInGridBox(gridBox: BoundingBox): Promise<CadastreParcel[]> {
-    const snapshots = await readCells(listQueryCellIds(gridBox));
-    return convertTitles(
-      snapshots.filter((snapshot) => doBoundingBoxesIntersect(snapshot.get('gridBox'), gridBox)),
+    const snapshots = await firestore.getAll(...inspireIds.map((id) => titles.doc(id)));
+    return Promise.all(
+      snapshots
+        .filter(({ exists }) => exists)
+        .map((snapshot) => convertTitle(snapshot.id, snapshot.data() as TitleDocument)),
     );
   }
 
-  async function isRegionImported([easting, northing]: BoundingBox): Promise<boolean> {
-    const query = titles.where('regionCellId', '==', getRegionCellId([easting, northing]));
-    return !(await query.select().limit(1).get()).empty;
+  async function findInGridBox(gridBox: BoundingBox): Promise<CadastreParcel[]> {
+    return readTitles(await findTitleIds(firestore, listQueryCellIds(gridBox), gridBox));
   }
 
   return {
@@ -82,20 +68,17 @@ export function createLandRegistryProvider({
     async findAtPoint(point) {
       const box = expandBoundingBox(computePointsBoundingBox([point]), POINT_MARGIN_M);
       const gridBox = await projectBox(box, NATIONAL_GRID, readGridFile);
-      const parcels = gridBox ? await findInGridBox(gridBox) : [];
-      if (parcels.length > 0 || (gridBox && (await isRegionImported(gridBox)))) {
-        return parcels;
+      if (gridBox) {
+        const parcels = await findInGridBox(gridBox);
+        const [smallestCellId] = listQueryCellIds(gridBox);
+        if (parcels.length > 0 || (await isCellImported(firestore, smallestCellId))) {
+          return parcels;
+        }
       }
       throw new AppError('region-not-covered', 'no title has been imported near point');
     },
 
-    async findById(identifier) {
-      if (!/^\d+$/.test(identifier)) {
-        return null;
-      }
-      const document = (await titles.doc(identifier).get()).data();
-      return document ? [await convertTitle(identifier, document)] : [];
-    },
+    findById: async (identifier) => (/^\d+$/.test(identifier) ? readTitles([identifier]) : null),
 
     async findInBox(box) {
       const gridBox = await projectBox(box, NATIONAL_GRID, readGridFile);
@@ -103,10 +86,15 @@ export function createLandRegistryProvider({
     },
 
     async findAround({ nationalGeometry }) {
-      return (
-        nationalGeometry &&
-        convertTitles(await readCells(listBoundaryCellIds(nationalGeometry, ADJACENCY_TOLERANCE_M)))
+      if (!nationalGeometry) {
+        return null;
+      }
+      const cellIds = listBoundaryCellIds(nationalGeometry, ADJACENCY_TOLERANCE_M);
+      const gridBox = expandPlanarBox(
+        computeGeometryBoundingBox(nationalGeometry),
+        ADJACENCY_TOLERANCE_M,
       );
+      return readTitles(await findTitleIds(firestore, cellIds, gridBox));
     },
   };
 }

@@ -4,7 +4,6 @@ import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import type { Title } from './read-title-file';
-import { getRegionCellId, listTitleCellIds } from './title-cells';
 
 /** The content of `landRegistryTitles/{inspireId}`. */
 export interface TitleDocument {
@@ -13,8 +12,6 @@ export interface TitleDocument {
   gridBox: BoundingBox;
   dataDate: string | null;
   contentHash: string;
-  cellIds: string[];
-  regionCellId: string;
   /** A title on a border is in the file of each authority that it touches. */
   authorityIds: string[];
 }
@@ -33,15 +30,11 @@ export function computeTitleHash({ dataDate, geometry }: Title): string {
 }
 
 export function encodeTitle(title: Title): Omit<TitleDocument, 'authorityIds'> {
-  const { coordinates } = title.geometry;
-  const gridBox = computeGeometryBoundingBox(title.geometry);
   return {
-    geometry: deflateRawSync(JSON.stringify(coordinates)),
-    gridBox,
+    geometry: deflateRawSync(JSON.stringify(title.geometry.coordinates)),
+    gridBox: computeGeometryBoundingBox(title.geometry),
     dataDate: title.dataDate ?? null,
     contentHash: computeTitleHash(title),
-    cellIds: listTitleCellIds(gridBox),
-    regionCellId: getRegionCellId(coordinates[0][0][0]),
   };
 }
 

@@ -1,10 +1,10 @@
 import type { FeatureProperties } from '../../formats/feature';
 import type { AttributeFilter } from '../../protocols/feature-query';
+import { defineWfsLayer } from '../../protocols/wfs';
+import { parseArea, parseDate } from '../attribute-values';
 import type { ParcelAttributes } from '../cadastre';
 import { defineCadastreSource, type CadastreSource } from '../cadastre-source';
 import { GERMAN_STATES, type GermanState } from './german-states';
-import { defineWfsLayer } from '../../protocols/wfs';
-import { parseArea, parseDate } from '../attribute-values';
 
 const TYPE_NAMES = { alkis: 'ave:Flurstueck', inspire: 'cp:CadastralParcel' };
 

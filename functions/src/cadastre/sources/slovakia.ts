@@ -1,10 +1,10 @@
+import { defineWfsLayer } from '../../protocols/wfs';
+import { parseArea, parseDate } from '../attribute-values';
 import {
   defineCadastreSource,
   type CadastreSource,
   type CadastreSourceDefinition,
 } from '../cadastre-source';
-import { defineWfsLayer } from '../../protocols/wfs';
-import { parseArea, parseDate } from '../attribute-values';
 
 function defineRegisterSource(
   register: 'C' | 'E',

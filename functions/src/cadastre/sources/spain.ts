@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { ServiceException, type FeaturePage } from '../../formats/feature';
 import { parseFeatures } from '../../formats/parse-features';
 import type { FeatureRequest } from '../../protocols/feature-query';
+import { GET_FEATURE_QUERY } from '../../protocols/wfs';
+import { joinValues, parseArea, parseDate } from '../attribute-values';
 import {
   defineCadastreSource,
   type CadastreSource,
   type CadastreSourceDefinition,
 } from '../cadastre-source';
-import { GET_FEATURE_QUERY } from '../../protocols/wfs';
-import { joinValues, parseArea, parseDate } from '../attribute-values';
 
 /** The Catastro blocks a network for hours after about 320 requests in one hour. */
 const REQUEST_BUDGET = { name: 'es-catastro', maxCount: 280, windowMs: millisecondsInHour };

@@ -25,3 +25,11 @@ export async function projectBox(
     ),
   );
 }
+
+/** Adds a margin to a box in metres. */
+export function expandPlanarBox(
+  [west, south, east, north]: BoundingBox,
+  marginM: number,
+): BoundingBox {
+  return [west - marginM, south - marginM, east + marginM, north + marginM];
+}
