@@ -48,7 +48,7 @@ export const scenes: Scenes = {
     await page.getByText(t('import.pointListType')).waitFor();
     await captureScreen('import-preview');
     await pickFile(tools, 'Fence pegs.csv', 'Fence pegs.txt', POINT_ROWS.join('\n'));
-    await pressControl(/^E 409020/, 'radio');
+    await pressControl(/^E 408990/, 'radio');
     await captureScreen('import-question');
   },
 

@@ -34,6 +34,10 @@ export interface ImportPreview {
 
 const NEARBY_DISTANCE_M = 50;
 
+export function createDefaultChoices(countryCode: CountryCode): ImportChoices {
+  return { countryCode, grid: null, readingIndex: null, pointListType: 'points' };
+}
+
 /** The drawings that `file` would become. The previous preview stays while a new one is computed. */
 export function useImportPreview(
   { id, fileName, bytes }: ImportFile,

@@ -11,7 +11,7 @@ import {
 } from '../project/entities';
 import { sumExpandedBytes, type ZipEntry } from '../zip/read-zip';
 
-export const ARCHIVE_FORMAT = 'merestone-project';
+const ARCHIVE_FORMAT = 'merestone-project';
 export const ARCHIVE_VERSION = 1;
 export const MANIFEST_PATH = 'manifest.json';
 

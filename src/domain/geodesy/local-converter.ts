@@ -20,14 +20,11 @@ export function createLocalConverter(origin: LatLon): PlaneConverter {
   };
 }
 
-/** Projects `[lon, lat]` positions to metres east and north of `origin`. */
-export function projectToLocalPlane(
-  positions: readonly Position[],
-  origin: Position | undefined = positions[0],
-): Position[] {
-  if (!origin) {
+/** Projects `[lon, lat]` positions to metres east and north of the first. */
+export function projectToLocalPlane(positions: readonly Position[]): Position[] {
+  if (positions.length === 0) {
     return [];
   }
-  const converter = createLocalConverter(toLatLon(origin));
+  const converter = createLocalConverter(toLatLon(positions[0]));
   return positions.map((position) => toGridPosition(converter.convertToGrid(toLatLon(position))));
 }

@@ -12,7 +12,7 @@ import { LIMITS } from '../limits';
 import type { Drawing, DrawingPoint, ItemDraft } from '../project/entities';
 import type { ImportedPoint, ImportedShape } from './imported-shape';
 
-export interface ImportOptions {
+export interface DraftOptions {
   /** The name of a shape that has none in the file. */
   defaultName: string;
   /** Used for each shape that can be in it. */
@@ -57,7 +57,7 @@ async function loadShapeConverter(
 
 async function createImportDraft(
   shape: ImportedShape,
-  { defaultName, preferredGrid, pointListType }: ImportOptions,
+  { defaultName, preferredGrid, pointListType }: DraftOptions,
   readGridFile: ReadGridFile,
 ): Promise<ItemDraft<Drawing>> {
   const grid = findShapeGrid(shape, preferredGrid);
@@ -91,7 +91,7 @@ async function createImportDraft(
 
 export function createImportDrafts(
   shapes: readonly ImportedShape[],
-  options: ImportOptions,
+  options: DraftOptions,
   readGridFile: ReadGridFile,
 ): Promise<ItemDraft<Drawing>[]> {
   return Promise.all(shapes.map((shape) => createImportDraft(shape, options, readGridFile)));

@@ -8,13 +8,13 @@ import { SAMPLE_ROW_COUNT, type TableRow } from './read-table';
 
 type IndexPair = [eastIndex: number, northIndex: number];
 
-/** Equally likely readings of the columns. */
-interface Hypothesis {
-  notation: CoordinateColumns['notation'];
-  pairs: IndexPair[];
+interface Candidate extends CoordinateColumns {
   /** Degrees in either order are valid somewhere, so the country decides between them. */
   mustBeInCountry?: boolean;
 }
+
+/** Groups of equally likely candidates, the most likely group first. */
+type RankedCandidates = Candidate[][];
 
 /** Without a header, coordinates are looked for in this many leading columns. */
 const MAX_UNNAMED_COLUMN_COUNT = 20;
@@ -27,6 +27,15 @@ function listBothOrders(pairs: IndexPair[]): IndexPair[] {
   return pairs.flatMap((pair) => [pair, swapPair(pair)]);
 }
 
+function listCandidates(notation: Candidate['notation'], pairs: IndexPair[]): Candidate[] {
+  return pairs.map(([eastIndex, northIndex]) => ({ notation, eastIndex, northIndex }));
+}
+
+function listLocalDegreeCandidates(pairs: IndexPair[]): Candidate[] {
+  return listCandidates('degrees', pairs).map((columns) => ({ ...columns, mustBeInCountry: true }));
+}
+
+/** Pairs each column of `eastRole` with the nearest column of `northRole`. */
 function listRolePairs(
   table: PointTable,
   eastRole: ColumnRole,
@@ -40,21 +49,20 @@ function listRolePairs(
   });
 }
 
-function listNamedHypotheses(table: PointTable): Hypothesis[] {
+function rankNamedCandidates(table: PointTable): RankedCandidates {
   const compassPairs = listRolePairs(table, 'easting', 'northing');
   const xEastPairs = listRolePairs(table, 'x', 'y');
   const isXEast = getCartesianCoordinate('x', table.countryCode) === 'easting';
   const cartesianPairs = isXEast ? xEastPairs : xEastPairs.map(swapPair);
   const canDetectSwap = listGridsWithDistinctAxes(table.countryCode).length > 0;
   return [
-    { notation: 'grid', pairs: compassPairs },
-    { notation: 'grid', pairs: cartesianPairs },
-    { notation: 'degrees', pairs: listRolePairs(table, 'lon', 'lat') },
-    { notation: 'grid-reference', pairs: listRolePairs(table, 'grid-reference', 'grid-reference') },
+    listCandidates('grid', compassPairs),
+    listCandidates('grid', cartesianPairs),
+    listCandidates('degrees', listRolePairs(table, 'lon', 'lat')),
+    listCandidates('grid-reference', listRolePairs(table, 'grid-reference', 'grid-reference')),
     // GIS programs write the easting as X in every country.
-    { notation: 'grid', pairs: canDetectSwap ? cartesianPairs.map(swapPair) : [] },
-    { notation: 'degrees', pairs: compassPairs, mustBeInCountry: true },
-    { notation: 'degrees', pairs: listBothOrders(xEastPairs), mustBeInCountry: true },
+    listCandidates('grid', canDetectSwap ? cartesianPairs.map(swapPair) : []),
+    listLocalDegreeCandidates([...compassPairs, ...listBothOrders(xEastPairs)]),
   ];
 }
 
@@ -64,7 +72,7 @@ function isSequenceColumn(rows: TableRow[], index: number): boolean {
   return values.length > 1 && values.every((value, rowIndex) => value === values[0] + rowIndex);
 }
 
-function listUnnamedHypotheses(table: PointTable, sampleRows: TableRow[]): Hypothesis[] {
+function rankUnnamedCandidates(table: PointTable, sampleRows: TableRow[]): RankedCandidates {
   const indexes = Array.from({ length: MAX_UNNAMED_COLUMN_COUNT }, (_value, index) => index).filter(
     (index) =>
       sampleRows.some(({ cells }) => index < cells.length && isNumericCell(cells[index])) &&
@@ -75,19 +83,13 @@ function listUnnamedHypotheses(table: PointTable, sampleRows: TableRow[]): Hypot
     sampleRows.some(({ cells }) => /\d\D+\d/.test(cells[index] ?? ''));
   const degreePairs = listBothOrders(pairs.filter((pair) => pair.every(hasFraction)).map(swapPair));
   const isEastFirst = getGridAxes(table.countryCode)[0].coordinate === 'easting';
+  const gridPairs = listBothOrders(isEastFirst ? pairs : pairs.map(swapPair));
+  const referencePairs = indexes.map((index): IndexPair => [index, index]);
   return [
-    { notation: 'degrees', pairs: degreePairs, mustBeInCountry: true },
-    { notation: 'grid', pairs: listBothOrders(isEastFirst ? pairs : pairs.map(swapPair)) },
-    {
-      notation: 'grid-reference',
-      pairs: table.countryCode === 'GB' ? indexes.map((index) => [index, index]) : [],
-    },
-    { notation: 'degrees', pairs: degreePairs },
+    [...listCandidates('grid', gridPairs), ...listLocalDegreeCandidates(degreePairs)],
+    listCandidates('grid-reference', table.countryCode === 'GB' ? referencePairs : []),
+    listCandidates('degrees', degreePairs),
   ];
-}
-
-function listHypothesisColumns({ notation, pairs }: Hypothesis): CoordinateColumns[] {
-  return pairs.map(([eastIndex, northIndex]) => ({ notation, eastIndex, northIndex }));
 }
 
 /**
@@ -96,29 +98,29 @@ function listHypothesisColumns({ notation, pairs }: Hypothesis): CoordinateColum
  */
 export function findCoordinateColumns(table: PointTable): CoordinateColumns[] {
   const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
-  const hypotheses =
-    table.headings.length > 0
-      ? listNamedHypotheses(table)
-      : listUnnamedHypotheses(table, sampleRows);
+  const rankedCandidates =
+    table.headerRowNumber === null
+      ? rankUnnamedCandidates(table, sampleRows)
+      : rankNamedCandidates(table);
 
-  function isRowValid(row: TableRow, columns: CoordinateColumns, hypothesis: Hypothesis): boolean {
-    const reading = readRow(table, row, columns);
-    if (reading.kind === 'valid' && hypothesis.mustBeInCountry && 'lat' in reading.point) {
+  function isRowValid(row: TableRow, candidate: Candidate): boolean {
+    const reading = readRow(table, row, candidate);
+    if (reading.kind === 'valid' && candidate.mustBeInCountry && 'lat' in reading.point) {
       return selectGrid(table.countryCode, reading.point) !== null;
     }
     return reading.kind === 'valid';
   }
 
-  for (const hypothesis of hypotheses) {
-    const fittingColumns = listHypothesisColumns(hypothesis).filter((columns) =>
-      sampleRows.some((row) => isRowValid(row, columns, hypothesis)),
+  for (const candidates of rankedCandidates) {
+    const fittingCandidates = candidates.filter((candidate) =>
+      sampleRows.some((row) => isRowValid(row, candidate)),
     );
-    if (fittingColumns.length > 0) {
-      return fittingColumns;
+    if (fittingCandidates.length > 0) {
+      return fittingCandidates;
     }
   }
-  return hypotheses
-    .filter((hypothesis) => !hypothesis.mustBeInCountry)
-    .flatMap(listHypothesisColumns)
+  return rankedCandidates
+    .flat()
+    .filter((candidate) => !candidate.mustBeInCountry)
     .slice(0, 1);
 }

@@ -18,7 +18,7 @@ export interface ImportedShape {
   grids: readonly Grid[];
 }
 
-export const IMPORT_LIMITS = { pointCount: 50_000, shapeCount: 500, pointNameLength: 200 } as const;
+const IMPORT_LIMITS = { pointCount: 50_000, shapeCount: 500, pointNameLength: 200 } as const;
 
 const QUOTED_VALUE_LENGTH = 40;
 

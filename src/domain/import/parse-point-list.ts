@@ -1,5 +1,5 @@
 import type { CountryCode } from '../country/country-code';
-import { AppError } from '../errors/app-error';
+import { AppError, hasErrorCode } from '../errors/app-error';
 import { findCoordinateColumns } from './find-coordinate-columns';
 import type { CoordinateColumns } from './point-cells';
 import { readPointTable } from './point-table';
@@ -36,6 +36,13 @@ function readPointList(text: string, countryCode: CountryCode): ParsedPointList 
   const results = candidateColumns.map((columns) =>
     catchAppError(() => readPoints(table, columns)),
   );
+  // A bad cell must not leave a reading of other, unnamed columns as the only valid one.
+  const cellError = results.find((result) =>
+    hasErrorCode(result, 'import-cell-invalid', 'import-cell-empty'),
+  );
+  if (cellError && table.headerRowNumber === null) {
+    throw cellError;
+  }
   const readings = results.filter((result): result is PointList => !(result instanceof AppError));
   if (readings.length === 0) {
     throw results[0];

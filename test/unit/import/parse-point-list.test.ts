@@ -137,6 +137,15 @@ describe('a file without a header', () => {
     ]);
   });
 
+  it('is ambiguous when a height and an accuracy could be degrees', () => {
+    expect(parsePointList('P1,461000.1,1216000.2,51.3,0.02', 'GB').reason).toBe('columns');
+  });
+
+  it('does not read point numbers as coordinates because of a bad cell', () => {
+    const { error } = parsePointList('1001,1216000,461000\n1005,1216100,46l100', 'GB');
+    expect(error.details).toEqual({ row: 2, value: '46l100' });
+  });
+
   it('does not take a bad first row for a title', () => {
     expect(parsePointList('B1,68620O0,652000\nB2,6862100,652000', 'FR').error.details).toEqual({
       row: 1,
