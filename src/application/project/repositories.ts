@@ -71,8 +71,6 @@ export interface SavedParcelRepository {
   listInBoundingBox(boundingBox: BoundingBox): Promise<ProjectParcel[]>;
   /** Every parcel item, of one project or of all. Reads no geometry. */
   listSummaries(projectId?: string): Promise<SavedParcelSummary[]>;
-  /** Matches part of the identifier, national reference or locality, in any case. */
-  searchByText(text: string): Promise<SavedParcelSummary[]>;
 }
 
 export interface DrawingRepository {

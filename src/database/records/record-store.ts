@@ -163,6 +163,7 @@ export class RecordStore {
   private publishEntry(entry: RecordEntry, origin: RecordChange['origin']): void {
     const { type, id, projectId } = entry.record;
     this.getTable(type).setEntry(entry);
+    this.corruptIds.delete(id);
     this.unreportedChanges.push({
       type,
       id,

@@ -3,7 +3,6 @@ import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { getParcelKey } from '@/domain/parcel/parcel';
 import type { ProjectParcel } from '@/domain/project/entities';
-import { normalizeSearchText } from '@/domain/search/normalize-search-text';
 import { decodeSnapshot } from '@/domain/sync/geometry-codec';
 import { convertToParcel } from '@/domain/sync/record-conversion';
 import type { RecordOf } from '@/domain/sync/records';
@@ -110,18 +109,6 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
     async listSummaries(projectId) {
       const records = await listVisibleRecords(await getStore(), 'parcel', { projectId });
       return records.map(convertToSummary);
-    },
-
-    async searchByText(text) {
-      const query = normalizeSearchText(text);
-      const records = await listVisibleRecords(await getStore(), 'parcel', {
-        isMatch: ({ summary }) =>
-          query !== '' &&
-          [summary.inspireId, summary.nationalReference, summary.locality].some(
-            (field) => field !== undefined && normalizeSearchText(field).includes(query),
-          ),
-      });
-      return selectNewestOfEachParcel(records).map(convertToSummary);
     },
   };
 }

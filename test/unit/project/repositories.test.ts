@@ -124,13 +124,6 @@ describe('saved parcels', () => {
 
     expect(await device.savedParcels.findByReference(parcels[0])).toBeNull();
   });
-
-  it('searches localities regardless of case and diacritics', async () => {
-    const parcels = [await createTestParcel({ locality: 'Łódź' }), ...(await createParcelRow(1))];
-    const { device } = await startWithProject({ parcels });
-
-    expect(await device.savedParcels.searchByText('lodz')).toMatchObject([{ locality: 'Łódź' }]);
-  });
 });
 
 describe('drawings', () => {

@@ -151,6 +151,17 @@ describe('corruption', () => {
     expect(await reload()).toMatchObject({ parcels: [], notes: [{}, {}] });
     expect(await device.records.countCorruptRecords()).toBe(1);
   });
+
+  it('stops counting a record as corrupt once it is replaced', async () => {
+    const { device, content, reload } = await setUp();
+    device.documentFiles.files.clear();
+    await device.restart();
+    await reload();
+
+    await device.savedParcels.replaceSnapshot(content.parcels[0].id, largerParcel);
+
+    expect(await device.records.countCorruptRecords()).toBe(0);
+  });
 });
 
 describe('a moved document directory', () => {
