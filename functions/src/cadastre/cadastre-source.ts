@@ -1,7 +1,7 @@
-import type { CountryCode } from '@/domain/country/country-code';
-import { AppError } from '@/domain/errors/app-error';
-import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
-import type { CadastreSourceId } from '@/domain/parcel/source-attributions';
+import type { CountryCode } from '../../../src/domain/country/country-code';
+import { AppError } from '../../../src/domain/errors/app-error';
+import type { BoundingBox, LatLon } from '../../../src/domain/geometry/geometry-types';
+import type { CadastreSourceId } from '../../../src/domain/parcel/source-attributions';
 import type { FeaturePage, FeatureProperties } from '../formats/feature';
 import { parseFeatures } from '../formats/parse-features';
 import type { RateLimit } from '../http/rate-limit';

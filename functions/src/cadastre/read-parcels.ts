@@ -1,6 +1,6 @@
-import { AppError } from '@/domain/errors/app-error';
-import type { MultiPolygon } from '@/domain/geometry/geometry-types';
-import { parcelIdSchema } from '@/domain/parcel/parcel';
+import { AppError } from '../../../src/domain/errors/app-error';
+import type { MultiPolygon } from '../../../src/domain/geometry/geometry-types';
+import { parcelIdSchema } from '../../../src/domain/parcel/parcel';
 import { WGS84_EPSG_CODE } from '../formats/crs-name';
 import type { Feature } from '../formats/feature';
 import type { ParcelAttributes } from './cadastre';

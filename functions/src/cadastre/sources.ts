@@ -1,3 +1,5 @@
+// Tools outside the repository load this module without its tsconfig.json, so nothing that it
+// imports at run time may use the `@/` alias.
 import type { CadastreSource } from './cadastre-source';
 import { belgianSource } from './sources/belgium';
 import { englishSource, scottishSource } from './sources/britain';

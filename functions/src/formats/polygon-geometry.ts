@@ -1,7 +1,12 @@
 import type { Polygon } from 'geojson';
 import { z } from 'zod';
-import type { BoundingBox, MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
-import { isSamePosition, listDistinctVertices } from '@/domain/geometry/positions';
+import type {
+  BoundingBox,
+  MultiPolygon,
+  Position,
+  Ring,
+} from '../../../src/domain/geometry/geometry-types';
+import { isSamePosition, listDistinctVertices } from '../../../src/domain/geometry/positions';
 
 const polygonCoordinatesSchema = z.array(z.array(z.array(z.number()).min(2)));
 const polygonalGeometrySchema = z.discriminatedUnion('type', [

@@ -1,3 +1,6 @@
+import { execFileSync } from 'node:child_process';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { COUNTRY_CODES } from '@/domain/country/country-code';
@@ -37,6 +40,15 @@ function getSource(sourceId) {
 }
 
 describe('cadastreSources', () => {
+  it('loads from a working directory outside the repository', () => {
+    const [tsxPath, modulePath] = [
+      'node_modules/.bin/tsx',
+      'functions/src/cadastre/sources.ts',
+    ].map((filePath) => path.resolve(filePath));
+
+    expect(() => execFileSync(tsxPath, [modulePath], { cwd: tmpdir() })).not.toThrow();
+  });
+
   it('has a source for every country', () => {
     expect(new Set(cadastreSources.map(({ countryCode }) => countryCode))).toEqual(
       new Set(COUNTRY_CODES),
