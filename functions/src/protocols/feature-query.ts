@@ -1,5 +1,5 @@
-import { AppError } from '@/domain/errors/app-error';
-import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import { AppError } from '../../../src/domain/errors/app-error';
+import type { BoundingBox } from '../../../src/domain/geometry/geometry-types';
 import type { Feature, FeaturePage } from '../formats/feature';
 import type { UpstreamRequest } from '../upstream/upstream-client';
 
