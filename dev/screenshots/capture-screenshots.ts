@@ -1,4 +1,5 @@
-// Usage: npm run screenshots -- [<file>[/<scene>]...] [--language de] [--width 320] [--height 568] [--output <directory>]
+// Usage: npm run screenshots -- [<file>[/<scene>]...] [--languages en,de] [--sizes 390x844,320x568]
+//   [--scale 2] [--output <directory>]
 import { spawn } from 'node:child_process';
 import { readdir } from 'node:fs/promises';
 import path from 'node:path';
@@ -15,9 +16,9 @@ const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 
 const { values, positionals: scenePrefixes } = parseArgs({
   options: {
-    language: { type: 'string', default: 'en' },
-    width: { type: 'string', default: '390' },
-    height: { type: 'string', default: '844' },
+    languages: { type: 'string', default: 'en' },
+    sizes: { type: 'string', default: '390x844' },
+    scale: { type: 'string', default: '2' },
     output: { type: 'string', default: 'screenshots' },
   },
   allowPositionals: true,
@@ -61,13 +62,22 @@ async function captureScenes(options: CaptureOptions): Promise<void> {
   await browser.close();
 }
 
+function listCaptureOptions(): CaptureOptions[] {
+  return values.languages.split(',').flatMap((language) =>
+    values.sizes.split(',').map((size) => {
+      const [width, height] = size.split('x').map(Number);
+      return {
+        language: languageSchema.parse(language),
+        width,
+        height,
+        scale: Number(values.scale),
+        outputDirectory: path.join(values.output, `${language}-${width}`),
+      };
+    }),
+  );
+}
+
 runMain(async () => {
-  const options = {
-    language: languageSchema.parse(values.language),
-    width: Number(values.width),
-    height: Number(values.height),
-    outputDirectory: values.output,
-  };
   // CI=1 turns off Metro's file watcher, so an edit cannot reload a scene.
   const metro = spawn('expo', ['start', 'dev', '--port', String(PORTS.metro)], {
     env: { ...process.env, CI: '1' },
@@ -80,5 +90,7 @@ runMain(async () => {
     factor: 1,
     minTimeout: 500,
   });
-  await captureScenes(options);
+  for (const options of listCaptureOptions()) {
+    await captureScenes(options);
+  }
 });

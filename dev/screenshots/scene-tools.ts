@@ -4,12 +4,14 @@ import { DEFAULT_DEVICE_SETTINGS } from '@/application/core/device-settings';
 import type { Language } from '@/domain/language';
 import { createTranslator } from '@/i18n/create-i18n';
 import { PORTS } from '../backend-addresses';
+import { findClippedText } from './find-clipped-text';
 import type { SceneTools } from './scene';
 
 export interface CaptureOptions {
   language: Language;
   width: number;
   height: number;
+  scale: number;
   outputDirectory: string;
 }
 
@@ -21,12 +23,12 @@ const HIDE_DEV_MENU_STYLE = '[aria-label="Developer menu"] { visibility: hidden;
 
 export async function createSceneTools(
   browser: Browser,
-  { language, width, height, outputDirectory }: CaptureOptions,
+  { language, width, height, scale, outputDirectory }: CaptureOptions,
 ): Promise<SceneTools> {
   const settings = JSON.stringify({ ...DEFAULT_DEVICE_SETTINGS, hasCompletedOnboarding: true });
   const page = await browser.newPage({
     viewport: { width, height },
-    deviceScaleFactor: 2,
+    deviceScaleFactor: scale,
     locale: `${language}-GB`,
     permissions: ['clipboard-read', 'clipboard-write'],
     storageState: {
@@ -68,6 +70,9 @@ export async function createSceneTools(
           path: path.join(outputDirectory, `${name}-${colorScheme}.png`),
           style: HIDE_DEV_MENU_STYLE,
         });
+      }
+      for (const finding of await page.evaluate(findClippedText)) {
+        console.warn(`Layout of ${name} in ${language} at ${width}: ${finding}`);
       }
     },
   };
