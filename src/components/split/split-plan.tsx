@@ -11,7 +11,7 @@ interface SplitPlanProps {
   parts: readonly SplitPart[];
 }
 
-/** The undivided shape with its corner numbers, the area that is cut off, and the lettered new corners. */
+/** With parts, only the new corners and the ends of `side` are labelled, so that they have room. */
 export function SplitPlan({
   shape: { parcel, drawing },
   side,
@@ -19,13 +19,22 @@ export function SplitPlan({
 }: SplitPlanProps): ReactElement {
   const cutDrawings = parts
     .filter((part) => part.isCutOff)
-    .map((part) => ({ ...part, closed: true, isHighlighted: true, hasCornerLabels: false }));
-  const newCorners = { points: listNewCorners(parts), closed: false, connected: false };
+    .map((part) => ({ ...part, closed: true, isHighlighted: true }));
+  const sideEnds = side && parts.length > 0 ? [side.from, side.to] : [];
+  const labelledPoints = {
+    points: [
+      ...listNewCorners(parts),
+      ...sideEnds.map((corner) => ({ ...corner, name: String(corner.number) })),
+    ],
+    closed: false,
+    connected: false,
+    hasCornerLabels: true,
+  };
   return (
     <PlanView
-      hasCornerLabels
+      hasCornerLabels={parts.length === 0}
       parcels={parcel ? [parcel] : []}
-      drawings={[...(drawing ? [drawing] : []), ...cutDrawings, newCorners]}
+      drawings={[...(drawing ? [drawing] : []), ...cutDrawings, labelledPoints]}
       highlightedSide={side}
     />
   );
