@@ -31,7 +31,7 @@ const MAX_CORNER_LABEL_COUNT = 80;
 /** The clearance between a label and its corner or side, in plan units. */
 export const LABEL_GAP = 3.5;
 /** The directions in which a corner's label is tried, relative to the outward one. */
-const CORNER_DIRECTIONS_RAD = [0, 0.7, -0.7, Math.PI];
+const CORNER_DIRECTIONS_RAD = [0, 1, -1, 4, 2, -2, 3, -3].map((octant) => (octant * Math.PI) / 4);
 
 export function listPositions(shape: ProjectedShape, corners: readonly Corner[]): Position[] {
   return corners.map((corner) => shape.positions[corner.number - 1]);
