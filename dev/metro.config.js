@@ -1,5 +1,8 @@
 const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { packLanguages } = require('../scripts/build/pack-languages');
+
+packLanguages();
 
 const config = getDefaultConfig(__dirname);
 config.resolver.assetExts.push('gsb');

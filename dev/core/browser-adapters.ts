@@ -1,6 +1,6 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { CoreAdapters, PickedFile } from '@/application/core/core-services';
-import { loadGridAssetUri } from '@/infrastructure/core/grid-assets';
+import { createAssetReaders } from '@/infrastructure/core/bundled-assets';
 import { fetchBytes, loadBrowserFileStore } from './browser-file-store';
 import { browserNetwork } from './browser-network';
 
@@ -37,7 +37,7 @@ export async function loadBrowserAdapters(): Promise<Partial<CoreAdapters>> {
     documentFiles,
     cacheFiles,
     network: browserNetwork,
-    readGridFile: async (fileName) => (await fetchBytes(await loadGridAssetUri(fileName))).buffer,
+    ...createAssetReaders(async (uri) => (await fetchBytes(uri)).buffer),
     filePicker: { pickFile: pickBrowserFile },
     shareSheet: {
       shareFile: downloadFile,

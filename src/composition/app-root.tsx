@@ -3,10 +3,11 @@ import { ExpoRoot } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import type { CoreAdapters } from '@/application/core/core-services';
+import { createDefaultPreferences } from '@/application/core/default-preferences';
 import type { Adapters, Services } from '@/application/services';
 import { AppProviders } from '@/components/shell/app-providers';
 import { StartupFailureScreen } from '@/components/shell/failure-screens';
-import { readDeviceLocale } from '@/infrastructure/core/device-locale';
+import type { LanguagePack } from '@/i18n/language-pack';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { createServices } from './create-services';
 
@@ -21,11 +22,30 @@ interface AppRootProps {
 type StartupState =
   | { status: 'loading' }
   | { status: 'ready'; services: Services }
-  | { status: 'failed'; error: unknown };
+  | { status: 'failed'; error: unknown; languagePack?: LanguagePack };
 
 const routeContext = require.context('../app');
 
 void preventAutoHideAsync();
+
+async function startApp(
+  { loadAdapters, crashReporter }: AppRootProps,
+  shutdownSignal: AbortSignal,
+): Promise<StartupState> {
+  let adapters: Adapters | undefined;
+  try {
+    // Without its fonts the app is still usable in the system font.
+    const loadingFonts = loadAsync(FONT_ASSETS).catch(crashReporter.reportError);
+    [adapters] = await Promise.all([loadAdapters(), loadingFonts]);
+    return { status: 'ready', services: await createServices(adapters, shutdownSignal) };
+  } catch (error) {
+    crashReporter.reportError(error);
+    const languagePack = await adapters
+      ?.loadLanguagePack(createDefaultPreferences(adapters.deviceLocale).language)
+      .catch(() => undefined);
+    return { status: 'failed', error, languagePack };
+  }
+}
 
 export function AppRoot({
   loadAdapters,
@@ -37,13 +57,8 @@ export function AppRoot({
 
   useEffect(() => {
     const shutdown = new AbortController();
-    Promise.all([loadAdapters(), loadAsync(FONT_ASSETS)])
-      .then(([adapters]) => createServices(adapters, shutdown.signal))
-      .then((services) => setStartup({ status: 'ready', services }))
-      .catch((error: unknown) => {
-        crashReporter.reportError(error);
-        setStartup({ status: 'failed', error });
-      })
+    void startApp({ loadAdapters, crashReporter }, shutdown.signal)
+      .then(setStartup)
       .finally(hideSplashScreen);
     return () => shutdown.abort();
   }, [loadAdapters, crashReporter, attemptCount]);
@@ -54,7 +69,7 @@ export function AppRoot({
     case 'failed':
       return (
         <StartupFailureScreen
-          deviceLocale={readDeviceLocale()}
+          languagePack={startup.languagePack}
           error={startup.error}
           onRetry={() => setAttemptCount(attemptCount + 1)}
         />

@@ -1,11 +1,11 @@
 import type { CoreServices } from '@/application/core/core-services';
 import { createDefaultPreferences } from '@/application/core/default-preferences';
 import { DEFAULT_DEVICE_SETTINGS, deviceSettingsSchema } from '@/application/core/device-settings';
+import { loadActiveLanguage } from '@/application/core/load-active-language';
 import type { Adapters } from '@/application/services';
 import { loadInstallationId } from '@/database/installation-id';
 import { loadPersistedStore } from '@/database/load-persisted-store';
 import { preferencesSchema } from '@/domain/preferences';
-import { activateLanguage, createI18n } from '@/i18n/create-i18n';
 import { createAxiosApiClient } from '@/infrastructure/http/axios-api-client';
 import { createQueryClient } from './create-query-client';
 
@@ -27,8 +27,7 @@ export async function createCoreServices(
     }),
   ]);
 
-  const i18n = createI18n(preferences.getState().language);
-  preferences.subscribe(({ language }) => activateLanguage(i18n, language));
+  const { i18n, guide } = await loadActiveLanguage(adapters, preferences);
 
   const queryClient = createQueryClient(adapters, i18n);
   shutdownSignal.addEventListener('abort', () => queryClient.clear());
@@ -45,6 +44,7 @@ export async function createCoreServices(
     installationId,
     queryClient,
     i18n,
+    guide,
     preferences,
     deviceSettings,
     shutdownSignal,

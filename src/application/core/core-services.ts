@@ -1,7 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { i18n as I18n } from 'i18next';
 import type { Clock } from '@/domain/clock';
+import type { Guide } from '@/domain/guide/guide';
+import type { Language } from '@/domain/language';
 import type { Preferences } from '@/domain/preferences';
+import type { LanguagePack } from '@/i18n/language-pack';
 import type { ApiClient } from './api-client';
 import type { DeviceSettings } from './device-settings';
 import type { FileStore } from './file-store';
@@ -39,6 +42,7 @@ export interface CoreAdapters {
   /** Files that the operating system may evict, such as exports. */
   cacheFiles: FileStore;
   readGridFile(fileName: string): Promise<ArrayBuffer>;
+  loadLanguagePack(language: Language): Promise<LanguagePack>;
   network: ReadonlyStore<{ isOnline: boolean }>;
   appState: ReadonlyStore<{ isForeground: boolean }>;
   deviceLocale: DeviceLocale;
@@ -55,6 +59,8 @@ export interface CoreServices extends CoreAdapters {
   installationId: string;
   queryClient: QueryClient;
   i18n: I18n;
+  /** In the active language. */
+  guide: ReadonlyStore<Guide>;
   preferences: PersistedStore<Preferences>;
   deviceSettings: PersistedStore<DeviceSettings>;
   /** Aborted when the app root unmounts. Timers, subscriptions and queues stop on it. */

@@ -1,7 +1,7 @@
+import { useStore } from 'zustand';
 import type { Guide } from '@/domain/guide/guide';
-import { loadGuide } from '@/i18n/load-guide';
-import { usePreferences } from '../core/use-preferences';
+import { useServices } from '../core/use-services';
 
 export function useGuide(): Guide {
-  return loadGuide(usePreferences().language);
+  return useStore(useServices().guide);
 }

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
-import type { DeviceLocale } from '@/application/core/core-services';
-import { createDefaultPreferences } from '@/application/core/default-preferences';
-import { createI18n } from '@/i18n/create-i18n';
+import { createI18n } from '@/i18n/i18n-instance';
+import type { LanguagePack } from '@/i18n/language-pack';
 import { ErrorState } from '@/ui/error-state';
 import { Column } from '@/ui/layout';
 import { createTheme, ThemeContext, useTheme } from '@/ui/theme';
@@ -22,15 +21,24 @@ export function FailureScreen({ error, onRetry }: FailureScreenProps): ReactElem
   );
 }
 
-/** Uses the device's language and colour scheme, because the stored preferences did not load. */
+/** For a failure before any language pack could be read. */
+const FALLBACK_PACK = {
+  language: 'en',
+  messages: {
+    common: { tryAgain: 'Try again' },
+    errors: { internal: 'Merestone could not start.' },
+  },
+} as const;
+
+/** Uses the device's colour scheme, because the stored settings did not load. */
 export function StartupFailureScreen({
-  deviceLocale,
+  languagePack,
   ...failureProps
-}: FailureScreenProps & { deviceLocale: DeviceLocale }): ReactElement {
+}: FailureScreenProps & { languagePack?: LanguagePack }): ReactElement {
   const isDark = useColorScheme() === 'dark';
-  const { language } = createDefaultPreferences(deviceLocale);
+  const { language, messages } = languagePack ?? FALLBACK_PACK;
   return (
-    <I18nextProvider i18n={createI18n(language)}>
+    <I18nextProvider i18n={createI18n({ language, messages })}>
       <ThemeContext value={createTheme(isDark, language)}>
         <FailureScreen {...failureProps} />
       </ThemeContext>

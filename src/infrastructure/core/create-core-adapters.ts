@@ -7,10 +7,10 @@ import { Share } from 'react-native';
 import type { CoreAdapters } from '@/application/core/core-services';
 import { systemClock } from '@/domain/clock';
 import { asyncStorageStore } from './async-storage-store';
+import { createAssetReaders } from './bundled-assets';
 import { readDeviceLocale } from './device-locale';
 import { createAppStateStore, createNetworkStore } from './device-state-stores';
 import { createExpoFileStore } from './expo-file-store';
-import { loadGridAssetUri } from './grid-assets';
 import { pickFile } from './pick-file';
 
 type SuppliedAdapters = Pick<CoreAdapters, 'apiBaseUrl' | 'crashReporter'> & Partial<CoreAdapters>;
@@ -23,7 +23,7 @@ export function createCoreAdapters(supplied: SuppliedAdapters): CoreAdapters {
     keyValueStore: asyncStorageStore,
     documentFiles: supplied.documentFiles ?? createExpoFileStore(Paths.document),
     cacheFiles: supplied.cacheFiles ?? createExpoFileStore(Paths.cache),
-    readGridFile: async (fileName) => new File(await loadGridAssetUri(fileName)).arrayBuffer(),
+    ...createAssetReaders((uri) => new File(uri).arrayBuffer()),
     network: createNetworkStore(),
     appState: createAppStateStore(),
     deviceLocale: readDeviceLocale(),
