@@ -40,6 +40,13 @@ export const languageSchema = z.enum(LANGUAGES);
 export const DEFAULT_LANGUAGE: Language = 'en';
 
 const NORWEGIAN_SUBTAGS = ['no', 'nn'];
+/** For these languages the bare subtag would select American or Brazilian rules. */
+const REGIONAL_LOCALES: Partial<Record<Language, string>> = { en: 'en-GB', pt: 'pt-PT' };
+
+/** The BCP 47 tag that selects number formats, date formats and plural rules. */
+export function getLocale(language: Language): string {
+  return REGIONAL_LOCALES[language] ?? language;
+}
 
 /** Returns the first supported language among BCP 47 tags in order of preference. */
 export function findSupportedLanguage(languageTags: readonly string[]): Language | undefined {

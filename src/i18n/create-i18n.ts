@@ -5,5 +5,5 @@ import { loadLocale } from './load-locale';
 
 /** For link pages and emails, whose language is chosen for each request. */
 export function createTranslator(language: Language): TFunction {
-  return createI18n({ language, messages: loadLocale(language) }).getFixedT(language);
+  return createI18n({ language, messages: loadLocale(language) }).getFixedT(null);
 }

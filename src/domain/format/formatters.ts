@@ -1,6 +1,6 @@
 import { intlFormat } from 'date-fns/intlFormat';
 import { parseISO } from 'date-fns/parseISO';
-import type { Language } from '../language';
+import { getLocale } from '../language';
 import { BYTES_PER_MB } from '../limits';
 import type { Preferences } from '../preferences';
 import { AREA_UNITS, LENGTH_UNITS } from './units';
@@ -19,8 +19,6 @@ export interface Formatters {
   formatDateTime(epochMs: number): string;
 }
 
-/** For these languages the bare subtag would select American or Brazilian formats. */
-const REGIONAL_LOCALES: Partial<Record<Language, string>> = { en: 'en-GB', pt: 'pt-PT' };
 const DATE_FORMAT = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME_FORMAT = { hour: '2-digit', minute: '2-digit' } as const;
 const BYTES_PER_GB = 1024 * BYTES_PER_MB;
@@ -47,7 +45,7 @@ function getNumberFormat(
 }
 
 export function createFormatters({ language, lengthUnit, areaUnit }: FormatOptions): Formatters {
-  const locale = REGIONAL_LOCALES[language] ?? language;
+  const locale = getLocale(language);
   const length = LENGTH_UNITS[lengthUnit];
   const area = AREA_UNITS[areaUnit];
 
