@@ -9,5 +9,5 @@ export const EXPORT_ERROR_STATUSES = {
   'link-incomplete': 409,
   'email-report-limit-reached': 429,
   'email-report-unconfirmed': 409,
-  'email-report-too-large': 413,
+  'report-too-large': 413,
 } as const;
