@@ -5,11 +5,12 @@ import {
   DEFAULT_GUIDANCE_SETTINGS,
   guidanceSettingsSchema,
 } from '@/application/field/guidance-settings';
+import { loadDraftStore } from '@/database/load-draft-store';
 import { loadPersistedStore } from '@/database/load-persisted-store';
 import { EMPTY_WALK, walkSchema } from '@/domain/navigation/walk';
 
 export async function createFieldServices(
-  base: CoreServices & Pick<AccountServices, 'accountErasureHandlers'>,
+  base: CoreServices & Pick<AccountServices, 'session' | 'accountErasureHandlers'>,
 ): Promise<FieldServices> {
   const [guidanceSettings, walk] = await Promise.all([
     loadPersistedStore(base, {
@@ -17,8 +18,7 @@ export async function createFieldServices(
       schema: guidanceSettingsSchema,
       defaultState: DEFAULT_GUIDANCE_SETTINGS,
     }),
-    loadPersistedStore(base, { key: 'device/walk', schema: walkSchema, defaultState: EMPTY_WALK }),
+    loadDraftStore(base, { key: 'device/walks', schema: walkSchema, defaultState: EMPTY_WALK }),
   ]);
-  base.accountErasureHandlers.add(() => walk.updateState(() => EMPTY_WALK));
   return { guidanceSettings, walk };
 }

@@ -1,5 +1,6 @@
 import type { Walk } from '@/domain/navigation/walk';
 import type { PersistedStore } from '../core/persisted-store';
+import type { DraftStore } from '../drawing/draft-store';
 import type {
   Accelerometer,
   Beeper,
@@ -21,6 +22,5 @@ export interface FieldAdapters {
 
 export interface FieldServices {
   guidanceSettings: PersistedStore<GuidanceSettings>;
-  /** Belongs to the device, so that a guest's walk survives the sign-in that saving needs. */
-  walk: PersistedStore<Walk>;
+  walk: DraftStore<Walk>;
 }

@@ -3,8 +3,8 @@ import { useStore } from 'zustand';
 import type { Walk } from '@/domain/navigation/walk';
 import type { Drawing } from '@/domain/project/entities';
 import { useServices } from '../core/use-services';
+import { saveDraft } from '../drawing/save-draft';
 import { useChooseProject } from '../project/use-choose-project';
-import { saveWalk } from './save-walk';
 
 export function useWalk(): Walk {
   return useStore(useServices().walk);
@@ -13,6 +13,11 @@ export function useWalk(): Walk {
 export function useUpdateWalk(): (computeNextWalk: (walk: Walk) => Walk) => void {
   const { walk } = useServices();
   return useMutation({ mutationFn: walk.updateState }).mutate;
+}
+
+export function useDiscardWalk(): (walk: Walk) => void {
+  const { walk } = useServices();
+  return useMutation({ mutationFn: walk.removeDraft }).mutate;
 }
 
 /**
@@ -26,7 +31,10 @@ export function useSaveWalk(projectId?: string): UseMutationResult<Drawing | nul
     mutationFn: async (walk) => {
       const project = projectId ? await services.projects.getProject(projectId) : null;
       const targetProjectId = project?.id ?? (await chooseProject());
-      return targetProjectId === null ? null : saveWalk(services, walk, targetProjectId);
+      if (targetProjectId === null) {
+        return null;
+      }
+      return saveDraft(services, services.walk, targetProjectId, { ...walk, kind: 'walk' });
     },
   });
 }

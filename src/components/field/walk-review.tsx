@@ -4,11 +4,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSaveWalk, useUpdateWalk } from '@/application/field/use-walk';
+import { useDiscardWalk, useSaveWalk, useUpdateWalk } from '@/application/field/use-walk';
 import { useDrawingMeasurement } from '@/application/map/use-drawing-measurement';
 import { MIN_CLOSED_POINT_COUNT } from '@/domain/drawing/measure-drawing';
 import { LIMITS } from '@/domain/limits';
-import { EMPTY_WALK, type Walk } from '@/domain/navigation/walk';
+import type { Walk } from '@/domain/navigation/walk';
 import { drawingSchema, type Drawing } from '@/domain/project/entities';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -34,6 +34,7 @@ interface WalkReviewProps {
 export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): ReactElement {
   const { t } = useTranslation();
   const updateWalk = useUpdateWalk();
+  const discardWalk = useDiscardWalk();
   const { mutate: saveWalk, isPending } = useSaveWalk(projectId);
   const discardSheet = useSheet();
   const { control, handleSubmit, subscribe } = useForm({
@@ -110,7 +111,7 @@ export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): Reac
         confirmLabel={t('common.discard')}
         isDestructive
         onConfirm={() => {
-          updateWalk(() => EMPTY_WALK);
+          discardWalk(walk);
           closeScreen();
         }}
       />

@@ -6,7 +6,7 @@ import { drawingPointSchema, type DrawingPoint } from '../project/entities';
 
 export const MARK_DURATION_MS = 5000;
 
-/** The unsaved Walk Measure of this device. */
+/** An unsaved Walk Measure. */
 export const walkSchema = z.object({
   /** In walking order. */
   points: z.array(drawingPointSchema),

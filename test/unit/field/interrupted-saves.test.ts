@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { saveDraft } from '@/application/drawing/save-draft';
 import { saveCornerRecord } from '@/application/field/save-corner-record';
-import { saveWalk } from '@/application/field/save-walk';
 import { createFieldServices } from '@/composition/create-field-services';
 import { computeBoundary } from '@/domain/geometry/boundary';
 import { EMPTY_WALK } from '@/domain/navigation/walk';
@@ -9,7 +9,7 @@ import { startProjectDevice } from '../../support/project-device';
 import { convertGridPositions, createTestParcel, SQUARE_S } from '../../support/test-parcels';
 
 /** The last count is more than either save needs. */
-const WRITE_COUNTS = [0, 1, 2, 3, 4, 20];
+const WRITE_COUNTS = [0, 1, 2, 3, 4, 5, 6, 20];
 
 async function startDevice() {
   const device = await startProjectDevice();
@@ -19,19 +19,42 @@ async function startDevice() {
   return { device, projectId: project.id };
 }
 
-test.each(WRITE_COUNTS)('a walk survives a save that stops after %i writes', async (writeCount) => {
+function saveWalk(device, projectId) {
+  return saveDraft(device, device.walk, projectId, { ...device.walk.getState(), kind: 'walk' });
+}
+
+async function interruptWalkSave(writeCount) {
   const { device, projectId } = await startDevice();
   const walk = { ...EMPTY_WALK, points: await convertGridPositions(SQUARE_S) };
   await device.walk.updateState(() => walk);
 
   device.disk.failAfterWrites(writeCount);
-  await Promise.allSettled([saveWalk(device, walk, projectId)]);
+  await Promise.allSettled([saveWalk(device, projectId)]);
   await device.restart();
+  Object.assign(device, await createFieldServices(device));
+  return { device, projectId };
+}
+
+test.each(WRITE_COUNTS)('a walk survives a save that stops after %i writes', async (writeCount) => {
+  const { device, projectId } = await interruptWalkSave(writeCount);
 
   const { drawings } = await device.projects.loadProjectContent(projectId);
-  const storedWalk = (await createFieldServices(device)).walk.getState();
-  expect((drawings[0] ?? storedWalk).points).toHaveLength(4);
+  expect((drawings[0] ?? device.walk.getState()).points).toHaveLength(4);
 });
+
+test.each(WRITE_COUNTS)(
+  'saving the walk that remains after %i writes leaves one drawing',
+  async (writeCount) => {
+    const { device, projectId } = await interruptWalkSave(writeCount);
+
+    if (device.walk.getState().points.length > 0) {
+      await saveWalk(device, projectId);
+    }
+
+    const { drawings } = await device.projects.loadProjectContent(projectId);
+    expect(drawings).toHaveLength(1);
+  },
+);
 
 test.each(WRITE_COUNTS)(
   'a corner record exists, with its photo, only if a save of at most %i writes confirmed it',

@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+import { createStore } from 'zustand/vanilla';
+import { loadDraftStore } from '@/database/load-draft-store';
+import { EMPTY_WALK, walkSchema } from '@/domain/navigation/walk';
+import { createTestCoreAdapters } from '../../support/adapters/core-adapters';
+
+const GUEST_DRAFT = { ...EMPTY_WALK, points: [{ lat: 51, lon: 0 }] };
+const ACCOUNT_DRAFT = { ...EMPTY_WALK, points: [{ lat: 48, lon: 2 }] };
+
+/** Stores each `[uid, draft]` in order, and leaves the last uid signed in. */
+async function startDevice(...draftsByUid) {
+  const session = createStore(() => ({ account: null }));
+  const services = { ...createTestCoreAdapters(), session, accountErasureHandlers: new Set() };
+  const loadStore = () =>
+    loadDraftStore(services, { key: 'drafts', schema: walkSchema, defaultState: EMPTY_WALK });
+  const store = await loadStore();
+
+  async function switchAccount(uid) {
+    session.setState({ account: uid && { uid } });
+    // Writes are serial, so this one completes after any that the switch started.
+    await store.removeDraft({ points: [] });
+  }
+
+  for (const [uid, draft] of draftsByUid) {
+    await switchAccount(uid);
+    await store.updateState(() => draft);
+  }
+  const [eraseAccount] = services.accountErasureHandlers;
+  return { store, loadStore, switchAccount, eraseAccount };
+}
+
+test("keeps a guest's draft through sign-in", async () => {
+  const { store, switchAccount } = await startDevice(['first', ACCOUNT_DRAFT], [null, GUEST_DRAFT]);
+
+  await switchAccount('first');
+
+  expect(store.getState()).toEqual(GUEST_DRAFT);
+});
+
+test("hides a guest's draft once the account that took it over signs out", async () => {
+  const { store, switchAccount } = await startDevice([null, GUEST_DRAFT]);
+
+  await switchAccount('first');
+  await switchAccount(null);
+
+  expect(store.getState()).toEqual(EMPTY_WALK);
+});
+
+test("returns to an account's own draft after the guest's is removed, even twice", async () => {
+  const { store, switchAccount } = await startDevice(['first', ACCOUNT_DRAFT], [null, GUEST_DRAFT]);
+  await switchAccount('first');
+
+  await Promise.all([store.removeDraft(GUEST_DRAFT), store.removeDraft(GUEST_DRAFT)]);
+
+  expect(store.getState()).toEqual(ACCOUNT_DRAFT);
+});
+
+test("returns to an account's own draft at a restart after the guest's was emptied", async () => {
+  const device = await startDevice(['first', ACCOUNT_DRAFT], [null, GUEST_DRAFT]);
+  await device.switchAccount('first');
+  await device.store.updateState(() => EMPTY_WALK);
+
+  expect((await device.loadStore()).getState()).toEqual(ACCOUNT_DRAFT);
+});
+
+test.each([null, 'second'])("hides an account's draft from uid %s", async (uid) => {
+  const { store, switchAccount } = await startDevice(['first', ACCOUNT_DRAFT]);
+
+  await switchAccount(uid);
+
+  expect(store.getState()).toEqual(EMPTY_WALK);
+});
+
+test("restores an account's draft after another account has drawn", async () => {
+  const device = await startDevice(['first', ACCOUNT_DRAFT], ['second', GUEST_DRAFT]);
+
+  await device.switchAccount('first');
+
+  expect(device.store.getState()).toEqual(ACCOUNT_DRAFT);
+});
+
+test("erases a deleted account's draft", async () => {
+  const { loadStore, eraseAccount } = await startDevice(['first', ACCOUNT_DRAFT]);
+
+  await eraseAccount('first');
+
+  expect((await loadStore()).getState()).toEqual(EMPTY_WALK);
+});
+
+test('keeps the draft when another account is deleted', async () => {
+  const { store, eraseAccount } = await startDevice(['first', ACCOUNT_DRAFT]);
+
+  await eraseAccount('second');
+
+  expect(store.getState()).toEqual(ACCOUNT_DRAFT);
+});
