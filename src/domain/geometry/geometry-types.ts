@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createListSchema } from '../list-schema';
 
 /** ETRS89 degrees, labelled "WGS84" for users. */
 export const latLonSchema = z.object({
@@ -18,13 +19,13 @@ export const positionSchema = z.tuple([z.number(), z.number()]);
 export type Position = z.infer<typeof positionSchema>;
 
 /** A closed ring: the last position repeats the first. */
-export const ringSchema = z.array(positionSchema).min(4);
+export const ringSchema = createListSchema(positionSchema, 4);
 export type Ring = Position[];
 
 /** A GeoJSON MultiPolygon. Each part is an exterior ring followed by its holes. */
 export const multiPolygonSchema = z.object({
   type: z.literal('MultiPolygon'),
-  coordinates: z.array(z.array(ringSchema).min(1)).min(1),
+  coordinates: createListSchema(createListSchema(ringSchema, 1), 1),
 });
 export type MultiPolygon = z.infer<typeof multiPolygonSchema>;
 
