@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import type { MultiPolygon, Ring } from '../geometry/geometry-types';
 import { LIMITS } from '../limits';
+import { createListSchema } from '../list-schema';
 import { parcelSchema, type Parcel } from '../parcel/parcel';
-import { drawingSchema } from '../project/entities';
+import { drawingSchema, type DrawingPoint } from '../project/entities';
 import { compressJson, decompressJson } from './compressed-json';
 import { validateValue } from './validate-value';
 
@@ -22,21 +23,36 @@ const packedRingSchema = z.custom<PackedRing>(
     ring.length % 2 === 0 &&
     ring.every(Number.isSafeInteger),
 );
-const packedPolygonsSchema = z
-  .array(z.array(packedRingSchema).min(1))
-  .min(1)
-  .refine(
-    (parts) =>
-      parts.flat().reduce((count, ring) => count + ring.length / 2 - 1, 0) <=
-      LIMITS.parcelVertexCount,
-    `vertexCount exceeds parcelVertexCount=${LIMITS.parcelVertexCount}`,
-  );
+const packedPolygonsSchema = createListSchema(createListSchema(packedRingSchema, 1), 1).refine(
+  (parts) =>
+    parts.flat().reduce((count, ring) => count + ring.length / 2 - 1, 0) <=
+    LIMITS.parcelVertexCount,
+  `vertexCount exceeds parcelVertexCount=${LIMITS.parcelVertexCount}`,
+);
 const packedSnapshotSchema = parcelSchema.extend({
   geometry: packedPolygonsSchema,
   nationalGeometry: packedPolygonsSchema.nullable(),
 });
 
-const drawingGeometrySchema = drawingSchema.pick({ points: true, holes: true });
+function isWithinVertexLimit(list: unknown): boolean {
+  return (
+    Array.isArray(list) && Math.max(list.length, list.flat().length) <= LIMITS.drawingVertexCount
+  );
+}
+
+const VERTEX_LIMIT_MESSAGE = `vertexCount exceeds drawingVertexCount=${LIMITS.drawingVertexCount}`;
+
+// The sizes are checked first, because zod allocates an issue for each invalid point.
+const drawingGeometrySchema = z
+  .object({
+    points: z
+      .custom<DrawingPoint[]>(isWithinVertexLimit, VERTEX_LIMIT_MESSAGE)
+      .pipe(drawingSchema.shape.points),
+    holes: z
+      .custom<DrawingPoint[][]>(isWithinVertexLimit, VERTEX_LIMIT_MESSAGE)
+      .pipe(drawingSchema.shape.holes),
+  })
+  .refine(({ points, holes }) => isWithinVertexLimit([points, ...holes]), VERTEX_LIMIT_MESSAGE);
 export type DrawingGeometry = z.infer<typeof drawingGeometrySchema>;
 
 function packRing(ring: Ring, scale: number): PackedRing {
