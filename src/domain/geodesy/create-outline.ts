@@ -3,7 +3,13 @@ import type { CountryCode } from '../country/country-code';
 import { AppError } from '../errors/app-error';
 import { isInBoundingBox } from '../geometry/bounding-box';
 import type { BoundingBox, MultiPolygon, Position } from '../geometry/geometry-types';
-import { closeRing, listDistinctVertices, mapRings, toLatLon } from '../geometry/positions';
+import {
+  closeRing,
+  isFinitePosition,
+  listDistinctVertices,
+  mapRings,
+  toLatLon,
+} from '../geometry/positions';
 import type { Outline } from '../parcel/parcel';
 import { convertWithinGrid, loadGridConverter, type ReadGridFile } from './grid-converter';
 import { findGrid, selectGrid } from './grids';
@@ -43,14 +49,14 @@ function roundPosition(position: Position, stepsPerUnit: number): Position {
 
 function normalizeDegrees(position: Position): Position {
   if (!isInBoundingBox(position, WORLD_BOUNDING_BOX)) {
-    throw new AppError('outline-invalid', `position=[${position.join(', ')}] is not in degrees`);
+    throw new AppError('outline-invalid', 'position is outside the range of degrees');
   }
   return roundPosition(position, STEPS_PER_DEGREE);
 }
 
 function normalizeMetres(position: Position): Position {
-  if (!Number.isFinite(position[0] + position[1])) {
-    throw new AppError('outline-invalid', `position=[${position.join(', ')}] is not finite`);
+  if (!isFinitePosition(position)) {
+    throw new AppError('outline-invalid', 'position is not finite');
   }
   return roundPosition(position, STEPS_PER_METRE);
 }

@@ -3,7 +3,14 @@ import type { CountryCode } from '../country/country-code';
 import { AppError, hasErrorCode } from '../errors/app-error';
 import { isInBoundingBox } from '../geometry/bounding-box';
 import type { Position } from '../geometry/geometry-types';
-import { toGridPoint, toGridPosition, toLatLon, toLonLatPosition } from '../geometry/positions';
+import {
+  isFinitePosition,
+  toGridPoint,
+  toGridPosition,
+  toLatLon,
+  toLonLatPosition,
+} from '../geometry/positions';
+import { parseDatumGrid } from './datum-grid';
 import { getGrid, type Grid } from './grids';
 import type { PlaneConverter } from './local-converter';
 
@@ -21,43 +28,34 @@ export interface GridConverter extends PlaneConverter {
 
 const converterCache = new Map<Grid, Promise<GridConverter>>();
 
-function createOutsideGridError(position: Position, grid: Grid): AppError {
-  const message = `position=[${position.join(', ')}] is outside epsgCode=${grid.epsgCode}`;
-  return new AppError('outside-grid', message);
-}
-
-/** proj4 returns NaN outside a datum grid, but throws on its edge and for non-finite input. */
-function transformPosition(
-  transform: (position: Position) => Position,
-  position: Position,
-): Position {
-  try {
-    return transform(position);
-  } catch {
-    return [NaN, NaN];
-  }
+/** Names no position, because the message reaches logs and crash reports. */
+function createOutsideGridError(grid: Grid): AppError {
+  return new AppError('outside-grid', `position is outside epsgCode=${grid.epsgCode}`);
 }
 
 async function createGridConverter(grid: Grid, readGridFile: ReadGridFile): Promise<GridConverter> {
-  // proj4 resolves `+nadgrids` when it parses the definition, so the datum grid comes first.
-  if (grid.datumGrid) {
-    proj4.nadgrid(grid.datumGrid.key, await readGridFile(grid.datumGrid.fileName));
-  }
-  const { forward, inverse } = proj4(grid.definition);
+  const { definition, bounds, datumGridFileName } = grid;
+  const datumGrid = datumGridFileName && parseDatumGrid(await readGridFile(datumGridFileName));
+  const { forward, inverse } = proj4(definition);
 
   function projectPosition(position: Position): Position {
-    const gridPosition = transformPosition(forward, position);
-    if (!isInBoundingBox(gridPosition, grid.bounds)) {
-      throw createOutsideGridError(position, grid);
+    const datumPosition = datumGrid ? datumGrid.shiftFromEtrs89(position) : position;
+    // proj4 throws for a position that is not finite.
+    const gridPosition = isFinitePosition(datumPosition) && forward(datumPosition);
+    if (!gridPosition || !isInBoundingBox(gridPosition, bounds)) {
+      throw createOutsideGridError(grid);
     }
     return gridPosition;
   }
 
   function unprojectPosition(gridPosition: Position): Position {
-    const position =
-      isInBoundingBox(gridPosition, grid.bounds) && transformPosition(inverse, gridPosition);
-    if (!position || !Number.isFinite(position[0] + position[1])) {
-      throw createOutsideGridError(gridPosition, grid);
+    if (!isInBoundingBox(gridPosition, bounds)) {
+      throw createOutsideGridError(grid);
+    }
+    const datumPosition = inverse(gridPosition);
+    const position = datumGrid ? datumGrid.shiftToEtrs89(datumPosition) : datumPosition;
+    if (!isFinitePosition(position)) {
+      throw createOutsideGridError(grid);
     }
     return position;
   }

@@ -7,8 +7,8 @@ export interface GridDefinition {
   name: string;
   /** The proj4 string. */
   definition: string;
-  /** The NTv2 file that `+nadgrids=<key>` in `definition` refers to. */
-  datumGrid?: { key: string; fileName: string };
+  /** The NTv2 file of the datum shift, which `definition` then leaves out. */
+  datumGridFileName?: string;
   /** The valid eastings and northings: the land extent plus at least 20 km. */
   bounds: BoundingBox;
   /** The degrees within which this grid is selected. Defaults to the country's extent. */
@@ -37,8 +37,8 @@ export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
       epsgCode: 31370,
       name: 'Lambert 72',
       definition:
-        '+proj=lcc +lat_0=90 +lon_0=4.36748666666667 +lat_1=51.1666672333333 +lat_2=49.8333339 +x_0=150000.013 +y_0=5400088.438 +ellps=intl +nadgrids=be',
-      datumGrid: { key: 'be', fileName: 'be_bd72_120s.gsb' },
+        '+proj=lcc +lat_0=90 +lon_0=4.36748666666667 +lat_1=51.1666672333333 +lat_2=49.8333339 +x_0=150000.013 +y_0=5400088.438 +ellps=intl',
+      datumGridFileName: 'be_bd72_120s.gsb',
       bounds: [-10000, -10000, 320000, 270000],
     },
   ],
@@ -56,8 +56,8 @@ export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
       epsgCode: 5514,
       name: 'S-JTSK',
       definition:
-        '+proj=krovak +lat_0=49.5 +lon_0=24.8333333333333 +alpha=30.2881397527778 +k=0.9999 +x_0=0 +y_0=0 +ellps=bessel +nadgrids=cz',
-      datumGrid: { key: 'cz', fileName: 'cz_sjtsk_120s.gsb' },
+        '+proj=krovak +lat_0=49.5 +lon_0=24.8333333333333 +alpha=30.2881397527778 +k=0.9999 +x_0=0 +y_0=0 +ellps=bessel',
+      datumGridFileName: 'cz_sjtsk_120s.gsb',
       bounds: [-940000, -1260000, -400000, -910000],
     },
   ],
@@ -171,8 +171,8 @@ export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
       name: 'British National Grid',
       // `+approx` is the faster classical series, which is within about 1 mm on British land.
       definition:
-        '+proj=tmerc +approx +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy +nadgrids=gb',
-      datumGrid: { key: 'gb', fileName: 'gb_ostn15_stride4.gsb' },
+        '+proj=tmerc +approx +lat_0=49 +lon_0=-2 +k=0.9996012717 +x_0=400000 +y_0=-100000 +ellps=airy',
+      datumGridFileName: 'gb_ostn15_stride4.gsb',
       bounds: [0, 0, 700000, 1250000],
     },
   ],
@@ -249,8 +249,8 @@ export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
       epsgCode: 28992,
       name: 'RD New',
       definition:
-        '+proj=sterea +lat_0=52.1561605555556 +lon_0=5.38763888888889 +k=0.9999079 +x_0=155000 +y_0=463000 +ellps=bessel +nadgrids=nl',
-      datumGrid: { key: 'nl', fileName: 'nl_rdtrans2018_120s.gsb' },
+        '+proj=sterea +lat_0=52.1561605555556 +lon_0=5.38763888888889 +k=0.9999079 +x_0=155000 +y_0=463000 +ellps=bessel',
+      datumGridFileName: 'nl_rdtrans2018_120s.gsb',
       bounds: [-20000, 280000, 310000, 650000],
     },
   ],
@@ -343,8 +343,8 @@ export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
       epsgCode: 5514,
       name: 'S-JTSK',
       definition:
-        '+proj=krovak +lat_0=49.5 +lon_0=24.8333333333333 +alpha=30.2881397527778 +k=0.9999 +x_0=0 +y_0=0 +ellps=bessel +nadgrids=sk',
-      datumGrid: { key: 'sk', fileName: 'sk_sjtsk_120s.gsb' },
+        '+proj=krovak +lat_0=49.5 +lon_0=24.8333333333333 +alpha=30.2881397527778 +k=0.9999 +x_0=0 +y_0=0 +ellps=bessel',
+      datumGridFileName: 'sk_sjtsk_120s.gsb',
       bounds: [-620000, -1360000, -140000, -1100000],
     },
   ],

@@ -16,6 +16,10 @@ export function toGridPoint(position: Position): GridPoint {
   return { easting: position[0], northing: position[1] };
 }
 
+export function isFinitePosition(position: Position): boolean {
+  return Number.isFinite(position[0] + position[1]);
+}
+
 export function isSamePosition(first: Position, second: Position): boolean {
   return first[0] === second[0] && first[1] === second[1];
 }

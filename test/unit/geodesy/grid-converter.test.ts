@@ -1,5 +1,11 @@
+import fc from 'fast-check';
+import proj4 from 'proj4';
 import { describe, expect, it, vi } from 'vitest';
-import { loadGridConverter } from '@/domain/geodesy/grid-converter';
+import { getCountryBoundingBox } from '@/domain/country/country-bounds';
+import { COUNTRY_CODES } from '@/domain/country/country-code';
+import { convertWithinGrid, loadGridConverter } from '@/domain/geodesy/grid-converter';
+import { listGrids } from '@/domain/geodesy/grids';
+import { isInBoundingBox } from '@/domain/geometry/bounding-box';
 import { measureGeodesic } from '@/domain/geometry/geodesic';
 import { computePlanarDistance } from '@/domain/geometry/planar';
 import { readGridFile } from '../../support/grid-files';
@@ -40,6 +46,61 @@ describe.each([...new Set(referencePoints.map(getGridKey))])('%s', (gridKey) => 
     expect(Math.max(...errorsM)).toBeLessThan(toleranceM);
   });
 });
+
+const grids = COUNTRY_CODES.flatMap(listGrids);
+
+function createPositionArbitrary([west, south, east, north]) {
+  const fraction = fc.noBias(fc.nat(1e6)).map((value) => value / 1e6);
+  return fc
+    .tuple(fraction, fraction)
+    .map(([x, y]) => [west + x * (east - west), south + y * (north - south)]);
+}
+
+it.each(grids.filter((grid) => grid.datumGridFileName))(
+  "$countryCode $epsgCode is within 0.1 mm of proj4's own datum grid shift",
+  async ({ countryCode, epsgCode, definition, datumGridFileName }) => {
+    const converter = await loadGridConverter(countryCode, epsgCode, readGridFile);
+    proj4.nadgrid(countryCode, await readGridFile(datumGridFileName));
+    const { forward } = proj4(`${definition} +nadgrids=${countryCode}`);
+
+    fc.assert(
+      fc.property(createPositionArbitrary(getCountryBoundingBox(countryCode)), (position) => {
+        fc.pre(isInBoundingBox(forward(position), converter.grid.bounds));
+        const errorM = computePlanarDistance(
+          converter.projectPosition(position),
+          forward(position),
+        );
+        expect(errorM).toBeLessThan(0.0001);
+      }),
+      { numRuns: 500 },
+    );
+  },
+);
+
+it.each(grids)(
+  '$countryCode $epsgCode logs no position outside its grid',
+  async ({ countryCode, epsgCode, bounds }) => {
+    const converter = await loadGridConverter(countryCode, epsgCode, readGridFile);
+    const consoleLog = vi.spyOn(console, 'log');
+    const positions = fc.sample(createPositionArbitrary([-180, -90, 180, 90]), {
+      numRuns: 200,
+      examples: [
+        [0, 90],
+        [0, -90],
+        [180, 0],
+        [NaN, 0],
+      ],
+    });
+    const gridPositions = fc.sample(createPositionArbitrary(bounds), 200);
+
+    positions.forEach((position) => convertWithinGrid(() => converter.projectPosition(position)));
+    gridPositions.forEach((position) =>
+      convertWithinGrid(() => converter.unprojectPosition(position)),
+    );
+
+    expect(consoleLog).not.toHaveBeenCalled();
+  },
+);
 
 describe('loadGridConverter', () => {
   it('applies OSTN15 in London to within 0.05 m', async () => {
