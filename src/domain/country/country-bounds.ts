@@ -1,5 +1,9 @@
-import type { BoundingBox } from '../geometry/geometry-types';
+import { isInBoundingBox } from '../geometry/bounding-box';
+import type { BoundingBox, LatLon } from '../geometry/geometry-types';
 import type { CountryCode } from './country-code';
+
+/** From the Azores and the Canary Islands to Svalbard. */
+const EUROPE_BOUNDING_BOX: BoundingBox = [-32, 27, 45, 81];
 
 const COUNTRY_BOUNDING_BOXES: Record<CountryCode, BoundingBox> = {
   BE: [2.5, 49.45, 6.45, 51.55],
@@ -29,4 +33,8 @@ const COUNTRY_BOUNDING_BOXES: Record<CountryCode, BoundingBox> = {
 /** The extent in degrees of the mainland and its nearby islands, without overseas territory. */
 export function getCountryBoundingBox(countryCode: CountryCode): BoundingBox {
   return COUNTRY_BOUNDING_BOXES[countryCode];
+}
+
+export function isInEurope({ lat, lon }: LatLon): boolean {
+  return isInBoundingBox([lon, lat], EUROPE_BOUNDING_BOX);
 }

@@ -1,4 +1,5 @@
 import { degreesToRadians } from '@turf/helpers';
+import { isInEurope } from '../country/country-bounds';
 import type { LatLon } from '../geometry/geometry-types';
 import {
   computeCurvatureRadii,
@@ -9,7 +10,7 @@ import {
 
 const MS_PER_YEAR = 365.25 * 24 * 60 * 60 * 1000;
 const RADIANS_PER_MAS = Math.PI / 648_000_000;
-/** Of the supported territory, only the Canary Islands lie south of this latitude. */
+/** In Europe, only the Canary Islands lie south of this latitude. */
 const CANARY_ISLANDS_MAX_LAT = 30;
 
 function countYearsSince(year: number, timestampMs: number): number {
@@ -49,8 +50,14 @@ function computeCanaryShift(timestampMs: number): Offset {
   return { eastM: -0.527 - 0.0164 * years, northM: -0.543 - 0.0172 * years };
 }
 
-/** Converts an uncorrected GNSS position, which is in ITRF2020 at `timestampMs`, to ETRS89. */
+/**
+ * Converts an uncorrected GNSS position, which is in ITRF2020 at `timestampMs`, to ETRS89. A point
+ * outside Europe, as in overseas France, is on another plate and is returned unchanged.
+ */
 export function applyEpochShift(point: LatLon, timestampMs: number): LatLon {
+  if (!isInEurope(point)) {
+    return point;
+  }
   const shift =
     point.lat < CANARY_ISLANDS_MAX_LAT
       ? computeCanaryShift(timestampMs)

@@ -32,3 +32,9 @@ test('uses the motion of the Nubian plate on the Canary Islands', () => {
 
   expect(shift).toEqual({ eastM: expect.closeTo(-0.527, 3), northM: expect.closeTo(-0.543, 3) });
 });
+
+test('leaves a position outside Europe unchanged', () => {
+  const cayenne = { lat: 4.93, lon: -52.33 };
+
+  expect(applyEpochShift(cayenne, Date.UTC(2027, 0))).toEqual(cayenne);
+});
