@@ -21,13 +21,17 @@ const ANGLE = new RegExp(
     `(?:(?: ?[°:d] ?| )${SIXTIETHS}(?:(?: ?[':] ?| )${SIXTIETHS}(?: ?")?| ?')?| ?°)? ?([nsew])?$`,
 );
 
+/** Zero-width and text direction marks, which come with text copied from web pages. */
+const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
+
 /** Lower-cases `text` and replaces typographic signs, quotes and spaces with their ASCII forms. */
 export function normalizeCoordinateText(text: string): string {
   return normalizeMinusSigns(text)
     .toLowerCase()
+    .replace(INVISIBLE_MARKS, '')
     .replace(/[º˚]/g, '°')
-    .replace(/[′‘’´`]/g, "'")
-    .replace(/[″“”]|''/g, '"')
+    .replace(/[′ʹ‘’´`]/g, "'")
+    .replace(/[″ʺ“”]|''/g, '"')
     .replace(/\s+/g, ' ')
     .trim();
 }

@@ -1,10 +1,17 @@
+import { isInEurope } from '../country/country-bounds';
 import type { CountryCode } from '../country/country-code';
 import type { GridPoint, LatLon } from '../geometry/geometry-types';
 import { LIMITS } from '../limits';
 import { rejectCoordinate, type InvalidCoordinate } from './coordinate-error';
 import { getGridAxes } from './grid-axes';
 import { listGrids } from './grids';
-import { findAngleRangeError, normalizeCoordinateText, parseAngle } from './parse-angle';
+import {
+  extractPairText,
+  listTextPairs,
+  removeThousandsSeparator,
+  type TextPair,
+} from './pair-text';
+import { findAngleRangeError, parseAngle } from './parse-angle';
 import { parseGridReference } from './parse-grid-reference';
 import { parseGridValue } from './parse-grid-value';
 import {
@@ -19,34 +26,18 @@ export type ParsedCoordinate =
   | ({ kind: 'grid'; epsgCodes: number[] } & GridPoint)
   | InvalidCoordinate;
 
-type TextPair = [first: string, second: string];
-
-/** The degrees in a `geo:` URI or a map link. */
-const LINK_COORDINATES = /(?:^geo:|\/@|[?&](?:q|ll|query)=)(-?\d{1,2}\.\d+,-?\d{1,3}\.\d+)/;
 const MAX_LINK_LENGTH = 2000;
-const DECIMAL_COMMA_NUMBER = /^[+-]?\d{1,3},\d+$/;
-/** A separator, or the position of a direction letter that is written without one. */
-const PAIR_BOUNDARY = / ?[,;/|] ?| |(?=[nsewxy][\d-])/g;
-const ATTACHED_SUFFIX = /([\d°'"][nsew])(?=[\d-].*[nsew]$)/;
-/** Countries whose word for west starts with O. Elsewhere O is east, as in "Ost" and "Oost". */
-const O_IS_WEST_COUNTRIES: readonly CountryCode[] = ['ES', 'FR', 'PT'];
-
-function extractPairText(text: string, countryCode: CountryCode): string {
-  const normalizedText = normalizeCoordinateText(text.replace(/[()[\]]/g, ' '));
-  return (LINK_COORDINATES.exec(normalizedText)?.[1] ?? normalizedText)
-    .replace(/^"(.*)"$/, '$1')
-    .replace(/ ?[.,;]$/, '')
-    .replace(/(^|[^a-z])o(?![a-z])/, O_IS_WEST_COUNTRIES.includes(countryCode) ? '$1w' : '$1e')
-    .replace(ATTACHED_SUFFIX, '$1 ');
-}
-
-/** Commas and spaces also occur inside a value, so every possible division is tried. */
-function listTextPairs(text: string): TextPair[] {
-  return Array.from(text.matchAll(PAIR_BOUNDARY), (match) => [
-    text.slice(0, match.index),
-    text.slice(match.index + match[0].length),
-  ]);
-}
+/** Text that could be divided into two angles, but usually means something else. */
+const MISLEADING_PATTERNS = [
+  // One number with a decimal comma.
+  /^[+-]?\d{1,3},\d+$/,
+  // A parcel number.
+  /^\d{1,3}\/\d{1,3}$/,
+  // A London postcode sector.
+  /^[new]\d\d? \d$/,
+  // A dash that may be a separator or a minus sign.
+  /[^,;:=] - /,
+];
 
 function isUnrecognised(result: { kind: string; reason?: string }): boolean {
   return result.reason === 'unrecognised';
@@ -106,6 +97,14 @@ function parseGridPair(pair: TextPair, countryCode: CountryCode): ParsedCoordina
   return resolveGridPoint({ easting, northing }, countryCode);
 }
 
+/** Reads a pair in which both values have a thousands separator, such as `135,400 25,300`. */
+function parseGroupedGridPair(pair: TextPair, countryCode: CountryCode): ParsedCoordinate {
+  const [first, second] = pair.map((text) => removeThousandsSeparator(text, countryCode));
+  return first !== pair[0] && second !== pair[1]
+    ? parseGridPair([first, second], countryCode)
+    : rejectCoordinate('unrecognised');
+}
+
 /** The one valid reading; null when there is none. Text with two different readings is refused. */
 function selectValidReading(readings: ParsedCoordinate[]): ParsedCoordinate | null {
   const validReadings = readings.filter((reading) => reading.kind !== 'invalid');
@@ -122,7 +121,10 @@ export function parseCoordinate(text: string, countryCode: CountryCode): ParsedC
     return rejectCoordinate('empty');
   }
   const pairText = text.length <= MAX_LINK_LENGTH ? extractPairText(text, countryCode) : text;
-  if (pairText.length > LIMITS.searchTextLength || DECIMAL_COMMA_NUMBER.test(pairText)) {
+  if (
+    pairText.length > LIMITS.searchTextLength ||
+    MISLEADING_PATTERNS.some((pattern) => pattern.test(pairText))
+  ) {
     return rejectCoordinate('unrecognised');
   }
   const gridReference = countryCode === 'GB' ? parseGridReference(pairText) : null;
@@ -132,9 +134,14 @@ export function parseCoordinate(text: string, countryCode: CountryCode): ParsedC
 
   const pairs = listTextPairs(pairText);
   const angleReadings = pairs.map(parseAnglePair);
+  const angleReading = selectValidReading(angleReadings);
+  if (angleReading?.kind === 'wgs84' && isInEurope(angleReading)) {
+    return angleReading;
+  }
   const gridReadings = pairs.map((pair) => parseGridPair(pair, countryCode));
   return (
-    selectValidReading(angleReadings) ??
+    selectValidReading(pairs.map((pair) => parseGroupedGridPair(pair, countryCode))) ??
+    angleReading ??
     selectValidReading(gridReadings) ??
     [...gridReadings, ...angleReadings].find((reading) => !isUnrecognised(reading)) ??
     rejectCoordinate('unrecognised')

@@ -10,7 +10,8 @@ const ROW_COUNT = 13;
 const METRE_DIGIT_COUNT = 5;
 /** Fewer digits would also match postcode districts such as SE24. */
 const MIN_DIGIT_COUNT = 4;
-const GRID_REFERENCE = /^([A-Z]{2})\s*(\d{1,12})(?:[\s,]+(\d{1,6}))?$/;
+const GRID_REFERENCE =
+  /^(?:(?:NGR|(?:OS )?GRID REF[A-Z]*)[.:\s]+)?([A-Z]{2})\s*(\d{1,12})(?:[\s,]+(\d{1,6}))?$/;
 
 function locateLetter(letter: string): { column: number; row: number } {
   const index = SQUARE_LETTERS.indexOf(letter);
@@ -47,9 +48,18 @@ export function parseGridReference(text: string): GridPoint | InvalidCoordinate 
   if (secondDigits ? secondDigits.length !== axisDigitCount : !Number.isInteger(axisDigitCount)) {
     return rejectCoordinate('grid-reference-digits');
   }
+  const easting = Number(digits.slice(0, axisDigitCount));
+  const northing = Number(digits.slice(axisDigitCount));
+  if (axisDigitCount > METRE_DIGIT_COUNT) {
+    // `TQ 530000 180000` has complete coordinates after the letters.
+    const isInSquare = [easting - origin.easting, northing - origin.northing].every(
+      (offsetM) => offsetM >= 0 && offsetM < SQUARE_SIZE_M,
+    );
+    return isInSquare ? { easting, northing } : null;
+  }
   const resolutionM = 10 ** (METRE_DIGIT_COUNT - axisDigitCount);
   return {
-    easting: origin.easting + Number(digits.slice(0, axisDigitCount)) * resolutionM,
-    northing: origin.northing + Number(digits.slice(axisDigitCount)) * resolutionM,
+    easting: origin.easting + easting * resolutionM,
+    northing: origin.northing + northing * resolutionM,
   };
 }

@@ -44,10 +44,31 @@ describe('degrees', () => {
     '51 30 26.46 -0 07 39.93',
     `N 51° 30.441' W 000° 07.6655'`,
     '51 30.441 N 0 7.6655 W',
+    '\u200e51.507351,\u00a0\u22120.127758\u202c',
+    `51°30'26.46"N - 0°07'39.93"W`,
+    'Lat: 51.507351 - Long: -0.127758',
+    '513026.46N 0000739.93W',
     'geo:51.507351,-0.127758;u=10',
     'https://maps.example/@51.507351,-0.127758,17z',
+    'https://maps.example/search/?api=1&query=51.507351%2C-0.127758',
+    'https://maps.example/search/51.507351,+-0.127758?entry=tts',
+    'https://maps.example/place?coordinate=51.507351,-0.127758',
+    'https://maps.example/pin?lat=51.507351&lon=-0.127758&zoom=16',
   ])('reads %j', (text) => {
     expect(parseCoordinate(text, 'GB')).toEqual(createExpectedDegrees(51.507351, -0.127758));
+  });
+
+  it.each([
+    'https://maps.example/place/Gate/@51.5073,-0.1303,17z/data=!8m2!3d51.507351!4d-0.127758',
+    'https://maps.example/?ll=51.4,-0.2&q=51.507351,-0.127758',
+    'https://maps.example/?mlat=51.507351&mlon=-0.127758#map=17/51.5/-0.12',
+    'geo:0.0,0.0?q=51.507351,-0.127758(Gate)',
+  ])('reads the pin of %j, not the centre of its view', (text) => {
+    expect(parseCoordinate(text, 'GB')).toEqual(createExpectedDegrees(51.507351, -0.127758));
+  });
+
+  it('reads three decimals as degrees when the point is in Europe', () => {
+    expect(parseCoordinate('52.520, 13.405', 'BE')).toEqual(createExpectedDegrees(52.52, 13.405));
   });
 
   it('reads O as west in Spain', () => {
@@ -76,6 +97,9 @@ describe('grid coordinates', () => {
     'tq3000080000',
     'TQ 300 800',
     'TQ3080',
+    'Grid Ref: TQ 30000 80000',
+    'TQ 530000 180000',
+    'X (Easting): 530000 Y (Northing): 180000',
     'E 530000.00, N 180000.00',
     'N 180000 E 530000',
     'Easting: 530000 Northing: 180000',
@@ -94,6 +118,10 @@ describe('grid coordinates', () => {
   it.each([
     ['GB', 'HP 61 16', 461_000, 1_216_000],
     ['GB', 'SV 9149 1131', 91_490, 11_310],
+    ['GB', 'E 135,400 N 25,300', 135_400, 25_300],
+    ['NL', 'X 85.000 Y 446.000', 85_000, 446_000],
+    ['LU', '77.000 75.000', 77_000, 75_000],
+    ['NO', 'Øst 262000 Nord 6649000', 262_000, 6_649_000],
     ['PL', '486000 637000', 637_000, 486_000],
     ['PL', 'Y 637000, X 486000', 637_000, 486_000],
     ['RO', 'X 326000 Y 587000', 587_000, 326_000],
@@ -147,6 +175,13 @@ describe('invalid text', () => {
     ['51,507351', 'unrecognised'],
     ['51,5,2', 'unrecognised'],
     ['51.5 -0.12 30 40 50', 'unrecognised'],
+    ['51.507351 - 0.127758', 'unrecognised'],
+    [`51°30'N 0°07'O`, 'unrecognised'],
+    ['530000,180000,25', 'unrecognised'],
+    ['TQ 430000 180000', 'unrecognised'],
+    ['12/3', 'unrecognised'],
+    ['E1 6', 'unrecognised'],
+    ['https://maps.example/dir/London/Oxford/@51.62,-0.98,10z', 'unrecognised'],
     ['TQ 300 80', 'grid-reference-digits'],
     ['TQ 3000 80', 'grid-reference-digits'],
     ['TI 300 800', 'grid-reference-letters'],
