@@ -1,16 +1,39 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
-
-const { permissions } = JSON.parse(
-  readFileSync(path.join(__dirname, 'src/i18n/locales/en/core.json'), 'utf8'),
-);
 
 const BRAND_COLOR = '#15174C';
 const APPLICATION_ID = 'app.merestone';
 /** Android's default is 6 MB. */
 const ASYNC_STORAGE_SIZE_MB = '256';
+const LOCALE_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
+
+function readPermissionTexts(language: string): Record<string, string> {
+  return JSON.parse(
+    readFileSync(
+      path.join(LOCALE_DIRECTORY, `${language === 'en' ? 'en/core' : language}.json`),
+      'utf8',
+    ),
+  ).permissions;
+}
+
+/** Android translates its own permission prompts; iOS shows these texts in them. */
+function createNativeLocale(language: string): Record<string, Record<string, string>> {
+  const { location, camera, photos, motion, microphone } = readPermissionTexts(language);
+  return {
+    ios: {
+      NSLocationWhenInUseUsageDescription: location,
+      NSCameraUsageDescription: camera,
+      NSPhotoLibraryUsageDescription: photos,
+      NSMotionUsageDescription: motion,
+      NSMicrophoneUsageDescription: microphone,
+    },
+  };
+}
+
+const languages = readdirSync(LOCALE_DIRECTORY).map((fileName) => path.parse(fileName).name);
+const permissions = readPermissionTexts('en');
 
 const withAsyncStorageSize: ConfigPlugin = (expoConfig) =>
   withGradleProperties(expoConfig, (gradleConfig) => {
@@ -33,6 +56,9 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/brand/icon.png',
+  locales: Object.fromEntries(
+    languages.map((language) => [language, createNativeLocale(language)]),
+  ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
