@@ -1,6 +1,7 @@
 import type { AccountServices } from '@/application/account/account-services';
 import type { CoreServices } from '@/application/core/core-services';
 import { addPhotos, recoverPhotos } from '@/application/project/add-attachments';
+import { eraseAttachmentCopies } from '@/application/project/erase-attachment-copies';
 import type { TransferRepository } from '@/application/project/media-queue';
 import { createProjectPrompt } from '@/application/project/project-prompt';
 import type {
@@ -8,7 +9,7 @@ import type {
   ProjectServices,
   RecordChange,
 } from '@/application/project/project-services';
-import { refetchProjectQueries } from '@/application/project/project-queries';
+import { createProjectQueries } from '@/application/project/project-queries';
 import { createSyncWorkers } from '@/application/sync/create-sync-workers';
 import type { RecordStore } from '@/database/records/record-store';
 import { createRecordStoreRegistry } from '@/database/records/record-store-registry';
@@ -35,16 +36,16 @@ function getProjectLimit({ session, clock }: BaseServices): number {
 }
 
 export async function createProjectServices(base: BaseServices): Promise<ProjectServices> {
-  const { session, appState, mediaStore, crashReporter, shutdownSignal } = base;
+  const { session, appState, crashReporter, shutdownSignal } = base;
   const changeListeners = new Set<(changes: RecordChange[]) => void>();
   const getUid = (): string => session.getState().account?.uid ?? GUEST_UID;
-  const refetchQueries = (): void => void refetchProjectQueries(base.queryClient);
+  const projectQueries = createProjectQueries(base.queryClient);
 
   const openStore = createRecordStoreRegistry(base, (uid) => ({
-    onCorruption: refetchQueries,
+    onCorruption: projectQueries.refetchAll,
     onChange: (changes) => {
       if (uid === getUid()) {
-        refetchQueries();
+        projectQueries.refetchAll();
         changeListeners.forEach((listener) => listener(changes));
       }
     },
@@ -65,23 +66,22 @@ export async function createProjectServices(base: BaseServices): Promise<Project
     getSyncRepository: (uid) => createSyncRepository(() => openStore(uid)),
   });
   // A download changes the local path of an attachment, but not its record.
-  workers.mediaQueue.subscribe(refetchQueries);
+  workers.mediaQueue.subscribe(projectQueries.refetchAll);
 
-  const unsubscribe = appState.subscribe(({ isForeground }) => {
-    if (!isForeground && session.getState().account) {
+  function saveIndexInBackground(): void {
+    if (!appState.getState().isForeground && session.getState().account) {
       getStore()
         .then((store) => store.saveDigests())
         .catch(crashReporter.reportError);
     }
-  });
-  shutdownSignal.addEventListener('abort', unsubscribe);
+  }
+  shutdownSignal.addEventListener('abort', appState.subscribe(saveIndexInBackground));
+  subscribeToProjectChanges(saveIndexInBackground);
 
   base.accountErasureHandlers.add(async (uid) => {
     // Waits for a write that is in progress, which would otherwise outlast the erasure.
     await (await openStore(uid)).runExclusively(async () => undefined);
-    for (const remoteKey of await getTransferRepository(uid).listRemoteKeys()) {
-      await mediaStore?.delete(remoteKey);
-    }
+    await eraseAttachmentCopies(base, await getTransferRepository(uid).listRemoteKeys());
   });
 
   const attachmentContext = { ...base, ...repositories };
@@ -91,6 +91,7 @@ export async function createProjectServices(base: BaseServices): Promise<Project
     ...repositories,
     ...workers,
     subscribeToProjectChanges,
+    projectQueries,
     projectPrompt: createProjectPrompt(),
     addPhotos: (projectId, source, maxCount) =>
       addPhotos(attachmentContext, projectId, source, maxCount),

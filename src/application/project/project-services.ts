@@ -6,6 +6,7 @@ import type { MediaQueueState } from './media-queue';
 import type { MediaStore } from './media-store';
 import type { PhotoPicker, PhotoSource } from './photo-picker';
 import type { ProjectPrompt } from './project-prompt';
+import type { ProjectQueries } from './project-queries';
 import type { Repositories } from './repositories';
 
 export interface ProjectAdapters {
@@ -28,6 +29,7 @@ export interface ProjectServices extends Repositories {
   sync: SyncService;
   mediaQueue: ReadonlyStore<MediaQueueState>;
   projectPrompt: ProjectPrompt;
+  projectQueries: ProjectQueries;
   /**
    * Opens the camera or the library and stores up to `maxCount` photos, 1 by default. Resolves to
    * an empty array when the user cancels.

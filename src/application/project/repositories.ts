@@ -10,6 +10,7 @@ import type {
   ProjectContent,
   ProjectParcel,
 } from '@/domain/project/entities';
+import type { ProjectListing } from '@/domain/project/project-listing';
 import type { ProjectSummary } from '@/domain/project/project-summary';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import type { SyncRecord } from '@/domain/sync/records';
@@ -26,6 +27,8 @@ export interface ProjectRepository {
   getProject(projectId: string): Promise<Project | null>;
   /** Items are in creation order. Resolves to null for a missing or deleted project. */
   loadProjectContent(projectId: string): Promise<ProjectContent | null>;
+  /** Like `loadProjectContent`, but reads no geometry. */
+  loadProjectListing(projectId: string): Promise<ProjectListing | null>;
   /** One box for each parcel and drawing. Reads no geometry. */
   listItemBoundingBoxes(projectId: string): Promise<BoundingBox[]>;
   /** False when the account's plan allows no further project. */

@@ -1,5 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ProjectContent } from '@/domain/project/entities';
+import type { ProjectListing } from '@/domain/project/project-listing';
 import type { ProjectSummary } from '@/domain/project/project-summary';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import { useServices } from '../core/use-services';
@@ -11,9 +11,9 @@ export function useProjects(): UseQueryResult<ProjectSummary[]> {
 }
 
 /** `data` is null for a missing or deleted project. */
-export function useProjectContent(projectId: string): UseQueryResult<ProjectContent | null> {
+export function useProjectListing(projectId: string): UseQueryResult<ProjectListing | null> {
   const { projects } = useServices();
-  return useProjectQuery(['content', projectId], () => projects.loadProjectContent(projectId));
+  return useProjectQuery(['listing', projectId], () => projects.loadProjectListing(projectId));
 }
 
 export function useRefusedRecords(): UseQueryResult<RefusedRecord[]> {

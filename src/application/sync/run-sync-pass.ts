@@ -55,6 +55,8 @@ function canResolveRefusal({ record }: PulledChange): boolean {
 /**
  * Exchanges pages until nothing is left to push or pull. A change in `refusedChangeKeys` is not
  * pushed again until a pulled record may have removed the cause; the pass updates that set.
+ * A further edit of an accepted record is left to the pass that the edit schedules: otherwise
+ * typing would keep this pass sending one request after another.
  */
 export async function runSyncPass(
   { api, repository, uid, signal }: SyncPassContext,
@@ -68,7 +70,8 @@ export async function runSyncPass(
 
   let queuedChanges = await listQueuedChanges();
   let hasMore = true;
-  while (hasMore || queuedChanges.length > 0) {
+  const acceptedIds = new Set<string>();
+  while (hasMore || queuedChanges.some(({ record }) => !acceptedIds.has(record.id))) {
     const changes = await buildPage(repository, queuedChanges);
     const response = await api.callEndpoint(
       syncEndpoint,
@@ -81,8 +84,12 @@ export async function runSyncPass(
     await repository.applyResponse(changes, response);
 
     const refusedIds = new Set(response.refusals.map(({ id }) => id));
-    for (const change of changes.filter(({ record }) => refusedIds.has(record.id))) {
-      refusedChangeKeys.add(getChangeKey(change));
+    for (const change of changes) {
+      if (refusedIds.has(change.record.id)) {
+        refusedChangeKeys.add(getChangeKey(change));
+      } else {
+        acceptedIds.add(change.record.id);
+      }
     }
     if (response.changes.some(canResolveRefusal)) {
       refusedChangeKeys.clear();

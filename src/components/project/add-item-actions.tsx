@@ -26,14 +26,14 @@ function DrawingActions({ projectId }: { projectId: string }): ReactElement {
         isFlexible
         glyph={Ruler}
         label={t('projectDetail.measure')}
-        onPress={() => router.push({ pathname: '/measure', params: { projectId } })}
+        onPress={() => router.navigate({ pathname: '/measure', params: { projectId } })}
       />
       <Button
         isFlexible
         variant="secondary"
         glyph={Footprints}
         label={t('projectDetail.walk')}
-        onPress={() => router.push({ pathname: '/walk', params: { projectId } })}
+        onPress={() => router.navigate({ pathname: '/walk', params: { projectId } })}
       />
     </Row>
   );
@@ -109,7 +109,7 @@ export function AddItemActions({ projectId, tab }: AddItemActionsProps): ReactEl
         <Button
           glyph={Plus}
           label={t('projectDetail.addNote')}
-          onPress={() => router.push({ pathname: '/note', params: { projectId } })}
+          onPress={() => router.navigate({ pathname: '/note', params: { projectId } })}
         />
       );
     case 'documents':

@@ -3,9 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
+import type { OutlineChange } from '@/application/project/use-parcel-checks';
 import { getParcelTitle } from '@/domain/map/shape';
-import type { Parcel } from '@/domain/parcel/parcel';
-import type { ProjectParcel } from '@/domain/project/entities';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -17,35 +16,37 @@ import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
 import { PlanView } from '../plan/plan-view';
 
-interface ChangedParcelCardProps {
-  item: ProjectParcel;
-  currentParcel: Parcel;
+interface ChangedParcelCardProps extends OutlineChange {
+  itemId: string;
 }
 
-export function ChangedParcelCard({ item, currentParcel }: ChangedParcelCardProps): ReactElement {
+export function ChangedParcelCard({
+  itemId,
+  savedParcel,
+  currentParcel,
+}: ChangedParcelCardProps): ReactElement {
   const { t } = useTranslation();
   const { savedParcels } = useServices();
   const { formatArea, formatDate } = useFormatters();
   const confirmationSheet = useSheet();
-  const { snapshot } = item;
   const replacement = useMutation({
-    mutationFn: () => savedParcels.replaceSnapshot(item.id, currentParcel),
+    mutationFn: () => savedParcels.replaceSnapshot(itemId, currentParcel),
     onSuccess: () => showToast('success', t('parcelChanges.replaced')),
   });
   return (
     <Card>
       <Row canWrap justify="space-between">
         <Text variant="strong" isNumeric>
-          {getParcelTitle(snapshot)}
+          {getParcelTitle(savedParcel)}
         </Text>
         <Badge tone="warning" label={t('parcelChanges.changed')} />
       </Row>
-      <PlanView parcels={[{ ...currentParcel, isHighlighted: true }, snapshot]} />
+      <PlanView parcels={[{ ...currentParcel, isHighlighted: true }, savedParcel]} />
       <Row canWrap>
         <Readout
           label={t('parcelChanges.saved')}
-          value={formatArea(snapshot.areaM2)}
-          detail={formatDate(snapshot.fetchedAt)}
+          value={formatArea(savedParcel.areaM2)}
+          detail={formatDate(savedParcel.fetchedAt)}
         />
         <Readout
           label={t('parcelChanges.current')}

@@ -8,8 +8,10 @@ import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import { shareAttachment } from '@/application/project/share-attachment';
 import { useAttachmentFile } from '@/application/project/use-attachment-file';
+import { useProjectQuery } from '@/application/project/use-project-query';
 import { getParcelTitle } from '@/domain/map/shape';
-import type { Attachment, Drawing, Note, ProjectParcel } from '@/domain/project/entities';
+import type { Attachment, Note } from '@/domain/project/entities';
+import type { RecordOf } from '@/domain/sync/records';
 import { Badge } from '@/ui/badge';
 import type { Glyph } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
@@ -64,37 +66,48 @@ function ItemRow({ item: { id }, onDelete, children, ...rowProps }: ItemRowProps
   );
 }
 
-/** `number` is the parcel's label on the project's plan. */
-export function ParcelRow({
-  number,
-  ...props
-}: RowProps<ProjectParcel> & { number: number }): ReactElement {
+interface ParcelRowProps extends RowProps<RecordOf<'parcel'>> {
+  /** The parcel's label on the project's plan. */
+  number: number;
+  isDuplicate: boolean;
+}
+
+export function ParcelRow({ number, isDuplicate, ...props }: ParcelRowProps): ReactElement {
+  const { t } = useTranslation();
   const describeParcel = useDescribeParcel();
-  const { id, snapshot } = props.item;
+  const { id, summary } = props.item;
   return (
     <ItemRow
       {...props}
       leading={<NumberBadge value={number} />}
-      title={getParcelTitle(snapshot)}
-      description={describeParcel(snapshot)}
+      title={getParcelTitle(summary)}
+      description={describeParcel(summary)}
       onPress={() => router.dismissTo({ pathname: '/', params: { itemId: id } })}
-    />
+    >
+      {isDuplicate && <Badge tone="warning" label={t('projectDetail.duplicateParcel')} />}
+    </ItemRow>
   );
 }
 
-export function DrawingRow(props: RowProps<Drawing>): ReactElement {
+export function DrawingRow(props: RowProps<RecordOf<'drawing'>>): ReactElement {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
-  const { id, name, kind, areaM2, points } = props.item;
-  const size =
-    areaM2 === null ? t('common.pointCount', { count: points.length }) : formatArea(areaM2);
+  const { drawings } = useServices();
+  const { id, name, kind, areaM2 } = props.item;
+  const { data: pointCount } = useProjectQuery(
+    ['point-count', id],
+    async () => (await drawings.getDrawing(id))?.points.length ?? null,
+    { enabled: areaM2 === null },
+  );
+  const pointCountText = pointCount && t('common.pointCount', { count: pointCount });
+  const size = areaM2 === null ? pointCountText : formatArea(areaM2);
   return (
     <ItemRow
       {...props}
       glyph={RECORD_GLYPHS.drawing}
       title={name || t('shape.untitledDrawing')}
-      description={`${t(`projectDetail.drawingKind.${kind}`)} · ${size}`}
-      onPress={() => router.push({ pathname: '/drawing', params: { itemId: id } })}
+      description={[t(`projectDetail.drawingKind.${kind}`), size].filter(Boolean).join(' · ')}
+      onPress={() => router.navigate({ pathname: '/drawing', params: { itemId: id } })}
     />
   );
 }
@@ -109,7 +122,7 @@ export function NoteRow(props: RowProps<Note>): ReactElement {
       glyph={RECORD_GLYPHS.note}
       title={getNoteTitle(t, text)}
       description={formatDateTime(updatedAt)}
-      onPress={() => router.push({ pathname: '/note', params: { projectId, noteId: id } })}
+      onPress={() => router.navigate({ pathname: '/note', params: { projectId, noteId: id } })}
     >
       {isConflictCopy && <Badge tone="warning" label={t('note.conflictCopy')} />}
     </ItemRow>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useFocusEffect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -27,7 +28,9 @@ function isValidText(text: string): boolean {
 
 export function NoteEditor({ projectId, initialNote }: NoteEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { notes } = useServices();
+  const { notes, projectQueries } = useServices();
+  // Each keystroke is a write, which would reload every screen that the editor covers.
+  useFocusEffect(projectQueries.pauseRefetching);
   const [writeText] = useState(() => createNoteWriter(notes, projectId, initialNote));
   const [text, setText] = useState(initialNote?.text ?? '');
   // The outcome of the last finished write, which stays on screen while the next one runs.

@@ -1,12 +1,10 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentParcels } from '@/application/project/use-current-parcels';
+import { useParcelChecks, type ParcelCheck } from '@/application/project/use-parcel-checks';
 import { getParcelTitle } from '@/domain/map/shape';
-import type { Parcel } from '@/domain/parcel/parcel';
-import { hasOutlineChanged } from '@/domain/project/compare-outlines';
-import type { ProjectContent, ProjectParcel } from '@/domain/project/entities';
+import type { ProjectListing } from '@/domain/project/project-listing';
+import type { RecordOf } from '@/domain/sync/records';
 import { translateError } from '@/i18n/translate-error';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
@@ -19,51 +17,49 @@ import { useDescribeParcel } from '../parcel/use-describe-parcel';
 import { ChangedParcelCard } from './changed-parcel-card';
 import { ProjectRoute } from './project-route';
 
-interface ParcelCheckProps {
-  item: ProjectParcel;
-  lookup: UseQueryResult<Parcel>;
-}
-
-function LookupStatus({ lookup }: Pick<ParcelCheckProps, 'lookup'>): ReactElement {
+function CheckStatus({ check }: { check: ParcelCheck }): ReactElement {
   const { t } = useTranslation();
-  if (lookup.isError) {
-    return <IconButton label={t('common.tryAgain')} glyph={RefreshCw} onPress={lookup.refetch} />;
+  if (check.isError) {
+    return <IconButton label={t('common.tryAgain')} glyph={RefreshCw} onPress={check.refetch} />;
   }
-  return lookup.isSuccess ? (
+  return check.isSuccess ? (
     <Badge tone="success" label={t('parcelChanges.unchanged')} />
   ) : (
     <Badge label={t('parcelChanges.checking')} />
   );
 }
 
-function ParcelCheck({ item, lookup }: ParcelCheckProps): ReactElement {
+interface CheckResultProps {
+  item: RecordOf<'parcel'>;
+  check: ParcelCheck;
+}
+
+function CheckResult({ item: { id, summary }, check }: CheckResultProps): ReactElement {
   const { t } = useTranslation();
   const describeParcel = useDescribeParcel();
-  const { snapshot } = item;
-  const currentParcel = lookup.data;
-  if (currentParcel && hasOutlineChanged(snapshot, currentParcel)) {
-    return <ChangedParcelCard item={item} currentParcel={currentParcel} />;
+  if (check.data) {
+    return <ChangedParcelCard itemId={id} {...check.data} />;
   }
   return (
     <ListGroup>
       <ListRow
-        title={getParcelTitle(snapshot)}
-        description={lookup.isError ? translateError(t, lookup.error) : describeParcel(snapshot)}
-        trailing={<LookupStatus lookup={lookup} />}
+        title={getParcelTitle(summary)}
+        description={check.isError ? translateError(t, check.error) : describeParcel(summary)}
+        trailing={<CheckStatus check={check} />}
       />
     </ListGroup>
   );
 }
 
-function ParcelChanges({ content }: { content: ProjectContent }): ReactElement {
+function ParcelChanges({ listing }: { listing: ProjectListing }): ReactElement {
   const { t } = useTranslation();
-  const lookups = useCurrentParcels(content.parcels);
+  const checks = useParcelChecks(listing.parcels);
   return (
-    <Screen title={t('parcelChanges.title')} subtitle={content.project.name}>
+    <Screen title={t('parcelChanges.title')} subtitle={listing.project.name}>
       <Text color="textSecondary">{t('parcelChanges.introduction')}</Text>
       <Column>
-        {content.parcels.map((item, index) => (
-          <ParcelCheck key={item.id} item={item} lookup={lookups[index]} />
+        {listing.parcels.map((item, index) => (
+          <CheckResult key={item.id} item={item} check={checks[index]} />
         ))}
       </Column>
     </Screen>
@@ -75,7 +71,7 @@ export function ParcelChangesScreen(): ReactElement {
   return (
     <ProjectRoute
       title={t('parcelChanges.title')}
-      renderScreen={(content) => <ParcelChanges content={content} />}
+      renderScreen={(listing) => <ParcelChanges listing={listing} />}
     />
   );
 }

@@ -24,7 +24,7 @@ function PhotoTile({ photo, number }: { photo: Attachment; number: number }): Re
     <Column isFlexible gap="xs">
       <Touchable
         aria-label={t('attachment.photoNumber', { number })}
-        onPress={() => router.push({ pathname: '/photo', params })}
+        onPress={() => router.navigate({ pathname: '/photo', params })}
         style={[styles.tile, { backgroundColor: colors.surfaceSunken }]}
       >
         {file?.uri ? (

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
-import type { ProjectContent } from '@/domain/project/entities';
+import type { ProjectListing } from '@/domain/project/project-listing';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { Divider } from '@/ui/list-group';
@@ -33,7 +33,7 @@ function EmptyTab({ tab }: { tab: ProjectTab }): ReactElement {
   );
 }
 
-function ProjectDetail({ content }: { content: ProjectContent }): ReactElement {
+function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const [tab, setTab] = useState<ProjectTab>('parcels');
@@ -42,7 +42,7 @@ function ProjectDetail({ content }: { content: ProjectContent }): ReactElement {
   const tabs = PROJECT_TAB_IDS.map((value) => ({ value, label: t(PROJECT_TABS[value].labelKey) }));
   return (
     <Screen
-      title={content.project.name}
+      title={listing.project.name}
       isScrollable={false}
       headerActions={
         <>
@@ -54,16 +54,16 @@ function ProjectDetail({ content }: { content: ProjectContent }): ReactElement {
           />
         </>
       }
-      footer={<AddItemActions projectId={content.project.id} tab={tab} />}
+      footer={<AddItemActions projectId={listing.project.id} tab={tab} />}
     >
       <FlashList
-        data={createTabRows(tab, content, requestDeletion)}
+        data={createTabRows(tab, listing, requestDeletion)}
         keyExtractor={({ key }) => String(key)}
         renderItem={({ item }) => item}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={{ backgroundColor: colors.surface }}>
-            <ProjectOverview content={content} />
+            <ProjectOverview listing={listing} />
             <Divider />
             <TabStrip tabs={tabs} value={tab} onChange={setTab} />
           </View>
@@ -71,7 +71,7 @@ function ProjectDetail({ content }: { content: ProjectContent }): ReactElement {
         ListEmptyComponent={<EmptyTab tab={tab} />}
         contentContainerStyle={styles.list}
       />
-      <ProjectMenu sheet={menuSheet} content={content} onDelete={requestDeletion} />
+      <ProjectMenu sheet={menuSheet} listing={listing} onDelete={requestDeletion} />
       {confirmationSheet}
     </Screen>
   );
@@ -82,7 +82,7 @@ export function ProjectDetailScreen(): ReactElement {
   return (
     <ProjectRoute
       title={t('projects.project')}
-      renderScreen={(content) => <ProjectDetail content={content} />}
+      renderScreen={(listing) => <ProjectDetail listing={listing} />}
     />
   );
 }

@@ -8,7 +8,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
-import type { ProjectContent } from '@/domain/project/entities';
+import type { ProjectListing } from '@/domain/project/project-listing';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
@@ -19,15 +19,15 @@ import type { DeletionTarget } from './use-deletion-prompt';
 
 interface ProjectMenuProps {
   sheet: Sheet;
-  content: ProjectContent;
+  listing: ProjectListing;
   onDelete: (target: DeletionTarget) => void;
 }
 
-export function ProjectMenu({ sheet, content, onDelete }: ProjectMenuProps): ReactElement {
+export function ProjectMenu({ sheet, listing, onDelete }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation();
   const { projects } = useServices();
   const renameSheet = useSheet();
-  const { id: projectId, name } = content.project;
+  const { id: projectId, name } = listing.project;
   const params = { projectId };
 
   async function runAfterClosing(action: () => void): Promise<void> {
@@ -51,14 +51,14 @@ export function ProjectMenu({ sheet, content, onDelete }: ProjectMenuProps): Rea
           <ListRow
             glyph={FileInput}
             title={t('projectDetail.import')}
-            onPress={() => runAfterClosing(() => router.push({ pathname: '/import', params }))}
+            onPress={() => runAfterClosing(() => router.navigate({ pathname: '/import', params }))}
           />
-          {content.parcels.length > 0 && (
+          {listing.parcels.length > 0 && (
             <ListRow
               glyph={RefreshCw}
               title={t('parcelChanges.title')}
               onPress={() =>
-                runAfterClosing(() => router.push({ pathname: '/parcel-changes', params }))
+                runAfterClosing(() => router.navigate({ pathname: '/parcel-changes', params }))
               }
             />
           )}
@@ -66,7 +66,7 @@ export function ProjectMenu({ sheet, content, onDelete }: ProjectMenuProps): Rea
             glyph={Archive}
             title={t('projectDetail.exportArchive')}
             onPress={() =>
-              runAfterClosing(() => router.push({ pathname: '/archive-export', params }))
+              runAfterClosing(() => router.navigate({ pathname: '/archive-export', params }))
             }
           />
           <ListRow

@@ -5,9 +5,9 @@ import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
-import type { ProjectContent } from '@/domain/project/entities';
+import type { ProjectListing } from '@/domain/project/project-listing';
 import { computeTotalAreaM2 } from '@/domain/project/project-summary';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
@@ -15,7 +15,7 @@ import { Readout } from '@/ui/readout';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-import { PlanView } from '../plan/plan-view';
+import { ProjectPlan } from './project-plan';
 import { StorageNotices } from './storage-notices';
 
 const SHORTCUTS = [
@@ -24,23 +24,6 @@ const SHORTCUTS = [
   { pathname: '/email-report', labelKey: 'projectDetail.emailReport', glyph: Mail },
   { pathname: '/download', labelKey: 'projectDetail.download', glyph: CloudDownload },
 ] as const;
-
-/** Leaves the tabs visible on a small phone. */
-const PLAN_HEIGHT_FRACTION = 0.22;
-
-function ProjectPlan({
-  parcels,
-  drawings,
-}: Pick<ProjectContent, 'parcels' | 'drawings'>): ReactElement {
-  const { height } = useWindowDimensions();
-  return (
-    <PlanView
-      height={Math.round(height * PLAN_HEIGHT_FRACTION)}
-      parcels={parcels.map(({ snapshot }, index) => ({ ...snapshot, label: String(index + 1) }))}
-      drawings={drawings}
-    />
-  );
-}
 
 function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
@@ -55,7 +38,7 @@ function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
         <Touchable
           key={pathname}
           aria-label={t(labelKey)}
-          onPress={() => router.push({ pathname, params: { projectId } })}
+          onPress={() => router.navigate({ pathname, params: { projectId } })}
           style={styles.shortcut}
         >
           <Icon glyph={glyph} color="info" />
@@ -68,16 +51,16 @@ function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
   );
 }
 
-export function ProjectOverview({ content }: { content: ProjectContent }): ReactElement {
+export function ProjectOverview({ listing }: { listing: ProjectListing }): ReactElement {
   const { t } = useTranslation();
   const { formatArea, formatNumber } = useFormatters();
-  const { project, parcels, drawings } = content;
+  const { project, parcels, drawings } = listing;
   const hasShapes = parcels.length + drawings.length > 0;
-  const totalAreaM2 = computeTotalAreaM2(parcels.map(({ snapshot }) => snapshot));
+  const totalAreaM2 = computeTotalAreaM2(parcels.map(({ summary }) => summary));
   return (
     <Column gap="sm" style={styles.overview}>
       <StorageNotices />
-      {hasShapes && <ProjectPlan parcels={parcels} drawings={drawings} />}
+      {hasShapes && <ProjectPlan listing={listing} />}
       <Row canWrap>
         <Readout label={t('common.totalArea')} value={formatArea(totalAreaM2)} />
         <Readout label={t('common.parcels')} value={formatNumber(parcels.length)} />

@@ -1,15 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
-import { useProjectContent } from '@/application/project/use-projects';
-import type { ProjectContent } from '@/domain/project/entities';
+import { useProjectListing } from '@/application/project/use-projects';
+import type { ProjectListing } from '@/domain/project/project-listing';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { QueryRoute } from '../shell/query-route';
 
 interface ProjectRouteProps {
   /** The title of the loading and error states. */
   title: string;
-  renderScreen: (content: ProjectContent) => ReactElement;
+  renderScreen: (listing: ProjectListing) => ReactElement;
 }
 
 const paramsSchema = z.object({ projectId: z.uuid() });
@@ -18,7 +18,7 @@ function ProjectLoader({
   projectId,
   ...props
 }: ProjectRouteProps & { projectId: string }): ReactElement {
-  const query = useProjectContent(projectId);
+  const query = useProjectListing(projectId);
   return <QueryRoute {...props} query={query} />;
 }
 

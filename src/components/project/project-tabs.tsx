@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Attachment, ProjectContent } from '@/domain/project/entities';
+import type { Attachment } from '@/domain/project/entities';
+import { isDuplicateParcel, type ProjectListing } from '@/domain/project/project-listing';
 import { DocumentRow, DrawingRow, NoteRow, ParcelRow } from './item-rows';
 import { PHOTO_COLUMN_COUNT, PhotoGridRow } from './photo-grid-row';
 import { RECORD_GLYPHS } from './record-titles';
@@ -32,13 +33,19 @@ function createPhotoRows(photos: Attachment[]): ReactElement[] {
 /** One keyed element for each row of the tab's list. */
 export function createTabRows(
   tab: ProjectTab,
-  { parcels, drawings, notes, attachments }: ProjectContent,
+  { parcels, drawings, notes, attachments }: ProjectListing,
   onDelete: (target: DeletionTarget) => void,
 ): ReactElement[] {
   switch (tab) {
     case 'parcels':
       return parcels.map((item, index) => (
-        <ParcelRow key={item.id} item={item} number={index + 1} onDelete={onDelete} />
+        <ParcelRow
+          key={item.id}
+          item={item}
+          number={index + 1}
+          isDuplicate={isDuplicateParcel(parcels, index)}
+          onDelete={onDelete}
+        />
       ));
     case 'drawings':
       return drawings.map((item) => <DrawingRow key={item.id} item={item} onDelete={onDelete} />);

@@ -3,8 +3,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/application/core/use-services';
-import type { SavedParcelRepository } from '@/application/project/repositories';
-import type { Parcel } from '@/domain/parcel/parcel';
+import { loadThumbnailShapes } from '@/application/project/load-plan-shapes';
 import type { ProjectSummary } from '@/domain/project/project-summary';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
@@ -13,29 +12,18 @@ import { RADII } from '@/ui/tokens';
 import { PlanView } from '../plan/plan-view';
 
 const SIZE = 64;
-/** Bounds the geometry that one visible row loads. */
-const MAX_PARCEL_COUNT = 8;
-
-async function loadFirstParcels(
-  savedParcels: SavedParcelRepository,
-  projectId: string,
-): Promise<Parcel[]> {
-  const summaries = (await savedParcels.listSummaries(projectId)).slice(0, MAX_PARCEL_COUNT);
-  const items = await Promise.all(summaries.map(({ itemId }) => savedParcels.getParcel(itemId)));
-  return items.flatMap((item) => item?.snapshot ?? []);
-}
 
 export function ProjectThumbnail({ project }: { project: ProjectSummary }): ReactElement {
   const { colors } = useTheme();
-  const { savedParcels } = useServices();
+  const services = useServices();
   // Keyed by the parcel figures, so that edits of other items load no geometry.
-  const { data: parcels } = useQuery({
+  const { data: shapes } = useQuery({
     queryKey: ['project-thumbnail', project.id, project.parcelCount, project.areaM2],
-    queryFn: () => loadFirstParcels(savedParcels, project.id),
+    queryFn: ({ signal }) => loadThumbnailShapes(services, project.id, SIZE, signal),
     staleTime: Infinity,
   });
   if (project.parcelCount > 0) {
-    return <PlanView isThumbnail height={SIZE} parcels={parcels} />;
+    return <PlanView isThumbnail height={SIZE} parcels={shapes?.parcels} />;
   }
   return (
     <Column

@@ -23,7 +23,7 @@ import { StorageNotices } from './storage-notices';
 import { SyncPill } from './sync-pill';
 
 function openProject(projectId: string): void {
-  router.push({ pathname: '/project/[projectId]', params: { projectId } });
+  router.navigate({ pathname: '/project/[projectId]', params: { projectId } });
 }
 
 function RecoveryGroup(): ReactElement {
@@ -34,13 +34,13 @@ function RecoveryGroup(): ReactElement {
       <ListRow
         glyph={ArchiveRestore}
         title={t('projectDetail.importArchive')}
-        onPress={() => router.push('/archive-import')}
+        onPress={() => router.navigate('/archive-import')}
       />
       {account && (
         <ListRow
           glyph={Trash2}
           title={t('deletion.title')}
-          onPress={() => router.push('/recently-deleted')}
+          onPress={() => router.navigate('/recently-deleted')}
         />
       )}
     </ListGroup>

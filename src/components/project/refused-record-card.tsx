@@ -5,10 +5,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanUseFeature } from '@/application/account/use-can-use-feature';
 import { useRequireFeature } from '@/application/account/use-require-feature';
+import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import { shareAttachment } from '@/application/project/share-attachment';
 import { useChooseProject } from '@/application/project/use-choose-project';
-import type { Services } from '@/application/services';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import type { SyncRecord } from '@/domain/sync/records';
 import { Button } from '@/ui/button';
@@ -18,6 +18,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
+import { describeCornerRecord } from './describe-corner-record';
 import { getRecordGlyph, getRecordTitle } from './record-titles';
 import type { DeletionTarget } from './use-deletion-prompt';
 
@@ -30,17 +31,27 @@ function getMovedRecordId(record: SyncRecord): string {
   return record.type === 'corner-record' ? record.itemId : record.id;
 }
 
-async function exportRecord(services: Services, record: SyncRecord): Promise<void> {
-  switch (record.type) {
-    case 'project':
-      return router.push({ pathname: '/archive-export', params: { projectId: record.id } });
-    case 'note':
-      return services.shareSheet.shareText(record.text);
-    case 'attachment':
-      return shareAttachment(services, record);
-    default:
-      return router.push({ pathname: '/export', params: { itemId: record.id } });
+function useExportRecord(): (record: SyncRecord) => void {
+  const { t } = useTranslation();
+  const services = useServices();
+  const formatters = useFormatters();
+
+  async function exportRecord(record: SyncRecord): Promise<void> {
+    switch (record.type) {
+      case 'project':
+        return router.navigate({ pathname: '/archive-export', params: { projectId: record.id } });
+      case 'note':
+        return services.shareSheet.shareText(record.text);
+      case 'corner-record':
+        return services.shareSheet.shareText(describeCornerRecord(t, formatters, record));
+      case 'attachment':
+        return shareAttachment(services, record);
+      default:
+        return router.navigate({ pathname: '/export', params: { itemId: record.id } });
+    }
   }
+
+  return useMutation({ mutationFn: exportRecord }).mutate;
 }
 
 export function RefusedRecordCard({
@@ -53,7 +64,7 @@ export function RefusedRecordCard({
   const hasUnlimitedProjects = useCanUseFeature('unlimited-projects');
   const requireFeature = useRequireFeature();
   const chooseProject = useChooseProject();
-  const { mutate: startExport } = useMutation({ mutationFn: () => exportRecord(services, record) });
+  const exportRecord = useExportRecord();
   const { mutate: startMove } = useMutation({
     mutationFn: async () => {
       const projectId = await chooseProject();
@@ -84,14 +95,12 @@ export function RefusedRecordCard({
       )}
       <Row canWrap>
         <Button isFlexible variant="secondary" label={t('sync.move')} onPress={startMove} />
-        {record.type !== 'corner-record' && (
-          <Button
-            isFlexible
-            variant="secondary"
-            label={t('projectDetail.export')}
-            onPress={startExport}
-          />
-        )}
+        <Button
+          isFlexible
+          variant="secondary"
+          label={t('projectDetail.export')}
+          onPress={() => exportRecord(record)}
+        />
         <IconButton
           label={t('deletion.deleteNamed', { name })}
           glyph={Trash2}

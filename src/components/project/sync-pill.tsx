@@ -33,7 +33,7 @@ export function SyncPill(): ReactElement | null {
     <Touchable
       aria-label={label}
       accessibilityHint={status === 'refused' ? undefined : t('sync.retryHint')}
-      onPress={status === 'refused' ? () => router.push('/not-synced') : syncNow}
+      onPress={status === 'refused' ? () => router.navigate('/not-synced') : syncNow}
       style={styles.pill}
     >
       <Badge tone={STATUS_TONES[status]} label={label} />

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { KeyValueStore } from '@/application/core/key-value-store';
 import { projectDigestSchema, type ProjectDigest } from '@/domain/project/project-summary';
 import { parseStoredJson } from '../stored-json';
+import { serializeValue } from './serialize-value';
 
 export interface DigestSource {
   listProjectIds(): Promise<string[]>;
@@ -59,8 +60,9 @@ export class ProjectIndex {
       const neededDigests = digests.filter(
         ({ summary, hasPendingRecords }) => summary || hasPendingRecords,
       );
-      await this.keyValueStore.setItem(this.key, JSON.stringify(neededDigests));
+      // Set first, because on iOS a write that rejects can still take effect.
       this.isSaved = true;
+      await this.keyValueStore.setItem(this.key, serializeValue(neededDigests));
     }
   }
 

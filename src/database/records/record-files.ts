@@ -81,6 +81,11 @@ export class RecordFiles implements GeometryLoader {
     );
   }
 
+  /** Reports the record as corrupt when its file does not decode. */
+  async checkGeometry(record: GeometryRecord): Promise<void> {
+    await (record.type === 'parcel' ? this.loadParcels([record]) : this.loadDrawings([record]));
+  }
+
   /** Resolves to null, and reports the record as corrupt, when its file is missing. */
   async readEncodedGeometry(record: GeometryRecord): Promise<Uint8Array | null> {
     if (await this.isStored(record)) {

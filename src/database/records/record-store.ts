@@ -8,6 +8,7 @@ import { insertBatch, rollBackBatch } from './batch-journal';
 import { ProjectIndex } from './project-index';
 import { RecordFiles } from './record-files';
 import { RecordTable } from './record-table';
+import { serializeValue } from './serialize-value';
 import type { StorageContext } from './storage-context';
 
 export interface RecordStoreListener {
@@ -124,14 +125,22 @@ export class RecordStore {
     return this.runExclusively(() => this.index.listDigests());
   }
 
-  /** Must not be called within `runExclusively`. */
+  /**
+   * Must not be called within `runExclusively`. Saves nothing while a record is corrupt, so that the
+   * next launch reads that record and reports it again.
+   */
   saveDigests(): Promise<void> {
-    return this.runExclusively(() => this.index.saveDigests());
+    return this.runExclusively(async () => {
+      await this.index.listDigests();
+      if (this.corruptIds.size === 0) {
+        await this.index.saveDigests();
+      }
+    });
   }
 
   async putEntry(entry: RecordEntry, origin: RecordChange['origin']): Promise<void> {
     const key = await this.prepareWrite(entry.record);
-    await this.context.keyValueStore.setItem(key, JSON.stringify(entry));
+    await this.context.keyValueStore.setItem(key, serializeValue(entry));
     this.publishEntry(entry, origin);
   }
 
@@ -139,7 +148,7 @@ export class RecordStore {
   async insertEntries(entries: RecordEntry[]): Promise<void> {
     const valuesByKey = new Map<string, string>();
     for (const entry of entries) {
-      valuesByKey.set(await this.prepareWrite(entry.record), JSON.stringify(entry));
+      valuesByKey.set(await this.prepareWrite(entry.record), serializeValue(entry));
     }
     await insertBatch(this.context.keyValueStore, this.journalKey, valuesByKey);
     entries.forEach((entry) => this.publishEntry(entry, 'local'));

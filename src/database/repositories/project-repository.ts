@@ -1,4 +1,5 @@
 import type { ProjectRepository } from '@/application/project/repositories';
+import { createProjectListing } from '@/domain/project/project-listing';
 import { assembleProjectContent } from '@/domain/sync/assemble-project-content';
 import { convertToProject } from '@/domain/sync/record-conversion';
 import { createEntry, createIdentity, editEntry, runWrite } from '../records/record-edits';
@@ -36,6 +37,15 @@ export function createProjectRepository(
       }
       const records = (await store.listAllEntries(projectId)).map(({ record }) => record);
       return assembleProjectContent(project.record, records, store.files);
+    },
+
+    async loadProjectListing(projectId) {
+      const store = await getStore();
+      const project = await findVisibleEntry(store, 'project', projectId);
+      const records = (await store.listAllEntries(projectId))
+        .map(({ record }) => record)
+        .filter(({ id }) => !store.corruptIds.has(id));
+      return project && createProjectListing(project.record, records);
     },
 
     async listItemBoundingBoxes(projectId) {

@@ -83,6 +83,9 @@ async function applyPushOutcome(
   if (entry?.pending && entry.record.mutationId === mutationId) {
     const pending = refusalReason ? { ...entry.pending, refusalReason } : null;
     await store.putEntry({ ...entry, pending }, 'sync');
+    if (refusalReason === 'record-invalid' && hasGeometry(entry.record)) {
+      await store.files.checkGeometry(entry.record);
+    }
   }
 }
 

@@ -32,8 +32,10 @@ async function findFileTransfer(
   const { id: attachmentId, mime, remoteKey } = record;
   const file = { attachmentId, mime, path: store.files.getPath(record) };
   const isStored = await store.files.isStored(record);
-  if (isStored && remoteKey === null) {
-    return { ...file, kind: 'upload', remoteKey: getRemoteKey(store, attachmentId) };
+  // A moved attachment starts with the key of its original, whose erasure deletes that file.
+  const ownKey = getRemoteKey(store, attachmentId);
+  if (isStored && remoteKey !== ownKey) {
+    return { ...file, kind: 'upload', remoteKey: ownKey };
   }
   return !isStored && remoteKey !== null ? { ...file, kind: 'download', remoteKey } : null;
 }

@@ -1,10 +1,6 @@
 import type { Drawing, ProjectContent, ProjectParcel } from '../project/entities';
-import {
-  convertToAttachment,
-  convertToCornerRecord,
-  convertToNote,
-  convertToProject,
-} from './record-conversion';
+import { createProjectListing } from '../project/project-listing';
+import { convertToCornerRecord } from './record-conversion';
 import { compareByCreation, isActive, type RecordOf, type SyncRecord } from './records';
 
 /** Joins records with their geometry, keeping their order. */
@@ -19,21 +15,16 @@ export async function assembleProjectContent(
   projectRecords: SyncRecord[],
   geometryLoader: GeometryLoader,
 ): Promise<ProjectContent> {
-  const items = projectRecords.filter(isActive).sort(compareByCreation);
+  const listing = createProjectListing(project, projectRecords);
   const [parcels, drawings] = await Promise.all([
-    geometryLoader.loadParcels(items.filter((item) => item.type === 'parcel')),
-    geometryLoader.loadDrawings(items.filter((item) => item.type === 'drawing')),
+    geometryLoader.loadParcels(listing.parcels),
+    geometryLoader.loadDrawings(listing.drawings),
   ]);
   const shapeIds = new Set([...parcels, ...drawings].map(({ id }) => id));
-  return {
-    project: convertToProject(project),
-    parcels,
-    drawings,
-    notes: items.filter((item) => item.type === 'note').map(convertToNote),
-    attachments: items.filter((item) => item.type === 'attachment').map(convertToAttachment),
-    cornerRecords: items
-      .filter((item) => item.type === 'corner-record')
-      .filter(({ itemId }) => shapeIds.has(itemId))
-      .map(convertToCornerRecord),
-  };
+  const cornerRecords = projectRecords
+    .filter((record) => record.type === 'corner-record')
+    .filter((record) => isActive(record) && shapeIds.has(record.itemId))
+    .sort(compareByCreation)
+    .map(convertToCornerRecord);
+  return { ...listing, parcels, drawings, cornerRecords };
 }

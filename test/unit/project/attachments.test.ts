@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { addDocument } from '@/application/project/add-attachments';
+import { AppError } from '@/domain/errors/app-error';
 import { LIMITS } from '@/domain/limits';
 import { MemoryMediaStore } from '../../../dev/project/memory-media-store';
 import { TEST_PHOTO_BYTES } from '../../support/adapters/project-adapters';
@@ -61,14 +62,50 @@ describe('media queue', () => {
     expect(mediaStore.put).toHaveBeenCalledTimes(1);
   });
 
-  it('deletes the remote files of a deleted account', async () => {
+  it('uploads a moved photo again, because the erasure of the original deletes its file', async () => {
+    const { device, mediaStore, photoId } = await startUpload('accept');
+    const target = await device.projects.createProject('Farm South');
+
+    await device.records.moveRecord(photoId, target.id);
+    await vi.advanceTimersByTimeAsync(10);
+
+    const [copy] = (await device.projects.loadProjectContent(target.id)).attachments;
+    expect(copy.remoteKey).toBe(`user-1/${copy.id}`);
+    expect(mediaStore.files.get(copy.remoteKey)).toEqual(TEST_PHOTO_BYTES);
+  });
+});
+
+describe('account erasure', () => {
+  async function eraseAccount({ accountErasureHandlers }) {
+    for (const eraseFeatureData of accountErasureHandlers) {
+      await eraseFeatureData('user-1');
+    }
+  }
+
+  it('deletes the remote files', async () => {
     const { device, mediaStore } = await startUpload('accept');
 
-    await Promise.all(
-      [...device.accountErasureHandlers].map((eraseAccount) => eraseAccount('user-1')),
-    );
+    await eraseAccount(device);
 
     expect(mediaStore.files.size).toBe(0);
+  });
+
+  it('completes when the media store refuses a deletion', async () => {
+    const { device, mediaStore } = await startUpload('accept');
+    vi.spyOn(mediaStore, 'delete').mockRejectedValue(
+      new AppError('media-refused', 'injected refusal'),
+    );
+
+    await expect(eraseAccount(device)).resolves.toBeUndefined();
+  });
+
+  it('deletes the copies that the pickers left in the cache', async () => {
+    const { device } = await startUpload('accept');
+    device.filePicker.queueFile('Deed.pdf', '%PDF-1.7');
+
+    await eraseAccount(device);
+
+    expect(device.cacheFiles.files.size).toBe(0);
   });
 });
 

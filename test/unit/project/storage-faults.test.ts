@@ -1,7 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { createPickedPhoto, TEST_PHOTO_BYTES } from '../../support/adapters/project-adapters';
 import { startProjectDevice } from '../../support/project-device';
-import { interruptAtEveryWrite, listNoteTexts } from '../../support/project-fixtures';
+import {
+  createAcceptingApi,
+  interruptAtEveryWrite,
+  listNoteTexts,
+} from '../../support/project-fixtures';
 import { createTestProject } from '../../support/screens/test-projects';
 import {
   createRectangle,
@@ -12,7 +16,7 @@ import {
 const largerParcel = await createTestParcel({ ring: createRectangle(530_000, 180_000, 100, 102) });
 
 async function setUp() {
-  const device = await startProjectDevice();
+  const device = await startProjectDevice({ api: createAcceptingApi() });
   const content = await createTestProject(device, {
     parcels: [await createTestParcel()],
     notes: ['Gate', 'Hedge'],
@@ -149,6 +153,39 @@ describe('corruption', () => {
     await device.restart();
 
     expect(await reload()).toMatchObject({ parcels: [], notes: [{}, {}] });
+    expect(await device.records.countCorruptRecords()).toBe(1);
+  });
+
+  it('reports a corrupt project again at each launch', async () => {
+    const { device, projectId } = await setUp();
+    await device.sync.syncNow();
+    device.keyValueStore.items.set(
+      `accounts/user-1/records/project/${projectId}/${projectId}`,
+      '{',
+    );
+    await device.restart();
+    device.appState.setState({ isForeground: false });
+    await device.projects.listProjects();
+
+    await device.restart();
+    await device.projects.listProjects();
+
+    expect(await device.records.countCorruptRecords()).toBe(1);
+  });
+
+  it('offers a repair for a deletion that the server refuses for its damaged geometry', async () => {
+    const { device, content } = await setUp();
+    const { id } = content.parcels[0];
+    await device.records.deleteRecord(id);
+    device.documentFiles.files.clear();
+    const refusals = [{ id, reason: 'record-invalid' }];
+    device.api = {
+      callEndpoint: async () => ({ refusals, changes: [], cursor: 0, hasMore: false }),
+    };
+    await device.restart();
+
+    await device.sync.syncNow();
+
     expect(await device.records.countCorruptRecords()).toBe(1);
   });
 

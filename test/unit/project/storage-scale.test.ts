@@ -5,7 +5,12 @@ import { MemoryKeyValueStore } from '../../fakes/memory-key-value-store';
 import { startProjectDevice } from '../../support/project-device';
 import { createParcelRow } from '../../support/project-fixtures';
 import { createTestProject } from '../../support/screens/test-projects';
-import { convertGridPositions, densifyRing, SQUARE_S } from '../../support/test-parcels';
+import {
+  convertGridPositions,
+  createTestDrawingDraft,
+  densifyRing,
+  SQUARE_S,
+} from '../../support/test-parcels';
 
 async function measureNoteSaveBytes(projectCount) {
   const disk = new FakeDisk();
@@ -35,6 +40,33 @@ async function moveToBackground(device) {
 describe('storage at scale', () => {
   it('writes as many bytes for a note with 100 full projects as with one', async () => {
     expect(await measureNoteSaveBytes(100)).toBe(await measureNoteSaveBytes(1));
+  });
+
+  it('keeps every record out of the manifest that iOS rewrites for each short value', async () => {
+    const device = await startProjectDevice();
+
+    await createTestProject(device, {
+      drawings: [await createTestDrawingDraft()],
+      notes: ['Gate'],
+    });
+
+    const valueLengths = [...device.keyValueStore.items.values()].map(({ length }) => length);
+    expect(Math.min(...valueLengths)).toBeGreaterThan(1024);
+  });
+
+  it('lists the items of a project without reading geometry', async () => {
+    const device = await startProjectDevice();
+    const { project } = await createTestProject(device, {
+      parcels: await createParcelRow(2),
+      drawings: [await createTestDrawingDraft()],
+    });
+    device.documentFiles.readPaths.length = 0;
+    await device.restart();
+
+    const listing = await device.projects.loadProjectListing(project.id);
+
+    expect(listing).toMatchObject({ parcels: [{}, {}], drawings: [{}] });
+    expect(device.documentFiles.readPaths).toEqual([]);
   });
 
   it('reopens three projects of 50 parcels × 1,000 vertices within Android’s limits', async () => {

@@ -1,5 +1,6 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { GUEST_SESSION } from '@/application/account/session';
+import { createNoteWriter } from '@/application/project/note-writer';
 import { AppError } from '@/domain/errors/app-error';
 import { startProjectDevice } from '../../support/project-device';
 import { createAcceptingApi } from '../../support/project-fixtures';
@@ -30,6 +31,36 @@ describe('sync scheduling', () => {
     await vi.runAllTimersAsync();
 
     expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+
+  it('does not send a request for each keystroke that arrives during a pass', async () => {
+    const { device, sendRequest } = await startOnlineDevice();
+    const { notes } = await createTestProject(device, { notes: [''] });
+    const writeText = createNoteWriter(device.notes, notes[0].projectId, notes[0]);
+    const typedTexts = ['G', 'Ga', 'Gat', 'Gate'];
+    sendRequest.mockImplementation(async () => {
+      await writeText(typedTexts.shift() ?? 'Gate');
+      return createAcceptingApi().callEndpoint();
+    });
+
+    await device.sync.syncNow();
+
+    expect(sendRequest).toHaveBeenCalledTimes(1);
+  });
+
+  it('schedules a further pass for an edit that is made during a request', async () => {
+    const { device, sendRequest } = await startOnlineDevice();
+    const { project } = await createTestProject(device);
+    sendRequest.mockImplementationOnce(async () => {
+      await device.projects.renameProject(project.id, 'Farm South');
+      return createAcceptingApi().callEndpoint();
+    });
+
+    await vi.runAllTimersAsync();
+
+    expect(sendRequest.mock.lastCall[1].changes).toMatchObject([
+      { record: { name: 'Farm South' } },
+    ]);
   });
 
   it('waits while offline and syncs on reconnection', async () => {
@@ -103,6 +134,19 @@ describe('start-up', () => {
     await vi.runAllTimersAsync();
 
     expect(await device.projects.listProjects()).toMatchObject([{ parcelCount: 1 }]);
+    expect(readValues).not.toHaveBeenCalled();
+  });
+
+  it('reads no record after a pass that ended in the background', async () => {
+    const { device } = await startOnlineDevice();
+    await createTestProject(device, { notes: ['Gate'] });
+    device.appState.setState({ isForeground: false });
+    await vi.runAllTimersAsync();
+    const readValues = vi.spyOn(device.keyValueStore, 'getItems');
+
+    await device.restart();
+    await device.projects.listProjects();
+
     expect(readValues).not.toHaveBeenCalled();
   });
 
