@@ -10,17 +10,24 @@ import { ListRow } from '@/ui/list-row';
 import type { Sheet } from '@/ui/use-sheet';
 import { writeEmulatorEntitlement } from './emulator-admin';
 import { getFakeBilling } from './fake-billing';
-import { signInTestLogin } from './test-logins';
+import { signInTestLogin, type TestLogin } from './test-logins';
 
 type MenuActions = Record<string, () => unknown>;
 
 function listLoginActions(services: Services): MenuActions {
+  async function signIn(login?: TestLogin): Promise<void> {
+    await signInTestLogin(services, login);
+    await services.deviceSettings.updateState((settings) => ({
+      ...settings,
+      hasCompletedOnboarding: true,
+    }));
+  }
+
   return {
-    'Sign in as free user': () => signInTestLogin(services, { email: 'free@example.test' }),
-    'Sign in as paid user': () =>
-      signInTestLogin(services, { email: 'paid@example.test', plan: 'pro' }),
-    'Sign in as new free user': () => signInTestLogin(services),
-    'Sign in as new paid user': () => signInTestLogin(services, { plan: 'pro' }),
+    'Sign in as free user': () => signIn({ email: 'free@example.test' }),
+    'Sign in as paid user': () => signIn({ email: 'paid@example.test', plan: 'pro' }),
+    'Sign in as new free user': () => signIn(),
+    'Sign in as new paid user': () => signIn({ plan: 'pro' }),
   };
 }
 
@@ -57,16 +64,23 @@ export function AccountMenuSection({ sheet }: { sheet: Sheet }): ReactElement {
     mutationFn: async (action: () => unknown) => action(),
     onSettled: () => sheet.close(),
   });
-  const actions = {
-    ...listLoginActions(services),
+  const billingActions = {
     ...listStoreActions(services),
     ...(account && listAccountActions(services, account.uid)),
   };
+  const renderRows = (actions: MenuActions): ReactElement[] =>
+    Object.entries(actions).map(([title, action]) => (
+      <ListRow key={title} title={title} onPress={() => runAction(action)} />
+    ));
   return (
-    <ListGroup title="Account and billing">
-      {Object.entries(actions).map(([title, action]) => (
-        <ListRow key={title} title={title} onPress={() => runAction(action)} />
-      ))}
-    </ListGroup>
+    <>
+      <ListGroup
+        title="Test logins"
+        footnote="Any other address works on the Sign in screen: npm run dev prints its code."
+      >
+        {renderRows(listLoginActions(services))}
+      </ListGroup>
+      <ListGroup title="Billing">{renderRows(billingActions)}</ListGroup>
+    </>
   );
 }

@@ -11,7 +11,6 @@ import { translateError } from '@/i18n/translate-error';
 import { Button, LinkButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { closeScreen } from '@/ui/screen-header';
 import { CodeInput } from './code-input';
 import { Introduction } from './introduction';
 
@@ -44,8 +43,6 @@ export function CodeStep({ request, onCodeSent, onBack }: CodeStepProps): ReactE
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const { mutate: signIn, isPending, error, reset: clearError } = useSignInWithCode(request.email);
-  const submitCode = (completeCode: string): void =>
-    signIn(completeCode, { onSuccess: closeScreen });
 
   function changeCode(nextCode: string): void {
     clearError();
@@ -61,7 +58,7 @@ export function CodeStep({ request, onCodeSent, onBack }: CodeStepProps): ReactE
           label={error ? t('common.tryAgain') : t('common.continue')}
           isBusy={isPending}
           isDisabled={!signInCodeSchema.safeParse(code).success}
-          onPress={() => submitCode(code)}
+          onPress={() => signIn(code)}
         />
       }
     >
@@ -74,7 +71,7 @@ export function CodeStep({ request, onCodeSent, onBack }: CodeStepProps): ReactE
         error={error ? translateError(t, error) : undefined}
         isDisabled={isPending}
         onChange={changeCode}
-        onComplete={submitCode}
+        onComplete={signIn}
       />
       <ResendButton request={request} onCodeSent={onCodeSent} />
     </Screen>

@@ -13,7 +13,7 @@ export function ExpiredSignInNotice(): ReactElement | null {
   }
   return (
     <Notice tone="warning" message={t('signIn.expired')}>
-      <LinkButton label={t('signIn.title')} onPress={() => router.push('/sign-in')} />
+      <LinkButton label={t('signIn.title')} onPress={() => router.navigate('/sign-in')} />
     </Notice>
   );
 }

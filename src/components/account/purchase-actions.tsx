@@ -35,7 +35,7 @@ function Offer({ isBusy, onPurchase }: OfferProps): ReactElement {
     return (
       <>
         <Notice message={t('paywall.unavailable')} />
-        <Button label={t('paywall.contactSupport')} onPress={() => router.push('/support')} />
+        <Button label={t('paywall.contactSupport')} onPress={() => router.navigate('/support')} />
       </>
     );
   }
