@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { use, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -21,11 +22,20 @@ export function Touchable({
   onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const navigation = use(NavigationContext);
+
+  // The press event is dropped so that it cannot reach an optional parameter of `onPress`.
+  function handlePress(): void {
+    // The second press of a double tap can arrive after the first has left the screen.
+    if (navigation?.isFocused() ?? true) {
+      onPress();
+    }
+  }
+
   return (
     <Pressable
       role={role}
-      // The press event is dropped so that it cannot reach an optional parameter of `onPress`.
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
       {...pressableProps}
     />
