@@ -1,6 +1,9 @@
+import { usePathname } from 'expo-router';
 import Wrench from 'lucide-react-native/icons/wrench';
 import type { ReactElement } from 'react';
 import { Platform, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Badge } from '@/ui/badge';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { Icon } from '@/ui/icon';
 import { useTheme } from '@/ui/theme';
@@ -12,10 +15,12 @@ import { FieldMenuSection } from '../field/field-menu-section';
 import { MapMenuSection } from '../map/map-menu-section';
 import { ProjectMenuSection } from '../project/project-menu-section';
 
-/** A handle on the left edge that opens the test logins and the fakes' scenarios. */
+/** Opens the test logins and the fakes' scenarios from the left edge, or from Sign-in's header. */
 export function DevMenu(): ReactElement {
   const sheet = useSheet();
   const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const isSigningIn = usePathname() === '/sign-in';
   return (
     <>
       <Pressable
@@ -23,9 +28,17 @@ export function DevMenu(): ReactElement {
         aria-label="Developer menu"
         hitSlop={SPACING.sm}
         onPress={sheet.open}
-        style={[styles.handle, { backgroundColor: colors.warningTint }]}
+        style={
+          isSigningIn
+            ? [styles.headerBadge, { top: insets.top }]
+            : [styles.handle, { backgroundColor: colors.warningTint }]
+        }
       >
-        <Icon glyph={Wrench} color="warning" size={14} />
+        {isSigningIn ? (
+          <Badge tone="warning" label="Test logins" />
+        ) : (
+          <Icon glyph={Wrench} color="warning" size={14} />
+        )}
       </Pressable>
       <BottomSheet sheet={sheet} title="Developer menu">
         <AccountMenuSection sheet={sheet} />
@@ -39,6 +52,7 @@ export function DevMenu(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  headerBadge: { position: 'absolute', right: SPACING.md, paddingVertical: 16 },
   handle: {
     position: 'absolute',
     left: 0,
