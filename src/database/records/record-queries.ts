@@ -1,6 +1,8 @@
 import { AppError } from '@/domain/errors/app-error';
 import { doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import { getParcelKey, type ParcelReference } from '@/domain/parcel/parcel';
+import type { ProjectDigest } from '@/domain/project/project-summary';
 import { isPending, type PendingEntry, type RecordEntry } from '@/domain/sync/record-entry';
 import {
   compareByCreation,
@@ -62,24 +64,48 @@ export async function listActiveProjects(store: RecordStore): Promise<RecordOf<'
   return (await store.listEntries('project')).map(({ record }) => record).filter(isActive);
 }
 
+/** In creation order. Reads the records of only those projects that `isCandidate` selects. */
+async function listRecordsOfProjects<Type extends RecordType>(
+  store: RecordStore,
+  type: Type,
+  isCandidate: (digest: ProjectDigest) => boolean,
+): Promise<RecordOf<Type>[]> {
+  const entries = await Promise.all(
+    (await store.listDigests())
+      .filter((digest) => digest.summary && isCandidate(digest))
+      .map(({ projectId }) => store.listEntries(type, projectId)),
+  );
+  return entries
+    .flat()
+    .map(({ record }) => record)
+    .filter(isActive)
+    .sort(compareByCreation);
+}
+
+/** The items that hold the parcel, in creation order. */
+export async function listParcelItems(
+  store: RecordStore,
+  reference: ParcelReference,
+): Promise<RecordOf<'parcel'>[]> {
+  const parcelKey = getParcelKey(reference);
+  const records = await listRecordsOfProjects(store, 'parcel', ({ parcelKeys }) =>
+    parcelKeys.includes(parcelKey),
+  );
+  return records.filter(({ summary }) => getParcelKey(summary) === parcelKey);
+}
+
 /** In creation order. Reads the records of only those projects that intersect `boundingBox`. */
 export async function listShapesInBoundingBox<Type extends GeometryRecord['type']>(
   store: RecordStore,
   type: Type,
   boundingBox: BoundingBox,
 ): Promise<RecordOf<Type>[]> {
-  const isCandidate = (box: BoundingBox | null): boolean =>
+  const isIntersecting = (box: BoundingBox | null): boolean =>
     box !== null && doBoundingBoxesIntersect(box, boundingBox);
-  const entries = await Promise.all(
-    (await store.listDigests())
-      .filter(({ summary }) => summary && isCandidate(summary.boundingBox))
-      .map(({ projectId }) => store.listEntries(type, projectId)),
+  const records = await listRecordsOfProjects(store, type, ({ summary }) =>
+    isIntersecting(summary?.boundingBox ?? null),
   );
-  return entries
-    .flat()
-    .map(({ record }) => record)
-    .filter((record) => isActive(record) && isCandidate((record as GeometryRecord).boundingBox))
-    .sort(compareByCreation);
+  return records.filter((record) => isIntersecting((record as GeometryRecord).boundingBox));
 }
 
 /** Reads the records of only those projects that have pending ones. */

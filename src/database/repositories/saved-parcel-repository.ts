@@ -18,6 +18,7 @@ import {
 import { checkParcelAddition } from '../records/record-limits';
 import {
   findVisibleEntry,
+  listParcelItems,
   listShapesInBoundingBox,
   listVisibleRecords,
   requireVisibleEntry,
@@ -88,13 +89,9 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
       return loadParcel(store, (await findVisibleEntry(store, 'parcel', itemId))?.record);
     },
 
-    async findByReference({ countryCode, inspireId }) {
+    async findByReference(reference) {
       const store = await getStore();
-      const records = await listVisibleRecords(store, 'parcel', {
-        isMatch: ({ summary }) =>
-          summary.inspireId === inspireId && summary.countryCode === countryCode,
-      });
-      return loadParcel(store, records.at(-1));
+      return loadParcel(store, (await listParcelItems(store, reference)).at(-1));
     },
 
     async listAtPoint(point) {

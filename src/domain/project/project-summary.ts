@@ -24,6 +24,8 @@ export const projectDigestSchema = z.object({
   /** Null for a project that is deleted or erased. */
   summary: projectSummarySchema.nullable(),
   hasPendingRecords: z.boolean(),
+  /** The key of each parcel item, joined by commas: one string parses much faster than a list. */
+  parcelKeys: z.string(),
 });
 export type ProjectDigest = z.infer<typeof projectDigestSchema>;
 
@@ -54,9 +56,13 @@ function summarizeProject(records: SyncRecord[]): ProjectSummary | null {
 
 /** `entries` are those of the project itself and of all its items. */
 export function computeProjectDigest(projectId: string, entries: RecordEntry[]): ProjectDigest {
+  const records = entries.map(({ record }) => record);
   return {
     projectId,
-    summary: summarizeProject(entries.map(({ record }) => record)),
+    summary: summarizeProject(records),
     hasPendingRecords: entries.some(isPending),
+    parcelKeys: records
+      .flatMap((record) => (record.type === 'parcel' ? getParcelKey(record.summary) : []))
+      .join(),
   };
 }

@@ -29,10 +29,22 @@ const packedPolygonsSchema = createListSchema(createListSchema(packedRingSchema,
     LIMITS.parcelVertexCount,
   `vertexCount exceeds parcelVertexCount=${LIMITS.parcelVertexCount}`,
 );
-const packedSnapshotSchema = parcelSchema.extend({
-  geometry: packedPolygonsSchema,
-  nationalGeometry: packedPolygonsSchema.nullable(),
-});
+
+function formatRingLengths(parts: PackedRing[][]): string {
+  return JSON.stringify(parts.map((rings) => rings.map((ring) => ring.length)));
+}
+
+const packedSnapshotSchema = parcelSchema
+  .extend({
+    geometry: packedPolygonsSchema,
+    nationalGeometry: packedPolygonsSchema.nullable(),
+  })
+  .refine(
+    ({ geometry, nationalGeometry }) =>
+      nationalGeometry === null ||
+      formatRingLengths(geometry) === formatRingLengths(nationalGeometry),
+    'geometry and nationalGeometry must have the same rings',
+  );
 
 function isWithinVertexLimit(list: unknown): boolean {
   return (

@@ -3,7 +3,7 @@ import { FakeDisk } from '../../fakes/fake-disk';
 import { MemoryFileStore } from '../../fakes/memory-file-store';
 import { MemoryKeyValueStore } from '../../fakes/memory-key-value-store';
 import { startProjectDevice } from '../../support/project-device';
-import { createParcelRow } from '../../support/project-fixtures';
+import { createAcceptingApi, createParcelRow } from '../../support/project-fixtures';
 import { createTestProject } from '../../support/screens/test-projects';
 import {
   convertGridPositions,
@@ -98,6 +98,20 @@ describe('storage at scale', () => {
     await device.savedParcels.listAtPoint(point);
 
     expect(device.documentFiles.readPaths).toHaveLength(1);
+  });
+
+  it('reads no record to find that a parcel is not saved', async () => {
+    const device = await startProjectDevice({ api: createAcceptingApi() });
+    const [savedParcel, otherParcel] = await createParcelRow(2);
+    await createTestProject(device, { parcels: [savedParcel] });
+    await device.sync.syncNow();
+    await moveToBackground(device);
+    const readValues = vi.spyOn(device.keyValueStore, 'getItems');
+
+    await device.restart();
+    await device.savedParcels.findByReference(otherParcel);
+
+    expect(readValues).not.toHaveBeenCalled();
   });
 
   it('lists current figures when the process ends after an edit that follows a background', async () => {
