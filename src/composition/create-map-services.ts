@@ -5,9 +5,11 @@ import {
   lastCameraSchema,
   type MapServices,
 } from '@/application/map/map-services';
+import { subscribeToSignOut } from '@/application/map/subscribe-to-sign-out';
+import { loadDraftStore } from '@/database/load-draft-store';
 import { loadPersistedStore } from '@/database/load-persisted-store';
-import { loadMeasureDraftStore } from '@/database/map/measure-draft-store';
 import { loadViewedParcelCache } from '@/database/map/viewed-parcel-cache';
+import { createEmptyDraft, measureDraftSchema } from '@/domain/map/measure-draft';
 
 export async function createMapServices(
   base: CoreServices & AccountServices,
@@ -19,14 +21,16 @@ export async function createMapServices(
       defaultState: null,
     }),
     loadViewedParcelCache(base),
-    loadMeasureDraftStore(base),
+    loadDraftStore(base, {
+      key: 'device/measure-drafts',
+      schema: measureDraftSchema,
+      defaultState: createEmptyDraft(),
+    }),
   ]);
 
   // Search lists the viewed parcels, which the next account must not see.
-  base.session.subscribe(({ account }, { account: previousAccount }) => {
-    if (previousAccount && previousAccount.uid !== account?.uid) {
-      viewedParcels.clearParcels().catch(base.crashReporter.reportError);
-    }
+  subscribeToSignOut(base.session, () => {
+    viewedParcels.clearParcels().catch(base.crashReporter.reportError);
   });
   base.accountErasureHandlers.add(async () => {
     await viewedParcels.clearParcels();

@@ -3,6 +3,7 @@ import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
 import type { MeasureDraft } from '@/domain/map/measure-draft';
 import type { Parcel, ParcelReference, ParcelSummary } from '@/domain/parcel/parcel';
 import type { PersistedStore } from '../core/persisted-store';
+import type { DraftStore } from '../drawing/draft-store';
 import type { MapViewComponent } from './map-view';
 
 export const LAST_CAMERA_KEY = 'device/last-camera';
@@ -30,9 +31,8 @@ export interface ViewedParcelCache {
 }
 
 export interface MapServices {
-  /** Where the Map tab last came to rest; null on a new installation. */
+  /** The Map tab's last camera position; null on a new installation. */
   lastCamera: PersistedStore<LastCamera>;
   viewedParcels: ViewedParcelCache;
-  /** The unsaved drawing of the signed-in account, or of the guest. */
-  measureDraft: PersistedStore<MeasureDraft>;
+  measureDraft: DraftStore<MeasureDraft>;
 }

@@ -28,7 +28,12 @@ export function createViewMarkers(
   return cullLabels(markers, viewport, getMarkerSize).map(createViewMarker);
 }
 
-export function createPositionMarker(point: LatLon, accessibilityLabel: string): MapViewMarker {
+export function createPositionMarker(
+  { lat, lon }: LatLon,
+  accessibilityLabel: string,
+  onPress?: (point: LatLon) => void,
+): MapViewMarker {
+  const point = { lat, lon };
   return {
     id: 'position',
     point,
@@ -36,5 +41,6 @@ export function createPositionMarker(point: LatLon, accessibilityLabel: string):
     height: POSITION_DOT_SIZE,
     content: <PositionDot />,
     accessibilityLabel,
+    onPress: () => onPress?.(point),
   };
 }

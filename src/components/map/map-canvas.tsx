@@ -14,6 +14,9 @@ import { createPositionMarker, createViewMarkers } from './create-view-markers';
 import type { MapLine, MapMarker, MapOutline, MapPosition } from './map-features';
 import { useMapViewport } from './use-map-viewport';
 
+/** The width that the round controls cover at the right edge of a map. */
+export const CONTROL_COLUMN_WIDTH = SIZES.touchTarget + SPACING.md;
+
 interface MapCanvasProps {
   /** For example `{ boundingBox }` or `{ center, zoom: 18 }`. It is compared by value. */
   camera: MapCamera;
@@ -29,8 +32,9 @@ interface MapCanvasProps {
   bottomInset?: number;
   /** Never called where the native map cannot start, such as on Android without Play services. */
   onReady?: () => void;
+  /** A press on the position dot counts as a press at `position`. */
   onPress?: (point: LatLon) => void;
-  /** Called at mount, when `camera` changes and when the map comes to rest. */
+  /** Called at mount, when `camera` changes and when the map becomes idle. */
   onViewportChange?: (viewport: Viewport) => void;
   /** Defaults to the remaining space of the parent. */
   style?: StyleProp<ViewStyle>;
@@ -78,7 +82,7 @@ export function MapCanvas({
         shapeGroups={[...shapeGroups, position ? [createAccuracyCircle(position)] : []]}
         markers={
           position
-            ? [...viewMarkers, createPositionMarker(position, t('map.yourPosition'))]
+            ? [...viewMarkers, createPositionMarker(position, t('map.yourPosition'), onPress)]
             : viewMarkers
         }
         onReady={onReady}
@@ -99,7 +103,7 @@ const styles = StyleSheet.create({
   attribution: {
     position: 'absolute',
     left: SPACING.xs,
-    right: SIZES.touchTarget + SPACING.lg,
+    right: CONTROL_COLUMN_WIDTH + SPACING.sm,
     alignItems: 'flex-start',
     pointerEvents: 'box-none',
   },

@@ -1,8 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useServices } from '@/application/core/use-services';
 import type { MapCamera } from '@/application/map/map-camera';
 import type { OpenedParcel } from '@/application/map/open-parcel';
+import { subscribeToSignOut } from '@/application/map/subscribe-to-sign-out';
 import { useOpenParcel, type ParcelLookup } from '@/application/map/use-open-parcel';
 import { useOpenedShape } from '@/application/map/use-opened-shape';
 import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
@@ -13,9 +15,12 @@ import { SIZES, SPACING } from '@/ui/tokens';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
 import { usePanelHeight } from '../parcel/use-panel-height';
 import type { Highlight } from './highlight';
+import { CONTROL_COLUMN_WIDTH } from './map-canvas';
 
-/** The search bar with its badges covers this much of the map, and the lower controls twice that. */
-const CONTROLS_HEIGHT = 88;
+/** Includes the badges below the bar. */
+const SEARCH_BAR_HEIGHT = 88;
+/** Includes the row of a highlighted corner or side. */
+const SUMMARY_CARD_HEIGHT = 156;
 
 export interface ParcelSelection {
   lookup: ParcelLookup;
@@ -35,6 +40,7 @@ export interface ParcelSelection {
 
 /** The Map tab's open parcel and its panel. */
 export function useParcelSelection(moveCamera: (camera: MapCamera) => void): ParcelSelection {
+  const { session } = useServices();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const panelSheet = useSheet();
@@ -55,8 +61,14 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
   function handlePanelClosed(): void {
     setIsPanelRequested(false);
     if (shape) {
-      const padding = { top: insets.top + CONTROLS_HEIGHT, bottom: 2 * CONTROLS_HEIGHT };
-      moveCamera({ boundingBox: shape.boundingBox, padding });
+      moveCamera({
+        boundingBox: shape.boundingBox,
+        padding: {
+          top: insets.top + SEARCH_BAR_HEIGHT,
+          right: CONTROL_COLUMN_WIDTH,
+          bottom: SUMMARY_CARD_HEIGHT,
+        },
+      });
     }
   }
 
@@ -65,6 +77,15 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
     setHighlight(null);
     openPanel(openedParcel.parcel);
   });
+
+  function clearSelection(): void {
+    lookup.resetLookup();
+    setOpened(null);
+  }
+
+  // Signing out clears the local data from which the parcel's actions would load it.
+  const handleSignOut = useEffectEvent(clearSelection);
+  useEffect(() => subscribeToSignOut(session, () => handleSignOut()), [session]);
 
   // The panel is a modal, so a response that arrives on another screen waits for the map's return.
   const panelKey = shape && isPanelRequested && isFocused ? getParcelKey(shape.parcel) : null;
@@ -85,9 +106,6 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
     panelOverlap,
     openPanel,
     handlePanelClosed,
-    clearSelection: () => {
-      lookup.resetLookup();
-      setOpened(null);
-    },
+    clearSelection,
   };
 }

@@ -1,4 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '@/application/account/sign-in';
+import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
+import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import {
   dragMarker,
   findReadyMap,
@@ -7,10 +10,13 @@ import {
   tapMap,
   tapMarker,
 } from '../../support/screens/map-actions';
-import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
-import { renderAppWithProject } from '../../support/screens/parcel-actions';
+import {
+  closeParcelPanel,
+  renderAppWithProject,
+  tapDemoParcel,
+} from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
-import { completeSignIn } from '../../support/screens/sign-in';
+import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
 import { enterText, pressButton, pressTab } from '../../support/screens/user-actions';
 import {
   convertGridPositions,
@@ -101,6 +107,33 @@ describe('Measure', () => {
     expect(await screen.findByText(SQUARE_AREA)).toBeOnTheScreen();
   });
 
+  test('snaps to a corner of the open parcel that is in no project', async () => {
+    const { services } = await renderApp();
+    await tapDemoParcel(DEMO_PARCELS.field);
+    await closeParcelPanel();
+    const { geometry } = await services.viewedParcels.findParcel(DEMO_PARCELS.field);
+    const [lon, lat] = geometry.coordinates[0][0][0];
+    await pressButton('Measure');
+    await screen.findByText('0 corners');
+    await findReadyMap();
+    await waitFor(() => expect(getMapContent().polygons).toHaveLength(1));
+
+    await tapMap({ lat: lat + 0.00002, lon });
+
+    await screen.findByText('1 corner');
+    expect(services.measureDraft.getState().points).toEqual([{ lat, lon }]);
+  });
+
+  test('restores a cleared drawing with Undo', async () => {
+    await drawSquare();
+    await pressButton('Clear drawing');
+    await screen.findByText('0 corners');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText(SQUARE_AREA)).toBeOnTheScreen();
+  });
+
   test('resumes the draft after a restart', async () => {
     const { device } = await drawSquare();
 
@@ -121,6 +154,24 @@ describe('Measure', () => {
 
     expect(await screen.findByRole('heading', { name: 'New paddock' })).toBeOnTheScreen();
     expect(screen.getByText(SQUARE_AREA)).toBeOnTheScreen();
+  });
+
+  test("resumes the account's earlier draft after a guest's drawing is saved to it", async () => {
+    const { services, openUrl } = await renderAppWithProject();
+    const { email } = services.session.getState().account;
+    await openUrl('/measure');
+    await tapCorners(SQUARE_S.slice(0, 3));
+    await act(() => signOut(services));
+    await tapCorners(SQUARE_S.slice(0, 2));
+    await act(() => signInTestUser(services, { email }));
+    await pressButton('Save drawing');
+    await pressButton('Save');
+    await pressButton(/Farm North/);
+    await screen.findByRole('heading', { name: 'Untitled drawing' });
+
+    await openUrl('/measure');
+
+    expect(await screen.findByText('3 corners')).toBeOnTheScreen();
   });
 
   test('keeps the shape when the guest leaves sign-in', async () => {
