@@ -24,9 +24,11 @@ export function NativeMapView({
   const camera = useNativeCamera(mapRef, { cameraBounds, cameraKey, isTilted });
   const [initialRegion] = useState(() => convertToRegion(cameraBounds));
 
-  function handlePress({ nativeEvent }: MapPressEvent): void {
-    if (nativeEvent.action !== 'marker-press') {
-      onPress(convertFromLatLng(nativeEvent.coordinate));
+  // Press events of children bubble to the map. On iOS, a tap in a polygon emits `polygon-press`
+  // and then `press`.
+  function handlePress({ nativeEvent: { action = 'press', coordinate } }: MapPressEvent): void {
+    if (action === 'press') {
+      onPress(convertFromLatLng(coordinate));
     }
   }
 

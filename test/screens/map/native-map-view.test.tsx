@@ -150,12 +150,12 @@ describe('camera', () => {
   });
 });
 
-test('does not report a marker press as a map press', async () => {
+test.each(['marker-press', 'polygon-press'])('ignores a bubbled %s event', async (action) => {
   const onPress = jest.fn();
   await renderMapView({ onPress });
 
   fireEvent(await findReadyMap(), 'press', {
-    nativeEvent: { action: 'marker-press', coordinate: { latitude: 51, longitude: 0 } },
+    nativeEvent: { action, coordinate: { latitude: 51, longitude: 0 } },
   });
 
   expect(onPress).not.toHaveBeenCalled();
