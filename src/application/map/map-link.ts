@@ -13,7 +13,7 @@ export type MapLink =
   | { kind: 'parcel'; request: ParcelRequest }
   | { kind: 'point'; center: LatLon; zoom: number; hasPin: boolean };
 
-const pointParamsSchema = z
+export const pointParamsSchema = z
   .object({ lat: z.coerce.number(), lon: z.coerce.number() })
   .pipe(latLonSchema);
 const itemParamsSchema = z.object({ itemId: z.uuid() });

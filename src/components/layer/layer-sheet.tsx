@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
 import { useMapLayers } from '@/application/layer/use-map-layers';
-import type { LatLon } from '@/domain/geometry/geometry-types';
+import type { Viewport } from '@/domain/map/viewport';
 import {
   findRegionsAtPoint,
   formatCredits,
@@ -26,10 +26,9 @@ import { Text } from '@/ui/text';
 import type { Sheet } from '@/ui/use-sheet';
 import { LayerLegend } from './layer-legend';
 
-interface MapPosition {
-  center: LatLon;
-  /** Enables the note that a layer appears only at a higher zoom. */
-  zoom?: number;
+interface LayerSheetProps {
+  sheet: Sheet;
+  viewport: Viewport;
 }
 
 interface LayerChoice {
@@ -46,7 +45,11 @@ const LAYER_CHOICES: LayerChoice[] = [
   { layer: 'relief', glyph: Rotate3d },
 ];
 
-function LayerRow({ layer, glyph, center, zoom }: LayerChoice & MapPosition): ReactElement {
+function LayerRow({
+  layer,
+  glyph,
+  viewport: { center, zoom },
+}: LayerChoice & { viewport: Viewport }): ReactElement {
   const { t } = useTranslation();
   const { overlays, setOverlayEnabled } = useMapLayers();
   const isEnabled = overlays.includes(layer);
@@ -76,7 +79,7 @@ function LayerRow({ layer, glyph, center, zoom }: LayerChoice & MapPosition): Re
   );
 }
 
-export function LayerSheet({ sheet, ...position }: { sheet: Sheet } & MapPosition): ReactElement {
+export function LayerSheet({ sheet, viewport }: LayerSheetProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   return (
@@ -84,7 +87,7 @@ export function LayerSheet({ sheet, ...position }: { sheet: Sheet } & MapPositio
       {!isOnline && <Notice tone="warning" message={t('layers.offline')} />}
       <ListGroup>
         {LAYER_CHOICES.map((choice) => (
-          <LayerRow key={choice.layer} {...choice} {...position} />
+          <LayerRow key={choice.layer} {...choice} viewport={viewport} />
         ))}
       </ListGroup>
     </BottomSheet>

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useLocalSearchParams } from 'expo-router';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import ExternalLink from 'lucide-react-native/icons/external-link';
@@ -6,6 +7,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/application/core/use-services';
+import { useMapLayers } from '@/application/layer/use-map-layers';
+import { pointParamsSchema } from '@/application/map/map-link';
+import { listMapCredits } from '@/domain/tiles/layer-attribution';
 import { LICENCE_URLS } from '@/domain/tiles/licences';
 import {
   listCreditGroups,
@@ -79,13 +83,23 @@ function CreditSection({ group }: { group: CreditGroup }): ReactElement {
   );
 }
 
+/** With `lat` and `lon` parameters, the sources of the map at that point are listed first. */
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const { overlays } = useMapLayers();
+  const { data: mapCenter } = pointParamsSchema.safeParse(useLocalSearchParams());
   return (
     <Screen title={t('licences.title')}>
       <Notice message={t('common.disclaimer')} />
-      <ListGroup>
+      {mapCenter && (
+        <ListGroup title={t('licences.onThisMap')}>
+          {listMapCredits(mapCenter, overlays, clock.now()).map((credit) => (
+            <CreditRow key={credit.name} credit={credit} />
+          ))}
+        </ListGroup>
+      )}
+      <ListGroup title={t('licences.allSources')}>
         {listCreditGroups(t, clock.now()).map((group) => (
           <CreditSection key={group.title} group={group} />
         ))}

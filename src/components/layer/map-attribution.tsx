@@ -1,28 +1,34 @@
 import { router } from 'expo-router';
+import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useServices } from '@/application/core/use-services';
 import { useMapLayers } from '@/application/layer/use-map-layers';
 import type { LatLon } from '@/domain/geometry/geometry-types';
-import { getMapAttribution } from '@/domain/tiles/layer-attribution';
+import { formatCredits, listMapCredits } from '@/domain/tiles/layer-attribution';
 import { Text } from '@/ui/text';
 import { MAP_COLORS, RADII, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-/** One line of credits for the layers around `center`. It opens the full list. */
+/** One line of credits for the layers around `center`. It opens their full notices. */
 export function MapAttribution({ center }: { center: LatLon }): ReactElement {
   const { t } = useTranslation();
+  const { clock } = useServices();
   const { overlays } = useMapLayers();
   return (
     <Touchable
       role="link"
       aria-label={t('licences.title')}
-      onPress={() => router.push('/licences')}
+      onPress={() =>
+        router.push({ pathname: '/licences', params: { lat: center.lat, lon: center.lon } })
+      }
       style={styles.target}
     >
       <View style={styles.background}>
+        <Info aria-hidden size={12} color={MAP_COLORS.label} />
         <Text variant="metadata" numberOfLines={1} style={styles.text}>
-          {getMapAttribution(center, overlays)}
+          {formatCredits(listMapCredits(center, overlays, clock.now()))}
         </Text>
       </View>
     </Touchable>
@@ -32,9 +38,13 @@ export function MapAttribution({ center }: { center: LatLon }): ReactElement {
 const styles = StyleSheet.create({
   target: { alignSelf: 'flex-start', justifyContent: 'flex-end', maxWidth: '100%' },
   background: {
-    paddingHorizontal: SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingLeft: SPACING.xs,
+    paddingRight: SPACING.sm,
     borderRadius: RADII.input,
     backgroundColor: `${MAP_COLORS.casing}B3`,
   },
-  text: { color: MAP_COLORS.label, fontSize: 10 },
+  text: { flexShrink: 1, color: MAP_COLORS.label, fontSize: 10 },
 });

@@ -62,7 +62,7 @@ export function MapControls({
         isDisabled={isLocating}
         onPress={onLocate}
       />
-      <LayerSheet sheet={layerSheet} center={viewport.center} zoom={viewport.zoom} />
+      <LayerSheet sheet={layerSheet} viewport={viewport} />
     </Column>
   );
 }

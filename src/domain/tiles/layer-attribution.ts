@@ -1,5 +1,6 @@
 import type { LatLon } from '../geometry/geometry-types';
 import { listSourceAttributions, type SourceAttribution } from '../parcel/source-attributions';
+import type { Credit } from './licences';
 import { MAP_SOURCES, type MapSource } from './map-sources';
 import { findRegions, hasCommonRegion, type Region } from './regions';
 import type { OverlayLayer } from './tile-layers';
@@ -36,17 +37,42 @@ function isCadastreInRegions(
   }
 }
 
-export function formatCredits(sources: readonly { name: string }[]): string {
-  return `© ${[...new Set(sources.map(({ name }) => name))].join(' · ')}`;
+export function createCadastreCredit({
+  name,
+  licence,
+  licenceUrl,
+  notices,
+}: SourceAttribution): Credit {
+  return { name, licence, licenceUrl, notice: notices.join(' ') || undefined };
 }
 
-/** Credits the imagery, the parcel outlines and `overlays` around `point`. */
-export function getMapAttribution(point: LatLon, overlays: readonly OverlayLayer[] = []): string {
+/** Keeps one credit for each publisher name. */
+export function deduplicateCredits<Item extends { name: string }>(
+  credits: readonly Item[],
+): Item[] {
+  return [...new Map(credits.map((credit) => [credit.name, credit])).values()];
+}
+
+export function formatCredits(credits: readonly { name: string }[]): string {
+  const names = deduplicateCredits(credits).map(({ name }) => name);
+  return `© ${names.join(' · ')}`;
+}
+
+/**
+ * The credits of the parcel outlines, the imagery and `overlays` around `point`. `timeMs` sets the
+ * year in the copyright notices.
+ */
+export function listMapCredits(
+  point: LatLon,
+  overlays: readonly OverlayLayer[],
+  timeMs: number,
+): Credit[] {
   const regions = findRegionsAtPoint(point);
-  return formatCredits([
+  return deduplicateCredits([
+    ...listSourceAttributions(timeMs)
+      .filter((cadastre) => isCadastreInRegions(cadastre, regions))
+      .map(createCadastreCredit),
     ...listLayerSources('imagery', regions),
-    // The time only sets the year of the notices, which this line omits.
-    ...listSourceAttributions(0).filter((cadastre) => isCadastreInRegions(cadastre, regions)),
     ...overlays.flatMap((layer) => listLayerSources(layer, regions)),
   ]);
 }

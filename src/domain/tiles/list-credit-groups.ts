@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 import { COUNTRY_CODES } from '../country/country-code';
 import { listSourceAttributions } from '../parcel/source-attributions';
 import { GRID_CREDITS, LOCALITY_CREDITS } from './bundled-data-credits';
+import { createCadastreCredit, deduplicateCredits } from './layer-attribution';
 import type { Credit } from './licences';
 import { MAP_SOURCES, type MapTopic } from './map-sources';
 
@@ -25,15 +26,14 @@ function listTopicCredits(topic: MapTopic, t: TFunction): LocatedCredit[] {
       );
       return { ...source, countryName: countryCode && t(`countries.${countryCode}`) };
     });
-  return [...new Map(credits.map((credit) => [credit.name, credit])).values()];
+  return deduplicateCredits(credits);
 }
 
 /** Every data source of the app. `timeMs` sets the year in the copyright notices. */
 export function listCreditGroups(t: TFunction, timeMs: number): CreditGroup[] {
   const cadastreCredits = listSourceAttributions(timeMs).map((cadastre) => ({
-    ...cadastre,
+    ...createCadastreCredit(cadastre),
     countryName: t(`countries.${cadastre.countryCode}`),
-    notice: cadastre.notices.join(' ') || undefined,
   }));
   const overlayGroups = (['forests', 'water', 'flood-zones', 'protected-areas'] as const).map(
     (topic) => ({ title: t(`layers.names.${topic}`), credits: listTopicCredits(topic, t) }),

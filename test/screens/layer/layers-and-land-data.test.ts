@@ -7,6 +7,7 @@ import {
   findParcelPanel,
   renderAppWithProject,
   tapDemoParcel,
+  waitForLandData,
 } from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
 import { pressButton, pressControl, pressTab } from '../../support/screens/user-actions';
@@ -50,10 +51,19 @@ describe('Layers', () => {
     expect(await screen.findAllByText('No data for this area')).toHaveLength(4);
   });
 
-  test("opens the licence notices from the map's attribution", async () => {
+  test("shows the full notices of the visible sources from the map's attribution", async () => {
     await renderApp();
+    await panMap([-1.27, 51.75, -1.26, 51.76]);
 
     await pressControl('link', 'Data sources and licences');
+
+    expect(await screen.findByText(/Ordnance Survey 100026316/)).toBeOnTheScreen();
+    expect(screen.getByText(/Contains modified Copernicus Sentinel data/)).toBeOnTheScreen();
+  });
+
+  test('shows the notices of an expanded group of sources', async () => {
+    await renderApp({ url: '/licences' });
+
     await pressButton('Coordinate transformations');
 
     expect(screen.getByText(/Ordnance Survey Limited 2016/)).toBeOnTheScreen();
@@ -80,9 +90,7 @@ describe('Land data', () => {
     const parcel = await createTestParcel();
     const { device, services, content } = await renderAppWithProject({ parcels: [parcel] });
     const itemId = content.parcels[0].id;
-    await waitFor(async () =>
-      expect((await services.savedParcels.getParcel(itemId)).snapshot.landData).toBeDefined(),
-    );
+    await waitForLandData(services, content.parcels);
     device.network.setOnline(false);
 
     const { openUrl } = await renderApp({ device });

@@ -35,3 +35,12 @@ export async function renderAppWithProject(projectOptions) {
   });
   return { ...app, content };
 }
+
+/** Waits until the backfill has stored land data in the snapshot of each project parcel. */
+export async function waitForLandData({ savedParcels }, items) {
+  for (const { id } of items) {
+    await waitFor(async () =>
+      expect((await savedParcels.getParcel(id)).snapshot.landData).toBeDefined(),
+    );
+  }
+}

@@ -1,26 +1,30 @@
 import { expect, test } from 'vitest';
 import {
   findRegionsAtPoint,
-  getMapAttribution,
+  formatCredits,
   listLayerSources,
+  listMapCredits,
 } from '@/domain/tiles/layer-attribution';
 import { getLayerNote } from '@/domain/tiles/layer-note';
 
 const OXFORD = { lat: 51.75, lon: -1.26 };
 const LYON = { lat: 45.76, lon: 4.84 };
 const CAIRO = { lat: 30, lon: 31.2 };
+const TIME_MS = Date.UTC(2027, 0, 8);
 
 test.each([
-  ['England', OXFORD, '© ESA WorldCover · Environment Agency · HM Land Registry'],
-  ['Scotland', { lat: 56.4, lon: -3.43 }, '© ESA WorldCover · Registers of Scotland'],
+  ['England', OXFORD, '© HM Land Registry · ESA WorldCover · Environment Agency'],
+  ['Scotland', { lat: 56.4, lon: -3.43 }, '© Registers of Scotland · ESA WorldCover'],
   ['Bavaria', { lat: 48.14, lon: 11.58 }, '© Bayerische Vermessungsverwaltung · ESA WorldCover'],
   ['Egypt', CAIRO, '© ESA WorldCover'],
 ])('credits the base map of %s', (_name, point, expectedAttribution) => {
-  expect(getMapAttribution(point)).toBe(expectedAttribution);
+  expect(formatCredits(listMapCredits(point, [], TIME_MS))).toBe(expectedAttribution);
 });
 
 test('credits an enabled overlay', () => {
-  expect(getMapAttribution(OXFORD, ['forests'])).toContain('Forestry Commission');
+  expect(formatCredits(listMapCredits(OXFORD, ['forests'], TIME_MS))).toContain(
+    'Forestry Commission',
+  );
 });
 
 test.each([
