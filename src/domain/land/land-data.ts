@@ -13,6 +13,9 @@ export const ZONE_KINDS = {
 export type ZoneSection = keyof typeof ZONE_KINDS;
 export const ZONE_SECTIONS = Object.keys(ZONE_KINDS) as ZoneSection[];
 
+/** Bounds the memory that validating an untrusted snapshot can allocate. */
+const MAX_LIST_LENGTH = 1000;
+
 const zoneKindSchema = z.enum(Object.values(ZONE_KINDS).flat());
 export type ZoneKind = z.infer<typeof zoneKindSchema>;
 
@@ -60,13 +63,17 @@ export type LandPrice = z.infer<typeof landPriceSchema>;
 
 const valuationSchema = z.object({
   fiscalZone: z.string().optional(),
-  priceGrid: z.array(landPriceSchema),
+  priceGrid: z.array(landPriceSchema).max(MAX_LIST_LENGTH),
 });
 export type Valuation = z.infer<typeof valuationSchema>;
 
 const unavailableSchema = z.literal(UNAVAILABLE);
 /** An empty list means that every source answered and none has a zone on the parcel. */
-const zoneSectionSchema = z.array(zoneShareSchema).or(unavailableSchema).optional();
+const zoneSectionSchema = z
+  .array(zoneShareSchema)
+  .max(MAX_LIST_LENGTH)
+  .or(unavailableSchema)
+  .optional();
 
 export const landDataSchema = z.object({
   floodZones: zoneSectionSchema,
@@ -75,7 +82,7 @@ export const landDataSchema = z.object({
   terrain: terrainSchema.or(unavailableSchema),
   valuation: valuationSchema.or(unavailableSchema).optional(),
   /** Keys of `MAP_SOURCES`, for attribution. */
-  sourceIds: z.array(z.string()),
+  sourceIds: z.array(z.string()).max(MAX_LIST_LENGTH),
 });
 export type LandData = z.infer<typeof landDataSchema>;
 
