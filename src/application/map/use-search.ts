@@ -7,11 +7,11 @@ import {
   type SearchQuery,
 } from '@/domain/map/find-coordinate-matches';
 import { getParcelKey, type ParcelSummary } from '@/domain/parcel/parcel';
+import { isParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';
 import { useProjectQuery } from '../project/use-project-query';
 import { searchLocalParcels, searchRemoteSources, type RemoteResults } from './search';
-import { isParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
 
 const REMOTE_RESULTS_STALE_MS = 60_000;
 
@@ -19,8 +19,8 @@ export interface SearchResults extends RemoteResults {
   coordinates: CoordinateMatch[];
   /** These open without a request. `parcels` does not repeat them. */
   localParcels: ParcelSummary[];
-  /** Why the text is not a coordinate; null when it is one. */
-  coordinateErrorReason: InvalidCoordinate['reason'] | null;
+  /** Why `coordinates` is empty. It is `unrecognised` for text that is not meant as a coordinate. */
+  coordinateErrorReason: InvalidCoordinate['reason'];
   isLoading: boolean;
   error: Error | null;
   retrySearch(): void;
@@ -30,9 +30,9 @@ export function useSearch(query: SearchQuery): SearchResults {
   const services = useServices();
   const isOnline = useIsOnline();
   const coordinate = parseCoordinate(query.text, query.countryCode);
-  const isRemote =
-    isOnline &&
-    (coordinate.kind === 'invalid' || isParcelIdentifier(query.text, query.countryCode));
+  const isIdentifier = isParcelIdentifier(query.text, query.countryCode);
+  const isRemote = isOnline && (coordinate.kind === 'invalid' || isIdentifier);
+  const coordinateErrorReason = coordinate.kind === 'invalid' ? coordinate.reason : 'outside-grid';
 
   const local = useProjectQuery(['local-search', query], async () => ({
     coordinates: await findCoordinateMatches(query, services.readGridFile),
@@ -53,7 +53,7 @@ export function useSearch(query: SearchQuery): SearchResults {
     localParcels,
     parcels: parcels.filter((parcel) => !localKeys.has(getParcelKey(parcel))),
     localities,
-    coordinateErrorReason: coordinate.kind === 'invalid' ? coordinate.reason : null,
+    coordinateErrorReason: isIdentifier ? 'unrecognised' : coordinateErrorReason,
     isLoading: local.isPending || remote.isFetching,
     error: local.error ?? (isRemote ? remote.error : null),
     retrySearch: () => void (local.error ? local : remote).refetch(),

@@ -40,7 +40,7 @@ export function SearchResults({ query }: { query: SearchQuery }): ReactElement {
   );
 
   if (isEmpty && !isLoading && !error) {
-    const reason = results.coordinateErrorReason ?? 'outside-grid';
+    const reason = results.coordinateErrorReason;
     return (
       <EmptyState
         glyph={SearchX}

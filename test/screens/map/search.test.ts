@@ -71,6 +71,30 @@ describe('Search', () => {
     expect(pinCard).toHaveTextContent(expectedPin, { exact: false });
   });
 
+  test('replaces a searched parcel with the pin of the next search', async () => {
+    await renderApp();
+    await openParcelBySearch(field);
+    await findParcelPanel(field);
+    await closeParcelPanel();
+    await searchFor('51.507351, -0.127758');
+
+    await pressButton(/51\.507351/);
+
+    expect(await screen.findByText('Open the parcel here')).toBeOnTheScreen();
+  });
+
+  test('does not explain an unknown Croatian ID as an invalid grid pair', async () => {
+    const zagrebCamera = { center: { lat: 45.81, lon: 15.98 }, zoom: 16 };
+    const { device } = await renderApp({
+      prepare: ({ lastCamera }) => lastCamera.updateState(() => zagrebCamera),
+    });
+    device.network.setOnline(false);
+
+    await searchFor('335240 2379');
+
+    expect(await screen.findByText(/Check the spelling and the country/)).toBeOnTheScreen();
+  });
+
   test('names the cause of an invalid grid reference', async () => {
     await renderApp();
 
