@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg from 'react-native-svg';
 import type { MapViewProps } from '@/application/map/map-view';
+import { clamp } from '@/domain/clamp';
 import {
   fitBoundingBox,
   getViewportBounds,
@@ -12,23 +13,25 @@ import {
 } from '@/domain/map/viewport';
 import { SvgMarker } from './svg-marker';
 import { SvgShape } from './svg-shape';
-import { SvgTileLayer } from './svg-tile-layer';
-import { useTouchGesture } from './use-touch-gesture';
+import { MAX_LAT, MAX_LON, SvgTileLayer } from './svg-tile-layer';
+import { useDoubleTap } from './use-double-tap';
+import { NO_OFFSET, useTouchGesture, type GestureStep } from './use-touch-gesture';
+import { useWheelZoom } from './use-wheel-zoom';
 
 const MIN_ZOOM = 3;
 const MAX_ZOOM = 23;
-const WHEEL_PX_PER_ZOOM_LEVEL = 250;
-const REST_DELAY_MS = 150;
+const DOUBLE_TAP_SCALE = 2;
+const IDLE_DELAY_MS = 150;
 
-function moveViewport(viewport: Viewport, offset: ScreenPoint, scale: number): Viewport {
-  return {
-    ...viewport,
-    center: unprojectFromScreen(viewport, {
-      x: viewport.width / 2 - offset.x,
-      y: viewport.height / 2 - offset.y,
-    }),
-    zoom: Math.max(MIN_ZOOM, Math.min(MAX_ZOOM, viewport.zoom + Math.log2(scale))),
-  };
+function moveViewport(viewport: Viewport, { offset, scale, focus }: GestureStep): Viewport {
+  const zoom = clamp(viewport.zoom + Math.log2(scale), MIN_ZOOM, MAX_ZOOM);
+  const appliedScale = 2 ** (zoom - viewport.zoom);
+  const center = unprojectFromScreen(viewport, {
+    x: focus.x - offset.x + (viewport.width / 2 - focus.x) / appliedScale,
+    y: focus.y - offset.y + (viewport.height / 2 - focus.y) / appliedScale,
+  });
+  const lat = clamp(center.lat, -MAX_LAT, MAX_LAT);
+  return { ...viewport, center: { lat, lon: clamp(center.lon, -MAX_LON, MAX_LON) }, zoom };
 }
 
 function SizedMapView({
@@ -51,42 +54,49 @@ function SizedMapView({
 
   const reportBounds = useEffectEvent(() => onBoundsChange(getViewportBounds(viewport)));
   useEffect(() => {
-    const timer = setTimeout(() => reportBounds(), REST_DELAY_MS);
+    const timer = setTimeout(() => reportBounds(), IDLE_DELAY_MS);
     return () => clearTimeout(timer);
   }, [storedViewport]);
 
-  const gestureProps = useTouchGesture({
-    onTap: (location) => onPress(unprojectFromScreen(viewport, location)),
-    onMove: (offset, scale) => setViewport((current) => moveViewport(current, offset, scale)),
-    onMoveEnd: () => undefined,
-  });
-  // React Native's types omit `onWheel`, which react-native-web forwards.
-  const wheelProps = {
-    onWheel: ({ deltaY }: { deltaY: number }) =>
-      setViewport((current) =>
-        moveViewport(current, { x: 0, y: 0 }, 2 ** (-deltaY / WHEEL_PX_PER_ZOOM_LEVEL)),
-      ),
-  };
+  function moveMap(step: GestureStep): void {
+    setViewport((current) => moveViewport({ ...current, ...size }, step));
+  }
+
+  function zoomMap(focus: ScreenPoint, scale: number): void {
+    moveMap({ offset: NO_OFFSET, scale, focus });
+  }
+
+  const handleTap = useDoubleTap(
+    (location) => onPress(unprojectFromScreen(viewport, location)),
+    (location) => zoomMap(location, DOUBLE_TAP_SCALE),
+  );
+  const gestureProps = useTouchGesture({ onTap: handleTap, onMove: moveMap });
+  const wheelTargetRef = useWheelZoom(zoomMap);
   // A browser cannot load the `file://` URIs of an offline pack.
   const loadableLayers = tileLayers.filter(
     (layer) => Platform.OS !== 'web' || layer.offlineDirectoryUri === undefined,
   );
 
   return (
-    <>
-      {loadableLayers.map((layer) => (
-        <SvgTileLayer key={layer.id} layer={layer} viewport={viewport} />
+    <View ref={wheelTargetRef} style={StyleSheet.absoluteFill}>
+      {loadableLayers.map((layer, layerIndex) => (
+        <SvgTileLayer
+          key={layer.id}
+          layer={layer}
+          viewport={viewport}
+          isOpaque={layerIndex === 0}
+        />
       ))}
       <Svg {...size} style={StyleSheet.absoluteFill}>
         {shapeGroups.map((shapes) =>
           shapes.map((shape) => <SvgShape key={shape.id} shape={shape} viewport={viewport} />),
         )}
       </Svg>
-      <View testID="map-view" {...gestureProps} {...wheelProps} style={StyleSheet.absoluteFill} />
+      <View testID="map-view" {...gestureProps} style={StyleSheet.absoluteFill} />
       {markers.map((marker) => (
-        <SvgMarker key={marker.id} marker={marker} viewport={viewport} />
+        <SvgMarker key={marker.id} marker={marker} viewport={viewport} onMoveMap={moveMap} />
       ))}
-    </>
+    </View>
   );
 }
 
@@ -95,7 +105,7 @@ export function SvgMapView(props: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size | null>(null);
   return (
     <View
-      style={[StyleSheet.absoluteFill, UNSELECTABLE_STYLE]}
+      style={[StyleSheet.absoluteFill, GESTURE_STYLE]}
       onLayout={({ nativeEvent: { layout } }) => {
         if (layout.width > 0 && layout.height > 0) {
           setSize({ width: layout.width, height: layout.height });
@@ -108,4 +118,5 @@ export function SvgMapView(props: MapViewProps): ReactElement {
   );
 }
 
-const UNSELECTABLE_STYLE = { userSelect: 'none' } as ViewStyle;
+/** Stops a browser from selecting text, scrolling or zooming the page during a map gesture. */
+const GESTURE_STYLE = { userSelect: 'none', touchAction: 'none' } as ViewStyle;

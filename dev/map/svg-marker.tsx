@@ -2,25 +2,27 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { MapViewMarker } from '@/application/map/map-view';
 import { createScreenProjection, unprojectFromScreen, type Viewport } from '@/domain/map/viewport';
-import { useTouchGesture } from './use-touch-gesture';
-
-const NO_OFFSET = { x: 0, y: 0 };
+import { NO_OFFSET, useTouchGesture, type GestureStep } from './use-touch-gesture';
 
 interface SvgMarkerProps {
   marker: MapViewMarker;
   viewport: Viewport;
+  /** Receives the gestures that start on a marker that is not draggable. */
+  onMoveMap: (step: GestureStep) => void;
 }
 
-export function SvgMarker({ marker, viewport }: SvgMarkerProps): ReactElement {
+export function SvgMarker({ marker, viewport, onMoveMap }: SvgMarkerProps): ReactElement {
   const { point, width, height, content, accessibilityLabel, onPress, onDragEnd } = marker;
   const [dragOffset, setDragOffset] = useState(NO_OFFSET);
   const origin = createScreenProjection(viewport)(point);
   const center = { x: origin.x + dragOffset.x, y: origin.y + dragOffset.y };
   const gestureProps = useTouchGesture({
     onTap: () => onPress?.(),
-    onMove: ({ x, y }) => {
+    onMove: ({ offset, scale }) => {
       if (onDragEnd) {
-        setDragOffset((offset) => ({ x: offset.x + x, y: offset.y + y }));
+        setDragOffset(({ x, y }) => ({ x: x + offset.x, y: y + offset.y }));
+      } else {
+        onMoveMap({ offset, scale, focus: center });
       }
     },
     onMoveEnd: () => {
@@ -39,6 +41,7 @@ export function SvgMarker({ marker, viewport }: SvgMarkerProps): ReactElement {
         top: center.y - height / 2,
         width,
         height,
+        cursor: 'pointer',
       }}
     >
       {content}

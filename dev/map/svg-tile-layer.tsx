@@ -7,8 +7,8 @@ import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
 
 /** Hides the seams that fractional positions leave between tiles. */
 const TILE_OVERLAP_PX = 0.5;
-const MAX_LON = 179.999;
-const MAX_LAT = 85;
+export const MAX_LON = 179.999;
+export const MAX_LAT = 85;
 
 function listVisibleTiles(viewport: Viewport, z: number): Tile[] {
   const [west, south, east, north] = getViewportBounds(viewport);
@@ -32,14 +32,18 @@ function getTileUri({ urlTemplate, offlineDirectoryUri }: MapTileLayer, { x, y, 
 interface SvgTileLayerProps {
   layer: MapTileLayer;
   viewport: Viewport;
+  /** Draws the parent tiles below the layer, so that zooming shows no gaps while tiles load. */
+  isOpaque: boolean;
 }
 
-export function SvgTileLayer({ layer, viewport }: SvgTileLayerProps): ReactElement[] {
+export function SvgTileLayer({ layer, viewport, isOpaque }: SvgTileLayerProps): ReactElement[] {
   const z = Math.min(layer.maxNativeZoom, Math.round(viewport.zoom));
-  const sizePx = TILE_SIZE_PX * 2 ** (viewport.zoom - z) + TILE_OVERLAP_PX;
+  const zoomLevels = isOpaque ? [z - 1, z] : [z];
+  const tiles = zoomLevels.flatMap((zoomLevel) => listVisibleTiles(viewport, zoomLevel));
   const projectToScreen = createScreenProjection(viewport);
-  return listVisibleTiles(viewport, z).map((tile) => {
-    const [west, , , north] = tileToBBOX([tile.x, tile.y, z]);
+  return tiles.map((tile) => {
+    const sizePx = TILE_SIZE_PX * 2 ** (viewport.zoom - tile.z) + TILE_OVERLAP_PX;
+    const [west, , , north] = tileToBBOX([tile.x, tile.y, tile.z]);
     const { x: left, y: top } = projectToScreen({ lat: north, lon: west });
     const uri = getTileUri(layer, tile);
     return (

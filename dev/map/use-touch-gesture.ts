@@ -10,12 +10,21 @@ interface TouchSample extends ScreenPoint {
   spanPx: number;
 }
 
+/** A translation by `offset`, followed by scaling about `focus`. */
+export interface GestureStep {
+  offset: ScreenPoint;
+  scale: number;
+  /** Relative to the touched view. */
+  focus: ScreenPoint;
+}
+
+export const NO_OFFSET: ScreenPoint = { x: 0, y: 0 };
+
 interface TouchGestureHandlers {
   /** `location` is relative to the touched view. */
   onTap: (location: ScreenPoint) => void;
-  /** Both values are relative to the previous call. */
-  onMove: (offset: ScreenPoint, scale: number) => void;
-  onMoveEnd: () => void;
+  onMove: (step: GestureStep) => void;
+  onMoveEnd?: () => void;
 }
 
 function sampleTouches({ nativeEvent }: GestureResponderEvent): TouchSample {
@@ -32,11 +41,14 @@ function sampleTouches({ nativeEvent }: GestureResponderEvent): TouchSample {
 /** Returns the responder props of a view that can be tapped, dragged and pinched. */
 export function useTouchGesture({ onTap, onMove, onMoveEnd }: TouchGestureHandlers): ViewProps {
   const sampleRef = useRef<TouchSample>({ x: 0, y: 0, touchCount: 0, spanPx: 0 });
+  const viewOriginRef = useRef(NO_OFFSET);
   const hasMovedRef = useRef(false);
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
     onResponderGrant: (event) => {
+      const { pageX, pageY, locationX, locationY } = event.nativeEvent;
+      viewOriginRef.current = { x: pageX - locationX, y: pageY - locationY };
       sampleRef.current = sampleTouches(event);
       hasMovedRef.current = false;
     },
@@ -52,12 +64,16 @@ export function useTouchGesture({ onTap, onMove, onMoveEnd }: TouchGestureHandle
       }
       sampleRef.current = sample;
       if (sample.touchCount === previous.touchCount) {
-        onMove(offset, previous.spanPx > 0 ? sample.spanPx / previous.spanPx : 1);
+        onMove({
+          offset,
+          scale: previous.spanPx > 0 ? sample.spanPx / previous.spanPx : 1,
+          focus: { x: sample.x - viewOriginRef.current.x, y: sample.y - viewOriginRef.current.y },
+        });
       }
     },
     onResponderRelease: ({ nativeEvent }) => {
       if (hasMovedRef.current) {
-        onMoveEnd();
+        onMoveEnd?.();
       } else {
         onTap({ x: nativeEvent.locationX, y: nativeEvent.locationY });
       }
