@@ -12,6 +12,7 @@ export interface Corner extends LatLon {
   number: number;
   /** Null where no national grid covers the shape. */
   gridPoint: GridPoint | null;
+  /** A boundary has at least one major corner: corner 1, if it is a smooth curve throughout. */
   isMajor: boolean;
   /** The name of an imported point. */
   name?: string;
@@ -87,12 +88,11 @@ export function createBoundary(
     cornerCount += corners.length;
     return { isHole: path.isHole, corners, sides: createSides(path, corners, isClosed) };
   });
-  return {
-    corners: rings.flatMap((ring) => ring.corners),
-    sides: rings.flatMap((ring) => ring.sides),
-    rings,
-    epsgCode,
-  };
+  const allCorners = rings.flatMap((ring) => ring.corners);
+  if (allCorners.length > 0 && !allCorners.some((corner) => corner.isMajor)) {
+    allCorners[0].isMajor = true;
+  }
+  return { corners: allCorners, sides: rings.flatMap((ring) => ring.sides), rings, epsgCode };
 }
 
 /**

@@ -107,6 +107,14 @@ describe('major corners', () => {
     expect(listMajorNumbers(await computeParcelBoundary({ ring }))).toEqual([1, 2, 3, 7]);
   });
 
+  it('are only the first corner of a circle', async () => {
+    const ring = Array.from({ length: 128 }, (_value, index) => {
+      const angleRad = (index * Math.PI) / 64;
+      return [530_000 + 100 * Math.sin(angleRad), 180_000 + 100 * Math.cos(angleRad)];
+    });
+    expect(listMajorNumbers(await computeParcelBoundary({ ring }))).toEqual([1]);
+  });
+
   it('include all four corners of a long, narrow strip', async () => {
     const ring = createRectangle(530_000, 180_000, 1500, 3);
     expect(listMajorNumbers(await computeParcelBoundary({ ring }))).toEqual([1, 2, 3, 4]);
