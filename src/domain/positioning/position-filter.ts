@@ -35,7 +35,7 @@ export class PositionFilter {
     const { track } = this;
     this.newestAccuracyM = fix.accuracyM;
     // The fixes of different receivers are in different frames, so they are never averaged.
-    if (track?.lastFix.receiver !== fix.receiver) {
+    if (track?.lastFix.receiver !== fix.receiver || track.hasOnlyCachedFix(fix.timestampMs)) {
       this.startTrack(fix);
       return;
     }

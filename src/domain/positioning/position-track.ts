@@ -36,15 +36,15 @@ export class PositionTrack {
   lastFix: Fix;
   private readonly plane: LocalPlane;
   private readonly window = new FixWindow();
-  private readonly warmUpEndMs: number;
+  private readonly firstFix: Fix;
   private position: Offset = { eastM: 0, northM: 0 };
   private predictedUntilMs = -Infinity;
   private averageWeight = 0;
 
   constructor(firstFix: Fix) {
+    this.firstFix = firstFix;
     this.lastFix = firstFix;
     this.plane = createLocalPlane(firstFix);
-    this.warmUpEndMs = firstFix.timestampMs + WARM_UP_MS;
     this.window.addFix(firstFix.timestampMs, this.position);
   }
 
@@ -63,6 +63,11 @@ export class PositionTrack {
     }
   }
 
+  /** True when the only fix so far was a cached one, from before the receiver started. */
+  hasOnlyCachedFix(timestampMs: number): boolean {
+    return this.lastFix === this.firstFix && !this.isWarmingUp(timestampMs);
+  }
+
   /** True when neither drift nor travel since the last fix explains `fix`. */
   isOutlier(fix: Fix): boolean {
     const driftM = MAX_DRIFT_RADII * this.lastFix.accuracyM;
@@ -76,7 +81,7 @@ export class PositionTrack {
     const residual = this.computeResidual(fix);
     const trend = this.window.addFix(fix.timestampMs, this.plane.projectPoint(fix));
     const shouldFollow =
-      fix.timestampMs < this.warmUpEndMs ||
+      this.isWarmingUp(fix.timestampMs) ||
       measureOffsetM(residual) > MAX_DRIFT_RADII * fix.accuracyM ||
       hasWalkingVelocity(fix, activity.motion) ||
       isUserMoving(trend, residual, activity);
@@ -92,6 +97,10 @@ export class PositionTrack {
 
   getPoint(): LatLon {
     return this.plane.unprojectOffset(this.position);
+  }
+
+  private isWarmingUp(timestampMs: number): boolean {
+    return timestampMs < this.firstFix.timestampMs + WARM_UP_MS;
   }
 
   private followFix(fix: Fix): void {

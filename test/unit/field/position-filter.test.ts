@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { measureOffsetM, subtractOffsets } from '@/domain/positioning/local-plane';
+import { computeOffset, measureOffsetM, subtractOffsets } from '@/domain/positioning/local-plane';
 import { PositionFilter } from '@/domain/positioning/position-filter';
-import { createTestFix, startSyntheticWalk } from '../../support/field/synthetic-walk';
+import { createTestFix, ORIGIN, startSyntheticWalk } from '../../support/field/synthetic-walk';
 
 /** Deterministic scatter of up to `amplitudeM` on each axis. */
 const scatterFixes =
@@ -27,6 +27,20 @@ function startStanding() {
 
 test('has no estimate before the first fix', () => {
   expect(new PositionFilter().estimatePosition(0)).toBeNull();
+});
+
+test('keeps the first live fix out of the average when a cached fix precedes it', () => {
+  const filter = new PositionFilter();
+  filter.addFix(createTestFix({ timestampMs: -600_000, eastM: 20 }));
+  filter.addFix(createTestFix({ eastM: 6 }));
+
+  for (let timestampMs = 1000; timestampMs <= 8000; timestampMs += 1000) {
+    filter.addAcceleration({ timestampMs, magnitudeG: 1 });
+    filter.addHeading({ timestampMs, headingDeg: 0 });
+    filter.addFix(createTestFix({ timestampMs }));
+  }
+
+  expect(measureOffsetM(computeOffset(ORIGIN, filter.estimatePosition(8000)))).toBeLessThan(0.1);
 });
 
 describe('standing still (synthetic)', () => {
