@@ -128,7 +128,9 @@ function DownloadForm({ request }: { request: PackRequest }): ReactElement {
         <SizeEstimate plan={plan} storedBytes={pack?.bytes ?? 0} />
       )}
       {status === 'downloading' && <Notice message={t('offline.keepOpen')} />}
-      {!isOnline && status !== 'ready' && <Notice message={t('offline.startsWhenOnline')} />}
+      {!isOnline && status !== 'ready' && status !== 'paused' && (
+        <Notice message={t('offline.startsWhenOnline')} />
+      )}
       <PackAreaMap regions={plan.regions} />
       <Text color="textSecondary">{t('offline.downloadDescription')}</Text>
     </Screen>

@@ -6,6 +6,7 @@ import { useIsOnline } from '@/application/core/use-is-online';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useAvailableBytes } from '@/application/offline/use-available-bytes';
 import { useOfflinePacks } from '@/application/offline/use-offline-packs';
+import { estimateStoredBytes } from '@/domain/offline/pack-tiles';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
@@ -36,7 +37,7 @@ export function OfflineScreen(): ReactElement {
         <Row canWrap>
           <Readout
             label={t('offline.storageUsed')}
-            value={formatFileSize(packs.reduce((sum, { bytes }) => sum + bytes, 0))}
+            value={formatFileSize(estimateStoredBytes(packs))}
           />
           <Readout label={t('offline.storageFree')} value={formatFileSize(availableBytes)} />
         </Row>

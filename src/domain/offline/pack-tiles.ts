@@ -1,5 +1,6 @@
 import type { BoundingBox } from '../geometry/geometry-types';
 import { MIN_TILE_ZOOMS, PACK_LAYERS, type PackLayer, type Tile } from '../tiles/tile-layers';
+import type { OfflinePack } from './offline-pack';
 import { countTiles, PACK_ZOOMS } from './plan-offline-pack';
 import { listTileRanges } from './tile-ranges';
 
@@ -50,4 +51,14 @@ export function estimatePackSize(regions: readonly BoundingBox[]): {
     sizeBytes += layerTileCount * ESTIMATED_TILE_BYTES[layer];
   }
   return { tileCount, sizeBytes };
+}
+
+/** The size of all `packs` on disk. A tile of several packs counts once, at the mean tile size. */
+export function estimateStoredBytes(packs: readonly OfflinePack[]): number {
+  const totalBytes = packs.reduce((sum, pack) => sum + pack.bytes, 0);
+  const storedTileCount = packs.reduce((sum, pack) => sum + pack.storedTileCount, 0);
+  const { tileCount: distinctTileCount } = estimatePackSize(packs.flatMap((pack) => pack.regions));
+  return storedTileCount > distinctTileCount
+    ? (totalBytes * distinctTileCount) / storedTileCount
+    : totalBytes;
 }

@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { keepAwakeWhileDownloading } from '@/application/offline/keep-awake-while-downloading';
 import { AppError } from '@/domain/errors/app-error';
 import { computeGeometryBoundingBox, getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
 import { PACK_VERSION } from '@/domain/offline/offline-pack';
 import { getPackStatus } from '@/domain/offline/pack-status';
+import { estimateStoredBytes } from '@/domain/offline/pack-tiles';
+import { createTestFieldAdapters } from '../../support/adapters/field-adapters';
 import { createPackDevice, TILE_BYTES, waitForPackStates } from '../../support/offline-packs';
 import { createTestParcel } from '../../support/test-parcels';
 
@@ -85,6 +88,29 @@ describe('downloading', () => {
 
     await waitForPackStates(offlinePacks, ['ready', 'ready']);
     expect(new Set(device.requestedPaths).size).toBe(device.requestedPaths.length);
+  });
+
+  test('counts a tile of two packs once in the total size', async () => {
+    await downloadProject();
+
+    await queueProject([ADJACENT_BOX]);
+
+    const packs = await waitForPackStates(offlinePacks, ['ready', 'ready']);
+    expect(estimateStoredBytes(packs)).toBe(device.listTilePaths().length * TILE_BYTES.length);
+  });
+
+  test('keeps the display on only while it downloads', async () => {
+    const { keepAwake } = createTestFieldAdapters(device);
+    keepAwakeWhileDownloading(offlinePacks, keepAwake);
+    const lockCounts = new Set();
+    device.respond = async () => {
+      lockCounts.add(keepAwake.lockCount);
+      return TILE_BYTES;
+    };
+
+    await downloadProject();
+
+    expect([...lockCounts, keepAwake.lockCount]).toEqual([1, 0]);
   });
 
   test('starts a pack that was queued offline on reconnection', async () => {
