@@ -7,7 +7,7 @@ import { createSimulatedSensors, type Sensors } from './simulated-sensors';
 import { DEFAULT_SIMULATION, simulationStore } from './simulation';
 
 /** A browser refuses sound, vibration and wake locks that no gesture started. */
-const BROWSER_OUTPUTS: Omit<FieldAdapters, keyof Sensors> = {
+const BROWSER_OUTPUTS: Pick<FieldAdapters, 'beeper' | 'vibration' | 'keepAwake'> = {
   beeper: { createPlayer: () => ({ playBeep: () => undefined, release: () => undefined }) },
   vibration: { playPulse: () => undefined },
   keepAwake: { acquireLock: () => () => undefined },

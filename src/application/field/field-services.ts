@@ -13,6 +13,8 @@ import type { GuidanceSettings } from './guidance-settings';
 
 export interface FieldAdapters {
   location: LocationSource;
+  /** Opens the system location page. iOS has no link to it, so there it opens the app's page. */
+  openLocationSettings(): Promise<void>;
   compass: Compass;
   accelerometer: Accelerometer;
   beeper: Beeper;

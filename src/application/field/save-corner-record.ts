@@ -19,27 +19,37 @@ export interface CornerVisit extends Pick<CornerRecord, 'measurement'> {
   corner: Corner;
 }
 
-/** Stores the photo first, so that a stored record never lacks its photo. */
-export async function saveCornerRecord(
+/**
+ * Returns the function that saves a finding of `visit`. It stores the photo first, so that a record
+ * never lacks its photo, and reuses that photo when it is called again after a failure.
+ */
+export function createCornerRecordSaver(
   { attachments, cornerRecords, clock }: Pick<Services, 'attachments' | 'cornerRecords' | 'clock'>,
   { item, corner, measurement }: CornerVisit,
-  { photoUri, ...finding }: CornerFinding,
-): Promise<CornerRecord> {
-  const photo = photoUri
-    ? await attachments.addAttachment(item.projectId, {
+): (finding: CornerFinding) => Promise<CornerRecord> {
+  let storedPhoto: { uri: string; id: string } | null = null;
+
+  async function storePhoto(uri: string): Promise<string> {
+    if (storedPhoto?.uri !== uri) {
+      const { id } = await attachments.addAttachment(item.projectId, {
         type: 'photo',
         fileName: `corner-${corner.number}.jpg`,
         mime: 'image/jpeg',
-        uri: photoUri,
-      })
-    : null;
-  return cornerRecords.addCornerRecord(item.projectId, {
-    ...finding,
-    itemId: item.id,
-    cornerNumber: corner.number,
-    cornerPosition: { lat: corner.lat, lon: corner.lon },
-    photoId: photo?.id ?? null,
-    recordedAt: clock.now(),
-    measurement,
-  });
+        uri,
+      });
+      storedPhoto = { uri, id };
+    }
+    return storedPhoto.id;
+  }
+
+  return async ({ photoUri, ...finding }) =>
+    cornerRecords.addCornerRecord(item.projectId, {
+      ...finding,
+      itemId: item.id,
+      cornerNumber: corner.number,
+      cornerPosition: { lat: corner.lat, lon: corner.lon },
+      photoId: photoUri === null ? null : await storePhoto(photoUri),
+      recordedAt: clock.now(),
+      measurement,
+    });
 }

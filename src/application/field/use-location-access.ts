@@ -33,3 +33,11 @@ export function useRequestLocationAccess(): () => void {
   const services = useServices();
   return useMutation({ mutationFn: () => requestLocationAccess(services) }).mutate;
 }
+
+/** Returns a function that opens the Settings page on which the user can change `access`. */
+export function useOpenLocationSettings(access: LocationAccess): () => void {
+  const { linking, openLocationSettings } = useServices();
+  return useMutation({
+    mutationFn: () => (access === 'disabled' ? openLocationSettings() : linking.openSettings()),
+  }).mutate;
+}

@@ -15,9 +15,9 @@ export function useUpdateWalk(): (computeNextWalk: (walk: Walk) => Walk) => void
   return useMutation({ mutationFn: walk.updateState }).mutate;
 }
 
-export function useDiscardWalk(): (walk: Walk) => void {
+export function useDiscardWalk(): UseMutationResult<void, Error, Walk> {
   const { walk } = useServices();
-  return useMutation({ mutationFn: walk.removeDraft }).mutate;
+  return useMutation({ mutationFn: (discardedWalk: Walk) => walk.removeDraft(discardedWalk) });
 }
 
 /**

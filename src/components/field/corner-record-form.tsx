@@ -1,14 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Milestone from 'lucide-react-native/icons/milestone';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import {
   cornerFindingSchema,
-  saveCornerRecord,
+  createCornerRecordSaver,
   type CornerFinding,
   type CornerVisit,
 } from '@/application/field/save-corner-record';
@@ -93,8 +93,9 @@ export function CornerRecordForm({ shape, visit }: CornerRecordFormProps): React
   });
   const { field: status } = useController({ control, name: 'status' });
   const { field: markerType } = useController({ control, name: 'markerType' });
+  const [saveRecord] = useState(() => createCornerRecordSaver(services, visit));
   const { mutate, isPending, isSuccess } = useMutation({
-    mutationFn: (finding: CornerFinding) => saveCornerRecord(services, visit, finding),
+    mutationFn: saveRecord,
     onSuccess: () => showToast('success', t('cornerRecord.saved', { number })),
   });
 

@@ -29,7 +29,7 @@ export function describeDirection(
   headingDeg: number | null,
 ): string {
   if (headingDeg === null) {
-    return t('guidance.bearing', { angle: Math.round(bearingDeg) });
+    return t('guidance.bearing', { angle: Math.round(bearingDeg) % 360 });
   }
   const turnDeg = computeTurnDeg(headingDeg, bearingDeg);
   const angle = Math.round(Math.abs(turnDeg));

@@ -1,6 +1,6 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import { formatDistanceParts } from '@/domain/navigation/format-distance';
 import { formatAccuracy } from '@/domain/positioning/format-uncertainty';
@@ -64,10 +64,18 @@ export function SignalStatus({
   const { t } = useTranslation();
   const formatters = useFormatters();
   const signal = position?.signal ?? 'waiting';
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (successLabel !== undefined) {
+      AccessibilityInfo.announceForAccessibility(successLabel);
+    }
+  }, [successLabel]);
+
   return (
     <Row canWrap style={styles.status}>
       {successLabel !== undefined && (
-        <Text role="alert" aria-live="assertive" variant="readout" color="success">
+        <Text variant="readout" color="success">
           {successLabel}
         </Text>
       )}

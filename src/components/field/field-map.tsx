@@ -49,6 +49,11 @@ export function FieldMap({
   );
   const frame = positionFrame ?? overview ?? subject;
 
+  // The next map is a new native view, which may never become ready.
+  if (isMapReady && !mapSetting.isEnabled) {
+    setIsMapReady(false);
+  }
+
   return (
     <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
       {mapSetting.isEnabled && (

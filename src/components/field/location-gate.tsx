@@ -1,10 +1,10 @@
 import LocateOff from 'lucide-react-native/icons/locate-off';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '@/application/core/use-services';
 import type { LocationAccess } from '@/application/field/field-ports';
 import {
   useLocationAccess,
+  useOpenLocationSettings,
   useRequestLocationAccess,
 } from '@/application/field/use-location-access';
 import { Button } from '@/ui/button';
@@ -19,7 +19,7 @@ function AccessExplanation({
   access: Exclude<LocationAccess, 'granted'>;
 }): ReactElement {
   const { t } = useTranslation();
-  const { linking } = useServices();
+  const openSettings = useOpenLocationSettings(access);
   const requestAccess = useRequestLocationAccess();
   const canPrompt = access === 'undetermined';
   const reason = canPrompt ? 'denied' : access;
@@ -35,7 +35,7 @@ function AccessExplanation({
         isLarge={!canPrompt}
         variant={canPrompt ? 'secondary' : 'primary'}
         label={t('common.openSettings')}
-        onPress={() => linking.openSettings()}
+        onPress={openSettings}
       />
     </EmptyState>
   );

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -9,7 +10,7 @@ import { useDrawingMeasurement } from '@/application/map/use-drawing-measurement
 import { MIN_CLOSED_POINT_COUNT } from '@/domain/drawing/measure-drawing';
 import { LIMITS } from '@/domain/limits';
 import type { Walk } from '@/domain/navigation/walk';
-import { drawingSchema, type Drawing } from '@/domain/project/entities';
+import { drawingSchema } from '@/domain/project/entities';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { FormTextField } from '@/ui/form-text-field';
@@ -34,8 +35,8 @@ interface WalkReviewProps {
 export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): ReactElement {
   const { t } = useTranslation();
   const updateWalk = useUpdateWalk();
-  const discardWalk = useDiscardWalk();
-  const { mutate: saveWalk, isPending } = useSaveWalk(projectId);
+  const { mutate: discardWalk, isSuccess: isDiscarded } = useDiscardWalk();
+  const { mutate: saveWalk, data: drawing, isPending } = useSaveWalk(projectId);
   const discardSheet = useSheet();
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(detailsSchema),
@@ -55,12 +56,17 @@ export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): Reac
     [subscribe, updateWalk],
   );
 
-  function openDrawing(drawing: Drawing | null): void {
+  // The back button and gesture return to the walk, as the header's button does.
+  usePreventRemove(!drawing && !isDiscarded, onResume);
+
+  useEffect(() => {
     if (drawing) {
       showToast('success', t('walk.saved'));
       router.replace({ pathname: '/drawing', params: { itemId: drawing.id } });
+    } else if (isDiscarded) {
+      closeScreen();
     }
-  }
+  }, [drawing, isDiscarded, t]);
 
   return (
     <Screen
@@ -71,9 +77,7 @@ export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): Reac
           isLarge
           label={t('walk.save')}
           isBusy={isPending}
-          onPress={handleSubmit((details) =>
-            saveWalk({ ...details, points }, { onSuccess: openDrawing }),
-          )}
+          onPress={handleSubmit((details) => saveWalk({ ...details, points }))}
         />
       }
     >
@@ -110,10 +114,7 @@ export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): Reac
         message={t('walk.discardMessage')}
         confirmLabel={t('common.discard')}
         isDestructive
-        onConfirm={() => {
-          discardWalk(walk);
-          closeScreen();
-        }}
+        onConfirm={() => discardWalk(walk)}
       />
     </Screen>
   );

@@ -32,19 +32,23 @@ export function removeLastCorner(walk: Walk): Walk {
 }
 
 /**
- * The accuracy-weighted mean of the `fixes` measured since `startedAtMs` by the newest receiver.
+ * The accuracy-weighted mean of the `fixes` that the newest receiver measured in the 5 s from
+ * `startedAtMs`. A later fix is from elsewhere, if the app was suspended during the mark.
  * Its accuracy is their mean accuracy: their errors are correlated, so averaging does not reduce it.
  * Throws `no-recent-fix` when there is no such fix.
  */
 export function averageFixes(fixes: readonly Fix[], startedAtMs: number): DrawingPoint {
   const receiver = fixes.at(-1)?.receiver;
   const usableFixes = fixes.filter(
-    (fix) => fix.timestampMs >= startedAtMs && fix.receiver === receiver,
+    (fix) =>
+      fix.timestampMs >= startedAtMs &&
+      fix.timestampMs <= startedAtMs + MARK_DURATION_MS &&
+      fix.receiver === receiver,
   );
   if (usableFixes.length === 0) {
     throw new AppError(
       'no-recent-fix',
-      `none of fixCount=${fixes.length} fixes was measured after startedAtMs=${startedAtMs}`,
+      `none of fixCount=${fixes.length} fixes was measured in the mark at startedAtMs=${startedAtMs}`,
     );
   }
 

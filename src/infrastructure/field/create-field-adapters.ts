@@ -1,5 +1,7 @@
 import { impactAsync, ImpactFeedbackStyle } from 'expo-haptics';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { openSettings, sendIntent } from 'expo-linking';
+import { Platform } from 'react-native';
 import type { CoreAdapters } from '@/application/core/core-services';
 import type { FieldAdapters } from '@/application/field/field-services';
 import { createExpoBeeper } from './expo-beeper';
@@ -14,6 +16,10 @@ export function createFieldAdapters({
   const reportError = (error: unknown): void => crashReporter.reportError(error);
   return {
     location: createExpoLocationSource(clock),
+    openLocationSettings: () =>
+      Platform.OS === 'android'
+        ? sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
+        : openSettings(),
     compass: createExpoCompass(clock),
     accelerometer: createExpoAccelerometer(clock),
     beeper: createExpoBeeper(reportError),

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { advanceTime, openSquareOffline } from '../../support/field/field-screens';
 import { findReadyMap, getMapContent } from '../../support/screens/map-actions';
 import { pressButton, pressControl } from '../../support/screens/user-actions';
@@ -167,6 +167,14 @@ describe('location access', () => {
     act(() => device.appState.setState({ isForeground: true }));
 
     expect(await screen.findByText('Waiting for GPS')).toBeOnTheScreen();
+  });
+
+  test('opens the system location page when location is turned off', async () => {
+    const { device } = await openSquareOffline('/navigator', { access: 'disabled' });
+
+    await pressButton('Open Settings');
+
+    await waitFor(() => expect(device.location.openSettingsCount).toBe(1));
   });
 
   test('prompts only after explaining the need', async () => {

@@ -1,6 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { computeBoundary } from '@/domain/geometry/boundary';
-import { MARK_DURATION_MS } from '@/domain/navigation/walk';
+import { EMPTY_WALK, MARK_DURATION_MS } from '@/domain/navigation/walk';
 import { movePoint } from '@/domain/positioning/local-plane';
 import { tapMarker } from '../../support/screens/map-actions';
 import { renderApp } from '../../support/screens/render-app';
@@ -52,6 +53,21 @@ describe('Walk Measure', () => {
     return app;
   }
 
+  /** A free user who has a project finishes a stored walk. */
+  async function reviewWalk() {
+    const points = await convertGridPositions(SQUARE_S);
+    const app = await renderApp({
+      url: '/walk',
+      async prepare(services) {
+        await signInTestUser(services);
+        await createTestProject(services);
+        await services.walk.updateState(() => ({ ...EMPTY_WALK, points, name: 'Top field' }));
+      },
+    });
+    await pressButton('Finish');
+    return app;
+  }
+
   test('acceptance 10: explains denied location access and offers Settings', async () => {
     const device = createTestDevice();
     device.location.access = 'denied';
@@ -61,7 +77,7 @@ describe('Walk Measure', () => {
     await screen.findByText('Location access is needed');
     await pressButton('Open Settings');
 
-    expect(device.linking.openSettingsCount).toBe(1);
+    await waitFor(() => expect(device.linking.openSettingsCount).toBe(1));
   });
 
   test("saves a guest's walk as a drawing, through a cancelled and a completed sign-in", async () => {
@@ -86,6 +102,44 @@ describe('Walk Measure', () => {
     expect((await loadOnlyProject(services)).drawings).toMatchObject([
       { kind: 'walk', name: 'Top field', areaM2: expect.closeTo(10_000, 0) },
     ]);
+    expect(services.walk.getState().points).toEqual([]);
+  });
+
+  test('saves a walk to a second project, through a closed and a completed Paywall', async () => {
+    const { services } = await reviewWalk();
+
+    await pressButton('Save to project');
+    await pressButton('New project');
+    await screen.findByRole('button', { name: 'Subscribe' });
+    await pressButton('Close');
+    await pressButton('New project');
+    await pressButton('Subscribe');
+    await enterText('Project name', 'Farm South');
+    await pressButton('Create project');
+    await screen.findByText('Measured by walking');
+
+    const projects = await services.projects.listProjects();
+    const { id } = projects.find(({ name }) => name === 'Farm South');
+    const { drawings } = await services.projects.loadProjectContent(id);
+    expect(drawings).toMatchObject([{ name: 'Top field', areaM2: expect.closeTo(10_000, 0) }]);
+  });
+
+  test('returns from the review to the walk on the system back action', async () => {
+    await reviewWalk();
+    await screen.findByRole('button', { name: 'Save to project' });
+
+    act(() => router.back());
+
+    expect(await screen.findByRole('button', { name: 'Mark corner' })).toBeOnTheScreen();
+  });
+
+  test('discards a walk after a confirmation', async () => {
+    const { services } = await reviewWalk();
+
+    await pressButton('Discard walk');
+    await pressButton('Discard');
+
+    await screen.findByRole('tab', { name: 'Map' });
     expect(services.walk.getState().points).toEqual([]);
   });
 

@@ -29,6 +29,7 @@ function createFakeLocation(clock) {
     /** What the user answers when `access` is `undetermined` and the app prompts. */
     promptAnswer: 'granted',
     promptCount: 0,
+    openSettingsCount: 0,
     subscribers: new Set(),
     /** Reports `{lat, lon, accuracyM?}` continuously from now on. Null stops the fixes. */
     setPosition(fields) {
@@ -61,6 +62,7 @@ function createFakeLocation(clock) {
 
 /** Fakes of the field ports. No sensor reports anything until a test tells it to. */
 export function createTestFieldAdapters({ clock }) {
+  const location = createFakeLocation(clock);
   const headings = createEmitter();
   const accelerations = createEmitter();
   const beeper = {
@@ -83,7 +85,8 @@ export function createTestFieldAdapters({ clock }) {
     },
   };
   return {
-    location: createFakeLocation(clock),
+    location,
+    openLocationSettings: async () => (location.openSettingsCount += 1),
     compass: {
       subscribers: headings.listeners,
       watchHeading: headings.subscribe,

@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { saveDraft } from '@/application/drawing/save-draft';
-import { saveCornerRecord } from '@/application/field/save-corner-record';
+import { createCornerRecordSaver } from '@/application/field/save-corner-record';
 import { createFieldServices } from '@/composition/create-field-services';
 import { computeBoundary } from '@/domain/geometry/boundary';
 import { EMPTY_WALK } from '@/domain/navigation/walk';
@@ -56,23 +56,44 @@ test.each(WRITE_COUNTS)(
   },
 );
 
+async function interruptRecordSave(writeCount) {
+  const { device, projectId } = await startDevice();
+  const item = await device.savedParcels.addParcel(projectId, await createTestParcel());
+  const visit = { item, corner: computeBoundary(item.snapshot).corners[0], measurement: null };
+  const photoUri = createPickedPhoto(device.cacheFiles);
+  const saveFinding = createCornerRecordSaver(device, visit);
+  const saveRecord = () => saveFinding({ status: 'found', markerType: null, note: '', photoUri });
+
+  device.disk.failAfterWrites(writeCount);
+  const [{ status }] = await Promise.allSettled([saveRecord()]);
+  return { device, item, saveRecord, isSaved: status === 'fulfilled' };
+}
+
 test.each(WRITE_COUNTS)(
   'a corner record exists, with its photo, only if a save of at most %i writes confirmed it',
   async (writeCount) => {
-    const { device, projectId } = await startDevice();
-    const item = await device.savedParcels.addParcel(projectId, await createTestParcel());
-    const visit = { item, corner: computeBoundary(item.snapshot).corners[0], measurement: null };
-    const photoUri = createPickedPhoto(device.cacheFiles);
-    const finding = { status: 'found', markerType: null, note: '', photoUri };
-
-    device.disk.failAfterWrites(writeCount);
-    const [{ status }] = await Promise.allSettled([saveCornerRecord(device, visit, finding)]);
+    const { device, item, isSaved } = await interruptRecordSave(writeCount);
     await device.restart();
 
     const records = await device.cornerRecords.listCornerRecords(item.id);
     const photoPaths = await Promise.all(
       records.map(({ photoId }) => device.attachments.getLocalPath(photoId)),
     );
-    expect(photoPaths).toEqual(status === 'fulfilled' ? [expect.any(String)] : []);
+    expect(photoPaths).toEqual(isSaved ? [expect.any(String)] : []);
+  },
+);
+
+test.each(WRITE_COUNTS)(
+  'retrying a corner record that failed after %i writes stores its photo once',
+  async (writeCount) => {
+    const { device, item, saveRecord, isSaved } = await interruptRecordSave(writeCount);
+    device.disk.clearFault();
+
+    if (!isSaved) {
+      await saveRecord();
+    }
+
+    const { attachments } = await device.projects.loadProjectContent(item.projectId);
+    expect(attachments).toHaveLength(1);
   },
 );

@@ -28,6 +28,12 @@ describe('averageFixes', () => {
     });
   });
 
+  test('ignores a fix that arrives after the app was suspended during the mark', () => {
+    const fixes = [createTestFix(), createTestFix({ northM: 80, timestampMs: 60_000 })];
+
+    expect(computeOffset(ORIGIN, averageFixes(fixes, 0)).northM).toBeCloseTo(0, 3);
+  });
+
   test('refuses a cached fix that is 120 s old', () => {
     expect(() => averageFixes([createTestFix()], 120_000)).toThrow(
       expect.objectContaining({ code: 'no-recent-fix' }),
