@@ -3,12 +3,14 @@ import type { CountryCode } from '@/domain/country/country-code';
 import { selectGrid, type Grid } from '@/domain/geodesy/grids';
 import { computePointsBoundingBox, expandBoundingBox } from '@/domain/geometry/bounding-box';
 import { createImportDrafts, findShapeGrid } from '@/domain/import/create-import-drafts';
+import { findPositionWarning, type PositionWarning } from '@/domain/import/find-position-warning';
 import type { ImportedShape } from '@/domain/import/imported-shape';
 import { readImportFile, type FileReading } from '@/domain/import/read-import-file';
 import { LIMITS } from '@/domain/limits';
 import type { Parcel } from '@/domain/parcel/parcel';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
 import { useServices } from '../core/use-services';
+import { yieldToEventLoop } from '../core/yield-to-event-loop';
 import { useMapOrigin } from '../map/use-map-origin';
 import type { ImportFile } from './pick-import-file';
 
@@ -30,6 +32,7 @@ export interface ImportPreview {
   drafts: ItemDraft<Drawing>[];
   /** Saved parcels around the drafts, which show the user whether the position is right. */
   nearbyParcels: Parcel[];
+  positionWarning: PositionWarning | null;
 }
 
 const NEARBY_DISTANCE_M = 50;
@@ -38,12 +41,19 @@ export function createDefaultChoices(countryCode: CountryCode): ImportChoices {
   return { countryCode, grid: null, readingIndex: null, pointListType: 'points' };
 }
 
+/** Null while an ambiguous file has no answer. */
+export function selectReadingIndex(readings: FileReading[], choices: ImportChoices): number | null {
+  const hasDefault = readings.length === 1 || readings[0].isDefault;
+  return choices.readingIndex ?? (hasDefault ? 0 : null);
+}
+
 /** The drawings that `file` would become. The previous preview stays while a new one is computed. */
 export function useImportPreview(
+  projectId: string,
   { id, fileName, bytes }: ImportFile,
   choices: ImportChoices,
 ): UseQueryResult<ImportPreview> {
-  const { readGridFile, savedParcels } = useServices();
+  const { projects, readGridFile, savedParcels } = useServices();
   const { center } = useMapOrigin();
 
   async function listNearbyParcels(drafts: ItemDraft<Drawing>[]): Promise<Parcel[]> {
@@ -56,17 +66,33 @@ export function useImportPreview(
 
   async function createPreview(): Promise<ImportPreview> {
     const { countryCode, pointListType } = choices;
+    // Reading blocks the JavaScript thread, so the busy state must be on screen before it starts.
+    await yieldToEventLoop();
     const readings = readImportFile(bytes, countryCode);
-    const readingIndex = readings.length === 1 ? 0 : choices.readingIndex;
+    const readingIndex = selectReadingIndex(readings, choices);
     const preferredGrid = choices.grid ?? selectGrid(countryCode, center);
     const grid = findShapeGrid(readings[readingIndex ?? 0].shapes[0], preferredGrid) ?? null;
     if (readingIndex === null) {
-      return { readings, reading: null, grid, drafts: [], nearbyParcels: [] };
+      return {
+        readings,
+        reading: null,
+        grid,
+        drafts: [],
+        nearbyParcels: [],
+        positionWarning: null,
+      };
     }
     const reading = readings[readingIndex];
     const options = { defaultName: fileName.replace(/\.\w+$/, ''), preferredGrid, pointListType };
     const drafts = await createImportDrafts(reading.shapes, options, readGridFile);
-    return { readings, reading, grid, drafts, nearbyParcels: await listNearbyParcels(drafts) };
+    return {
+      readings,
+      reading,
+      grid,
+      drafts,
+      nearbyParcels: await listNearbyParcels(drafts),
+      positionWarning: findPositionWarning(drafts, await projects.listItemBoundingBoxes(projectId)),
+    };
   }
 
   return useQuery({

@@ -3,7 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
 import type { ImportFile } from '@/application/import/pick-import-file';
-import { createDefaultChoices, useImportPreview } from '@/application/import/use-import-preview';
+import {
+  createDefaultChoices,
+  selectReadingIndex,
+  useImportPreview,
+} from '@/application/import/use-import-preview';
 import { useMapOrigin } from '@/application/map/use-map-origin';
 import type { Project } from '@/domain/project/entities';
 import { translateError } from '@/i18n/translate-error';
@@ -29,7 +33,12 @@ export function ImportReview({ project, file, onPickFile }: ImportReviewProps): 
   const { t } = useTranslation();
   const { drawings } = useServices();
   const [choices, setChoices] = useState(createDefaultChoices(useMapOrigin().countryCode));
-  const { data: preview, error, isPending, isPlaceholderData } = useImportPreview(file, choices);
+  const {
+    data: preview,
+    error,
+    isPending,
+    isPlaceholderData,
+  } = useImportPreview(project.id, file, choices);
   const drafts = preview?.drafts ?? [];
   const saving = useMutation({
     mutationFn: () => drawings.addDrawings(project.id, drafts),
@@ -61,9 +70,12 @@ export function ImportReview({ project, file, onPickFile }: ImportReviewProps): 
       {preview && preview.readings.length > 1 && (
         <ReadingQuestion
           readings={preview.readings}
-          selectedIndex={choices.readingIndex}
+          selectedIndex={selectReadingIndex(preview.readings, choices)}
           onSelect={(readingIndex) => setChoices({ ...choices, readingIndex })}
         />
+      )}
+      {preview?.positionWarning && (
+        <Notice tone="warning" message={t(`import.positionWarnings.${preview.positionWarning}`)} />
       )}
       {drafts.length > 0 && (
         <PlanView

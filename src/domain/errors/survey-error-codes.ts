@@ -8,6 +8,8 @@ export const SURVEY_ERROR_STATUSES = {
   'import-too-many-points': 400,
   'import-too-many-shapes': 400,
   'import-empty': 400,
+  'import-format-unsupported': 400,
+  'import-encoding-unsupported': 400,
   'import-zones-mixed': 400,
   'import-unit-unsupported': 400,
   'import-row-invalid': 400,

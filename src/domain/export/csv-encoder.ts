@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import { formatDecimal } from '../geodesy/format-coordinate';
-import type { Corner } from '../geometry/boundary';
+import type { BoundaryRing, Corner } from '../geometry/boundary';
 import type { Shape } from '../map/shape';
+import { isRingClosed } from '../plan/plan-shape';
 import type { CoordinateSystem } from '../preferences';
 import {
   DEGREE_DECIMAL_COUNT,
@@ -24,6 +25,13 @@ const LINE_BREAK = '\r\n';
 /** A cell that a spreadsheet would evaluate. A negative decimal number is not one. */
 const FORMULA_PATTERN = /^(?!-\d+[.,]\d+$)(?:[\t\r]|\s*[=+\-@])/;
 const COORDINATE_COLUMNS = { wgs84: ['latitude', 'longitude'], national: ['easting', 'northing'] };
+
+function getRingType(ring: BoundaryRing): 'exterior' | 'hole' | 'line' | 'points' {
+  if (isRingClosed(ring)) {
+    return ring.isHole ? 'hole' : 'exterior';
+  }
+  return ring.sides.length > 0 ? 'line' : 'points';
+}
 
 /** One row for each corner. `ring` counts the exterior rings and holes of a shape from 1. */
 export function createCsvEncoder({ coordinateSystem, hasDecimalComma }: CsvOptions): FileEncoder {
@@ -57,6 +65,7 @@ export function createCsvEncoder({ coordinateSystem, hasDecimalComma }: CsvOptio
     'ring',
     'drawing',
     'point_name',
+    'ring_type',
   ];
   return {
     header: BYTE_ORDER_MARK + encodeRows([columns]),
@@ -73,6 +82,7 @@ export function createCsvEncoder({ coordinateSystem, hasDecimalComma }: CsvOptio
               ringIndex + 1,
               drawing && title,
               corner.name,
+              getRingType(ring),
             ]),
           );
         }

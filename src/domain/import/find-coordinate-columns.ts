@@ -1,7 +1,7 @@
 import { getCartesianCoordinate, getGridAxes } from '../geodesy/grid-axes';
 import { selectGrid } from '../geodesy/grids';
 import { listGridsWithDistinctAxes } from '../geodesy/written-grid-values';
-import type { ColumnRole } from './header-roles';
+import { isWestPositive, type ColumnRole } from './header-roles';
 import { isNumericCell, type CoordinateColumns } from './point-cells';
 import { listColumnIndexes, readRow, type PointTable } from './point-table';
 import { SAMPLE_ROW_COUNT, type TableRow } from './read-table';
@@ -58,7 +58,10 @@ function rankNamedCandidates(table: PointTable): RankedCandidates {
   return [
     listCandidates('grid', compassPairs),
     listCandidates('grid', cartesianPairs),
-    listCandidates('degrees', listRolePairs(table, 'lon', 'lat')),
+    listCandidates('degrees', listRolePairs(table, 'lon', 'lat')).map((columns) => ({
+      ...columns,
+      isWestPositive: isWestPositive(table.headings[columns.eastIndex]),
+    })),
     listCandidates('grid-reference', listRolePairs(table, 'grid-reference', 'grid-reference')),
     // GIS programs write the easting as X in every country.
     listCandidates('grid', canDetectSwap ? cartesianPairs.map(swapPair) : []),

@@ -14,6 +14,7 @@ export type ColumnRole =
 const DERIVED_VALUE =
   /\b(?:rms|sd|std|stdev|sigma|err|error|acc|accuracy|precision|delta|diff|offset|base)\b/;
 const NON_METRE_UNIT = /\b(?:ft|usft|feet|foot|km|cm|mm|yd|yards?)\b/;
+const NON_DEGREE_UNIT = /\b(?:d*m+s*|min(?:utes?)?|sec(?:onds?)?|rad(?:ians?)?|gon)\b/;
 
 /** Tried in order, on the words of a heading in lower case and without diacritics. */
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
@@ -53,4 +54,14 @@ export function findColumnRole(heading: string): ColumnRole | null {
 
 export function hasNonMetreUnit(heading: string): boolean {
   return NON_METRE_UNIT.test(normalizeHeading(heading));
+}
+
+export function hasNonDegreeUnit(heading: string): boolean {
+  return NON_DEGREE_UNIT.test(normalizeHeading(heading)) || hasNonMetreUnit(heading);
+}
+
+/** True for "Longitude (W)", and false for "Longitude (E/W)". */
+export function isWestPositive(heading: string): boolean {
+  const words = normalizeHeading(heading);
+  return /\b(?:w|west)\b/.test(words) && !/\b(?:e|east|neg\w*)\b/.test(words);
 }

@@ -49,14 +49,3 @@ export function assertImportLimits(shapes: readonly ImportedShape[]): void {
     assertCountLimit('import-name-too-long', name.length, IMPORT_LIMITS.pointNameLength);
   }
 }
-
-/** Groups `items` by name, in order of first occurrence. */
-export function groupByName<Item extends { name: string }>(items: Item[]): Item[][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const group = groups.get(item.name) ?? [];
-    group.push(item);
-    groups.set(item.name, group);
-  }
-  return [...groups.values()];
-}

@@ -2,11 +2,12 @@ import type { CountryCode } from '../country/country-code';
 import { AppError, hasErrorCode } from '../errors/app-error';
 import { findCoordinateColumns } from './find-coordinate-columns';
 import type { CoordinateColumns } from './point-cells';
-import { readPointTable } from './point-table';
+import { readPointTable, type PointTable } from './point-table';
 import { readPoints, type PointList } from './read-points';
 
 export type ParsedPointList =
-  | ({ kind: 'parsed' } & PointList)
+  /** `swappedReading` takes X as the easting, where that is valid and not the convention. */
+  | ({ kind: 'parsed'; swappedReading?: PointList } & PointList)
   /** `readings` has the points of each possibility, the country's usual order first. */
   | { kind: 'ambiguous'; reason: 'axis-order' | 'columns'; readings: PointList[] }
   /** `reason` is the message of `error`, and names the row and value of a bad cell. */
@@ -25,6 +26,18 @@ function catchAppError<Result>(operation: () => Result): Result | AppError {
 
 function areSwapped(first: CoordinateColumns, second: CoordinateColumns): boolean {
   return first.eastIndex === second.northIndex && first.northIndex === second.eastIndex;
+}
+
+/** GIS programs write the easting as X, also in countries whose surveyors do the opposite. */
+function readSwappedPoints(table: PointTable, columns: CoordinateColumns): PointList | undefined {
+  const { notation, eastIndex, northIndex } = columns;
+  if (notation !== 'grid' || table.roles[northIndex] !== 'x') {
+    return undefined;
+  }
+  const result = catchAppError(() =>
+    readPoints(table, { notation, eastIndex: northIndex, northIndex: eastIndex }),
+  );
+  return result instanceof AppError ? undefined : result;
 }
 
 function readPointList(text: string, countryCode: CountryCode): ParsedPointList {
@@ -48,7 +61,8 @@ function readPointList(text: string, countryCode: CountryCode): ParsedPointList 
     throw results[0];
   }
   if (readings.length === 1) {
-    return { kind: 'parsed', ...readings[0] };
+    const columns = candidateColumns[results.indexOf(readings[0])];
+    return { kind: 'parsed', ...readings[0], swappedReading: readSwappedPoints(table, columns) };
   }
   const [first, ...others] = candidateColumns;
   const isAxisOrder = others.every((columns) => areSwapped(first, columns));

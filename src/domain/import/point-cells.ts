@@ -14,6 +14,8 @@ export interface CoordinateColumns {
   eastIndex: number;
   /** The northing or the latitude. */
   northIndex: number;
+  /** The heading says that longitudes without a sign are west. */
+  isWestPositive?: boolean;
 }
 
 export type InvalidCell = InvalidCoordinate & { value: string };
@@ -42,14 +44,22 @@ export function listPointCells(cells: readonly string[]): string[] {
   return numericCells.length >= 2 || numericCells.some(parseGridReference) ? numericCells : [];
 }
 
-function readDegreeCells(lonCell: string, latCell: string): CellReading {
-  const lat = parseAngleField(latCell, 'lat');
+function readDegreeCells(
+  lonCell: string,
+  latCell: string,
+  hemispheres: Record<keyof LatLon, string>,
+): CellReading {
+  const lat = parseAngleField(latCell + hemispheres.lat, 'lat');
   if (lat.kind === 'invalid') {
     return { ...lat, value: latCell };
   }
-  const lon = parseAngleField(lonCell, 'lon');
+  const lon = parseAngleField(lonCell + hemispheres.lon, 'lon');
   if (lon.kind === 'invalid') {
     return { ...lon, value: lonCell };
+  }
+  // Receivers write 0, 0 for a point without a fix.
+  if (lat.value === 0 && lon.value === 0) {
+    return { ...rejectCoordinate('unrecognised'), value: `${latCell}; ${lonCell}` };
   }
   return { kind: 'valid', point: { lat: lat.value, lon: lon.value }, grids: [] };
 }
@@ -82,17 +92,30 @@ export function getCellText(cells: readonly string[], index: number): string {
   return (cells[index] ?? '').replace(/^'(?=[\d\s=+@-])|^="(.*)"$/, '$1');
 }
 
+/** GPS loggers write each hemisphere letter in the cell after its angle. */
+function findHemispheres(
+  cells: readonly string[],
+  { eastIndex, northIndex, isWestPositive }: CoordinateColumns,
+): Record<keyof LatLon, string> {
+  const lat = cells[northIndex + 1];
+  const lon = cells[eastIndex + 1];
+  return /^[NS],[EW]$/i.test(`${lat},${lon}`)
+    ? { lat, lon }
+    : { lat: '', lon: isWestPositive ? 'W' : '' };
+}
+
 /** `grids` are the grids that the row can be in, and must not be empty. */
 export function readCoordinateCells(
   cells: readonly string[],
-  { notation, eastIndex, northIndex }: CoordinateColumns,
+  columns: CoordinateColumns,
   grids: readonly Grid[],
 ): CellReading {
+  const { notation, eastIndex, northIndex } = columns;
   const eastCell = expandExponent(getCellText(cells, eastIndex));
   const northCell = expandExponent(getCellText(cells, northIndex));
   switch (notation) {
     case 'degrees':
-      return readDegreeCells(eastCell, northCell);
+      return readDegreeCells(eastCell, northCell, findHemispheres(cells, columns));
     case 'grid':
       return readGridCells(eastCell, northCell, grids);
     case 'grid-reference':

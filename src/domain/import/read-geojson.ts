@@ -10,11 +10,11 @@ import {
   type Geometry,
   type Path,
 } from './geojson-schemas';
-import { groupByName, type ImportedPoint, type ImportedShape } from './imported-shape';
+import { assertImportPointLimit, type ImportedPoint, type ImportedShape } from './imported-shape';
 
 export interface FeatureShapes {
   shapes: ImportedShape[];
-  /** Features without coordinates, and KML image overlays. */
+  /** Features without coordinates, and KML image overlays and network links. */
   skippedFeatureCount: number;
 }
 
@@ -43,9 +43,23 @@ function listGeometryParts({ type, coordinates }: Geometry): GeometryPart[] {
 }
 
 function listFeatureParts({ geometry, properties }: Feature): GeometryPart[] {
-  const isOverlay = properties?.['@geometry-type'] === 'groundoverlay';
-  const parts = geometry && !isOverlay ? geometry.flatMap(listGeometryParts) : [];
-  return parts.filter(({ rings }) => rings.length > 0 && rings[0].length > 0);
+  // togeojson sets this property on an overlay or a network link, whose polygon is only its extent.
+  if (!geometry || properties?.['@geometry-type']) {
+    return [];
+  }
+  const geometries = geometry.type === 'GeometryCollection' ? geometry.geometries : [geometry];
+  return geometries
+    .flatMap(listGeometryParts)
+    .filter(({ rings }) => rings.length > 0 && rings[0].length > 0);
+}
+
+/** Excludes the position with which the ring of a polygon may repeat its first. */
+function countMinimumPoints(parts: GeometryPart[]): number {
+  return parts
+    .flatMap(({ geometryType, rings }) =>
+      rings.map((ring) => ring.length - (geometryType === 'polygon' ? 1 : 0)),
+    )
+    .reduce((sum, pointCount) => sum + pointCount, 0);
 }
 
 /** The text of the first of `keys` that the feature has, in any case. */
@@ -120,12 +134,16 @@ function nameShape(shape: Omit<ImportedShape, 'name'>, feature: Feature): Import
 
 /** Joins the point shapes that have one name, and puts them after the lines and polygons. */
 function mergePointLists(shapes: ImportedShape[]): ImportedShape[] {
-  const pointShapes = shapes.filter((shape) => shape.geometryType === 'points');
-  const pointLists = groupByName(pointShapes).map((group) => ({
-    ...group[0],
-    points: group.flatMap((shape) => shape.points),
-  }));
-  return [...shapes.filter((shape) => shape.geometryType !== 'points'), ...pointLists];
+  const pointListsByName = new Map<string, ImportedShape>();
+  for (const shape of shapes.filter(({ geometryType }) => geometryType === 'points')) {
+    const pointList: ImportedShape = pointListsByName.get(shape.name) ?? { ...shape, points: [] };
+    shape.points.forEach((point) => pointList.points.push(point));
+    pointListsByName.set(shape.name, pointList);
+  }
+  return [
+    ...shapes.filter(({ geometryType }) => geometryType !== 'points'),
+    ...pointListsByName.values(),
+  ];
 }
 
 /** Reads a parsed GeoJSON value. Each line and polygon is a shape, and the points form lists. */
@@ -135,8 +153,10 @@ export function readGeoJson(document: unknown): FeatureShapes {
     throw new AppError('file-damaged', 'document is not valid GeoJSON', { cause: error });
   }
   const grids = listDocumentGrids(document);
-  const shapesByFeature = features.map((feature) =>
-    listFeatureParts(feature).map((part) => nameShape(createShape(part, grids), feature)),
+  const partsByFeature = features.map(listFeatureParts);
+  assertImportPointLimit(countMinimumPoints(partsByFeature.flat()));
+  const shapesByFeature = partsByFeature.map((parts, index) =>
+    parts.map((part) => nameShape(createShape(part, grids), features[index])),
   );
   return {
     shapes: mergePointLists(shapesByFeature.flat()),

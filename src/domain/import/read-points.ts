@@ -1,13 +1,7 @@
 import { AppError } from '../errors/app-error';
-import type { Grid } from '../geodesy/grids';
-import { hasNonMetreUnit, normalizeHeading } from './header-roles';
-import {
-  abbreviateValue,
-  assertImportPointLimit,
-  groupByName,
-  type ImportedPoint,
-  type ImportedShape,
-} from './imported-shape';
+import { assembleShapes, type PointRow } from './assemble-shapes';
+import { hasNonDegreeUnit, hasNonMetreUnit, normalizeHeading } from './header-roles';
+import { abbreviateValue, assertImportPointLimit, type ImportedShape } from './imported-shape';
 import {
   getCellText,
   isNumericCell,
@@ -19,23 +13,15 @@ import { createRowError, type TableRow } from './read-table';
 
 export interface PointList {
   /** In file order. A point without a name cell is named by its 1-based position. */
-  points: (ImportedPoint & { name: string })[];
-  /** The same points: one shape, or one for each parcel and drawing of a Merestone export. */
+  points: PointRow['point'][];
+  /** The same points: one list, or the shapes of a Merestone export. */
   shapes: ImportedShape[];
   /** Titles and comments. */
   skippedRowNumbers: number[];
 }
 
-interface PointRow {
-  point: PointList['points'][number];
-  /** The name of the point's shape. */
-  name: string;
-  grids: readonly Grid[];
-}
-
-/** The columns of a Merestone CSV export that name the shape of a row. */
-const SHAPE_NAME_HEADINGS = ['parcel id', 'drawing'];
 const COMMENT_MARKER = /^(?:#|\/\/)/;
+const PLAIN_NUMBER = /^[\d.,+-]+$/;
 const UNIT_OR_RULE = /^[([]?(?:m|metres|meters|deg|degrees|°|-{3,}|={3,})[)\]]?$/i;
 
 function createCellError({ rowNumber }: TableRow, { reason, value }: InvalidCell): AppError {
@@ -65,18 +51,14 @@ function listDataRows(table: PointTable, columns: CoordinateColumns): TableRow[]
   return startIndex < 0 ? [] : rows.slice(startIndex).filter((row) => !isAnnotation(row));
 }
 
-function listShapeNameIndexes({ headings }: PointTable): number[] {
-  const indexes = SHAPE_NAME_HEADINGS.map((name) => headings.map(normalizeHeading).indexOf(name));
-  return indexes.includes(-1) ? [] : indexes;
-}
-
 /** The columns that can name a point, best first. */
 function listNameIndexes(table: PointTable, columns: CoordinateColumns, row: TableRow): number[] {
   const firstCoordinateIndex = Math.min(columns.eastIndex, columns.northIndex);
   const unnamedIndex = row.cells.findIndex(
     (cell, index) => cell !== '' && (index < firstCoordinateIndex || !isNumericCell(cell)),
   );
-  const reservedIndexes = [columns.eastIndex, columns.northIndex, ...listShapeNameIndexes(table)];
+  const parcelIdIndex = table.headings.map(normalizeHeading).indexOf('parcel id');
+  const reservedIndexes = [columns.eastIndex, columns.northIndex, parcelIdIndex];
   return [
     ...listColumnIndexes(table, 'name'),
     ...listColumnIndexes(table, 'identifier'),
@@ -90,13 +72,28 @@ function findFirstText({ cells }: TableRow, indexes: number[]): string | undefin
     .find((text) => text !== '');
 }
 
-function assertMetres({ headings }: PointTable, columns: CoordinateColumns): void {
-  const heading = [headings[columns.eastIndex], headings[columns.northIndex]].find((text = '') =>
-    hasNonMetreUnit(text),
+/**
+ * A column of minutes or seconds, or a packed `DD.MMSS` value, would be read as decimal degrees.
+ * A cell with its own symbols, such as `51°30'`, is unambiguous under any heading.
+ */
+function findUnsupportedHeading(
+  { headings, roles }: PointTable,
+  { notation, eastIndex, northIndex }: CoordinateColumns,
+  { cells }: TableRow,
+): string | undefined {
+  const hasPlainAngles = notation === 'degrees' && PLAIN_NUMBER.test(cells[northIndex]);
+  return headings.find((heading, index) =>
+    hasPlainAngles && (roles[index] === 'lat' || roles[index] === 'lon')
+      ? hasNonDegreeUnit(heading)
+      : (index === eastIndex || index === northIndex) && hasNonMetreUnit(heading),
   );
+}
+
+function assertSupportedUnits(table: PointTable, columns: CoordinateColumns, row: TableRow): void {
+  const heading = findUnsupportedHeading(table, columns, row);
   if (heading) {
     const value = abbreviateValue(heading);
-    throw new AppError('import-unit-unsupported', `heading="${value}" is not in metres`, {
+    throw new AppError('import-unit-unsupported', `heading="${value}" has an unsupported unit`, {
       details: { value },
     });
   }
@@ -112,16 +109,6 @@ function assertUnsplitNumbers(table: PointTable, row: TableRow, columns: Coordin
   }
 }
 
-function createShape(pointRows: PointRow[]): ImportedShape {
-  const [{ name, grids: firstGrids }] = pointRows;
-  const grids = firstGrids.filter((grid) => pointRows.every((row) => row.grids.includes(grid)));
-  if (firstGrids.length > 0 && grids.length === 0) {
-    throw new AppError('import-zones-mixed', 'no single grid contains every point of the list');
-  }
-  const points = pointRows.map(({ point }) => point);
-  return { name, geometryType: 'points', points, holes: [], grids };
-}
-
 /** Reads every data row with `columns`. Throws an `AppError` that names the first bad row. */
 export function readPoints(table: PointTable, columns: CoordinateColumns): PointList {
   const dataRows = listDataRows(table, columns);
@@ -129,9 +116,8 @@ export function readPoints(table: PointTable, columns: CoordinateColumns): Point
     throw new AppError('import-empty', 'table has no data row');
   }
   assertImportPointLimit(dataRows.length);
-  assertMetres(table, columns);
+  assertSupportedUnits(table, columns, dataRows[0]);
   const nameIndexes = listNameIndexes(table, columns, dataRows[0]);
-  const shapeNameIndexes = listShapeNameIndexes(table);
 
   const pointRows = dataRows.map((row, index): PointRow => {
     const reading = readRow(table, row, columns);
@@ -141,7 +127,7 @@ export function readPoints(table: PointTable, columns: CoordinateColumns): Point
     assertUnsplitNumbers(table, row, columns);
     return {
       point: { name: findFirstText(row, nameIndexes) ?? String(index + 1), ...reading.point },
-      name: findFirstText(row, shapeNameIndexes) ?? '',
+      cells: row.cells,
       grids: reading.grids,
     };
   });
@@ -149,7 +135,7 @@ export function readPoints(table: PointTable, columns: CoordinateColumns): Point
   const dataRowSet = new Set(dataRows);
   return {
     points: pointRows.map(({ point }) => point),
-    shapes: groupByName(pointRows).map(createShape),
+    shapes: assembleShapes(table.headings, pointRows),
     skippedRowNumbers: table.rows.filter((row) => !dataRowSet.has(row)).map((row) => row.rowNumber),
   };
 }

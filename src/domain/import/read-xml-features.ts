@@ -4,21 +4,38 @@ import { AppError } from '../errors/app-error';
 import { abbreviateValue } from './imported-shape';
 import { createCoordinateError, readGeoJson, type FeatureShapes } from './read-geojson';
 
+/** Bounds the memory of the DOM. It is one tag for every 10 bytes of the largest file. */
+const MAX_TAG_COUNT = 500_000;
+
+/** Google Earth accepts these prefixes without a declaration, and ArcGIS writes such files. */
+const DEFAULT_NAMESPACES = {
+  atom: 'http://www.w3.org/2005/Atom',
+  gx: 'http://www.google.com/kml/ext/2.2',
+  xsi: 'http://www.w3.org/2001/XMLSchema-instance',
+};
+
+const KML_ROOT_TAGS = ['kml', 'Document', 'Folder', 'Placemark'];
 const GPX_POINT_TAGS = ['wpt', 'rtept', 'trkpt'];
 
-function listElements(document: Document, tagName: string): Element[] {
-  return Array.from(document.getElementsByTagName(tagName));
+function listElements(parent: Document | Element, ...tagNames: string[]): Element[] {
+  return tagNames.flatMap((tagName) => Array.from(parent.getElementsByTagName(tagName)));
 }
 
-/** The text of every coordinate tuple of a KML or GPX document, split into its values. */
-function listCoordinateTuples(document: Document): string[][] {
-  const kmlTuples = listElements(document, 'coordinates').flatMap(({ textContent }) =>
-    (textContent?.match(/\S+/g) ?? []).map((tuple) => tuple.split(',')),
-  );
-  const gpxTuples = GPX_POINT_TAGS.flatMap((tagName) => listElements(document, tagName)).map(
-    (point) => ['lon', 'lat'].map((name) => point.getAttribute(name) ?? ''),
-  );
-  return [...kmlTuples, ...gpxTuples];
+function listTokens({ textContent }: Element): string[] {
+  return textContent?.match(/\S+/g) ?? [];
+}
+
+/** The text of every KML or GPX coordinate tuple in `parent`, split into its values. */
+function listCoordinateTuples(parent: Document | Element): string[][] {
+  return [
+    ...listElements(parent, 'coordinates')
+      .flatMap(listTokens)
+      .map((tuple) => tuple.split(',')),
+    ...listElements(parent, 'gx:coord').map(listTokens),
+    ...listElements(parent, ...GPX_POINT_TAGS).map((point) =>
+      ['lon', 'lat'].map((name) => point.getAttribute(name) ?? ''),
+    ),
+  ];
 }
 
 function isValidTuple(values: string[]): boolean {
@@ -26,27 +43,59 @@ function isValidTuple(values: string[]): boolean {
   return areNumbers && (values.length === 2 || values.length === 3);
 }
 
-function convertToGeoJson(text: string): { geoJson: unknown; tuples: string[][] } {
+/** togeojson drops a malformed tuple and a ring of under three vertices without an error. */
+function assertValidCoordinates(document: Document): void {
+  const invalidTuple = listCoordinateTuples(document).find((tuple) => !isValidTuple(tuple));
+  if (invalidTuple) {
+    throw createCoordinateError(abbreviateValue(invalidTuple.join(',')));
+  }
+  if (listElements(document, 'LinearRing').some((ring) => listCoordinateTuples(ring).length < 3)) {
+    throw new AppError('outline-invalid', 'a LinearRing has fewer than 3 vertices');
+  }
+}
+
+/** Rewrites the KML that Google Earth accepts and togeojson would misread. */
+function normalizeKml(document: Document): void {
+  // "lon, lat" would become two incomplete tuples.
+  for (const element of listElements(document, 'coordinates')) {
+    element.textContent = element.textContent?.replace(/,\s+/g, ',') ?? '';
+  }
+  // The first ring of a polygon would become its exterior, even if it is a hole.
+  for (const element of listElements(document, 'innerBoundaryIs')) {
+    element.parentNode?.appendChild(element);
+  }
+}
+
+function runParser<Result>(parse: () => Result): Result {
   try {
-    const parser = new DOMParser({ locator: false, onError: onErrorStopParsing });
-    const document = parser.parseFromString(text, 'text/xml');
-    // Google Earth accepts "lon, lat", which togeojson would read as two incomplete tuples.
-    for (const element of listElements(document, 'coordinates')) {
-      element.textContent = element.textContent?.replace(/,\s+/g, ',') ?? '';
-    }
-    const geoJson = document.documentElement?.localName === 'gpx' ? gpx(document) : kml(document);
-    return { geoJson, tuples: listCoordinateTuples(document) };
+    return parse();
   } catch (error) {
     throw new AppError('file-damaged', 'text is not valid KML or GPX', { cause: error });
   }
 }
 
-/** Reads KML or GPX. A malformed coordinate is refused, because togeojson would drop it. */
-export function readXmlFeatures(text: string): FeatureShapes {
-  const { geoJson, tuples } = convertToGeoJson(text);
-  const invalidTuple = tuples.find((tuple) => !isValidTuple(tuple));
-  if (invalidTuple) {
-    throw createCoordinateError(abbreviateValue(invalidTuple.join(',')));
+function parseXml(text: string): Document {
+  if (text.split('<', MAX_TAG_COUNT + 1).length > MAX_TAG_COUNT) {
+    throw new AppError('file-damaged', `text has more tags than limit=${MAX_TAG_COUNT}`);
   }
-  return readGeoJson(geoJson);
+  const options = { locator: false, onError: onErrorStopParsing, xmlns: DEFAULT_NAMESPACES };
+  return runParser(() => new DOMParser(options).parseFromString(text, 'text/xml'));
+}
+
+/** Reads KML or GPX. A GPX route or track segment of one point is counted as skipped. */
+export function readXmlFeatures(text: string): FeatureShapes {
+  const document = parseXml(text);
+  const rootTag = document.documentElement?.tagName ?? '';
+  if (rootTag !== 'gpx' && !KML_ROOT_TAGS.includes(rootTag)) {
+    throw new AppError('import-format-unsupported', 'the root element is not one of KML or GPX');
+  }
+  normalizeKml(document);
+  assertValidCoordinates(document);
+  const { shapes, skippedFeatureCount } = readGeoJson(
+    runParser(() => (rootTag === 'gpx' ? gpx(document) : kml(document))),
+  );
+  const singlePointPaths = listElements(document, 'rte', 'trkseg').filter(
+    (path) => listElements(path, ...GPX_POINT_TAGS).length === 1,
+  );
+  return { shapes, skippedFeatureCount: skippedFeatureCount + singlePointPaths.length };
 }

@@ -94,10 +94,17 @@ describe('degrees', () => {
     ['decimal commas', 'Latitude (°);Longitude (°)\n51,5;-0,125'],
     ['minutes and seconds', `Lat,Long\n51°30'00"N,0°07'30"W`],
     ['X and Y', 'X,Y\n-0.125,51.5'],
+    ['hemisphere columns', 'LATITUDE,N/S,LONGITUDE,E/W\n51.5,N,0.125,W'],
+    ['a heading that says west', 'Latitude (N),Longitude (W)\n51.5,0.125'],
+    ['symbols under a DMS heading', `Lat (DMS),Lon (DMS)\n51°30'00"N,0°07'30"W`],
     ['copied corners', '51.500000, -0.125000'],
     ['the longitude first and no header', '-0.125,51.5'],
   ])('are read with %s', (_name, text) => {
     expect(parsePointList(text, 'GB').points).toEqual([{ name: '1', lat: 51.5, lon: -0.125 }]);
+  });
+
+  it('keep their sign beside a feature code W', () => {
+    expect(parsePointList('Lat,Lon,Code\n51.5,0.125,W', 'GB').points[0].lon).toBe(0.125);
   });
 
   it('of another country are ambiguous without a header', () => {
@@ -116,6 +123,16 @@ describe('X and Y', () => {
     expect(parsePointList(`X;Y\n${row}`, countryCode).points).toEqual([
       { name: '1', easting, northing },
     ]);
+  });
+
+  it('have a second reading where a GIS program would mean the other order', () => {
+    expect(parsePointList('X,Y\n637000,486000', 'PL').swappedReading.points).toEqual([
+      { name: '1', easting: 637_000, northing: 486_000 },
+    ]);
+  });
+
+  it('have one reading where X is the easting', () => {
+    expect(parsePointList('X,Y\n530000,180000', 'GB').swappedReading).toBeUndefined();
   });
 });
 
@@ -188,6 +205,17 @@ describe('an invalid file', () => {
     ['only a header', 'Name,E,N', 'import-empty'],
     ['prose', 'Dear Sir,\nplease find the plan enclosed.', 'import-empty'],
     ['feet', 'Easting (ft),Northing (ft)\n530000,180000', 'import-unit-unsupported'],
+    [
+      'packed minutes and seconds',
+      'Lat (DD.MMSS),Lon (DD.MMSS)\n51.3000,-0.0730',
+      'import-unit-unsupported',
+    ],
+    [
+      'columns of minutes',
+      'Lon deg,Lon min,Lat deg,Lat min\n1,7.5,51,30',
+      'import-unit-unsupported',
+    ],
+    ['the 0, 0 of a receiver without a fix', 'Lat,Lon\n51.5,-0.125\n0,0', 'import-cell-invalid'],
     ['degrees split at decimal commas', 'Lat,Lon\n51,5,-0,12', 'import-row-invalid'],
     ['an unknown EPSG code', 'E,N,EPSG\n530000,180000,29902', 'crs-unsupported'],
     ['too many rows', `E,N\n${'530000,180000\n'.repeat(50_001)}`, 'import-too-many-points'],

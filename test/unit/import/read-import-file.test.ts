@@ -27,6 +27,14 @@ function createLineKml(coordinates = '-0.1,51.5,0 -0.1,51.501,0') {
   );
 }
 
+function createRingKml(tagName, coordinates) {
+  return `<${tagName}><LinearRing><coordinates>${coordinates}</coordinates></LinearRing></${tagName}>`;
+}
+
+function createPolygonKml(rings) {
+  return createKml(`<Placemark><Polygon>${rings}</Polygon></Placemark>`);
+}
+
 function readFile(content) {
   if (content instanceof Uint8Array) {
     return readImportFile(content, 'GB')[0];
@@ -73,6 +81,34 @@ describe('KML, KMZ and GPX', () => {
       HEDGE,
       { geometryType: 'points', points: [{ name: 'Gate', lat: 51.5, lon: -0.1 }] },
     ]);
+  });
+
+  it('reads KML that uses the xsi prefix without declaring it', () => {
+    const text = createLineKml().replace('<Document>', '<Document xsi:schemaLocation="kml.xsd">');
+    expect(readFile(text).shapes).toMatchObject([HEDGE]);
+  });
+
+  it('keeps a hole that precedes its exterior ring a hole', () => {
+    const hole = createRingKml('innerBoundaryIs', '0.1,51.1 0.2,51.1 0.2,51.2');
+    const exterior = createRingKml('outerBoundaryIs', '0,51 1,51 1,52 0,52');
+    const [{ points, holes }] = readFile(createPolygonKml(hole + exterior)).shapes;
+    expect([points.length, holes[0].length]).toEqual([4, 3]);
+  });
+
+  it('refuses a ring of two vertices instead of dropping it', () => {
+    const text = createPolygonKml(createRingKml('outerBoundaryIs', '0,51 1,51'));
+    expect(findErrorCode(text)).toBe('outline-invalid');
+  });
+
+  it('does not import the region of a network link as an outline', () => {
+    const box = '<north>52</north><south>51</south><east>1</east><west>0</west>';
+    const link = `<NetworkLink><Region><LatLonAltBox>${box}</LatLonAltBox></Region></NetworkLink>`;
+    expect(findErrorCode(createKml(link))).toBe('import-empty');
+  });
+
+  it('counts a GPX route of one point as skipped', () => {
+    const text = GPX.replace('<trk>', '<rte><rtept lat="51.5" lon="-0.1"/></rte><trk>');
+    expect(readFile(text).skippedFeatureCount).toBe(1);
   });
 
   it.each([
@@ -122,6 +158,30 @@ describe('GeoJSON', () => {
     ['truncated text', '{"type":"Point","coordinates":[0,', 'file-damaged'],
   ])('refuses %s', (_name, content, expectedCode) => {
     expect(findErrorCode(content)).toBe(expectedCode);
+  });
+});
+
+it.each([
+  ['PDF', '%PDF-1.4\n51.5 -0.12 m'],
+  ['GML', '<FeatureCollection><coordinates>-0.1,51.5</coordinates></FeatureCollection>'],
+  ['XLSX', zipSync({ 'xl/workbook.xml': strToU8('<workbook/>') })],
+  ['a shapefile', new Uint8Array([0, 0, 0x27, 0x0a])],
+])('refuses %s as an unsupported format', (_name, content) => {
+  expect(findErrorCode(content)).toBe('import-format-unsupported');
+});
+
+describe('text that is not UTF-8', () => {
+  it.each(['latin1', 'utf16le'])('is refused when %s would corrupt a name', (encoding) => {
+    const byteOrderMark = encoding === 'utf16le' ? '\ufeff' : '';
+    const bytes = Buffer.from(`${byteOrderMark}Name;E;N\nSüd;530000;180000`, encoding);
+    expect(findErrorCode(bytes)).toBe('import-encoding-unsupported');
+  });
+
+  it('is read when only an unused column is affected', () => {
+    const bytes = Buffer.from('Name;E;N;Höhe\nP1;530000;180000;12', 'latin1');
+    expect(readFile(bytes).shapes[0].points).toEqual([
+      { name: 'P1', easting: 530_000, northing: 180_000 },
+    ]);
   });
 });
 

@@ -1,6 +1,8 @@
+import DxfParser from 'dxf-parser';
 import { strToU8 } from 'fflate';
 import { describe, expect, it } from 'vitest';
 import { createCsvEncoder } from '@/domain/export/csv-encoder';
+import { createDxfEncoder } from '@/domain/export/dxf-encoder';
 import { encodeFile } from '@/domain/export/file-encoder';
 import { createGeoJsonEncoder } from '@/domain/export/geojson-encoder';
 import { createKmlEncoder } from '@/domain/export/kml-encoder';
@@ -33,6 +35,8 @@ async function createExportedShapes() {
     }),
   ]);
   const drawings = await Promise.all([
+    createTestDrawingDraft({ name: 'Paddock' }),
+    createTestDrawingDraft({ name: 'Paddock', ring: createRectangle(530_200, 180_000, 10) }),
     createTestDrawingDraft({ name: 'Barn & Yard <Țară>', closed: false }),
     createTestDrawingDraft({
       name: 'Pegs',
@@ -78,11 +82,50 @@ describe.each([
     expect(drafts).toMatchObject(shapes.map(({ title }) => ({ kind: 'import', name: title })));
     expect(drafts.at(-1).points[0].name).toBe('=SUM(A1)');
   });
+
+  it('returns each outline with its area, less its holes', async () => {
+    const { shapes, drafts } = await exportAndImport(encoder);
+    expect(drafts.map(({ areaM2 }) => areaM2)).toEqual(
+      shapes.map(({ areaM2 }) => areaM2 && expect.closeTo(areaM2, 0)),
+    );
+  });
+
+  it('returns a line as a line and a point list as a point list', async () => {
+    const { drafts } = await exportAndImport(encoder);
+    expect(drafts.slice(-2)).toMatchObject([
+      { closed: false, connected: true },
+      { connected: false },
+    ]);
+  });
 });
 
-it.each([
-  ['KML', createKmlEncoder('Farm')],
-  ['GeoJSON', createGeoJsonEncoder('Farm')],
-])('keeps the hole of a parcel in %s', async (_name, encoder) => {
-  expect((await exportAndImport(encoder)).drafts[0].areaM2).toBeCloseTo(9600, 0);
+describe('an exported DXF file', () => {
+  async function exportDxf() {
+    const shapes = (await createExportedShapes()).filter(
+      ({ boundary }) => boundary.epsgCode === 27700,
+    );
+    return { shapes, text: encodeFile(createDxfEncoder(shapes), shapes) };
+  }
+
+  it('returns every vertex within 0.01 m to a DXF parser', async () => {
+    const { shapes, text } = await exportDxf();
+    const { entities } = new DxfParser().parseSync(text);
+    const vertices = entities.flatMap((entity) => entity.vertices ?? []);
+    const corners = shapes.flatMap(({ boundary }) =>
+      boundary.sides.length > 0 ? boundary.corners : [],
+    );
+    expect(vertices.map(({ x, y }) => [x, y])).toEqual(
+      corners.map(({ gridPoint }) => [
+        expect.closeTo(gridPoint.easting, 2),
+        expect.closeTo(gridPoint.northing, 2),
+      ]),
+    );
+  });
+
+  it('is refused by the import as an unsupported format', async () => {
+    const { text } = await exportDxf();
+    expect(() => readImportFile(strToU8(text), 'GB')).toThrow(
+      expect.objectContaining({ code: 'import-format-unsupported' }),
+    );
+  });
 });
