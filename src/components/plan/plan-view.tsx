@@ -24,7 +24,7 @@ interface PlanViewProps {
   height?: number;
   /** Makes the plan a square of `height` without scale bar and north arrow, for a list row. */
   isThumbnail?: boolean;
-  /** Shows the number, or the name, of each corner that has room for it. */
+  /** Shows the number, or the name, of each corner whose label fits. */
   hasCornerLabels?: boolean;
   /** Drawn thick and green. Takes a `Side`. */
   highlightedSide?: { from: LatLon; to: LatLon };

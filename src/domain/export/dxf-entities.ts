@@ -12,7 +12,7 @@ import type { Corner, Side } from '../geometry/boundary';
 import type { Position } from '../geometry/geometry-types';
 import { findLabelPosition } from '../geometry/interior-point';
 import type { Shape } from '../map/shape';
-import { computeUprightRotationDeg } from '../plan/place-labels';
+import { computeUprightRotationDeg } from '../plan/dimension-labels';
 import { isRingClosed } from '../plan/plan-shape';
 import { roundDecimal } from '../round-decimal';
 import { encodeMTextLines } from './dxf-text';

@@ -4,11 +4,11 @@ import { LabelSpace, type Label } from './label-space';
 import { createCircleData, createLineData, createRectangleData, roundUnits } from './path-data';
 import {
   listPositions,
-  placeCornerLabels,
-  placeSideLabels,
+  layOutCornerLabels,
+  layOutSideLabels,
   type ProjectedShape,
-} from './place-labels';
-import { placeShapeLabels } from './place-shape-labels';
+} from './dimension-labels';
+import { layOutShapeLabels } from './shape-labels';
 import type { ImageAttributes, PathAttributes, Plan, PlanElement, PlanStyle } from './plan';
 import type { PlanFrame, PlanPoint } from './plan-frame';
 import { isRingClosed, listPathCorners, type PlanShape } from './plan-shape';
@@ -137,10 +137,10 @@ function drawDimensions(
   const color = getShapeColor(shape, style);
   const corners =
     (shape.hasCornerLabels ?? hasCornerLabels)
-      ? placeCornerLabels(shape, space, style.fontSize)
+      ? layOutCornerLabels(shape, space, style.fontSize)
       : [];
   const sides = formatSideLength
-    ? placeSideLabels(shape, space, style.fontSize, formatSideLength)
+    ? layOutSideLabels(shape, space, style.fontSize, formatSideLength)
     : [];
   return [
     ...sides
@@ -159,13 +159,17 @@ function drawLabels(
   const { frame, style } = options;
   const space = new LabelSpace(frame);
   reservedBoxes.forEach((box) => space.reserveBox(box));
-  for (const shape of shapes.filter(({ geometryType }) => geometryType !== 'points')) {
-    for (const ring of shape.boundary.rings) {
-      space.addLine(listPositions(shape, listPathCorners(ring)));
+  for (const shape of shapes) {
+    if (shape.geometryType === 'points') {
+      shape.positions.forEach((position) => space.reservePoint(position));
+    } else {
+      shape.boundary.rings.forEach((ring) =>
+        space.addLine(listPositions(shape, listPathCorners(ring))),
+      );
     }
   }
 
-  const shapeLabels = placeShapeLabels(shapes, space, style.fontSize + 1);
+  const shapeLabels = layOutShapeLabels(shapes, space, style.fontSize + 1);
   return [
     ...shapes.flatMap((shape) => drawDimensions(shape, space, options)),
     ...shapeLabels.flatMap((label) => drawLabel(label, style)),

@@ -31,7 +31,7 @@ function listLabelBoxes({ text, center, fontSize, rotationDeg = 0 }: Label): Bou
   });
 }
 
-/** An occupancy bitmap of a plan, in which placing a label costs the same however full it is. */
+/** An occupancy bitmap of a plan, in which reserving a label costs the same however full it is. */
 export class LabelSpace {
   private readonly columnCount: number;
   private readonly rowCount: number;
@@ -64,6 +64,11 @@ export class LabelSpace {
     }
   }
 
+  /** Keeps every label off the marker at `position`, which must lie inside the plan. */
+  reservePoint([x, y]: Position): void {
+    this.reserveBox([x, y, x + 1, y + 1]);
+  }
+
   /** `[left, top, right, bottom]` must lie inside the plan. */
   reserveBox([left, top, right, bottom]: BoundingBox): void {
     for (let row = Math.floor(top); row < bottom; row++) {
@@ -73,7 +78,7 @@ export class LabelSpace {
   }
 
   /** Reserves and returns the first candidate that fits, or returns null. */
-  placeLabel(candidates: readonly Label[]): Label | null {
+  reserveLabel(candidates: readonly Label[]): Label | null {
     for (const label of candidates) {
       const boxes = listLabelBoxes(label);
       const maxCell = label.mayCoverLines ? LINE_CELL : FREE_CELL;

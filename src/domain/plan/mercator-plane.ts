@@ -8,7 +8,7 @@ import { MAX_TILE_ZOOM, type Tile } from '../tiles/tile-layers';
 import type { PlanSize } from './plan';
 
 /** A tile and its rectangle in plan units. */
-export interface PlacedTile extends PlanSize {
+export interface TileRectangle extends PlanSize {
   tile: Tile;
   x: number;
   y: number;
@@ -17,7 +17,7 @@ export interface PlacedTile extends PlanSize {
 /** Web Mercator, scaled to true metres east and south at the centre of a set of points. */
 interface MercatorPlane {
   projectPoint(point: LatLon): Position;
-  listTiles(center: Position, metresPerUnit: number, size: PlanSize): PlacedTile[];
+  listTiles(center: Position, metresPerUnit: number, size: PlanSize): TileRectangle[];
 }
 
 const MAX_LATITUDE_DEG = 85;

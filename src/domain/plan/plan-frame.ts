@@ -1,6 +1,6 @@
 import { computeBoundingBox } from '../geometry/bounding-box';
 import type { GridPoint, LatLon, Position } from '../geometry/geometry-types';
-import { createMercatorPlane, type PlacedTile } from './mercator-plane';
+import { createMercatorPlane, type TileRectangle } from './mercator-plane';
 import type { PlanSize } from './plan';
 import type { PlanShape } from './plan-shape';
 
@@ -14,7 +14,7 @@ export interface PlanFrame extends PlanSize {
 
 export interface FittedFrame extends PlanFrame {
   /** The imagery tiles that cover the frame, in plan units. */
-  tiles: PlacedTile[];
+  tiles: TileRectangle[];
 }
 
 export interface ScaledFrame extends PlanFrame {
@@ -24,10 +24,17 @@ export interface ScaledFrame extends PlanFrame {
 }
 
 export interface FrameSize extends PlanSize {
-  /** The least distance from a shape to the edge, which leaves room for labels. */
+  /** The least distance from a shape to the edge, which leaves space for labels. */
   margin: number;
 }
 
+export interface PrintSize extends FrameSize {
+  /** The frame is cropped to its shapes, from `height` down to this. */
+  minHeight: number;
+}
+
+/** Four CSS pixels. A WebView rounds an SVG to whole pixels, which would alter the scale. */
+const PRINT_HEIGHT_STEP = 3;
 const PAPER_METRES_PER_POINT = 0.0254 / 72;
 /** The ground that a fitted plan of a single point shows. */
 const MIN_EXTENT_M = 10;
@@ -38,12 +45,13 @@ const STANDARD_SCALES = [100, 200, 250, 500, 1250].concat(
 );
 
 /** The largest standard scale whose denominator is at least `minDenominator`. */
-export function selectStandardScale(minDenominator: number): number {
+function selectStandardScale(minDenominator: number): number {
   return STANDARD_SCALES.find((scale) => scale >= minDenominator) ?? Math.ceil(minDenominator);
 }
 
 interface PlaneFit {
   center: Position;
+  heightM: number;
   minMetresPerUnit: number;
 }
 
@@ -52,6 +60,7 @@ function fitPositions(positions: Position[], { width, height, margin }: FrameSiz
   const [left, top, right, bottom] = computeBoundingBox(positions);
   return {
     center: [(left + right) / 2, (top + bottom) / 2],
+    heightM: bottom - top,
     minMetresPerUnit: Math.max(
       Math.max(right - left, MIN_EXTENT_M) / (width - 2 * margin),
       (bottom - top) / (height - 2 * margin),
@@ -102,16 +111,19 @@ function projectToGrid({ gridPoint }: PlanPoint): Position {
 }
 
 /** Shows `shapes` at the largest standard scale that fits, in their grid if they share one. */
-export function createScaledFrame(shapes: readonly PlanShape[], size: FrameSize): ScaledFrame {
+export function createScaledFrame(shapes: readonly PlanShape[], size: PrintSize): ScaledFrame {
   const corners = listCorners(shapes);
   const { epsgCode } = shapes[0].boundary;
   const hasOneGrid =
     epsgCode !== null && shapes.every((shape) => shape.boundary.epsgCode === epsgCode);
   const projectToPlane = hasOneGrid ? projectToGrid : createMercatorPlane(corners).projectPoint;
-  const { center, minMetresPerUnit } = fitPositions(corners.map(projectToPlane), size);
+  const { center, heightM, minMetresPerUnit } = fitPositions(corners.map(projectToPlane), size);
   const scaleDenominator = selectStandardScale(minMetresPerUnit / PAPER_METRES_PER_POINT);
+  const metresPerUnit = scaleDenominator * PAPER_METRES_PER_POINT;
+  const croppedHeight = Math.max(heightM / metresPerUnit + 2 * size.margin, size.minHeight);
+  const height = PRINT_HEIGHT_STEP * Math.ceil(croppedHeight / PRINT_HEIGHT_STEP);
   return {
-    ...createFrame(projectToPlane, center, scaleDenominator * PAPER_METRES_PER_POINT, size),
+    ...createFrame(projectToPlane, center, metresPerUnit, { width: size.width, height }),
     scaleDenominator,
     north: hasOneGrid ? 'grid' : 'true',
   };

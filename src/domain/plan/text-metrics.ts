@@ -21,11 +21,11 @@ export function estimateTextWidth(text: string, fontSize: number): number {
 }
 
 /**
- * Breaks one paragraph after spaces, and inside words that are wider than a line. Joined without a
- * separator, the lines equal `paragraph`.
+ * Breaks one paragraph after U+0020 spaces, and inside words that are wider than a line. Joined
+ * without a separator, the lines equal `paragraph`.
  */
 export function wrapText(paragraph: string, fontSize: number, maxWidth: number): string[] {
-  const segments = (paragraph.match(/\S+\s*|\s+/g) ?? []).flatMap((word) =>
+  const segments = (paragraph.match(/[^ ]+ *| +/g) ?? []).flatMap((word) =>
     estimateTextWidth(word, fontSize) > maxWidth ? Array.from(word) : [word],
   );
   const lines = [''];

@@ -4,6 +4,7 @@ import { getAxisValue } from '../geodesy/grid-axes';
 import type { Corner, Side } from '../geometry/boundary';
 import type { Shape } from '../map/shape';
 import { formatAccuracy } from '../positioning/format-uncertainty';
+import { roundDecimal } from '../round-decimal';
 import type { ReportBlock, ReportContext } from './report';
 import { createTable, type ColumnDefinition } from './table';
 
@@ -46,7 +47,8 @@ function listCornerColumns(shape: Shape, context: ReportContext): ColumnDefiniti
     {
       label: context.t('report.number'),
       weight: 2,
-      formatCell: ({ number, name }) => (name ? `${number} · ${name}` : String(number)),
+      formatCell: ({ number, name }) =>
+        name && name !== String(number) ? `${number} · ${name}` : String(number),
     },
     ...listCoordinateColumns(shape, context),
     ...listAccuracyColumns(shape, context),
@@ -70,7 +72,8 @@ function listSideColumns({ t, formatters }: ReportContext): ColumnDefinition<Sid
       label: t('common.bearing'),
       weight: 3,
       isNumeric: true,
-      formatCell: ({ bearingDeg }) => `${formatters.formatNumber(bearingDeg, 1)}°`,
+      formatCell: ({ bearingDeg }) =>
+        `${formatters.formatNumber(roundDecimal(bearingDeg, 1) % 360, 1)}°`,
     },
   ];
 }
@@ -98,7 +101,10 @@ export function describeCorners(shape: Shape, context: ReportContext): ReportBlo
     createTable(t('common.sides'), listSideColumns(context), sides),
   ];
   return [
-    { type: 'footnote', text: describeCoordinateSystem(shape, context).join('\n') },
-    { type: 'tables', tables: tables.filter((table) => table.rows.length > 0) },
+    {
+      type: 'tables',
+      tables: tables.filter((table) => table.rows.length > 0),
+      footnote: describeCoordinateSystem(shape, context).join(' '),
+    },
   ];
 }

@@ -1,4 +1,5 @@
 import { formatLatLon } from '../geodesy/format-coordinate';
+import { getLocale } from '../language';
 import type { Shape } from '../map/shape';
 import {
   summarizeInspection,
@@ -9,6 +10,16 @@ import { formatAccuracy } from '../positioning/format-uncertainty';
 import type { CornerRecord } from '../project/entities';
 import type { ReportBlock, ReportContext } from './report';
 import { createTable, type ColumnDefinition } from './table';
+
+/** Names the zone, because a phone formats in local time and the server in UTC. */
+const RECORD_TIME_FORMAT = {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  hour: '2-digit',
+  minute: '2-digit',
+  timeZoneName: 'short',
+} as const;
 
 export function inspectShape(shape: Shape, records: readonly CornerRecord[]): BoundaryInspection {
   return summarizeInspection(
@@ -28,7 +39,8 @@ export function formatInspectedCorner(
 }
 
 function listInspectionColumns(context: ReportContext): ColumnDefinition<InspectionEntry>[] {
-  const { t, formatters } = context;
+  const { t, formatters, language } = context;
+  const timeFormat = new Intl.DateTimeFormat(getLocale(language), RECORD_TIME_FORMAT);
   return [
     {
       label: t('common.corner'),
@@ -47,6 +59,11 @@ function listInspectionColumns(context: ReportContext): ColumnDefinition<Inspect
         markerType ? t(`cornerRecord.marker.${markerType}`) : '–',
     },
     {
+      label: t('report.measuredPosition'),
+      weight: 4.5,
+      formatCell: ({ record: { measurement } }) => (measurement ? formatLatLon(measurement) : '–'),
+    },
+    {
       label: t('cornerRecord.offset'),
       weight: 4,
       formatCell: ({ record: { measurement } }) =>
@@ -56,8 +73,8 @@ function listInspectionColumns(context: ReportContext): ColumnDefinition<Inspect
     },
     {
       label: t('report.date'),
-      weight: 3,
-      formatCell: ({ record }) => formatters.formatDate(record.recordedAt),
+      weight: 5.5,
+      formatCell: ({ record }) => timeFormat.format(record.recordedAt),
     },
   ];
 }

@@ -18,8 +18,8 @@ function createFactTable(title: string, facts: Fact[]): Table {
     title,
     hasColumnLabels: false,
     columns: [
-      { label: '', weight: 2 },
-      { label: '', weight: 3 },
+      { label: '', weight: 1 },
+      { label: '', weight: 1 },
     ],
     rows: facts.map(({ label, value }) => [label, value]),
   };
@@ -63,16 +63,21 @@ function describeParcel(parcel: Parcel, { t, formatters }: ReportContext): Repor
     [t('common.locality'), parcel.locality],
     [t('common.country'), t(`countries.${parcel.countryCode}`)],
     [t('report.landUse'), parcel.landUse],
+  ]);
+  const origin = listPresentFacts([
     [t('common.source'), getSourceAttribution(parcel)?.name ?? parcel.sourceId],
     [t('report.dataDate'), parcel.dataDate && formatters.formatDate(parcel.dataDate)],
     [t('report.retrieved'), formatters.formatDate(parcel.fetchedAt)],
   ]);
   const landData = parcel.landData ? describeLandData(parcel.landData, t, formatters) : [];
-  const tables = [
-    createFactTable(t('common.parcel'), details),
-    createFactTable(t('land.title'), landData),
-  ];
-  return { type: 'tables', tables: tables.filter((table) => table.rows.length > 0) };
+  const tables =
+    landData.length > 0
+      ? [
+          createFactTable(t('common.parcel'), [...details, ...origin]),
+          createFactTable(t('land.title'), landData),
+        ]
+      : [createFactTable(t('common.parcel'), details), createFactTable(t('common.source'), origin)];
+  return { type: 'tables', tables };
 }
 
 /** The measurements, the plan and the origin of one parcel or drawing. */

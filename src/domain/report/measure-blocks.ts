@@ -1,4 +1,5 @@
 import { splitIntoBatches } from '../export/file-encoder';
+import type { Markup } from '../export/markup';
 import { wrapText } from '../plan/text-metrics';
 import {
   BLOCK_GAP,
@@ -8,21 +9,29 @@ import {
   CONTENT_WIDTH,
   PHOTO_HEIGHT,
   PHOTOS_PER_ROW,
-  PLAN_SIZE,
   READOUT_HEIGHT,
   RULE_WIDTH,
   TEXT_STYLES,
   type TextStyle,
 } from './print-layout';
-import type { CaptionedPhoto, ReportBlock, ReportSection, Table } from './report';
+import { renderBlock } from './render-blocks';
+import { renderScaledFigure } from './render-scaled-figure';
+import type {
+  CaptionedPhoto,
+  ContentBlock,
+  ReportBlock,
+  ReportContext,
+  ReportSection,
+  Table,
+} from './report';
 import { listColumnFractions } from './table';
 
 /** The printed size of a block in points, as rows between which a page may break. */
 export interface MeasuredBlock {
-  /** What every part of the block repeats: its title, its column labels and the gap below it. */
+  /** What every part of the block repeats: its title, column labels, footnote and the gap below. */
   fixedHeight: number;
   rowHeights: number[];
-  sliceRows(startIndex: number, endIndex: number): ReportBlock;
+  renderRows(startIndex: number, endIndex: number): Markup;
 }
 
 const CELL_BORDER_HEIGHT = 2 * CELL_PADDING.vertical + RULE_WIDTH;
@@ -49,7 +58,7 @@ function createRowMeasurer(table: Table, tableWidth: number): (cells: string[]) 
     );
 }
 
-function measureTables(tables: Table[]): MeasuredBlock {
+function measureTables(tables: Table[], footnote?: string): MeasuredBlock {
   const width = getColumnWidth(tables.length);
   const rowHeights: number[] = [];
   let headHeight = 0;
@@ -65,20 +74,25 @@ function measureTables(tables: Table[]): MeasuredBlock {
       rowHeights[index] = Math.max(rowHeights[index] ?? 0, measureRow(cells));
     });
   }
+  const footnoteHeight = footnote
+    ? CAPTION_GAP + measureText(footnote, TEXT_STYLES.small, CONTENT_WIDTH)
+    : 0;
   return {
-    fixedHeight: headHeight + BLOCK_GAP,
+    fixedHeight: headHeight + footnoteHeight + BLOCK_GAP,
     rowHeights,
-    sliceRows: (startIndex, endIndex) => ({
-      type: 'tables',
-      tables: tables
-        .map((table) => ({ ...table, rows: table.rows.slice(startIndex, endIndex) }))
-        .filter((table) => table.rows.length > 0),
-    }),
+    renderRows: (startIndex, endIndex) =>
+      renderBlock({
+        type: 'tables',
+        footnote,
+        tables: tables
+          .map((table) => ({ ...table, rows: table.rows.slice(startIndex, endIndex) }))
+          .filter((table) => table.rows.length > 0),
+      }),
   };
 }
 
 function measureParagraphs(
-  block: ReportBlock & { text: string },
+  block: Extract<ContentBlock, { text: string }>,
   { fontSize, lineHeight }: TextStyle,
   titleHeight: number,
 ): MeasuredBlock {
@@ -88,10 +102,11 @@ function measureParagraphs(
   return {
     fixedHeight: titleHeight + BLOCK_GAP,
     rowHeights: lines.map(() => lineHeight),
-    sliceRows: (startIndex, endIndex) => ({
-      ...block,
-      text: lines.slice(startIndex, endIndex).join(''),
-    }),
+    renderRows: (startIndex, endIndex) =>
+      renderBlock({
+        ...block,
+        text: lines.slice(startIndex, endIndex).join(''),
+      }),
   };
 }
 
@@ -106,27 +121,30 @@ function measurePhotos(photos: CaptionedPhoto[]): MeasuredBlock {
       );
       return PHOTO_HEIGHT + CAPTION_GAP + Math.max(...captionHeights) + BLOCK_GAP;
     }),
-    sliceRows: (startIndex, endIndex) => ({
-      type: 'photos',
-      photos: rows.slice(startIndex, endIndex).flat(),
-    }),
+    renderRows: (startIndex, endIndex) =>
+      renderBlock({
+        type: 'photos',
+        photos: rows.slice(startIndex, endIndex).flat(),
+      }),
   };
 }
 
-function measureUnbreakable(block: ReportBlock, height: number): MeasuredBlock {
-  return { fixedHeight: BLOCK_GAP, rowHeights: [height], sliceRows: () => block };
+function measureUnbreakable(html: Markup, height: number): MeasuredBlock {
+  return { fixedHeight: BLOCK_GAP, rowHeights: [height], renderRows: () => html };
 }
 
 /** Text heights are upper estimates, so a page may end early but does not overflow. */
-export function measureBlock(block: ReportBlock): MeasuredBlock {
+export function measureBlock(block: ReportBlock, context: ReportContext): MeasuredBlock {
   const { body, small } = TEXT_STYLES;
   switch (block.type) {
-    case 'plan':
-      return measureUnbreakable(block, PLAN_SIZE.height + CAPTION_GAP + small.lineHeight);
+    case 'plan': {
+      const { html, height } = renderScaledFigure(block.figure, context);
+      return measureUnbreakable(html, height + CAPTION_GAP + small.lineHeight);
+    }
     case 'readouts':
-      return measureUnbreakable(block, READOUT_HEIGHT);
+      return measureUnbreakable(renderBlock(block), READOUT_HEIGHT);
     case 'tables':
-      return measureTables(block.tables);
+      return measureTables(block.tables, block.footnote);
     case 'text':
       return measureParagraphs(block, body, measureText(block.title, body, CONTENT_WIDTH));
     case 'footnote':

@@ -1,13 +1,13 @@
 import type { Markup } from '../export/markup';
 import { measureBlock, measureHeading, type MeasuredBlock } from './measure-blocks';
 import { CONTENT_HEIGHT } from './print-layout';
-import { renderBlock, renderHeading, type RenderFigure } from './render-blocks';
-import type { ReportSection } from './report';
+import { renderHeading } from './render-blocks';
+import type { ReportContext, ReportSection } from './report';
 
 export interface Page {
-  /** The section at the top of the page, which the page's header names. */
-  section: Pick<ReportSection, 'heading' | 'isSummary'>;
-  content: (Markup | null)[];
+  /** The heading of the section at the top of the page. */
+  heading: string;
+  content: Markup[];
 }
 
 /** A block of up to this many points moves to the next page rather than being split. */
@@ -27,11 +27,11 @@ export class Paginator {
   readonly pages: Page[] = [];
   private remainingHeight = 0;
 
-  constructor(private readonly renderFigure: RenderFigure) {}
+  constructor(private readonly context: ReportContext) {}
 
   /** A section with a plan starts a page. */
   addSection(section: ReportSection): void {
-    const blocks = section.blocks.map(measureBlock);
+    const blocks = section.blocks.map((block) => measureBlock(block, this.context));
     const headingHeight = measureHeading(section);
     const hasPlan = section.blocks.some((block) => block.type === 'plan');
     if (hasPlan || headingHeight + measureLeadingRows(blocks[0]) > this.remainingHeight) {
@@ -48,10 +48,7 @@ export class Paginator {
     let startIndex = 0;
     let height = block.fixedHeight;
     const addRows = (endIndex: number): void =>
-      this.addContent(
-        renderBlock(block.sliceRows(startIndex, endIndex), this.renderFigure),
-        height,
-      );
+      this.addContent(block.renderRows(startIndex, endIndex), height);
 
     block.rowHeights.forEach((rowHeight, rowIndex) => {
       if (rowIndex > startIndex && height + rowHeight > this.remainingHeight) {
@@ -65,12 +62,12 @@ export class Paginator {
     addRows(block.rowHeights.length);
   }
 
-  private startPage({ heading, isSummary }: ReportSection): void {
-    this.pages.push({ section: { heading, isSummary }, content: [] });
+  private startPage({ heading }: ReportSection): void {
+    this.pages.push({ heading, content: [] });
     this.remainingHeight = CONTENT_HEIGHT;
   }
 
-  private addContent(content: Markup | null, height: number): void {
+  private addContent(content: Markup, height: number): void {
     this.pages[this.pages.length - 1].content.push(content);
     this.remainingHeight -= height;
   }

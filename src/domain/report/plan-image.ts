@@ -23,8 +23,9 @@ const LABEL_FONT_SIZE = 11;
 const CAPTION_PADDING = 12;
 const LINE_HEIGHT_FACTOR = 1.4;
 
+/** No-break spaces keep each value on one line with its unit. */
 export function formatFacts(facts: readonly Fact[]): string {
-  return facts.map(({ label, value }) => `${label}: ${value}`).join(' · ');
+  return facts.map(({ label, value }) => `${label}: ${value.replace(/ /g, '\u00a0')}`).join(' · ');
 }
 
 /** The caption's background also covers the tiles that reach below the plan. */

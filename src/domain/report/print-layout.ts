@@ -11,12 +11,13 @@ const CONTENT_TOP = 66;
 
 export const BLOCK_GAP = 9;
 export const COLUMN_GAP = 18;
-export const PLAN_SIZE = { width: CONTENT_WIDTH, height: 321, margin: 33 };
+export const PLAN_SIZE = { width: CONTENT_WIDTH, height: 321, minHeight: 180, margin: 33 };
+export const LARGE_PLAN_SIZE = { ...PLAN_SIZE, height: 480 };
 export const READOUT_HEIGHT = 39;
 export const PHOTO_HEIGHT = 180;
 export const PHOTOS_PER_ROW = 2;
 export const CAPTION_GAP = 3;
-export const CELL_PADDING = { horizontal: 3, vertical: 1.5 };
+export const CELL_PADDING = { horizontal: 3, vertical: 0.75 };
 /** One CSS pixel, the thinnest border that a WebView lays out. */
 export const RULE_WIDTH = 0.75;
 
@@ -72,10 +73,10 @@ h3, caption, .text { ${declareFont(TEXT_STYLES.body)} }
 .readouts, .tables, .photos { display: flex; }
 .readout { flex: 1 1 auto; height: ${READOUT_HEIGHT}pt; padding: 7.5pt 9pt 0; border-radius: 4pt; }
 .readout + .readout { margin-left: 6pt; }
-.picture { height: ${PLAN_SIZE.height}pt; outline: 1px solid ${DOCUMENT_COLORS.text}; }
-.picture svg { height: 100%; }
+.picture { outline: 1px solid ${DOCUMENT_COLORS.text}; }
 figcaption { padding-top: ${CAPTION_GAP}pt; }
 caption { padding: ${CELL_PADDING.vertical}pt 0; }
+.tables + .footnote { padding-top: ${CAPTION_GAP}pt; }
 .table { flex: 1 1 0; }
 .table + .table { margin-left: ${COLUMN_GAP}pt; }
 table { table-layout: fixed; }

@@ -1,23 +1,40 @@
 import { markup, type Markup } from '../export/markup';
 import type { Language } from '../language';
-import type { CaptionedPhoto, Fact, PlanFigure, ReportBlock, ReportSection, Table } from './report';
+import type {
+  CaptionedPhoto,
+  ContentBlock,
+  Fact,
+  PlanFigure,
+  ReportSection,
+  Table,
+} from './report';
 import { listColumnFractions } from './table';
 
-/** Each medium has its own: to scale on paper, over imagery on a page, a PNG in an email. */
-export type RenderFigure = (figure: PlanFigure) => Markup | null;
+/** An SVG over imagery on the link page, and a PNG in an email. */
+type RenderFigure = (figure: PlanFigure) => Markup | null;
 
+/** On a phone, each row of a table with more columns is shown as a list of labelled values. */
+const MAX_NARROW_COLUMN_COUNT = 4;
 const NUMERIC_CLASS = markup` class="numeric"`;
 
 function renderReadout({ label, value }: Fact): Markup {
   return markup`<div class="readout"><dt class="overline">${label}</dt><dd>${value}</dd></div>`;
 }
 
-function renderRow(cells: string[], { columns }: Table): Markup {
-  return markup`<tr>${cells.map((cell, index) =>
+function isWideTable({ columns }: Table): boolean {
+  return columns.length > MAX_NARROW_COLUMN_COUNT;
+}
+
+function renderRows(table: Table): Markup[] {
+  const attributes = table.columns.map(
+    ({ label, isNumeric }) =>
+      markup`${isNumeric && NUMERIC_CLASS}${isWideTable(table) && markup` data-label="${label}"`}`,
+  );
+  const renderCell = (cell: string, index: number): Markup =>
     index === 0
       ? markup`<th scope="row">${cell}</th>`
-      : markup`<td${columns[index].isNumeric && NUMERIC_CLASS}>${cell}</td>`,
-  )}</tr>`;
+      : markup`<td${attributes[index]}>${cell}</td>`;
+  return table.rows.map((cells) => markup`<tr>${cells.map(renderCell)}</tr>`);
 }
 
 function renderTable(table: Table): Markup {
@@ -27,11 +44,11 @@ function renderTable(table: Table): Markup {
   const columnLabels = table.columns.map(
     ({ label, isNumeric }) => markup`<th scope="col"${isNumeric && NUMERIC_CLASS}>${label}</th>`,
   );
-  return markup`<div class="table"><table>
+  return markup`<div class="table${isWideTable(table) && ' wide'}"><table>
     <caption>${table.title}</caption>
     <colgroup>${columnWidths}</colgroup>
     ${table.hasColumnLabels && markup`<thead><tr>${columnLabels}</tr></thead>`}
-    <tbody>${table.rows.map((cells) => renderRow(cells, table))}</tbody>
+    <tbody>${renderRows(table)}</tbody>
   </table></div>`;
 }
 
@@ -44,14 +61,15 @@ export function renderPlanFigure(picture: Markup, captions: readonly string[]): 
   return markup`<figure class="block plan"><div class="picture">${picture}</div><figcaption>${spans}</figcaption></figure>`;
 }
 
-export function renderBlock(block: ReportBlock, renderFigure: RenderFigure): Markup | null {
+export function renderBlock(block: ContentBlock): Markup {
   switch (block.type) {
-    case 'plan':
-      return renderFigure(block.figure);
     case 'readouts':
       return markup`<dl class="block readouts">${block.facts.map(renderReadout)}</dl>`;
     case 'tables':
-      return markup`<div class="block tables">${block.tables.map(renderTable)}</div>`;
+      return markup`<div class="block">
+        <div class="tables">${block.tables.map(renderTable)}</div>
+        ${block.footnote && markup`<p class="footnote">${block.footnote}</p>`}
+      </div>`;
     case 'text':
       return markup`<div class="block"><h3>${block.title}</h3><p class="text">${block.text}</p></div>`;
     case 'footnote':
@@ -72,7 +90,9 @@ export function renderHeading({ isSummary, overline, heading }: ReportSection): 
 
 /** A section of a document that scrolls. */
 export function renderSection(section: ReportSection, renderFigure: RenderFigure): Markup {
-  const blocks = section.blocks.map((block) => renderBlock(block, renderFigure));
+  const blocks = section.blocks.map((block) =>
+    block.type === 'plan' ? renderFigure(block.figure) : renderBlock(block),
+  );
   return markup`<div class="card">${renderHeading(section)}${blocks}</div>`;
 }
 
@@ -80,7 +100,7 @@ interface HtmlDocument {
   language: Language;
   title: string;
   stylesheet: Markup;
-  body: Markup;
+  body: Markup | Markup[];
 }
 
 export function renderDocument({ language, title, stylesheet, body }: HtmlDocument): string {

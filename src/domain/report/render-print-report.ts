@@ -1,29 +1,17 @@
 import type { ReportProgress } from '../export/load-shapes';
 import { markup, type Markup } from '../export/markup';
-import { createScaledFrame } from '../plan/plan-frame';
-import { renderPlanSvg } from '../plan/render-plan-svg';
-import { drawFigure } from './draw-figure';
 import { Paginator, type Page } from './paginator';
-import { PLAN_SIZE, PRINT_STYLESHEET, TEXT_STYLES } from './print-layout';
-import { renderDocument, renderPlanFigure } from './render-blocks';
-import type { PlanFigure, Report, ReportContext } from './report';
+import { PRINT_STYLESHEET } from './print-layout';
+import { renderDocument } from './render-blocks';
+import type { Report, ReportContext } from './report';
 import { generateReportSections } from './report-sections';
-
-function renderScaledFigure(figure: PlanFigure, context: ReportContext): Markup {
-  const frame = createScaledFrame(figure.shapes, PLAN_SIZE);
-  const plan = drawFigure(figure, frame, context, { fontSize: TEXT_STYLES.small.fontSize });
-  return renderPlanFigure(renderPlanSvg(plan, figure.description), [
-    context.t('report.scale', { denominator: frame.scaleDenominator }),
-    context.t(`report.north.${frame.north}`),
-  ]);
-}
 
 function renderPages(pages: Page[], report: Report, { t, formatters }: ReportContext): Markup[] {
   const brand = markup`<span class="brand">${t('common.appName')}</span>`;
   const disclaimer = t('common.disclaimer');
   const date = formatters.formatDate(report.createdAt);
-  return pages.map(({ section, content }, index) => {
-    const subject = section.isSummary ? report.title : `${report.title} · ${section.heading}`;
+  return pages.map(({ heading, content }, index) => {
+    const subject = heading === report.title ? heading : `${report.title} · ${heading}`;
     const pageNumber = t('report.pageNumber', { number: index + 1, total: pages.length });
     return markup`<div class="page">
       <div class="page-header">${brand}<span>${subject}</span></div>
@@ -39,17 +27,19 @@ export async function renderPrintReport(
   context: ReportContext,
   reportProgress?: ReportProgress,
 ): Promise<string> {
-  const paginator = new Paginator((figure) => renderScaledFigure(figure, context));
+  const { title, shapes } = report;
+  // The summary of a single exported parcel or drawing would only repeat its own page.
+  const hasSummary = shapes.length > 1 || title !== shapes[0].title;
+  const paginator = new Paginator(context);
   let sectionIndex = 0;
   for (const section of generateReportSections(report, context)) {
-    paginator.addSection(section);
-    await reportProgress?.(Math.min(sectionIndex / report.shapes.length, 1));
+    if (hasSummary || !section.isSummary) {
+      paginator.addSection(section);
+    }
+    await reportProgress?.(Math.min(sectionIndex / shapes.length, 1));
     sectionIndex += 1;
   }
-  return renderDocument({
-    language: context.language,
-    title: report.title,
-    stylesheet: PRINT_STYLESHEET,
-    body: markup`${renderPages(paginator.pages, report, context)}`,
-  });
+  const body = renderPages(paginator.pages, report, context);
+  await reportProgress?.(1);
+  return renderDocument({ language: context.language, title, stylesheet: PRINT_STYLESHEET, body });
 }

@@ -40,4 +40,11 @@ caption { border-bottom: 1px solid ${DOCUMENT_COLORS.brand}; }
 thead th { background: ${DOCUMENT_COLORS.tile}; font-weight: 700; }
 .numeric { text-align: right; }
 td.numeric { white-space: nowrap; }
+@media screen and (max-width: 680px) {
+  .wide thead, .wide colgroup { display: none; }
+  .wide th, .wide td { display: flex; justify-content: space-between; gap: 12px; }
+  .wide th { background: ${DOCUMENT_COLORS.tile}; font-weight: 700; }
+  .wide td { text-align: right; }
+  .wide td::before { content: attr(data-label); color: ${DOCUMENT_COLORS.secondaryText}; text-align: left; }
+}
 `;

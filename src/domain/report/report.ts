@@ -73,16 +73,17 @@ export interface CaptionedPhoto {
   caption: string;
 }
 
-/** Translated plain text, which a renderer escapes. */
-export type ReportBlock =
-  | { type: 'plan'; figure: PlanFigure }
+/** Translated plain text, which a renderer escapes. It has the same HTML in every medium. */
+export type ContentBlock =
   | { type: 'readouts'; facts: Fact[] }
-  /** Side by side where there is room. */
-  | { type: 'tables'; tables: Table[] }
+  /** Side by side where they fit. Every printed page of the tables repeats `footnote`. */
+  | { type: 'tables'; tables: Table[]; footnote?: string }
   | { type: 'text'; title: string; text: string }
   | { type: 'footnote'; text: string }
   | { type: 'photos'; photos: CaptionedPhoto[] }
   | { type: 'link'; text: string; url: string };
+
+export type ReportBlock = ContentBlock | { type: 'plan'; figure: PlanFigure };
 
 export interface ReportSection {
   /** The summary's heading is the document's title. */

@@ -10,6 +10,7 @@ import { renderPlanSvg } from '@/domain/plan/render-plan-svg';
 import { estimateTextWidth, wrapText } from '@/domain/plan/text-metrics';
 import { PLAN_SIZE } from '@/domain/report/print-layout';
 import {
+  convertGridPositions,
   createRectangle,
   createTestDrawingDraft,
   createTestParcel,
@@ -78,7 +79,7 @@ test('aligns the imagery with the corners', async () => {
   }
 });
 
-test('labels every corner when there is room', async () => {
+test('labels every corner when all labels fit', async () => {
   const shapes = await loadRingShapes(densifyRing(SQUARE_S, 2));
 
   expect(listLabels(shapes, { hasCornerLabels: true })).toEqual([
@@ -109,6 +110,24 @@ test('labels both a parcel and a drawing at its centre', async () => {
     '10000001',
     'Paddock',
   ]);
+});
+
+test('labels a point that lines surround', async () => {
+  const [point] = await convertGridPositions([[530_050, 180_050]]);
+  const [parcelShape, pointShape] = await loadPlanShapes({
+    parcels: [await createTestParcel({ holes: [createRectangle(530_047, 180_047, 6)] })],
+    drawings: [
+      await createTestDrawingDraft({ connected: false, points: [{ ...point, name: 'A' }] }),
+    ],
+  });
+
+  expect(listLabels([parcelShape, { ...pointShape, hasCornerLabels: true }])).toEqual(['A']);
+});
+
+test('abbreviates a name that is too long for a label', async () => {
+  const [shape] = await loadRingShapes(SQUARE_S);
+
+  expect(listLabels([{ ...shape, label: 'W'.repeat(80) }])).toEqual([`${'W'.repeat(29)}…`]);
 });
 
 test('omits the length of a side that is shorter than its text', async () => {

@@ -110,12 +110,12 @@ test('writes Polish coordinates northing first and names the direction of each a
 test('states the accuracy of the Romanian conversion', async () => {
   const ring = createRectangle(500_000, 500_000, 100);
 
-  const [footnote] = listBlocks(
+  const blocks = listBlocks(
     listSections(await loadParcelShapes({ countryCode: 'RO', sourceEpsgCode: 3844, ring })),
-    'footnote',
+    'tables',
   );
 
-  expect(footnote.text).toContain('up to 1.5 m');
+  expect(blocks.at(-1).footnote).toContain('up to 1.5 m');
 });
 
 test('includes the land data of the snapshot and credits its sources', async () => {
@@ -173,9 +173,10 @@ test('tabulates the boundary inspection', async () => {
     'Boundary inspection: 1 of 4 found',
   );
 
+  const expectedTime = expect.stringMatching(/^1[56] Jun 2026, \d\d:\d\d [A-Z]{3}/);
   expect(rows).toEqual([
-    ['Corner 1', 'Found', 'Stone', '0.84 m (±2.5 m)', '15 Jun 2026'],
-    ['Corner 3', 'Not found', '–', '–', '15 Jun 2026'],
+    ['Corner 1', 'Found', 'Stone', '51.504891, -0.128292', '0.84 m (±2.5 m)', expectedTime],
+    ['Corner 3', 'Not found', '–', '–', '–', expectedTime],
   ]);
 });
 

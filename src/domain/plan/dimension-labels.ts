@@ -1,3 +1,4 @@
+import { abbreviateText } from '../format/abbreviate-text';
 import type { Corner } from '../geometry/boundary';
 import type { Position } from '../geometry/geometry-types';
 import { computePlanarDistance, computeSignedArea } from '../geometry/planar';
@@ -28,6 +29,10 @@ interface CornerAnchor {
 }
 
 const MAX_CORNER_LABEL_COUNT = 80;
+/** Up to this many corner labels may cover a line where they fit nowhere else. */
+const MAX_SPARSE_CORNER_COUNT = 12;
+/** A longer name would rarely fit on a plan. */
+export const MAX_LABEL_LENGTH = 30;
 /** The clearance between a label and its corner or side, in plan units. */
 export const LABEL_GAP = 3.5;
 /** The directions in which a corner's label is tried, relative to the outward one. */
@@ -86,25 +91,28 @@ function listCornerAnchors(shape: ProjectedShape, corners: ReadonlySet<Corner>):
   });
 }
 
-function labelCorners(
+function reserveCornerLabels(
   shape: ProjectedShape,
   corners: readonly Corner[],
   space: LabelSpace,
   fontSize: number,
 ): CornerLabel[] {
+  const isSparse = corners.length <= MAX_SPARSE_CORNER_COUNT;
   return listCornerAnchors(shape, new Set(corners)).flatMap(({ corner, position, outwardRad }) => {
-    const text = corner.name || String(corner.number);
-    const label = space.placeLabel(
-      CORNER_DIRECTIONS_RAD.map((directionRad) =>
-        createLabelBeside({ text, fontSize }, position, outwardRad + directionRad, LABEL_GAP),
-      ),
+    const text = abbreviateText(corner.name || String(corner.number), MAX_LABEL_LENGTH);
+    const candidates = CORNER_DIRECTIONS_RAD.map((directionRad) =>
+      createLabelBeside({ text, fontSize }, position, outwardRad + directionRad, LABEL_GAP),
     );
+    const fallbacks = isSparse
+      ? candidates.map((label) => ({ ...label, mayCoverLines: true }))
+      : [];
+    const label = space.reserveLabel([...candidates, ...fallbacks]);
     return label ? [{ label, cornerPosition: position }] : [];
   });
 }
 
 /** Labels every corner if all labels fit, and otherwise those major corners whose labels fit. */
-export function placeCornerLabels(
+export function layOutCornerLabels(
   shape: ProjectedShape,
   space: LabelSpace,
   fontSize: number,
@@ -112,15 +120,15 @@ export function placeCornerLabels(
   const { corners } = shape.boundary;
   const doAllFit =
     corners.length <= MAX_CORNER_LABEL_COUNT &&
-    labelCorners(shape, corners, space.clone(), fontSize).length === corners.length;
+    reserveCornerLabels(shape, corners, space.clone(), fontSize).length === corners.length;
   const eligibleCorners = doAllFit ? corners : corners.filter((corner) => corner.isMajor);
   const stride = Math.ceil(eligibleCorners.length / MAX_CORNER_LABEL_COUNT);
   const selectedCorners = eligibleCorners.filter((_corner, index) => index % stride === 0);
-  return labelCorners(shape, selectedCorners, space, fontSize);
+  return reserveCornerLabels(shape, selectedCorners, space, fontSize);
 }
 
 /** Writes the length along each side that is longer than its text. */
-export function placeSideLabels(
+export function layOutSideLabels(
   shape: ProjectedShape,
   space: LabelSpace,
   fontSize: number,
@@ -143,7 +151,7 @@ export function placeSideLabels(
       const candidates = [distance, -distance].map((offset) => {
         return { text, fontSize, rotationDeg, center: movePosition(midpoint, outwardRad, offset) };
       });
-      const label = space.placeLabel(candidates);
+      const label = space.reserveLabel(candidates);
       return label ? [{ label, endPositions: [from, to] }] : [];
     });
   });

@@ -1,11 +1,20 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { abbreviateText } from '../format/abbreviate-text';
 import { computeBoundingBox } from '../geometry/bounding-box';
 import type { BoundingBox, MultiPolygon, Position } from '../geometry/geometry-types';
 import { findLabelPosition } from '../geometry/interior-point';
 import { computePlanarDistance, computePolygonsArea } from '../geometry/planar';
+import { closeRing } from '../geometry/positions';
 import type { Label, LabelSpace } from './label-space';
-import { createLabelBeside, LABEL_GAP, listPositions, type ProjectedShape } from './place-labels';
-import { listParts, listPathCorners } from './plan-shape';
+import {
+  createLabelBeside,
+  LABEL_GAP,
+  listPositions,
+  MAX_LABEL_LENGTH,
+  type ProjectedShape,
+} from './dimension-labels';
+import { decimatePositions } from './path-data';
+import { listParts } from './plan-shape';
 
 interface LabelTarget {
   text: string;
@@ -16,6 +25,8 @@ interface LabelTarget {
   area: number;
 }
 
+/** Finer detail, in plan units, does not move a label but slows the search for its position. */
+const TARGET_VERTEX_SPACING = 3;
 const SIDE_DIRECTIONS_RAD = [-Math.PI / 2, Math.PI / 2, 0, Math.PI];
 /** The positions along each axis of a polygon at which a displaced label is tried. */
 const SAMPLE_FRACTIONS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
@@ -23,7 +34,9 @@ const SAMPLE_FRACTIONS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
 function createLabelTarget(shape: ProjectedShape, text: string): LabelTarget {
   const parts = shape.geometryType === 'polygon' ? listParts(shape.boundary) : [];
   const coordinates = parts.map((rings) =>
-    rings.map((ring) => listPositions(shape, listPathCorners(ring))),
+    rings.map((ring) =>
+      closeRing(decimatePositions(listPositions(shape, ring.corners), TARGET_VERTEX_SPACING)),
+    ),
   );
   return {
     text,
@@ -81,16 +94,16 @@ function listCandidates(target: LabelTarget, targets: LabelTarget[], fontSize: n
   return [...candidates, { ...candidates[0], mayCoverLines: true }];
 }
 
-/** Places the `label` of each shape that has room for it. */
-export function placeShapeLabels(
+/** Lays out the `label` of each shape, and omits one that does not fit. */
+export function layOutShapeLabels(
   shapes: readonly ProjectedShape[],
   space: LabelSpace,
   fontSize: number,
 ): Label[] {
   const targets = shapes.flatMap((shape) =>
-    shape.label ? createLabelTarget(shape, shape.label) : [],
+    shape.label ? createLabelTarget(shape, abbreviateText(shape.label, MAX_LABEL_LENGTH)) : [],
   );
   return targets.flatMap(
-    (target) => space.placeLabel(listCandidates(target, targets, fontSize)) ?? [],
+    (target) => space.reserveLabel(listCandidates(target, targets, fontSize)) ?? [],
   );
 }
