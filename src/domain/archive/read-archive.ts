@@ -1,7 +1,9 @@
-import type { z } from 'zod';
+import { z } from 'zod';
+import { assertDrawingPointLimit } from '../drawing/drawing-limits';
 import { AppError } from '../errors/app-error';
 import { findGrid } from '../geodesy/grids';
 import type { MultiPolygon } from '../geometry/geometry-types';
+import { parseJsonFile } from '../import/parse-json-file';
 import {
   drawingSchema,
   projectParcelSchema,
@@ -75,11 +77,12 @@ function getEntry({ entriesByPath }: OpenZip, path: string): ZipEntry {
 
 function readRecord<Value>(zip: OpenZip, path: string, schema: z.ZodType<Value>): Value {
   const text = readZipEntryText(zip.source, getEntry(zip, path));
-  try {
-    return schema.parse(JSON.parse(text));
-  } catch (error) {
-    throw new AppError('file-damaged', `entry at path=${path} is invalid`, { cause: error });
+  const value = parseJsonFile(text);
+  // `validate` stops at the first issue, whereas `parse` allocates one for every invalid element.
+  if (!z.validate(schema, value)) {
+    throw new AppError('file-damaged', `entry at path=${path} does not match its schema`);
   }
+  return schema.parse(value);
 }
 
 function readManifest(zip: OpenZip): Manifest {
@@ -107,6 +110,7 @@ export function readArchive(source: ByteSource): Archive {
   const drawings = manifest.drawingIds.map((id) =>
     readRecord(zip, getDrawingPath(id), consistentDrawingSchema),
   );
+  drawings.forEach(assertDrawingPointLimit);
   const storedIds = new Set(manifest.storedAttachmentIds);
   const fileEntries = new Map(
     attachments

@@ -22,6 +22,8 @@ const END_RECORD = { signature: 0x06054b50, sizeBytes: 22 };
 const DIRECTORY_HEADER = { signature: 0x02014b50, sizeBytes: 46 };
 const LOCAL_HEADER = { signature: 0x04034b50, sizeBytes: 30 };
 const MAX_COMMENT_BYTES = 0xffff;
+/** Bounds the memory of the entry list at 64 MB. */
+const MAX_PATH_BYTES = 1024;
 const STORED_METHOD = 0;
 const STORED_CHUNK_BYTES = 256 * 1024;
 /** Deflate expands data up to 1,032 times, so this bounds one output chunk at 17 MB. */
@@ -80,6 +82,9 @@ export function listZipEntries(source: ByteSource): ZipEntry[] {
     const pathBytes = header.getUint16(28, true);
     const extraFieldBytes = header.getUint16(30, true);
     const commentBytes = header.getUint16(32, true);
+    if (pathBytes > MAX_PATH_BYTES) {
+      throw createDamageError(`pathBytes=${pathBytes} exceeds limit=${MAX_PATH_BYTES}`);
+    }
     entries.push({
       path: strFromU8(readBytes(source, offset + DIRECTORY_HEADER.sizeBytes, pathBytes)),
       compressionMethod: header.getUint16(10, true),
