@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate, ZipPassThrough } from 'fflate';
+import { strToU8, ZipDeflate, ZipPassThrough, type Zip } from 'fflate';
 import {
   assertArchiveLimits,
   getAttachmentEntryPath,
@@ -9,7 +9,8 @@ import type { ReportProgress } from '@/domain/export/load-shapes';
 import type { Attachment, ProjectContent } from '@/domain/project/entities';
 import { createByteSource, readChunks, sumExpandedBytes } from '@/domain/zip/read-zip';
 import { getAccountDirectory } from '../core/account-namespace';
-import type { FileReader, FileWriter } from '../core/file-store';
+import type { FileReader } from '../core/file-store';
+import { writeZip } from '../export/write-stream';
 import type { Services } from '../services';
 
 type ExportContext = Pick<Services, 'attachments' | 'cacheFiles' | 'documentFiles'>;
@@ -74,17 +75,11 @@ async function listEntries(
   return [...recordEntries, ...fileEntries];
 }
 
-async function writeZip(
+async function addEntries(
+  zip: Zip,
   entries: PendingEntry[],
-  writer: FileWriter,
   reportProgress: ReportProgress,
 ): Promise<void> {
-  const zip = new Zip((error, chunk) => {
-    if (error) {
-      throw error;
-    }
-    writer.writeChunk(chunk);
-  });
   const totalBytes = sumExpandedBytes(entries);
   let completedBytes = 0;
   for (const { path, isCompressible, openReader } of entries) {
@@ -102,7 +97,6 @@ async function writeZip(
     }
     entryStream.push(new Uint8Array(), true);
   }
-  zip.end();
 }
 
 /** Writes the archive to the cache, replacing the previous one, and resolves to its URI. */
@@ -116,13 +110,8 @@ export async function exportArchive(
   const directory = `${getAccountDirectory(uid)}/archive`;
   const path = `${directory}/${createFileName(content.project.name, 'merestone.zip')}`;
   await context.cacheFiles.deleteDirectory(directory);
-  const writer = context.cacheFiles.openWriter(path);
-  try {
-    await writeZip(entries, writer, reportProgress);
-    await writer.commit();
-  } catch (error) {
-    writer.abort();
-    throw error;
-  }
+  await writeZip(context.cacheFiles.openWriter(path), (zip) =>
+    addEntries(zip, entries, reportProgress),
+  );
   return context.cacheFiles.getUri(path);
 }

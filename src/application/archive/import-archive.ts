@@ -4,6 +4,7 @@ import type { ReportProgress } from '@/domain/export/load-shapes';
 import type { Project } from '@/domain/project/entities';
 import { readZipEntry, sumExpandedBytes, type ByteSource } from '@/domain/zip/read-zip';
 import type { PickedFile } from '../core/core-services';
+import { commitOrAbort } from '../export/write-stream';
 import type { Services } from '../services';
 
 type ImportContext = Pick<Services, 'cacheFiles' | 'crashReporter' | 'projects'>;
@@ -44,17 +45,13 @@ async function extractFiles(
   let completedBytes = 0;
   for (const [attachmentId, entry] of fileEntries) {
     const writer = cacheFiles.openWriter(getStagedFilePath(attachmentId));
-    try {
+    await commitOrAbort(writer, async () => {
       for (const chunk of readZipEntry(source, entry)) {
         writer.writeChunk(chunk);
         completedBytes += chunk.length;
         await reportProgress(completedBytes / Math.max(totalBytes, 1));
       }
-      await writer.commit();
-    } catch (error) {
-      writer.abort();
-      throw error;
-    }
+    });
   }
 }
 

@@ -1,4 +1,4 @@
-import { strToU8, Zip, ZipDeflate } from 'fflate';
+import { strToU8, ZipDeflate } from 'fflate';
 import { createDxfEncoder } from '@/domain/export/dxf-encoder';
 import type { FileEncoder } from '@/domain/export/file-encoder';
 import { createFileName } from '@/domain/export/file-name';
@@ -6,6 +6,7 @@ import type { ReportProgress } from '@/domain/export/load-shapes';
 import type { Shape } from '@/domain/map/shape';
 import type { FileWriter } from '../core/file-store';
 import { scaleProgress } from './progress';
+import { commitOrAbort, writeZip } from './write-stream';
 
 async function streamFile(
   encoder: FileEncoder,
@@ -21,16 +22,6 @@ async function streamFile(
     }
   }
   writeBytes(strToU8(encoder.footer));
-}
-
-async function commitOrAbort(writer: FileWriter, writeContent: () => Promise<void>): Promise<void> {
-  try {
-    await writeContent();
-    await writer.commit();
-  } catch (error) {
-    writer.abort();
-    throw error;
-  }
 }
 
 export function writeDataFile(
@@ -55,13 +46,7 @@ export function writeDxfArchive(
   shapes: readonly Shape[],
   reportProgress: ReportProgress,
 ): Promise<void> {
-  return commitOrAbort(writer, async () => {
-    const zip = new Zip((error, bytes) => {
-      if (error) {
-        throw error;
-      }
-      writer.writeChunk(bytes);
-    });
+  return writeZip(writer, async (zip) => {
     const epsgCodes = listEpsgCodes(shapes);
     for (const [index, epsgCode] of epsgCodes.entries()) {
       const gridShapes = shapes.filter((shape) => shape.boundary.epsgCode === epsgCode);
@@ -77,6 +62,5 @@ export function writeDxfArchive(
       );
       entry.push(new Uint8Array(), true);
     }
-    zip.end();
   });
 }

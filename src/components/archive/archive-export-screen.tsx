@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useArchiveExport, useArchiveSubject } from '@/application/archive/use-archive-export';
+import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { TaskFooter } from '../export/task-footer';
 import { GuideButton } from '../guide/guide-button';
 import { QueryRoute } from '../shell/query-route';
 import { ArchiveContents } from './archive-contents';
-import { TaskFooter } from './task-footer';
 
 export function ArchiveExportScreen(): ReactElement {
   const { t } = useTranslation();
@@ -23,7 +24,11 @@ export function ArchiveExportScreen(): ReactElement {
         <Screen
           title={t('archive.exportTitle')}
           headerActions={<GuideButton article="survey-tools" />}
-          footer={<TaskFooter label={t('archive.export')} task={exportTask} input={content} />}
+          footer={
+            <TaskFooter task={exportTask} progressLabel={t('export.progress')}>
+              <Button label={t('archive.export')} onPress={() => exportTask.start(content)} />
+            </TaskFooter>
+          }
         >
           <Text color="textSecondary">{t('archive.exportIntro')}</Text>
           <ArchiveContents

@@ -8,9 +8,9 @@ import { Button, LinkButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
+import { TaskFooter } from '../export/task-footer';
 import { GuideButton } from '../guide/guide-button';
 import { ArchiveContents } from './archive-contents';
-import { TaskFooter } from './task-footer';
 
 export function ArchiveImportScreen(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +44,11 @@ export function ArchiveImportScreen(): ReactElement {
     <Screen
       {...header}
       subtitle={archive.file.fileName}
-      footer={<TaskFooter label={t('archive.import')} task={importTask} input={archive.file} />}
+      footer={
+        <TaskFooter task={importTask} progressLabel={t('common.loading')}>
+          <Button label={t('archive.import')} onPress={() => importTask.start(archive.file)} />
+        </TaskFooter>
+      }
     >
       <Text color="textSecondary">{t('archive.importNote')}</Text>
       <ArchiveContents

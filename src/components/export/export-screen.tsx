@@ -18,18 +18,16 @@ import { usePlanImage } from '@/application/export/use-plan-image';
 import { EXPORT_FORMATS, type ExportFormat } from '@/domain/export/export-format';
 import { hasShapes } from '@/domain/export/load-shapes';
 import { createReportContext } from '@/domain/report/report';
-import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
-import { ProgressBar } from '@/ui/progress-bar';
 import { Screen } from '@/ui/screen';
-import { Text } from '@/ui/text';
 import { GuideButton } from '../guide/guide-button';
-import { ExportContents } from './export-contents';
-import { NoShapesState } from './no-shapes-state';
 import { QueryRoute } from '../shell/query-route';
+import { ExportContents } from './export-contents';
 import { FormatPicker } from './format-picker';
 import { ImagePreview } from './image-preview';
+import { NoShapesState } from './no-shapes-state';
+import { TaskFooter } from './task-footer';
 
 function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
   const { t } = useTranslation();
@@ -74,25 +72,17 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
     }
   }
 
-  const progressFooter = (
+  const footer = (
     <>
-      <Text variant="secondaryStrong">{t('export.progress')}</Text>
-      <ProgressBar label={t('export.progress')} fraction={exportTask.progressFraction} />
-      <Button variant="secondary" label={t('common.cancel')} onPress={exportTask.cancel} />
-    </>
-  );
-  const actionFooter = (
-    <>
-      {exportTask.error !== null && (
-        <Notice tone="danger" message={translateError(t, exportTask.error)} />
-      )}
       {!hasShapes(selection) && <Notice message={t('export.nothingSelected')} />}
-      <Button
-        glyph={Share}
-        label={t('export.start', { format: EXPORT_FORMATS[format].name })}
-        isDisabled={!hasShapes(selection) || (hasPreview && !planQuery.data)}
-        onPress={exportSelection}
-      />
+      <TaskFooter task={exportTask} progressLabel={t('export.progress')}>
+        <Button
+          glyph={Share}
+          label={t('export.start', { format: EXPORT_FORMATS[format].name })}
+          isDisabled={!hasShapes(selection) || (hasPreview && !planQuery.data)}
+          onPress={exportSelection}
+        />
+      </TaskFooter>
     </>
   );
 
@@ -101,7 +91,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
       title={t('export.title')}
       subtitle={subject.title}
       headerActions={<GuideButton article="exporting" />}
-      footer={exportTask.isRunning ? progressFooter : actionFooter}
+      footer={footer}
     >
       <FormatPicker value={format} isDxfLocked={!canExportDxf} onSelect={selectFormat} />
       {hasPreview && <ImagePreview planQuery={planQuery} svgRef={svgRef} />}

@@ -5,20 +5,23 @@ import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
+import { Text } from '@/ui/text';
 
-interface TaskFooterProps<Input> {
-  label: string;
-  task: ProgressTask<Input>;
-  input: Input;
+interface TaskFooterProps {
+  task: Omit<ProgressTask<never>, 'start'>;
+  progressLabel: string;
+  /** The button that starts `task`. */
+  children: ReactElement;
 }
 
-/** The button that starts `task`, replaced by its progress while it runs. */
-export function TaskFooter<Input>({ label, task, input }: TaskFooterProps<Input>): ReactElement {
+/** Shows the last error of `task` above its button, and only its progress while it runs. */
+export function TaskFooter({ task, progressLabel, children }: TaskFooterProps): ReactElement {
   const { t } = useTranslation();
   if (task.isRunning) {
     return (
       <>
-        <ProgressBar label={label} fraction={task.progressFraction} />
+        <Text variant="secondaryStrong">{progressLabel}</Text>
+        <ProgressBar label={progressLabel} fraction={task.progressFraction} />
         <Button variant="secondary" label={t('common.cancel')} onPress={task.cancel} />
       </>
     );
@@ -26,7 +29,7 @@ export function TaskFooter<Input>({ label, task, input }: TaskFooterProps<Input>
   return (
     <>
       {task.error !== null && <Notice tone="danger" message={translateError(t, task.error)} />}
-      <Button label={label} onPress={() => task.start(input)} />
+      {children}
     </>
   );
 }
