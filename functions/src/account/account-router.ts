@@ -7,7 +7,7 @@ import {
   verifySignInCodeEndpoint,
 } from '@/domain/api/account-endpoints';
 import type { Dependencies } from '../dependencies';
-import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../http/rate-limit';
+import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
 import { deleteAccount } from './delete-account';
 import { isAccountDeleted } from './deletion-tombstones';
@@ -25,13 +25,13 @@ export function createAccountRouter(dependencies: Dependencies): Router {
   const context = { ...dependencies, signInCodes: createSignInCodeStore(dependencies) };
   const countStatusRead = createMemoryRateLimiter(context.clock, STATUS_READS_PER_IP);
 
-  registerEndpoint(router, context, requestSignInCodeEndpoint, async (body, { ipAddress }) => {
-    await sendSignInCode(context, body, ipAddress);
+  registerEndpoint(router, context, requestSignInCodeEndpoint, async (body, { ipKey }) => {
+    await sendSignInCode(context, body, ipKey);
     return {};
   });
 
-  registerEndpoint(router, context, verifySignInCodeEndpoint, (body, { ipAddress }) =>
-    redeemSignInCode(context, body, ipAddress),
+  registerEndpoint(router, context, verifySignInCodeEndpoint, (body, { ipKey }) =>
+    redeemSignInCode(context, body, ipKey),
   );
 
   registerEndpoint(router, context, deleteAccountEndpoint, async (_body, { account }) => {
@@ -39,8 +39,8 @@ export function createAccountRouter(dependencies: Dependencies): Router {
     return {};
   });
 
-  registerEndpoint(router, context, readDeletionStatusEndpoint, async ({ uid }, { ipAddress }) => {
-    countStatusRead(getIpAddressKey(ipAddress));
+  registerEndpoint(router, context, readDeletionStatusEndpoint, async ({ uid }, { ipKey }) => {
+    countStatusRead(ipKey);
     return { isDeleted: await isAccountDeleted(context.firestore, uid) };
   });
 

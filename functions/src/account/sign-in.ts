@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors/app-error';
 import type { Language } from '@/domain/language';
 import { preferencesSchema } from '@/domain/preferences';
 import { readEntitlement } from '../billing/entitlements';
-import { consumeRateLimits, getIpAddressKey, resetRateLimit } from '../http/rate-limit';
+import { consumeRateLimits, resetRateLimit } from '../http/rate-limit';
 import type { Mailer } from '../mail/mailer';
 import type { ServerContext } from '../server-context';
 import { findOrCreateUser } from './auth-users';
@@ -26,9 +26,8 @@ type SignInContext = ServerContext & { mailer: Mailer; signInCodes: SignInCodeSt
 export async function sendSignInCode(
   context: SignInContext,
   { email, language }: { email: string; language: Language },
-  ipAddress: string,
+  ipKey: string,
 ): Promise<void> {
-  const ipKey = getIpAddressKey(ipAddress);
   const addressKey = context.signInCodes.getAddressKey(email);
   await consumeRateLimits(context, [{ limit: CODE_REQUESTS_PER_IP, key: ipKey }]);
   const sendCounts = await consumeRateLimits(context, [
@@ -63,12 +62,10 @@ async function resolveUid(context: ServerContext, email: string): Promise<string
 export async function redeemSignInCode(
   context: SignInContext,
   { email, code }: { email: string; code: string },
-  ipAddress: string,
+  ipKey: string,
 ): Promise<SignInGrant> {
   const { auth, firestore, signInCodes } = context;
-  await consumeRateLimits(context, [
-    { limit: CODE_ATTEMPTS_PER_IP, key: getIpAddressKey(ipAddress) },
-  ]);
+  await consumeRateLimits(context, [{ limit: CODE_ATTEMPTS_PER_IP, key: ipKey }]);
   await signInCodes.consumeCode(email, code);
   await resetRateLimit(context, { limit: RESEND_COOLDOWN, key: signInCodes.getAddressKey(email) });
 

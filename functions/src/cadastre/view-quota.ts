@@ -10,7 +10,6 @@ import type { ParcelReference } from '@/domain/parcel/parcel';
 import { getQuotaDay } from '@/domain/parcel/quota-day';
 import { readEntitlement } from '../billing/entitlements';
 import type { Caller } from '../http/caller';
-import { getIpAddressKey } from '../http/rate-limit';
 import type { ServerContext } from '../server-context';
 import { isParcelSaved } from '../sync/is-parcel-saved';
 
@@ -30,22 +29,21 @@ type CounterState = ViewCounter & { viewedIds: string[] };
 
 function listCounters(
   { firestore }: ServerContext,
-  { account, installationId, ipAddress }: Caller,
+  { account, installationId, ipKey }: Caller,
   countryCode: CountryCode,
 ): ViewCounter[] {
   const getReference = (key: string): DocumentReference =>
     firestore.doc(`viewCounters/${countryCode}-${createHash('sha256').update(key).digest('hex')}`);
-  const addressKey = getIpAddressKey(ipAddress);
   const personalLimit = { maxViewCount: LIMITS.freeViewsPerDay, isShared: false };
   const sharedLimit = { maxViewCount: GUEST_VIEWS_PER_IP_ADDRESS, isShared: true };
   return [
-    { ...personalLimit, reference: getReference(`installation/${installationId ?? addressKey}`) },
+    { ...personalLimit, reference: getReference(`installation/${installationId ?? ipKey}`) },
     account
       ? {
           ...personalLimit,
           reference: firestore.doc(`users/${account.uid}/viewCounters/${countryCode}`),
         }
-      : { ...sharedLimit, reference: getReference(`address/${addressKey}`) },
+      : { ...sharedLimit, reference: getReference(`address/${ipKey}`) },
   ];
 }
 

@@ -5,20 +5,28 @@ import { INSTALLATION_ID_HEADER, type EndpointAccess } from '@/domain/api/endpoi
 import { AppError } from '@/domain/errors/app-error';
 import { verifyAccount } from '../account/verify-account';
 import type { ServerContext } from '../server-context';
+import { getIpAddressKey } from './rate-limit';
 
 export interface Caller<Access extends EndpointAccess = EndpointAccess> {
   account: Access extends 'account' ? Account : Account | null;
   installationId: string | null;
-  ipAddress: string;
+  /** The rate limit key of the caller's network. */
+  ipKey: string;
+  /** The rate limit key of the caller: its uid, or `ipKey` for a guest. */
+  clientKey: string;
 }
 
 const BEARER_PREFIX = 'Bearer ';
 const installationIdSchema = z.uuid();
 
 /** Google's front end appends the peer address, so only the last entry is not client-supplied. */
-export function getIpAddress(request: Request): string {
+function getIpAddress(request: Request): string {
   const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
   return forwardedAddress || (request.socket.remoteAddress ?? 'unknown');
+}
+
+export function getIpKey(request: Request): string {
+  return getIpAddressKey(getIpAddress(request));
 }
 
 async function findAccount(
@@ -42,10 +50,13 @@ export async function identifyCaller<Access extends EndpointAccess>(
   request: Request,
   access: Access,
 ): Promise<Caller<Access>> {
+  const account = await findAccount(context, request, access);
+  const ipKey = getIpKey(request);
   return {
-    account: (await findAccount(context, request, access)) as Caller<Access>['account'],
+    account: account as Caller<Access>['account'],
     installationId:
       installationIdSchema.safeParse(request.get(INSTALLATION_ID_HEADER)).data ?? null,
-    ipAddress: getIpAddress(request),
+    ipKey,
+    clientKey: account?.uid ?? ipKey,
   };
 }

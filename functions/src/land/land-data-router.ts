@@ -7,11 +7,11 @@ import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { countVertices } from '@/domain/geometry/positions';
 import { LIMITS } from '@/domain/limits';
 import type { Dependencies } from '../dependencies';
-import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../http/rate-limit';
+import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
 import { measureBoxSizeM } from './compute-terrain';
 
-const REQUEST_LIMIT: RateLimit = {
+export const LAND_DATA_LIMIT: RateLimit = {
   name: 'land-data',
   maxCount: 120,
   windowMs: millisecondsInMinute,
@@ -46,9 +46,9 @@ function validateGeometry({ geometry }: LandDataRequest): void {
 
 export function createLandDataRouter(dependencies: Dependencies): Router {
   const router = Router();
-  const countRequest = createMemoryRateLimiter(dependencies.clock, REQUEST_LIMIT);
+  const countRequest = createMemoryRateLimiter(dependencies.clock, LAND_DATA_LIMIT);
   registerEndpoint(router, dependencies, landDataEndpoint, async (request, caller) => {
-    countRequest(caller.account?.uid ?? getIpAddressKey(caller.ipAddress));
+    countRequest(caller.clientKey);
     validateGeometry(request);
     return dependencies.landDataSource.getLandData(request);
   });

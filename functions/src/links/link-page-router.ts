@@ -12,8 +12,8 @@ import {
 } from '@/domain/language';
 import { createReportContext } from '@/domain/report/report';
 import { createTranslator } from '@/i18n/create-i18n';
-import { getIpAddress } from '../http/caller';
-import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../http/rate-limit';
+import { getIpKey } from '../http/caller';
+import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import type { ServerContext } from '../server-context';
 import { readLinkSnapshot } from './link-snapshot';
 import {
@@ -115,14 +115,14 @@ export function createLinkPageRouter(context: ServerContext): Router {
   });
 
   router.get(`${LINK_PAGE_PATH}/:linkId`, async (request, response, next) => {
-    countPage(getIpAddressKey(getIpAddress(request)));
+    countPage(getIpKey(request));
     const link = getLink(request.params.linkId);
     const html = link && (await renderRequestedPage(context, link, request));
     return html ? response.send(html) : next();
   });
 
   router.get(`${LINK_PAGE_PATH}/:linkId/photos/:photoId`, async (request, response, next) => {
-    countPhoto(getIpAddressKey(getIpAddress(request)));
+    countPhoto(getIpKey(request));
     const link = getLink(request.params.linkId);
     const jpeg = link && (await readPublishedPhoto(link, request.params.photoId));
     return jpeg ? response.type('jpeg').send(jpeg) : next();

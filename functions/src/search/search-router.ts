@@ -2,7 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
 import { searchLocalitiesEndpoint } from '@/domain/api/locality-endpoints';
 import type { Dependencies } from '../dependencies';
-import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../http/rate-limit';
+import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
 
 const SEARCH_RATE_LIMIT: RateLimit = {
@@ -13,13 +13,13 @@ const SEARCH_RATE_LIMIT: RateLimit = {
 
 export function createSearchRouter(dependencies: Dependencies): Router {
   const router = Router();
-  const consumeRateLimit = createMemoryRateLimiter(dependencies.clock, SEARCH_RATE_LIMIT);
+  const countRequest = createMemoryRateLimiter(dependencies.clock, SEARCH_RATE_LIMIT);
   registerEndpoint(
     router,
     dependencies,
     searchLocalitiesEndpoint,
-    async ({ text, countryCode }, { account, ipAddress }) => {
-      consumeRateLimit(account?.uid ?? getIpAddressKey(ipAddress));
+    async ({ text, countryCode }, { clientKey }) => {
+      countRequest(clientKey);
       return { localities: await dependencies.localitySource.searchLocalities(text, countryCode) };
     },
   );

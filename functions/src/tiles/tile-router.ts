@@ -5,9 +5,9 @@ import { AppError } from '@/domain/errors/app-error';
 import { MAX_TILE_ZOOM, packLayerSchema, tileLayerSchema } from '@/domain/tiles/tile-layers';
 import { requireFeature } from '../billing/entitlements';
 import type { Dependencies } from '../dependencies';
-import { getIpAddress, identifyCaller } from '../http/caller';
+import { getIpKey, identifyCaller } from '../http/caller';
 import { parseInput } from '../http/parse-input';
-import { createMemoryRateLimiter, getIpAddressKey, type RateLimit } from '../http/rate-limit';
+import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 
 /** One view with every layer enabled is about 200 tiles, and an office shares one address. */
 export const SCREEN_TILE_LIMIT: RateLimit = {
@@ -15,7 +15,7 @@ export const SCREEN_TILE_LIMIT: RateLimit = {
   maxCount: 3000,
   windowMs: millisecondsInMinute,
 };
-const PACK_TILE_LIMIT: RateLimit = {
+export const PACK_TILE_LIMIT: RateLimit = {
   name: 'pack-tiles',
   maxCount: 20_000,
   windowMs: millisecondsInMinute,
@@ -36,7 +36,7 @@ export function createTileRouter(dependencies: Dependencies): Router {
   const countPackTile = createMemoryRateLimiter(clock, PACK_TILE_LIMIT);
 
   router.get('/tiles/:layer/:z/:x/:y', async (request, response) => {
-    const clientKey = getIpAddressKey(getIpAddress(request));
+    const clientKey = getIpKey(request);
     countScreenTile(clientKey);
     const { bytes, contentType, isFinal } = await tileSource.getTile({
       layer: parseInput(tileLayerSchema, request.params.layer),

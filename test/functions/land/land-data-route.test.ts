@@ -4,6 +4,7 @@ import { landDataEndpoint } from '@/domain/api/land-endpoints';
 import { closeRing } from '@/domain/geometry/positions';
 import { isLandDataComplete, landDataSchema } from '@/domain/land/land-data';
 import { LIMITS } from '@/domain/limits';
+import { LAND_DATA_LIMIT } from '../../../functions/src/land/land-data-router';
 import { startTestServer } from '../../support/functions/test-server';
 import { createBoxGeometry } from '../../support/test-land-data';
 import { densifyRing } from '../../support/test-parcels';
@@ -73,4 +74,14 @@ test('answers degenerate and misplaced outlines with valid land data or HTTP 400
     }),
     { numRuns: 30 },
   );
+});
+
+test('limits the requests of one client', async () => {
+  const client = server.createClient();
+  const wideGeometry = createBoxGeometry([-5, 50, 1, 55]);
+  await Promise.all(
+    Array.from({ length: LAND_DATA_LIMIT.maxCount }, () => requestLandData(wideGeometry, client)),
+  );
+
+  expect((await requestLandData(VALLEY_GEOMETRY, client)).body.error.code).toBe('rate-limited');
 });
