@@ -1,13 +1,14 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import type { ParcelQuery } from '@/domain/api/parcel-endpoints';
+import type { CountryCode } from '@/domain/country/country-code';
 import { findCountriesNearPoint } from '@/domain/country/find-country';
 import { AppError } from '@/domain/errors/app-error';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { measureOutline } from '@/domain/geometry/measure-outline';
 import { countVertices } from '@/domain/geometry/positions';
 import { LIMITS } from '@/domain/limits';
-import type { Parcel } from '@/domain/parcel/parcel';
+import type { Parcel, ParcelSummary } from '@/domain/parcel/parcel';
 import type { Dependencies } from '../dependencies';
+import { applyTimeout, runWithDeadline } from '../upstream/deadline';
 import type { Cadastre, CadastreParcel } from './cadastre';
 import { findFirstMatch } from './find-first-match';
 import { summarizeParcel } from './summarize-parcel';
@@ -15,14 +16,16 @@ import { summarizeParcel } from './summarize-parcel';
 /** A lookup can query several sources in sequence, and must end before the app's 20 s timeout. */
 const LOOKUP_TIMEOUT_MS = 17_000;
 
+type LookupContext = Pick<Dependencies, 'cadastre' | 'localitySource' | 'clock'>;
+
 interface NeighbourResult {
   neighbourStatus: Parcel['neighbourStatus'];
   neighbours: CadastreParcel[];
 }
 
-async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
-  await delay(timeoutMs, undefined, { ref: false });
-  throw new AppError('source-unavailable', `lookup exceeded timeoutMs=${timeoutMs}`);
+interface LookupResult extends NeighbourResult {
+  parcel: CadastreParcel;
+  overlappingParcels: CadastreParcel[];
 }
 
 /** Smallest first. Country polygons are generalised, so each nearby country is a candidate. */
@@ -99,20 +102,29 @@ async function settleNeighbours(query: Promise<CadastreParcel[] | null>): Promis
   }
 }
 
+function findParcelWithNeighbours(
+  cadastre: Cadastre,
+  query: ParcelQuery,
+  clientKey: string,
+): Promise<LookupResult> {
+  return runWithDeadline(LOOKUP_TIMEOUT_MS, async (deadline) => {
+    const [parcel, ...overlappingParcels] = await Promise.race([
+      findQueryMatches(cadastre, query, clientKey),
+      deadline,
+    ]);
+    checkVertexCount(parcel);
+    const neighbourQuery = Promise.race([cadastre.findNeighbours(parcel, clientKey), deadline]);
+    return { parcel, overlappingParcels, ...(await settleNeighbours(neighbourQuery)) };
+  });
+}
+
 export async function lookUpParcel(
-  { cadastre, localitySource, clock }: Pick<Dependencies, 'cadastre' | 'localitySource' | 'clock'>,
+  { cadastre, localitySource, clock }: LookupContext,
   query: ParcelQuery,
   clientKey: string,
 ): Promise<Parcel> {
-  const timeout = rejectAfterTimeout(LOOKUP_TIMEOUT_MS);
-  const [parcel, ...overlappingParcels] = await Promise.race([
-    findQueryMatches(cadastre, query, clientKey),
-    timeout,
-  ]);
-  checkVertexCount(parcel);
-  const { neighbourStatus, neighbours } = await settleNeighbours(
-    Promise.race([cadastre.findNeighbours(parcel, clientKey), timeout]),
-  );
+  const { parcel, overlappingParcels, neighbourStatus, neighbours } =
+    await findParcelWithNeighbours(cadastre, query, clientKey);
   const relatedById = new Map(
     [...overlappingParcels, ...neighbours].map((related) => [related.inspireId, related]),
   );
@@ -129,4 +141,16 @@ export async function lookUpParcel(
     ),
     fetchedAt: clock.now(),
   };
+}
+
+export async function searchParcels(
+  { cadastre, localitySource }: LookupContext,
+  { countryCode, text }: { countryCode: CountryCode; text: string },
+  clientKey: string,
+): Promise<ParcelSummary[]> {
+  const matches = await applyTimeout(
+    cadastre.findParcelsById(countryCode, text, clientKey),
+    LOOKUP_TIMEOUT_MS,
+  );
+  return Promise.all(matches.map((match) => summarizeParcel(localitySource, match)));
 }

@@ -1,4 +1,3 @@
-import { setTimeout as delay } from 'node:timers/promises';
 import type { LandDataRequest } from '@/domain/api/land-endpoints';
 import {
   UNAVAILABLE,
@@ -9,6 +8,7 @@ import {
 } from '@/domain/land/land-data';
 import type { MapSourceId } from '@/domain/tiles/map-sources';
 import type { Logger } from '../server-context';
+import { applyTimeout } from '../upstream/deadline';
 import { computeTerrain } from './compute-terrain';
 import type { ElevationSource } from './elevation-sources';
 import type { Zone } from './find-zones';
@@ -30,11 +30,6 @@ export interface LandProviders {
 
 /** A section may need several requests in sequence, and the app stops waiting after 20 s. */
 const SECTION_TIMEOUT_MS = 15_000;
-
-async function rejectAfterTimeout(): Promise<never> {
-  await delay(SECTION_TIMEOUT_MS, undefined, { ref: false });
-  throw new Error(`section exceeded sectionTimeoutMs=${SECTION_TIMEOUT_MS}`);
-}
 
 function omitUncovered<Value>({
   value,
@@ -63,7 +58,7 @@ export function composeLandDataSource(providers: LandProviders, logger: Logger):
     loading: Promise<SourcedValue<Value>>,
   ): Promise<SourcedValue<Value | typeof UNAVAILABLE>> {
     try {
-      return await Promise.race([loading, rejectAfterTimeout()]);
+      return await applyTimeout(loading, SECTION_TIMEOUT_MS);
     } catch (error) {
       logger.warn(`land data section is unavailable: ${String(error)}`);
       return { value: UNAVAILABLE, sourceIds: [] };
