@@ -7,7 +7,10 @@ import {
   type TombstoneDocument,
 } from './record-documents';
 
-const PAGE_SIZE = 100;
+/** A record can take 1 MiB, and a transaction can change at most 10 MiB of documents. */
+const CHILDREN_PER_TRANSACTION = 9;
+/** More than one run can erase before its timeout. */
+const MAX_RECORDS_PER_RUN = 20_000;
 
 /** Replaces each existing document that `shouldErase` selects with a tombstone that devices pull. */
 function writeTombstones(
@@ -41,7 +44,7 @@ async function eraseChildren(firestore: Firestore, uid: string, parentId: string
   const childQuery = getRecordCollection(firestore, uid)
     .where('parentIds', 'array-contains', parentId)
     .select()
-    .limit(PAGE_SIZE);
+    .limit(CHILDREN_PER_TRANSACTION);
   for (let page = await childQuery.get(); !page.empty; page = await childQuery.get()) {
     const references = page.docs.map(({ ref }) => ref);
     await writeTombstones(firestore, uid, references, () => true);
@@ -64,17 +67,27 @@ async function eraseRecord(
   }
 }
 
-/** Erases each record whose restore period has ended, with its items and corner records. */
-export async function eraseExpiredRecords({ firestore, clock }: ServerContext): Promise<void> {
+/**
+ * Erases each record whose restore period has ended, with its items and corner records. A record
+ * that fails is left for the next run and does not block the later ones.
+ */
+export async function eraseExpiredRecords({
+  firestore,
+  clock,
+  logger,
+}: ServerContext): Promise<void> {
   const now = clock.now();
-  const expiredQuery = firestore
+  const { docs } = await firestore
     .collectionGroup(RECORD_COLLECTION_ID)
     .where('eraseAt', '<=', now)
     .select()
-    .limit(PAGE_SIZE);
-  for (let page = await expiredQuery.get(); !page.empty; page = await expiredQuery.get()) {
-    for (const { ref } of page.docs) {
+    .limit(MAX_RECORDS_PER_RUN)
+    .get();
+  for (const { ref } of docs) {
+    try {
       await eraseRecord(firestore, ref, now);
+    } catch (error) {
+      logger.error(`erasure failed for path=${ref.path}`, error);
     }
   }
 }
