@@ -5,6 +5,7 @@ import type {
   Query,
 } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors/app-error';
+import { isAccountDeleted } from '../account/deletion-tombstones';
 
 /** The document `links/{linkId}`. Times are epoch milliseconds. */
 export interface StoredLink {
@@ -54,10 +55,16 @@ export function isLinkActive(link: StoredLink): boolean {
   return link.publishedAt !== null && link.revokedAt === null;
 }
 
-/** Resolves to null for an unknown link, a draft and a revoked link. */
+/**
+ * Resolves to null for an unknown link, a draft and a revoked link, and for a link that an
+ * interrupted deletion of its account left behind.
+ */
 export async function readActiveLink(link: LinkReference): Promise<StoredLink | null> {
   const stored = (await link.get()).data();
-  return stored && isLinkActive(stored) ? stored : null;
+  if (!stored || !isLinkActive(stored)) {
+    return null;
+  }
+  return (await isAccountDeleted(link.firestore, stored.uid)) ? null : stored;
 }
 
 /**

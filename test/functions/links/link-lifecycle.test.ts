@@ -201,6 +201,19 @@ describe('closing a link', () => {
     expect(await countLinkDocuments(server, link.id)).toBe(0);
   });
 
+  test('closes the page and its photos when the account deletion is interrupted', async () => {
+    const owner = await createLinkOwner(server, { photoCount: 1 });
+    const link = await owner.createLink({ photoIds: owner.photoIds });
+
+    // The tombstone is the first write of a deletion.
+    await server.firestore
+      .doc(`accountDeletions/${owner.client.account.uid}`)
+      .set({ isComplete: false });
+
+    expect((await visitLink(server, link.id)).status).toBe(404);
+    expect((await visitLink(server, link.id, `/photos/${owner.photoIds[0]}`)).status).toBe(404);
+  });
+
   test('keeps the page open after a lapse', async () => {
     const owner = await createLinkOwner(server);
     const link = await owner.createLink();

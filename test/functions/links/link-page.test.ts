@@ -39,6 +39,15 @@ test.each([
   expect(html).toContain(`<html lang="${expectedLanguage}">`);
 });
 
+test('writes the page in Polish for Accept-Language: pl', async () => {
+  const link = await (await createLinkOwner(server)).createLink();
+
+  const { html } = await visitLink(server, link.id, '', { 'accept-language': 'pl' });
+
+  expect(html).toContain('Powierzchnia');
+  expect(html).not.toMatch(/\b(Area|Perimeter|snapshot)\b/);
+});
+
 test.each([true, false])(
   'shows project and corner notes only when includesNotes=%s',
   async (includesNotes) => {
