@@ -1,6 +1,5 @@
 import type { Account } from '@/domain/account/account';
 import type { EmailReportRequest } from '@/domain/api/sharing-endpoints';
-import { AppError } from '@/domain/errors/app-error';
 import { createCsvEncoder } from '@/domain/export/csv-encoder';
 import { EXPORT_FORMATS } from '@/domain/export/export-format';
 import { encodeFile } from '@/domain/export/file-encoder';
@@ -35,8 +34,6 @@ interface InlineFigure {
   attachment: MailAttachment;
 }
 
-/** The attachments of this many corners are about 10 MB once encoded. */
-const MAX_CORNER_COUNT = 100_000;
 /** Mail clients clip long messages, so a larger project leaves these details to its attachments. */
 const MAX_TABULATED_CORNER_COUNT = 300;
 const MAX_DETAILED_PLAN_COUNT = 10;
@@ -95,16 +92,6 @@ async function loadReport(
 ): Promise<Report> {
   const content = await readReportContent(dependencies, uid, projectId);
   const shapes = await loadShapes(content, t, dependencies.readGridFile);
-  const cornerCount = countCorners(shapes);
-  if (cornerCount > MAX_CORNER_COUNT) {
-    throw new AppError(
-      'email-report-too-large',
-      `cornerCount=${cornerCount} exceeds limit=${MAX_CORNER_COUNT}`,
-      {
-        details: { limit: MAX_CORNER_COUNT },
-      },
-    );
-  }
   const { project, notes, cornerRecords } = content;
   const createdAt = dependencies.clock.now();
   return { title: project.name, createdAt, shapes, notes, cornerRecords, photos: [] };

@@ -11,7 +11,7 @@ import { resolveChange, type ServerVersion } from '@/domain/sync/resolve-change'
 import type { ServerContext } from '../server-context';
 import { findRefusalReason } from './find-refusal-reason';
 import { PushTransaction } from './push-transaction';
-import { hasValidGeometry } from './validate-geometry';
+import { selectValidChanges } from './validate-geometry';
 
 interface PushResult {
   refusals: Refusal[];
@@ -69,7 +69,7 @@ export async function pushChanges(
   if (changes.length === 0) {
     return { refusals: [], deletedRecords: [] };
   }
-  const validChanges = new Set(changes.filter(hasValidGeometry));
+  const validChanges = selectValidChanges(changes);
 
   async function applyChanges(transaction: Transaction): Promise<PushResult> {
     const push = await PushTransaction.begin(context, transaction, uid, request);

@@ -1,28 +1,55 @@
+import { Readable } from 'node:stream';
+import type { Query } from 'firebase-admin/firestore';
+import { AppError } from '@/domain/errors/app-error';
+import { countVertices } from '@/domain/geometry/positions';
+import { BYTES_PER_MB } from '@/domain/limits';
 import type { ProjectContent } from '@/domain/project/entities';
-import { assembleProjectContent } from '@/domain/sync/assemble-project-content';
+import {
+  assembleProjectContent,
+  type GeometryLoader,
+} from '@/domain/sync/assemble-project-content';
 import { decodeDrawingGeometry, decodeSnapshot } from '@/domain/sync/geometry-codec';
 import { convertToDrawing, convertToParcel } from '@/domain/sync/record-conversion';
 import { isActive, type GeometryRecord } from '@/domain/sync/records';
 import type { ServerContext } from '../server-context';
-import { getRecordCollection } from './record-documents';
+import { getRecordCollection, type ContentDocument, type RecordDocument } from './record-documents';
+import { measureExpandedBytes } from './validate-geometry';
 
-/** Resolves to null when `uid` has no such project, or has deleted it. */
-export async function readProjectContent(
-  { firestore }: ServerContext,
-  uid: string,
-  projectId: string,
-): Promise<ProjectContent | null> {
-  const { docs } = await getRecordCollection(firestore, uid)
-    .where('parentIds', 'array-contains', projectId)
-    .get();
-  const documents = docs.map((doc) => doc.data()).filter((document) => document.record !== null);
-  const records = documents.map(({ record }) => record);
-  const project = records.find((record) => record.type === 'project');
-  if (!project || !isActive(project)) {
-    return null;
+// A project can hold 2 million parcel vertices and any number of drawings and notes, which is more
+// than a function instance has memory for.
+
+/** The email attachments of this many vertices are about 10 MB once encoded. */
+export const MAX_PROJECT_VERTEX_COUNT = 100_000;
+const MAX_PROJECT_BYTES = 16 * BYTES_PER_MB;
+
+function createSizeError(message: string): AppError {
+  return new AppError('report-too-large', message, {
+    details: { limit: MAX_PROJECT_VERTEX_COUNT },
+  });
+}
+
+async function readActiveDocuments(query: Query<RecordDocument>): Promise<ContentDocument[]> {
+  const documents: ContentDocument[] = [];
+  let projectBytes = 0;
+  for await (const snapshot of Readable.from(query.stream())) {
+    const document: RecordDocument = snapshot.data();
+    if (document.record && isActive(document.record)) {
+      documents.push(document);
+      projectBytes +=
+        document.sizeBytes + (document.geometry ? measureExpandedBytes(document.geometry) : 0);
+    }
+    if (projectBytes > MAX_PROJECT_BYTES) {
+      throw createSizeError(`projectBytes=${projectBytes} exceeds limit=${MAX_PROJECT_BYTES}`);
+    }
   }
+  return documents;
+}
 
+/** The loader rejects as soon as the geometry that it has decoded exceeds the vertex limit. */
+function createGeometryLoader(documents: ContentDocument[]): GeometryLoader {
   const geometryById = new Map(documents.map(({ record, geometry }) => [record.id, geometry]));
+  let totalVertexCount = 0;
+
   function getGeometry({ id }: GeometryRecord): Uint8Array {
     const geometry = geometryById.get(id);
     if (!geometry) {
@@ -31,12 +58,44 @@ export async function readProjectContent(
     return geometry;
   }
 
-  return assembleProjectContent(project, records, {
-    loadParcels: async (parcels) =>
-      parcels.map((record) => convertToParcel(record, decodeSnapshot(getGeometry(record)))),
-    loadDrawings: async (drawings) =>
-      drawings.map((record) =>
-        convertToDrawing(record, decodeDrawingGeometry(getGeometry(record))),
-      ),
-  });
+  function addVertexCount(vertexCount: number): void {
+    totalVertexCount += vertexCount;
+    if (totalVertexCount > MAX_PROJECT_VERTEX_COUNT) {
+      throw createSizeError(
+        `vertexCount=${totalVertexCount} exceeds limit=${MAX_PROJECT_VERTEX_COUNT}`,
+      );
+    }
+  }
+
+  return {
+    loadParcels: async (records) =>
+      records.map((record) => {
+        const snapshot = decodeSnapshot(getGeometry(record));
+        addVertexCount(countVertices(snapshot.geometry));
+        return convertToParcel(record, snapshot);
+      }),
+    loadDrawings: async (records) =>
+      records.map((record) => {
+        const geometry = decodeDrawingGeometry(getGeometry(record));
+        addVertexCount(geometry.points.length + geometry.holes.flat().length);
+        return convertToDrawing(record, geometry);
+      }),
+  };
+}
+
+/**
+ * Resolves to null when `uid` has no such project, or has deleted it. Rejects with
+ * `report-too-large`.
+ */
+export async function readProjectContent(
+  { firestore }: ServerContext,
+  uid: string,
+  projectId: string,
+): Promise<ProjectContent | null> {
+  const documents = await readActiveDocuments(
+    getRecordCollection(firestore, uid).where('parentIds', 'array-contains', projectId),
+  );
+  const records = documents.map(({ record }) => record);
+  const project = records.find((record) => record.type === 'project');
+  return project ? assembleProjectContent(project, records, createGeometryLoader(documents)) : null;
 }

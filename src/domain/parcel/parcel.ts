@@ -4,6 +4,11 @@ import { latLonSchema, multiPolygonSchema } from '../geometry/geometry-types';
 import { landDataSchema } from '../land/land-data';
 import { LIMITS } from '../limits';
 
+const MAX_RELATED_PARCEL_COUNT = 10_000;
+
+/** Bounded, because a summary shares a Firestore document of 1 MiB with the parcel's geometry. */
+const attributeSchema = z.string().max(1000);
+
 export const parcelIdSchema = z.string().min(1).max(LIMITS.searchTextLength);
 
 /** Identifies a parcel: identifiers are unique only within a country. */
@@ -16,8 +21,8 @@ export type ParcelReference = z.infer<typeof parcelReferenceSchema>;
 /** A search result, neighbour or overlapping title. It has no outline, so it uses no quota. */
 export const parcelSummarySchema = parcelReferenceSchema.extend({
   /** The reference as people write it, where that differs from `inspireId`. */
-  nationalReference: z.string().optional(),
-  locality: z.string().optional(),
+  nationalReference: attributeSchema.optional(),
+  locality: attributeSchema.optional(),
   /** Computed from the outline. */
   areaM2: z.number().nonnegative(),
   /** An interior point, present only where the source cannot look a parcel up by identifier. */
@@ -44,11 +49,11 @@ export const parcelSchema = parcelSummarySchema.extend({
   landData: landDataSchema.optional(),
   /** `unsupported`: the source cannot list neighbours. `unavailable`: that query failed. */
   neighbourStatus: z.enum(['complete', 'unsupported', 'unavailable']),
-  neighbourIds: z.array(parcelIdSchema),
+  neighbourIds: z.array(parcelIdSchema).max(MAX_RELATED_PARCEL_COUNT),
   /** Other titles that contain the requested point. */
-  overlappingIds: z.array(parcelIdSchema),
+  overlappingIds: z.array(parcelIdSchema).max(MAX_RELATED_PARCEL_COUNT),
   /** One summary for each identifier in `neighbourIds` and `overlappingIds`. */
-  relatedParcels: z.array(parcelSummarySchema),
+  relatedParcels: z.array(parcelSummarySchema).max(MAX_RELATED_PARCEL_COUNT),
   /** Key of the data source, which determines the attribution. */
   sourceId: z.string(),
   /** The date of the source's record. */

@@ -217,5 +217,5 @@ test('refuses a project with more corners than an email can hold', async () => {
   const parcel = await createTestParcel({ ring: densifyRing(SQUARE_S, 9000) });
   const parcels = ['1', '2', '3'].map((inspireId) => ({ ...parcel, inspireId }));
 
-  expect(await (await createSender({ parcels })).sendReport()).toBe('email-report-too-large');
+  expect(await (await createSender({ parcels })).sendReport()).toBe('report-too-large');
 });
