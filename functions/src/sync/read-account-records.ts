@@ -1,4 +1,4 @@
-import type { Transaction } from 'firebase-admin/firestore';
+import type { Query, Transaction } from 'firebase-admin/firestore';
 import { canUseFeature } from '@/domain/billing/entitlement';
 import { AppError } from '@/domain/errors/app-error';
 import type { SyncRecord } from '@/domain/sync/records';
@@ -24,6 +24,22 @@ export interface AccountRecords {
   hasUnlimitedProjects: boolean;
 }
 
+/**
+ * Runs outside the transaction, so that it locks no index range. The counts stay valid because the
+ * transaction has already read the sequence document, which every write of a record updates.
+ */
+async function countGroupRecords(
+  collection: Query,
+  pushedRecords: SyncRecord[],
+): Promise<Map<string, number>> {
+  const groups = new Set(pushedRecords.flatMap((record) => getLimitGroup(record) ?? []));
+  const entries = [...groups].map(async (group) => {
+    const result = await collection.where('limitGroup', '==', group).count().get();
+    return [group, result.data().count] as const;
+  });
+  return new Map(await Promise.all(entries));
+}
+
 export async function readAccountRecords(
   context: ServerContext,
   transaction: Transaction,
@@ -43,11 +59,7 @@ export async function readAccountRecords(
     fieldMask: HEADER_FIELDS,
   });
 
-  const groupCounts = new Map<string, number>();
-  for (const group of new Set(pushedRecords.flatMap((record) => getLimitGroup(record) ?? []))) {
-    const result = await transaction.get(collection.where('limitGroup', '==', group).count());
-    groupCounts.set(group, result.data().count);
-  }
+  const groupCounts = await countGroupRecords(collection, pushedRecords);
 
   const entitlement = groupCounts.has(PROJECT_LIMIT_GROUP)
     ? await readEntitlement(context, uid, transaction)
