@@ -1,4 +1,5 @@
 import type { ErrorRequestHandler } from 'express';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import { z } from 'zod';
 import type { ErrorResponse } from '@/domain/api/endpoint';
 import { AppError } from '@/domain/errors/app-error';
@@ -8,9 +9,15 @@ import type { Logger } from '../server-context';
 /** Express and its body parser mark a malformed request with a 4xx `status`. */
 const clientErrorSchema = z.object({ status: z.int().min(400).max(499) });
 
+/** A Firestore transaction that lost each of its attempts to concurrent ones. */
+const contentionErrorSchema = z.object({ code: z.literal(GrpcStatus.ABORTED) });
+
 function convertToAppError(error: unknown): AppError {
   if (error instanceof AppError) {
     return error;
+  }
+  if (contentionErrorSchema.safeParse(error).success) {
+    return new AppError('rate-limited', 'the transaction was aborted by concurrent requests');
   }
   const status = clientErrorSchema.safeParse(error).data?.status;
   if (status === undefined) {

@@ -1,5 +1,8 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { GrpcStatus } from 'firebase-admin/firestore';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { searchLocalitiesEndpoint } from '@/domain/api/locality-endpoints';
+import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
+import { requestParcelById } from '../../support/functions/parcel-requests';
 import { startTestServer } from '../../support/functions/test-server';
 
 const VALID_BODY = { text: 'Bath', countryCode: 'GB' };
@@ -11,13 +14,11 @@ beforeAll(async () => {
 afterAll(() => server.stop());
 
 function postText(body) {
-  return server
-    .createClient()
-    .sendRequest(searchLocalitiesEndpoint.path, {
-      method: 'POST',
-      headers: { 'content-type': 'application/json' },
-      body,
-    });
+  return server.createClient().sendRequest(searchLocalitiesEndpoint.path, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json' },
+    body,
+  });
 }
 
 test('answers an unknown route with a typed error', async () => {
@@ -48,4 +49,12 @@ test('forbids caching of a response', async () => {
   const response = await postText(JSON.stringify(VALID_BODY));
 
   expect(response.headers.get('cache-control')).toBe('no-store');
+});
+
+test('answers a transaction that lost to concurrent ones with a retryable error', async () => {
+  vi.spyOn(server.firestore, 'runTransaction').mockRejectedValueOnce({ code: GrpcStatus.ABORTED });
+
+  const { error } = await requestParcelById(server.createClient(), DEMO_PARCELS.field);
+
+  expect(error.code).toBe('rate-limited');
 });
