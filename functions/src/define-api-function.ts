@@ -6,6 +6,14 @@ import type { Dependencies } from './dependencies';
 
 export const REGION = 'europe-west2';
 
+const RUNTIME_OPTIONS: HttpsOptions = {
+  region: REGION,
+  // Full caches and gazetteer indexes take about 800 MB.
+  memory: '2GiB',
+  maxInstances: 20,
+  invoker: 'public',
+};
+
 /** `loadDependencies` runs at instance start-up, because secrets do not exist during deployment. */
 export function defineApiFunction(
   loadDependencies: () => Dependencies | Promise<Dependencies>,
@@ -15,10 +23,7 @@ export function defineApiFunction(
   onInit(async () => {
     api = createApi(await loadDependencies());
   });
-  return onRequest(
-    { region: REGION, memory: '1GiB', maxInstances: 20, invoker: 'public', ...options },
-    (request, response) => {
-      api(request, response);
-    },
-  );
+  return onRequest({ ...RUNTIME_OPTIONS, ...options }, (request, response) => {
+    api(request, response);
+  });
 }

@@ -10,8 +10,6 @@ export interface MailMessage {
   /** One address that has passed `emailSchema`. */
   to: string;
   replyTo?: string;
-  /** Lets the recipient's server drop a duplicate of a message that was sent again. */
-  messageId?: string;
   subject: string;
   text: string;
   html?: string;

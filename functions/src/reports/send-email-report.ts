@@ -1,5 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
-import type { DocumentReference } from 'firebase-admin/firestore';
+import { Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import type { Account } from '@/domain/account/account';
 import type { EmailReportRequest } from '@/domain/api/sharing-endpoints';
 import { getActivePlan, type Plan } from '@/domain/billing/entitlement';
@@ -13,6 +13,7 @@ import { composeReportEmail } from './compose-report-email';
 
 type DeliveryState = 'sending' | 'sent';
 
+const REQUEST_RETENTION_MS = 30 * millisecondsInDay;
 const DAILY_REPORT_COUNTS: Record<Plan, number> = {
   free: LIMITS.freeEmailReportsPerDay,
   pro: LIMITS.paidEmailReportsPerDay,
@@ -26,7 +27,10 @@ function claimRequest(
   return reference.firestore.runTransaction(async (transaction) => {
     const state: DeliveryState | undefined = (await transaction.get(reference)).get('state');
     if (state === undefined) {
-      transaction.create(reference, { state: 'sending', createdAt: now });
+      transaction.create(reference, {
+        state: 'sending',
+        expiresAt: Timestamp.fromMillis(now + REQUEST_RETENTION_MS),
+      });
     }
     return state;
   });

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
-import { LRUCache } from 'lru-cache';
 import type { Locality } from '@/domain/api/locality-endpoints';
-import type { CountryCode } from '@/domain/country/country-code';
+import { COUNTRY_CODES, type CountryCode } from '@/domain/country/country-code';
+import { createLoadingCache } from '../upstream/create-loading-cache';
 import { getGazetteerPath, type GazetteerEntry } from './gazetteer-file';
 import type { LocalitySource } from './locality-source';
 import { createNameIndex } from './name-index';
@@ -17,7 +17,6 @@ export const MAX_RESULT_COUNT = 20;
 const MIN_TOWN_POPULATION = 10_000;
 const MAX_TOWN_DISTANCE_M = 60_000;
 const MAX_LOCALITY_DISTANCE_M = 25_000;
-const MAX_CACHED_COUNTRY_COUNT = 8;
 
 export async function readGazetteerEntries(
   assetDirectory: string,
@@ -44,16 +43,14 @@ function convertToLocality({ name, region, lat, lon }: GazetteerEntry): Locality
 export function createGazetteer(
   loadEntries: (countryCode: CountryCode) => Promise<GazetteerEntry[]>,
 ): LocalitySource {
-  const countries = new LRUCache<CountryCode, CountryIndexes>({
-    max: MAX_CACHED_COUNTRY_COUNT,
-    // A load that is evicted while in progress still resolves for the requests that await it.
-    ignoreFetchAbort: true,
-    fetchMethod: async (countryCode) => createIndexes(await loadEntries(countryCode)),
-  });
+  // Indexing a country blocks the event loop, so no country is evicted.
+  const loadCached = createLoadingCache<CountryIndexes>({ max: COUNTRY_CODES.length });
+  const loadIndexes = (countryCode: CountryCode): Promise<CountryIndexes> =>
+    loadCached(countryCode, async () => createIndexes(await loadEntries(countryCode)));
 
   return {
     async searchLocalities(text, countryCode) {
-      const { findByName, findNearestTown } = await countries.forceFetch(countryCode);
+      const { findByName, findNearestTown } = await loadIndexes(countryCode);
       const entries = findByName(text, MAX_RESULT_COUNT);
       return entries.map((entry) => {
         const hasDuplicateName = entries.some(
@@ -67,7 +64,7 @@ export function createGazetteer(
       });
     },
     async findNearestLocality(point, countryCode) {
-      const { findNearestEntry } = await countries.forceFetch(countryCode);
+      const { findNearestEntry } = await loadIndexes(countryCode);
       const entry = findNearestEntry(point, MAX_LOCALITY_DISTANCE_M);
       return entry ? convertToLocality(entry) : null;
     },

@@ -35,7 +35,9 @@ export interface UpstreamClient {
   ): Promise<Result>;
 }
 
-const CACHE_SIZE_BYTES = 64 * BYTES_PER_MB;
+const CACHE_SIZE_BYTES = 32 * BYTES_PER_MB;
+/** A small body retains the whole 8 KB pool buffer that it is a slice of. */
+const MAX_CACHE_ENTRY_COUNT = 4000;
 const DEFAULT_CACHE_TTL_MS = 60 * 60 * 1000;
 const DEFAULT_MAX_CONCURRENCY = 4;
 
@@ -62,6 +64,7 @@ export function createUpstreamClient({
   const coalesce = createCoalescer<Download>();
   const limiters = new Map<string, LimitFunction>();
   const cache = new LRUCache<string, Download>({
+    max: MAX_CACHE_ENTRY_COUNT,
     maxSize: CACHE_SIZE_BYTES,
     sizeCalculation: ({ bytes }, key) => bytes.length + key.length,
     ttl: DEFAULT_CACHE_TTL_MS,

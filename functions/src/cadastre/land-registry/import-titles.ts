@@ -30,7 +30,7 @@ export interface ImportOptions {
   onProgress?(report: ImportReport): void;
 }
 
-const TITLES_PER_BATCH = 500;
+const TITLES_PER_BATCH = 250;
 /** Keeps a batch below Firestore's limit of 10 MiB a request. */
 const VERTICES_PER_BATCH = 200_000;
 
