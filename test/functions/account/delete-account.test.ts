@@ -14,6 +14,7 @@ import {
   getPhotoCollection,
 } from '../../../functions/src/links/link-store';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';
+import { listDocuments } from '../../support/functions/list-documents';
 import { syncTestProject } from '../../support/functions/test-projects';
 import { startTestServer } from '../../support/functions/test-server';
 
@@ -58,13 +59,8 @@ async function createAccountWithData() {
 }
 
 /** Omits the rate limit counters, which hold no personal data and expire on their own. */
-async function listDocumentPaths(parent = server.firestore) {
-  const paths = [];
-  for (const collection of await parent.listCollections()) {
-    for (const reference of await collection.listDocuments()) {
-      paths.push(reference.path, ...(await listDocumentPaths(reference)));
-    }
-  }
+async function listDocumentPaths() {
+  const paths = (await listDocuments(server.firestore)).map(({ path }) => path);
   return paths.filter((path) => !path.startsWith('rateLimits/'));
 }
 
