@@ -15,12 +15,21 @@ export interface GridPoint {
 }
 
 /** `[lon, lat]` or `[easting, northing]`, regardless of the EPSG axis order. */
-export const positionSchema = z.tuple([z.number(), z.number()]);
-export type Position = z.infer<typeof positionSchema>;
+export type Position = [number, number];
 
 /** A closed ring: the last position repeats the first. */
-export const ringSchema = createListSchema(positionSchema, 4);
 export type Ring = Position[];
+
+const MIN_RING_LENGTH = 4;
+
+function isPosition(value: unknown): boolean {
+  return Array.isArray(value) && value.length === 2 && value.every(Number.isFinite);
+}
+
+// A predicate is several times faster on Hermes than a schema for each position.
+const ringSchema = z.custom<Ring>(
+  (ring) => Array.isArray(ring) && ring.length >= MIN_RING_LENGTH && ring.every(isPosition),
+);
 
 /** A GeoJSON MultiPolygon. Each part is an exterior ring followed by its holes. */
 export const multiPolygonSchema = z.object({
