@@ -57,6 +57,16 @@ const ACTIONS = {
   sync: ({ device }) => device.sync.syncNow(),
   dropResponse: ({ device }) => syncAndDropResponse(device),
   restart: ({ device }) => device.restart(),
+  async killDuringSync({ device, writeCount }) {
+    device.disk.failAfterWrites(writeCount);
+    await device.sync.syncNow().catch((error) => expect(error.code).toBe('storage-failed'));
+    await device.restart();
+  },
+  saveProjectIndex({ device }) {
+    device.appState.setState({ isForeground: false });
+    device.appState.setState({ isForeground: true });
+    return device.projects.listProjects();
+  },
 };
 
 const stepArbitrary = fc.record({
@@ -71,6 +81,7 @@ const stepArbitrary = fc.record({
   ),
   deviceIndex: fc.constantFrom(0, 1, 2),
   itemIndex: fc.constantFrom(0, 0, 1),
+  writeCount: fc.nat(4),
   skewDays: fc.constantFrom(-400, -1, 0, 1, 400),
 });
 
@@ -82,13 +93,16 @@ async function runSteps(steps) {
   await devices[2].sync.syncNow();
   const expectedTexts = new Set(['first', 'second']);
 
-  for (const [stepIndex, { actionName, deviceIndex, itemIndex, skewDays }] of steps.entries()) {
+  for (const [
+    stepIndex,
+    { actionName, deviceIndex, itemIndex, ...parameters },
+  ] of steps.entries()) {
     const device = devices[deviceIndex];
     const { notes, drawings } = await device.projects.loadProjectContent(projectId);
     await ACTIONS[actionName]({
+      ...parameters,
       device,
       projectId,
-      skewDays,
       expectedTexts,
       note: notes[itemIndex],
       drawing: drawings[itemIndex],

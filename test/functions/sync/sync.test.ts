@@ -128,7 +128,7 @@ describe('conflicts', () => {
       return send();
     };
 
-    await syncInOrder(deviceA, deviceB);
+    await syncInOrder(deviceA, deviceA, deviceB);
 
     expect(await listNoteTexts(deviceB, projectId)).toEqual(['Gate is open']);
   });
@@ -169,6 +169,39 @@ describe('conflicts', () => {
     await deviceB.sync.syncNow();
 
     expect(await deviceB.savedParcels.getParcel(parcels[0].id)).toBeNull();
+  });
+});
+
+describe('an account switch during a request', () => {
+  async function switchDuringPass() {
+    const { deviceA, deviceB, projectId } = await createSyncedAccount(server);
+    await deviceB.notes.addNote(projectId, 'From B');
+    await deviceB.sync.syncNow();
+    await deviceA.notes.addNote(projectId, 'From A');
+    const { account } = deviceA.session.getState();
+    const { intercept } = deviceA.connection;
+    deviceA.connection.intercept = (send) => {
+      deviceA.connection.intercept = intercept;
+      deviceA.session.setState({ account: { uid: 'other', email: 'other@example.test' } });
+      return send();
+    };
+    await deviceA.sync.syncNow();
+    return { device: deviceA, account, projectId };
+  }
+
+  it('stores nothing of the response for the next account', async () => {
+    const { device } = await switchDuringPass();
+
+    expect(await device.keyValueStore.listKeys('accounts/other/')).toEqual([]);
+  });
+
+  it('completes the exchange once the first account returns', async () => {
+    const { device, account, projectId } = await switchDuringPass();
+
+    device.session.setState({ account });
+    await device.sync.syncNow();
+
+    expect(await listNoteTexts(device, projectId)).toEqual(['From A', 'From B']);
   });
 });
 
