@@ -36,7 +36,7 @@ export async function findOrCreateEmulatorUser(email: string): Promise<string> {
 }
 
 /** `fields` is in the format of Firestore's REST API. */
-export async function writeEmulatorDocument(path: string, fields: object): Promise<void> {
+async function writeEmulatorDocument(path: string, fields: object): Promise<void> {
   await sendAdminRequest('PATCH', `${DOCUMENTS_URL}/${path}`, { fields });
 }
 

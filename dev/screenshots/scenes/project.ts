@@ -100,7 +100,7 @@ export const scenes: Scenes = {
     await captureScreen('projects-choose');
     await pressControl(t('common.close'));
     await captureScreen('projects-not-synced');
-    await pressControl(t('deletion.deleteNamed', { name: 'Mill Lane boundary dispute' }));
+    await pressControl(t('common.delete'));
     await captureScreen('projects-delete');
     await pressControl(t('common.delete'));
     await page.getByText(t('sync.noRefusals')).waitFor();

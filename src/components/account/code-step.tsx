@@ -7,6 +7,7 @@ import {
   type CodeRequest,
 } from '@/application/account/use-sign-in';
 import { signInCodeSchema } from '@/domain/account/sign-in-code';
+import { hasErrorCode } from '@/domain/errors/app-error';
 import { translateError } from '@/i18n/translate-error';
 import { Button, LinkButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -43,6 +44,8 @@ export function CodeStep({ request, onCodeSent, onBack }: CodeStepProps): ReactE
   const { t } = useTranslation();
   const [code, setCode] = useState('');
   const { mutate: signIn, isPending, error, reset: clearError } = useSignInWithCode(request.email);
+  // Sending a refused code again would only use up an attempt.
+  const isCodeRefused = hasErrorCode(error, 'sign-in-code-wrong', 'sign-in-code-expired');
 
   function changeCode(nextCode: string): void {
     clearError();
@@ -55,9 +58,9 @@ export function CodeStep({ request, onCodeSent, onBack }: CodeStepProps): ReactE
       onBack={onBack}
       footer={
         <Button
-          label={error ? t('common.tryAgain') : t('common.continue')}
+          label={error && !isCodeRefused ? t('common.tryAgain') : t('common.continue')}
           isBusy={isPending}
-          isDisabled={!signInCodeSchema.safeParse(code).success}
+          isDisabled={isCodeRefused || !signInCodeSchema.safeParse(code).success}
           onPress={() => signIn(code)}
         />
       }

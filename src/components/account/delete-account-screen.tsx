@@ -54,13 +54,13 @@ export function DeleteAccountScreen(): ReactElement {
       {!isOnline && <Notice tone="warning" message={t('errors.network-unavailable')} />}
       <ExpiredSignInNotice />
       <Text>{t('accountDeletion.message')}</Text>
+      <Notice tone="warning" message={t('accountDeletion.subscription')} />
       <ListGroup title={t('accountDeletion.listTitle')}>
         <ListRow glyph={FolderOpen} title={t('accountDeletion.projects')} />
         <ListRow glyph={Link} title={t('paywall.benefits.public-links.title')} />
         <ListRow glyph={Download} title={t('paywall.benefits.offline-maps.title')} />
         <ListRow glyph={MessageCircle} title={t('accountDeletion.messages')} />
       </ListGroup>
-      <Notice tone="warning" message={t('accountDeletion.subscription')} />
       <ConfirmSheet
         sheet={confirmSheet}
         title={t('accountDeletion.confirmTitle')}

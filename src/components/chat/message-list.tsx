@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useChatMessages, useMarkThreadRead } from '@/application/chat/use-support-thread';
 import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
@@ -26,11 +26,13 @@ export function MessageList({ uid }: { uid: string }): ReactElement {
   }
   if (messages.length === 0) {
     return (
-      <EmptyState
-        glyph={MessageCircle}
-        title={t('support.emptyTitle')}
-        message={t('support.emptyMessage')}
-      />
+      <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.emptyContent}>
+        <EmptyState
+          glyph={MessageCircle}
+          title={t('support.emptyTitle')}
+          message={t('support.emptyMessage')}
+        />
+      </ScrollView>
     );
   }
   return (
@@ -45,4 +47,7 @@ export function MessageList({ uid }: { uid: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingHorizontal: SPACING.lg } });
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg },
+  emptyContent: { flexGrow: 1 },
+});

@@ -55,7 +55,6 @@ export function NoteEditor({ projectId, initialNote }: NoteEditorProps): ReactEl
   return (
     <Screen
       title={t('note.title')}
-      subtitle={lastWrite && !hasUnsavedText ? t('note.saved') : undefined}
       headerActions={<SyncPill />}
       footer={
         <>
@@ -79,6 +78,7 @@ export function NoteEditor({ projectId, initialNote }: NoteEditorProps): ReactEl
         scrollEnabled={false}
         autoFocus={!initialNote}
         placeholder={t('projectDetail.emptyMessage.notes')}
+        hint={lastWrite && !hasUnsavedText ? t('note.saved') : undefined}
         value={text}
         onChangeText={handleChangeText}
         style={styles.input}

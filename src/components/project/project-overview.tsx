@@ -5,7 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
 import type { ProjectListing } from '@/domain/project/project-listing';
 import { computeTotalAreaM2 } from '@/domain/project/project-summary';
@@ -25,21 +25,20 @@ const SHORTCUTS = [
   { pathname: '/download', labelKey: 'projectDetail.download', glyph: CloudDownload },
 ] as const;
 
+/** Four fit a 320-point phone. Larger text wraps them onto a second row. */
+const MIN_SHORTCUT_WIDTH = 75;
+
 function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.shortcutBar}
-      contentContainerStyle={styles.shortcuts}
-    >
+    <Row canWrap gap="none" align="flex-start" style={styles.shortcuts}>
       {SHORTCUTS.map(({ pathname, labelKey, glyph }) => (
         <Touchable
           key={pathname}
           aria-label={t(labelKey)}
           onPress={() => router.navigate({ pathname, params: { projectId } })}
-          style={styles.shortcut}
+          style={[styles.shortcut, { flexBasis: MIN_SHORTCUT_WIDTH * fontScale }]}
         >
           <Icon glyph={glyph} color="info" />
           <Text variant="metadata" color="info" isCentered>
@@ -47,7 +46,7 @@ function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
           </Text>
         </Touchable>
       ))}
-    </ScrollView>
+    </Row>
   );
 }
 
@@ -72,7 +71,6 @@ export function ProjectOverview({ listing }: { listing: ProjectListing }): React
 
 const styles = StyleSheet.create({
   overview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
-  shortcutBar: { marginHorizontal: -SPACING.lg },
-  shortcuts: { flexGrow: 1, paddingHorizontal: SPACING.md },
-  shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, padding: SPACING.xs },
+  shortcuts: { marginHorizontal: -SPACING.md },
+  shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xs },
 });

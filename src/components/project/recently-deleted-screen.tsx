@@ -7,15 +7,13 @@ import type { DeletedRecord } from '@/application/project/repositories';
 import { useProjectQuery } from '@/application/project/use-project-query';
 import { useRequireProjectSlot } from '@/application/project/use-require-project-slot';
 import { LIMITS } from '@/domain/limits';
-import { LinkButton } from '@/ui/button';
+import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ListGroup } from '@/ui/list-group';
-import { ListRow } from '@/ui/list-row';
 import { Screen } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
 import { CardList } from './card-list';
 import { QueryFallback } from './query-fallback';
-import { getRecordGlyph, getRecordTitle } from './record-titles';
+import { RecordCard } from './record-card';
 
 function DeletedRecordCard({
   record,
@@ -35,14 +33,12 @@ function DeletedRecordCard({
   });
   const remainingText = t('deletion.remainingDays', { count: remainingDayCount });
   return (
-    <ListGroup>
-      <ListRow
-        glyph={getRecordGlyph(record)}
-        title={getRecordTitle(t, record)}
-        description={`${projectName ?? t('projects.project')} · ${remainingText}`}
-        trailing={<LinkButton label={t('deletion.restore')} onPress={restoreRecord} />}
-      />
-    </ListGroup>
+    <RecordCard
+      record={record}
+      description={`${projectName ?? t('projects.project')} · ${remainingText}`}
+    >
+      <Button variant="secondary" label={t('deletion.restore')} onPress={restoreRecord} />
+    </RecordCard>
   );
 }
 

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanUseFeature } from '@/application/account/use-can-use-feature';
@@ -11,15 +10,12 @@ import { shareAttachment } from '@/application/project/share-attachment';
 import { useChooseProject } from '@/application/project/use-choose-project';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import type { SyncRecord } from '@/domain/sync/records';
-import { Button } from '@/ui/button';
-import { Card } from '@/ui/card';
-import { Icon } from '@/ui/icon';
-import { IconButton } from '@/ui/icon-button';
-import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Button, LinkButton } from '@/ui/button';
+import { Row } from '@/ui/layout';
 import { showToast } from '@/ui/toast';
 import { describeCornerRecord } from './describe-corner-record';
-import { getRecordGlyph, getRecordTitle } from './record-titles';
+import { RecordCard } from './record-card';
+import { getRecordTitle } from './record-titles';
 import type { DeletionTarget } from './use-deletion-prompt';
 
 interface RefusedRecordCardProps extends RefusedRecord {
@@ -74,18 +70,10 @@ export function RefusedRecordCard({
       }
     },
   });
-  const name = getRecordTitle(t, record);
+  // Recently deleted lists neither an erased record nor an item of a deleted project.
+  const isPermanent = reason === 'record-erased' || reason === 'project-deleted';
   return (
-    <Card>
-      <Row gap="md" align="flex-start">
-        <Icon glyph={getRecordGlyph(record)} color="warning" />
-        <Column isFlexible gap="xs">
-          <Text variant="strong">{name}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {t(`sync.refusalReason.${reason}`)}
-          </Text>
-        </Column>
-      </Row>
+    <RecordCard record={record} description={t(`sync.refusalReason.${reason}`)}>
       {reason === 'project-limit' && !hasUnlimitedProjects && (
         <Button
           variant="secondary"
@@ -101,12 +89,11 @@ export function RefusedRecordCard({
           label={t('projectDetail.export')}
           onPress={() => exportRecord(record)}
         />
-        <IconButton
-          label={t('deletion.deleteNamed', { name })}
-          glyph={Trash2}
-          onPress={() => onDelete({ id: record.id, name })}
-        />
       </Row>
-    </Card>
+      <LinkButton
+        label={t('common.delete')}
+        onPress={() => onDelete({ id: record.id, name: getRecordTitle(t, record), isPermanent })}
+      />
+    </RecordCard>
   );
 }

@@ -11,6 +11,7 @@ export interface DeletionTarget {
   id: string;
   name: string;
   isProject?: boolean;
+  isPermanent?: boolean;
   /** Set when the current screen shows the record, and so must close with it. */
   closesScreen?: boolean;
 }
@@ -46,7 +47,11 @@ export function useDeletionPrompt(): DeletionPrompt {
       <ConfirmSheet
         sheet={sheet}
         title={t('deletion.confirmTitle', { name: target?.name })}
-        message={t(messageKey, { days: LIMITS.restoreDays })}
+        message={
+          target?.isPermanent
+            ? t('deletion.confirmPermanentMessage')
+            : t(messageKey, { days: LIMITS.restoreDays })
+        }
         confirmLabel={t('common.delete')}
         isDestructive
         onConfirm={() => target && deleteTarget(target)}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const planSchema = z.enum(['free', 'pro']);
+const planSchema = z.enum(['free', 'pro']);
 export type Plan = z.infer<typeof planSchema>;
 
 /** The server-written plan of an account. */

@@ -88,6 +88,7 @@ describe('sign-in', () => {
     await enterText('Sign-in code', code === '000000' ? '000001' : '000000');
 
     expect(await screen.findByText(/That code is not right/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
   test('offers to try again when the function is unreachable', async () => {

@@ -79,6 +79,28 @@ describe('notes', () => {
     expect(await screen.findByText('Stone under the hedge')).toBeOnTheScreen();
   });
 
+  it('does not reload the project while the user types', async () => {
+    const { services } = await openNewNote();
+    await enterText('Note', 'Stone');
+    await screen.findByText('Saved on this phone');
+    const loadListing = jest.spyOn(services.projects, 'loadProjectListing');
+
+    await enterText('Note', 'Stone under the hedge');
+    await act(() => services.sync.syncNow());
+
+    expect(loadListing).not.toHaveBeenCalled();
+  });
+
+  it('lists a new note when its editor closes', async () => {
+    await openNewNote();
+    await enterText('Note', 'Stone under the hedge');
+    await screen.findByText('Saved on this phone');
+
+    await pressButton('Done');
+
+    expect(await screen.findByRole('button', { name: /^Stone under the hedge/ })).toBeOnTheScreen();
+  });
+
   it('keeps the text of a failed save and saves it on a retry', async () => {
     const { device } = await openNewNote();
     device.disk.availableBytes = 0;

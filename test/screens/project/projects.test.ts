@@ -1,9 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { lookupParcelEndpoint } from '@/domain/api/parcel-endpoints';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { writeEmulatorEntitlement } from '../../../dev/account/emulator-admin';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
-import { createParcelRow } from '../../support/project-fixtures';
+import { createCornerRecordDraft, createParcelRow } from '../../support/project-fixtures';
 import { renderApp } from '../../support/screens/render-app';
 import { renderProject } from '../../support/screens/render-project';
 import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
@@ -140,6 +140,32 @@ describe('sync pill', () => {
     });
 
     expect(await screen.findByText(/this phone's storage is full/)).toBeOnTheScreen();
+  });
+
+  it('exports a refused corner record as text', async () => {
+    const { device, services, content } = await renderProject({
+      parcels: await createParcelRow(1, { landData }),
+    });
+    device.network.intercept = async (request, send) => {
+      if (!request.url.endsWith(syncEndpoint.path)) {
+        return send();
+      }
+      const { changes, cursor } = await request.json();
+      const refusals = changes.map(({ record }) => ({ id: record.id, reason: 'project-deleted' }));
+      return Response.json({ refusals, changes: [], cursor, hasMore: false });
+    };
+    const draft = createCornerRecordDraft(content.parcels[0].id);
+    await act(() => services.cornerRecords.addCornerRecord(content.project.id, draft));
+
+    await pressButton('Not synced');
+    await screen.findByText(/Its project was deleted/);
+    await pressButton('Export');
+
+    await waitFor(() =>
+      expect(device.shareSheet.sharedTexts[0]).toMatch(
+        /^Corner 1: 51.500000, -0.120000\n.*: Found\nMarker: Stone\nUnder the hedge$/,
+      ),
+    );
   });
 
   it('leads to a refused project, whose items can be moved', async () => {

@@ -7,8 +7,8 @@ import { createEmulatorClient } from '../../../dev/account/create-emulator-clien
 import { FakeBilling } from '../../../dev/account/fake-billing';
 import { FakeSecureStore } from '../../fakes/fake-secure-store';
 
-// Firestore logs a warning for each request of an offline device.
-setLogLevel('error');
+// Firestore logs an error for each request of an offline device.
+setLogLevel('silent');
 
 /** Fakes whose state outlasts an app restart. */
 export function createTestAccountFakes(core) {
