@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { SheetGrip } from './sheet-grip';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { ToastHost } from './toast';
@@ -56,30 +57,32 @@ export function BottomSheet({
         onClosedRef.current?.();
         sheet.notifyClosed();
       }}
-      gestureEnabled={!hasInput}
+      // ActionSheet reuses the start point of its first pan for all later ones. After a pan on the
+      // header, scrolling a list would drag and close the sheet.
+      gestureEnabled={false}
       closeOnTouchBackdrop={!hasInput}
-      headerAlwaysVisible
       drawUnderStatusBar={false}
       defaultOverlayOpacity={hasClearBackdrop ? 0 : BACKDROP_OPACITY}
       backdropProps={{ accessible: false, importantForAccessibility: 'no' }}
-      indicatorStyle={[styles.indicator, { backgroundColor: colors.border }]}
       containerStyle={[styles.container, { backgroundColor: colors.surface }]}
       ExtraOverlayComponent={<ToastHost />}
     >
-      <Row gap="xs" style={styles.header}>
-        <Column isFlexible gap="none">
-          <Text role="heading" variant="section">
-            {title}
-          </Text>
-          {subtitle !== undefined && (
-            <Text variant="secondary" color="textSecondary">
-              {subtitle}
+      <SheetGrip onSwipeDown={hasInput ? undefined : sheet.close}>
+        <Row gap="xs" style={styles.header}>
+          <Column isFlexible gap="none">
+            <Text role="heading" variant="section">
+              {title}
             </Text>
-          )}
-        </Column>
-        {headerActions}
-        <IconButton label={t('common.close')} glyph={X} onPress={sheet.close} />
-      </Row>
+            {subtitle !== undefined && (
+              <Text variant="secondary" color="textSecondary">
+                {subtitle}
+              </Text>
+            )}
+          </Column>
+          {headerActions}
+          <IconButton label={t('common.close')} glyph={X} onPress={sheet.close} />
+        </Row>
+      </SheetGrip>
       {isScrollable ? (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
@@ -97,7 +100,6 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
   },
-  indicator: { width: 40, height: 4, marginTop: SPACING.sm, marginBottom: 0 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

@@ -22,7 +22,7 @@ import { ReliefCanvas } from './relief-canvas';
 const MIN_HEIGHT = 170;
 const ROTATION_DEG_PER_POINT = 0.5;
 const BUTTON_ROTATION_DEG = 45;
-/** The sheet's own pan starts after 5 points. Starting earlier cancels it, so the sheet stays. */
+/** The sheet's own pan activates after 5 points and would cancel a gesture that activates later. */
 const PAN_ACTIVATION_DISTANCE = 0;
 
 interface ReliefSceneProps {

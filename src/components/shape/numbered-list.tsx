@@ -10,7 +10,7 @@ interface NumberedListProps<Item> {
   items: readonly Item[];
   renderRow: (item: Item) => ReactElement;
   header: ReactElement;
-  /** A sheet coordinates its swipe only with its own `FlatList`. */
+  /** A sheet's pan gesture cancels the scrolling of any list except the sheet's own `FlatList`. */
   isInSheet?: boolean;
 }
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MAP_COLORS } from '@/ui/tokens';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
-import { findReadyMap, getMapContent, tapMarker } from '../../support/screens/map-actions';
+import { findReadyMap, getMapContent, tapMap, tapMarker } from '../../support/screens/map-actions';
 import {
   closeParcelPanel,
   findParcelPanel,
@@ -10,6 +11,7 @@ import {
   tapDemoParcel,
 } from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
+import { signInTestUser } from '../../support/screens/sign-in';
 import { pressButton, pressControl, pressTab } from '../../support/screens/user-actions';
 import {
   createRectangle,
@@ -95,6 +97,25 @@ test('adds the parcel to a project and marks it on the summary card', async () =
   expect(await screen.findByText('In a project')).toBeOnTheScreen();
 });
 
+test.each([
+  ['Export', 'Export'],
+  ['Split', 'Split'],
+  ['Download offline', 'Download offline'],
+  ['Follow boundary', 'Boundary line'],
+])('opens "%s" for a parcel that is in no project', async (action, expectedHeading) => {
+  const { device } = await renderApp({
+    prepare: (services) => signInTestUser(services, { plan: 'pro' }),
+  });
+  device.location.setPosition(field.point);
+  await tapDemoParcel(field);
+
+  await pressButton(action);
+
+  await waitFor(() =>
+    expect(screen.root).toHaveTextContent(new RegExp(expectedHeading + field.inspireId)),
+  );
+});
+
 describe('Corners', () => {
   test('acceptance 3: copy-all in WGS84 writes one line of 6 decimals per corner', async () => {
     const { device } = await openDemoParcel(field);
@@ -172,6 +193,18 @@ describe('Neighbours', () => {
     expect(screen.getByText(paddock.inspireId)).toBeOnTheScreen();
   });
 
+  test('finds a smaller title inside a parcel that was opened from local data', async () => {
+    await openDemoParcel(paddock);
+    await closeParcelPanel();
+    await tapMap(barn.point);
+    await findParcelPanel(paddock);
+    await pressTab('Neighbours');
+
+    await pressButton('Check for other titles at this point');
+
+    expect(await findParcelPanel(barn)).toBeOnTheScreen();
+  });
+
   test('says when the source does not list neighbours', async () => {
     await openSavedParcel({ neighbourStatus: 'unsupported' });
 
@@ -182,6 +215,14 @@ describe('Neighbours', () => {
 });
 
 describe('summary card', () => {
+  test('replaces a panel whose header is swiped down', async () => {
+    await openDemoParcel(field);
+
+    await act(async () => fireGestureHandler(getByGestureTestId('sheet-swipe')));
+
+    expect(await screen.findByRole('button', { name: 'Close parcel' })).toBeOnTheScreen();
+  });
+
   test('reopens the dismissed panel', async () => {
     await openDemoParcel(field);
     await closeParcelPanel();
