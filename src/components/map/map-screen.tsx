@@ -25,7 +25,7 @@ import { useBoundaryMarkers } from './use-boundary-markers';
 import { useDrawingMarkers } from './use-drawing-markers';
 import { useParcelSelection } from './use-parcel-selection';
 
-/** Below this zoom a fingertip covers many parcels, so a tap zooms in instead of spending a view. */
+/** Below this zoom a tap covers many parcels, so it zooms in and uses no view quota. */
 const MIN_LOOKUP_ZOOM = 12;
 const TAP_ZOOM_STEP = 4;
 const LOCATE_ZOOM = 18;
@@ -69,7 +69,15 @@ export function MapScreen(): ReactElement {
   const request = lookup.pendingRequest ?? lookup.failure?.request;
   const pinPoint = request?.kind === 'point' ? request.point : pin;
   const pinMarkers: MapMarker[] = pinPoint
-    ? [{ id: 'pin', kind: 'pin', point: pinPoint, accessibilityLabel: t('map.pin') }]
+    ? [
+        {
+          id: 'pin',
+          kind: 'pin',
+          point: pinPoint,
+          accessibilityLabel: t('map.pin'),
+          onPress: () => handlePress(pinPoint),
+        },
+      ]
     : [];
   const boundaryMarkers = useBoundaryMarkers({
     boundary: shape?.boundary,

@@ -24,7 +24,7 @@ export function MapSearchBar(): ReactElement {
           style={styles.field}
         >
           <Icon glyph={Search} color="textSecondary" />
-          <Text color="textSecondary" numberOfLines={1} style={styles.placeholder}>
+          <Text color="textSecondary" numberOfLines={2} style={styles.placeholder}>
             {t('map.searchPlaceholder')}
           </Text>
         </Touchable>

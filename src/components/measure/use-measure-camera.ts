@@ -4,8 +4,12 @@ import type { MapCamera } from '@/application/map/map-camera';
 import { useMapOrigin } from '@/application/map/use-map-origin';
 import { useProjectQuery } from '@/application/project/use-project-query';
 import { computePointsBoundingBox, mergeBoundingBoxes } from '@/domain/geometry/bounding-box';
+import { SPACING } from '@/ui/tokens';
+import { CONTROL_COLUMN_WIDTH } from '../map/map-canvas';
 
 const MAX_FIT_ZOOM = 19;
+/** The hint and the round controls cover these edges. */
+const PADDING = { top: SPACING.lg, right: CONTROL_COLUMN_WIDTH };
 
 interface MeasureCamera {
   camera: MapCamera;
@@ -29,7 +33,7 @@ export function useMeasureCamera(projectId: string | undefined): MeasureCamera {
   });
   const boundingBox = draftBox ?? projectBox;
   return {
-    camera: boundingBox ? { boundingBox, maxZoom: MAX_FIT_ZOOM } : origin.camera,
+    camera: boundingBox ? { boundingBox, maxZoom: MAX_FIT_ZOOM, padding: PADDING } : origin.camera,
     leaveResumedDraft: () => setDraftBox(null),
   };
 }

@@ -1,15 +1,25 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { signOut } from '@/application/account/sign-in';
 import { expandBoundingBox } from '@/domain/geometry/bounding-box';
-import { DEMO_FARM_CENTER } from '../../../dev/demo/demo-locations';
-import { findReadyMap, getMapContent, panMap } from '../../support/screens/map-actions';
-import { renderAppWithProject } from '../../support/screens/parcel-actions';
+import { DEMO_FARM_CENTER, DEMO_PARCELS } from '../../../dev/demo/demo-locations';
+import { findReadyMap, getMapContent, panMap, tapMarker } from '../../support/screens/map-actions';
+import {
+  closeParcelPanel,
+  findParcelPanel,
+  renderAppWithProject,
+  tapDemoParcel,
+  waitForLandData,
+} from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
-import { pressButton } from '../../support/screens/user-actions';
+import { signInTestUser } from '../../support/screens/sign-in';
+import { enterText, pressButton } from '../../support/screens/user-actions';
 import {
   convertGridPositions,
   createRectangle,
   createTestParcel,
 } from '../../support/test-parcels';
+
+const { field } = DEMO_PARCELS;
 
 test('starts where the last session ended', async () => {
   const { device, services } = await renderApp();
@@ -33,7 +43,9 @@ test('starts without a response and reads only the geometry in view', async () =
     await createTestParcel({ inspireId: '10000002', ring: distantRing }),
   ];
   const [center] = await convertGridPositions([[530_050, 180_050]]);
-  const { device, services } = await renderAppWithProject({ parcels });
+  const { device, services, content } = await renderAppWithProject({ parcels });
+  // A pending land data request or sync would read its parcel after the restart.
+  await waitForLandData(services, content.parcels);
   await services.sync.syncNow();
   await services.lastCamera.updateState(() => ({ center, zoom: 17 }));
   device.network.intercept = () => new Promise(() => undefined);
@@ -57,6 +69,53 @@ test('moves to the position and marks it', async () => {
   await waitFor(() =>
     expect(services.lastCamera.getState().center.lat).toBeCloseTo(DEMO_FARM_CENTER.lat, 4),
   );
+});
+
+test('opens the parcel under the position dot', async () => {
+  const { device } = await renderApp();
+  device.location.setPosition(field.point);
+  await findReadyMap();
+  await pressButton('Show my position');
+  await screen.findByText('Tap a parcel');
+
+  await tapMarker('Your position');
+
+  expect(await findParcelPanel(field)).toBeOnTheScreen();
+});
+
+test('offers to continue an unsaved walk', async () => {
+  const points = [{ ...field.point, accuracyM: 3 }];
+  await renderApp({ prepare: ({ walk }) => walk.updateState((state) => ({ ...state, points })) });
+
+  await pressButton(/Continue your walk/);
+
+  expect(await screen.findByRole('heading', { name: 'Walk Measure' })).toBeOnTheScreen();
+});
+
+describe('signing out', () => {
+  async function viewParcelAndSignOut() {
+    const app = await renderApp({ prepare: (services) => signInTestUser(services) });
+    await tapDemoParcel(field);
+    await closeParcelPanel();
+    await act(() => signOut(app.services));
+    return app;
+  }
+
+  test('closes the open parcel', async () => {
+    await viewParcelAndSignOut();
+
+    expect(screen.queryByText(field.inspireId)).not.toBeOnTheScreen();
+  });
+
+  test('removes the viewed parcels from offline search', async () => {
+    const { device } = await viewParcelAndSignOut();
+    act(() => device.network.setOnline(false));
+
+    await pressButton('Search');
+    await enterText('Parcel ID, place or coordinate', field.inspireId);
+
+    expect(await screen.findByText('No parcel or place found')).toBeOnTheScreen();
+  });
 });
 
 test('unmounts the online tile layers and says so while offline', async () => {
