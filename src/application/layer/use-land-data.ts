@@ -10,7 +10,7 @@ export interface LandDataState {
   landData: LandData | undefined;
   isLoading: boolean;
   error: Error | null;
-  retry(): void;
+  retryRequest(): void;
 }
 
 /** Makes no request while offline, or for a snapshot whose land data is complete. */
@@ -33,6 +33,6 @@ export function useLandData(parcel: Parcel): LandDataState {
     landData: data ? mergeLandData(parcel.landData, data) : parcel.landData,
     isLoading: isFetching,
     error,
-    retry: () => void refetch().then(landDataBackfill.retryPending),
+    retryRequest: () => void refetch().then(landDataBackfill.retryPending),
   };
 }

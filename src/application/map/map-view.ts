@@ -52,7 +52,7 @@ export interface MapViewProps {
   onReady?: () => void;
   /** Not called for a press on a marker. */
   onPress: (point: LatLon) => void;
-  /** Called when the map comes to rest. */
+  /** Called when the map becomes idle. */
   onBoundsChange: (bounds: BoundingBox) => void;
 }
 

@@ -5,8 +5,8 @@ import type { MapCamera } from './map-camera';
 import { lastCameraSchema } from './map-services';
 import { useMapOrigin } from './use-map-origin';
 
-/** The centre of a wider view says little about where the user works, and may be abroad. */
-const MIN_REMEMBERED_ZOOM = 8;
+/** Below this zoom the centre may be in another country, which would preset Search wrongly. */
+const MIN_PERSISTED_ZOOM = 8;
 
 interface MapCameraControl {
   camera: MapCamera;
@@ -26,7 +26,7 @@ export function useMapCamera(): MapCameraControl {
   function handleViewportChange(nextViewport: Viewport): void {
     setViewport(nextViewport);
     const { data: camera } = lastCameraSchema.safeParse(nextViewport);
-    if (camera && camera.zoom >= MIN_REMEMBERED_ZOOM) {
+    if (camera && camera.zoom >= MIN_PERSISTED_ZOOM) {
       // A failed write only makes the next launch start elsewhere, so it is not reported.
       lastCamera.updateState(() => camera).catch(() => undefined);
     }

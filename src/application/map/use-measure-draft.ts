@@ -13,7 +13,7 @@ export interface MeasureDraftEditor {
   undoEdit(): void;
 }
 
-/** Stores each edit before showing it, so the draft outlasts leaving the screen and a restart. */
+/** Stores each edit before showing it, so the draft persists across navigation and restarts. */
 export function useMeasureDraft(): MeasureDraftEditor {
   const { measureDraft } = useServices();
   const draft = useStore(measureDraft);

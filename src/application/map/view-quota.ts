@@ -1,7 +1,7 @@
 import { useQuery, skipToken } from '@tanstack/react-query';
+import { useStore } from 'zustand';
 import { getViewQuotaEndpoint } from '@/domain/api/parcel-endpoints';
 import type { CountryCode } from '@/domain/country/country-code';
-import { useStore } from 'zustand';
 import { useAccount } from '../account/use-account';
 import { useCanUseFeature } from '../account/use-can-use-feature';
 import { useIsOnline } from '../core/use-is-online';

@@ -39,7 +39,7 @@ export function LandDataSection({ parcel }: { parcel: Parcel }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const state = useLandData(parcel);
-  const { landData, isLoading, retry } = state;
+  const { landData, isLoading, retryRequest } = state;
   return (
     <Column gap="sm">
       <Text role="heading" variant="label" color="textSecondary">
@@ -54,7 +54,7 @@ export function LandDataSection({ parcel }: { parcel: Parcel }): ReactElement {
         <LinkButton
           label={isLoading ? t('common.loading') : t('common.tryAgain')}
           isDisabled={isLoading}
-          onPress={retry}
+          onPress={retryRequest}
         />
       )}
     </Column>

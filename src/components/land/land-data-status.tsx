@@ -28,7 +28,7 @@ export function LandDataStatus({ state, failureMessage }: LandDataStatusProps): 
   }
   return (
     <Notice tone="warning" message={failureMessage}>
-      <LinkButton label={t('common.tryAgain')} onPress={state.retry} />
+      <LinkButton label={t('common.tryAgain')} onPress={state.retryRequest} />
     </Notice>
   );
 }

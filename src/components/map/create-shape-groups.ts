@@ -1,5 +1,5 @@
 import type { MapShape } from '@/application/map/map-view';
-import type { Position } from '@/domain/geometry/geometry-types';
+import { toLonLatPosition } from '@/domain/geometry/positions';
 import { MAP_COLORS } from '@/ui/tokens';
 import type { MapLine, MapOutline, MapPosition, ShapeRole } from './map-features';
 
@@ -24,10 +24,6 @@ const SHAPE_STYLES: readonly ShapeStyle[] = [
 const CASING_EXTRA_WIDTH = 3;
 const DASH_PATTERN = [10, 8];
 
-function listPositions({ points }: MapLine): Position[] {
-  return points.map(({ lat, lon }) => [lon, lat]);
-}
-
 function createCasings(outlines: MapOutline[], lines: MapLine[], style: ShapeStyle): MapShape[] {
   const stroke = { strokeColor: style.casingColor, strokeWidth: style.width + CASING_EXTRA_WIDTH };
   return [
@@ -44,7 +40,7 @@ function createCasings(outlines: MapOutline[], lines: MapLine[], style: ShapeSty
       ...stroke,
       kind: 'line',
       id: line.id,
-      positions: listPositions(line),
+      positions: line.points.map(toLonLatPosition),
     })),
   ];
 }
@@ -64,7 +60,7 @@ function createStrokes(outlines: MapOutline[], lines: MapLine[], style: ShapeSty
       ...stroke,
       kind: 'line',
       id: line.id,
-      positions: listPositions(line),
+      positions: line.points.map(toLonLatPosition),
       dashPattern: line.isDashed ? DASH_PATTERN : undefined,
     })),
   ];

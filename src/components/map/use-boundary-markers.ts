@@ -46,7 +46,7 @@ export function useBoundaryMarkers({
 
   const { corner, side } = getHighlightedParts(boundary, highlight);
   const { majorCorners, minorCorners, sides } = selectBoundaryLabels(boundary, viewport);
-  // The highlighted marker comes first, so culling drops its plain twin at the same point.
+  // The highlighted marker comes first, so culling drops the unhighlighted one at its point.
   return [
     ...(corner ? [{ ...createCornerMarker(corner), isSelected: true }] : []),
     ...(side ? [{ ...createSideMarker(side), isSelected: true }] : []),

@@ -16,7 +16,7 @@ const LABEL_MARGIN = 28;
 const BOTTOM_LABEL_MARGIN = 40;
 
 interface MapViewport {
-  /** Where the map last came to rest, or where it is moving to. */
+  /** The last idle viewport, or the target of the camera's current move. */
   viewport: Viewport;
   cameraBounds: BoundingBox;
   cameraKey: string;

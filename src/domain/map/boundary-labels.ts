@@ -14,7 +14,7 @@ export function getSideMidpoint({ from, to }: Side): LatLon {
   return { lat: (from.lat + to.lat) / 2, lon: (from.lon + to.lon) / 2 };
 }
 
-/** The corners and sides in view that are worth a label at the viewport's scale. */
+/** The corners and sides in view that are labelled at the viewport's scale. */
 export function selectBoundaryLabels(
   { corners, sides }: Boundary,
   viewport: Viewport,

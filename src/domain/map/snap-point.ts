@@ -17,7 +17,7 @@ export function listSnapTargets(
   ];
 }
 
-/** Returns the nearest of the `[lon, lat]` targets within a fingertip of `point`, or `point`. */
+/** Returns the nearest `[lon, lat]` target within `SNAP_RADIUS_PX` of `point`, or `point`. */
 export function snapPoint(point: LatLon, targets: readonly Position[], viewport: Viewport): LatLon {
   const searchBox = expandBoundingBox(
     [point.lon, point.lat, point.lon, point.lat],

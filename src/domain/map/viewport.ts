@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { BoundingBox, LatLon } from '../geometry/geometry-types';
 import { TILE_SIZE_PX } from '../tiles/tile-layers';
 
@@ -30,7 +31,7 @@ const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** Both world coordinates run from 0 to 1, from the north-west. */
 export function projectToWorld({ lat, lon }: LatLon): ScreenPoint {
-  const latRad = Math.max(-MAX_MERCATOR_LAT, Math.min(MAX_MERCATOR_LAT, lat)) * RADIANS_PER_DEGREE;
+  const latRad = clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI) };
 }
 
