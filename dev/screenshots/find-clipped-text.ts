@@ -1,6 +1,6 @@
 /**
  * Runs in the page, so it must not refer to anything outside its body. Lists text that is
- * truncated, and words that are broken across lines.
+ * truncated, and words that are broken across lines or off screen.
  */
 export function findClippedText(): string[] {
   const findings = new Set<string>();
@@ -24,6 +24,9 @@ export function findClippedText(): string[] {
       range.setEnd(node, index + word.length);
       if (new Set([...range.getClientRects()].map(({ top }) => Math.round(top))).size > 1) {
         findings.add(`broken word "${word}"`);
+      }
+      if (range.getBoundingClientRect().right > innerWidth && !element.closest('[role=tablist]')) {
+        findings.add(`off-screen word "${word}"`);
       }
     }
   }

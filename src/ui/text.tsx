@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import type { Language } from '@/domain/language';
 import { getFontStyle } from './fonts';
 import { useTheme } from './theme';
 import { TYPE_SCALE, type ColorRole, type TextVariant } from './tokens';
@@ -13,6 +14,8 @@ interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 2;
+/** `textTransform` ignores the app's language: these have their own rules for capitals. */
+const MIXED_CASE_LANGUAGES: readonly Language[] = ['el', 'ga', 'tr'];
 
 export function Text({
   variant = 'body',
@@ -30,7 +33,7 @@ export function Text({
       style={[
         { color: colors[color], fontSize, lineHeight },
         getFontStyle(weight, language),
-        variant === 'label' && styles.label,
+        variant === 'label' && !MIXED_CASE_LANGUAGES.includes(language) && styles.label,
         isCentered && styles.centered,
         isNumeric && styles.numeric,
         style,
