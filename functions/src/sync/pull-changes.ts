@@ -1,3 +1,4 @@
+import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
 import type { PulledChange, SyncRequest, SyncResponse } from '@/domain/api/sync-endpoints';
 import { LIMITS } from '@/domain/limits';
 import { MAX_PAGE_BYTES } from '@/domain/sync/page-size';
@@ -20,6 +21,20 @@ function selectPage(headers: (RecordHeader & { id: string })[]): PulledChange[] 
   return changes;
 }
 
+/** Resolves to the base64 geometry of each record, by its id. */
+async function readGeometries(
+  transaction: Transaction,
+  references: DocumentReference[],
+): Promise<Map<string, string>> {
+  const snapshots =
+    references.length > 0
+      ? await transaction.getAll(...references, { fieldMask: ['geometry'] })
+      : [];
+  return new Map(
+    snapshots.map((snapshot) => [snapshot.id, snapshot.get('geometry').toString('base64')]),
+  );
+}
+
 /** Reads the page after `request.cursor`. Only geometry that goes into the response is loaded. */
 export function pullChanges(
   { firestore }: ServerContext,
@@ -36,19 +51,17 @@ export function pullChanges(
 
   return firestore.runTransaction(
     async (transaction) => {
-      async function attachGeometry(change: PulledChange): Promise<PulledChange> {
-        const { id, record } = change;
-        if (!record || !hasGeometry(record) || pushedMutationIds.has(record.mutationId)) {
-          return change;
-        }
-        const geometry: Buffer = (await transaction.get(collection.doc(id))).get('geometry');
-        return { ...change, geometry: geometry.toString('base64') };
-      }
-
       const { docs } = await transaction.get(headerQuery);
       const page = selectPage(docs.map((doc) => ({ ...(doc.data() as RecordHeader), id: doc.id })));
+      const geometryReferences = page
+        .filter(
+          ({ record }) =>
+            record && hasGeometry(record) && !pushedMutationIds.has(record.mutationId),
+        )
+        .map(({ id }) => collection.doc(id));
+      const geometryById = await readGeometries(transaction, geometryReferences);
       return {
-        changes: await Promise.all(page.map(attachGeometry)),
+        changes: page.map((change) => ({ ...change, geometry: geometryById.get(change.id) })),
         cursor: page.at(-1)?.sequenceNumber ?? request.cursor,
         hasMore: page.length < docs.length,
       };
