@@ -3,6 +3,7 @@ import { AppError } from '@/domain/errors/app-error';
 import { BYTES_PER_MB } from '@/domain/limits';
 import { MIN_TILE_ZOOMS, type TileLayer } from '@/domain/tiles/tile-layers';
 import { createLoadingCache } from '../upstream/create-loading-cache';
+import { applyTimeout } from '../upstream/deadline';
 import { getTileKey } from './tile-math';
 import { createTransparentPixels, encodePixels, stackPixels, type Pixels } from './tile-pixels';
 import type { EncodedTile, TileRequest, TileSource } from './tile-source';
@@ -15,11 +16,13 @@ export interface RenderedTile extends Pick<EncodedTile, 'isFinal'> {
 export type TileRenderer = (request: TileRequest) => Promise<RenderedTile>;
 
 const CACHE_SIZE_BYTES = 96 * BYTES_PER_MB;
+/** A drawn image may need several pages of features, each with its own deadline. */
+const SOURCE_IMAGE_TIMEOUT_MS = 17_000;
 
 /** Turns a source's typed failure into a transparent tile that is not final. */
 export async function settleTile(loading: Promise<Pixels | null>): Promise<RenderedTile> {
   try {
-    return { pixels: await loading, isFinal: true };
+    return { pixels: await applyTimeout(loading, SOURCE_IMAGE_TIMEOUT_MS), isFinal: true };
   } catch (error) {
     if (error instanceof AppError) {
       return { pixels: null, isFinal: false };
