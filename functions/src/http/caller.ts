@@ -20,13 +20,9 @@ const BEARER_PREFIX = 'Bearer ';
 const installationIdSchema = z.uuid();
 
 /** Google's front end appends the peer address, so only the last entry is not client-supplied. */
-function getIpAddress(request: Request): string {
-  const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
-  return forwardedAddress || (request.socket.remoteAddress ?? 'unknown');
-}
-
 export function getIpKey(request: Request): string {
-  return getIpAddressKey(getIpAddress(request));
+  const forwardedAddress = request.get('x-forwarded-for')?.split(',').at(-1)?.trim();
+  return getIpAddressKey(forwardedAddress || (request.socket.remoteAddress ?? ''));
 }
 
 async function findAccount(

@@ -4,7 +4,7 @@ import { latLonSchema } from '../geometry/geometry-types';
 import { LIMITS } from '../limits';
 import { defineEndpoint } from './endpoint';
 
-export const localitySchema = latLonSchema.extend({
+const localitySchema = latLonSchema.extend({
   kind: z.enum(['settlement', 'postcode']),
   name: z.string(),
   /** The administrative area, which tells same-named localities apart. */

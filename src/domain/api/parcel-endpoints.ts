@@ -5,7 +5,7 @@ import { LIMITS } from '../limits';
 import { parcelReferenceSchema, parcelSchema, parcelSummarySchema } from '../parcel/parcel';
 import { defineEndpoint } from './endpoint';
 
-export const viewQuotaSchema = z.object({
+const viewQuotaSchema = z.object({
   countryCode: countryCodeSchema,
   /** The result of `getQuotaDay` on the server clock. */
   day: z.iso.date(),
@@ -14,7 +14,7 @@ export const viewQuotaSchema = z.object({
 });
 export type ViewQuota = z.infer<typeof viewQuotaSchema>;
 
-export const parcelQuerySchema = z.discriminatedUnion('kind', [
+const parcelQuerySchema = z.discriminatedUnion('kind', [
   /** The server resolves the country from the point. */
   z.object({ kind: z.literal('point'), point: latLonSchema }),
   /** A `ParcelSummary` can be spread into this query; pass its `lookupPoint` when it has one. */
