@@ -19,7 +19,7 @@ import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { ReliefCanvas } from './relief-canvas';
 
-const MIN_HEIGHT = 170;
+const MIN_HEIGHT = 140;
 const ROTATION_DEG_PER_POINT = 0.5;
 const BUTTON_ROTATION_DEG = 45;
 /** The sheet's own pan activates after 5 points and would cancel a gesture that activates later. */

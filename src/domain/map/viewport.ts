@@ -25,7 +25,7 @@ export type CameraTarget =
   { boundingBox: BoundingBox; maxZoom?: number } | { center: LatLon; zoom: number };
 
 const DEFAULT_MAX_FIT_ZOOM = 20;
-export const EQUATOR_LENGTH_M = 40_075_016.686;
+const EQUATOR_LENGTH_M = 40_075_016.686;
 const MAX_MERCATOR_LAT = 85.051129;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
@@ -35,7 +35,7 @@ export function projectToWorld({ lat, lon }: LatLon): ScreenPoint {
   return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI) };
 }
 
-export function unprojectFromWorld({ x, y }: ScreenPoint): LatLon {
+function unprojectFromWorld({ x, y }: ScreenPoint): LatLon {
   return {
     lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
     lon: (x - 0.5) * 360,
