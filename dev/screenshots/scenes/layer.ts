@@ -1,9 +1,5 @@
-import type { Scenes, SceneTools } from '../scene';
-
-async function captureWithTiles({ page, captureScreen }: SceneTools, name: string): Promise<void> {
-  await page.waitForFunction('[...document.images].every((image) => image.complete)');
-  await captureScreen(name);
-}
+import type { Scenes } from '../scene';
+import { captureMap } from './map';
 
 export const scenes: Scenes = {
   layers: async (tools) => {
@@ -13,9 +9,9 @@ export const scenes: Scenes = {
     for (const layer of ['terrain', 'flood-zones', 'water', 'forests'] as const) {
       await pressControl(t(`layers.names.${layer}`), 'switch');
     }
-    await captureWithTiles(tools, 'layer-sheet');
+    await captureMap(tools, 'layer-sheet');
     await pressControl(t('common.close'));
-    await captureWithTiles(tools, 'map-overlays');
+    await captureMap(tools, 'map-overlays');
   },
 
   land: async (tools) => {
@@ -26,14 +22,14 @@ export const scenes: Scenes = {
     await page
       .getByRole('heading', { name: t('land.title') })
       .evaluate((heading) => heading.scrollIntoView());
-    await captureWithTiles(tools, 'parcel-land-data');
+    await captureMap(tools, 'parcel-land-data');
     await pressControl(t('parcelPanel.relief'), 'tab');
-    await captureWithTiles(tools, 'parcel-3d');
+    await captureMap(tools, 'parcel-3d');
   },
 
-  licences: async ({ t, openUrl, pressControl, captureScreen }) => {
-    await openUrl('/licences');
-    await pressControl(t('layers.names.forests'));
+  licences: async ({ page, t, openUrl, captureScreen }) => {
+    await openUrl('/');
+    await page.getByRole('link', { name: t('licences.title') }).click();
     await captureScreen('licences');
   },
 };

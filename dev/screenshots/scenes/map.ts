@@ -1,4 +1,4 @@
-import { DEMO_PARCELS } from '../../demo/demo-locations';
+import { DEMO_EMPTY_POINTS, DEMO_PARCELS } from '../../demo/demo-locations';
 import type { Scenes, SceneTools } from '../scene';
 
 /** Fractions of the map's width and height. */
@@ -9,7 +9,7 @@ const DRAWING_CORNERS = [
   [0.25, 0.7],
 ];
 
-async function captureMap({ page, captureScreen }: SceneTools, name: string): Promise<void> {
+export async function captureMap({ page, captureScreen }: SceneTools, name: string): Promise<void> {
   await page.waitForTimeout(500);
   await page.waitForFunction('[...document.images].every((image) => image.complete)');
   await captureScreen(name);
@@ -50,27 +50,42 @@ export const scenes: Scenes = {
     await pressControl(t('common.corners'), 'tab');
     await captureMap(tools, 'parcel-large');
     await pressControl(t('common.close'));
+    await captureMap(tools, 'parcel-large-summary');
     await runDevAction('Open a French parcel');
     await pressControl(t('shape.data'), 'tab');
     await captureMap(tools, 'parcel-registered-area');
   },
 
   search: async (tools) => {
-    const { page, t, openUrl, pressControl, captureScreen } = tools;
+    const { page, t, openUrl, runDevAction, pressControl, captureScreen } = tools;
     await openUrl('/');
     await pressControl(t('search.title'));
     await captureScreen('search');
     await page.getByLabel(t('search.label')).fill('Mere');
     await page.getByText('Merebrook').first().waitFor();
     await captureScreen('search-results');
+    await page.getByLabel(t('search.label')).fill('Qqqqzzzz');
+    await page.getByText(t('search.noResults')).waitFor();
+    await captureScreen('search-empty');
     await pressControl(t('common.back'));
     await pressControl(t('coordinateJump.title'));
     await page.getByRole('textbox').first().fill('409000');
-    await page.getByRole('textbox').last().fill('212550');
+    await page.getByRole('textbox').last().fill('21255000');
+    await page.getByText(t('coordinateErrors.outside-grid')).waitFor();
     await captureScreen('coordinate-jump');
+    await pressControl(t('common.wgs84'), 'radio');
+    await page.getByRole('textbox').first().fill(String(DEMO_EMPTY_POINTS.lane.lat));
+    await page.getByRole('textbox').last().fill(String(DEMO_EMPTY_POINTS.lane.lon));
     await page.getByRole('textbox').last().press('Enter');
     await page.getByText(t('map.openParcelAtPin')).waitFor();
     await captureMap(tools, 'map-pin');
+    await pressControl(t('map.openParcelAtPin'));
+    await page.getByText(t('map.noParcelHint')).waitFor();
+    await captureMap(tools, 'map-no-parcel');
+    await runDevAction('Go offline');
+    await tapMap(tools, [0.3, 0.4]);
+    await page.getByText(t('errors.parcel-not-on-device')).waitFor();
+    await captureMap(tools, 'map-offline');
   },
 
   measure: async (tools) => {
@@ -84,6 +99,12 @@ export const scenes: Scenes = {
     await captureMap(tools, 'measure-open');
     await pressControl(t('measure.closeShape'));
     await captureMap(tools, 'measure-closed');
+    await page
+      .getByLabel(t('common.cornerNumber', { number: 3 }))
+      .dragTo(page.getByTestId('map-view').last(), { targetPosition: { x: 20, y: 120 } });
+    await page.getByText(t('measure.sidesCrossHint')).waitFor();
+    await captureMap(tools, 'measure-crossing');
+    await pressControl(t('common.undo'));
     await pressControl(t('measure.save'));
     await page.getByRole('textbox').fill('New paddock');
     await page.getByRole('textbox').press('Enter');
