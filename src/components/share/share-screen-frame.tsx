@@ -1,3 +1,4 @@
+import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
@@ -7,6 +8,7 @@ import { GuideButton } from '../guide/guide-button';
 
 interface ShareScreenFrameProps {
   subtitle: string;
+  /** Replaces the header's and the system's back action. */
   onBack?: () => void;
   footer?: ReactNode;
   children: ReactNode;
@@ -19,6 +21,8 @@ export function ShareScreenFrame({
 }: ShareScreenFrameProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
+  const { onBack } = screenProps;
+  usePreventRemove(onBack !== undefined, () => onBack?.());
   return (
     <Screen
       title={t('publicLink.title')}

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { publishLinkEndpoint, sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import { readMailbox } from '../../../dev/read-mailbox';
 import { createTestEmail } from '../../support/screens/sign-in';
@@ -58,6 +59,17 @@ test('shows a link that was published although its response was lost', async () 
   dropNextResponse(device, publishLinkEndpoint);
 
   await pressButton('Create link');
+
+  expect(await screen.findByRole('button', { name: 'Revoke link' })).toBeOnTheScreen();
+});
+
+test('returns from a second link to the list on the system back action', async () => {
+  await openProjectAction('Share link', 'pro');
+  await pressButton('Create link');
+  await pressButton('Create another link');
+  await screen.findByText('What will be published');
+
+  act(() => router.back());
 
   expect(await screen.findByRole('button', { name: 'Revoke link' })).toBeOnTheScreen();
 });
