@@ -30,6 +30,9 @@ export const scenes: Scenes = {
 
     await pressControl(t('common.back'));
     await pressControl(t('projectDetail.emailReport'));
+    await pressControl(t('emailReport.send'));
+    await page.getByText(t('emailReport.invalidRecipient')).waitFor();
+    await captureScreen('email-report-invalid');
     await page.getByRole('textbox').fill('solicitor@example.test');
     await captureScreen('email-report');
     await pressControl(t('emailReport.send'));
@@ -53,6 +56,9 @@ export const scenes: Scenes = {
     await pressControl(t('publicLink.create'));
     const url = await page.getByText(/^http/).innerText();
     await captureScreen('share-link');
+    await runDevAction('Go offline');
+    await page.getByText(t('publicLink.offline')).waitFor();
+    await captureScreen('share-offline');
     await captureLinkPage(tools, url);
   },
 };

@@ -7,7 +7,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import {
   EXPORT_FORMAT_IDS,
   EXPORT_FORMATS,
@@ -29,6 +29,9 @@ const FORMAT_GLYPHS: Record<ExportFormat, Glyph> = {
   csv: Table,
 };
 
+/** In points at the default text size. Larger text gives one tile to a row. */
+const MIN_TILE_WIDTH = 132;
+
 interface FormatTileProps {
   format: ExportFormat;
   isChecked: boolean;
@@ -39,6 +42,7 @@ interface FormatTileProps {
 function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   return (
     <Touchable
       role="radio"
@@ -46,6 +50,7 @@ function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): 
       onPress={onPress}
       style={[
         styles.tile,
+        { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) },
         isChecked
           ? { backgroundColor: colors.infoTint, borderColor: colors.info }
           : { backgroundColor: colors.surface, borderColor: colors.border },
@@ -104,7 +109,6 @@ export function FormatPicker({ value, isDxfLocked, onSelect }: FormatPickerProps
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.xs },
   tile: {
-    flexBasis: '40%',
     flexGrow: 1,
     gap: SPACING.xs,
     padding: SPACING.md,

@@ -27,8 +27,8 @@ async function pressProjectAction(name) {
   await pressButton(name);
 }
 
-async function previewImport(text) {
-  const app = await renderProjects();
+async function previewImport(text, items) {
+  const app = await renderProjects(items);
   await pressProjectAction('Import points or shapes');
   app.device.filePicker.queueFile('Pegs.csv', text);
   await pressButton('Choose a file');
@@ -54,6 +54,12 @@ describe('Import', () => {
     expect(await loadDrawings()).toMatchObject([
       { kind: 'import', name: 'Pegs', areaM2: expect.closeTo(5000, 1) },
     ]);
+  });
+
+  test('warns when swapped columns move the points far from the project', async () => {
+    await previewImport('E,N\n180000,530000', { parcels: [await createTestParcel()] });
+
+    expect(await screen.findByText(/far from this project’s land/)).toBeOnTheScreen();
   });
 
   test('reads a point list in the chosen country and zone', async () => {
