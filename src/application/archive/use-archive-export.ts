@@ -6,7 +6,7 @@ import { useServices } from '../core/use-services';
 import { useProjectQuery } from '../project/use-project-query';
 import { exportArchive, listStoredFiles, type StoredFile } from './export-archive';
 
-export interface ArchiveSubject {
+interface ArchiveSubject {
   content: ProjectContent;
   storedFiles: StoredFile[];
 }

@@ -8,7 +8,7 @@ import { useServices } from '../core/use-services';
 import { useRequireProjectSlot } from '../project/use-require-project-slot';
 import { importArchive, inspectArchive } from './import-archive';
 
-export interface PickedArchive extends Archive {
+interface PickedArchive extends Archive {
   file: PickedFile;
 }
 

@@ -33,7 +33,7 @@ export interface ExportRequest {
   outputDirectory: string;
 }
 
-export interface ExportedFile {
+interface ExportedFile {
   path: string;
   mime: string;
 }

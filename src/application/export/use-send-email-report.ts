@@ -4,7 +4,7 @@ import { sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import type { Language } from '@/domain/language';
 import { useServices } from '../core/use-services';
 
-export interface EmailReportChoices {
+interface EmailReportChoices {
   recipient: string;
   language: Language;
 }

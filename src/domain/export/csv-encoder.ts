@@ -12,7 +12,7 @@ import {
   type FileEncoder,
 } from './file-encoder';
 
-export interface CsvOptions {
+interface CsvOptions {
   coordinateSystem: CoordinateSystem;
   /** Writes `51,5;-0,12`, which spreadsheets expect in most of Europe. */
   hasDecimalComma: boolean;

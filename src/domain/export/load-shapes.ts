@@ -5,7 +5,7 @@ import { createDrawingShape, createParcelShape, type Shape, type ShapeItem } fro
 import type { Drawing, ProjectParcel } from '../project/entities';
 
 /** A parcel that is in no project has no `id` and `projectId`. */
-export type ParcelSource = Pick<ProjectParcel, 'snapshot'> & Partial<ShapeItem>;
+type ParcelSource = Pick<ProjectParcel, 'snapshot'> & Partial<ShapeItem>;
 
 export interface ShapeSources {
   parcels: ParcelSource[];

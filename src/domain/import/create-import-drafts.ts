@@ -12,7 +12,7 @@ import { LIMITS } from '../limits';
 import type { Drawing, DrawingPoint, ItemDraft } from '../project/entities';
 import type { ImportedPoint, ImportedShape } from './imported-shape';
 
-export interface DraftOptions {
+interface DraftOptions {
   /** The name of a shape that has none in the file. */
   defaultName: string;
   /** Used for each shape that can be in it. */

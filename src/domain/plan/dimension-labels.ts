@@ -11,12 +11,12 @@ export interface ProjectedShape extends PlanShape {
   positions: Position[];
 }
 
-export interface CornerLabel {
+interface CornerLabel {
   label: Label;
   cornerPosition: Position;
 }
 
-export interface SideLabel {
+interface SideLabel {
   label: Label;
   endPositions: Position[];
 }

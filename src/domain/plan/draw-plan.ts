@@ -13,7 +13,7 @@ import type { ImageAttributes, PathAttributes, Plan, PlanElement, PlanStyle } fr
 import type { PlanFrame, PlanPoint } from './plan-frame';
 import { isRingClosed, listPathCorners, type PlanShape } from './plan-shape';
 
-export interface PlanOptions {
+interface PlanOptions {
   frame: PlanFrame;
   shapes: readonly PlanShape[];
   style: PlanStyle;

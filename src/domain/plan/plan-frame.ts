@@ -17,18 +17,18 @@ export interface FittedFrame extends PlanFrame {
   tiles: TileRectangle[];
 }
 
-export interface ScaledFrame extends PlanFrame {
+interface ScaledFrame extends PlanFrame {
   /** 1250 for a scale of 1:1250, when one plan unit is printed as one point. */
   scaleDenominator: number;
   north: 'grid' | 'true';
 }
 
-export interface FrameSize extends PlanSize {
+interface FrameSize extends PlanSize {
   /** The least distance from a shape to the edge, which leaves space for labels. */
   margin: number;
 }
 
-export interface PrintSize extends FrameSize {
+interface PrintSize extends FrameSize {
   /** The frame is cropped to its shapes, from `height` down to this. */
   minHeight: number;
 }

@@ -1,7 +1,7 @@
 import type { Boundary, BoundaryRing, Corner } from '../geometry/boundary';
 import type { Shape } from '../map/shape';
 
-export type GeometryType = 'polygon' | 'line' | 'points';
+type GeometryType = 'polygon' | 'line' | 'points';
 
 export interface PlanShape {
   kind: 'parcel' | 'drawing';

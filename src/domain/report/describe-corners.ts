@@ -90,7 +90,7 @@ function describeCoordinateSystem({ grid }: Shape, { t, formatters }: ReportCont
   return [gridNote, t('report.conversionNote', { distance })];
 }
 
-/** Lists every corner and side, including those that the plan has no room to label. */
+/** Lists every corner and side, including those whose labels the plan omits. */
 export function describeCorners(shape: Shape, context: ReportContext): ReportBlock[] {
   const { t } = context;
   const { corners, sides } = shape.boundary;

@@ -7,7 +7,7 @@ import { renderPlanFigure } from './render-blocks';
 import type { PlanFigure, ReportContext } from './report';
 
 /** A longer table continues on a second page anyway, so its plan can fill the first. */
-const MAX_SINGLE_PAGE_ROW_COUNT = 24;
+const MAX_SINGLE_PAGE_ROW_COUNT = 22;
 
 /** A printed plan at a standard scale. `height` is in points and excludes the caption. */
 export function renderScaledFigure(

@@ -8,7 +8,7 @@ import { describeSummary } from './describe-summary';
 import type { Report, ReportBlock, ReportContext, ReportSection } from './report';
 
 /** Lets the link page and the email replace corner tables that are too long for them. */
-export type DescribeCorners = (shape: Shape, context: ReportContext) => ReportBlock[];
+type DescribeCorners = (shape: Shape, context: ReportContext) => ReportBlock[];
 
 export function createShapeSection(
   report: Report,

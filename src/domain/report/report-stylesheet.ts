@@ -40,7 +40,9 @@ caption { border-bottom: 1px solid ${DOCUMENT_COLORS.brand}; }
 thead th { background: ${DOCUMENT_COLORS.tile}; font-weight: 700; }
 .numeric { text-align: right; }
 td.numeric { white-space: nowrap; }
+.tables + .footnote { padding-top: 8px; }
 @media screen and (max-width: 680px) {
+  th.numeric { overflow-wrap: normal; }
   .wide thead, .wide colgroup { display: none; }
   .wide th, .wide td { display: flex; justify-content: space-between; gap: 12px; }
   .wide th { background: ${DOCUMENT_COLORS.tile}; font-weight: 700; }
