@@ -17,33 +17,34 @@ async function openFieldTool(
   await page.getByRole('switch', { name: t('guidance.sound') }).waitFor();
 }
 
-async function simulate({ runDevAction, page }: SceneTools, scenario: string): Promise<void> {
+async function runScenario({ runDevAction, page }: SceneTools, scenario: string): Promise<void> {
   await runDevAction(scenario);
   await page.waitForTimeout(SETTLE_MS);
 }
 
 export const scenes: Scenes = {
   navigator: async (tools) => {
-    const { t, page, pressControl, captureScreen } = tools;
+    const { t, page, pressControl, runDevAction, captureScreen } = tools;
     await openFieldTool(tools, '/navigator');
     await page.getByText('±').waitFor();
     await page.waitForTimeout(SETTLE_MS);
     await captureScreen('navigator');
 
-    await simulate(tools, 'Weak signal');
+    await runScenario(tools, 'Weak signal');
     await pressControl(t('guidance.satelliteMap'), 'switch');
     await captureScreen('navigator-sketch');
     await pressControl(t('guidance.satelliteMap'), 'switch');
 
-    await simulate(tools, 'Stand near corner 1');
+    await runScenario(tools, 'Stand near corner 1');
     await captureScreen('navigator-close-range');
 
-    await simulate(tools, 'Stand at the next corner');
-    await simulate(tools, 'Stand at corner 1');
+    await runScenario(tools, 'Stand at the next corner');
+    await runScenario(tools, 'Stand at corner 1');
     await pressControl(t('navigator.record'));
     await page.getByText(t('cornerRecord.offset')).waitFor();
     await captureScreen('corner-record');
 
+    await runDevAction('No compass on the next screen');
     await pressControl(t('common.save'));
     await page.getByText(t('navigator.arrived')).waitFor();
     await page.waitForTimeout(SETTLE_MS);
@@ -52,8 +53,12 @@ export const scenes: Scenes = {
 
   'boundary-line': async (tools) => {
     await openFieldTool(tools, '/boundary-line');
-    await simulate(tools, 'Walk around the demo field');
+    await runScenario(tools, 'Walk around the demo field');
     await tools.captureScreen('boundary-line');
+
+    await tools.runDevAction('Lose the signal');
+    await tools.page.getByText(tools.t('gpsSignal.stale')).waitFor();
+    await tools.captureScreen('boundary-line-signal-lost');
   },
 
   walk: async (tools) => {
@@ -64,11 +69,13 @@ export const scenes: Scenes = {
 
     await pressControl(t('walk.start'));
     for (const number of [1, 2, 3, 4]) {
-      await simulate(tools, 'Stand at the next corner');
+      await runScenario(tools, 'Stand at the next corner');
       await pressControl(t('walk.mark'));
+      if (number === 1) {
+        await captureScreen('walk-marking');
+      }
       await page.getByText(t('guidance.fromCorner', { number })).waitFor();
     }
-    await simulate(tools, 'Stand at the next corner');
     await captureScreen('walk');
 
     await pressControl(t('walk.finish'));

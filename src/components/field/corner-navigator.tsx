@@ -15,6 +15,7 @@ import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { SIZES } from '@/ui/tokens';
 import { GuideButton } from '../guide/guide-button';
 import { CloseRangeView } from './close-range-view';
 import { CornerProgress } from './corner-progress';
@@ -117,6 +118,7 @@ export function CornerNavigator({
         boundary={shape.boundary}
         isDrawing={shape.drawing !== null}
         selectedCorner={corner}
+        topInset={SIZES.touchTarget}
         onCornerPress={onSelectCorner}
         renderOverlay={(size) =>
           isCloseRange ? (

@@ -16,16 +16,20 @@ export interface FieldMapContent extends FieldTarget {
 
 interface FieldMapCanvasProps extends FieldMapContent {
   frame: BoundingBox;
+  /** A change frames the map again, because growing readouts would push the position out of it. */
+  height: number;
   position: MeasuredPoint | null;
   onReady: () => void;
 }
 
 export function FieldMapCanvas({
   frame,
+  height,
   position,
   boundary,
   selectedCorner,
   selectedSide,
+  topInset = 0,
   isDrawing,
   onCornerPress,
   onReady,
@@ -56,7 +60,11 @@ export function FieldMapCanvas({
 
   return (
     <MapCanvas
-      camera={{ boundingBox: frame, padding: { right: SIZES.touchTarget } }}
+      camera={{
+        boundingBox: frame,
+        padding: { top: topInset, right: SIZES.touchTarget },
+        revision: height,
+      }}
       lines={[...ringLines, ...sideLines]}
       markers={[...(selectedCorner ? [selectedCorner] : []), ...otherCorners].map(createMarker)}
       position={position}

@@ -60,6 +60,7 @@ export function FieldMap({
         <FieldMapCanvas
           {...content}
           frame={frame}
+          height={size.height}
           position={position}
           onReady={() => setIsMapReady(true)}
         />

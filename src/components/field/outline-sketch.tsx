@@ -14,12 +14,14 @@ import { CORNER_MARK_RADIUS, CornerMark, PositionMark, SidesMark } from './sketc
 const MAX_NUMBERED_CORNER_COUNT = 16;
 const MARGIN = CORNER_MARK_RADIUS + SPACING.sm;
 /** The right edge has the map controls. */
-const PADDING = { top: MARGIN, bottom: MARGIN, left: MARGIN, right: MARGIN + SIZES.fieldButton };
+const PADDING = { bottom: MARGIN, left: MARGIN, right: MARGIN + SIZES.fieldButton };
 
 export interface FieldTarget {
   boundary: Boundary;
   selectedCorner?: Corner;
   selectedSide?: Side;
+  /** The height of a control over the top edge, of which the framed content stays clear. */
+  topInset?: number;
 }
 
 interface OutlineSketchProps extends FieldTarget {
@@ -37,11 +39,12 @@ export function OutlineSketch({
   boundary: { corners, sides },
   selectedCorner,
   selectedSide,
+  topInset = 0,
 }: OutlineSketchProps): ReactElement {
   const { t } = useTranslation();
   const boundingBox =
     corners.length > 0 ? mergeBoundingBoxes([frame, computePointsBoundingBox(corners)]) : frame;
-  const viewport = frameCameraTarget({ boundingBox }, size, PADDING);
+  const viewport = frameCameraTarget({ boundingBox }, size, { ...PADDING, top: MARGIN + topInset });
   const majorCorners = corners.filter((corner) => corner.isMajor);
   const numberedCorners = majorCorners.length <= MAX_NUMBERED_CORNER_COUNT ? majorCorners : [];
   return (

@@ -21,14 +21,14 @@ export function WalkReadout({ tracker, points }: WalkReadoutProps): ReactElement
   const lastPoint = points.at(-1);
   if (!lastPoint) {
     return (
-      <Column gap="xs">
+      <Column isFlexible gap="xs">
         <Text variant="section">{t(position ? 'walk.firstCorner' : 'gpsSignal.advice')}</Text>
         <SignalStatus position={position} />
       </Column>
     );
   }
   return (
-    <Column gap="none">
+    <Column gap="none" style={{ flexShrink: 1 }}>
       <Text role="heading" variant="section" color="info">
         {t('guidance.fromCorner', { number: points.length })}
       </Text>

@@ -1,8 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useCanUseFeature } from '@/application/account/use-can-use-feature';
 import { useRequireFeature } from '@/application/account/use-require-feature';
 import { useIsOnline } from '@/application/core/use-is-online';
 import { useFormatters } from '@/application/core/use-preferences';
@@ -58,6 +60,7 @@ function DownloadForm({ request }: { request: PackRequest }): ReactElement {
   const { t } = useTranslation();
   const { offlinePacks } = useServices();
   const requireFeature = useRequireFeature();
+  const canDownload = useCanUseFeature('offline-maps');
   const isOnline = useIsOnline();
   const pack = useOfflinePack(request.subject);
   const download = useMutation({
@@ -95,7 +98,7 @@ function DownloadForm({ request }: { request: PackRequest }): ReactElement {
       footer={
         canQueue ? (
           <Button
-            glyph={Download}
+            glyph={canDownload ? Download : Lock}
             label={t(pack ? 'offline.update' : 'offline.download')}
             isDisabled={isTooLarge}
             isBusy={download.isPending}
@@ -131,7 +134,7 @@ function DownloadForm({ request }: { request: PackRequest }): ReactElement {
       {!isOnline && status !== 'ready' && status !== 'paused' && (
         <Notice message={t('offline.startsWhenOnline')} />
       )}
-      <PackAreaMap regions={plan.regions} />
+      {(isOnline || pack?.state === 'ready') && <PackAreaMap regions={plan.regions} />}
       <Text color="textSecondary">{t('offline.downloadDescription')}</Text>
     </Screen>
   );
