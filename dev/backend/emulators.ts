@@ -4,6 +4,7 @@ import { copyFile, mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { BACKEND_HOST, PORTS, PROJECT_ID } from '../backend-addresses';
+import { BACKEND_ENVIRONMENT } from './backend-environment';
 
 export interface EmulatorOptions {
   /** Contains the bundle in `functions/lib`. */
@@ -31,6 +32,12 @@ async function writeFirebaseProject(workingDirectory: string): Promise<void> {
     },
   };
   await copyFile('functions/package.json', path.join(workingDirectory, 'functions/package.json'));
+  // Without this file the Functions emulator requests the secrets from Secret Manager.
+  const { SMTP_URL, SIGN_IN_CODE_SECRET } = BACKEND_ENVIRONMENT;
+  await writeFile(
+    path.join(workingDirectory, 'functions/.secret.local'),
+    `SMTP_URL=${SMTP_URL}\nSIGN_IN_CODE_SECRET=${SIGN_IN_CODE_SECRET}\n`,
+  );
   await copyFile('firestore.rules', path.join(workingDirectory, 'firestore.rules'));
   await writeFile(path.join(workingDirectory, 'firebase.json'), JSON.stringify(firebaseConfig));
 }
