@@ -5,6 +5,9 @@ import { createOperatorContext } from '../../../scripts/operator-context';
 import { readSignInCode } from '../../account/read-sign-in-code';
 import type { Scenes, SceneTools } from '../scene';
 
+// Firestore accepts its settings once in a process, and a run repeats each scene.
+const operator = createOperatorContext();
+
 function createEmail(): string {
   return `surveyor${randomInt(1000, 10_000)}@example.test`;
 }
@@ -68,7 +71,6 @@ export const scenes: Scenes = {
     await messageField.fill('The area of my field differs from the title plan. Which is right?');
     await pressControl(t('support.send'));
     await page.getByText(t('support.states.sent'), { exact: true }).waitFor();
-    const operator = createOperatorContext();
     const { uid } = await operator.auth.getUserByEmail(email);
     await replyToThread(
       operator,
