@@ -15,10 +15,19 @@ export async function captureMap({ page, captureScreen }: SceneTools, name: stri
   await captureScreen(name);
 }
 
-async function tapMap({ page }: SceneTools, [xFraction, yFraction]: number[]): Promise<void> {
-  const map = page.getByTestId('map-view').last();
-  const { width = 0, height = 0 } = (await map.boundingBox()) ?? {};
-  await map.click({ position: { x: width * xFraction, y: height * yFraction } });
+async function moveMouseOnMap(
+  { page }: SceneTools,
+  [xFraction, yFraction]: number[],
+): Promise<void> {
+  const mapBox = await page.getByTestId('map-view').last().boundingBox();
+  const { x = 0, y = 0, width = 0, height = 0 } = mapBox ?? {};
+  await page.mouse.move(x + width * xFraction, y + height * yFraction);
+}
+
+async function tapMap(tools: SceneTools, fractions: number[]): Promise<void> {
+  await moveMouseOnMap(tools, fractions);
+  await tools.page.mouse.down();
+  await tools.page.mouse.up();
 }
 
 export const scenes: Scenes = {
@@ -99,9 +108,10 @@ export const scenes: Scenes = {
     await captureMap(tools, 'measure-open');
     await pressControl(t('measure.closeShape'));
     await captureMap(tools, 'measure-closed');
-    await page
-      .getByLabel(t('common.cornerNumber', { number: 3 }))
-      .dragTo(page.getByTestId('map-view').last(), { targetPosition: { x: 20, y: 120 } });
+    await page.getByLabel(t('common.cornerNumber', { number: 3 })).hover();
+    await page.mouse.down();
+    await moveMouseOnMap(tools, [0.08, 0.5]);
+    await page.mouse.up();
     await page.getByText(t('measure.sidesCrossHint')).waitFor();
     await captureMap(tools, 'measure-crossing');
     await pressControl(t('common.undo'));
