@@ -10,12 +10,8 @@ const ASYNC_STORAGE_SIZE_MB = '256';
 const LOCALE_DIRECTORY = path.join(__dirname, 'src/i18n/locales');
 
 function readPermissionTexts(language: string): Record<string, string> {
-  return JSON.parse(
-    readFileSync(
-      path.join(LOCALE_DIRECTORY, `${language === 'en' ? 'en/core' : language}.json`),
-      'utf8',
-    ),
-  ).permissions;
+  return JSON.parse(readFileSync(path.join(LOCALE_DIRECTORY, `${language}.json`), 'utf8'))
+    .permissions;
 }
 
 /** Android translates its own permission prompts; iOS shows these texts in them. */

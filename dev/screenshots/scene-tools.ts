@@ -2,7 +2,7 @@ import path from 'node:path';
 import type { Browser } from 'playwright-core';
 import { DEFAULT_DEVICE_SETTINGS } from '@/application/core/device-settings';
 import type { Language } from '@/domain/language';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import { PORTS } from '../backend-addresses';
 import { findClippedText } from './find-clipped-text';
 import type { SceneTools } from './scene';

@@ -18,22 +18,12 @@ function packLanguages() {
     const language = path.basename(fileName, '.json');
     const pack = {
       language,
-      messages: language === 'en' ? readSplitEnglish() : readJson(`locales/${fileName}`),
+      messages: readJson(`locales/${fileName}`),
       guide: readJson(`guide/${fileName}`),
     };
     const archive = zipSync({ 'pack.json': strToU8(JSON.stringify(pack)) }, { mtime: ENTRY_DATE });
     fs.writeFileSync(path.join(OUTPUT_DIRECTORY, `${language}.zip`), archive);
   }
-}
-
-function readSplitEnglish() {
-  const parts = fs
-    .readdirSync(path.join(SOURCE_DIRECTORY, 'locales/en'))
-    .filter((name) => name.endsWith('.json'))
-    .map((name) => readJson(`locales/en/${name}`));
-  return Object.assign({}, ...parts, {
-    errors: Object.assign({}, ...parts.map(({ errors }) => errors)),
-  });
 }
 
 module.exports = { packLanguages };

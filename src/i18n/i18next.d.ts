@@ -1,5 +1,5 @@
 import 'i18next';
-import type { english } from './locales/en/english';
+import type english from './locales/en.json';
 
 declare module 'i18next' {
   interface CustomTypeOptions {

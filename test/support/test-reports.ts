@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { loadShapes } from '@/domain/export/load-shapes';
 import { createReportContext } from '@/domain/report/report';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import { readGridFile } from './grid-files';
 
 export const REPORT_SETTINGS = {

@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 import { SIGN_IN_CODE } from '@/domain/account/sign-in-code';
 import type { Language } from '@/domain/language';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import type { MailMessage } from '../mail/mailer';
 
 export function createSignInMail(email: string, code: string, language: Language): MailMessage {

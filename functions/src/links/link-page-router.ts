@@ -11,7 +11,7 @@ import {
   type Language,
 } from '@/domain/language';
 import { createReportContext } from '@/domain/report/report';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import { getIpKey } from '../http/caller';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import type { ServerContext } from '../server-context';

@@ -13,7 +13,7 @@ import {
   generateReportSections,
 } from '@/domain/report/report-sections';
 import { getTilePath } from '@/domain/tiles/tile-layers';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import {
   renderNotice,
   renderWebDocument,

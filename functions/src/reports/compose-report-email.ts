@@ -21,7 +21,7 @@ import {
   type ReportContext,
 } from '@/domain/report/report';
 import { generateReportSections } from '@/domain/report/report-sections';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import type { Dependencies } from '../dependencies';
 import type { MailAttachment, MailMessage } from '../mail/mailer';
 import { rasterizePlan } from './rasterize-plan';

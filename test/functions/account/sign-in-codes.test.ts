@@ -5,7 +5,7 @@ import {
   requestSignInCodeEndpoint,
   verifySignInCodeEndpoint,
 } from '@/domain/api/account-endpoints';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import { extractSignInCode } from '../../../dev/account/read-sign-in-code';
 import { getTombstoneCollection } from '../../../functions/src/account/deletion-tombstones';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';

@@ -1,17 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { readFile } from 'node:fs/promises';
 import { createStore } from 'zustand/vanilla';
-import { loadLocale } from '@/i18n/load-locale';
 import { API_BASE_URL } from '../../../dev/backend-addresses';
 import { FakeDisk } from '../../fakes/fake-disk';
 import { MemoryFileStore } from '../../fakes/memory-file-store';
 import { MemoryKeyValueStore } from '../../fakes/memory-key-value-store';
 import { readGridFile } from '../grid-files';
-
-async function loadLanguagePack(language) {
-  const guide = JSON.parse(await readFile(`src/i18n/guide/${language}.json`, 'utf8'));
-  return { language, messages: loadLocale(language), guide };
-}
+import { readLanguagePack } from '../language-packs';
 
 /** Fakes of every core port. Each records what the app did with it. Usable in Jest and Vitest. */
 export function createTestCoreAdapters() {
@@ -82,7 +76,7 @@ export function createTestCoreAdapters() {
     documentFiles,
     cacheFiles,
     readGridFile,
-    loadLanguagePack,
+    loadLanguagePack: async (language) => readLanguagePack(language),
     network: createStore(() => ({ isOnline: true })),
     appState: createStore(() => ({ isForeground: true })),
     deviceLocale: { languageTags: ['en-GB'], regionCode: 'GB' },

@@ -10,7 +10,7 @@ import { loadShapes } from '@/domain/export/load-shapes';
 import { measureGeodesic } from '@/domain/geometry/geodesic';
 import { createImportDrafts } from '@/domain/import/create-import-drafts';
 import { readImportFile } from '@/domain/import/read-import-file';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import { readGridFile } from '../../support/grid-files';
 import {
   createRectangle,

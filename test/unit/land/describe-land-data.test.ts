@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createFormatters } from '@/domain/format/formatters';
 import { describeLandData, getLandDataAttribution } from '@/domain/land/describe-land-data';
 import { mergeLandData } from '@/domain/land/land-data';
-import { createTranslator } from '@/i18n/create-i18n';
+import { createTranslator } from '@/i18n/create-translator';
 import { createTestLandData } from '../../support/test-land-data';
 
 const { terrain } = createTestLandData();
