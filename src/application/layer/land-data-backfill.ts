@@ -20,7 +20,10 @@ export interface LandDataBackfill {
   includeParcel(reference: ParcelReference): Promise<void>;
 }
 
-/** One key marks each pending parcel, so that start-up finds them without reading snapshots. */
+/** A retry reads snapshots outside the visible map, which must not compete with start-up. */
+const FIRST_RETRY_DELAY_MS = 30_000;
+
+/** One key marks each pending parcel, so that a retry finds them without reading every snapshot. */
 function getPendingKeyPrefix({ session }: BackfillContext): string | null {
   const { account } = session.getState();
   return account && `${getAccountKeyPrefix(account.uid)}pending-land-data/`;
@@ -46,9 +49,12 @@ async function completeSnapshot(context: BackfillContext, itemId: string): Promi
 
 /**
  * Adds land data to each parcel that is saved on this device. A parcel stays pending until every
- * section has loaded, and is retried at start-up, on reconnection and on return to the foreground.
+ * section has loaded, and is retried after start-up, on reconnection and on return to the foreground.
  */
-export function startLandDataBackfill(context: BackfillContext): LandDataBackfill {
+export function startLandDataBackfill(
+  context: BackfillContext,
+  firstRetryDelayMs: number = FIRST_RETRY_DELAY_MS,
+): LandDataBackfill {
   const { keyValueStore, savedParcels, network, appState, session, crashReporter, shutdownSignal } =
     context;
   const runSerially = pLimit(1);
@@ -92,7 +98,9 @@ export function startLandDataBackfill(context: BackfillContext): LandDataBackfil
 
   const retryPending = (): Promise<void> => processPendingParcels().catch(reportUntypedError);
 
+  const firstRetryTimer = setTimeout(retryPending, firstRetryDelayMs);
   const unsubscribeFunctions = [
+    () => clearTimeout(firstRetryTimer),
     context.subscribeToProjectChanges((changes) =>
       changes
         .filter(
@@ -111,7 +119,6 @@ export function startLandDataBackfill(context: BackfillContext): LandDataBackfil
   shutdownSignal.addEventListener('abort', () =>
     unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
   );
-  void retryPending();
   return {
     retryPending,
     includeParcel: (reference) =>

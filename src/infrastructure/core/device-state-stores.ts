@@ -3,11 +3,19 @@ import { AppState } from 'react-native';
 import { createStore } from 'zustand/vanilla';
 import type { CoreAdapters } from '@/application/core/core-services';
 
+// Both stores publish only changes, because each notification starts the background queues.
+
 /** Reports online until the system says otherwise, so that an unknown state blocks no request. */
 export function createNetworkStore(): CoreAdapters['network'] {
   const store = createStore(() => ({ isOnline: true }));
-  const publishState = ({ isConnected }: NetworkState): void =>
-    store.setState({ isOnline: isConnected !== false });
+
+  function publishState({ isConnected }: NetworkState): void {
+    const isOnline = isConnected !== false;
+    if (isOnline !== store.getState().isOnline) {
+      store.setState({ isOnline });
+    }
+  }
+
   const refreshState = (): void =>
     void getNetworkStateAsync().then(publishState, () => publishState({}));
 
@@ -20,8 +28,11 @@ export function createNetworkStore(): CoreAdapters['network'] {
 
 export function createAppStateStore(): CoreAdapters['appState'] {
   const store = createStore(() => ({ isForeground: AppState.currentState !== 'background' }));
-  AppState.addEventListener('change', (status) =>
-    store.setState({ isForeground: status === 'active' }),
-  );
+  AppState.addEventListener('change', (status) => {
+    const isForeground = status === 'active';
+    if (isForeground !== store.getState().isForeground) {
+      store.setState({ isForeground });
+    }
+  });
   return store;
 }

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { yieldToEventLoop } from '@/application/core/yield-to-event-loop';
 import { startLandDataBackfill } from '@/application/layer/land-data-backfill';
 import { AppError } from '@/domain/errors/app-error';
 import { createStore } from 'zustand/vanilla';
@@ -20,16 +21,19 @@ async function saveParcel({
   const device = await startProjectDevice();
   const network = createStore(() => ({ isOnline }));
   let shutdown;
-  function startBackfill() {
+  function startBackfill(firstRetryDelayMs) {
     shutdown?.abort();
     shutdown = new AbortController();
-    return startLandDataBackfill({
-      ...device,
-      network,
-      api: { callEndpoint },
-      queryClient: new QueryClient(),
-      shutdownSignal: shutdown.signal,
-    });
+    return startLandDataBackfill(
+      {
+        ...device,
+        network,
+        api: { callEndpoint },
+        queryClient: new QueryClient(),
+        shutdownSignal: shutdown.signal,
+      },
+      firstRetryDelayMs,
+    );
   }
   const backfill = startBackfill();
   onTestFinished(() => device.stop());
@@ -46,11 +50,11 @@ async function saveParcel({
     readLandData: async () => (await device.savedParcels.getParcel(itemId)).snapshot.landData,
     countPending: async () =>
       (await device.keyValueStore.listKeys('accounts/user-1/pending-land-data/')).length,
-    async restartOnline() {
+    async restartOnline(firstRetryDelayMs = 0) {
       shutdown.abort();
       await device.restart();
       network.setState({ isOnline: true });
-      startBackfill();
+      startBackfill(firstRetryDelayMs);
     },
   };
 }
@@ -87,6 +91,16 @@ test('fills an unavailable section after a restart', async () => {
 
   await expect.poll(readLandData, POLL_OPTIONS).toEqual(LAND_DATA);
   expect(callEndpoint).toHaveBeenCalledTimes(2);
+});
+
+test('does not retry a pending parcel during start-up', async () => {
+  const { callEndpoint, countPending, restartOnline } = await saveParcel({ isOnline: false });
+  await expect.poll(countPending, POLL_OPTIONS).toBe(1);
+
+  await restartOnline(30_000);
+  await yieldToEventLoop();
+
+  expect(callEndpoint).not.toHaveBeenCalled();
 });
 
 test('completes a saved parcel that was never marked as pending once it is included', async () => {
