@@ -9,7 +9,7 @@ import type { SplitPart } from '@/domain/split/split-boundary';
 import { useServices } from '../core/use-services';
 import { useChooseProject } from '../project/use-choose-project';
 
-/** Leaves room for the translated suffix within the length limit of a drawing's name. */
+/** Reserves space for the translated suffix within the length limit of a drawing's name. */
 const MAX_TITLE_LENGTH = 50;
 
 /**

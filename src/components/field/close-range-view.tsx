@@ -19,7 +19,7 @@ import { SketchLayer } from './sketch-layer';
 import { PositionMark, SidesMark } from './sketch-marks';
 import { SvgLabel } from './svg-label';
 
-/** Leaves room for the north letter outside the 5 m ring. */
+/** Reserves space for the north letter outside the 5 m ring. */
 const VIEW_RADIUS_M = 6.2;
 const NORTH_LETTER_RADIUS_M = 5.6;
 const RING_RADII_M = [CLOSE_RANGE_M, 3, ARRIVAL_RADIUS_M];

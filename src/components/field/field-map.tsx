@@ -14,7 +14,7 @@ import { SIZES, SPACING } from '@/ui/tokens';
 import { FieldMapCanvas, type FieldMapContent } from './field-map-canvas';
 import { OutlineSketch } from './outline-sketch';
 
-/** Room for a column of three controls. */
+/** The height of a column of three controls. */
 const MIN_HEIGHT = 3 * SIZES.touchTarget + 4 * SPACING.sm;
 
 interface FieldMapProps extends FieldMapContent {

@@ -7,7 +7,7 @@ import { getSourceAttribution } from '@/domain/parcel/source-attributions';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 
-/** The footer never scrolls away, so at large text sizes it must leave room for the list. */
+/** The footer never scrolls away, so at large text sizes it must leave space for the list. */
 const TEXT_PROPS = {
   variant: 'metadata',
   color: 'textHint',

@@ -11,7 +11,7 @@ interface SplitPlanProps {
   parts: readonly SplitPart[];
 }
 
-/** With parts, only the new corners and the ends of `side` are labelled, so that they have room. */
+/** With parts, only the new corners and the ends of `side` are labelled, so that their labels fit. */
 export function SplitPlan({
   shape: { parcel, drawing },
   side,

@@ -5,7 +5,7 @@ import { toLonLatPosition } from '../geometry/positions';
 import { MAX_LABEL_COUNT } from './cull-labels';
 import { getMetresPerPixel, getViewportBounds, type Viewport } from './viewport';
 
-/** A shorter side has no room for its length between its two corner numbers. */
+/** A shorter side has no space for its length between its two corner numbers. */
 const MIN_LABELLED_SIDE_PX = 56;
 /** More minor corners than this would hide the outline behind their numbers. */
 const MAX_MINOR_CORNER_COUNT = MAX_LABEL_COUNT / 2;

@@ -2,7 +2,7 @@ import { deflateSync, Inflate, strFromU8, strToU8 } from 'fflate';
 import { AppError } from '../errors/app-error';
 import { BYTES_PER_MB } from '../limits';
 
-/** Leaves room for the record's other fields in a Firestore document of 1 MiB. */
+/** Reserves space for the record's other fields in a Firestore document of 1 MiB. */
 export const MAX_COMPRESSED_BYTES = 1_000_000;
 export const MAX_EXPANDED_BYTES = 4 * BYTES_PER_MB;
 

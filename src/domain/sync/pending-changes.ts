@@ -7,7 +7,7 @@ export interface RefusedRecord {
   reason: RefusalReason;
 }
 
-/** Deletions come first because they make room under a limit, and a new project precedes its items. */
+/** Deletions come first because they lower a limited count, and a new project precedes its items. */
 const PUSH_STAGES = ['item-of-deleted-project', 'deletion', 'project', 'item'] as const;
 
 function getPushStage({

@@ -34,7 +34,7 @@ export function startSyntheticWalk() {
    * `stepAmplitudeG: null` omits the accelerometer. `changeFix` receives the true offset and the
    * second of the leg, and returns the fields of the fix, or null to omit it.
    */
-  function advance({
+  function advanceTime({
     durationS,
     speedMps = 0,
     courseDeg = 90,
@@ -63,7 +63,7 @@ export function startSyntheticWalk() {
   const getEstimate = () => filter.estimatePosition(timestampMs);
   const getOffset = () => computeOffset(ORIGIN, getEstimate());
   return {
-    advance,
+    advanceTime,
     getEstimate,
     getOffset,
     getErrorM: () => measureOffsetM(subtractOffsets(getOffset(), truth)),

@@ -15,13 +15,13 @@ const omitVelocity = (offset) => ({ ...offset, speedMps: null, courseDeg: null }
 
 function startWalking() {
   const walk = startSyntheticWalk();
-  walk.advance({ durationS: 15, speedMps: 1.3 });
+  walk.advanceTime({ durationS: 15, speedMps: 1.3 });
   return walk;
 }
 
 function startStanding() {
   const walk = startWalking();
-  walk.advance({ durationS: 15 });
+  walk.advanceTime({ durationS: 15 });
   return walk;
 }
 
@@ -47,7 +47,7 @@ describe('standing still (synthetic)', () => {
   test('moves less than 0.2 m while fixes scatter by 2 m', () => {
     const walk = startStanding();
 
-    walk.advance({ durationS: 60, changeFix: scatterFixes(2) });
+    walk.advanceTime({ durationS: 60, changeFix: scatterFixes(2) });
 
     expect(walk.getErrorM()).toBeLessThan(0.2);
   });
@@ -55,7 +55,7 @@ describe('standing still (synthetic)', () => {
   test('ignores most of a 3 m drift to the side', () => {
     const walk = startStanding();
 
-    walk.advance({
+    walk.advanceTime({
       durationS: 10,
       changeFix: ({ eastM }, second) => ({ eastM, northM: 0.3 * second }),
     });
@@ -66,7 +66,7 @@ describe('standing still (synthetic)', () => {
   test('ignores a stale reported speed', () => {
     const walk = startStanding();
 
-    walk.advance({ durationS: 10.5, changeFix: (offset) => ({ ...offset, speedMps: 0.9 }) });
+    walk.advanceTime({ durationS: 10.5, changeFix: (offset) => ({ ...offset, speedMps: 0.9 }) });
 
     expect(walk.getErrorM()).toBeLessThan(0.1);
   });
@@ -74,10 +74,10 @@ describe('standing still (synthetic)', () => {
   test('counts a frozen fix once', () => {
     const walk = startStanding();
     const changeFix = ({ eastM }) => ({ eastM, northM: 2 });
-    walk.advance({ durationS: 1, changeFix });
+    walk.advanceTime({ durationS: 1, changeFix });
     const expectedOffset = walk.getOffset();
 
-    walk.advance({ durationS: 80, changeFix });
+    walk.advanceTime({ durationS: 80, changeFix });
 
     expect(walk.getOffset()).toEqual(expectedOffset);
   });
@@ -85,16 +85,16 @@ describe('standing still (synthetic)', () => {
   test('reports the accuracy of the receiver, however long it has averaged', () => {
     const walk = startStanding();
 
-    walk.advance({ durationS: 120, changeFix: scatterFixes(1) });
+    walk.advanceTime({ durationS: 120, changeFix: scatterFixes(1) });
 
     expect(walk.getEstimate().accuracyM).toBe(4);
   });
 
   test('follows a 10 cm move of an RTK antenna', () => {
     const walk = startSyntheticWalk();
-    walk.advance({ durationS: 30, changeFix: () => ({ accuracyM: 0.01 }) });
+    walk.advanceTime({ durationS: 30, changeFix: () => ({ accuracyM: 0.01 }) });
 
-    walk.advance({ durationS: 3, changeFix: () => ({ northM: 0.1, accuracyM: 0.01 }) });
+    walk.advanceTime({ durationS: 3, changeFix: () => ({ northM: 0.1, accuracyM: 0.01 }) });
 
     expect(walk.getOffset().northM).toBeCloseTo(0.1, 1);
   });
@@ -104,7 +104,7 @@ describe('walking (synthetic)', () => {
   test('keeps up between two fixes', () => {
     const walk = startWalking();
 
-    walk.advance({ durationS: 0.9, speedMps: 1.3 });
+    walk.advanceTime({ durationS: 0.9, speedMps: 1.3 });
 
     expect(walk.getErrorM()).toBeLessThan(0.1);
   });
@@ -114,7 +114,7 @@ describe('walking (synthetic)', () => {
     walk.setHeading(200);
 
     walk.setHeading(290);
-    walk.advance({ durationS: 0.9, speedMps: 1.3, courseDeg: 180 });
+    walk.advanceTime({ durationS: 0.9, speedMps: 1.3, courseDeg: 180 });
 
     expect(walk.getErrorM()).toBeLessThan(0.1);
   });
@@ -126,7 +126,7 @@ describe('walking (synthetic)', () => {
   ])('follows without %s', (_description, options) => {
     const walk = startSyntheticWalk();
 
-    walk.advance({ durationS: 30, speedMps: 1.3, ...options });
+    walk.advanceTime({ durationS: 30, speedMps: 1.3, ...options });
 
     expect(walk.getErrorM()).toBeLessThan(0.6);
   });
@@ -134,8 +134,8 @@ describe('walking (synthetic)', () => {
   test('follows two steps to the side', () => {
     const walk = startStanding();
 
-    walk.advance({ durationS: 1.2, speedMps: 1, courseDeg: 0 });
-    walk.advance({ durationS: 2.8 });
+    walk.advanceTime({ durationS: 1.2, speedMps: 1, courseDeg: 0 });
+    walk.advanceTime({ durationS: 2.8 });
 
     expect(walk.getErrorM()).toBeLessThan(0.2);
   });
@@ -159,7 +159,7 @@ describe('an approach at 0.2 m/s over the last 2 m (synthetic)', () => {
     ])('ends within 0.7 m with %s', (_sensors, options) => {
       const walk = startWalk();
 
-      walk.advance({ durationS: 10, speedMps: 0.2, ...options });
+      walk.advanceTime({ durationS: 10, speedMps: 0.2, ...options });
 
       expect(walk.getErrorM()).toBeLessThan(0.7);
     });
@@ -175,7 +175,7 @@ describe('faulty fixes (synthetic)', () => {
   ])('rejects two consecutive outliers while %s', (_description, startWalk, speedMps) => {
     const walk = startWalk();
 
-    walk.advance({ durationS: 2, speedMps, changeFix: jumpNorth });
+    walk.advanceTime({ durationS: 2, speedMps, changeFix: jumpNorth });
 
     expect(walk.getErrorM()).toBeLessThan(0.1);
   });
@@ -183,7 +183,7 @@ describe('faulty fixes (synthetic)', () => {
   test('accepts a jump that the third fix confirms', () => {
     const walk = startStanding();
 
-    walk.advance({ durationS: 3, changeFix: jumpNorth });
+    walk.advanceTime({ durationS: 3, changeFix: jumpNorth });
 
     expect(walk.getOffset().northM).toBeCloseTo(60, 1);
   });
@@ -191,7 +191,7 @@ describe('faulty fixes (synthetic)', () => {
   test('reports the weak signal of a fix that it rejects', () => {
     const walk = startStanding();
 
-    walk.advance({
+    walk.advanceTime({
       durationS: 1,
       changeFix: (offset) => ({ ...jumpNorth(offset), accuracyM: 70 }),
     });
@@ -205,7 +205,10 @@ describe('faulty fixes (synthetic)', () => {
   ])('ignores a fix with a %s timestamp', (_description, timestampMs) => {
     const walk = startStanding();
 
-    walk.advance({ durationS: 1, changeFix: ({ eastM }) => ({ eastM, northM: 3, timestampMs }) });
+    walk.advanceTime({
+      durationS: 1,
+      changeFix: ({ eastM }) => ({ eastM, northM: 3, timestampMs }),
+    });
 
     expect(walk.getErrorM()).toBeLessThan(0.1);
   });
@@ -225,7 +228,7 @@ describe('faulty fixes (synthetic)', () => {
     const walk = startWalking();
     const lastFixOffset = walk.getOffset();
 
-    walk.advance({ durationS: 30, speedMps: 1.3, changeFix: () => null });
+    walk.advanceTime({ durationS: 30, speedMps: 1.3, changeFix: () => null });
 
     expect(measureOffsetM(subtractOffsets(walk.getOffset(), lastFixOffset))).toBeCloseTo(6.5, 1);
   });
@@ -233,7 +236,7 @@ describe('faulty fixes (synthetic)', () => {
   test('reports a stale signal after 10 s without a fix', () => {
     const walk = startStanding();
 
-    walk.advance({ durationS: 11, changeFix: () => null });
+    walk.advanceTime({ durationS: 11, changeFix: () => null });
 
     expect(walk.getEstimate().signal).toBe('stale');
   });
@@ -241,7 +244,7 @@ describe('faulty fixes (synthetic)', () => {
   test('restarts the average when the receiver changes', () => {
     const walk = startStanding();
 
-    walk.advance({
+    walk.advanceTime({
       durationS: 1,
       changeFix: ({ eastM }) => ({ eastM, northM: 0.9, receiver: 'external' }),
     });
