@@ -9,7 +9,7 @@ import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADII, SPACING, TONES } from './tokens';
+import { LIGHT_COLORS, RADII, SPACING, TONES } from './tokens';
 import { Touchable } from './touchable';
 
 interface RowContentProps {
@@ -134,6 +134,7 @@ export function SwitchRow({ isChecked, onChange, ...content }: SwitchRowProps): 
           value={isChecked}
           onValueChange={onChange}
           hitSlop={SPACING.md}
+          thumbColor={LIGHT_COLORS.surface}
           trackColor={{ false: colors.controlBorder, true: colors.info }}
         />
       }
