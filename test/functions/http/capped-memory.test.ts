@@ -4,10 +4,8 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { Worker } from 'node:worker_threads';
 import { deflateRawSync, gzipSync, inflateRawSync } from 'node:zlib';
-import { millisecondsInDay } from 'date-fns/constants';
 import sharp from 'sharp';
 import { afterAll, expect, test } from 'vitest';
-import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
 import { landDataEndpoint } from '@/domain/api/land-endpoints';
 import { searchLocalitiesEndpoint } from '@/domain/api/locality-endpoints';
@@ -20,10 +18,11 @@ import {
 } from '@/domain/api/sharing-endpoints';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
-import { encodeFakePurchaseToken } from '../../../dev/account/fake-purchase-token';
 import { FRENCH_DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { MAX_PROJECT_VERTEX_COUNT } from '../../../functions/src/sync/read-project-content';
 import { MAX_EXPANDED_BYTES_PER_REQUEST } from '../../../functions/src/sync/validate-geometry';
+import { createOperatorContext } from '../../../scripts/operator-context';
+import { grantTestPlan } from '../../support/functions/grant-test-plan';
 import {
   createDrawingChange,
   createParcelChange,
@@ -47,19 +46,15 @@ const sources = await startSourceServer();
 const worker = new Worker(path.resolve('test/support/functions/serve-function-bundle.js'), {
   workerData: path.join(process.env.FUNCTIONS_ASSET_DIRECTORY, '../index.js'),
   // The real source adapters, with every URL directed at `sources`.
-  env: { ...process.env, ...sources.environment, DATA_SOURCES: 'live' },
+  env: { ...process.env, ...sources.environment },
   resourceLimits: { maxOldGenerationSizeMb: MAX_HEAP_MB },
 });
 afterAll(() => Promise.all([worker.terminate(), sources.stop()]));
 
 const [port] = await once(worker, 'message');
-const client = createClient(`http://127.0.0.1:${port}`, { account: await createAccount() });
-await client.callEndpoint(verifyPurchaseEndpoint, {
-  purchaseToken: encodeFakePurchaseToken({
-    purchaseId: randomUUID(),
-    expiresAt: Date.now() + millisecondsInDay,
-  }),
-});
+const account = await createAccount();
+await grantTestPlan(createOperatorContext(), account.uid);
+const client = createClient(`http://127.0.0.1:${port}`, { account });
 
 async function requestBody(endpoint, body) {
   return (await client.callEndpoint(endpoint, body)).body;
