@@ -6,6 +6,7 @@ import {
   PAGE_SIZE,
   type AttributeFilter,
   type FeatureLayer,
+  type FeatureRequest,
 } from './feature-query';
 
 export interface WfsLayerOptions {
@@ -16,6 +17,14 @@ export interface WfsLayerOptions {
   outputEpsgCode?: number;
   /** Defaults to degrees. */
   boxEpsgCode?: number;
+  /** Sends the box as a CQL filter on this attribute, for a type that has several geometries. */
+  cqlGeometryName?: string;
+}
+
+interface PostFilterOptions {
+  typeName: string;
+  namespaceUri: string;
+  outputEpsgCode: number;
 }
 
 export const GET_FEATURE_QUERY = { service: 'WFS', version: '2.0.0', request: 'GetFeature' };
@@ -39,11 +48,28 @@ function formatFesFilter(filter: AttributeFilter): string {
   return `<fes:Filter xmlns:fes="http://www.opengis.net/fes/2.0">${predicate}</fes:Filter>`;
 }
 
+/** `namespaceUri` is bound to the prefix of `typeName`, which the filter's names may also have. */
+export function createPostFilterRequest(
+  { typeName, namespaceUri, outputEpsgCode }: PostFilterOptions,
+  filter: AttributeFilter,
+): FeatureRequest {
+  const [prefix] = typeName.split(':');
+  return {
+    headers: { 'content-type': 'application/xml' },
+    body:
+      `<wfs:GetFeature xmlns:wfs="http://www.opengis.net/wfs/2.0" xmlns:${prefix}="${namespaceUri}"` +
+      ` service="WFS" version="2.0.0" count="${PAGE_SIZE}">` +
+      `<wfs:Query typeNames="${typeName}" srsName="${formatCrsUrn(outputEpsgCode)}">` +
+      `${formatFesFilter(filter)}</wfs:Query></wfs:GetFeature>`,
+  };
+}
+
 export function defineWfsLayer({
   typeName,
   dialect = 'standard',
   outputEpsgCode,
   boxEpsgCode = WGS84_EPSG_CODE,
+  cqlGeometryName,
 }: WfsLayerOptions): FeatureLayer {
   const query = {
     ...GET_FEATURE_QUERY,
@@ -55,7 +81,9 @@ export function defineWfsLayer({
   return {
     boxEpsgCode,
     createBoxRequest: (box) => ({
-      query: { ...query, bbox: formatBox(box, boxEpsgCode) },
+      query: cqlGeometryName
+        ? { ...query, cql_filter: `BBOX(${cqlGeometryName},${box.join(',')})` }
+        : { ...query, bbox: formatBox(box, boxEpsgCode) },
       paging: { offsetParameter: 'startIndex', pageSize: PAGE_SIZE },
     }),
     createFilterRequest: (filter) => ({

@@ -44,6 +44,7 @@ const ATTRIBUTION_ROWS = {
   'de-bb': ['DE', 'GeoBasis-DE/LGB', DL_DE_BY],
   'de-be': ['DE', 'Geoportal Berlin', DL_DE_ZERO],
   'de-bw': ['DE', 'LGL Baden-Württemberg', null],
+  'de-hb': ['DE', 'Landesamt GeoInformation Bremen', CC_BY],
   'de-he': ['DE', 'HVBG Hessen', null],
   'de-hh': ['DE', 'LGV Hamburg', DL_DE_BY],
   'de-mv': ['DE', 'GeoBasis-DE/M-V', null],

@@ -95,10 +95,26 @@ describe('createIdRequest', () => {
     expect(getSource(sourceId).createIdRequest(identifier).query).toMatchObject(expectedQuery);
   });
 
+  it('sends a German filter in a request body that declares its prefix', () => {
+    const { query, body } = getSource('de-ni').createIdRequest('030001-2-3');
+
+    expect(query).toBeUndefined();
+    expect(body).toMatch(/xmlns:ave=".+alkis-vereinfacht\/2\.0".+ave:gemaschl.+>030001</);
+  });
+
   it('sends the same request for a German key and its written form', () => {
     const { createIdRequest } = getSource('de-nw');
 
     expect(createIdRequest('050001002000030004__')).toEqual(createIdRequest('050001-2-3/4'));
+  });
+});
+
+describe('createBoxRequest', () => {
+  it('filters Slovak parcels by their outline, longitude first', () => {
+    const { query } = getSource('sk-register-c').layer.createBoxRequest([17.1, 48.1, 17.2, 48.2]);
+
+    expect(query.cql_filter).toBe('BBOX(geometry,17.1,48.1,17.2,48.2)');
+    expect(query).not.toHaveProperty('bbox');
   });
 });
 

@@ -1,12 +1,14 @@
 import type { FeatureProperties } from '../../formats/feature';
-import type { AttributeFilter } from '../../protocols/feature-query';
-import { defineWfsLayer } from '../../protocols/wfs';
+import type { AttributeFilter, FeatureRequest } from '../../protocols/feature-query';
+import { createPostFilterRequest, defineWfsLayer } from '../../protocols/wfs';
 import { parseArea, parseDate } from '../attribute-values';
 import type { ParcelAttributes } from '../cadastre';
 import { defineCadastreSource, type CadastreSource } from '../cadastre-source';
 import { GERMAN_STATES, type GermanState } from './german-states';
 
 const TYPE_NAMES = { alkis: 'ave:Flurstueck', inspire: 'cp:CadastralParcel' };
+const ALKIS_NAMESPACE_URI =
+  'http://repository.gdi-de.org/schemas/adv/produkt/alkis-vereinfacht/2.0';
 
 /** Takes a 20-character key or `district[-section]-number`. The caller selects the exact match. */
 function createNumberFilter(identifier: string): AttributeFilter {
@@ -19,6 +21,14 @@ function createNumberFilter(identifier: string): AttributeFilter {
     ...(section > 0 && { 'ave:flurschl': fields[0] + String(section).padStart(3, '0') }),
     'ave:flstnrzae': parseInt(fields[fields.length - 1], 10),
   };
+}
+
+/** A POST, because Lower Saxony's firewall rejects a filter in the query string. */
+function createAlkisIdRequest(identifier: string, outputEpsgCode: number): FeatureRequest {
+  return createPostFilterRequest(
+    { typeName: TYPE_NAMES.alkis, namespaceUri: ALKIS_NAMESPACE_URI, outputEpsgCode },
+    createNumberFilter(identifier),
+  );
 }
 
 function readAlkisAttributes(properties: FeatureProperties): Partial<ParcelAttributes> {
@@ -66,7 +76,7 @@ function defineStateSource({
     layer,
     createIdRequest: (identifier) =>
       schema === 'alkis' && identifier.startsWith(stateKey)
-        ? layer.createFilterRequest(createNumberFilter(identifier))
+        ? createAlkisIdRequest(identifier, epsgCode)
         : null,
     readAttributes: schema === 'alkis' ? readAlkisAttributes : readInspireAttributes,
   });
@@ -90,4 +100,19 @@ const berlinSource = defineCadastreSource({
   }),
 });
 
-export const germanSources = [...GERMAN_STATES.map(defineStateSource), berlinSource];
+const bremenSource = defineCadastreSource({
+  id: 'de-hb',
+  countryCode: 'DE',
+  defaultUrl: 'https://geodienste.bremen.de/wfs_hduk2958loah3976niun',
+  // The cities of Bremen and Bremerhaven.
+  coverage: [
+    [8.47, 53, 9, 53.24],
+    [8.47, 53.46, 8.67, 53.62],
+  ],
+  checkPoint: { lat: 53.076, lon: 8.8078 },
+  layer: defineWfsLayer({ typeName: 'app:flurstuecke', outputEpsgCode: 25832, boxEpsgCode: 25832 }),
+  readAttributes: readAlkisAttributes,
+});
+
+/** The two enclaves precede the states whose boxes contain them. */
+export const germanSources = [berlinSource, bremenSource, ...GERMAN_STATES.map(defineStateSource)];

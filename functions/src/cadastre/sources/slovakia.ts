@@ -11,7 +11,7 @@ function defineRegisterSource(
   typeName: string,
   definition: Pick<CadastreSourceDefinition, 'id' | 'defaultUrl' | 'checkPoint'>,
 ): CadastreSource {
-  const layer = defineWfsLayer({ typeName, dialect: 'geoserver' });
+  const layer = defineWfsLayer({ typeName, dialect: 'geoserver', cqlGeometryName: 'geometry' });
   return defineCadastreSource({
     ...definition,
     countryCode: 'SK',
