@@ -1,7 +1,7 @@
 import type { CountryCode } from '@/domain/country/country-code';
 import { AppError } from '@/domain/errors/app-error';
 import { computePointsBoundingBox, doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
-import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { normalizeParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
 import { findAdjacentParcels } from './adjacency';
@@ -14,6 +14,41 @@ function hasIdentifier(parcel: CadastreParcel, identifier: string): boolean {
   return [parcel.inspireId, parcel.nationalReference ?? ''].some(
     (text) => normalizeParcelIdentifier(text, parcel.countryCode) === identifier,
   );
+}
+
+async function findAtPoint(
+  provider: ParcelProvider,
+  point: LatLon,
+  clientKey?: string,
+): Promise<CadastreParcel[]> {
+  const { countryCode, isCoverageReported } = provider;
+  const candidates = await provider.findAtPoint(point, clientKey);
+  const parcels = candidates.filter((parcel) => isPointInOutline(point, parcel));
+  if (parcels.length === 0 && !isCoverageReported && isInCoverageGap(countryCode, point)) {
+    throw new AppError('region-not-covered', `point is in a gap of countryCode=${countryCode}`);
+  }
+  return parcels;
+}
+
+/** Nationwide providers are alternatives. Regional ones form one group, as a box can span several. */
+function groupProviders(providers: ParcelProvider[]): ParcelProvider[][] {
+  return [
+    ...providers.filter(({ coverage }) => !coverage).map((provider) => [provider]),
+    providers.filter(({ coverage }) => coverage),
+  ];
+}
+
+/** Coverage boxes overlap widely, so a failure counts only if no provider has a parcel in `box`. */
+async function findInBox(group: ParcelProvider[], box: BoundingBox): Promise<CadastreParcel[]> {
+  const results = await Promise.allSettled(group.map((provider) => provider.findInBox(box)));
+  const parcels = results
+    .flatMap((result) => (result.status === 'fulfilled' ? result.value : []))
+    .filter(({ boundingBox }) => doBoundingBoxesIntersect(boundingBox, box));
+  const failure = results.find((result) => result.status === 'rejected');
+  if (parcels.length === 0 && failure) {
+    throw failure.reason;
+  }
+  return parcels;
 }
 
 /**
@@ -32,20 +67,12 @@ export function combineProviders(providers: readonly ParcelProvider[]): Cadastre
   }
 
   return {
-    async findParcelsAtPoint(countryCode, point, clientKey) {
-      const parcels = await findFirstMatch(
+    findParcelsAtPoint: (countryCode, point, clientKey) =>
+      findFirstMatch(
         listCoveringProviders(countryCode, computePointsBoundingBox([point])),
-        async (provider) => {
-          const candidates = await provider.findAtPoint(point, clientKey);
-          return candidates.filter((parcel) => isPointInOutline(point, parcel));
-        },
+        (provider) => findAtPoint(provider, point, clientKey),
         'region-not-covered',
-      );
-      if (parcels.length === 0 && isInCoverageGap(countryCode, point)) {
-        throw new AppError('region-not-covered', `point is in a gap of countryCode=${countryCode}`);
-      }
-      return parcels;
-    },
+      ),
 
     async findParcelsById(countryCode, text, clientKey) {
       const identifier = normalizeParcelIdentifier(text, countryCode);
@@ -62,20 +89,12 @@ export function combineProviders(providers: readonly ParcelProvider[]): Cadastre
       );
     },
 
-    async findParcelsInBox(countryCode, box) {
-      const coveringProviders = listCoveringProviders(countryCode, box);
-      if (coveringProviders.length === 0) {
-        return [];
-      }
-      return findFirstMatch(
-        coveringProviders,
-        async (provider) =>
-          (await provider.findInBox(box)).filter(({ boundingBox }) =>
-            doBoundingBoxesIntersect(boundingBox, box),
-          ),
+    findParcelsInBox: (countryCode, box) =>
+      findFirstMatch(
+        groupProviders(listCoveringProviders(countryCode, box)),
+        (group) => findInBox(group, box),
         'region-not-covered',
-      );
-    },
+      ),
 
     async findNeighbours(parcel, clientKey) {
       const provider = providers.find(({ sourceId }) => sourceId === parcel.sourceId);

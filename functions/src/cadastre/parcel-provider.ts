@@ -9,6 +9,8 @@ export interface ParcelProvider {
   countryCode: CountryCode;
   /** Boxes that enclose the source's territory. Defaults to the whole country. */
   coverage?: BoundingBox[];
+  /** `findAtPoint` itself rejects with `region-not-covered`, so the coverage gaps do not apply. */
+  isCoverageReported?: boolean;
   findAtPoint(point: LatLon, clientKey?: string): Promise<CadastreParcel[]>;
   /** `identifier` is in canonical form. Resolves to null if the source cannot search for it. */
   findById(identifier: string, clientKey?: string): Promise<CadastreParcel[] | null>;

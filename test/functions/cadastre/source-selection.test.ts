@@ -29,6 +29,8 @@ describe('an empty result', () => {
     ['Bolzano', { lat: 46.498, lon: 11.354 }],
     ['Northern Ireland', { lat: 54.597, lon: -5.93 }],
     ['Wales before an import', { lat: 51.62, lon: -3.94 }],
+    ['Wales, near England', { lat: 53.047, lon: -2.991 }],
+    ['Navarre, near La Rioja', { lat: 42.477, lon: -2.084 }],
     ['Lisbon', { lat: 38.71, lon: -9.14 }],
   ])('in %s means that the region is not covered', async (_name, point) => {
     const { client } = await startCadastreServers(() => EMPTY_REPLY);
@@ -38,6 +40,9 @@ describe('an empty result', () => {
 
   it.each([
     ['Madrid', { lat: 40.417, lon: -3.703 }],
+    ['Baden-Württemberg, near Bavaria', { lat: 48.838, lon: 10.093 }],
+    ['Veneto, near Trento', { lat: 46.139, lon: 12.217 }],
+    ['England, near Wales', { lat: 53.19, lon: -2.892 }],
     ['England', { lat: 52.2, lon: -1.2 }],
   ])('in %s means that there is no parcel', async (_name, point) => {
     const { client } = await startCadastreServers(() => EMPTY_REPLY);
@@ -81,6 +86,25 @@ describe('an ID search that no source supports', () => {
       'id-search-unsupported',
     );
     expect(sources.requests).toEqual([]);
+  });
+});
+
+describe('Germany', () => {
+  it.each([
+    ['Berlin', 'de-be', { lat: 52.5, lon: 13.15 }],
+    ['Bremen', 'de-hb', { lat: 53.076, lon: 8.808 }],
+    ['Bremerhaven', 'de-hb', { lat: 53.55, lon: 8.58 }],
+  ])('opens a parcel in %s with requests to %s only', async (_name, expectedSourceId, point) => {
+    const key = '00000100200003______';
+    const body = createGeoJson([[{ fsko: key, flstkennz: key }, createRingAround(point)]]);
+    const { client, sources } = await startCadastreServers(() => ({ body }));
+
+    const { parcel } = await requestParcelAtPoint(client, point);
+
+    expect(parcel.inspireId).toBe(key);
+    expect(new Set(sources.requests.map(({ sourceId }) => sourceId))).toEqual(
+      new Set([expectedSourceId]),
+    );
   });
 });
 

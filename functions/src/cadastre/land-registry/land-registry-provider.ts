@@ -64,6 +64,7 @@ export function createLandRegistryProvider({
   return {
     sourceId: ORIGIN.sourceId,
     countryCode: ORIGIN.countryCode,
+    isCoverageReported: true,
 
     async findAtPoint(point) {
       const box = expandBoundingBox(computePointsBoundingBox([point]), POINT_MARGIN_M);
