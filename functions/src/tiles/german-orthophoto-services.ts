@@ -11,10 +11,11 @@ function defineStateService(
 }
 
 export const GERMAN_ORTHOPHOTO_SERVICES = [
+  // Bremen and Bremerhaven are separate layers.
   defineStateService(
     'de-hb-orthophoto',
     'https://geodienste.bremen.de/wms_dop_lb',
-    'dop10_2025_HB',
+    'dop10_2025_HB,dop10_2025_BHV',
   ),
   // Some other years are under a closed licence.
   defineStateService(

@@ -20,6 +20,7 @@ const PERTH = { lat: 56.4, lon: -3.43 };
 const ROME = { lat: 41.85, lon: 12.5 };
 const HELSINKI = { lat: 60.2, lon: 24.9 };
 const BUCHAREST = { lat: 44.43, lon: 26.1 };
+const BREMERHAVEN = { lat: 53.55, lon: 8.58 };
 const LYON = { lat: 45.76, lon: 4.84 };
 
 const RED = [200, 40, 40];
@@ -69,6 +70,14 @@ describe('imagery', () => {
 
     expect(await readPixel(bytes)).toEqual(matchColor(RED));
     expect(isFinal).toBe(true);
+  });
+
+  test('includes the Bremerhaven layer in a request to the Bremen service', async () => {
+    const getTile = createTileGetter({ 'de-hb-orthophoto': ORTHOPHOTO });
+
+    await getTile('imagery', getTileAtPoint(BREMERHAVEN, 17));
+
+    expect(sourceServer.requests[0].query.LAYERS).toContain('dop10_2025_BHV');
   });
 
   test('makes one upstream request for 20 concurrent requests', async () => {
