@@ -8,11 +8,13 @@ const PROGRESS_PERIOD_MS = 100;
 /**
  * Averages the fixes of the next 5 s and stores them as the walk's next corner. `onProgress`
  * receives the elapsed fraction. Rejects with `no-recent-fix`, `walk-full` or a storage error.
+ * After `signal` aborts it stores nothing, because the average would be incomplete.
  */
 export async function markCorner(
   { clock, walk }: Pick<Services, 'clock' | 'walk'>,
   tracker: Pick<PositionTracker, 'subscribeToFixes'>,
   onProgress: (fraction: number) => void,
+  signal: AbortSignal,
 ): Promise<void> {
   const startedAtMs = clock.now();
   const fixes: Fix[] = [];
@@ -22,6 +24,9 @@ export async function markCorner(
     await new Promise((resolve) => setTimeout(resolve, PROGRESS_PERIOD_MS));
   }
   unsubscribe();
+  if (signal.aborted) {
+    return;
+  }
 
   const point = averageFixes(fixes, startedAtMs);
   await walk.updateState((state) => appendCorner(state, point));

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useServices } from '../core/use-services';
 import { markCorner } from './mark-corner';
 import type { PositionTracker } from './position-tracker';
@@ -14,13 +14,22 @@ export interface CornerMarker {
 export function useMarkCorner(tracker: PositionTracker): CornerMarker {
   const services = useServices();
   const [progress, setProgress] = useState(0);
+  const controllerRef = useRef<AbortController>(null);
+  useEffect(() => () => controllerRef.current?.abort(), []);
+
   const { mutate, isPending } = useMutation({
-    mutationFn: () => markCorner(services, tracker, setProgress),
-    onSuccess: () => {
-      if (services.guidanceSettings.getState().isVibrationEnabled) {
+    mutationFn: (signal: AbortSignal) => markCorner(services, tracker, setProgress, signal),
+    onSuccess: (_result, signal) => {
+      if (!signal.aborted && services.guidanceSettings.getState().isVibrationEnabled) {
         services.vibration.playPulse();
       }
     },
   });
-  return { isMarking: isPending, progress, startMarking: mutate };
+
+  function startMarking(): void {
+    controllerRef.current = new AbortController();
+    mutate(controllerRef.current.signal);
+  }
+
+  return { isMarking: isPending, progress, startMarking };
 }
