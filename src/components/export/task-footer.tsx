@@ -3,9 +3,11 @@ import { useTranslation } from 'react-i18next';
 import type { ProgressTask } from '@/application/core/use-progress-task';
 import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
+import { SIZES } from '@/ui/tokens';
 
 interface TaskFooterProps {
   task: Omit<ProgressTask<never>, 'start'>;
@@ -18,11 +20,14 @@ interface TaskFooterProps {
 export function TaskFooter({ task, progressLabel, children }: TaskFooterProps): ReactElement {
   const { t } = useTranslation();
   if (task.isRunning) {
+    // The progress replaces the start button, so that a double tap does not cancel the task.
     return (
       <>
-        <Text variant="secondaryStrong">{progressLabel}</Text>
-        <ProgressBar label={progressLabel} fraction={task.progressFraction} />
         <Button variant="secondary" label={t('common.cancel')} onPress={task.cancel} />
+        <Column gap="sm" justify="center" style={{ minHeight: SIZES.touchTarget }}>
+          <Text variant="secondaryStrong">{progressLabel}</Text>
+          <ProgressBar label={progressLabel} fraction={task.progressFraction} />
+        </Column>
       </>
     );
   }
