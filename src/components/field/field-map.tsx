@@ -55,7 +55,11 @@ export function FieldMap({
   }
 
   return (
-    <View style={styles.container} onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}>
+    <View
+      style={styles.container}
+      // A screen below the top of the stack reports a width of 0.
+      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+    >
       {mapSetting.isEnabled && (
         <FieldMapCanvas
           {...content}
