@@ -2,7 +2,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { emailSchema } from '@/domain/account/account';
-import { findUserByEmail } from '../functions/src/account/auth-users';
+import { findUserByEmail } from '../functions/src/identity/auth-users';
 import { grantPlan } from '../functions/src/billing/entitlements';
 import { createOperatorContext } from './operator-context';
 import { runMain } from './run-main';

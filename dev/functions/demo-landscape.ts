@@ -5,7 +5,7 @@ import type { ZoneKind, ZoneSection } from '@/domain/land/land-data';
 import { createLocalPlane, type Offset } from '@/domain/positioning/local-plane';
 import type { ElevationSource } from '../../functions/src/land/elevation-sources';
 import type { Zone } from '../../functions/src/land/find-zones';
-import { getTileBoundingBox, getTileWidthM } from '../../functions/src/tiles/tile-math';
+import { getTileBoundingBox, getTileWidthM } from '../../functions/src/raster/tile-math';
 import { DEMO_FARM_CENTER, DEMO_PARCELS } from '../demo/demo-locations';
 import type { LandCoverArea } from '../demo/demo-sites';
 import type { LandCoverKind } from '../demo/site-layout';

@@ -10,8 +10,8 @@ import {
   paintContours,
   paintHillshade,
 } from '../../functions/src/tiles/terrain-renderer';
-import { getTileBoundingBox } from '../../functions/src/tiles/tile-math';
-import type { Pixels } from '../../functions/src/tiles/tile-pixels';
+import { getTileBoundingBox } from '../../functions/src/raster/tile-math';
+import type { Pixels } from '../../functions/src/raster/tile-pixels';
 import {
   settleTile,
   stackSourceImages,

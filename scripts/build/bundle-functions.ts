@@ -21,7 +21,7 @@ export async function bundleFunctions(entryPath: string, outputDirectory: string
       platform: 'node',
       target: 'node20',
       sourcemap: true,
-      external: ['firebase-admin', 'firebase-functions', 'sharp'],
+      external: ['firebase-admin', 'firebase-functions', 'sharp', '@napi-rs/canvas'],
     }),
   ]);
 }

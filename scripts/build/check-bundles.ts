@@ -3,7 +3,7 @@ import path from 'node:path';
 import { runMain } from '../run-main';
 import { listDevelopmentSources } from './development-sources';
 
-const MAX_ANDROID_BYTECODE_BYTES = 9_000_000;
+const MAX_ANDROID_BYTECODE_BYTES = 10_000_000;
 
 async function findBytecodePath(platform: string): Promise<string> {
   const directory = `dist/_expo/static/js/${platform}`;

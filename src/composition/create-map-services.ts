@@ -5,11 +5,11 @@ import {
   lastCameraSchema,
   type MapServices,
 } from '@/application/map/map-services';
-import { subscribeToSignOut } from '@/application/map/subscribe-to-sign-out';
+import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import { loadDraftStore } from '@/database/load-draft-store';
 import { loadPersistedStore } from '@/database/load-persisted-store';
 import { loadViewedParcelCache } from '@/database/map/viewed-parcel-cache';
-import { createEmptyDraft, measureDraftSchema } from '@/domain/map/measure-draft';
+import { createEmptyDraft, measureDraftSchema } from '@/domain/drawing/measure-draft';
 
 export async function createMapServices(
   base: CoreServices & AccountServices,

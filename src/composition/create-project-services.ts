@@ -11,6 +11,7 @@ import type {
 } from '@/application/project/project-services';
 import { createProjectQueries } from '@/application/project/project-queries';
 import { createSyncWorkers } from '@/application/sync/create-sync-workers';
+import type { SyncServices } from '@/application/sync/sync-service';
 import type { RecordStore } from '@/database/records/record-store';
 import { createRecordStoreRegistry } from '@/database/records/record-store-registry';
 import { createRepositories } from '@/database/repositories/create-repositories';
@@ -35,7 +36,9 @@ function getProjectLimit({ session, clock }: BaseServices): number {
   return isUnlimited ? Infinity : LIMITS.freeProjectCount;
 }
 
-export async function createProjectServices(base: BaseServices): Promise<ProjectServices> {
+export async function createProjectServices(
+  base: BaseServices,
+): Promise<ProjectServices & SyncServices> {
   const { session, appState, crashReporter, shutdownSignal } = base;
   const changeListeners = new Set<(changes: RecordChange[]) => void>();
   const getUid = (): string => session.getState().account?.uid ?? GUEST_UID;
@@ -71,7 +74,7 @@ export async function createProjectServices(base: BaseServices): Promise<Project
   function saveIndexInBackground(): void {
     if (!appState.getState().isForeground && session.getState().account) {
       getStore()
-        .then((store) => store.saveDigests())
+        .then((store) => store.saveIndex())
         .catch(crashReporter.reportError);
     }
   }

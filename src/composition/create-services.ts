@@ -2,8 +2,10 @@ import { startAccountTasks } from '@/application/account/start-account-tasks';
 import type { Adapters, Services } from '@/application/services';
 import { upgradeStorageFormat } from '@/database/storage-format';
 import { createAccountServices } from './create-account-services';
+import { createChatServices } from './create-chat-services';
 import { createCoreServices } from './create-core-services';
 import { createFieldServices } from './create-field-services';
+import { createLandServices } from './create-land-services';
 import { createLayerServices } from './create-layer-services';
 import { createMapServices } from './create-map-services';
 import { createOfflineServices } from './create-offline-services';
@@ -24,7 +26,14 @@ export async function createServices(
     createMapServices(withOffline),
     createFieldServices(withOffline),
   ]);
-  const services = { ...withOffline, ...layerServices, ...mapServices, ...fieldServices };
+  const services = {
+    ...withOffline,
+    ...layerServices,
+    ...mapServices,
+    ...fieldServices,
+    ...createChatServices(withAccount),
+    ...createLandServices(withProjects),
+  };
   // A resumed account deletion needs the erasure handlers of every feature.
   startAccountTasks(services);
   return services;

@@ -8,6 +8,7 @@ export const LIMITS = {
   parcelsPerProject: 50,
   projectNameLength: 80,
   noteLength: 5000,
+  captionLength: 200,
   documentBytes: 20 * BYTES_PER_MB,
   restoreDays: 30,
   searchTextLength: 200,

@@ -1,5 +1,5 @@
 import { tileLayerSchema, type TileLayer } from '@/domain/tiles/tile-layers';
-import { createTransparentPixels } from '../../functions/src/tiles/tile-pixels';
+import { createTransparentPixels } from '../../functions/src/raster/tile-pixels';
 import {
   createRenderingTileSource,
   type TileRenderer,

@@ -1,6 +1,7 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createDefaultPreferences } from '@/application/core/default-preferences';
 import { createAccountServices } from '@/composition/create-account-services';
+import { createChatServices } from '@/composition/create-chat-services';
 import { loadPersistedStore } from '@/database/load-persisted-store';
 import { preferencesSchema } from '@/domain/preferences';
 import { FakeBilling } from '../../dev/account/fake-billing';
@@ -30,5 +31,10 @@ export async function createAccountContext(ports) {
 
 /** Constructs the account services again from what `context` has stored. */
 export async function restartAccountContext(context) {
-  return { ...context, ...(await createAccountServices(context)) };
+  const withAccount = { ...context, ...(await createAccountServices(context)) };
+  // The aborted signal keeps the chat's background task from running.
+  return {
+    ...withAccount,
+    ...createChatServices({ ...withAccount, shutdownSignal: AbortSignal.abort() }),
+  };
 }

@@ -1,4 +1,4 @@
-import { createBoxPolygon } from '../../functions/src/formats/polygon-geometry';
+import { createBoxPolygon } from '@/domain/formats/polygon-geometry';
 
 export function createSquareRing([x, y], size) {
   return createBoxPolygon([x, y, x + size, y + size]).coordinates[0];

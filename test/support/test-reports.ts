@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { loadShapes } from '@/domain/export/load-shapes';
+import { loadShapes } from '@/domain/shape/load-shapes';
 import { createReportContext } from '@/domain/report/report';
 import { createTranslator } from '@/i18n/create-translator';
 import { readGridFile } from './grid-files';

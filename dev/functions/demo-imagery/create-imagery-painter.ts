@@ -3,7 +3,7 @@ import { computeBoundingBox, doBoundingBoxesIntersect } from '@/domain/geometry/
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import { rasterizeTileSvg } from '../../../functions/src/tiles/draw-polygons';
-import type { Pixels } from '../../../functions/src/tiles/tile-pixels';
+import type { Pixels } from '../../../functions/src/raster/tile-pixels';
 import type { LandCoverArea } from '../../demo/demo-sites';
 import { drawArea } from './draw-land-cover';
 import { getGroundWindow, projectToGround } from './ground';

@@ -2,7 +2,7 @@
 import { getLongitudeScale } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
-import { getTileWidthM, projectIntoTile } from '../../../functions/src/tiles/tile-math';
+import { getTileWidthM, projectIntoTile } from '../../../functions/src/raster/tile-math';
 import { DEMO_FARM_CENTER } from '../../demo/demo-locations';
 import { createRandom } from '../../demo/site-layout';
 

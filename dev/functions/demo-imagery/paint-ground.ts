@@ -5,7 +5,7 @@ import {
   CHANNEL_COUNT,
   MAX_LEVEL,
   type Pixels,
-} from '../../../functions/src/tiles/tile-pixels';
+} from '../../../functions/src/raster/tile-pixels';
 import { FIELD_COLORS, getLatticeValue, getNoise, type Color, type GroundWindow } from './ground';
 
 const PATCHWORK_COLORS = [...FIELD_COLORS.pasture, ...Object.values(FIELD_COLORS).flat()];

@@ -3,7 +3,7 @@ import { clamp } from '@/domain/clamp';
 import type { Position } from '@/domain/geometry/geometry-types';
 import { computePlanarDistance } from '@/domain/geometry/planar';
 import { TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
-import { CHANNEL_COUNT, type Pixels } from '../../../functions/src/tiles/tile-pixels';
+import { CHANNEL_COUNT, type Pixels } from '../../../functions/src/raster/tile-pixels';
 import { createRandom, interpolatePosition, type Random } from '../../demo/site-layout';
 import type { GroundArea } from './draw-land-cover';
 import { getNoise, type Color, type GroundWindow } from './ground';

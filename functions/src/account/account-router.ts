@@ -10,7 +10,7 @@ import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
 import { deleteAccount } from './delete-account';
-import { isAccountDeleted } from './deletion-tombstones';
+import { isAccountDeleted } from '../identity/deletion-tombstones';
 import { redeemSignInCode, sendSignInCode } from './sign-in';
 import { createSignInCodeStore } from './sign-in-codes';
 

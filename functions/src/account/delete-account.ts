@@ -3,9 +3,9 @@ import { deletePurchases } from '../billing/purchases';
 import { getThreadReference } from '../chat/support-threads';
 import { removeAccountLinks } from '../links/remove-published-content';
 import type { ServerContext } from '../server-context';
-import { deleteUser } from './auth-users';
-import { getTombstoneCollection, type DeletionTombstone } from './deletion-tombstones';
-import { getUserReference } from './user-reference';
+import { deleteUser } from '../identity/auth-users';
+import { getTombstoneCollection, type DeletionTombstone } from '../identity/deletion-tombstones';
+import { getUserReference } from '../identity/user-reference';
 
 /** Erases all server data of `uid`, public content first. Every step is idempotent. */
 export async function eraseAccount(context: ServerContext, uid: string): Promise<void> {

@@ -1,7 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import type { ServerContext } from '../server-context';
 import { eraseAccount } from './delete-account';
-import { getTombstoneCollection, type DeletionTombstone } from './deletion-tombstones';
+import { getTombstoneCollection, type DeletionTombstone } from '../identity/deletion-tombstones';
 
 /** Longer than any request that was already running when the tombstone was written. */
 const IN_FLIGHT_MARGIN_MS = millisecondsInHour;

@@ -6,9 +6,9 @@ import { readEntitlement } from '../billing/entitlements';
 import { consumeRateLimits, resetRateLimit } from '../http/rate-limit';
 import type { Mailer } from '../mail/mailer';
 import type { ServerContext } from '../server-context';
-import { findOrCreateUser } from './auth-users';
+import { findOrCreateUser } from '../identity/auth-users';
 import { eraseAccount } from './delete-account';
-import { isAccountDeleted } from './deletion-tombstones';
+import { isAccountDeleted } from '../identity/deletion-tombstones';
 import { generateSignInCode, type SignInCodeStore } from './sign-in-codes';
 import {
   CODE_ATTEMPTS_PER_IP,
@@ -18,7 +18,7 @@ import {
   SENDS_PER_ADDRESS_AND_IP,
 } from './sign-in-limits';
 import { createSignInMail } from './sign-in-mail';
-import { getUserReference } from './user-reference';
+import { getUserReference } from '../identity/user-reference';
 
 type SignInContext = ServerContext & { mailer: Mailer; signInCodes: SignInCodeStore };
 

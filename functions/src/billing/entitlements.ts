@@ -25,7 +25,7 @@ export async function readEntitlement(
 }
 
 /** Rejects with `subscription-required` unless the plan of `uid` includes `feature` now. */
-export async function requireFeature(
+export async function assertFeatureAllowed(
   context: Pick<ServerContext, 'firestore' | 'clock'>,
   uid: string,
   feature: PaidFeature,

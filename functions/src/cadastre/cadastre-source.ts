@@ -2,7 +2,7 @@ import type { CountryCode } from '../../../src/domain/country/country-code';
 import { AppError } from '../../../src/domain/errors/app-error';
 import type { BoundingBox, LatLon } from '../../../src/domain/geometry/geometry-types';
 import type { CadastreSourceId } from '../../../src/domain/parcel/source-attributions';
-import type { FeaturePage, FeatureProperties } from '../formats/feature';
+import type { FeaturePage, FeatureProperties } from '../../../src/domain/formats/feature';
 import { parseFeatures } from '../formats/parse-features';
 import type { RateLimit } from '../http/rate-limit';
 import type { FeatureLayer, FeatureRequest } from '../protocols/feature-query';

@@ -1,6 +1,7 @@
 import type { CountryCode } from '@/domain/country/country-code';
 import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
-import type { Outline, Parcel } from '@/domain/parcel/parcel';
+import type { Outline } from '@/domain/geometry/geometry-types';
+import type { Parcel } from '@/domain/parcel/parcel';
 
 /** What a source records about a parcel, besides its outline. */
 export type ParcelAttributes = Pick<

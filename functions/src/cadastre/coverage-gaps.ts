@@ -3,7 +3,7 @@ import type { Polygon } from 'geojson';
 import type { CountryCode } from '@/domain/country/country-code';
 import type { LatLon, Ring } from '@/domain/geometry/geometry-types';
 import { toLonLatPosition } from '@/domain/geometry/positions';
-import { createBoxPolygon } from '../formats/polygon-geometry';
+import { createBoxPolygon } from '../../../src/domain/formats/polygon-geometry';
 
 // Each ring runs midway between the GeoNames towns on either side of the region's border, so it is
 // accurate to a few kilometres. It extends beyond coasts and national borders.

@@ -76,7 +76,7 @@ async function findQueryMatches(
     : [await findParcelById(cadastre, query, clientKey)];
 }
 
-function checkVertexCount({ geometry }: CadastreParcel): void {
+function assertVertexCount({ geometry }: CadastreParcel): void {
   const vertexCount = countVertices(geometry);
   const limit = LIMITS.parcelVertexCount;
   if (vertexCount > limit) {
@@ -112,7 +112,7 @@ function findParcelWithNeighbours(
       findQueryMatches(cadastre, query, clientKey),
       deadline,
     ]);
-    checkVertexCount(parcel);
+    assertVertexCount(parcel);
     const neighbourQuery = Promise.race([cadastre.findNeighbours(parcel, clientKey), deadline]);
     return { parcel, overlappingParcels, ...(await settleNeighbours(neighbourQuery)) };
   });

@@ -1,8 +1,8 @@
 import { AppError } from '../../../src/domain/errors/app-error';
 import type { MultiPolygon } from '../../../src/domain/geometry/geometry-types';
 import { parcelIdSchema } from '../../../src/domain/parcel/parcel';
-import { WGS84_EPSG_CODE } from '../formats/crs-name';
-import type { Feature } from '../formats/feature';
+import { WGS84_EPSG_CODE } from '../../../src/domain/formats/crs-name';
+import type { Feature } from '../../../src/domain/formats/feature';
 import type { ParcelAttributes } from './cadastre';
 import type { CadastreSourceDefinition } from './cadastre-source';
 import type { SourceParcel } from './source-parcel';

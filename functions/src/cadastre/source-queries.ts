@@ -7,7 +7,7 @@ import {
   mergeBoundingBoxes,
 } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, LatLon, Ring } from '@/domain/geometry/geometry-types';
-import type { FeaturePage } from '../formats/feature';
+import type { FeaturePage } from '../../../src/domain/formats/feature';
 import { parseFeatures } from '../formats/parse-features';
 import { fetchAllFeatures, type FeatureRequest } from '../protocols/feature-query';
 import type { UpstreamClient } from '../upstream/upstream-client';

@@ -4,7 +4,7 @@ import type { Account } from '@/domain/account/account';
 import { threadMessageSchema, type ThreadMessage } from '@/domain/chat/chat-message';
 import { AppError } from '@/domain/errors/app-error';
 import type { Language } from '@/domain/language';
-import { getUserReference } from '../account/user-reference';
+import { getUserReference } from '../identity/user-reference';
 import type { ServerContext } from '../server-context';
 
 export interface ThreadOwner extends Account {

@@ -1,8 +1,8 @@
 import { arcgisToGeoJSON } from '@terraformer/arcgis';
 import { z } from 'zod';
-import { ServiceException, type FeaturePage } from './feature';
+import { ServiceException, type FeaturePage } from '../../../src/domain/formats/feature';
 import { jsonPropertiesSchema } from './json-properties';
-import { readPolygonGeometry } from './polygon-geometry';
+import { readPolygonGeometry } from '../../../src/domain/formats/polygon-geometry';
 
 // `wkid` may be an Esri code that the EPSG registry has replaced with `latestWkid`.
 const spatialReferenceSchema = z

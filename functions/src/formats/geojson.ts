@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { parseEpsgCode } from './crs-name';
-import type { FeaturePage } from './feature';
+import { parseEpsgCode } from '../../../src/domain/formats/crs-name';
+import type { FeaturePage } from '../../../src/domain/formats/feature';
 import { jsonPropertiesSchema } from './json-properties';
-import { readPolygonGeometry } from './polygon-geometry';
+import { readPolygonGeometry } from '../../../src/domain/formats/polygon-geometry';
 
 const featureCollectionSchema = z.object({
   features: z.array(

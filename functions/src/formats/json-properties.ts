@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { FeatureProperties } from './feature';
+import type { FeatureProperties } from '../../../src/domain/formats/feature';
 
 type Entry = [name: string, value: unknown];
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { readEsriJson } from './esri-json';
-import type { FeaturePage } from './feature';
+import type { FeaturePage } from '../../../src/domain/formats/feature';
 import { readGeoJson } from './geojson';
-import { parseGml } from './gml';
+import { parseGml } from '../../../src/domain/formats/gml';
 
 const geoJsonMarkerSchema = z.object({ type: z.literal('FeatureCollection') });
 

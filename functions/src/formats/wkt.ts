@@ -1,6 +1,6 @@
 import { wktToGeoJSON } from '@terraformer/wkt';
-import type { Feature } from './feature';
-import { readPolygonGeometry } from './polygon-geometry';
+import type { Feature } from '../../../src/domain/formats/feature';
+import { readPolygonGeometry } from '../../../src/domain/formats/polygon-geometry';
 
 /** Parses WKT with a PostGIS prefix, such as `SRID=2180;POLYGON((...))`. */
 export function parseExtendedWkt(text: string): Pick<Feature, 'geometry' | 'epsgCode'> {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Account } from '@/domain/account/account';
 import { INSTALLATION_ID_HEADER, type EndpointAccess } from '@/domain/api/endpoint';
 import { AppError } from '@/domain/errors/app-error';
-import { verifyAccount } from '../account/verify-account';
+import { verifyAccount } from '../identity/verify-account';
 import type { ServerContext } from '../server-context';
 import { getIpAddressKey } from './rate-limit';
 

@@ -8,7 +8,7 @@ import { parseInput } from './parse-input';
 
 // Cloud Functions parses the body before Express runs and keeps the bytes in `rawBody`, so the
 // limit of `json()` alone would not apply in production.
-function checkBodySize(request: Request & { rawBody?: Buffer }, maxBodyBytes: number): void {
+function assertBodySize(request: Request & { rawBody?: Buffer }, maxBodyBytes: number): void {
   const bodyBytes = request.rawBody?.length ?? Number(request.get('content-length') ?? 0);
   if (bodyBytes > maxBodyBytes) {
     throw new AppError(
@@ -36,7 +36,7 @@ export function registerEndpoint<
   router.post(
     path,
     (request, _response, next) => {
-      checkBodySize(request, maxBodyBytes);
+      assertBodySize(request, maxBodyBytes);
       next();
     },
     json({ limit: maxBodyBytes }),

@@ -5,9 +5,9 @@ import { getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
 import { interpolateGrid } from '@/domain/land/interpolate-grid';
 import type { MapSourceId } from '@/domain/tiles/map-sources';
 import type { Tile } from '@/domain/tiles/tile-layers';
-import { defineXyzRequest, parseTileResponse, type RasterService } from '../tiles/raster-service';
-import { getAncestorTile, getTileBoundingBox, getTileWidthM } from '../tiles/tile-math';
-import { CHANNEL_COUNT, getSizePx, type Pixels } from '../tiles/tile-pixels';
+import { defineXyzRequest, parseTileResponse, type RasterService } from '../raster/raster-service';
+import { getAncestorTile, getTileBoundingBox, getTileWidthM } from '../raster/tile-math';
+import { CHANNEL_COUNT, getSizePx, type Pixels } from '../raster/tile-pixels';
 import type { UpstreamClient } from '../upstream/upstream-client';
 
 export interface ElevationTile {

@@ -1,7 +1,7 @@
 import type { BoundingBox, MultiPolygon } from '@/domain/geometry/geometry-types';
 import type { ZoneKind } from '@/domain/land/land-data';
-import { WGS84_EPSG_CODE } from '../formats/crs-name';
-import type { Feature, FeaturePage } from '../formats/feature';
+import { WGS84_EPSG_CODE } from '@/domain/formats/crs-name';
+import type { Feature, FeaturePage } from '@/domain/formats/feature';
 import { parseFeatures } from '../formats/parse-features';
 import { fetchAllFeatures } from '../protocols/feature-query';
 import type { UpstreamClient } from '../upstream/upstream-client';

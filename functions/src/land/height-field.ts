@@ -1,7 +1,7 @@
 import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
 import { toLonLatPosition } from '@/domain/geometry/positions';
 import { clamp } from '@/domain/clamp';
-import { getTileAtPoint, projectIntoTile } from '../tiles/tile-math';
+import { getTileAtPoint, projectIntoTile } from '../raster/tile-math';
 import { sampleHeightM, type ElevationSource } from './elevation-sources';
 
 export interface HeightField {

@@ -20,7 +20,7 @@ const MAX_PARCEL_SIZE_KM = 30;
 /** Inside Web Mercator, and clear of the antimeridian. */
 const SUPPORTED_BOUNDS: BoundingBox = [-170, -82, 170, 82];
 
-function validateGeometry({ geometry }: LandDataRequest): void {
+function assertGeometryWithinLimits({ geometry }: LandDataRequest): void {
   const vertexCount = countVertices(geometry);
   if (vertexCount > LIMITS.parcelVertexCount) {
     throw new AppError(
@@ -49,7 +49,7 @@ export function createLandDataRouter(dependencies: Dependencies): Router {
   const countRequest = createMemoryRateLimiter(dependencies.clock, LAND_DATA_LIMIT);
   registerEndpoint(router, dependencies, landDataEndpoint, async (request, caller) => {
     countRequest(caller.clientKey);
-    validateGeometry(request);
+    assertGeometryWithinLimits(request);
     return dependencies.landDataSource.getLandData(request);
   });
   return router;

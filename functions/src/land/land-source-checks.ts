@@ -1,7 +1,7 @@
 import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
 import { expandBoundingBox } from '@/domain/geometry/bounding-box';
-import { getCheckPoint } from '../tiles/check-points';
-import { getTileAtPoint } from '../tiles/tile-math';
+import { getCheckPoint } from '../raster/check-points';
+import { getTileAtPoint } from '../raster/tile-math';
 import type { SourceCheck } from '../upstream/source-check';
 import {
   createElevationSource,

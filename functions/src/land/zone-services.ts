@@ -1,8 +1,8 @@
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import type { ZoneKind, ZoneSection } from '@/domain/land/land-data';
 import type { MapSourceId } from '@/domain/tiles/map-sources';
-import { WGS84_EPSG_CODE } from '../formats/crs-name';
-import type { FeatureProperties } from '../formats/feature';
+import { WGS84_EPSG_CODE } from '@/domain/formats/crs-name';
+import type { FeatureProperties } from '@/domain/formats/feature';
 import { defineArcgisLayer } from '../protocols/arcgis';
 import type { FeatureRequest } from '../protocols/feature-query';
 import { defineOgcFeaturesLayer } from '../protocols/ogc-features';

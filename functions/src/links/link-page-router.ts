@@ -3,7 +3,7 @@ import { Router, type Request, type Response } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 import { z } from 'zod';
 import { linkIdSchema } from '@/domain/api/sharing-endpoints';
-import { loadShapes } from '@/domain/export/load-shapes';
+import { loadShapes } from '@/domain/shape/load-shapes';
 import {
   DEFAULT_LANGUAGE,
   findSupportedLanguage,

@@ -9,7 +9,7 @@ import {
   uploadLinkPhotoEndpoint,
   type PublicLink,
 } from '@/domain/api/sharing-endpoints';
-import { requireFeature } from '../billing/entitlements';
+import { assertFeatureAllowed } from '../billing/entitlements';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
 import type { ServerContext } from '../server-context';
@@ -38,7 +38,7 @@ export function createLinkRouter(context: ServerContext): Router {
 
   registerEndpoint(router, context, createLinkDraftEndpoint, async (draft, { account }) => {
     countDraft(account.uid);
-    await requireFeature(context, account.uid, 'public-links');
+    await assertFeatureAllowed(context, account.uid, 'public-links');
     return { linkId: await createLinkDraft(context, account.uid, draft) };
   });
 
@@ -49,7 +49,7 @@ export function createLinkRouter(context: ServerContext): Router {
   });
 
   registerEndpoint(router, context, publishLinkEndpoint, async ({ linkId }, { account }) => {
-    await requireFeature(context, account.uid, 'public-links');
+    await assertFeatureAllowed(context, account.uid, 'public-links');
     const link = await findOwnLink(context, account.uid, linkId);
     return describeLink(linkId, await publishLink(context, link));
   });

@@ -2,7 +2,7 @@ import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
 import type { LinkDraft } from '@/domain/api/sharing-endpoints';
 import { AppError } from '@/domain/errors/app-error';
-import type { ShapeSources } from '@/domain/export/load-shapes';
+import type { ShapeSources } from '@/domain/shape/load-shapes';
 import type { ProjectContent } from '@/domain/project/entities';
 import type { Report, ReportPhoto, ReportSettings } from '@/domain/report/report';
 import { omitNotes } from '@/domain/report/report-notes';

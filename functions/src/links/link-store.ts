@@ -5,7 +5,7 @@ import type {
   Query,
 } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors/app-error';
-import { isAccountDeleted } from '../account/deletion-tombstones';
+import { isAccountDeleted } from '../identity/deletion-tombstones';
 
 /** The document `links/{linkId}`. Times are epoch milliseconds. */
 export interface StoredLink {

@@ -1,5 +1,5 @@
-import { countCorners } from '@/domain/export/load-shapes';
-import { markup, type Markup } from '@/domain/export/markup';
+import { countCorners } from '@/domain/shape/load-shapes';
+import { markup, type Markup } from '@/domain/format/markup';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/domain/language';
 import { createFittedFrame } from '@/domain/plan/plan-frame';
 import { renderPlanSvg } from '@/domain/plan/render-plan-svg';

@@ -1,4 +1,4 @@
-import { WGS84_EPSG_CODE } from '../formats/crs-name';
+import { WGS84_EPSG_CODE } from '../../../src/domain/formats/crs-name';
 import { formatSqlFilter, type FeatureLayer } from './feature-query';
 
 /** The source's URL is that of the layer, such as `.../MapServer/1`. */

@@ -1,6 +1,6 @@
 import { AppError } from '../../../src/domain/errors/app-error';
 import type { BoundingBox } from '../../../src/domain/geometry/geometry-types';
-import type { Feature, FeaturePage } from '../formats/feature';
+import type { Feature, FeaturePage } from '../../../src/domain/formats/feature';
 import type { UpstreamRequest } from '../upstream/upstream-client';
 
 export interface FeatureRequest extends UpstreamRequest {

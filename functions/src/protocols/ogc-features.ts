@@ -1,4 +1,4 @@
-import { formatCrsUri, WGS84_EPSG_CODE } from '../formats/crs-name';
+import { formatCrsUri, WGS84_EPSG_CODE } from '../../../src/domain/formats/crs-name';
 import { formatSqlFilter, PAGE_SIZE, type FeatureLayer } from './feature-query';
 
 /** The source's URL is that of the collection's items, such as `.../collections/perceel/items`. */

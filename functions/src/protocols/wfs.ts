@@ -1,6 +1,10 @@
 import escapeXml from 'escape-html';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
-import { formatCrsUrn, isNorthingFirst, WGS84_EPSG_CODE } from '../formats/crs-name';
+import {
+  formatCrsUrn,
+  isNorthingFirst,
+  WGS84_EPSG_CODE,
+} from '../../../src/domain/formats/crs-name';
 import {
   formatSqlFilter,
   PAGE_SIZE,

@@ -1,5 +1,5 @@
 import { AppError } from '@/domain/errors/app-error';
-import { hasShapes } from '@/domain/export/load-shapes';
+import { hasShapes } from '@/domain/shape/load-shapes';
 import type { ProjectContent } from '@/domain/project/entities';
 import type { ServerContext } from '../server-context';
 import { readProjectContent } from '../sync/read-project-content';

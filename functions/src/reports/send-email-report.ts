@@ -5,7 +5,7 @@ import type { EmailReportRequest } from '@/domain/api/sharing-endpoints';
 import { getActivePlan, type Plan } from '@/domain/billing/entitlement';
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import { LIMITS } from '@/domain/limits';
-import { getUserReference } from '../account/user-reference';
+import { getUserReference } from '../identity/user-reference';
 import { readEntitlement } from '../billing/entitlements';
 import type { Dependencies } from '../dependencies';
 import { consumeRateLimits, type RateLimit } from '../http/rate-limit';

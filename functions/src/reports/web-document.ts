@@ -1,4 +1,4 @@
-import { markup, type Markup } from '@/domain/export/markup';
+import { markup, type Markup } from '@/domain/format/markup';
 import { renderDocument } from '@/domain/report/render-blocks';
 import type { ReportContext } from '@/domain/report/report';
 import { DOCUMENT_COLORS, REPORT_STYLESHEET } from '@/domain/report/report-stylesheet';

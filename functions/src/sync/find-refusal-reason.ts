@@ -1,6 +1,7 @@
-import type { PushedChange, RefusalReason } from '@/domain/api/sync-endpoints';
+import type { RefusalReason } from '@/domain/records/record-entry';
+import type { PushedChange } from '@/domain/sync/sync-protocol';
 import { LIMITS } from '@/domain/limits';
-import { isActive, type SyncRecord } from '@/domain/sync/records';
+import { isActive, type SyncRecord } from '@/domain/records/records';
 import { getLimitGroup, PROJECT_LIMIT_GROUP } from './record-documents';
 import type { AccountRecords } from './read-account-records';
 

@@ -1,8 +1,8 @@
 import type { DocumentReference, Transaction } from 'firebase-admin/firestore';
-import type { PulledChange, SyncRequest, SyncResponse } from '@/domain/api/sync-endpoints';
+import type { PulledChange, SyncRequest, SyncResponse } from '@/domain/sync/sync-protocol';
 import { LIMITS } from '@/domain/limits';
 import { MAX_PAGE_BYTES } from '@/domain/sync/page-size';
-import { hasGeometry } from '@/domain/sync/records';
+import { hasGeometry } from '@/domain/records/records';
 import type { ServerContext } from '../server-context';
 import { getRecordCollection, HEADER_FIELDS, type RecordHeader } from './record-documents';
 

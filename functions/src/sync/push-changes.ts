@@ -1,12 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Transaction } from 'firebase-admin/firestore';
-import type {
-  PushedChange,
-  Refusal,
-  RefusalReason,
-  SyncRequest,
-} from '@/domain/api/sync-endpoints';
-import { isActive, type RecordOf, type SyncRecord } from '@/domain/sync/records';
+import type { RefusalReason } from '@/domain/records/record-entry';
+import type { PushedChange, Refusal, SyncRequest } from '@/domain/sync/sync-protocol';
+import { isActive, type RecordOf, type SyncRecord } from '@/domain/records/records';
 import { resolveChange, type ServerVersion } from '@/domain/sync/resolve-change';
 import type { ServerContext } from '../server-context';
 import { findRefusalReason } from './find-refusal-reason';

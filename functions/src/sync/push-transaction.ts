@@ -1,6 +1,6 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
-import type { SyncRequest } from '@/domain/api/sync-endpoints';
-import type { SyncRecord } from '@/domain/sync/records';
+import type { SyncRequest } from '@/domain/sync/sync-protocol';
+import type { SyncRecord } from '@/domain/records/records';
 import type { ServerVersion } from '@/domain/sync/resolve-change';
 import type { ServerContext } from '../server-context';
 import { readAccountRecords, type AccountRecords } from './read-account-records';

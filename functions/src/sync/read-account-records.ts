@@ -1,8 +1,8 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
 import { canUseFeature } from '@/domain/billing/entitlement';
 import { AppError } from '@/domain/errors/app-error';
-import type { SyncRecord } from '@/domain/sync/records';
-import { getTombstoneCollection } from '../account/deletion-tombstones';
+import type { SyncRecord } from '@/domain/records/records';
+import { getTombstoneCollection } from '../identity/deletion-tombstones';
 import { readEntitlement } from '../billing/entitlements';
 import type { ServerContext } from '../server-context';
 import {

@@ -7,10 +7,10 @@ import type { ProjectContent } from '@/domain/project/entities';
 import {
   assembleProjectContent,
   type GeometryLoader,
-} from '@/domain/sync/assemble-project-content';
-import { decodeDrawingGeometry, decodeSnapshot } from '@/domain/sync/geometry-codec';
-import { convertToDrawing, convertToParcel } from '@/domain/sync/record-conversion';
-import { isActive, type GeometryRecord } from '@/domain/sync/records';
+} from '@/domain/records/assemble-project-content';
+import { decodeDrawingGeometry, decodeSnapshot } from '@/domain/records/geometry-codec';
+import { convertToDrawing, convertToParcel } from '@/domain/records/record-conversion';
+import { isActive, type GeometryRecord } from '@/domain/records/records';
 import type { ServerContext } from '../server-context';
 import { getRecordCollection, type ContentDocument, type RecordDocument } from './record-documents';
 import { measureExpandedBytes } from './validate-geometry';

@@ -7,7 +7,7 @@ import type {
 import { getParcelKey } from '@/domain/parcel/parcel';
 import { getRestoreDeadline } from '@/domain/project/restore-period';
 import { estimateChangeBytes } from '@/domain/sync/page-size';
-import { isActive, type SyncRecord } from '@/domain/sync/records';
+import { isActive, type SyncRecord } from '@/domain/records/records';
 import type { ServerVersion } from '@/domain/sync/resolve-change';
 
 export const RECORD_COLLECTION_ID = 'records';

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
-import type { SyncRecord } from '@/domain/sync/records';
+import type { SyncRecord } from '@/domain/records/records';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';

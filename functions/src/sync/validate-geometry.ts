@@ -1,10 +1,10 @@
 import { inflateRawSync } from 'node:zlib';
-import type { PushedChange } from '@/domain/api/sync-endpoints';
+import type { PushedChange } from '@/domain/sync/sync-protocol';
 import { AppError } from '@/domain/errors/app-error';
 import { BYTES_PER_MB } from '@/domain/limits';
-import { MAX_COMPRESSED_BYTES, MAX_EXPANDED_BYTES } from '@/domain/sync/compressed-json';
-import { decodeDrawingGeometry, decodeSnapshot } from '@/domain/sync/geometry-codec';
-import { hasGeometry } from '@/domain/sync/records';
+import { MAX_COMPRESSED_BYTES, MAX_EXPANDED_BYTES } from '@/domain/records/compressed-json';
+import { decodeDrawingGeometry, decodeSnapshot } from '@/domain/records/geometry-codec';
+import { hasGeometry } from '@/domain/records/records';
 
 const GEOMETRY_DECODERS = { parcel: decodeSnapshot, drawing: decodeDrawingGeometry };
 const MAX_BASE64_LENGTH = Math.ceil(MAX_COMPRESSED_BYTES / 3) * 4;

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 import type { MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
 import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
-import { projectIntoTile } from './tile-math';
-import type { Pixels } from './tile-pixels';
+import { projectIntoTile } from '../raster/tile-math';
+import type { Pixels } from '../raster/tile-pixels';
 
 /** In tile widths. A stroke along a side within this margin still reaches the tile. */
 const STROKE_MARGIN = 0.05;

@@ -4,7 +4,7 @@ import { OVERLAY_STYLES, type OverlayStyleId } from '@/domain/tiles/overlay-styl
 import type { Tile } from '@/domain/tiles/tile-layers';
 import type { Zone } from '../land/find-zones';
 import { formatTilePath, rasterizeTileSvg } from './draw-polygons';
-import type { Pixels } from './tile-pixels';
+import type { Pixels } from '../raster/tile-pixels';
 
 /** In painting order. */
 const ZONE_STYLES: { styleId: OverlayStyleId; kinds: ZoneKind[] }[] = [

@@ -1,5 +1,5 @@
 import type { MapSourceId } from '@/domain/tiles/map-sources';
-import { defineWmsRequest, type RasterService } from './raster-service';
+import { defineWmsRequest, type RasterService } from '../raster/raster-service';
 
 function defineStateService(
   id: MapSourceId,

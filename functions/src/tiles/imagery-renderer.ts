@@ -6,10 +6,10 @@ import { addCircuitBreaker } from '../upstream/circuit-breaker';
 import type { UpstreamClient } from '../upstream/upstream-client';
 import { ENGLISH_LIDAR_SERVICE, SENTINEL_SERVICE } from './imagery-services';
 import { blendHillshade, clearWhiteMargin, isUniform } from './pixel-filters';
-import { loadRasterTile, type RasterService } from './raster-service';
+import { loadRasterTile, type RasterService } from '../raster/raster-service';
 import { isSourceEnabled, listEnabledOrthophotos, listLicensedImagery } from './tile-configuration';
-import { getTileBoundingBox } from './tile-math';
-import { isOpaque, type Pixels } from './tile-pixels';
+import { getTileBoundingBox } from '../raster/tile-math';
+import { isOpaque, type Pixels } from '../raster/tile-pixels';
 import { settleTile, stackTiles, type RenderedTile, type TileRenderer } from './tile-rendering';
 import type { TileRequest } from './tile-source';
 

@@ -9,7 +9,7 @@ import {
   defineXyzRequest,
   TRANSPARENT_WMS_QUERY,
   type RasterService,
-} from './raster-service';
+} from '../raster/raster-service';
 
 export interface ImageryService extends RasterService {
   id: MapSourceId;

@@ -7,8 +7,8 @@ import { MIN_TILE_ZOOMS, type Tile } from '@/domain/tiles/tile-layers';
 import type { Cadastre } from '../cadastre/cadastre';
 import { createLoadingCache } from '../upstream/create-loading-cache';
 import { formatTilePath, rasterizeTileSvg } from './draw-polygons';
-import { getAncestorTile, getTileBoundingBox, getTileKey } from './tile-math';
-import type { Pixels } from './tile-pixels';
+import { getAncestorTile, getTileBoundingBox, getTileKey } from '../raster/tile-math';
+import type { Pixels } from '../raster/tile-pixels';
 
 /** Resolves to null for a tile without outlines. */
 export type OutlineDrawer = (countryCode: CountryCode, tile: Tile) => Promise<Pixels | null>;

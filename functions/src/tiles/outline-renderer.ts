@@ -6,9 +6,9 @@ import type { ServerContext } from '../server-context';
 import type { UpstreamClient } from '../upstream/upstream-client';
 import type { OutlineDrawer } from './outline-drawer';
 import { ONLINE_ONLY_OUTLINE_COUNTRIES, OUTLINE_SERVICES } from './outline-services';
-import { loadRasterTile } from './raster-service';
+import { loadRasterTile } from '../raster/raster-service';
 import { isSourceEnabled } from './tile-configuration';
-import { getTileBoundingBox } from './tile-math';
+import { getTileBoundingBox } from '../raster/tile-math';
 import { stackSourceImages, type TileRenderer } from './tile-rendering';
 
 const CLIENT_LIMIT: RateLimit = {

@@ -6,7 +6,7 @@ import {
   TRANSPARENT_WMS_QUERY,
   type RasterService,
   type TileRequestBuilder,
-} from './raster-service';
+} from '../raster/raster-service';
 
 export interface OutlineService extends RasterService {
   region: Region;

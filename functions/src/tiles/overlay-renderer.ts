@@ -11,9 +11,9 @@ import type { UpstreamClient } from '../upstream/upstream-client';
 import { drawZones } from './draw-zones';
 import type { OverlayServices } from './overlay-services';
 import { tintPixels } from './pixel-filters';
-import { loadRasterTile } from './raster-service';
-import { getAncestorTile, getTileBoundingBox, getTileKey } from './tile-math';
-import type { Pixels } from './tile-pixels';
+import { loadRasterTile } from '../raster/raster-service';
+import { getAncestorTile, getTileBoundingBox, getTileKey } from '../raster/tile-math';
+import type { Pixels } from '../raster/tile-pixels';
 import { stackSourceImages, type TileRenderer } from './tile-rendering';
 
 /** One query for a tile of this zoom, about 1.5 km wide, serves all the tiles inside it. */

@@ -23,7 +23,7 @@ import {
   TRANSPARENT_WMS_QUERY,
   type RasterService,
   type TileRequestBuilder,
-} from './raster-service';
+} from '../raster/raster-service';
 
 /** A service that draws the theme itself. Its image is repainted in one style. */
 export interface RasterOverlayService extends RasterService {

@@ -1,5 +1,11 @@
 import type { OverlayStyle } from '@/domain/tiles/overlay-styles';
-import { ALPHA_OFFSET, CHANNEL_COUNT, getSizePx, MAX_LEVEL, type Pixels } from './tile-pixels';
+import {
+  ALPHA_OFFSET,
+  CHANNEL_COUNT,
+  getSizePx,
+  MAX_LEVEL,
+  type Pixels,
+} from '../raster/tile-pixels';
 
 /** JPEG compression varies a flat colour by up to this many levels. */
 const UNIFORM_TOLERANCE = 3;

@@ -3,8 +3,8 @@ import { CONTOUR_INTERVALS_M, OVERLAY_STYLES } from '@/domain/tiles/overlay-styl
 import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
 import { sampleHeightM, type ElevationSource, type ElevationTile } from '../land/elevation-sources';
 import { createPixelPainter } from './pixel-filters';
-import { getAncestorTile, getTileWidthM, locateInAncestor } from './tile-math';
-import { CHANNEL_COUNT, createTransparentPixels, type Pixels } from './tile-pixels';
+import { getAncestorTile, getTileWidthM, locateInAncestor } from '../raster/tile-math';
+import { CHANNEL_COUNT, createTransparentPixels, type Pixels } from '../raster/tile-pixels';
 import { settleTile, type TileRenderer } from './tile-rendering';
 
 /** The rises are metres per pixel. */

@@ -3,7 +3,7 @@ import { MAX_TILE_ZOOM } from '@/domain/tiles/tile-layers';
 import type { Environment } from '../server-context';
 import { getUrlVariableName, readUrlVariable } from '../upstream/upstream-source';
 import { ORTHOPHOTO_SERVICES, type ImageryService } from './imagery-services';
-import { defineXyzRequest, fillTileTemplate, type RasterService } from './raster-service';
+import { defineXyzRequest, fillTileTemplate, type RasterService } from '../raster/raster-service';
 
 export interface LicensedImageryService extends RasterService {
   countryCode: CountryCode;

@@ -4,9 +4,15 @@ import { BYTES_PER_MB } from '@/domain/limits';
 import { MIN_TILE_ZOOMS, type TileLayer } from '@/domain/tiles/tile-layers';
 import { createLoadingCache } from '../upstream/create-loading-cache';
 import { applyTimeout } from '../upstream/deadline';
-import { getTileKey } from './tile-math';
-import { createTransparentPixels, encodePixels, stackPixels, type Pixels } from './tile-pixels';
-import type { EncodedTile, TileRequest, TileSource } from './tile-source';
+import { getTileKey } from '../raster/tile-math';
+import {
+  createTransparentPixels,
+  encodePixels,
+  stackPixels,
+  type Pixels,
+} from '../raster/tile-pixels';
+import type { EncodedTile } from '../raster/tile-pixels';
+import type { TileRequest, TileSource } from './tile-source';
 
 export interface RenderedTile extends Pick<EncodedTile, 'isFinal'> {
   /** Null is a transparent tile. */

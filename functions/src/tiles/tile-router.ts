@@ -3,7 +3,7 @@ import { Router } from 'express';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors/app-error';
 import { MAX_TILE_ZOOM, packLayerSchema, tileLayerSchema } from '@/domain/tiles/tile-layers';
-import { requireFeature } from '../billing/entitlements';
+import { assertFeatureAllowed } from '../billing/entitlements';
 import type { Dependencies } from '../dependencies';
 import { getIpKey, identifyCaller } from '../http/caller';
 import { parseInput } from '../http/parse-input';
@@ -53,7 +53,7 @@ export function createTileRouter(dependencies: Dependencies): Router {
   router.get('/pack-tiles/:layer/:z/:x/:y', async (request, response) => {
     const { account } = await identifyCaller(dependencies, request, 'account');
     countPackTile(account.uid);
-    await requireFeature(dependencies, account.uid, 'offline-maps');
+    await assertFeatureAllowed(dependencies, account.uid, 'offline-maps');
     const layer = parseInput(packLayerSchema, request.params.layer);
     const { bytes, contentType, isFinal } = await tileSource.getTile({
       layer,

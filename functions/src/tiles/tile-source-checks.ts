@@ -1,13 +1,13 @@
 import type { Environment } from '../server-context';
 import type { SourceCheck } from '../upstream/source-check';
-import { getCheckPoint } from './check-points';
+import { getCheckPoint } from '../raster/check-points';
 import { ENGLISH_LIDAR_SERVICE, SENTINEL_SERVICE } from './imagery-services';
 import { OUTLINE_SERVICES } from './outline-services';
 import { OVERLAY_SERVICES } from './overlay-services';
 import { isUniform } from './pixel-filters';
-import { loadRasterTile, type RasterService } from './raster-service';
+import { loadRasterTile, type RasterService } from '../raster/raster-service';
 import { isSourceEnabled, listEnabledOrthophotos, listLicensedImagery } from './tile-configuration';
-import { getTileAtPoint, getTileKey } from './tile-math';
+import { getTileAtPoint, getTileKey } from '../raster/tile-math';
 
 const DETAIL_ZOOM = 17;
 const OVERLAY_ZOOM = 14;

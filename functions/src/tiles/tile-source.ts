@@ -1,4 +1,5 @@
 import type { Tile, TileLayer } from '@/domain/tiles/tile-layers';
+import type { EncodedTile } from '../raster/tile-pixels';
 
 export interface TileRequest {
   layer: TileLayer;
@@ -6,13 +7,6 @@ export interface TileRequest {
   purpose: 'screen' | 'pack';
   /** Identifies the requester to the limits that protect a source. */
   clientKey: string;
-}
-
-export interface EncodedTile {
-  bytes: Buffer;
-  contentType: 'image/jpeg' | 'image/png';
-  /** False when a source failed, so that the image is a substitute and must not be stored. */
-  isFinal: boolean;
 }
 
 export interface TileSource {

@@ -1,6 +1,5 @@
 import type { Entitlement } from '@/domain/billing/entitlement';
 import type { Preferences } from '@/domain/preferences';
-import type { ChatServices } from '../chat/chat-services';
 import type { GetCredentials } from '../core/api-client';
 import type { CoreServices } from '../core/core-services';
 import type { PersistedStore, ReadonlyStore } from '../core/persisted-store';
@@ -43,7 +42,7 @@ export interface AccountAdapters {
  */
 export type AccountErasureHandler = (uid: string) => Promise<void>;
 
-export interface AccountServices extends ChatServices {
+export interface AccountServices {
   /** Subscribers are notified synchronously of a sign-in. Only the account feature updates it. */
   session: PersistedStore<Session>;
   /** A feature adds its handler while its services are constructed. */

@@ -10,7 +10,7 @@ import { getActivePlan, type Plan } from '@/domain/billing/entitlement';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';
 import type { Offering } from './billing';
-import { runInBackground } from './run-in-background';
+import { runInBackground } from '../core/background-task';
 import { purchaseSubscription, refreshEntitlement, restoreSubscription } from './subscription';
 import { useAccount } from './use-account';
 import { useRequireAccount } from './use-require-account';

@@ -5,12 +5,12 @@ import {
   listRecordEntries,
 } from '@/domain/archive/archive-format';
 import { createFileName } from '@/domain/export/file-name';
-import type { ReportProgress } from '@/domain/export/load-shapes';
+import type { ReportProgress } from '@/domain/shape/load-shapes';
 import type { Attachment, ProjectContent } from '@/domain/project/entities';
 import { createByteSource, readChunks, sumExpandedBytes } from '@/domain/zip/read-zip';
 import { getAccountDirectory } from '../core/account-namespace';
 import type { FileReader } from '../core/file-store';
-import { writeZip } from '../export/write-stream';
+import { writeZip } from '../core/write-stream';
 import type { Services } from '../services';
 
 type ExportContext = Pick<Services, 'attachments' | 'cacheFiles' | 'documentFiles'>;

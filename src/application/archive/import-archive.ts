@@ -1,10 +1,10 @@
 import { assertArchiveFileSize } from '@/domain/archive/archive-format';
 import { readArchive, type Archive } from '@/domain/archive/read-archive';
-import type { ReportProgress } from '@/domain/export/load-shapes';
+import type { ReportProgress } from '@/domain/shape/load-shapes';
 import type { Project } from '@/domain/project/entities';
 import { readZipEntry, sumExpandedBytes, type ByteSource } from '@/domain/zip/read-zip';
 import type { PickedFile } from '../core/core-services';
-import { commitOrAbort } from '../export/write-stream';
+import { commitOrAbort } from '../core/write-stream';
 import type { Services } from '../services';
 
 type ImportContext = Pick<Services, 'cacheFiles' | 'crashReporter' | 'projects'>;

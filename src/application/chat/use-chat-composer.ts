@@ -4,7 +4,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { runInBackground } from '../account/run-in-background';
+import { runInBackground } from '../core/background-task';
 import { useServices } from '../core/use-services';
 
 export function useChatDraft(uid: string): UseQueryResult<string> {

@@ -3,7 +3,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect } from 'react';
 import { useStore } from 'zustand';
 import type { ChatMessage } from '@/domain/chat/chat-message';
-import { runInBackground } from '../account/run-in-background';
+import { runInBackground } from '../core/background-task';
 import { useAccount } from '../account/use-account';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
-import type { ReportProgress } from '@/domain/export/load-shapes';
-import { createProgressReporter } from '../export/progress';
+import type { ReportProgress } from '@/domain/shape/load-shapes';
+import { createProgressReporter } from './progress';
 import { useServices } from './use-services';
 
 export interface ProgressTask<Input> {

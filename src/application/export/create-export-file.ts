@@ -5,13 +5,13 @@ import type { FileEncoder } from '@/domain/export/file-encoder';
 import { createFileName } from '@/domain/export/file-name';
 import { createGeoJsonEncoder } from '@/domain/export/geojson-encoder';
 import { createKmlEncoder } from '@/domain/export/kml-encoder';
-import { loadShapes, type ReportProgress } from '@/domain/export/load-shapes';
-import type { Shape } from '@/domain/map/shape';
+import { loadShapes, type ReportProgress } from '@/domain/shape/load-shapes';
+import type { Shape } from '@/domain/shape/shape';
 import type { ReportContext } from '@/domain/report/report';
 import type { Adapters } from '../services';
 import type { SvgView } from './export-services';
 import type { ExportSubject } from './export-subject';
-import { scaleProgress } from './progress';
+import { scaleProgress } from '../core/progress';
 import { listEpsgCodes, writeDataFile, writeDxfArchive } from './write-data-file';
 import { writePdfReport } from './write-pdf-report';
 

@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import type { ShapeSources } from '@/domain/export/load-shapes';
-import { shapeReferenceSchema, type ShapeReference } from '@/domain/map/shape';
+import type { ShapeSources } from '@/domain/shape/load-shapes';
+import { shapeReferenceSchema, type ShapeReference } from '@/domain/shape/shape';
 import type { Attachment, CornerRecord, Note } from '@/domain/project/entities';
-import { loadShape } from '../map/load-shape';
+import { loadShape } from '../shape/load-shape';
 import type { Services } from '../services';
 
 export interface LocalPhoto extends Pick<Attachment, 'id' | 'createdAt'> {

@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { loadShapes } from '@/domain/export/load-shapes';
+import { loadShapes } from '@/domain/shape/load-shapes';
 import { getParcelKey } from '@/domain/parcel/parcel';
 import type { Plan } from '@/domain/plan/plan';
 import { createPlanImage } from '@/domain/report/plan-image';
@@ -10,7 +10,7 @@ import { useIsOnline } from '../core/use-is-online';
 import { usePreferences } from '../core/use-preferences';
 import { useServices } from '../core/use-services';
 import type { ExportSubject } from './export-subject';
-import { createProgressReporter } from './progress';
+import { createProgressReporter } from '../core/progress';
 
 /** On a weak signal, a plain background is better than a long wait. */
 const TILE_TIMEOUT_MS = 8000;

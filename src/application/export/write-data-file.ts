@@ -2,11 +2,11 @@ import { strToU8, ZipDeflate } from 'fflate';
 import { createDxfEncoder } from '@/domain/export/dxf-encoder';
 import type { FileEncoder } from '@/domain/export/file-encoder';
 import { createFileName } from '@/domain/export/file-name';
-import type { ReportProgress } from '@/domain/export/load-shapes';
-import type { Shape } from '@/domain/map/shape';
+import type { ReportProgress } from '@/domain/shape/load-shapes';
+import type { Shape } from '@/domain/shape/shape';
 import type { FileWriter } from '../core/file-store';
-import { scaleProgress } from './progress';
-import { commitOrAbort, writeZip } from './write-stream';
+import { scaleProgress } from '../core/progress';
+import { commitOrAbort, writeZip } from '../core/write-stream';
 
 async function streamFile(
   encoder: FileEncoder,

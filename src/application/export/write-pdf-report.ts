@@ -1,9 +1,9 @@
-import type { ReportProgress } from '@/domain/export/load-shapes';
+import type { ReportProgress } from '@/domain/shape/load-shapes';
 import { renderPrintReport } from '@/domain/report/render-print-report';
 import type { Report, ReportContext, ReportPhoto } from '@/domain/report/report';
 import type { Adapters } from '../services';
 import type { LocalPhoto } from './export-subject';
-import { scaleProgress } from './progress';
+import { scaleProgress } from '../core/progress';
 
 /** About 260 dots per inch at the printed size. */
 const PHOTO_EDGE_PX = 900;

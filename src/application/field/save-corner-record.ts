@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Corner } from '@/domain/geometry/boundary';
-import type { ShapeItem } from '@/domain/map/shape';
+import type { ShapeItem } from '@/domain/shape/shape';
 import { cornerRecordSchema, type CornerRecord } from '@/domain/project/entities';
 import type { Services } from '../services';
 

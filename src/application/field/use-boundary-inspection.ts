@@ -1,4 +1,4 @@
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import {
   summarizeInspection,
   type BoundaryInspection,

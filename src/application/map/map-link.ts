@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
 import { parcelReferenceSchema, type ParcelSummary } from '@/domain/parcel/parcel';
-import type { ParcelRequest } from './open-parcel';
+import type { ParcelRequest } from '../parcel/open-parcel';
 
 const POINT_ZOOMS = { pin: 18, postcode: 18, settlement: 16 };
 type PointKind = keyof typeof POINT_ZOOMS;

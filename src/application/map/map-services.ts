@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
-import type { MeasureDraft } from '@/domain/map/measure-draft';
+import type { MeasureDraft } from '@/domain/drawing/measure-draft';
 import type { Parcel, ParcelReference, ParcelSummary } from '@/domain/parcel/parcel';
 import type { PersistedStore } from '../core/persisted-store';
 import type { DraftStore } from '../drawing/draft-store';

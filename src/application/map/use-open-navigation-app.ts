@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { AppError } from '@/domain/errors/app-error';
 import { findInteriorPoint } from '@/domain/geometry/interior-point';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { useServices } from '../core/use-services';
 
 /** The destination is the shape's centroid, or the first corner of a drawing without an area. */

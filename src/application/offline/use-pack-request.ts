@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
-import { shapeReferenceSchema, type ShapeReference } from '@/domain/map/shape';
+import { shapeReferenceSchema, type ShapeReference } from '@/domain/shape/shape';
 import { useServices } from '../core/use-services';
-import { loadShape } from '../map/load-shape';
+import { loadShape } from '../shape/load-shape';
 import { useProjectQuery } from '../project/use-project-query';
 import type { Services } from '../services';
 import type { PackRequest } from './offline-services';

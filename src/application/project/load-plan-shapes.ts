@@ -1,12 +1,12 @@
 import type { DrawingGeometry } from '@/domain/drawing/measure-drawing';
 import { mergeBoundingBoxes } from '@/domain/geometry/bounding-box';
-import type { Outline } from '@/domain/parcel/parcel';
-import type { ProjectListing } from '@/domain/project/project-listing';
+import type { Outline } from '@/domain/geometry/geometry-types';
+import type { ProjectListing } from '@/domain/records/project-listing';
 import {
   computeToleranceDeg,
   simplifyDrawing,
   simplifyOutline,
-} from '@/domain/project/simplify-shapes';
+} from '@/domain/shape/simplify-shapes';
 import type { Repositories } from './repositories';
 
 export interface PlanShapes {

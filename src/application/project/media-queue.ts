@@ -1,7 +1,11 @@
 import { hasErrorCode } from '@/domain/errors/app-error';
 import type { TransferFailure } from '@/domain/project/attachment-status';
 import type { CoreServices } from '../core/core-services';
-import { createBackgroundTask, type BackgroundTask } from '../sync/background-task';
+import {
+  startBackgroundTask,
+  type BackgroundTask,
+  type TaskContext,
+} from '../core/background-task';
 import type { MediaStore } from './media-store';
 
 export type Transfer = { attachmentId: string; remoteKey: string } & (
@@ -22,7 +26,7 @@ export interface MediaQueueState {
   failures: ReadonlyMap<string, TransferFailure>;
 }
 
-interface MediaQueueContext extends Pick<CoreServices, 'documentFiles' | 'network'> {
+interface MediaQueueContext extends TaskContext, Pick<CoreServices, 'documentFiles'> {
   mediaStore: MediaStore;
   repository: TransferRepository;
   /** Aborted when the account signs out. */
@@ -55,7 +59,7 @@ async function runTransfer(context: MediaQueueContext, transfer: Transfer): Prom
 
 /** Transfers one file at a time, and publishes its state after each. A failure blocks no other file. */
 export function createMediaQueue(context: MediaQueueContext): BackgroundTask {
-  const { repository, network, signal, publishState } = context;
+  const { repository, signal, publishState } = context;
   const failures = new Map<string, TransferFailure>();
 
   async function runOnce(): Promise<void> {
@@ -81,5 +85,5 @@ export function createMediaQueue(context: MediaQueueContext): BackgroundTask {
     }
   }
 
-  return createBackgroundTask({ runOnce, canRun: () => network.getState().isOnline, signal });
+  return startBackgroundTask(context, { runOnce, signal });
 }

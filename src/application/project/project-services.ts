@@ -1,7 +1,6 @@
 import type { Attachment } from '@/domain/project/entities';
-import type { RecordType } from '@/domain/sync/records';
+import type { RecordType } from '@/domain/records/records';
 import type { ReadonlyStore } from '../core/persisted-store';
-import type { SyncService } from '../sync/sync-service';
 import type { MediaQueueState } from './media-queue';
 import type { MediaStore } from './media-store';
 import type { PhotoPicker, PhotoSource } from './photo-picker';
@@ -26,7 +25,6 @@ export interface RecordChange {
 }
 
 export interface ProjectServices extends Repositories {
-  sync: SyncService;
   mediaQueue: ReadonlyStore<MediaQueueState>;
   projectPrompt: ProjectPrompt;
   projectQueries: ProjectQueries;

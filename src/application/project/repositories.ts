@@ -5,15 +5,16 @@ import type {
   CornerRecord,
   Drawing,
   ItemDraft,
+  ItemLabel,
   Note,
   Project,
   ProjectContent,
   ProjectParcel,
 } from '@/domain/project/entities';
-import type { ProjectListing } from '@/domain/project/project-listing';
-import type { ProjectSummary } from '@/domain/project/project-summary';
+import type { ProjectListing } from '@/domain/records/project-listing';
+import type { ProjectSummary } from '@/domain/records/project-summary';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
-import type { SyncRecord } from '@/domain/sync/records';
+import type { SyncRecord } from '@/domain/records/records';
 
 // Every repository acts on the account that is signed in when the method is called. A guest has no
 // projects and can create none. A write resolves once it is on disk and needs no network. Adding to
@@ -48,7 +49,7 @@ export interface ProjectRepository {
   renameProject(projectId: string, name: string): Promise<void>;
 }
 
-export interface SavedParcelSummary extends ParcelSummary {
+export interface SavedParcelSummary extends ParcelSummary, ItemLabel {
   itemId: string;
   projectId: string;
   boundingBox: BoundingBox;
@@ -57,7 +58,7 @@ export interface SavedParcelSummary extends ParcelSummary {
 /**
  * Parcels in projects. Coordinates are stored to 0.1 mm: 9 decimals of a degree, 4 of a metre.
  * Queries read only the geometry of their candidates and skip deleted projects. A parcel that is in
- * several projects is returned once, as its most recently added item, except by `listSummaries`.
+ * several projects is returned once, as its most recently added item, except by the lists of summaries.
  */
 export interface SavedParcelRepository {
   /** Rejects with `parcel-limit-reached` or `parcel-already-saved`. */
@@ -69,6 +70,8 @@ export interface SavedParcelRepository {
   /** Resolves to null when `itemId` is not a parcel, or is deleted. */
   getParcel(itemId: string): Promise<ProjectParcel | null>;
   findByReference(reference: ParcelReference): Promise<ProjectParcel | null>;
+  /** Every item that holds the parcel, in creation order. Reads no geometry. */
+  listByReference(reference: ParcelReference): Promise<SavedParcelSummary[]>;
   /** The parcels that contain `point`, smallest first. */
   listAtPoint(point: LatLon): Promise<ProjectParcel[]>;
   listInBoundingBox(boundingBox: BoundingBox): Promise<ProjectParcel[]>;
@@ -113,6 +116,7 @@ export interface AttachmentSource extends Pick<Attachment, 'type' | 'fileName' |
 
 export interface AttachmentRepository {
   addAttachment(projectId: string, source: AttachmentSource): Promise<Attachment>;
+  updateCaption(attachmentId: string, caption: string): Promise<void>;
   getAttachment(attachmentId: string): Promise<Attachment | null>;
   /** The path in `documentFiles`, or null when the file is not on this device. */
   getLocalPath(attachmentId: string): Promise<string | null>;
@@ -127,6 +131,8 @@ export interface DeletedRecord {
 
 /** Operations on a project or an item of any type. */
 export interface RecordRepository {
+  /** Changes the given fields of parcels and drawings. `lot: undefined` takes them out of their lot. */
+  updateLabels(itemIds: string[], changes: ItemLabel): Promise<void>;
   deleteRecord(recordId: string): Promise<void>;
   /** Rejects like adding the record would. */
   restoreRecord(recordId: string): Promise<void>;

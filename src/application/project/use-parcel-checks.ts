@@ -5,7 +5,7 @@ import { lookupParcelEndpoint } from '@/domain/api/parcel-endpoints';
 import { AppError } from '@/domain/errors/app-error';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { hasOutlineChanged } from '@/domain/project/compare-outlines';
-import type { RecordOf } from '@/domain/sync/records';
+import type { RecordOf } from '@/domain/records/records';
 import { useServices } from '../core/use-services';
 import type { Services } from '../services';
 

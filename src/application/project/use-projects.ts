@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ProjectListing } from '@/domain/project/project-listing';
-import type { ProjectSummary } from '@/domain/project/project-summary';
+import type { ProjectListing } from '@/domain/records/project-listing';
+import type { ProjectSummary } from '@/domain/records/project-summary';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import { useServices } from '../core/use-services';
 import { useProjectQuery } from './use-project-query';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { createDrawingDraft } from '@/domain/drawing/create-drawing-draft';
 import { assertDrawingPointLimit } from '@/domain/drawing/drawing-limits';
 import { abbreviateText } from '@/domain/format/abbreviate-text';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
 import type { SplitPart } from '@/domain/split/split-boundary';
 import { useServices } from '../core/use-services';

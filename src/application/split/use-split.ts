@@ -1,7 +1,7 @@
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { loadDrawingConverter } from '@/domain/drawing/load-drawing-converter';
 import type { Side } from '@/domain/geometry/boundary';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { splitBoundary, type Split } from '@/domain/split/split-boundary';
 import { useServices } from '../core/use-services';
 import { useProjectQuery } from '../project/use-project-query';

@@ -1,12 +1,10 @@
 import { AppError } from '@/domain/errors/app-error';
 import { selectRefusedRecords } from '@/domain/sync/pending-changes';
-import type { CoreServices } from '../core/core-services';
-import { createBackgroundTask } from './background-task';
+import { startBackgroundTask, type TaskContext } from '../core/background-task';
 import { runSyncPass, type SyncPassContext } from './run-sync-pass';
 import type { SyncService, SyncState } from './sync-service';
 
-interface AccountSyncContext
-  extends SyncPassContext, Pick<CoreServices, 'network' | 'crashReporter'> {
+interface AccountSyncContext extends SyncPassContext, TaskContext {
   publishState(changes: Partial<SyncState>): void;
 }
 
@@ -26,7 +24,7 @@ const EDIT_DEBOUNCE_MS = 800;
 
 /** The sync of one account, from its sign-in until `context.signal` aborts. */
 export function createAccountSync(context: AccountSyncContext): AccountSync {
-  const { repository, network, crashReporter, signal, publishState } = context;
+  const { repository, signal, publishState } = context;
   let refusedChangeKeys = new Set<string>();
   let isRepairRequested = false;
   let hasDeletedOrphans = false;
@@ -61,9 +59,6 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
       publishState({ error: null });
     } catch (error) {
       publishState({ error });
-      if (!(error instanceof AppError)) {
-        crashReporter.reportError(error);
-      }
       throw error;
     } finally {
       await publishCounts();
@@ -71,7 +66,8 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
     }
   }
 
-  const task = createBackgroundTask({ runOnce, canRun: () => network.getState().isOnline, signal });
+  const task = startBackgroundTask(context, { runOnce, signal });
+  void publishCounts();
 
   function schedulePass(delayMs = 0): void {
     void publishCounts();

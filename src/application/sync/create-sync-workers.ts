@@ -10,7 +10,7 @@ import {
 } from '../project/media-queue';
 import type { ProjectAdapters, RecordChange } from '../project/project-services';
 import { createAccountSync, type AccountSync } from './account-sync';
-import type { BackgroundTask } from './background-task';
+import type { BackgroundTask } from '../core/background-task';
 import type { SyncRepository } from './sync-repository';
 import type { SyncService, SyncState } from './sync-service';
 
@@ -45,7 +45,7 @@ export function createSyncWorkers(context: SyncWorkersContext): {
   sync: SyncService;
   mediaQueue: ReadonlyStore<MediaQueueState>;
 } {
-  const { session, network, appState, mediaStore, shutdownSignal } = context;
+  const { session, appState, mediaStore, shutdownSignal } = context;
   const syncState = createStore(() => IDLE_SYNC_STATE);
   const mediaState = createStore(() => IDLE_MEDIA_STATE);
   let workers: AccountWorkers | null = null;
@@ -87,7 +87,6 @@ export function createSyncWorkers(context: SyncWorkersContext): {
       syncState.setState(IDLE_SYNC_STATE);
       mediaState.setState(IDLE_MEDIA_STATE);
       workers = uid === undefined ? null : createAccountWorkers(uid);
-      scheduleWork();
     } else if (syncState.getState().refusedCount > 0 || syncState.getState().error) {
       workers?.sync.clearRefusals();
       scheduleWork();
@@ -113,13 +112,8 @@ export function createSyncWorkers(context: SyncWorkersContext): {
   const unsubscribers = [
     session.subscribe(handleSessionChange),
     context.subscribeToProjectChanges(handleRecordChanges),
-    network.subscribe(({ isOnline }, previous) => {
-      if (isOnline && !previous.isOnline) {
-        scheduleWork();
-      }
-    }),
     appState.subscribe(({ isForeground }) => {
-      if (isForeground || syncState.getState().waitingCount > 0) {
+      if (!isForeground && syncState.getState().waitingCount > 0) {
         scheduleWork();
       }
     }),

@@ -1,9 +1,10 @@
 import { fromByteArray } from 'base64-js';
-import { syncEndpoint, type PulledChange, type PushedChange } from '@/domain/api/sync-endpoints';
+import type { PulledChange, PushedChange } from '@/domain/sync/sync-protocol';
+import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { LIMITS } from '@/domain/limits';
 import { estimateChangeBytes, MAX_PAGE_BYTES } from '@/domain/sync/page-size';
 import { orderChanges } from '@/domain/sync/pending-changes';
-import { hasGeometry, isActive } from '@/domain/sync/records';
+import { hasGeometry, isActive } from '@/domain/records/records';
 import type { ApiClient } from '../core/api-client';
 import type { SyncRepository } from './sync-repository';
 

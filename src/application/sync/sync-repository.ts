@@ -1,6 +1,6 @@
-import type { PushedChange, SyncResponse } from '@/domain/api/sync-endpoints';
-import type { PendingEntry } from '@/domain/sync/record-entry';
-import type { GeometryRecord } from '@/domain/sync/records';
+import type { PushedChange, SyncResponse } from '@/domain/sync/sync-protocol';
+import type { PendingEntry } from '@/domain/records/record-entry';
+import type { GeometryRecord } from '@/domain/records/records';
 
 /** The sync state of one account on this device. */
 export interface SyncRepository {

@@ -20,3 +20,7 @@ export interface SyncService extends ReadonlyStore<SyncState> {
   /** Sets corrupt records aside and pulls every record again. Rejects with the pass's failure. */
   repairCorruptRecords(): Promise<void>;
 }
+
+export interface SyncServices {
+  sync: SyncService;
+}

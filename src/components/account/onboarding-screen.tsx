@@ -15,7 +15,7 @@ import { ListGroup } from '@/ui/list-group';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SIZES, SPACING } from '@/ui/tokens';
-import { DefaultCountryRow, LanguageRow } from '../settings/region-rows';
+import { DefaultCountryRow, LanguageRow } from '../region/region-rows';
 import { Introduction } from './introduction';
 import { ParcelIllustration } from './parcel-illustration';
 

@@ -10,7 +10,7 @@ import { useFormatters } from '@/application/core/use-preferences';
 import type { ExportOptions } from '@/application/export/export-options';
 import type { ExportSubject } from '@/application/export/export-subject';
 import { EXPORT_FORMATS } from '@/domain/export/export-format';
-import { getParcelTitle } from '@/domain/map/shape';
+import { getParcelTitle } from '@/domain/shape/shape';
 import { getParcelKey } from '@/domain/parcel/parcel';
 import { listNoteTexts } from '@/domain/report/report-notes';
 import { ListGroup } from '@/ui/list-group';

@@ -16,7 +16,7 @@ import { useExportSubject } from '@/application/export/use-export-subject';
 import { useExport } from '@/application/export/use-export';
 import { usePlanImage } from '@/application/export/use-plan-image';
 import { EXPORT_FORMATS, type ExportFormat } from '@/domain/export/export-format';
-import { hasShapes } from '@/domain/export/load-shapes';
+import { hasShapes } from '@/domain/shape/load-shapes';
 import { createReportContext } from '@/domain/report/report';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';

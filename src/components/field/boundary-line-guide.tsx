@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { useFieldTracker } from '@/application/field/use-position-tracker';
 import { useProximityCues } from '@/application/field/use-proximity-cues';
 import type { Side } from '@/domain/geometry/boundary';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import type { LineGuide } from '@/domain/navigation/boundary-line-guidance';
 import { findNext, findPrevious } from '@/domain/navigation/corner-selection';
 import { Button } from '@/ui/button';

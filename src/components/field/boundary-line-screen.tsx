@@ -3,7 +3,7 @@ import Fence from 'lucide-react-native/icons/fence';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { createLineGuide } from '@/domain/navigation/boundary-line-guidance';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';

@@ -8,7 +8,7 @@ import { useBoundaryInspection } from '@/application/field/use-boundary-inspecti
 import { useFieldTracker } from '@/application/field/use-position-tracker';
 import type { Corner } from '@/domain/geometry/boundary';
 import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { computeCornerGuidance } from '@/domain/navigation/corner-guidance';
 import { findNearestCorner, findNext, findPrevious } from '@/domain/navigation/corner-selection';
 import { Button } from '@/ui/button';

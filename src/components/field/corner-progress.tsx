@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useBoundaryInspection } from '@/application/field/use-boundary-inspection';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { findNext } from '@/domain/navigation/corner-selection';
 import { LinkButton } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';

@@ -14,7 +14,7 @@ import {
 } from '@/application/field/save-corner-record';
 import { useBoundaryInspection } from '@/application/field/use-boundary-inspection';
 import { LIMITS } from '@/domain/limits';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { countDistanceDecimals, formatAccuracy } from '@/domain/positioning/format-uncertainty';
 import type { CornerRecord } from '@/domain/project/entities';
 import { Button } from '@/ui/button';

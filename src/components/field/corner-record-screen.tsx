@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import type { CornerVisit } from '@/application/field/save-corner-record';
 import { latLonSchema } from '@/domain/geometry/geometry-types';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { createCornerMeasurement } from '@/domain/navigation/boundary-inspection';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { ShapeRoute } from '../shell/shape-route';

@@ -7,6 +7,7 @@ import type { Tone } from '@/ui/tokens';
 const STATUS_TONES: Record<CornerRecord['status'], Tone> = {
   found: 'success',
   'not-found': 'danger',
+  'marker-set': 'info',
   disturbed: 'warning',
 };
 

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { ShapeRoute } from '../shell/shape-route';
 import { CornerNavigator } from './corner-navigator';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { PositionTracker } from '@/application/field/position-tracker';
 import { useAddParcelToProject } from '@/application/project/use-add-parcel-to-project';
 import type { Corner } from '@/domain/geometry/boundary';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 
 /** Opens the record form of a corner, after adding an unsaved parcel to a project. */
 export function useRecordCorner(

@@ -5,7 +5,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useMarkCorner } from '@/application/field/use-mark-corner';
 import { useFieldTracker } from '@/application/field/use-position-tracker';
 import { useWalk } from '@/application/field/use-walk';
-import { useDrawingMeasurement } from '@/application/map/use-drawing-measurement';
+import { useDrawingMeasurement } from '@/application/drawing/use-drawing-measurement';
 import { computeWalkExtent } from '@/domain/navigation/frame-position';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';

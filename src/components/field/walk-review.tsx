@@ -6,7 +6,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardWalk, useSaveWalk, useUpdateWalk } from '@/application/field/use-walk';
-import { useDrawingMeasurement } from '@/application/map/use-drawing-measurement';
+import { useDrawingMeasurement } from '@/application/drawing/use-drawing-measurement';
 import { MIN_CLOSED_POINT_COUNT } from '@/domain/drawing/measure-drawing';
 import { LIMITS } from '@/domain/limits';
 import type { Walk } from '@/domain/navigation/walk';

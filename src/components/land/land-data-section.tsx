@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
 import { useFormatters } from '@/application/core/use-preferences';
-import { useLandData } from '@/application/layer/use-land-data';
+import { useLandData } from '@/application/land/use-land-data';
 import { describeLandData, getLandDataAttribution } from '@/domain/land/describe-land-data';
 import { isLandDataComplete, type LandData } from '@/domain/land/land-data';
 import type { Parcel } from '@/domain/parcel/parcel';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
-import type { LandDataState } from '@/application/layer/use-land-data';
+import type { LandDataState } from '@/application/land/use-land-data';
 import { hasErrorCode } from '@/domain/errors/app-error';
 import { translateError } from '@/i18n/translate-error';
 import { LinkButton } from '@/ui/button';

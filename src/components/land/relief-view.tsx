@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
-import { useLandData } from '@/application/layer/use-land-data';
+import { useLandData } from '@/application/land/use-land-data';
 import { computeBoundary } from '@/domain/geometry/boundary';
 import { UNAVAILABLE, type Terrain } from '@/domain/land/land-data';
 import { createReliefModel } from '@/domain/land/relief-model';

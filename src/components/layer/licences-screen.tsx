@@ -10,7 +10,7 @@ import { useServices } from '@/application/core/use-services';
 import { useMapLayers } from '@/application/layer/use-map-layers';
 import { pointParamsSchema } from '@/application/map/map-link';
 import { listMapCredits } from '@/domain/tiles/layer-attribution';
-import { LICENCE_URLS } from '@/domain/tiles/licences';
+import { LICENCE_URLS } from '@/domain/licences';
 import {
   listCreditGroups,
   type CreditGroup,

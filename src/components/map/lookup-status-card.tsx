@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { ParcelLookup } from '@/application/map/use-open-parcel';
+import type { ParcelLookup } from '@/application/parcel/use-open-parcel';
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
@@ -12,7 +12,7 @@ import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
-import { FloatingCard } from './floating-card';
+import { FloatingCard } from '@/ui/floating-card';
 
 /** The progress or the failure of the latest parcel request. */
 export function LookupStatusCard({ lookup }: { lookup: ParcelLookup }): ReactElement {

@@ -6,7 +6,7 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ShapeReference } from '@/domain/map/shape';
+import type { ShapeReference } from '@/domain/shape/shape';
 import type { Viewport } from '@/domain/map/viewport';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';

@@ -13,7 +13,7 @@ import { getParcelKey } from '@/domain/parcel/parcel';
 import { Column } from '@/ui/layout';
 import { SPACING } from '@/ui/tokens';
 import { ParcelPanel } from '../parcel/parcel-panel';
-import { createHighlightLines } from './highlight';
+import { createHighlightLines } from './highlight-features';
 import { MapCanvas } from './map-canvas';
 import { MapCard } from './map-card';
 import { MapControls } from './map-controls';

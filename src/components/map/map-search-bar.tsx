@@ -11,7 +11,7 @@ import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 import { GuideButton } from '../guide/guide-button';
-import { FloatingCard } from './floating-card';
+import { FloatingCard } from '@/ui/floating-card';
 
 export function MapSearchBar(): ReactElement {
   const { t } = useTranslation();

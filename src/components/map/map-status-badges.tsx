@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOnline } from '@/application/core/use-is-online';
-import { useRemainingViews } from '@/application/map/view-quota';
+import { useRemainingViews } from '@/application/parcel/view-quota';
 import { findCountryAtPoint } from '@/domain/country/find-country';
 import type { Viewport } from '@/domain/map/viewport';
 import type { Parcel } from '@/domain/parcel/parcel';

@@ -6,7 +6,7 @@ import { formatLatLon } from '@/domain/geodesy/format-coordinate';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
-import { FloatingCard } from './floating-card';
+import { FloatingCard } from '@/ui/floating-card';
 
 interface PinCardProps {
   point: LatLon;

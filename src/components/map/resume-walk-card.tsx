@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useServices } from '@/application/core/use-services';
 import { ListRow } from '@/ui/list-row';
-import { FloatingCard } from './floating-card';
+import { FloatingCard } from '@/ui/floating-card';
 
 /** Shown while Walk Measure has corners that are not saved to a project. */
 export function ResumeWalkCard(): ReactElement | null {

@@ -3,18 +3,18 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '@/application/core/use-services';
 import type { MapCamera } from '@/application/map/map-camera';
-import type { OpenedParcel } from '@/application/map/open-parcel';
-import { subscribeToSignOut } from '@/application/map/subscribe-to-sign-out';
-import { useOpenParcel, type ParcelLookup } from '@/application/map/use-open-parcel';
-import { useOpenedShape } from '@/application/map/use-opened-shape';
+import type { OpenedParcel } from '@/application/parcel/open-parcel';
+import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
+import { useOpenParcel, type ParcelLookup } from '@/application/parcel/use-open-parcel';
+import { useOpenedShape } from '@/application/shape/use-opened-shape';
 import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
 import type { LatLon } from '@/domain/geometry/geometry-types';
-import type { ParcelShape } from '@/domain/map/shape';
+import type { ParcelShape } from '@/domain/shape/shape';
 import { getParcelKey, type Parcel } from '@/domain/parcel/parcel';
 import { SIZES, SPACING } from '@/ui/tokens';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
 import { usePanelHeight } from '../parcel/use-panel-height';
-import type { Highlight } from './highlight';
+import type { Highlight } from '../shape/highlight';
 import { CONTROL_COLUMN_WIDTH } from './map-canvas';
 
 /** Includes the badges below the bar. */

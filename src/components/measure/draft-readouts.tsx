@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDrawingMeasurement } from '@/application/map/use-drawing-measurement';
-import type { MeasureDraft } from '@/domain/map/measure-draft';
-import { MeasureReadouts } from './measure-readouts';
+import { useDrawingMeasurement } from '@/application/drawing/use-drawing-measurement';
+import type { MeasureDraft } from '@/domain/drawing/measure-draft';
+import { MeasureReadouts } from '../drawing/measure-readouts';
 
 interface DraftReadoutsProps {
   draft: MeasureDraft;

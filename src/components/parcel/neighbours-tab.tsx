@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
-import type { ParcelRequest } from '@/application/map/open-parcel';
+import type { ParcelRequest } from '@/application/parcel/open-parcel';
 import type { ParcelQuery } from '@/domain/api/parcel-endpoints';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { Parcel, ParcelSummary } from '@/domain/parcel/parcel';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
-import type { ParcelShape } from '@/domain/map/shape';
+import type { ParcelShape } from '@/domain/shape/shape';
 import { Button, LinkButton } from '@/ui/button';
 import { DetailRow } from '@/ui/detail-row';
 import { Column, Row } from '@/ui/layout';

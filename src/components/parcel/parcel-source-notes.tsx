@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
-import type { ParcelShape } from '@/domain/map/shape';
+import type { ParcelShape } from '@/domain/shape/shape';
 import { getSourceAttribution } from '@/domain/parcel/source-attributions';
 import { DetailRow } from '@/ui/detail-row';
 import { Column } from '@/ui/layout';

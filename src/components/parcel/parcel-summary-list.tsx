@@ -1,7 +1,7 @@
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getParcelTitle } from '@/domain/map/shape';
+import { getParcelTitle } from '@/domain/shape/shape';
 import { getParcelKey, type ParcelSummary } from '@/domain/parcel/parcel';
 import { LinkButton } from '@/ui/button';
 import { ListGroup } from '@/ui/list-group';

@@ -5,10 +5,10 @@ import { useFormatters, usePreferences } from '@/application/core/use-preference
 import { measureDrawing, type DrawingGeometry } from '@/domain/drawing/measure-drawing';
 import { computeBoundary } from '@/domain/geometry/boundary';
 import type { LatLon } from '@/domain/geometry/geometry-types';
-import type { Outline } from '@/domain/parcel/parcel';
+import type { Outline } from '@/domain/geometry/geometry-types';
 import { drawPlan } from '@/domain/plan/draw-plan';
 import { createFittedFrame } from '@/domain/plan/plan-frame';
-import { getGeometryType, type PlanShape } from '@/domain/plan/plan-shape';
+import { getGeometryType, type PlanShape } from '@/domain/shape/plan-shape';
 import { useTheme } from '@/ui/theme';
 import { PLAN_EDGE_COLOR, RADII } from '@/ui/tokens';
 import { PlanSvg } from './plan-svg';

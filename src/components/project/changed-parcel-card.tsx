@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import type { OutlineChange } from '@/application/project/use-parcel-checks';
-import { getParcelTitle } from '@/domain/map/shape';
+import { getParcelTitle } from '@/domain/shape/shape';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';

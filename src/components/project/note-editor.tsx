@@ -14,7 +14,7 @@ import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
 import { TextField } from '@/ui/text-field';
 import { DiscardGuard } from '../shell/discard-guard';
-import { SyncPill } from './sync-pill';
+import { SyncPill } from '../sync/sync-pill';
 
 interface NoteEditorProps {
   projectId: string;

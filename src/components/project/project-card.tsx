@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
-import type { ProjectSummary } from '@/domain/project/project-summary';
+import type { ProjectSummary } from '@/domain/records/project-summary';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
-import type { ProjectListing } from '@/domain/project/project-listing';
+import type { ProjectListing } from '@/domain/records/project-listing';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { Divider } from '@/ui/list-group';
@@ -18,7 +18,7 @@ import { ProjectMenu } from './project-menu';
 import { ProjectOverview } from './project-overview';
 import { ProjectRoute } from './project-route';
 import { createTabRows, PROJECT_TAB_IDS, PROJECT_TABS, type ProjectTab } from './project-tabs';
-import { SyncPill } from './sync-pill';
+import { SyncPill } from '../sync/sync-pill';
 import { useDeletionPrompt } from './use-deletion-prompt';
 
 function EmptyTab({ tab }: { tab: ProjectTab }): ReactElement {

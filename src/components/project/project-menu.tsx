@@ -8,7 +8,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
-import type { ProjectListing } from '@/domain/project/project-listing';
+import type { ProjectListing } from '@/domain/records/project-listing';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';

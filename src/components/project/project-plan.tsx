@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useServices } from '@/application/core/use-services';
 import { loadPlanShapes } from '@/application/project/load-plan-shapes';
-import type { ProjectListing } from '@/domain/project/project-listing';
+import type { ProjectListing } from '@/domain/records/project-listing';
 import { PlanView } from '../plan/plan-view';
 
 /** Leaves the tabs visible on a small phone. */

@@ -2,7 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { z } from 'zod';
 import { useProjectListing } from '@/application/project/use-projects';
-import type { ProjectListing } from '@/domain/project/project-listing';
+import type { ProjectListing } from '@/domain/records/project-listing';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { QueryRoute } from '../shell/query-route';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Attachment } from '@/domain/project/entities';
-import { isDuplicateParcel, type ProjectListing } from '@/domain/project/project-listing';
+import { isDuplicateParcel, type ProjectListing } from '@/domain/records/project-listing';
 import { DocumentRow, DrawingRow, NoteRow, ParcelRow } from './item-rows';
 import { PHOTO_COLUMN_COUNT, PhotoGridRow } from './photo-grid-row';
 import { RECORD_GLYPHS } from './record-titles';

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '@/application/core/use-services';
 import { loadThumbnailShapes } from '@/application/project/load-plan-shapes';
-import type { ProjectSummary } from '@/domain/project/project-summary';
+import type { ProjectSummary } from '@/domain/records/project-summary';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';

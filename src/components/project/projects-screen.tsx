@@ -20,7 +20,7 @@ import { NewProjectSheet } from './new-project-sheet';
 import { ProjectCard } from './project-card';
 import { QueryFallback } from './query-fallback';
 import { StorageNotices } from './storage-notices';
-import { SyncPill } from './sync-pill';
+import { SyncPill } from '../sync/sync-pill';
 
 function openProject(projectId: string): void {
   router.navigate({ pathname: '/project/[projectId]', params: { projectId } });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { SyncRecord } from '@/domain/sync/records';
+import type { SyncRecord } from '@/domain/records/records';
 import { Card } from '@/ui/card';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';

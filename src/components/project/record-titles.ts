@@ -6,8 +6,8 @@ import LandPlot from 'lucide-react-native/icons/land-plot';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PencilRuler from 'lucide-react-native/icons/pencil-ruler';
 import StickyNote from 'lucide-react-native/icons/sticky-note';
-import { getParcelTitle } from '@/domain/map/shape';
-import type { RecordType, SyncRecord } from '@/domain/sync/records';
+import { getParcelTitle } from '@/domain/shape/shape';
+import type { RecordType, SyncRecord } from '@/domain/records/records';
 import type { Glyph } from '@/ui/icon';
 
 const MAX_NOTE_TITLE_LENGTH = 80;

@@ -9,7 +9,7 @@ import { useServices } from '@/application/core/use-services';
 import { shareAttachment } from '@/application/project/share-attachment';
 import { useChooseProject } from '@/application/project/use-choose-project';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
-import type { SyncRecord } from '@/domain/sync/records';
+import type { SyncRecord } from '@/domain/records/records';
 import { Button, LinkButton } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { showToast } from '@/ui/toast';

@@ -13,7 +13,7 @@ import {
   createCoordinateFormSchema,
   getFieldExample,
   type CoordinateFields,
-} from '@/domain/map/coordinate-form';
+} from '@/domain/search/coordinate-form';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form-text-field';
 import { Screen } from '@/ui/screen';

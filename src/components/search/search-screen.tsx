@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
-import { useDebouncedValue } from '@/application/map/use-debounced-value';
+import { useDebouncedValue } from '@/application/core/use-debounced-value';
 import { useMapOrigin } from '@/application/map/use-map-origin';
 import { LIMITS } from '@/domain/limits';
 import { getIdentifierExample, hasIdentifierSearch } from '@/domain/parcel/parcel-identifiers';

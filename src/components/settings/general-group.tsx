@@ -6,7 +6,7 @@ import { useDeviceSettings, useUpdateDeviceSettings } from '@/application/core/u
 import { useUpdatePreferences } from '@/application/core/use-preferences';
 import { ListGroup } from '@/ui/list-group';
 import { SelectRow } from '@/ui/select-row';
-import { DefaultCountryRow, LanguageRow } from './region-rows';
+import { DefaultCountryRow, LanguageRow } from '../region/region-rows';
 
 const APPEARANCES = deviceSettingsSchema.shape.appearance.options;
 

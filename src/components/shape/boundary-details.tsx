@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { DetailRow } from '@/ui/detail-row';
 
 export function BoundaryDetails({ shape: { boundary, grid } }: { shape: Shape }): ReactElement {

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
-import type { Shape } from '@/domain/map/shape';
-import type { Highlight } from '../map/highlight';
+import type { Shape } from '@/domain/shape/shape';
+import type { Highlight } from './highlight';
 
 /** What the Parcel Panel and the Drawing screen pass to the views that they share. */
 export interface ShapeTabProps {

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
-import { useRevokePublicLink } from '@/application/export/use-public-links';
+import { useRevokePublicLink } from '@/application/share/use-public-links';
 import type { PublicLink } from '@/domain/api/sharing-endpoints';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useShape } from '@/application/map/use-shape';
-import type { Shape } from '@/domain/map/shape';
+import { useShape } from '@/application/shape/use-shape';
+import type { Shape } from '@/domain/shape/shape';
 import { QueryRoute } from './query-route';
 
 interface ShapeRouteProps {

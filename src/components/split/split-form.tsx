@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useSplit } from '@/application/split/use-split';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { findLongestSide } from '@/domain/split/list-main-sides';
 import type { SplitPart } from '@/domain/split/split-boundary';
 import { Button } from '@/ui/button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Side } from '@/domain/geometry/boundary';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import type { SplitPart } from '@/domain/split/split-boundary';
 import { listNewCorners } from '@/domain/split/new-corners';
 import { PlanView } from '../plan/plan-view';

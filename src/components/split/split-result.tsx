@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import type { Drawing } from '@/domain/project/entities';
 import { listNewCorners, type NewCorner } from '@/domain/split/new-corners';
 import type { SplitPart } from '@/domain/split/split-boundary';

@@ -2,7 +2,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSaveSplit } from '@/application/split/use-save-split';
-import type { Shape } from '@/domain/map/shape';
+import type { Shape } from '@/domain/shape/shape';
 import { canSplitArea } from '@/domain/split/split-target';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';

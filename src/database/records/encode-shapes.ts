@@ -2,18 +2,22 @@ import {
   computeGeometryBoundingBox,
   computePointsBoundingBox,
 } from '@/domain/geometry/bounding-box';
-import { parcelSummarySchema, type Parcel } from '@/domain/parcel/parcel';
-import type { Drawing, ItemDraft } from '@/domain/project/entities';
-import { encodeDrawingGeometry, encodeSnapshot } from '@/domain/sync/geometry-codec';
+import { parcelSummarySchema, type ParcelReference } from '@/domain/parcel/parcel';
+import type { Drawing, ItemDraft, ProjectParcel } from '@/domain/project/entities';
+import { encodeDrawingGeometry, encodeSnapshot } from '@/domain/records/geometry-codec';
 import type { EncodedShape } from './record-edits';
 
-export function encodeParcel(parcel: Parcel, geometryId: string): EncodedShape<'parcel'> {
+export function encodeParcel(
+  { snapshot, ...fields }: Omit<ItemDraft<ProjectParcel>, keyof ParcelReference>,
+  geometryId: string,
+): EncodedShape<'parcel'> {
   return {
-    geometry: encodeSnapshot(parcel),
+    geometry: encodeSnapshot(snapshot),
     fields: {
+      ...fields,
       geometryId,
-      summary: parcelSummarySchema.parse(parcel),
-      boundingBox: computeGeometryBoundingBox(parcel.geometry),
+      summary: parcelSummarySchema.parse(snapshot),
+      boundingBox: computeGeometryBoundingBox(snapshot.geometry),
     },
   };
 }

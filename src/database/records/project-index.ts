@@ -1,17 +1,17 @@
 import { z } from 'zod';
 import type { KeyValueStore } from '@/application/core/key-value-store';
-import { projectDigestSchema, type ProjectDigest } from '@/domain/project/project-summary';
+import { projectIndexRowSchema, type ProjectIndexRow } from '@/domain/records/project-summary';
 import { parseStoredJson } from '../stored-json';
 import { serializeValue } from './serialize-value';
 
-export interface DigestSource {
+export interface IndexRowSource {
   listProjectIds(): Promise<string[]>;
-  computeDigest(projectId: string): Promise<ProjectDigest>;
+  computeRow(projectId: string): Promise<ProjectIndexRow>;
 }
 
-const indexSchema = z.array(projectDigestSchema);
+const indexSchema = z.array(projectIndexRowSchema);
 
-function parseIndex(json: string | null): ProjectDigest[] | null {
+function parseIndex(json: string | null): ProjectIndexRow[] | null {
   try {
     return json === null ? null : parseStoredJson(indexSchema, json, 'project-index');
   } catch {
@@ -20,60 +20,60 @@ function parseIndex(json: string | null): ProjectDigest[] | null {
 }
 
 /**
- * Caches the digest of every project under one key, so that start-up reads no records. The key is
+ * Caches a row for every project under one key, so that start-up reads no records. The key is
  * removed before a record is written; a missing or corrupt value is computed again. Calls must not
  * overlap.
  */
 export class ProjectIndex {
-  /** By project id. A digest is null while it is out of date. */
-  private digests: Map<string, ProjectDigest | null> | null = null;
+  /** By project id. A row is null while it is out of date. */
+  private rows: Map<string, ProjectIndexRow | null> | null = null;
   private isSaved = false;
 
   constructor(
     private readonly keyValueStore: KeyValueStore,
     private readonly key: string,
-    private readonly source: DigestSource,
+    private readonly source: IndexRowSource,
   ) {}
 
-  async listDigests(): Promise<ProjectDigest[]> {
-    const digests = await this.loadDigests();
-    const currentDigests: ProjectDigest[] = [];
-    for (const projectId of digests.keys()) {
-      const digest = digests.get(projectId) ?? (await this.source.computeDigest(projectId));
-      digests.set(projectId, digest);
-      currentDigests.push(digest);
+  async listIndexRows(): Promise<ProjectIndexRow[]> {
+    const rows = await this.loadRows();
+    const currentRows: ProjectIndexRow[] = [];
+    for (const projectId of rows.keys()) {
+      const row = rows.get(projectId) ?? (await this.source.computeRow(projectId));
+      rows.set(projectId, row);
+      currentRows.push(row);
     }
-    return currentDigests;
+    return currentRows;
   }
 
   async invalidateProject(projectId: string): Promise<void> {
-    (await this.loadDigests()).set(projectId, null);
+    (await this.loadRows()).set(projectId, null);
     if (this.isSaved) {
       await this.keyValueStore.removeItems([this.key]);
       this.isSaved = false;
     }
   }
 
-  async saveDigests(): Promise<void> {
-    const digests = await this.listDigests();
+  async saveIndex(): Promise<void> {
+    const rows = await this.listIndexRows();
     if (!this.isSaved) {
-      const neededDigests = digests.filter(
+      const neededRows = rows.filter(
         ({ summary, hasPendingRecords }) => summary || hasPendingRecords,
       );
       // Set first, because on iOS a write that rejects can still take effect.
       this.isSaved = true;
-      await this.keyValueStore.setItem(this.key, serializeValue(neededDigests));
+      await this.keyValueStore.setItem(this.key, serializeValue(neededRows));
     }
   }
 
-  private async loadDigests(): Promise<Map<string, ProjectDigest | null>> {
-    if (!this.digests) {
-      const storedDigests = parseIndex(await this.keyValueStore.getItem(this.key));
-      this.isSaved = storedDigests !== null;
-      this.digests = storedDigests
-        ? new Map(storedDigests.map((digest) => [digest.projectId, digest]))
+  private async loadRows(): Promise<Map<string, ProjectIndexRow | null>> {
+    if (!this.rows) {
+      const storedRows = parseIndex(await this.keyValueStore.getItem(this.key));
+      this.isSaved = storedRows !== null;
+      this.rows = storedRows
+        ? new Map(storedRows.map((row) => [row.projectId, row]))
         : new Map((await this.source.listProjectIds()).map((projectId) => [projectId, null]));
     }
-    return this.digests;
+    return this.rows;
   }
 }

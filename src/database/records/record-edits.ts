@@ -1,12 +1,12 @@
 import type { ItemDraft } from '@/domain/project/entities';
-import type { RecordEntry } from '@/domain/sync/record-entry';
+import type { RecordEntry } from '@/domain/records/record-entry';
 import {
   recordSchema,
   type GeometryRecord,
   type RecordOf,
   type RecordType,
-} from '@/domain/sync/records';
-import { validateValue } from '@/domain/sync/validate-value';
+} from '@/domain/records/records';
+import { validateValue } from '@/domain/records/validate-value';
 import type { GetRecordStore, RecordStore } from './record-store';
 
 export type RecordFields<Type extends RecordType> = Omit<
@@ -89,7 +89,7 @@ export function editEntry<Type extends RecordType>(
 }
 
 /** An update by the app. It takes the least possible timestamp, so it loses to any user's edit. */
-export function amendEntry<Type extends RecordType>(
+export function editEntryInBackground<Type extends RecordType>(
   store: RecordStore,
   entry: RecordEntry<Type>,
   changes: Partial<RecordOf<Type>>,

@@ -4,19 +4,19 @@ import type { FileStore } from '@/application/core/file-store';
 import { AppError } from '@/domain/errors/app-error';
 import type { Parcel } from '@/domain/parcel/parcel';
 import type { Drawing, ProjectParcel } from '@/domain/project/entities';
-import type { GeometryLoader } from '@/domain/sync/assemble-project-content';
+import type { GeometryLoader } from '@/domain/records/assemble-project-content';
 import {
   decodeDrawingGeometry,
   decodeSnapshot,
   type DrawingGeometry,
-} from '@/domain/sync/geometry-codec';
-import { convertToDrawing, convertToParcel } from '@/domain/sync/record-conversion';
+} from '@/domain/records/geometry-codec';
+import { convertToDrawing, convertToParcel } from '@/domain/records/record-conversion';
 import {
   hasGeometry,
   type GeometryRecord,
   type RecordOf,
   type SyncRecord,
-} from '@/domain/sync/records';
+} from '@/domain/records/records';
 import type { ReportCorruption } from './storage-context';
 
 export type FileRecord = RecordOf<'parcel' | 'drawing' | 'attachment'>;

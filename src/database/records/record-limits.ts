@@ -11,13 +11,13 @@ export async function canAddProject(store: RecordStore, projectLimit: number): P
   return (await listActiveProjects(store)).length < projectLimit;
 }
 
-export async function checkProjectLimit(store: RecordStore, projectLimit: number): Promise<void> {
+export async function assertProjectLimit(store: RecordStore, projectLimit: number): Promise<void> {
   if (!(await canAddProject(store, projectLimit))) {
     throw new AppError('project-limit-reached', `account has reached projectLimit=${projectLimit}`);
   }
 }
 
-export function checkParcelCount(parcelCount: number): void {
+export function assertParcelCount(parcelCount: number): void {
   const limit = LIMITS.parcelsPerProject;
   if (parcelCount > limit) {
     throw new AppError(
@@ -30,7 +30,7 @@ export function checkParcelCount(parcelCount: number): void {
   }
 }
 
-export async function checkParcelAddition(
+export async function assertCanAddParcels(
   store: RecordStore,
   projectId: string,
   parcels: ParcelReference[],
@@ -42,6 +42,6 @@ export async function checkParcelAddition(
   }
   // Two devices can overfill a project, which must not block the addition of other items.
   if (parcels.length > 0) {
-    checkParcelCount(records.length + parcels.length);
+    assertParcelCount(records.length + parcels.length);
   }
 }

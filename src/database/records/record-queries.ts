@@ -2,15 +2,15 @@ import { AppError } from '@/domain/errors/app-error';
 import { doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { getParcelKey, type ParcelReference } from '@/domain/parcel/parcel';
-import type { ProjectDigest } from '@/domain/project/project-summary';
-import { isPending, type PendingEntry, type RecordEntry } from '@/domain/sync/record-entry';
+import type { ProjectIndexRow } from '@/domain/records/project-summary';
+import { isPending, type PendingEntry, type RecordEntry } from '@/domain/records/record-entry';
 import {
   compareByCreation,
   isActive,
   type GeometryRecord,
   type RecordOf,
   type RecordType,
-} from '@/domain/sync/records';
+} from '@/domain/records/records';
 import type { RecordStore } from './record-store';
 
 // A record is visible when neither it nor its project is deleted.
@@ -68,11 +68,11 @@ export async function listActiveProjects(store: RecordStore): Promise<RecordOf<'
 async function listRecordsOfProjects<Type extends RecordType>(
   store: RecordStore,
   type: Type,
-  isCandidate: (digest: ProjectDigest) => boolean,
+  isCandidate: (row: ProjectIndexRow) => boolean,
 ): Promise<RecordOf<Type>[]> {
   const entries = await Promise.all(
-    (await store.listDigests())
-      .filter((digest) => digest.summary && isCandidate(digest))
+    (await store.listIndexRows())
+      .filter((row) => row.summary && isCandidate(row))
       .map(({ projectId }) => store.listEntries(type, projectId)),
   );
   return entries
@@ -111,7 +111,7 @@ export async function listShapesInBoundingBox<Type extends GeometryRecord['type'
 /** Reads the records of only those projects that have pending ones. */
 export async function listPendingEntries(store: RecordStore): Promise<PendingEntry[]> {
   const entries = await Promise.all(
-    (await store.listDigests())
+    (await store.listIndexRows())
       .filter(({ hasPendingRecords }) => hasPendingRecords)
       .map(({ projectId }) => store.listAllEntries(projectId)),
   );

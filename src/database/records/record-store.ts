@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { getAccountKeyPrefix } from '@/application/core/account-namespace';
 import type { RecordChange } from '@/application/project/project-services';
-import { computeProjectDigest, type ProjectDigest } from '@/domain/project/project-summary';
-import type { RecordEntry } from '@/domain/sync/record-entry';
-import { isActive, RECORD_TYPES, type RecordType } from '@/domain/sync/records';
+import { computeProjectIndexRow, type ProjectIndexRow } from '@/domain/records/project-summary';
+import type { RecordEntry } from '@/domain/records/record-entry';
+import { isActive, RECORD_TYPES, type RecordType } from '@/domain/records/records';
 import { insertBatch, rollBackBatch } from './batch-journal';
 import { ProjectIndex } from './project-index';
 import { RecordFiles } from './record-files';
@@ -47,7 +47,7 @@ export class RecordStore {
         (
           await Promise.all(RECORD_TYPES.map((type) => this.getTable(type).listProjectIds()))
         ).flat(),
-      computeDigest: async (id) => computeProjectDigest(id, await this.listAllEntries(id)),
+      computeRow: async (id) => computeProjectIndexRow(id, await this.listAllEntries(id)),
     });
   }
 
@@ -121,19 +121,19 @@ export class RecordStore {
   }
 
   /** Must not be called within `runExclusively`. */
-  listDigests(): Promise<ProjectDigest[]> {
-    return this.runExclusively(() => this.index.listDigests());
+  listIndexRows(): Promise<ProjectIndexRow[]> {
+    return this.runExclusively(() => this.index.listIndexRows());
   }
 
   /**
    * Must not be called within `runExclusively`. Saves nothing while a record is corrupt, so that the
    * next launch reads that record and reports it again.
    */
-  saveDigests(): Promise<void> {
+  saveIndex(): Promise<void> {
     return this.runExclusively(async () => {
-      await this.index.listDigests();
+      await this.index.listIndexRows();
       if (this.corruptIds.size === 0) {
-        await this.index.saveDigests();
+        await this.index.saveIndex();
       }
     });
   }

@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '@/application/core/key-value-store';
-import { recordEntrySchema, type RecordEntry } from '@/domain/sync/record-entry';
+import { recordEntrySchema, type RecordEntry } from '@/domain/records/record-entry';
 import { parseStoredJson } from '../stored-json';
 import type { ReportCorruption } from './storage-context';
 

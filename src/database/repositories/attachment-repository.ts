@@ -1,6 +1,6 @@
 import type { AttachmentRepository } from '@/application/project/repositories';
-import { convertToAttachment } from '@/domain/sync/record-conversion';
-import { createEntry, createIdentity, runWrite } from '../records/record-edits';
+import { convertToAttachment } from '@/domain/records/record-conversion';
+import { createEntry, createIdentity, editEntry, runWrite } from '../records/record-edits';
 import { findVisibleEntry, requireVisibleEntry } from '../records/record-queries';
 import type { GetRecordStore } from '../records/record-store';
 
@@ -17,6 +17,12 @@ export function createAttachmentRepository(getStore: GetRecordStore): Attachment
         const record = { ...entry.record, sizeBytes: (await documentFiles.getFileSize(path)) ?? 0 };
         await store.putEntry({ ...entry, record }, 'local');
         return convertToAttachment(record);
+      }),
+
+    updateCaption: (attachmentId, caption) =>
+      runWrite(getStore, async (store) => {
+        const entry = await requireVisibleEntry(store, 'attachment', attachmentId);
+        await store.putEntry(editEntry(store, entry, { caption }), 'local');
       }),
 
     async getAttachment(attachmentId) {

@@ -1,5 +1,6 @@
-import type { RecordEntry } from '@/domain/sync/record-entry';
-import { isActive, type SyncRecord } from '@/domain/sync/records';
+import type { RecordEntry } from '@/domain/records/record-entry';
+import { remapReferences } from '@/domain/records/record-references';
+import { isActive, type SyncRecord } from '@/domain/records/records';
 import { createEntry, createIdentity } from '../records/record-edits';
 import { hasFile } from '../records/record-files';
 import type { RecordStore } from '../records/record-store';
@@ -18,11 +19,13 @@ export async function listMovedEntries(
   const cornerRecords = (await store.listEntries('corner-record', projectId)).filter(
     ({ record }) => isActive(record) && record.itemId === id,
   );
-  const photoIds = new Set(cornerRecords.map(({ record }) => record.photoId));
+  const photoIds = new Set(
+    [entry, ...cornerRecords].map(({ record }) => ('photoId' in record ? record.photoId : null)),
+  );
   const photos = (await store.listEntries('attachment', projectId)).filter(
     ({ record }) => isActive(record) && photoIds.has(record.id),
   );
-  return [entry, ...photos, ...cornerRecords];
+  return [...photos, entry, ...cornerRecords];
 }
 
 /** Copies items and their files into a project under new ids, entirely or not at all. */
@@ -33,15 +36,11 @@ export async function copyItems(
 ): Promise<void> {
   const { files } = store;
   const { documentFiles } = store.context;
-  const newIds = new Map<string | null, string>();
+  const newIds = new Map<string, string>();
   const copies: RecordEntry[] = [];
   for (const record of items) {
-    const references = record.type === 'corner-record' && {
-      itemId: newIds.get(record.itemId) ?? record.itemId,
-      photoId: newIds.get(record.photoId) ?? null,
-    };
     const identity = createIdentity(store, projectId);
-    const copy = createEntry(store, record.type, identity, { ...record, ...references });
+    const copy = createEntry(store, record.type, identity, remapReferences(record, newIds));
     if (hasFile(record) && hasFile(copy.record) && (await files.isStored(record))) {
       const sourceUri = documentFiles.getUri(files.getPath(record));
       await documentFiles.copyFromUri(sourceUri, files.getPath(copy.record));

@@ -1,5 +1,5 @@
 import type { CornerRecordRepository } from '@/application/project/repositories';
-import { convertToCornerRecord } from '@/domain/sync/record-conversion';
+import { convertToCornerRecord } from '@/domain/records/record-conversion';
 import { createEntry, createIdentity, editEntry, runWrite } from '../records/record-edits';
 import { listVisibleRecords, requireVisibleEntry } from '../records/record-queries';
 import type { GetRecordStore } from '../records/record-store';

@@ -1,8 +1,8 @@
 import type { DrawingRepository } from '@/application/project/repositories';
 import { AppError } from '@/domain/errors/app-error';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
-import { convertToDrawing } from '@/domain/sync/record-conversion';
-import type { RecordEntry } from '@/domain/sync/record-entry';
+import { convertToDrawing } from '@/domain/records/record-conversion';
+import type { RecordEntry } from '@/domain/records/record-entry';
 import { encodeDrawing } from '../records/encode-shapes';
 import {
   createEntry,

@@ -1,9 +1,10 @@
 import type { Attachment, ProjectContent, ProjectItem } from '@/domain/project/entities';
-import type { RecordEntry } from '@/domain/sync/record-entry';
-import type { RecordOf } from '@/domain/sync/records';
+import type { RecordEntry } from '@/domain/records/record-entry';
+import { remapReferences } from '@/domain/records/record-references';
+import type { RecordOf } from '@/domain/records/records';
 import { encodeDrawing, encodeParcel } from '../records/encode-shapes';
 import { createEntry, createIdentity, type RecordIdentity } from '../records/record-edits';
-import { checkParcelCount } from '../records/record-limits';
+import { assertParcelCount } from '../records/record-limits';
 import type { RecordStore } from '../records/record-store';
 
 /** Writes the files and then the records as one batch. Files without a record are orphans. */
@@ -12,11 +13,11 @@ export async function insertProjectContent(
   content: ProjectContent,
   getAttachmentUri: (attachment: Attachment) => string | null,
 ): Promise<RecordOf<'project'>> {
-  checkParcelCount(content.parcels.length);
+  assertParcelCount(content.parcels.length);
   const { createUuid, documentFiles } = store.context;
   const project = createEntry(store, 'project', createIdentity(store), content.project);
   const entries: RecordEntry[] = [project];
-  const newIds = new Map<string | null, string>();
+  const newIds = new Map<string, string>();
 
   function assignIdentity({ id, createdAt }: ProjectItem): RecordIdentity {
     const newId = createUuid();
@@ -25,13 +26,13 @@ export async function insertProjectContent(
   }
 
   for (const parcel of content.parcels) {
-    const { fields, geometry } = encodeParcel(parcel.snapshot, createUuid());
+    const { fields, geometry } = encodeParcel(parcel, createUuid());
     const entry = createEntry(store, 'parcel', assignIdentity(parcel), fields);
     await documentFiles.writeFile(store.files.getPath(entry.record), geometry);
     entries.push(entry);
   }
   for (const drawing of content.drawings) {
-    const { fields, geometry } = encodeDrawing(drawing, createUuid());
+    const { fields, geometry } = encodeDrawing(remapReferences(drawing, newIds), createUuid());
     const entry = createEntry(store, 'drawing', assignIdentity(drawing), fields);
     await documentFiles.writeFile(store.files.getPath(entry.record), geometry);
     entries.push(entry);
@@ -49,11 +50,7 @@ export async function insertProjectContent(
     entries.push(entry);
   }
   for (const cornerRecord of content.cornerRecords) {
-    const fields = {
-      ...cornerRecord,
-      itemId: newIds.get(cornerRecord.itemId) ?? createUuid(),
-      photoId: newIds.get(cornerRecord.photoId) ?? null,
-    };
+    const fields = remapReferences(cornerRecord, newIds);
     entries.push(createEntry(store, 'corner-record', assignIdentity(cornerRecord), fields));
   }
 

@@ -1,6 +1,6 @@
 import type { NoteRepository } from '@/application/project/repositories';
 import { AppError } from '@/domain/errors/app-error';
-import { convertToNote } from '@/domain/sync/record-conversion';
+import { convertToNote } from '@/domain/records/record-conversion';
 import { createEntry, createIdentity, editEntry, runWrite } from '../records/record-edits';
 import { findVisibleEntry, requireVisibleEntry } from '../records/record-queries';
 import type { GetRecordStore } from '../records/record-store';

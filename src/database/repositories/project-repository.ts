@@ -1,9 +1,9 @@
 import type { ProjectRepository } from '@/application/project/repositories';
-import { createProjectListing } from '@/domain/project/project-listing';
-import { assembleProjectContent } from '@/domain/sync/assemble-project-content';
-import { convertToProject } from '@/domain/sync/record-conversion';
+import { createProjectListing } from '@/domain/records/project-listing';
+import { assembleProjectContent } from '@/domain/records/assemble-project-content';
+import { convertToProject } from '@/domain/records/record-conversion';
 import { createEntry, createIdentity, editEntry, runWrite } from '../records/record-edits';
-import { canAddProject, checkProjectLimit, type GetProjectLimit } from '../records/record-limits';
+import { canAddProject, assertProjectLimit, type GetProjectLimit } from '../records/record-limits';
 import {
   findVisibleEntry,
   listVisibleRecords,
@@ -19,7 +19,7 @@ export function createProjectRepository(
   return {
     async listProjects() {
       const store = await getStore();
-      return (await store.listDigests())
+      return (await store.listIndexRows())
         .flatMap(({ summary }) => summary ?? [])
         .sort((first, second) => second.lastEditedAt - first.lastEditedAt);
     },
@@ -59,7 +59,7 @@ export function createProjectRepository(
 
     createProject: (name) =>
       runWrite(getStore, async (store) => {
-        await checkProjectLimit(store, getProjectLimit());
+        await assertProjectLimit(store, getProjectLimit());
         const entry = createEntry(store, 'project', createIdentity(store), { name });
         await store.putEntry(entry, 'local');
         return convertToProject(entry.record);
@@ -67,7 +67,7 @@ export function createProjectRepository(
 
     importProject: (content, getAttachmentUri) =>
       runWrite(getStore, async (store) => {
-        await checkProjectLimit(store, getProjectLimit());
+        await assertProjectLimit(store, getProjectLimit());
         return convertToProject(await insertProjectContent(store, content, getAttachmentUri));
       }),
 

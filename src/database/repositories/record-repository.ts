@@ -2,12 +2,12 @@ import type { RecordRepository } from '@/application/project/repositories';
 import { AppError } from '@/domain/errors/app-error';
 import { countRestoreDays } from '@/domain/project/restore-period';
 import { selectRefusedRecords } from '@/domain/sync/pending-changes';
-import type { RecordEntry } from '@/domain/sync/record-entry';
-import { isActive, type SyncRecord } from '@/domain/sync/records';
+import type { RecordEntry } from '@/domain/records/record-entry';
+import { isActive, type SyncRecord } from '@/domain/records/records';
 import { editEntry, runWrite } from '../records/record-edits';
 import {
-  checkParcelAddition,
-  checkProjectLimit,
+  assertCanAddParcels,
+  assertProjectLimit,
   type GetProjectLimit,
 } from '../records/record-limits';
 import {
@@ -26,14 +26,14 @@ async function requireEntry(store: RecordStore, recordId: string): Promise<Recor
   return entry;
 }
 
-async function checkItemAddition(
+async function assertCanAddItems(
   store: RecordStore,
   projectId: string,
   items: SyncRecord[],
 ): Promise<void> {
   await requireVisibleEntry(store, 'project', projectId);
   const parcels = items.flatMap((item) => (item.type === 'parcel' ? item.summary : []));
-  await checkParcelAddition(store, projectId, parcels);
+  await assertCanAddParcels(store, projectId, parcels);
 }
 
 async function deleteEntry(store: RecordStore, entry: RecordEntry): Promise<void> {
@@ -48,6 +48,14 @@ export function createRecordRepository(
   getProjectLimit: GetProjectLimit,
 ): RecordRepository {
   return {
+    updateLabels: (itemIds, changes) =>
+      runWrite(getStore, async (store) => {
+        for (const itemId of itemIds) {
+          const entry = await requireEntry(store, itemId);
+          await store.putEntry(editEntry(store, entry, changes), 'local');
+        }
+      }),
+
     deleteRecord: (recordId) =>
       runWrite(getStore, async (store) => deleteEntry(store, await requireEntry(store, recordId))),
 
@@ -59,8 +67,8 @@ export function createRecordRepository(
           return;
         }
         await (record.type === 'project'
-          ? checkProjectLimit(store, getProjectLimit())
-          : checkItemAddition(store, record.projectId, [record]));
+          ? assertProjectLimit(store, getProjectLimit())
+          : assertCanAddItems(store, record.projectId, [record]));
         await store.putEntry(editEntry(store, entry, { deletedAt: null }), 'local');
       }),
 
@@ -72,7 +80,7 @@ export function createRecordRepository(
         }
         const movedEntries = await listMovedEntries(store, entry);
         const items = movedEntries.map(({ record }) => record);
-        await checkItemAddition(store, projectId, items);
+        await assertCanAddItems(store, projectId, items);
         await copyItems(store, items, projectId);
         // The originals are deleted last, so an interruption duplicates an item and never loses it.
         for (const original of entry.record.type === 'project' ? [entry] : movedEntries) {

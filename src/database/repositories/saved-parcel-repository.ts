@@ -3,19 +3,19 @@ import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { getParcelKey } from '@/domain/parcel/parcel';
 import type { ProjectParcel } from '@/domain/project/entities';
-import { decodeSnapshot } from '@/domain/sync/geometry-codec';
-import { convertToParcel } from '@/domain/sync/record-conversion';
-import type { RecordOf } from '@/domain/sync/records';
+import { decodeSnapshot } from '@/domain/records/geometry-codec';
+import { convertToParcel } from '@/domain/records/record-conversion';
+import type { RecordOf } from '@/domain/records/records';
 import { encodeParcel } from '../records/encode-shapes';
 import {
-  amendEntry,
+  editEntryInBackground,
   createEntry,
   createIdentity,
   editEntry,
   putShape,
   runWrite,
 } from '../records/record-edits';
-import { checkParcelAddition } from '../records/record-limits';
+import { assertCanAddParcels } from '../records/record-limits';
 import {
   findVisibleEntry,
   listParcelItems,
@@ -37,8 +37,10 @@ function convertToSummary({
   projectId,
   boundingBox,
   summary,
+  name,
+  lot,
 }: ParcelRecord): SavedParcelSummary {
-  return { ...summary, itemId: id, projectId, boundingBox };
+  return { ...summary, itemId: id, projectId, boundingBox, name, lot };
 }
 
 async function loadParcel(
@@ -59,8 +61,8 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
     addParcel: (projectId, parcel) =>
       runWrite(getStore, async (store) => {
         await requireVisibleEntry(store, 'project', projectId);
-        await checkParcelAddition(store, projectId, [parcel]);
-        const { fields, geometry } = encodeParcel(parcel, store.context.createUuid());
+        await assertCanAddParcels(store, projectId, [parcel]);
+        const { fields, geometry } = encodeParcel({ snapshot: parcel }, store.context.createUuid());
         const entry = createEntry(store, 'parcel', createIdentity(store, projectId), fields);
         await putShape(store, entry, geometry);
         return convertToParcel(entry.record, decodeSnapshot(geometry));
@@ -69,7 +71,7 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
     replaceSnapshot: (itemId, snapshot) =>
       runWrite(getStore, async (store) => {
         const entry = await requireVisibleEntry(store, 'parcel', itemId);
-        const { fields, geometry } = encodeParcel(snapshot, store.context.createUuid());
+        const { fields, geometry } = encodeParcel({ snapshot }, store.context.createUuid());
         await putShape(store, editEntry(store, entry, fields), geometry);
       }),
 
@@ -79,8 +81,8 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
         const parcel = await loadParcel(store, entry.record);
         if (parcel) {
           const snapshot = computeSnapshot(parcel.snapshot);
-          const { fields, geometry } = encodeParcel(snapshot, store.context.createUuid());
-          await putShape(store, amendEntry(store, entry, fields), geometry);
+          const { fields, geometry } = encodeParcel({ snapshot }, store.context.createUuid());
+          await putShape(store, editEntryInBackground(store, entry, fields), geometry);
         }
       }),
 
@@ -92,6 +94,10 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
     async findByReference(reference) {
       const store = await getStore();
       return loadParcel(store, (await listParcelItems(store, reference)).at(-1));
+    },
+
+    async listByReference(reference) {
+      return (await listParcelItems(await getStore(), reference)).map(convertToSummary);
     },
 
     async listAtPoint(point) {

@@ -1,13 +1,9 @@
 import { toByteArray } from 'base64-js';
 import { z } from 'zod';
 import type { SyncRepository } from '@/application/sync/sync-repository';
-import type {
-  PulledChange,
-  PushedChange,
-  RefusalReason,
-  SyncResponse,
-} from '@/domain/api/sync-endpoints';
-import { hasGeometry, type SyncRecord } from '@/domain/sync/records';
+import type { RefusalReason } from '@/domain/records/record-entry';
+import type { PulledChange, PushedChange, SyncResponse } from '@/domain/sync/sync-protocol';
+import { hasGeometry, type SyncRecord } from '@/domain/records/records';
 import { runWrite } from '../records/record-edits';
 import { hasFile } from '../records/record-files';
 import { deleteOrphanFiles, quarantineCorruptRecords } from '../records/record-maintenance';

@@ -1,6 +1,6 @@
 import type { Transfer, TransferRepository } from '@/application/project/media-queue';
-import type { RecordOf } from '@/domain/sync/records';
-import { amendEntry, runWrite } from '../records/record-edits';
+import type { RecordOf } from '@/domain/records/records';
+import { editEntryInBackground, runWrite } from '../records/record-edits';
 import { findVisibleEntry, listVisibleRecords } from '../records/record-queries';
 import type { GetRecordStore, RecordStore } from '../records/record-store';
 
@@ -65,7 +65,7 @@ export function createTransferRepository(getStore: GetRecordStore): TransferRepo
       runWrite(getStore, async (store) => {
         const entry = await findVisibleEntry(store, 'attachment', attachmentId);
         if (entry) {
-          await store.putEntry(amendEntry(store, entry, { remoteKey }), 'local');
+          await store.putEntry(editEntryInBackground(store, entry, { remoteKey }), 'local');
         }
       }),
 

@@ -4,7 +4,7 @@ import { hasCrossingSides } from '../geometry/crossing-sides';
 import type { MultiPolygon, Position } from '../geometry/geometry-types';
 import { measureOutline } from '../geometry/measure-outline';
 import { closeRing, toLonLatPosition } from '../geometry/positions';
-import type { Outline } from '../parcel/parcel';
+import type { Outline } from '../geometry/geometry-types';
 import type { Drawing } from '../project/entities';
 
 /** A saved drawing, or one in progress. By default it is connected and has no holes. */

@@ -1,8 +1,8 @@
 import Papa from 'papaparse';
 import { formatDecimal } from '../geodesy/format-coordinate';
 import type { BoundaryRing, Corner } from '../geometry/boundary';
-import type { Shape } from '../map/shape';
-import { isRingClosed } from '../plan/plan-shape';
+import type { Shape } from '../shape/shape';
+import { isRingClosed } from '../shape/plan-shape';
 import type { CoordinateSystem } from '../preferences';
 import {
   DEGREE_DECIMAL_COUNT,

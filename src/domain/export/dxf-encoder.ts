@@ -5,7 +5,7 @@ import {
   mergeBoundingBoxes,
 } from '../geometry/bounding-box';
 import type { BoundingBox } from '../geometry/geometry-types';
-import type { Shape } from '../map/shape';
+import type { Shape } from '../shape/shape';
 import {
   addCorner,
   addOutline,
@@ -17,7 +17,7 @@ import {
   selectTextHeightM,
 } from './dxf-entities';
 import { splitIntoBatches, type FileEncoder } from './file-encoder';
-import { listSourceNotices } from './source-notices';
+import { listSourceNotices } from '../shape/source-notices';
 
 /** The header precedes the entities, so it names a next free handle above any that they can take. */
 const HANDLE_SEED = 'FFFFFFF';

@@ -1,7 +1,7 @@
 import { AppError } from '../errors/app-error';
 import type { Corner } from '../geometry/boundary';
 import type { GridPoint } from '../geometry/geometry-types';
-import type { Shape } from '../map/shape';
+import type { Shape } from '../shape/shape';
 
 /** A text format that is produced in small chunks, so that a large export never blocks for long. */
 export interface FileEncoder {

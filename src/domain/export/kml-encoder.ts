@@ -2,7 +2,7 @@ import { formatDecimal } from '../geodesy/format-coordinate';
 import type { Position, Ring } from '../geometry/geometry-types';
 import { DOCUMENT_PLAN_STYLE } from '../plan/plan';
 import { DEGREE_DECIMAL_COUNT, splitIntoBatches, type FileEncoder } from './file-encoder';
-import { markup, type Markup } from './markup';
+import { markup, type Markup } from '../format/markup';
 import { listShapeFeatures, type FeatureGeometry, type ShapeFeature } from './shape-features';
 
 /** Without a style, Google Earth fills a polygon with opaque white. */

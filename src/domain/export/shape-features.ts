@@ -1,11 +1,11 @@
 import type { BoundaryRing, Corner } from '../geometry/boundary';
 import type { Position, Ring } from '../geometry/geometry-types';
 import { computeSignedArea } from '../geometry/planar';
-import type { Shape } from '../map/shape';
-import { getGeometryType, listParts, listPathCorners } from '../plan/plan-shape';
+import type { Shape } from '../shape/shape';
+import { getGeometryType, listParts, listPathCorners } from '../shape/plan-shape';
 import { roundDecimal } from '../round-decimal';
 import { DEGREE_DECIMAL_COUNT, METRE_DECIMAL_COUNT } from './file-encoder';
-import { listSourceNotices } from './source-notices';
+import { listSourceNotices } from '../shape/source-notices';
 
 export type FeatureGeometry =
   | { type: 'Point'; coordinates: Position }

@@ -10,7 +10,7 @@ import {
   mapRings,
   toLatLon,
 } from '../geometry/positions';
-import type { Outline } from '../parcel/parcel';
+import type { Outline } from '../geometry/geometry-types';
 import { convertWithinGrid, loadGridConverter, type ReadGridFile } from './grid-converter';
 import { findGrid, selectGrid } from './grids';
 

@@ -12,7 +12,7 @@ import {
 } from '../geometry/positions';
 import { parseDatumGrid } from './datum-grid';
 import { getGrid, type Grid } from './grids';
-import type { PlaneConverter } from './local-converter';
+import type { PlaneConverter } from '../geometry/local-converter';
 
 /** Resolves to the content of a file in `assets/grids/`. */
 export type ReadGridFile = (fileName: string) => Promise<ArrayBuffer>;

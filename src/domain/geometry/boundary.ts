@@ -1,5 +1,5 @@
-import { projectToLocalPlane } from '../geodesy/local-converter';
-import type { Outline } from '../parcel/parcel';
+import { projectToLocalPlane } from './local-converter';
+import type { Outline } from './geometry-types';
 import { measureGeodesic } from './geodesic';
 import type { GridPoint, LatLon } from './geometry-types';
 import { findMajorCornerIndexes } from './major-corners';

@@ -38,6 +38,17 @@ export const multiPolygonSchema = z.object({
 });
 export type MultiPolygon = z.infer<typeof multiPolygonSchema>;
 
+/**
+ * One outline in both coordinate systems. The two geometries have the same vertices in the same
+ * order. `epsgCode` and `nationalGeometry` are null where no national grid covers the outline.
+ */
+export const outlineSchema = z.object({
+  geometry: multiPolygonSchema,
+  nationalGeometry: multiPolygonSchema.nullable(),
+  epsgCode: z.int().nullable(),
+});
+export type Outline = z.infer<typeof outlineSchema>;
+
 /** `[west, south, east, north]`, in degrees or in grid metres. */
 export const boundingBoxSchema = z.tuple([z.number(), z.number(), z.number(), z.number()]);
 export type BoundingBox = z.infer<typeof boundingBoxSchema>;

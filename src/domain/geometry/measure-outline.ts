@@ -1,4 +1,4 @@
-import type { Outline } from '../parcel/parcel';
+import type { Outline } from './geometry-types';
 import { measureGeodesicRing } from './geodesic';
 import type { MultiPolygon, Ring } from './geometry-types';
 import { computePlanarLength, computePolygonsArea } from './planar';

@@ -1,4 +1,4 @@
-import type { Outline } from '../parcel/parcel';
+import type { Outline } from './geometry-types';
 import type { Position, Ring } from './geometry-types';
 import { computeSignedArea } from './planar';
 

@@ -1,5 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { Outline } from '../parcel/parcel';
+import type { Outline } from './geometry-types';
 import type { LatLon } from './geometry-types';
 import { toLonLatPosition } from './positions';
 

@@ -1,10 +1,10 @@
-import { createLocalConverter } from '../geodesy/local-converter';
+import { createLocalConverter } from '../geometry/local-converter';
 import type { Boundary, Side } from '../geometry/boundary';
 import type { LatLon, Position } from '../geometry/geometry-types';
 import { computePlanarBearing, computePlanarDistance } from '../geometry/planar';
 import { isPointInOutline } from '../geometry/point-in-outline';
 import { toGridPosition } from '../geometry/positions';
-import type { Outline } from '../parcel/parcel';
+import type { Outline } from '../geometry/geometry-types';
 import type { PositionEstimate } from '../positioning/signal-quality';
 
 const ON_LINE_DISTANCE_M = 0.3;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { countryCodeSchema } from '../country/country-code';
-import { latLonSchema, multiPolygonSchema } from '../geometry/geometry-types';
+import { latLonSchema, outlineSchema } from '../geometry/geometry-types';
 import { landDataSchema } from '../land/land-data';
 import { LIMITS } from '../limits';
 
@@ -29,17 +29,6 @@ export const parcelSummarySchema = parcelReferenceSchema.extend({
   lookupPoint: latLonSchema.optional(),
 });
 export type ParcelSummary = z.infer<typeof parcelSummarySchema>;
-
-/**
- * One outline in both coordinate systems. The two geometries have the same vertices in the same
- * order. `epsgCode` and `nationalGeometry` are null where no national grid covers the outline.
- */
-export const outlineSchema = z.object({
-  geometry: multiPolygonSchema,
-  nationalGeometry: multiPolygonSchema.nullable(),
-  epsgCode: z.int().nullable(),
-});
-export type Outline = z.infer<typeof outlineSchema>;
 
 export const parcelSchema = parcelSummarySchema.extend({
   ...outlineSchema.shape,

@@ -1,5 +1,5 @@
 import type { CountryCode } from '../country/country-code';
-import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL } from '../tiles/licences';
+import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL } from '../licences';
 
 /** Names, licence titles and notices are the publisher's own wording and are not translated. */
 export interface SourceAttribution {

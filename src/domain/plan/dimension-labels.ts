@@ -3,7 +3,7 @@ import type { Corner } from '../geometry/boundary';
 import type { Position } from '../geometry/geometry-types';
 import { computePlanarDistance, computeSignedArea } from '../geometry/planar';
 import type { Label, LabelSpace } from './label-space';
-import type { PlanShape } from './plan-shape';
+import type { PlanShape } from '../shape/plan-shape';
 import { estimateTextWidth } from './text-metrics';
 
 /** A shape on a plan: `positions[corner.number - 1]` is the corner's position in plan units. */

@@ -11,7 +11,7 @@ import {
 import { layOutShapeLabels } from './shape-labels';
 import type { ImageAttributes, PathAttributes, Plan, PlanElement, PlanStyle } from './plan';
 import type { PlanFrame, PlanPoint } from './plan-frame';
-import { isRingClosed, listPathCorners, type PlanShape } from './plan-shape';
+import { isRingClosed, listPathCorners, type PlanShape } from '../shape/plan-shape';
 
 interface PlanOptions {
   frame: PlanFrame;

@@ -2,7 +2,7 @@ import { computeBoundingBox } from '../geometry/bounding-box';
 import type { GridPoint, LatLon, Position } from '../geometry/geometry-types';
 import { createMercatorPlane, type TileRectangle } from './mercator-plane';
 import type { PlanSize } from './plan';
-import type { PlanShape } from './plan-shape';
+import type { PlanShape } from '../shape/plan-shape';
 
 export type PlanPoint = LatLon & { gridPoint?: GridPoint | null };
 

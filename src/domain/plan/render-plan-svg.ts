@@ -1,4 +1,4 @@
-import { markup, type Markup } from '../export/markup';
+import { markup, type Markup } from '../format/markup';
 import { PLAN_GROUP_ATTRIBUTES, type Plan, type PlanElement } from './plan';
 
 function renderAttributes(attributes: object): Markup[] {

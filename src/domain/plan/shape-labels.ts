@@ -14,7 +14,7 @@ import {
   type ProjectedShape,
 } from './dimension-labels';
 import { decimatePositions } from './path-data';
-import { listParts } from './plan-shape';
+import { listParts } from '../shape/plan-shape';
 
 interface LabelTarget {
   text: string;

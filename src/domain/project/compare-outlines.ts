@@ -1,5 +1,5 @@
 import { computeBoundary } from '../geometry/boundary';
-import type { Outline } from '../parcel/parcel';
+import type { Outline } from '../geometry/geometry-types';
 
 /** About 1 cm, which is above the rounding of stored coordinates and below any real change. */
 const TOLERANCE_DEG = 1e-7;

@@ -3,6 +3,7 @@ import { countryCodeSchema } from '../country/country-code';
 import { latLonSchema } from '../geometry/geometry-types';
 import { LIMITS } from '../limits';
 import { parcelReferenceSchema, parcelSchema } from '../parcel/parcel';
+import { lotSchema } from './lots';
 
 const MAX_TIMESTAMP = Date.UTC(9999, 0);
 
@@ -22,7 +23,14 @@ export const projectNameSchema = z.string().trim().min(1).max(LIMITS.projectName
 export const projectSchema = entitySchema.extend({ name: projectNameSchema });
 export type Project = z.infer<typeof projectSchema>;
 
+const itemNameSchema = z.string().trim().max(LIMITS.projectNameLength);
+
+/** What the user calls a saved parcel or drawing. An empty name is no name. */
+const itemLabelSchema = z.object({ name: itemNameSchema.optional(), lot: lotSchema.optional() });
+export type ItemLabel = z.infer<typeof itemLabelSchema>;
+
 export const projectParcelSchema = projectItemSchema.extend({
+  ...itemLabelSchema.shape,
   ...parcelReferenceSchema.shape,
   snapshot: parcelSchema,
 });
@@ -36,12 +44,25 @@ export const drawingPointSchema = latLonSchema.extend({
   receiver: receiverSchema.optional(),
   /** Present for an imported point. */
   name: z.string().max(200).optional(),
+  heightM: z.number().optional(),
+  /** The feature code of a surveyor's point list. */
+  code: z.string().max(200).optional(),
 });
 export type DrawingPoint = z.infer<typeof drawingPointSchema>;
 
+export const pointTypeSchema = z.enum(['gate', 'trough', 'tree', 'marker', 'other']);
+export type PointType = z.infer<typeof pointTypeSchema>;
+
 export const drawingSchema = projectItemSchema.extend({
-  kind: z.enum(['measure', 'walk', 'import', 'split']),
-  name: z.string().trim().max(LIMITS.projectNameLength),
+  ...itemLabelSchema.shape,
+  /** A `point` is one unconnected point with a `pointType`, and can have a note and a photo. */
+  kind: z.enum(['measure', 'walk', 'import', 'split', 'point']),
+  name: itemNameSchema,
+  pointType: pointTypeSchema.optional(),
+  note: z.string().max(LIMITS.noteLength).optional(),
+  photoId: z.uuid().nullish(),
+  /** The parcels of the same project whose comparison with this drawing is in the report. */
+  comparedParcels: z.array(parcelReferenceSchema).max(LIMITS.parcelsPerProject).optional(),
   points: z.array(drawingPointSchema).min(1).max(LIMITS.drawingVertexCount),
   /** The holes of a closed drawing. Like `points`, a hole does not repeat its first point. */
   holes: z.array(z.array(drawingPointSchema).min(3)),
@@ -68,6 +89,7 @@ export const attachmentSchema = projectItemSchema.extend({
   mime: z.string().max(255),
   sizeBytes: z.int().nonnegative(),
   remoteKey: z.string().max(255).nullable(),
+  caption: z.string().trim().max(LIMITS.captionLength).optional(),
 });
 export type Attachment = z.infer<typeof attachmentSchema>;
 
@@ -77,7 +99,7 @@ export const cornerRecordSchema = projectItemSchema.extend({
   cornerNumber: z.int().positive(),
   /** The corner's coordinates when it was inspected. */
   cornerPosition: latLonSchema,
-  status: z.enum(['found', 'not-found', 'disturbed']),
+  status: z.enum(['found', 'not-found', 'disturbed', 'marker-set']),
   markerType: z.enum(['stone', 'peg', 'pin', 'post', 'wall', 'tree', 'other']).nullable(),
   note: z.string().max(LIMITS.noteLength),
   photoId: z.uuid().nullable(),

@@ -2,7 +2,7 @@ import { DEGREE_DECIMAL_COUNT } from '../export/file-encoder';
 import { formatDecimal } from '../geodesy/format-coordinate';
 import { getAxisValue } from '../geodesy/grid-axes';
 import type { Corner, Side } from '../geometry/boundary';
-import type { Shape } from '../map/shape';
+import type { Shape } from '../shape/shape';
 import { formatAccuracy } from '../positioning/format-uncertainty';
 import { roundDecimal } from '../round-decimal';
 import type { ReportBlock, ReportContext } from './report';

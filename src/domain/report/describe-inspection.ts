@@ -1,6 +1,6 @@
 import { formatLatLon } from '../geodesy/format-coordinate';
 import { getLocale } from '../language';
-import type { Shape } from '../map/shape';
+import type { Shape } from '../shape/shape';
 import {
   summarizeInspection,
   type BoundaryInspection,

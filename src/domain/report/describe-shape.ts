@@ -1,8 +1,8 @@
 import { describeLandData } from '../land/describe-land-data';
-import type { Shape } from '../map/shape';
+import type { Shape } from '../shape/shape';
 import type { Parcel } from '../parcel/parcel';
 import { getSourceAttribution } from '../parcel/source-attributions';
-import { createPlanShape } from '../plan/plan-shape';
+import { createPlanShape } from '../shape/plan-shape';
 import { computeAreaUncertaintyM2 } from '../positioning/area-uncertainty';
 import { formatAreaUncertainty } from '../positioning/format-uncertainty';
 import type { Fact, ReportBlock, ReportContext, Table } from './report';

@@ -1,6 +1,6 @@
-import type { Shape } from '../map/shape';
+import type { Shape } from '../shape/shape';
 import type { Parcel } from '../parcel/parcel';
-import { createPlanShape } from '../plan/plan-shape';
+import { createPlanShape } from '../shape/plan-shape';
 import { formatShapeArea } from './describe-shape';
 import type { Fact, Report, ReportBlock, ReportContext, ReportSection, Table } from './report';
 

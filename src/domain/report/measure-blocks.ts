@@ -1,5 +1,5 @@
 import { splitIntoBatches } from '../export/file-encoder';
-import type { Markup } from '../export/markup';
+import type { Markup } from '../format/markup';
 import { wrapText } from '../plan/text-metrics';
 import {
   BLOCK_GAP,

@@ -1,4 +1,4 @@
-import type { Markup } from '../export/markup';
+import type { Markup } from '../format/markup';
 import { measureBlock, measureHeading, type MeasuredBlock } from './measure-blocks';
 import { CONTENT_HEIGHT } from './print-layout';
 import { renderHeading } from './render-blocks';

@@ -1,5 +1,5 @@
-import { listSourceNotices } from '../export/source-notices';
-import type { Shape } from '../map/shape';
+import { listSourceNotices } from '../shape/source-notices';
+import type { Shape } from '../shape/shape';
 import { loadImagery, type ReadImageryTile } from '../plan/load-imagery';
 import { createRectangleData } from '../plan/path-data';
 import {
@@ -9,7 +9,7 @@ import {
   type TextAttributes,
 } from '../plan/plan';
 import { createFittedFrame } from '../plan/plan-frame';
-import { createPlanShape } from '../plan/plan-shape';
+import { createPlanShape } from '../shape/plan-shape';
 import { wrapText } from '../plan/text-metrics';
 import { describeMeasurements } from './describe-shape';
 import { describeShapeTotals } from './describe-summary';

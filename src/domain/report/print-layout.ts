@@ -1,4 +1,4 @@
-import { markup, type Markup } from '../export/markup';
+import { markup, type Markup } from '../format/markup';
 import { DOCUMENT_COLORS, REPORT_STYLESHEET } from './report-stylesheet';
 
 // Every length is in points. The stylesheet and the pagination both read these values.

@@ -1,4 +1,4 @@
-import { markup, type Markup } from '../export/markup';
+import { markup, type Markup } from '../format/markup';
 import type { Language } from '../language';
 import type {
   CaptionedPhoto,

@@ -1,5 +1,5 @@
-import type { ReportProgress } from '../export/load-shapes';
-import { markup, type Markup } from '../export/markup';
+import type { ReportProgress } from '../shape/load-shapes';
+import { markup, type Markup } from '../format/markup';
 import { Paginator, type Page } from './paginator';
 import { PRINT_STYLESHEET } from './print-layout';
 import { renderDocument } from './render-blocks';

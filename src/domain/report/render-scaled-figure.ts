@@ -1,4 +1,4 @@
-import type { Markup } from '../export/markup';
+import type { Markup } from '../format/markup';
 import { createScaledFrame } from '../plan/plan-frame';
 import { renderPlanSvg } from '../plan/render-plan-svg';
 import { drawFigure } from './draw-figure';

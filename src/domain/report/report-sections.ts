@@ -1,6 +1,6 @@
-import { listSourceNotices } from '../export/source-notices';
+import { listSourceNotices } from '../shape/source-notices';
 import { getLandDataAttribution } from '../land/describe-land-data';
-import type { Shape } from '../map/shape';
+import type { Shape } from '../shape/shape';
 import { describeCorners } from './describe-corners';
 import { describeInspection, formatInspectedCorner, inspectShape } from './describe-inspection';
 import { describeShape } from './describe-shape';

@@ -1,4 +1,4 @@
-import { markup } from '../export/markup';
+import { markup } from '../format/markup';
 
 /** The app's light theme. Mail clients do not support CSS variables, so the values are inserted. */
 export const DOCUMENT_COLORS = {

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import type { z } from 'zod';
 import { createFormatters, type Formatters } from '../format/formatters';
-import type { Shape } from '../map/shape';
-import type { PlanShape } from '../plan/plan-shape';
+import type { Shape } from '../shape/shape';
+import type { PlanShape } from '../shape/plan-shape';
 import { preferencesSchema } from '../preferences';
 import type { Attachment, CornerRecord, Note } from '../project/entities';
 

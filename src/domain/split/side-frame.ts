@@ -1,4 +1,4 @@
-import type { PlaneConverter } from '../geodesy/local-converter';
+import type { PlaneConverter } from '../geometry/local-converter';
 import type { LatLon, Position } from '../geometry/geometry-types';
 
 /** A plane in metres whose x axis runs along a side and whose y axis points to its left. */

@@ -1,5 +1,5 @@
 import { AppError } from '../errors/app-error';
-import { createLocalConverter, type PlaneConverter } from '../geodesy/local-converter';
+import { createLocalConverter, type PlaneConverter } from '../geometry/local-converter';
 import type { Boundary, BoundaryRing, Corner, Side } from '../geometry/boundary';
 import { computeBoundingBox } from '../geometry/bounding-box';
 import type { Position } from '../geometry/geometry-types';

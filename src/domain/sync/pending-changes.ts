@@ -1,6 +1,7 @@
-import type { PushedChange, RefusalReason } from '../api/sync-endpoints';
-import type { PendingEntry } from './record-entry';
-import { compareByCreation, isActive, type SyncRecord } from './records';
+import type { RefusalReason } from '../records/record-entry';
+import type { PushedChange } from './sync-protocol';
+import type { PendingEntry } from '../records/record-entry';
+import { compareByCreation, isActive, type SyncRecord } from '../records/records';
 
 export interface RefusedRecord {
   record: SyncRecord;

@@ -1,5 +1,5 @@
-import type { PushedChange } from '../api/sync-endpoints';
-import { isActive, type RecordOf, type SyncRecord } from './records';
+import type { PushedChange } from './sync-protocol';
+import { isActive, type RecordOf, type SyncRecord } from '../records/records';
 
 const MAX_REMEMBERED_BRANCH_COUNT = 50;
 

@@ -1,4 +1,4 @@
-import { CC_BY, OGL, type Credit } from './licences';
+import { CC_BY, OGL, type Credit } from '../licences';
 
 export const LOCALITY_CREDITS: Credit[] = [
   { name: 'GeoNames', licence: CC_BY, notice: 'geonames.org' },

@@ -1,6 +1,6 @@
 import type { LatLon } from '../geometry/geometry-types';
 import { listSourceAttributions, type SourceAttribution } from '../parcel/source-attributions';
-import type { Credit } from './licences';
+import type { Credit } from '../licences';
 import { MAP_SOURCES, type MapSource } from './map-sources';
 import { findRegions, hasCommonRegion, type Region } from './regions';
 import type { OverlayLayer } from './tile-layers';

@@ -3,7 +3,7 @@ import { COUNTRY_CODES } from '../country/country-code';
 import { listSourceAttributions } from '../parcel/source-attributions';
 import { GRID_CREDITS, LOCALITY_CREDITS } from './bundled-data-credits';
 import { createCadastreCredit, deduplicateCredits } from './layer-attribution';
-import type { Credit } from './licences';
+import type { Credit } from '../licences';
 import { MAP_SOURCES, type MapTopic } from './map-sources';
 
 export interface LocatedCredit extends Credit {

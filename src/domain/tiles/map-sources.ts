@@ -1,5 +1,5 @@
 import { COUNTRY_CODES } from '../country/country-code';
-import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL, type Credit } from './licences';
+import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL, type Credit } from '../licences';
 import { hasCommonRegion, type Region } from './regions';
 
 export type MapTopic =

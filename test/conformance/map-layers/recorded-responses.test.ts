@@ -6,7 +6,7 @@ import { decodeTerrarium } from '../../../functions/src/land/elevation-sources';
 import { NATURA_SERVICE } from '../../../functions/src/land/zone-services';
 import { parseFeatures } from '../../../functions/src/formats/parse-features';
 import { createTileSource } from '../../../functions/src/tiles/create-tile-source';
-import { decodePixels, getSizePx } from '../../../functions/src/tiles/tile-pixels';
+import { decodePixels, getSizePx } from '../../../functions/src/raster/tile-pixels';
 import { createSourceContext } from '../../support/functions/source-context';
 import { startSourceServer } from '../../support/functions/source-server';
 import { countVisiblePixels, createPhotoImage } from '../../support/functions/tile-images';

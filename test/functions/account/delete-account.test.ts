@@ -4,7 +4,7 @@ import { DocumentReference } from 'firebase-admin/firestore';
 import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { deleteAccountEndpoint, readDeletionStatusEndpoint } from '@/domain/api/account-endpoints';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
-import { findUserByEmail } from '../../../functions/src/account/auth-users';
+import { findUserByEmail } from '../../../functions/src/identity/auth-users';
 import { deleteAccount } from '../../../functions/src/account/delete-account';
 import { resumeAccountDeletions } from '../../../functions/src/account/resume-account-deletions';
 import { applyPurchase } from '../../../functions/src/billing/purchases';

@@ -7,7 +7,7 @@ import {
 } from '@/domain/api/account-endpoints';
 import { createTranslator } from '@/i18n/create-translator';
 import { extractSignInCode } from '../../../dev/account/read-sign-in-code';
-import { getTombstoneCollection } from '../../../functions/src/account/deletion-tombstones';
+import { getTombstoneCollection } from '../../../functions/src/identity/deletion-tombstones';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';
 import { startTestServer } from '../../support/functions/test-server';
 

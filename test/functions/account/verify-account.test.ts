@@ -1,6 +1,6 @@
 import { AuthClientErrorCode, FirebaseAuthError } from 'firebase-admin/auth';
 import { afterAll, afterEach, beforeAll, expect, test, vi } from 'vitest';
-import { verifyAccount } from '../../../functions/src/account/verify-account';
+import { verifyAccount } from '../../../functions/src/identity/verify-account';
 import { startTestServer } from '../../support/functions/test-server';
 
 let server;

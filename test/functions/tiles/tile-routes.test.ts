@@ -9,7 +9,7 @@ import {
 import { DEMO_FARM_CENTER } from '../../../dev/demo/demo-locations';
 import { createDemoCadastre } from '../../../dev/functions/demo-cadastre';
 import { createTileSource } from '../../../functions/src/tiles/create-tile-source';
-import { getTileAtPoint } from '../../../functions/src/tiles/tile-math';
+import { getTileAtPoint } from '../../../functions/src/raster/tile-math';
 import { PACK_TILE_LIMIT, SCREEN_TILE_LIMIT } from '../../../functions/src/tiles/tile-router';
 import { createFakeTileSource } from '../../fakes/fake-tile-source';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';

@@ -1,14 +1,14 @@
 // Builds the changes of a sync request without a device.
 import { randomUUID } from 'node:crypto';
-import type { PushedChange } from '@/domain/api/sync-endpoints';
+import type { PushedChange } from '@/domain/sync/sync-protocol';
 import {
   computeGeometryBoundingBox,
   computePointsBoundingBox,
 } from '@/domain/geometry/bounding-box';
 import { parcelSummarySchema, type Parcel } from '@/domain/parcel/parcel';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
-import { encodeDrawingGeometry, encodeSnapshot } from '@/domain/sync/geometry-codec';
-import { recordSchema } from '@/domain/sync/records';
+import { encodeDrawingGeometry, encodeSnapshot } from '@/domain/records/geometry-codec';
+import { recordSchema } from '@/domain/records/records';
 
 function createChange(fields: Record<string, unknown>, geometry?: Uint8Array): PushedChange {
   const now = Date.now();

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
-import { decodePixels, getSizePx } from '../../../functions/src/tiles/tile-pixels';
+import { decodePixels, getSizePx } from '../../../functions/src/raster/tile-pixels';
 
 /** A PNG whose pixels are `getColor(column, row)`, as `[red, green, blue, alpha = 255]`. */
 export function createTileImage(getColor, sizePx = TILE_SIZE_PX) {

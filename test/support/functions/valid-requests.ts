@@ -4,7 +4,7 @@ import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
 import { encodeFakePurchaseToken } from '../../../dev/account/fake-purchase-token';
 import { DEMO_FARM_CENTER, DEMO_PARCELS } from '../../../dev/demo/demo-locations';
-import { getTileAtPoint } from '../../../functions/src/tiles/tile-math';
+import { getTileAtPoint } from '../../../functions/src/raster/tile-math';
 import { TEST_PHOTO_BYTES } from '../adapters/project-adapters';
 import { createTestDrawingDraft, createTestParcel } from '../test-parcels';
 import { REPORT_SETTINGS } from '../test-reports';

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { createLocalConverter } from '@/domain/geodesy/local-converter';
+import { createLocalConverter } from '@/domain/geometry/local-converter';
 import { computeBoundingBox } from '@/domain/geometry/bounding-box';
 import { toGridPoint, toLonLatPosition } from '@/domain/geometry/positions';
 import { findAdjacentParcels } from '../../../functions/src/cadastre/adjacency';

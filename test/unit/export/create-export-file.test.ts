@@ -2,7 +2,7 @@ import DxfParser from 'dxf-parser';
 import { strFromU8, unzipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import { createExportFile } from '@/application/export/create-export-file';
-import { createProgressReporter } from '@/application/export/progress';
+import { createProgressReporter } from '@/application/core/progress';
 import { createTestCoreAdapters } from '../../support/adapters/core-adapters';
 import { createTestExportAdapters } from '../../support/adapters/export-adapters';
 import { createRectangle, createTestParcel } from '../../support/test-parcels';

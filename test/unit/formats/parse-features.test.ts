@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 import { describe, expect, it } from 'vitest';
-import { ServiceException } from '../../../functions/src/formats/feature';
-import { streamGmlFeatures } from '../../../functions/src/formats/gml';
+import { ServiceException } from '@/domain/formats/feature';
+import { streamGmlFeatures } from '@/domain/formats/gml';
 import { parseFeatures } from '../../../functions/src/formats/parse-features';
 import {
   convertSidesToArcs,

@@ -6,7 +6,7 @@ import { createDxfEncoder } from '@/domain/export/dxf-encoder';
 import { encodeFile } from '@/domain/export/file-encoder';
 import { createGeoJsonEncoder } from '@/domain/export/geojson-encoder';
 import { createKmlEncoder } from '@/domain/export/kml-encoder';
-import { loadShapes } from '@/domain/export/load-shapes';
+import { loadShapes } from '@/domain/shape/load-shapes';
 import { measureGeodesic } from '@/domain/geometry/geodesic';
 import { createImportDrafts } from '@/domain/import/create-import-drafts';
 import { readImportFile } from '@/domain/import/read-import-file';

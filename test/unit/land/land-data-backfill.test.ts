@@ -1,7 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { yieldToEventLoop } from '@/application/core/yield-to-event-loop';
-import { startLandDataBackfill } from '@/application/layer/land-data-backfill';
+import { startLandDataBackfill } from '@/application/land/land-data-backfill';
+import { createPendingItemSet } from '@/database/pending-item-set';
 import { AppError } from '@/domain/errors/app-error';
 import { createStore } from 'zustand/vanilla';
 import { startProjectDevice } from '../../support/project-device';
@@ -32,6 +33,7 @@ async function saveParcel({
         queryClient: new QueryClient(),
         shutdownSignal: shutdown.signal,
       },
+      createPendingItemSet(device.keyValueStore, 'land-data'),
       firstRetryDelayMs,
     );
   }
@@ -111,13 +113,16 @@ test('completes a saved parcel that was never marked as pending once it is inclu
     (await device.projects.createProject('Farm North')).id,
     parcel,
   );
-  const backfill = startLandDataBackfill({
-    ...device,
-    network: createStore(() => ({ isOnline: true })),
-    api: { callEndpoint: async () => LAND_DATA },
-    queryClient: new QueryClient(),
-    shutdownSignal: new AbortController().signal,
-  });
+  const backfill = startLandDataBackfill(
+    {
+      ...device,
+      network: createStore(() => ({ isOnline: true })),
+      api: { callEndpoint: async () => LAND_DATA },
+      queryClient: new QueryClient(),
+      shutdownSignal: new AbortController().signal,
+    },
+    createPendingItemSet(device.keyValueStore, 'land-data'),
+  );
 
   await backfill.includeParcel(parcel);
 

@@ -2,7 +2,7 @@ import { afterAll, describe, expect, test } from 'vitest';
 import { expandBoundingBox } from '@/domain/geometry/bounding-box';
 import { landDataSchema } from '@/domain/land/land-data';
 import { createLandDataSource } from '../../../functions/src/land/create-land-data-source';
-import { getTileWidthM, projectIntoTile } from '../../../functions/src/tiles/tile-math';
+import { getTileWidthM, projectIntoTile } from '../../../functions/src/raster/tile-math';
 import { createSourceContext } from '../../support/functions/source-context';
 import { SOURCE_FAULTS, startSourceServer } from '../../support/functions/source-server';
 import { createTerrariumImage } from '../../support/functions/tile-images';

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { toLonLatPosition } from '@/domain/geometry/positions';
-import { addDraftPoint, moveDraftPoint, revertLastDraftStep } from '@/domain/map/measure-draft';
+import { addDraftPoint, moveDraftPoint, revertLastDraftStep } from '@/domain/drawing/measure-draft';
 import { snapPoint } from '@/domain/map/snap-point';
 import { unprojectFromScreen } from '@/domain/map/viewport';
 

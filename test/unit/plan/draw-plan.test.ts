@@ -5,7 +5,7 @@ import { computePlanarDistance } from '@/domain/geometry/planar';
 import { drawPlan } from '@/domain/plan/draw-plan';
 import { DOCUMENT_PLAN_STYLE } from '@/domain/plan/plan';
 import { createFittedFrame, createScaledFrame } from '@/domain/plan/plan-frame';
-import { createPlanShape } from '@/domain/plan/plan-shape';
+import { createPlanShape } from '@/domain/shape/plan-shape';
 import { renderPlanSvg } from '@/domain/plan/render-plan-svg';
 import { estimateTextWidth, wrapText } from '@/domain/plan/text-metrics';
 import { PLAN_SIZE } from '@/domain/report/print-layout';

@@ -4,13 +4,13 @@ import { describe, expect, it } from 'vitest';
 import { AppError } from '@/domain/errors/app-error';
 import { LIMITS } from '@/domain/limits';
 import { hasOutlineChanged } from '@/domain/project/compare-outlines';
-import { compressJson, decompressJson, MAX_EXPANDED_BYTES } from '@/domain/sync/compressed-json';
+import { compressJson, decompressJson, MAX_EXPANDED_BYTES } from '@/domain/records/compressed-json';
 import {
   decodeDrawingGeometry,
   decodeSnapshot,
   encodeDrawingGeometry,
   encodeSnapshot,
-} from '@/domain/sync/geometry-codec';
+} from '@/domain/records/geometry-codec';
 import { createJaggedRing } from '../../support/project-fixtures';
 import { createRectangle, createTestParcel, SQUARE_S } from '../../support/test-parcels';
 

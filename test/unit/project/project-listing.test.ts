@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { loadPlanShapes } from '@/application/project/load-plan-shapes';
 import { measureOutline } from '@/domain/geometry/measure-outline';
 import { countVertices } from '@/domain/geometry/positions';
-import { isDuplicateParcel } from '@/domain/project/project-listing';
+import { isDuplicateParcel } from '@/domain/records/project-listing';
 import { startProjectDevice } from '../../support/project-device';
 import { createTestProject } from '../../support/screens/test-projects';
 import {

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { loadDrawingConverter } from '@/domain/drawing/load-drawing-converter';
 import { measureDrawing } from '@/domain/drawing/measure-drawing';
-import { createParcelShape } from '@/domain/map/shape';
+import { createParcelShape } from '@/domain/shape/shape';
 import { splitBoundary } from '@/domain/split/split-boundary';
 import { readGridFile } from '../../support/grid-files';
 import {

@@ -4,8 +4,8 @@ import {
   defineWmsRequest,
   defineWmtsRequest,
   fillTileTemplate,
-} from '../../../functions/src/tiles/raster-service';
-import { getTileBoundingBox } from '../../../functions/src/tiles/tile-math';
+} from '../../../functions/src/raster/raster-service';
+import { getTileBoundingBox } from '../../../functions/src/raster/tile-math';
 
 const TILE = { z: 13, x: 4068, y: 2658 };
 

@@ -1,7 +1,7 @@
 import { afterAll, describe, expect, test, vi } from 'vitest';
 import { AppError } from '@/domain/errors/app-error';
 import { createTileSource } from '../../../functions/src/tiles/create-tile-source';
-import { getTileAtPoint, getTileBoundingBox } from '../../../functions/src/tiles/tile-math';
+import { getTileAtPoint, getTileBoundingBox } from '../../../functions/src/raster/tile-math';
 import { createSourceContext } from '../../support/functions/source-context';
 import { SOURCE_FAULTS, startSourceServer } from '../../support/functions/source-server';
 import {

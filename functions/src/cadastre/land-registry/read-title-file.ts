@@ -1,8 +1,8 @@
 import { getGrid } from '@/domain/geodesy/grids';
 import { isInBoundingBox } from '@/domain/geometry/bounding-box';
 import type { MultiPolygon } from '@/domain/geometry/geometry-types';
-import type { Feature } from '../../formats/feature';
-import { streamGmlFeatures } from '../../formats/gml';
+import type { Feature } from '@/domain/formats/feature';
+import { streamGmlFeatures } from '@/domain/formats/gml';
 import { parseDate } from '../attribute-values';
 
 export const NATIONAL_GRID = getGrid('GB', 27700);

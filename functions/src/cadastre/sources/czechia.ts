@@ -1,4 +1,4 @@
-import { formatCrsUrn } from '../../formats/crs-name';
+import { formatCrsUrn } from '../../../../src/domain/formats/crs-name';
 import { defineArcgisLayer } from '../../protocols/arcgis';
 import { defineWfsLayer, GET_FEATURE_QUERY } from '../../protocols/wfs';
 import { joinValues, parseArea, parseDate } from '../attribute-values';

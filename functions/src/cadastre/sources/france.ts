@@ -1,5 +1,5 @@
-import { WGS84_EPSG_CODE } from '../../formats/crs-name';
-import { createBoxPolygon } from '../../formats/polygon-geometry';
+import { WGS84_EPSG_CODE } from '../../../../src/domain/formats/crs-name';
+import { createBoxPolygon } from '../../../../src/domain/formats/polygon-geometry';
 import { PAGE_SIZE } from '../../protocols/feature-query';
 import { parseArea } from '../attribute-values';
 import { defineCadastreSource } from '../cadastre-source';

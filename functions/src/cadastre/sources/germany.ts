@@ -1,4 +1,4 @@
-import type { FeatureProperties } from '../../formats/feature';
+import type { FeatureProperties } from '../../../../src/domain/formats/feature';
 import type { AttributeFilter, FeatureRequest } from '../../protocols/feature-query';
 import { createPostFilterRequest, defineWfsLayer } from '../../protocols/wfs';
 import { parseArea, parseDate } from '../attribute-values';

@@ -1,4 +1,4 @@
-import { WGS84_EPSG_CODE } from '../../formats/crs-name';
+import { WGS84_EPSG_CODE } from '../../../../src/domain/formats/crs-name';
 import { defineWfsLayer } from '../../protocols/wfs';
 import { parseArea, parseDate } from '../attribute-values';
 import { defineCadastreSource } from '../cadastre-source';

@@ -1,4 +1,4 @@
-import { WGS84_EPSG_CODE } from '../../formats/crs-name';
+import { WGS84_EPSG_CODE } from '../../../../src/domain/formats/crs-name';
 import { defineOgcFeaturesLayer } from '../../protocols/ogc-features';
 import { defineWfsLayer } from '../../protocols/wfs';
 import { joinValues, parseArea, parseDate } from '../attribute-values';

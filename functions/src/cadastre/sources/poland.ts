@@ -1,5 +1,9 @@
-import { ServiceException, type Feature, type FeaturePage } from '../../formats/feature';
-import { parseGml } from '../../formats/gml';
+import {
+  ServiceException,
+  type Feature,
+  type FeaturePage,
+} from '../../../../src/domain/formats/feature';
+import { parseGml } from '../../../../src/domain/formats/gml';
 import { parseExtendedWkt } from '../../formats/wkt';
 import { defineWfsLayer } from '../../protocols/wfs';
 import { defineCadastreSource } from '../cadastre-source';

@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { z } from 'zod';
-import { ServiceException, type FeaturePage } from '../../formats/feature';
+import { ServiceException, type FeaturePage } from '../../../../src/domain/formats/feature';
 import { parseFeatures } from '../../formats/parse-features';
 import type { FeatureRequest } from '../../protocols/feature-query';
 import { GET_FEATURE_QUERY } from '../../protocols/wfs';

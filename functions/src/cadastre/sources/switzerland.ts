@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { readEsriJson } from '../../formats/esri-json';
-import type { FeaturePage } from '../../formats/feature';
+import type { FeaturePage } from '../../../../src/domain/formats/feature';
 import { readGeoJson } from '../../formats/geojson';
 import { defineWfsLayer } from '../../protocols/wfs';
 import { joinValues, parseArea } from '../attribute-values';

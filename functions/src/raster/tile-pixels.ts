@@ -1,0 +1,108 @@
+import sharp, { type Sharp } from 'sharp';
+import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
+import { locateInAncestor } from './tile-math';
+
+export interface EncodedTile {
+  bytes: Buffer;
+  contentType: 'image/jpeg' | 'image/png';
+  /** False when a source failed, so that the image is a substitute and must not be stored. */
+  isFinal: boolean;
+}
+
+/** A square RGBA image, row by row, without premultiplication. */
+export type Pixels = Buffer;
+
+export const CHANNEL_COUNT = 4;
+export const ALPHA_OFFSET = 3;
+export const MAX_LEVEL = 255;
+
+const MAX_SOURCE_PIXEL_COUNT = 2048 ** 2;
+const SOURCE_FORMATS = ['jpeg', 'png', 'webp'];
+const JPEG_QUALITY = 86;
+/** The reach of cubic interpolation. Without this margin, enlarged tiles show seams. */
+const INTERPOLATION_MARGIN_PX = 2;
+
+export function getSizePx(pixels: Pixels): number {
+  return Math.sqrt(pixels.length / CHANNEL_COUNT);
+}
+
+export function createTransparentPixels(): Pixels {
+  return Buffer.alloc(TILE_SIZE_PX ** 2 * CHANNEL_COUNT);
+}
+
+function openPixels(pixels: Pixels): Sharp {
+  const sizePx = getSizePx(pixels);
+  return sharp(pixels, { raw: { width: sizePx, height: sizePx, channels: CHANNEL_COUNT } });
+}
+
+/** Rejects anything but a complete square raster image, whatever Content-Type claimed. */
+export async function decodePixels(bytes: Buffer): Promise<Pixels> {
+  const image = sharp(bytes, { limitInputPixels: MAX_SOURCE_PIXEL_COUNT, ignoreIcc: true });
+  const { format, width, height } = await image.metadata();
+  if (!SOURCE_FORMATS.includes(format) || width !== height) {
+    throw new Error(`expected a square raster, got format=${format} size=${width}x${height}`);
+  }
+  return image.toColourspace('srgb').ensureAlpha().raw().toBuffer();
+}
+
+/** Cuts `tile` out of the image of `sourceTile`, which contains it, and scales it to tile size. */
+export async function cropToTile(pixels: Pixels, sourceTile: Tile, tile: Tile): Promise<Pixels> {
+  const sizePx = getSizePx(pixels);
+  const { left, top, width } = locateInAncestor(tile, sourceTile);
+  const scale = TILE_SIZE_PX / (width * sizePx);
+  const [columns, rows] = [left, top].map((start) => {
+    const startPx = Math.max(0, Math.floor(start * sizePx) - INTERPOLATION_MARGIN_PX);
+    const endPx = Math.min(sizePx, Math.ceil((start + width) * sizePx) + INTERPOLATION_MARGIN_PX);
+    return {
+      startPx,
+      lengthPx: endPx - startPx,
+      scaledLengthPx: Math.ceil((endPx - startPx) * scale),
+      scaledMarginPx: Math.floor((start * sizePx - startPx) * scale),
+    };
+  });
+  return openPixels(pixels)
+    .extract({
+      left: columns.startPx,
+      top: rows.startPx,
+      width: columns.lengthPx,
+      height: rows.lengthPx,
+    })
+    .resize(columns.scaledLengthPx, rows.scaledLengthPx, { fit: 'fill', kernel: 'cubic' })
+    .extract({
+      left: columns.scaledMarginPx,
+      top: rows.scaledMarginPx,
+      width: TILE_SIZE_PX,
+      height: TILE_SIZE_PX,
+    })
+    .raw()
+    .toBuffer();
+}
+
+export function isOpaque(pixels: Pixels): boolean {
+  for (let offset = ALPHA_OFFSET; offset < pixels.length; offset += CHANNEL_COUNT) {
+    if (pixels[offset] < MAX_LEVEL) {
+      return false;
+    }
+  }
+  return true;
+}
+
+/** Composites tile-sized images, lowest first. Null is a transparent image. */
+export async function stackPixels(images: (Pixels | null)[]): Promise<Pixels | null> {
+  const [lowest = null, ...others] = images.filter((pixels) => pixels !== null);
+  if (!lowest || others.length === 0) {
+    return lowest;
+  }
+  const raw = { width: TILE_SIZE_PX, height: TILE_SIZE_PX, channels: CHANNEL_COUNT } as const;
+  return openPixels(lowest)
+    .composite(others.map((input) => ({ input, raw })))
+    .raw()
+    .toBuffer();
+}
+
+export async function encodePixels(pixels: Pixels): Promise<Omit<EncodedTile, 'isFinal'>> {
+  const image = openPixels(pixels);
+  return isOpaque(pixels)
+    ? { contentType: 'image/jpeg', bytes: await image.jpeg({ quality: JPEG_QUALITY }).toBuffer() }
+    : { contentType: 'image/png', bytes: await image.png().toBuffer() };
+}

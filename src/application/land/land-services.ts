@@ -1,0 +1,5 @@
+import type { LandDataBackfill } from './land-data-backfill';
+
+export interface LandServices {
+  landDataBackfill: LandDataBackfill;
+}

@@ -1,0 +1,101 @@
+import type { Position, Ring } from '../geometry/geometry-types';
+import { isNorthingFirst, parseEpsgCode } from './crs-name';
+import type { Feature, FeatureProperties } from './feature';
+import { createMultiPolygon } from './polygon-geometry';
+
+export type XmlAttributes = Partial<Record<string, string>>;
+
+const SURFACE_ROOT_NAMES = new Set(['Polygon', 'Surface', 'MultiSurface', 'MultiPolygon']);
+
+/** Any other element inside a surface, such as `Curve` or `Arc`, makes the geometry unsupported. */
+const SURFACE_CONTENT_NAMES = new Set([
+  ...SURFACE_ROOT_NAMES,
+  'surfaceMember',
+  'surfaceMembers',
+  'polygonMember',
+  'patches',
+  'PolygonPatch',
+  'exterior',
+  'interior',
+  'LinearRing',
+  'posList',
+  'pos',
+]);
+
+/** Builds one feature from the elements inside a collection member, given by local name. */
+export class GmlFeatureBuilder {
+  private readonly properties: FeatureProperties = {};
+  private readonly parts: Ring[][] = [];
+  private epsgCode: number | null = null;
+  private isAxisOrderSwapped = false;
+  private dimensionCount = 2;
+  /** The number of open elements of the current surface; 0 outside a surface. */
+  private surfaceDepth = 0;
+  private isGeometrySupported = true;
+
+  openElement(name: string, attributes: XmlAttributes): void {
+    if (this.surfaceDepth === 0 && !SURFACE_ROOT_NAMES.has(name)) {
+      this.addProperty(name, attributes['xlink:title']);
+      return;
+    }
+    this.surfaceDepth += 1;
+    this.isGeometrySupported &&= SURFACE_CONTENT_NAMES.has(name) && !attributes['xlink:href'];
+    this.readCrs(attributes);
+    if (name === 'exterior') {
+      this.parts.push([]);
+    } else if (name === 'LinearRing') {
+      this.parts.at(-1)?.push([]);
+    }
+  }
+
+  closeElement(name: string, text: string): void {
+    if (this.surfaceDepth === 0) {
+      this.addProperty(name, text);
+      return;
+    }
+    this.surfaceDepth -= 1;
+    if (name === 'posList' || name === 'pos') {
+      this.addPositions(text);
+    }
+  }
+
+  buildFeature(): Feature {
+    return {
+      properties: this.properties,
+      geometry: this.isGeometrySupported ? createMultiPolygon(this.parts) : null,
+      epsgCode: this.epsgCode,
+    };
+  }
+
+  /** Nested elements are flattened, and the first value of a repeated name is kept. */
+  private addProperty(name: string, value: string | undefined): void {
+    if (value) {
+      this.properties[name] ??= value;
+    }
+  }
+
+  private readCrs({ srsName, srsDimension }: XmlAttributes): void {
+    if (srsName) {
+      this.epsgCode = parseEpsgCode(srsName);
+      // By convention the short form `EPSG:n` is easting first in every CRS.
+      this.isAxisOrderSwapped = isNorthingFirst(this.epsgCode) && !srsName.startsWith('EPSG:');
+    }
+    if (srsDimension) {
+      this.dimensionCount = srsDimension === '3' ? 3 : 2;
+    }
+  }
+
+  private addPositions(text: string): void {
+    const values = text.split(/\s+/).map(Number);
+    if (values.length % this.dimensionCount !== 0 || !values.every(Number.isFinite)) {
+      throw new Error(`posList must hold finite tuples of dimensionCount=${this.dimensionCount}`);
+    }
+    const ring = this.parts.at(-1)?.at(-1);
+    for (let index = 0; index < values.length; index += this.dimensionCount) {
+      const position: Position = this.isAxisOrderSwapped
+        ? [values[index + 1], values[index]]
+        : [values[index], values[index + 1]];
+      ring?.push(position);
+    }
+  }
+}

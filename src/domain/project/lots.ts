@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+/** Paul Tol's medium-contrast scheme, which colour-blind readers and a grey print tell apart. */
+export const LOT_COLORS = ['#004488', '#EECC66', '#994455', '#6699CC', '#997700', '#EE99AA'];
+
+/** Each item holds a copy of its lot. Within a project, the name identifies the lot. */
+export const lotSchema = z.object({
+  name: z.string().trim().min(1).max(LIMITS.projectNameLength),
+  colorIndex: z
+    .int()
+    .min(0)
+    .max(LOT_COLORS.length - 1),
+});
+export type Lot = z.infer<typeof lotSchema>;
+
+export interface LotGroup<Item> {
+  /** Null for the items that are in no lot. */
+  lot: Lot | null;
+  items: Item[];
+}
+
+export function getLotColor({ colorIndex }: Lot): string {
+  return LOT_COLORS[colorIndex];
+}
+
+/** Pads numbers, so that "Lot 2" sorts before "Lot 10". */
+function getSortKey({ name }: Lot): string {
+  return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, '0'));
+}
+
+/** Lots are in the order of their names, followed by the items that are in no lot. */
+export function groupByLot<Item>(
+  items: Item[],
+  getLot: (item: Item) => Lot | undefined,
+): LotGroup<Item>[] {
+  const groupsByKey = new Map<string, LotGroup<Item>>();
+  const itemsWithoutLot: Item[] = [];
+  for (const item of items) {
+    const lot = getLot(item);
+    if (lot) {
+      const group = groupsByKey.get(getSortKey(lot)) ?? { lot, items: [] };
+      group.items.push(item);
+      groupsByKey.set(getSortKey(lot), group);
+    } else {
+      itemsWithoutLot.push(item);
+    }
+  }
+  const groups = [...groupsByKey]
+    .sort(([first], [second]) => (first < second ? -1 : 1))
+    .map(([, group]) => group);
+  return itemsWithoutLot.length > 0 ? [...groups, { lot: null, items: itemsWithoutLot }] : groups;
+}
