@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import { measureDrawing, type DrawingGeometry } from '@/domain/drawing/measure-drawing';
 import { computeBoundary } from '@/domain/geometry/boundary';
-import type { LatLon } from '@/domain/geometry/geometry-types';
-import type { Outline } from '@/domain/geometry/geometry-types';
+import type { LatLon, Outline } from '@/domain/geometry/geometry-types';
 import { drawPlan } from '@/domain/plan/draw-plan';
 import { createFittedFrame } from '@/domain/plan/plan-frame';
 import { getGeometryType, type PlanShape } from '@/domain/shape/plan-shape';
@@ -13,7 +12,7 @@ import { useTheme } from '@/ui/theme';
 import { PLAN_EDGE_COLOR, RADII } from '@/ui/tokens';
 import { PlanSvg } from './plan-svg';
 
-type Decoration = Pick<PlanShape, 'label' | 'isHighlighted' | 'hasCornerLabels'>;
+type Decoration = Pick<PlanShape, 'label' | 'lot' | 'isHighlighted' | 'hasCornerLabels'>;
 
 interface PlanViewProps {
   /** Edged red. A `Parcel` is an `Outline`. */

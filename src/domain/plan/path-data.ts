@@ -1,3 +1,4 @@
+import { decimatePath } from '../geometry/decimate-path';
 import type { Position } from '../geometry/geometry-types';
 import { roundDecimal } from '../round-decimal';
 
@@ -12,21 +13,8 @@ function formatPosition(position: Position): string {
   return `${roundUnits(position[0])} ${roundUnits(position[1])}`;
 }
 
-/** Keeps the first position and each one that is `minSpacing` or more from the last kept. */
-export function decimatePositions(positions: readonly Position[], minSpacing: number): Position[] {
-  let previous: Position = [Infinity, Infinity];
-  return positions.filter((position) => {
-    const spacing = Math.abs(position[0] - previous[0]) + Math.abs(position[1] - previous[1]);
-    if (spacing < minSpacing) {
-      return false;
-    }
-    previous = position;
-    return true;
-  });
-}
-
 export function createLineData(positions: readonly Position[], isClosed: boolean): string {
-  const keptPositions = decimatePositions(positions, MIN_VERTEX_SPACING);
+  const keptPositions = decimatePath(positions, MIN_VERTEX_SPACING);
   // A closed subpath of one vertex is drawn as a dot, so a tiny shape stays visible.
   const ending = isClosed || keptPositions.length === 1 ? 'Z' : '';
   return `M${keptPositions.map(formatPosition).join('L')}${ending}`;

@@ -13,7 +13,7 @@ import {
   MAX_LABEL_LENGTH,
   type ProjectedShape,
 } from './dimension-labels';
-import { decimatePositions } from './path-data';
+import { decimatePath } from '../geometry/decimate-path';
 import { listParts } from '../shape/plan-shape';
 
 interface LabelTarget {
@@ -35,7 +35,7 @@ function createLabelTarget(shape: ProjectedShape, text: string): LabelTarget {
   const parts = shape.geometryType === 'polygon' ? listParts(shape.boundary) : [];
   const coordinates = parts.map((rings) =>
     rings.map((ring) =>
-      closeRing(decimatePositions(listPositions(shape, ring.corners), TARGET_VERTEX_SPACING)),
+      closeRing(decimatePath(listPositions(shape, ring.corners), TARGET_VERTEX_SPACING)),
     ),
   );
   return {

@@ -5,7 +5,7 @@ import { createDrawingShape, createParcelShape, type Shape, type ShapeItem } fro
 import type { Drawing, ProjectParcel } from '../project/entities';
 
 /** A parcel that is in no project has no `id` and `projectId`. */
-type ParcelSource = Pick<ProjectParcel, 'snapshot'> & Partial<ShapeItem>;
+export type ParcelSource = Pick<ProjectParcel, 'snapshot'> & Partial<ShapeItem>;
 
 export interface ShapeSources {
   parcels: ParcelSource[];
@@ -14,6 +14,10 @@ export interface ShapeSources {
 
 /** Receives a fraction from 0 to 1. It may yield to the event loop, or reject to stop the work. */
 export type ReportProgress = (fraction: number) => Promise<void>;
+
+function isSaved(source: ParcelSource): source is ParcelSource & ShapeItem {
+  return source.id !== undefined;
+}
 
 /** Numbers and measures the parcels, then the drawings. */
 export async function loadShapes(
@@ -24,8 +28,8 @@ export async function loadShapes(
 ): Promise<Shape[]> {
   const shapes: Shape[] = [];
   const shapeCount = parcels.length + drawings.length;
-  for (const { snapshot, id, projectId } of parcels) {
-    shapes.push(createParcelShape(snapshot, id && projectId ? { id, projectId } : null));
+  for (const source of parcels) {
+    shapes.push(createParcelShape(source.snapshot, isSaved(source) ? source : null));
     await reportProgress?.(shapes.length / shapeCount);
   }
   for (const drawing of drawings) {

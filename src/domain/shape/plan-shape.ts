@@ -1,4 +1,5 @@
 import type { Boundary, BoundaryRing, Corner } from '../geometry/boundary';
+import type { Lot } from '../project/lots';
 import type { Shape } from './shape';
 
 type GeometryType = 'polygon' | 'line' | 'points';
@@ -9,6 +10,8 @@ export interface PlanShape {
   boundary: Boundary;
   /** Written inside or beside the shape, where it fits. */
   label?: string;
+  /** A polygon is filled with the colour of its lot. */
+  lot?: Lot;
   isHighlighted?: boolean;
   /** Overrides the option of the plan. */
   hasCornerLabels?: boolean;
