@@ -23,7 +23,7 @@ function canUseNativeMap(): boolean {
 export async function createDevMapAdapters(core: CoreAdapters): Promise<MapAdapters> {
   await seedLastCamera(core);
   if (!canUseNativeMap()) {
-    return { MapView: SvgMapView, createNavigationUrl };
+    return { MapView: SvgMapView, streetTileScale: 2, createNavigationUrl };
   }
   // react-native-maps fails on import in a browser.
   const { createMapAdapters } = await import('@/infrastructure/map/create-map-adapters');

@@ -42,6 +42,7 @@ function SizedMapView({
   shapeGroups,
   markers,
   onPress,
+  onLongPress,
   onBoundsChange,
 }: MapViewProps & { size: Size }): ReactElement {
   const [appliedCameraKey, setAppliedCameraKey] = useState(cameraKey);
@@ -70,7 +71,12 @@ function SizedMapView({
     (location) => onPress(unprojectFromScreen(viewport, location)),
     (location) => zoomMap(location, DOUBLE_TAP_SCALE),
   );
-  const gestureProps = useTouchGesture({ onTap: handleTap, onMove: moveMap });
+  const gestureProps = useTouchGesture({
+    onTap: handleTap,
+    onLongPress:
+      onLongPress && ((location) => onLongPress(unprojectFromScreen(viewport, location))),
+    onMove: moveMap,
+  });
   const wheelTargetRef = useWheelZoom(zoomMap);
   // A browser cannot load the `file://` URIs of an offline pack.
   const loadableLayers = tileLayers.filter(

@@ -1,8 +1,9 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { GestureResponderEvent, ViewProps } from 'react-native';
 import type { ScreenPoint } from '@/domain/map/viewport';
 
 const TAP_TOLERANCE_PX = 6;
+const LONG_PRESS_MS = 500;
 
 interface TouchSample extends ScreenPoint {
   touchCount: number;
@@ -23,6 +24,7 @@ export const NO_OFFSET: ScreenPoint = { x: 0, y: 0 };
 interface TouchGestureHandlers {
   /** `location` is relative to the touched view. */
   onTap: (location: ScreenPoint) => void;
+  onLongPress?: (location: ScreenPoint) => void;
   onMove: (step: GestureStep) => void;
   onMoveEnd?: () => void;
 }
@@ -38,11 +40,19 @@ function sampleTouches({ nativeEvent }: GestureResponderEvent): TouchSample {
   };
 }
 
-/** Returns the responder props of a view that can be tapped, dragged and pinched. */
-export function useTouchGesture({ onTap, onMove, onMoveEnd }: TouchGestureHandlers): ViewProps {
+/** Returns the responder props of a view that can be tapped, held, dragged and pinched. */
+export function useTouchGesture({
+  onTap,
+  onLongPress,
+  onMove,
+  onMoveEnd,
+}: TouchGestureHandlers): ViewProps {
   const sampleRef = useRef<TouchSample>({ x: 0, y: 0, touchCount: 0, spanPx: 0 });
   const viewOriginRef = useRef(NO_OFFSET);
   const hasMovedRef = useRef(false);
+  const hasLongPressedRef = useRef(false);
+  const longPressTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+  useEffect(() => () => clearTimeout(longPressTimerRef.current), []);
   return {
     onStartShouldSetResponder: () => true,
     onResponderTerminationRequest: () => false,
@@ -51,6 +61,13 @@ export function useTouchGesture({ onTap, onMove, onMoveEnd }: TouchGestureHandle
       viewOriginRef.current = { x: pageX - locationX, y: pageY - locationY };
       sampleRef.current = sampleTouches(event);
       hasMovedRef.current = false;
+      hasLongPressedRef.current = false;
+      longPressTimerRef.current = setTimeout(() => {
+        if (onLongPress && !hasMovedRef.current) {
+          hasLongPressedRef.current = true;
+          onLongPress({ x: locationX, y: locationY });
+        }
+      }, LONG_PRESS_MS);
     },
     onResponderMove: (event) => {
       const previous = sampleRef.current;
@@ -72,9 +89,10 @@ export function useTouchGesture({ onTap, onMove, onMoveEnd }: TouchGestureHandle
       }
     },
     onResponderRelease: ({ nativeEvent }) => {
+      clearTimeout(longPressTimerRef.current);
       if (hasMovedRef.current) {
         onMoveEnd?.();
-      } else {
+      } else if (!hasLongPressedRef.current) {
         onTap({ x: nativeEvent.locationX, y: nativeEvent.locationY });
       }
     },

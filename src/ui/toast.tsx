@@ -9,11 +9,13 @@ import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { FLOATING_SHADOW, RADII, SPACING, TONES } from './tokens';
+import { FLOATING_SHADOW, RADII, SIZES, SPACING, TONES } from './tokens';
 
 const TOAST_GLYPHS = { info: Info, success: CircleCheck, danger: CircleAlert };
 type ToastTone = keyof typeof TOAST_GLYPHS;
 
+/** A toast shows below a screen's header and below the map's search bar. */
+const TOP_BAR_HEIGHT = SIZES.touchTarget + 2 * SPACING.sm;
 const DURATIONS_MS: Record<ToastTone, number> = { info: 4000, success: 2500, danger: 6000 };
 
 export function showToast(tone: ToastTone, message: string): void {
@@ -46,7 +48,7 @@ const TOAST_CONFIG: ToastConfig = {
 /** Mounted at the root and in each modal, which covers the root. The newest host shows the toast. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  return <Toast config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />;
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + TOP_BAR_HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -5,24 +5,40 @@ import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
 import { parcelReferenceSchema, type ParcelSummary } from '@/domain/parcel/parcel';
 import type { ParcelRequest } from '../parcel/open-parcel';
 
-const POINT_ZOOMS = { pin: 18, postcode: 18, settlement: 16 };
-type PointKind = keyof typeof POINT_ZOOMS;
+const pointKindSchema = z.enum(['pin', 'postcode', 'street', 'settlement']).catch('pin');
+type PointKind = z.infer<typeof pointKindSchema>;
+
+const POINT_ZOOMS: Record<PointKind, number> = {
+  pin: 18,
+  postcode: 18,
+  street: 18,
+  settlement: 16,
+};
 
 /** What the Map tab's route parameters ask it to show. */
 export type MapLink =
   | { kind: 'parcel'; request: ParcelRequest }
+  | { kind: 'project'; projectId: string; isAddingParcels: boolean }
   | { kind: 'point'; center: LatLon; zoom: number; hasPin: boolean };
 
 export const pointParamsSchema = z
   .object({ lat: z.coerce.number(), lon: z.coerce.number() })
   .pipe(latLonSchema);
 const itemParamsSchema = z.object({ itemId: z.uuid() });
-const pointKindSchema = z.enum(['pin', 'postcode', 'settlement']).catch('pin');
+const projectParamsSchema = z.object({
+  projectId: z.uuid(),
+  mode: z.literal('add-parcels').optional(),
+});
 
 function parseMapLink(params: Record<string, unknown>): MapLink | null {
   const { data: item } = itemParamsSchema.safeParse(params);
   if (item) {
     return { kind: 'parcel', request: { kind: 'item', ...item } };
+  }
+  const { data: project } = projectParamsSchema.safeParse(params);
+  if (project) {
+    const { projectId, mode } = project;
+    return { kind: 'project', projectId, isAddingParcels: mode === 'add-parcels' };
   }
   const { data: point } = pointParamsSchema.safeParse(params);
   const { data: reference } = parcelReferenceSchema.safeParse(params);
@@ -60,6 +76,15 @@ export function showParcelOnMap({
 
 export function showPointOnMap({ lat, lon }: LatLon, pointKind: PointKind): void {
   returnToMap({ lat, lon, pointKind });
+}
+
+export function showProjectOnMap(projectId: string): void {
+  returnToMap({ projectId });
+}
+
+/** Each tap on the map then saves a parcel in the project, until Done returns to it. */
+export function startAddingParcels(projectId: string): void {
+  returnToMap({ projectId, mode: 'add-parcels' });
 }
 
 /** Calls `onLink` each time that a link is followed, even if it equals the previous one. */

@@ -12,6 +12,8 @@ export type LastCamera = z.infer<typeof lastCameraSchema>;
 
 export interface MapAdapters {
   MapView: MapViewComponent;
+  /** The pixel density at which `MapView` shows a street tile at 256 points. */
+  streetTileScale: 2 | 3;
   /** The URL that opens `destination` in the platform's navigation app. */
   createNavigationUrl(destination: LatLon): string;
 }

@@ -6,6 +6,8 @@ export interface MapTileLayer {
   id: string;
   /** Contains `{z}`, `{x}` and `{y}`. */
   urlTemplate: string;
+  /** The width and height of the layer's images. */
+  tileSizePx: number;
   /** Above this zoom the last tile is enlarged. */
   maxNativeZoom: number;
   /** When set, tiles are read only from `<offlineDirectoryUri>/{z}/{x}/{y}`. */
@@ -43,6 +45,8 @@ export interface MapViewProps {
   cameraBounds: BoundingBox;
   cameraKey: string;
   isTilted: boolean;
+  /** False while another screen covers the map's screen. */
+  isFocused: boolean;
   /** From bottom to top. */
   tileLayers: readonly MapTileLayer[];
   /** From bottom to top. The order of the shapes within one group is unspecified. */
@@ -52,6 +56,7 @@ export interface MapViewProps {
   onReady?: () => void;
   /** Not called for a press on a marker. */
   onPress: (point: LatLon) => void;
+  onLongPress?: (point: LatLon) => void;
   /** Called when the map becomes idle. */
   onBoundsChange: (bounds: BoundingBox) => void;
 }

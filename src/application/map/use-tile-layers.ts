@@ -1,4 +1,9 @@
-import { getTileUrlTemplate, MAX_TILE_ZOOM, type TileLayer } from '@/domain/tiles/tile-layers';
+import {
+  getTileUrlTemplate,
+  MAX_TILE_ZOOM,
+  TILE_SIZE_PX,
+  type TileLayer,
+} from '@/domain/tiles/tile-layers';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';
 import { useMapLayers } from '../layer/use-map-layers';
@@ -18,7 +23,7 @@ export function useTileLayers(): MapTileLayer[] {
 
   function createLayer(layer: TileLayer): MapTileLayer {
     const urlTemplate = getTileUrlTemplate(apiBaseUrl, layer);
-    return { id: layer, urlTemplate, maxNativeZoom: MAX_TILE_ZOOM };
+    return { id: layer, urlTemplate, tileSizePx: TILE_SIZE_PX, maxNativeZoom: MAX_TILE_ZOOM };
   }
 
   function createPackLayers(layer: TileLayer, offlineDirectoryUri: string | null): MapTileLayer[] {

@@ -1,6 +1,6 @@
 import type { MapShape } from '@/application/map/map-view';
 import { toLonLatPosition } from '@/domain/geometry/positions';
-import { MAP_COLORS } from '@/ui/tokens';
+import { LIGHT_COLORS, MAP_COLORS } from '@/ui/tokens';
 import type { MapLine, MapOutline, MapPosition, ShapeRole } from './map-features';
 
 interface ShapeStyle {
@@ -20,6 +20,13 @@ const SHAPE_STYLES: readonly ShapeStyle[] = [
   { role: 'selection', color: selection, casingColor: casing, fillColor: selectionFill, width: 3 },
   { role: 'drawing', color: drawing, casingColor: casing, fillColor: drawingFill, width: 3 },
   { role: 'highlight', color: highlight, casingColor: label, fillColor: accuracyFill, width: 4 },
+  {
+    role: 'invalid',
+    color: LIGHT_COLORS.danger,
+    casingColor: label,
+    fillColor: savedFill,
+    width: 4,
+  },
 ];
 const CASING_EXTRA_WIDTH = 3;
 const DASH_PATTERN = [10, 8];

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -34,6 +35,7 @@ interface MapCanvasProps {
   onReady?: () => void;
   /** A press on the position dot counts as a press at `position`. */
   onPress?: (point: LatLon) => void;
+  onLongPress?: (point: LatLon) => void;
   /** Called at mount, when `camera` changes and when the map becomes idle. */
   onViewportChange?: (viewport: Viewport) => void;
   /** Defaults to the remaining space of the parent. */
@@ -53,12 +55,14 @@ export function MapCanvas({
   bottomInset = 0,
   onReady,
   onPress,
+  onLongPress,
   onViewportChange,
   style,
   children,
 }: MapCanvasProps): ReactElement {
   const { t } = useTranslation();
   const { MapView } = useServices();
+  const isFocused = useIsFocused();
   const tileLayers = useTileLayers();
   const { isReliefEnabled } = useMapLayers();
   const { viewport, cameraBounds, cameraKey, handleLayout, handleBoundsChange } =
@@ -78,6 +82,7 @@ export function MapCanvas({
         cameraBounds={cameraBounds}
         cameraKey={cameraKey}
         isTilted={canTilt && isReliefEnabled}
+        isFocused={isFocused}
         tileLayers={tileLayers}
         shapeGroups={[...shapeGroups, position ? [createAccuracyCircle(position)] : []]}
         markers={
@@ -87,6 +92,7 @@ export function MapCanvas({
         }
         onReady={onReady}
         onPress={(point) => onPress?.(point)}
+        onLongPress={onLongPress}
         onBoundsChange={handleBoundsChange}
       />
       <View style={[styles.attribution, { bottom: bottomInset + SPACING.xs }]}>

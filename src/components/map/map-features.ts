@@ -1,7 +1,10 @@
 import type { LatLon, MultiPolygon } from '@/domain/geometry/geometry-types';
 
-/** The open parcel is yellow, a saved parcel white, a drawing cyan and a highlight blue. */
-export type ShapeRole = 'saved' | 'drawing' | 'selection' | 'highlight';
+/**
+ * The open parcel is yellow, a saved parcel white, a drawing cyan, a highlight blue, and an invalid
+ * part, such as a side that crosses another, red.
+ */
+export type ShapeRole = 'saved' | 'drawing' | 'selection' | 'highlight' | 'invalid';
 
 export interface MapOutline {
   id: string;
@@ -21,10 +24,10 @@ export interface MapMarker {
   id: string;
   point: LatLon;
   /**
-   * `corner` is a numbered yellow disc, `vertex` a numbered cyan disc, `label` a dark text pill and
-   * `pin` a dropped pin.
+   * `corner` is a numbered yellow disc, `vertex` a numbered cyan disc, `handle` a white disc for
+   * inserting a corner, `label` a dark text pill and `pin` a dropped pin.
    */
-  kind: 'corner' | 'vertex' | 'label' | 'pin';
+  kind: 'corner' | 'vertex' | 'handle' | 'label' | 'pin';
   text?: string;
   /** Draws the marker in the highlight colour. */
   isSelected?: boolean;

@@ -18,6 +18,7 @@ const BOTTOM_LABEL_MARGIN = 40;
 interface MapViewport {
   /** The last idle viewport, or the target of the camera's current move. */
   viewport: Viewport;
+  /** The bounds of `viewport`, so a map that is mounted again starts where the user left it. */
   cameraBounds: BoundingBox;
   cameraKey: string;
   handleLayout: (event: LayoutChangeEvent) => void;
@@ -46,12 +47,13 @@ export function useMapViewport(camera: MapCamera): MapViewport {
 
   // Only the first layout reframes the camera. A later resize must not undo the user's panning.
   const cameraKey = JSON.stringify([camera, measuredSize !== null]);
-  const cameraViewport = frameCamera(camera, size);
-  const { center, zoom } = report?.cameraKey === cameraKey ? report.viewport : cameraViewport;
+  const { center, zoom } =
+    report?.cameraKey === cameraKey ? report.viewport : frameCamera(camera, size);
+  const viewport = { center, zoom, width, height };
 
   return {
-    viewport: { center, zoom, width, height },
-    cameraBounds: getViewportBounds(cameraViewport),
+    viewport,
+    cameraBounds: getViewportBounds(viewport),
     cameraKey,
     handleLayout: ({ nativeEvent: { layout } }) => {
       // A screen that is covered by another can report an empty layout.

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { UrlTile } from 'react-native-maps';
 import type { MapTileLayer } from '@/application/map/map-view';
-import { TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
 
 const MAX_DISPLAY_ZOOM = 24;
+/** Android draws every polygon at zIndex 0, so all tile layers must be below that. */
+const BOTTOM_Z_INDEX = -100;
 
 interface NativeTileLayerProps {
   layer: MapTileLayer;
   layerIndex: number;
-  layerCount: number;
 }
 
 /** Android neither percent-decodes the cache path nor always strips its scheme. */
@@ -18,12 +18,12 @@ function convertToCachePath(directoryUri: string): string {
 
 /**
  * `minimumZ` is omitted: with `maximumNativeZ`, Android dereferences a null URL below it. An online
- * layer has no `tileCachePath`, because iOS would store HTTP error bodies as tiles.
+ * layer has no `tileCachePath`: that cache ignores `Cache-Control`, so it would store substitute
+ * tiles, and on iOS also HTTP error bodies.
  */
 export function NativeTileLayer({
-  layer: { urlTemplate, maxNativeZoom, offlineDirectoryUri },
+  layer: { urlTemplate, tileSizePx, maxNativeZoom, offlineDirectoryUri },
   layerIndex,
-  layerCount,
 }: NativeTileLayerProps): ReactElement {
   const offlineProps =
     offlineDirectoryUri === undefined
@@ -32,11 +32,10 @@ export function NativeTileLayer({
   return (
     <UrlTile
       urlTemplate={urlTemplate}
-      tileSize={TILE_SIZE_PX}
+      tileSize={tileSizePx}
       maximumNativeZ={maxNativeZoom}
       maximumZ={MAX_DISPLAY_ZOOM}
-      // Android draws every polygon at zIndex 0, so tiles must be below that.
-      zIndex={layerIndex - layerCount}
+      zIndex={BOTTOM_Z_INDEX + layerIndex}
       shouldReplaceMapContent={layerIndex === 0}
       {...offlineProps}
     />

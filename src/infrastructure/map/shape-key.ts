@@ -22,8 +22,8 @@ function hashPositions(positions: readonly Position[]): number {
 }
 
 /**
- * After returning to a screen, Android restores a shape from its first options. Keying it by its
- * geometry and style replaces a changed shape instead of updating it.
+ * Changes with the shape's geometry and style. iOS moves an updated shape to the top, so a changed
+ * shape is replaced together with the shapes above it.
  */
 export function getShapeKey(shape: MapShape): string {
   switch (shape.kind) {

@@ -22,12 +22,10 @@ export function useNativeCamera(
   }: Pick<MapViewProps, 'cameraBounds' | 'cameraKey' | 'isTilted'>,
 ): NativeCamera {
   const appliedPitchDegRef = useRef(0);
-  const isMovePendingRef = useRef(false);
   const [isReady, setIsReady] = useState(false);
   const pitchDeg = isTilted ? TILTED_PITCH_DEG : 0;
 
   function applyBounds(): void {
-    isMovePendingRef.current = true;
     // Moving to a region levels the camera. The pitch is restored when the move ends.
     appliedPitchDegRef.current = 0;
     mapRef.current?.animateToRegion(convertToRegion(cameraBounds), ANIMATION_MS);
@@ -40,29 +38,23 @@ export function useNativeCamera(
     }
   }
 
-  const handleCameraChange = useEffectEvent(() => isReady && applyBounds());
+  const handleCameraChange = useEffectEvent(() => {
+    if (isReady) {
+      applyBounds();
+    }
+  });
   useEffect(() => {
     handleCameraChange();
   }, [isReady, cameraKey]);
 
-  const handlePitchChange = useEffectEvent(() => isReady && applyPitch());
+  const handlePitchChange = useEffectEvent(() => {
+    if (isReady) {
+      applyPitch();
+    }
+  });
   useEffect(() => {
     handlePitchChange();
   }, [pitchDeg]);
 
-  return {
-    isReady,
-    handleMapReady: () => {
-      setIsReady(true);
-      // On return to a screen Android restores its saved state and reports the map ready again, so
-      // a move that was requested during the transition is repeated.
-      if (isMovePendingRef.current) {
-        applyBounds();
-      }
-    },
-    handleMoveEnd: () => {
-      isMovePendingRef.current = false;
-      applyPitch();
-    },
-  };
+  return { isReady, handleMapReady: () => setIsReady(true), handleMoveEnd: applyPitch };
 }
