@@ -48,6 +48,9 @@ export function MapScreen(): ReactElement {
       return;
     }
     selection.clearSelection();
+    if (link.kind === 'project') {
+      return;
+    }
     setPin(link.hasPin ? link.center : null);
     moveCamera({ center: link.center, zoom: link.zoom });
   });

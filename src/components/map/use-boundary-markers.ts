@@ -3,8 +3,7 @@ import { useFormatters } from '@/application/core/use-preferences';
 import type { Boundary, Corner, Side } from '@/domain/geometry/boundary';
 import { getSideMidpoint, selectBoundaryLabels } from '@/domain/map/boundary-labels';
 import type { Viewport } from '@/domain/map/viewport';
-import { getHighlightedParts } from './highlight-features';
-import type { Highlight } from '../shape/highlight';
+import { getHighlightedParts, type Highlight } from '../shape/highlight';
 import type { MapMarker } from './map-features';
 
 interface BoundaryMarkerOptions {

@@ -8,7 +8,7 @@ import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { FloatingCard } from '@/ui/floating-card';
-import { getHighlightedParts } from '../map/highlight-features';
+import { getHighlightedParts } from '../shape/highlight';
 import { CornerRow } from '../shape/corner-row';
 import type { ShapeTabProps } from '../shape/shape-tab-props';
 import { SideRow } from '../shape/side-row';

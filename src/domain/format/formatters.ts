@@ -5,7 +5,10 @@ import { BYTES_PER_MB } from '../limits';
 import type { Preferences } from '../preferences';
 import { AREA_UNITS, LENGTH_UNITS } from './units';
 
-export type FormatOptions = Pick<Preferences, 'language' | 'lengthUnit' | 'areaUnit'>;
+export interface FormatOptions extends Pick<Preferences, 'language' | 'lengthUnit' | 'areaUnit'> {
+  /** The IANA zone in which an instant is dated. Defaults to the zone of the device. */
+  timeZone?: string;
+}
 
 /** Local formats for screens and reports. Copied coordinates and data files never use them. */
 export interface Formatters {
@@ -44,7 +47,12 @@ function getNumberFormat(
   return numberFormat;
 }
 
-export function createFormatters({ language, lengthUnit, areaUnit }: FormatOptions): Formatters {
+export function createFormatters({
+  language,
+  lengthUnit,
+  areaUnit,
+  timeZone,
+}: FormatOptions): Formatters {
   const locale = getLocale(language);
   const length = LENGTH_UNITS[lengthUnit];
   const area = AREA_UNITS[areaUnit];
@@ -73,8 +81,10 @@ export function createFormatters({ language, lengthUnit, areaUnit }: FormatOptio
     formatPercent: (fraction, decimalCount = 0) =>
       getNumberFormat(locale, 'percent', decimalCount).format(fraction),
     formatDate: (date) =>
-      intlFormat(typeof date === 'string' ? parseISO(date) : date, DATE_FORMAT, { locale }),
+      typeof date === 'string'
+        ? intlFormat(parseISO(date), DATE_FORMAT, { locale })
+        : intlFormat(date, { ...DATE_FORMAT, timeZone }, { locale }),
     formatDateTime: (epochMs) =>
-      intlFormat(epochMs, { ...DATE_FORMAT, ...TIME_FORMAT }, { locale }),
+      intlFormat(epochMs, { ...DATE_FORMAT, ...TIME_FORMAT, timeZone }, { locale }),
   };
 }

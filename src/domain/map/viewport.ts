@@ -1,5 +1,6 @@
-import { clamp } from '../clamp';
+import { getLongitudeScale } from '../geometry/bounding-box';
 import type { BoundingBox, LatLon } from '../geometry/geometry-types';
+import { EQUATOR_LENGTH_M, projectToWorld, unprojectFromWorld } from '../geometry/web-mercator';
 import { TILE_SIZE_PX } from '../tiles/tile-layers';
 
 /** Density-independent pixels from the top left corner of the map. */
@@ -25,22 +26,6 @@ export type CameraTarget =
   { boundingBox: BoundingBox; maxZoom?: number } | { center: LatLon; zoom: number };
 
 const DEFAULT_MAX_FIT_ZOOM = 20;
-const EQUATOR_LENGTH_M = 40_075_016.686;
-const MAX_MERCATOR_LAT = 85.051129;
-const RADIANS_PER_DEGREE = Math.PI / 180;
-
-/** Both world coordinates run from 0 to 1, from the north-west. */
-export function projectToWorld({ lat, lon }: LatLon): ScreenPoint {
-  const latRad = clamp(lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT) * RADIANS_PER_DEGREE;
-  return { x: lon / 360 + 0.5, y: 0.5 - Math.asinh(Math.tan(latRad)) / (2 * Math.PI) };
-}
-
-function unprojectFromWorld({ x, y }: ScreenPoint): LatLon {
-  return {
-    lat: Math.atan(Math.sinh((0.5 - y) * 2 * Math.PI)) / RADIANS_PER_DEGREE,
-    lon: (x - 0.5) * 360,
-  };
-}
 
 function getWorldSizePx(zoom: number): number {
   return TILE_SIZE_PX * 2 ** zoom;
@@ -74,7 +59,7 @@ export function getViewportBounds(viewport: Viewport): BoundingBox {
 }
 
 export function getMetresPerPixel({ center, zoom }: Viewport): number {
-  return (EQUATOR_LENGTH_M * Math.cos(center.lat * RADIANS_PER_DEGREE)) / getWorldSizePx(zoom);
+  return (EQUATOR_LENGTH_M * getLongitudeScale(center.lat)) / getWorldSizePx(zoom);
 }
 
 /** Returns the closest viewport of `size` that contains `boundingBox`. */
