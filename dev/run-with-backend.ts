@@ -5,12 +5,17 @@
 //   --data <directory>   Keeps the emulators' data between runs.
 //   --no-functions       Does not start the dev functions.
 //   --release-functions  Runs the production entry in the Functions emulator.
+// Two variables add real data to the demo:
+//   SOURCE_URL_STREETS   The path or URL of a PMTiles extract, which replaces the demo's streets.
+//   HMLR_FILE            The path of a Land Registry GML file to import.
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createReadStream } from 'node:fs';
 import { mkdir, mkdtemp, rm } from 'node:fs/promises';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { importTitles } from '../functions/src/cadastre/land-registry/import-titles';
 import { createServerContext } from '../functions/src/create-server-context';
 import { bundleFunctions } from '../scripts/build/bundle-functions';
 import { PORTS, PROJECT_ID } from './backend-addresses';
@@ -45,7 +50,16 @@ function printMessage({ recipients, subject, text }: ReceivedMail): void {
 
 async function seedFirestore(assetDirectory: string): Promise<void> {
   const firebaseApp = initializeApp({ projectId: PROJECT_ID }, 'demo-data');
-  await loadDemoData(createServerContext(firebaseApp, assetDirectory));
+  const context = createServerContext(firebaseApp, assetDirectory);
+  await loadDemoData(context);
+  const titleFilePath = process.env.HMLR_FILE;
+  if (titleFilePath) {
+    console.log(`Importing ${titleFilePath}`);
+    await importTitles(context.firestore, {
+      openFile: () => createReadStream(titleFilePath, 'utf8'),
+      authorityId: 'local-file',
+    });
+  }
   await deleteApp(firebaseApp);
 }
 

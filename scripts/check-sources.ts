@@ -4,6 +4,7 @@ import { listCadastreSourceChecks } from '../functions/src/cadastre/cadastre-sou
 import { createGridFileReader } from '../functions/src/grid-file-reader';
 import { listLandSourceChecks } from '../functions/src/land/land-source-checks';
 import { postcodeSourceCheck } from '../functions/src/search/british-postcodes';
+import { defineStreetSourceCheck } from '../functions/src/streets/street-source-check';
 import { listTileSourceChecks } from '../functions/src/tiles/tile-source-checks';
 import type { SourceCheck } from '../functions/src/upstream/source-check';
 import {
@@ -30,6 +31,7 @@ function listChecks(idPrefixes: string[]): SourceCheck[] {
     ...listCadastreSourceChecks(readGridFile),
     ...listTileSourceChecks(process.env),
     ...listLandSourceChecks(readGridFile),
+    defineStreetSourceCheck({ environment: process.env, logger: SILENT_LOGGER }),
     postcodeSourceCheck,
   ];
   return checks.filter(

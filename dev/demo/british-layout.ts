@@ -1,13 +1,15 @@
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
-import { DEMO_PARCELS } from './demo-locations';
+import { DEMO_PARCELS, DEMO_STREETS } from './demo-locations';
 import {
   createRandom,
   createRectangle,
   divideIntoFields,
   layOutHouses,
   mergeLayouts,
+  type HouseStrip,
   type Plot,
   type SiteLayout,
+  type Street,
 } from './site-layout';
 
 const FIELD_PATTERN = { meanAreaM2: 26_000, aspectRatio: 1, maxSkew: 0.22 };
@@ -26,8 +28,17 @@ const FIELD_BLOCKS: Position[][] = [
   [[150, -660], [560, -600], [560, -46], [150, -46]],
   [[568, -598], [800, -520], [820, -4], [568, -4]],
 ];
+const HOUSE_STRIPS: HouseStrip[] = [
+  { box: [120, 4, 296, 54], street: DEMO_STREETS.lane, firstNumber: 3 },
+  { box: [304, 4, 540, 50], street: DEMO_STREETS.lane, firstNumber: 19 },
+  { box: [150, -46, 560, -4], street: DEMO_STREETS.lane, firstNumber: 2 },
+];
 // prettier-ignore
-const HOUSE_STRIPS: BoundingBox[] = [[120, 4, 296, 54], [304, 4, 540, 50], [150, -46, 560, -4]];
+const STREETS: Street[] = [
+  { name: DEMO_STREETS.lane, roadClass: 'tertiary', line: [[-820, 0], [300, 0], [564, 0], [820, 0]] },
+  { name: DEMO_STREETS.northRoad, roadClass: 'unclassified', line: [[300, 0], [300, 640]] },
+  { name: DEMO_STREETS.southRoad, roadClass: 'unclassified', line: [[564, 0], [564, -600]] },
+];
 // prettier-ignore
 const ROADS: BoundingBox[] = [[-820, -4, 820, 4], [296, 4, 304, 640], [560, -600, 568, -4]];
 // prettier-ignore
@@ -75,7 +86,12 @@ function layOutFarm(): SiteLayout {
     { kind: 'water', vertices: pond },
     { kind: 'water', vertices: brook },
   ];
-  return { parcels, features };
+  return {
+    parcels,
+    features,
+    streets: STREETS,
+    addresses: [{ street: DEMO_STREETS.lane, number: '1', position: [-49, 19] }],
+  };
 }
 
 /** A farm and a village on a lane, among hedged fields. Roads are unregistered. */

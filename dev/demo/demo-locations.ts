@@ -53,6 +53,17 @@ export const DEMO_EMPTY_POINTS = {
   pond: { lat: 51.811363, lon: -1.874274 },
 } satisfies Record<string, LatLon>;
 
+export const DEMO_STREETS = {
+  /** The farm and the houses of Merebrook lie on it. */
+  lane: 'Church Lane',
+  northRoad: 'Mill Road',
+  southRoad: 'Orchard Way',
+  /** The houses of Bornéville lie on it. */
+  frenchStreet: 'Rue de la Borne',
+  frenchTrack: 'Chemin des Vignes',
+};
+
+export const DEMO_FARM_NAME = 'Merebrook Farm';
 export const DEMO_FARM_CENTER: LatLon = { lat: 51.8115, lon: -1.8713 };
 
 export const DEMO_VILLAGES: DemoVillage[] = [

@@ -2,8 +2,8 @@ import type { GridReference } from '@/domain/geodesy/grids';
 import type { MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
 import { layOutBritishSite } from './british-layout';
 import { layOutFrenchSite } from './french-layout';
-import type { LandCoverKind, SiteLayout } from './site-layout';
-import { warpRing } from './warp-layout';
+import type { Address, LandCoverKind, SiteLayout, Street } from './site-layout';
+import { warpLine, warpPosition, warpRing } from './warp-layout';
 
 export interface DemoTitle {
   inspireId: string;
@@ -21,6 +21,8 @@ export interface DemoSite extends GridReference {
   titles: DemoTitle[];
   /** In paint order. */
   landCover: LandCoverArea[];
+  streets: Street[];
+  addresses: Address[];
 }
 
 const DATA_DATE = '2024-03-18';
@@ -28,7 +30,7 @@ const DATA_DATE = '2024-03-18';
 const MAX_JUNCTIONS_PER_PLOT = 12;
 
 function buildSite(
-  { parcels, features }: SiteLayout,
+  { parcels, features, streets = [], addresses = [] }: SiteLayout,
   origin: Position,
   formatInspireId: (index: number) => string,
 ): Omit<DemoSite, keyof GridReference> {
@@ -46,7 +48,15 @@ function buildSite(
       coordinates: [[landCover[index].ring, ...holes.map(createRing)]],
     },
   }));
-  return { titles, landCover };
+  return {
+    titles,
+    landCover,
+    streets: streets.map((street) => ({ ...street, line: warpLine(street.line, origin) })),
+    addresses: addresses.map((address) => ({
+      ...address,
+      position: warpPosition(address.position, origin),
+    })),
+  };
 }
 
 export function buildBritishSite(): DemoSite {

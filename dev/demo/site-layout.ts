@@ -15,11 +15,33 @@ export interface Plot {
   inspireId?: string;
 }
 
+export interface Street {
+  name: string;
+  /** The value of OpenStreetMap's `highway` tag. */
+  roadClass: 'tertiary' | 'unclassified' | 'track';
+  line: Position[];
+}
+
+export interface Address {
+  street: string;
+  number: string;
+  position: Position;
+}
+
+/** Houses along one side of a street, numbered in steps of 2. */
+export interface HouseStrip {
+  box: BoundingBox;
+  street: string;
+  firstNumber: number;
+}
+
 export interface SiteLayout {
   /** The plots that are registered as parcels. */
   parcels: Plot[];
   /** Roads, water and buildings, which are painted over the parcels. */
   features: Plot[];
+  streets?: Street[];
+  addresses?: Address[];
 }
 
 /** Returns a number from `min` to `max`. */
@@ -88,7 +110,8 @@ export function divideIntoFields(
 }
 
 /** Divides a strip beside the lane into gardens of uneven width, each with a house. */
-export function layOutHouses([west, south, east, north]: BoundingBox, random: Random): SiteLayout {
+export function layOutHouses({ box, street, firstNumber }: HouseStrip, random: Random): SiteLayout {
+  const [west, south, east, north] = box;
   const gardenCount = Math.round((east - west) / 21);
   const dividers = Array.from({ length: gardenCount + 1 }, (_, index) => {
     const jitterM = index === 0 || index === gardenCount ? 0 : 3;
@@ -96,6 +119,7 @@ export function layOutHouses([west, south, east, north]: BoundingBox, random: Ra
     return { southX, northX: southX + random(-jitterM, jitterM) / 2 };
   });
   const layout: SiteLayout = { parcels: [], features: [] };
+  const addresses: Address[] = [];
   for (let index = 0; index < gardenCount; index++) {
     const [left, right] = [dividers[index], dividers[index + 1]];
     layout.parcels.push({
@@ -116,13 +140,20 @@ export function layOutHouses([west, south, east, north]: BoundingBox, random: Ra
       kind: 'building',
       vertices: createRectangle([houseWest, houseSouth, houseEast, houseSouth + depthM]),
     });
+    addresses.push({
+      street,
+      number: String(firstNumber + 2 * index),
+      position: [(houseWest + houseEast) / 2, houseSouth + depthM / 2],
+    });
   }
-  return layout;
+  return { ...layout, addresses };
 }
 
 export function mergeLayouts(layouts: SiteLayout[]): SiteLayout {
   return {
     parcels: layouts.flatMap(({ parcels }) => parcels),
     features: layouts.flatMap(({ features }) => features),
+    streets: layouts.flatMap(({ streets = [] }) => streets),
+    addresses: layouts.flatMap(({ addresses = [] }) => addresses),
   };
 }

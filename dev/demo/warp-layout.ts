@@ -4,11 +4,12 @@ import { closeRing, listDistinctVertices } from '@/domain/geometry/positions';
 import { interpolatePosition } from './site-layout';
 
 const MAX_SIDE_LENGTH_M = 75;
+const MAX_LINE_STEP_M = 20;
 const COLLINEARITY_TOLERANCE_M = 1e-9;
 const ROTATION_RAD = 0.24;
 
 /** Bends and turns the layout smoothly, and rounds to millimetres from the site's origin. */
-function warpPosition([x, y]: Position, [easting, northing]: Position): Position {
+export function warpPosition([x, y]: Position, [easting, northing]: Position): Position {
   const bentX = x + 20 * Math.sin(y / 170 + x / 420) + 3 * Math.sin(y / 41);
   const bentY = y + 46 * Math.sin(x / 215 + y / 520) + 6 * Math.sin(x / 58 + y / 130);
   const [cosine, sine] = [Math.cos(ROTATION_RAD), Math.sin(ROTATION_RAD)];
@@ -38,9 +39,9 @@ function insertJunctions(start: Position, end: Position, junctions: Position[]):
   );
 }
 
-function subdivideSide(start: Position, end: Position): Position[] {
+function subdivideSide(start: Position, end: Position, maxLengthM = MAX_SIDE_LENGTH_M): Position[] {
   const lengthM = computePlanarDistance(start, end) - COLLINEARITY_TOLERANCE_M;
-  const stepCount = Math.ceil(lengthM / MAX_SIDE_LENGTH_M);
+  const stepCount = Math.ceil(lengthM / maxLengthM);
   return Array.from({ length: stepCount }, (_, step) =>
     interpolatePosition(start, end, step / stepCount),
   );
@@ -56,4 +57,12 @@ export function warpRing(vertices: Position[], junctions: Position[], origin: Po
     warpPosition(vertex, origin),
   );
   return closeRing(listDistinctVertices(gridVertices));
+}
+
+/** Converts a layout line to the national grid. */
+export function warpLine(line: Position[], origin: Position): Position[] {
+  const steps = line
+    .slice(1)
+    .flatMap((end, index) => subdivideSide(line[index], end, MAX_LINE_STEP_M));
+  return [...steps, line[line.length - 1]].map((vertex) => warpPosition(vertex, origin));
 }

@@ -3,6 +3,9 @@ import { getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import type { Cadastre } from '../../functions/src/cadastre/cadastre';
 import type { ServerContext } from '../../functions/src/server-context';
+import { createStreetPainter } from '../../functions/src/streets/street-painter';
+import type { StreetSource } from '../../functions/src/streets/street-source';
+import { createBaseMapRenderers } from '../../functions/src/tiles/base-map-renderers';
 import { drawFills, drawZones } from '../../functions/src/tiles/draw-zones';
 import { createOutlineDrawer } from '../../functions/src/tiles/outline-drawer';
 import {
@@ -27,6 +30,9 @@ import { createDemoZones, demoElevationSource, listCoverGeometries } from './dem
 type CoverLayer = 'imagery' | 'forests' | 'water' | 'flood-zones' | 'protected-areas';
 type CoverPainters = Record<CoverLayer, (tile: Tile) => Promise<Pixels | null>>;
 
+/** Below this zoom the overview shows, as where the Sentinel-2 service has no tiles. */
+const MIN_IMAGERY_ZOOM = 11;
+
 function createCoverPainters(landCover: LandCoverArea[]): CoverPainters {
   const zones = createDemoZones(landCover);
   const water = listCoverGeometries(landCover, 'water');
@@ -39,10 +45,11 @@ function createCoverPainters(landCover: LandCoverArea[]): CoverPainters {
   };
 }
 
-/** Generated imagery, and the real outline, zone and terrain renderers on the demo data. */
+/** Generated imagery, and the real street, outline, zone and terrain renderers on the demo data. */
 export function createDemoTileSource(
-  { readGridFile }: Pick<ServerContext, 'readGridFile'>,
+  { readGridFile, assetDirectory }: Pick<ServerContext, 'readGridFile' | 'assetDirectory'>,
   cadastre: Pick<Cadastre, 'findParcelsInBox'>,
+  streetSource: Pick<StreetSource, 'loadTile'>,
 ): TileSource {
   const drawOutlines = createOutlineDrawer(cadastre);
   let painters: Promise<CoverPainters> | undefined;
@@ -54,17 +61,26 @@ export function createDemoTileSource(
     };
   }
 
+  const renderImagery = createCoverRenderer('imagery');
   return createFakeTileSource({
-    imagery: createCoverRenderer('imagery'),
+    ...createBaseMapRenderers({
+      paintStreets: createStreetPainter(streetSource, assetDirectory),
+      renderImagery: async (request) =>
+        request.tile.z < MIN_IMAGERY_ZOOM
+          ? { pixels: null, isFinal: true }
+          : renderImagery(request),
+      renderOutlines: ({ tile }) => {
+        const countryCode = findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile)));
+        return stackSourceImages(countryCode ? [drawOutlines(countryCode, tile)] : []);
+      },
+      hasOrthophoto: ({ tile }) =>
+        findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile))) === 'FR',
+    }),
     forests: createCoverRenderer('forests'),
     water: createCoverRenderer('water'),
     'flood-zones': createCoverRenderer('flood-zones'),
     'protected-areas': createCoverRenderer('protected-areas'),
     terrain: createTerrainRenderer([demoElevationSource], paintContours),
     relief: createTerrainRenderer([demoElevationSource], paintHillshade),
-    outlines: ({ tile }) => {
-      const countryCode = findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile)));
-      return stackSourceImages(countryCode ? [drawOutlines(countryCode, tile)] : []);
-    },
   });
 }

@@ -8,12 +8,15 @@ import { createSmtpMailer } from './mail/smtp-mailer';
 import { createLocalitySource } from './search/create-locality-source';
 import type { LocalitySource } from './search/locality-source';
 import type { ServerContext } from './server-context';
+import { createStreetSource } from './streets/create-street-source';
+import type { StreetSource } from './streets/street-source';
 import { createTileSource } from './tiles/create-tile-source';
 import type { TileSource } from './tiles/tile-source';
 
 export interface ServerAdapters {
   cadastre: Cadastre;
   localitySource: LocalitySource;
+  streetSource: StreetSource;
   tileSource: TileSource;
   landDataSource: LandDataSource;
   mailer: Mailer;
@@ -28,11 +31,13 @@ export function createDependencies(
   overrides: Partial<ServerAdapters> = {},
 ): Dependencies {
   const cadastre = overrides.cadastre ?? createCadastre(context);
+  const streetSource = overrides.streetSource ?? createStreetSource(context);
   return {
     ...context,
     cadastre,
+    streetSource,
     localitySource: overrides.localitySource ?? createLocalitySource(context),
-    tileSource: overrides.tileSource ?? createTileSource(context, cadastre),
+    tileSource: overrides.tileSource ?? createTileSource(context, cadastre, streetSource),
     landDataSource: overrides.landDataSource ?? createLandDataSource(context),
     mailer: overrides.mailer ?? createSmtpMailer(context),
     purchaseVerifier: overrides.purchaseVerifier ?? refusingPurchaseVerifier,

@@ -3,15 +3,24 @@ import path from 'node:path';
 import { build } from 'esbuild';
 import { buildGazetteer } from '../gazetteer/build-gazetteer';
 
-/** Cloud Functions has no fonts, and the emailed plan image has text. */
-const PLAN_FONT_PATH =
-  'node_modules/@expo-google-fonts/archivo/600SemiBold/Archivo_600SemiBold.ttf';
+/** Cloud Functions has no fonts, and street tiles and the emailed plan image have text. */
+const FONT_WEIGHTS = ['500Medium', '600SemiBold'];
+
+export async function copyFonts(assetDirectory: string): Promise<void> {
+  for (const weight of FONT_WEIGHTS) {
+    const fileName = `Archivo_${weight}.ttf`;
+    await cp(
+      path.join('node_modules/@expo-google-fonts/archivo', weight, fileName),
+      path.join(assetDirectory, 'fonts', fileName),
+    );
+  }
+}
 
 /** Writes `index.js`, its source map and the `assets` directory that the functions read. */
 export async function bundleFunctions(entryPath: string, outputDirectory: string): Promise<void> {
   const assetDirectory = path.join(outputDirectory, 'assets');
   await cp('assets/grids', path.join(assetDirectory, 'grids'), { recursive: true });
-  await cp(PLAN_FONT_PATH, path.join(assetDirectory, 'fonts', path.basename(PLAN_FONT_PATH)));
+  await copyFonts(assetDirectory);
   await Promise.all([
     buildGazetteer(assetDirectory),
     build({
@@ -21,7 +30,13 @@ export async function bundleFunctions(entryPath: string, outputDirectory: string
       platform: 'node',
       target: 'node20',
       sourcemap: true,
-      external: ['firebase-admin', 'firebase-functions', 'sharp', '@napi-rs/canvas'],
+      external: [
+        '@napi-rs/canvas',
+        'firebase-admin',
+        'firebase-functions',
+        'sharp',
+        '@napi-rs/canvas',
+      ],
     }),
   ]);
 }

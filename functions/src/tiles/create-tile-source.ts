@@ -1,7 +1,10 @@
 import type { Cadastre } from '../cadastre/cadastre';
 import { createElevationSource, ELEVATION_SERVICES } from '../land/elevation-sources';
 import type { ServerContext } from '../server-context';
+import { createStreetPainter } from '../streets/street-painter';
+import type { StreetSource } from '../streets/street-source';
 import { createUpstreamClient } from '../upstream/upstream-client';
+import { createBaseMapRenderers } from './base-map-renderers';
 import { createImageryRenderer } from './imagery-renderer';
 import { createOutlineDrawer } from './outline-drawer';
 import { createOutlineRenderer } from './outline-renderer';
@@ -12,16 +15,21 @@ import { createRenderingTileSource } from './tile-rendering';
 import type { TileSource } from './tile-source';
 
 export function createTileSource(
-  context: Pick<ServerContext, 'environment' | 'logger' | 'clock'>,
+  context: Pick<ServerContext, 'environment' | 'logger' | 'clock' | 'assetDirectory'>,
   cadastre: Pick<Cadastre, 'findParcelsInBox'>,
+  streetSource: Pick<StreetSource, 'loadTile'>,
 ): TileSource {
   const client = createUpstreamClient(context);
   const elevationSources = ELEVATION_SERVICES.map((service) =>
     createElevationSource(client, service),
   );
   return createRenderingTileSource({
-    imagery: createImageryRenderer(context, client),
-    outlines: createOutlineRenderer(context, client, createOutlineDrawer(cadastre)),
+    ...createBaseMapRenderers({
+      paintStreets: createStreetPainter(streetSource, context.assetDirectory),
+      renderImagery: createImageryRenderer(context, client),
+      renderOutlines: createOutlineRenderer(context, client, createOutlineDrawer(cadastre)),
+      hasOrthophoto: () => false,
+    }),
     forests: createOverlayRenderer(client, OVERLAY_SERVICES.forests),
     water: createOverlayRenderer(client, OVERLAY_SERVICES.water),
     'flood-zones': createOverlayRenderer(client, OVERLAY_SERVICES['flood-zones']),

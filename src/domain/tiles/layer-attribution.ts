@@ -3,7 +3,13 @@ import { listSourceAttributions, type SourceAttribution } from '../parcel/source
 import type { Credit } from '../licences';
 import { MAP_SOURCES, type MapSource } from './map-sources';
 import { findRegions, hasCommonRegion, type Region } from './regions';
-import type { OverlayLayer } from './tile-layers';
+import { STREET_CREDIT } from './street-credit';
+import {
+  isStreetTileLayer,
+  OVERLAY_LAYERS,
+  type OverlayLayer,
+  type TileLayer,
+} from './tile-layers';
 
 export function findRegionsAtPoint({ lat, lon }: LatLon): Region[] {
   return findRegions([lon, lat, lon, lat]);
@@ -59,20 +65,23 @@ export function formatCredits(credits: readonly { name: string }[]): string {
 }
 
 /**
- * The credits of the parcel outlines, the imagery and `overlays` around `point`. `timeMs` sets the
- * year in the copyright notices.
+ * The credits of the parcel outlines, the base map and the overlays among `layers` around `point`.
+ * `timeMs` sets the year in the copyright notices.
  */
 export function listMapCredits(
   point: LatLon,
-  overlays: readonly OverlayLayer[],
+  layers: readonly TileLayer[],
   timeMs: number,
 ): Credit[] {
   const regions = findRegionsAtPoint(point);
-  return deduplicateCredits([
+  const overlays = OVERLAY_LAYERS.filter((layer) => layers.includes(layer));
+  const credits = deduplicateCredits([
     ...listSourceAttributions(timeMs)
       .filter((cadastre) => isCadastreInRegions(cadastre, regions))
       .map(createCadastreCredit),
-    ...listLayerSources('imagery', regions),
+    ...(layers.includes('street-map') ? [] : listLayerSources('imagery', regions)),
     ...overlays.flatMap((layer) => listLayerSources(layer, regions)),
   ]);
+  // The imagery layer also draws street data, in its overview.
+  return layers.some(isStreetTileLayer) ? [STREET_CREDIT, ...credits] : [...credits, STREET_CREDIT];
 }

@@ -5,6 +5,7 @@ import { GRID_CREDITS, LOCALITY_CREDITS } from './bundled-data-credits';
 import { createCadastreCredit, deduplicateCredits } from './layer-attribution';
 import type { Credit } from '../licences';
 import { MAP_SOURCES, type MapTopic } from './map-sources';
+import { STREET_CREDIT } from './street-credit';
 
 export interface LocatedCredit extends Credit {
   /** Present for a source of one country. */
@@ -41,6 +42,7 @@ export function listCreditGroups(t: TFunction, timeMs: number): CreditGroup[] {
   return [
     { title: t('common.parcels'), credits: cadastreCredits },
     { title: t('licences.imagery'), credits: listTopicCredits('imagery', t) },
+    { title: t('licences.streets'), credits: [STREET_CREDIT] },
     ...overlayGroups,
     { title: t('land.elevation'), credits: listTopicCredits('elevation', t) },
     { title: t('land.landValues'), credits: listTopicCredits('land-values', t) },

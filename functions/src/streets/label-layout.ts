@@ -1,0 +1,161 @@
+// Lengths are in points, with y downwards.
+import { mergeBoundingBoxes } from '@/domain/geometry/bounding-box';
+import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
+import { computeCrossProduct, computePlanarDistance } from '@/domain/geometry/planar';
+import { measureTextWidth, type LabelFont } from './label-fonts';
+import type { LabelKind } from './street-style';
+
+export interface LabelText {
+  kind: LabelKind;
+  text: string;
+  font: LabelFont;
+}
+
+/** Text on one straight baseline: a whole label, one of its lines, or one letter on a curve. */
+export interface TextRun {
+  text: string;
+  center: Position;
+  angleRad: number;
+}
+
+export interface LabelShape {
+  anchor: Position;
+  runs: TextRun[];
+  /** Together they cover the text and its halo. */
+  collisionBoxes: BoundingBox[];
+  box: BoundingBox;
+}
+
+export interface MeasuredLine {
+  length: number;
+  getPositionAt(distance: number): Position;
+}
+
+const PADDING = 2;
+const LINE_HEIGHT_EM = 1.15;
+const MAX_LINE_CHARACTER_COUNT = 16;
+/** Text is straight where the line stays this close to its chord. */
+const MAX_STRAIGHT_OFFSET = 1.5;
+const MAX_LETTER_TURN_RAD = 0.28;
+const MAX_TOTAL_TURN_RAD = 1.3;
+
+function createBox([x, y]: Position, halfWidth: number, halfHeight: number): BoundingBox {
+  return [x - halfWidth, y - halfHeight, x + halfWidth, y + halfHeight];
+}
+
+function wrapText(text: string): string[] {
+  const lines = [''];
+  for (const word of text.split(/(?<=[ /-])/)) {
+    const line = lines[lines.length - 1];
+    if (line !== '' && (line + word).trim().length > MAX_LINE_CHARACTER_COUNT) {
+      lines.push(word);
+    } else {
+      lines[lines.length - 1] += word;
+    }
+  }
+  return lines.map((line) => line.trim());
+}
+
+/** Horizontal text centred on `anchor`, which keeps other labels `margin` away. */
+export function layOutPointLabel(
+  { text, font }: LabelText,
+  anchor: Position,
+  margin: number,
+): LabelShape {
+  const runs = wrapText(text).map((line, index, lines): TextRun => {
+    const offsetY = (index - (lines.length - 1) / 2) * font.size * LINE_HEIGHT_EM;
+    return { text: line, center: [anchor[0], anchor[1] + offsetY], angleRad: 0 };
+  });
+  const collisionBoxes = runs.map((run) =>
+    createBox(run.center, measureTextWidth(run.text, font) / 2 + margin, font.size / 2 + margin),
+  );
+  return { anchor, runs, collisionBoxes, box: mergeBoundingBoxes(collisionBoxes) };
+}
+
+export function measureLine(line: Position[]): MeasuredLine {
+  const distances = [0];
+  for (let index = 1; index < line.length; index++) {
+    distances.push(distances[index - 1] + computePlanarDistance(line[index - 1], line[index]));
+  }
+  return {
+    length: distances[line.length - 1],
+    getPositionAt(distance) {
+      let index = 1;
+      while (index < line.length - 1 && distances[index] < distance) {
+        index++;
+      }
+      const [from, to] = [line[index - 1], line[index]];
+      const fraction =
+        (distance - distances[index - 1]) / (distances[index] - distances[index - 1]);
+      return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
+    },
+  };
+}
+
+function computeAngleRad(from: Position, to: Position): number {
+  return Math.atan2(to[1] - from[1], to[0] - from[0]);
+}
+
+/** Returns null where the baseline bends too sharply to be read. */
+function layOutLetters(
+  { text, font }: LabelText,
+  getBaselinePosition: (offset: number) => Position,
+): TextRun[] | null {
+  const letters = [...text].map((letter) => ({ letter, width: measureTextWidth(letter, font) }));
+  const runs: TextRun[] = [];
+  let offset = -letters.reduce((sum, { width }) => sum + width, 0) / 2;
+  let totalTurnRad = 0;
+  for (const { letter, width } of letters) {
+    // A chord around the letter rounds off the line's vertices.
+    const from = getBaselinePosition(offset + width / 2 - font.size);
+    const to = getBaselinePosition(offset + width / 2 + font.size);
+    const angleRad = computeAngleRad(from, to);
+    const turnRad = Math.abs(angleRad - (runs.at(-1)?.angleRad ?? angleRad));
+    totalTurnRad += turnRad;
+    if (turnRad > MAX_LETTER_TURN_RAD || totalTurnRad > MAX_TOTAL_TURN_RAD) {
+      return null;
+    }
+    runs.push({ text: letter, center: getBaselinePosition(offset + width / 2), angleRad });
+    offset += width;
+  }
+  return runs;
+}
+
+/** Upright text along `line`, centred `distance` from its start. Null where it does not fit. */
+export function layOutLineLabel(
+  labelText: LabelText,
+  line: MeasuredLine,
+  distance: number,
+): LabelShape | null {
+  const { text, font } = labelText;
+  const halfWidth = measureTextWidth(text, font) / 2 + PADDING;
+  if (distance < halfWidth || distance + halfWidth > line.length) {
+    return null;
+  }
+  const isReversed =
+    line.getPositionAt(distance + halfWidth)[0] < line.getPositionAt(distance - halfWidth)[0];
+  const getBaselinePosition = (offset: number): Position =>
+    line.getPositionAt(isReversed ? distance - offset : distance + offset);
+
+  const halfHeight = font.size / 2 + PADDING;
+  const stepCount = Math.ceil((2 * halfWidth) / halfHeight);
+  const samples = Array.from({ length: stepCount + 1 }, (_value, step) =>
+    getBaselinePosition(halfWidth * ((2 * step) / stepCount - 1)),
+  );
+  const [start, end] = [samples[0], samples[stepCount]];
+  const chordLength = computePlanarDistance(start, end);
+  const isStraight =
+    chordLength > 2 * halfWidth - MAX_STRAIGHT_OFFSET &&
+    samples.every(
+      (sample) =>
+        Math.abs(computeCrossProduct(start, end, sample)) < MAX_STRAIGHT_OFFSET * chordLength,
+    );
+  const anchor = getBaselinePosition(0);
+  const runs = isStraight
+    ? [{ text, center: anchor, angleRad: computeAngleRad(start, end) }]
+    : layOutLetters(labelText, getBaselinePosition);
+  const collisionBoxes = samples
+    .slice(1, -1)
+    .map((sample) => createBox(sample, halfHeight, halfHeight));
+  return runs && { anchor, runs, collisionBoxes, box: mergeBoundingBoxes(collisionBoxes) };
+}

@@ -1,0 +1,80 @@
+import { open } from 'node:fs/promises';
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
+import {
+  Compression,
+  EtagMismatch,
+  PMTiles,
+  ResolvedValueCache,
+  type DecompressFunc,
+  type Source,
+} from 'pmtiles';
+import { LIMITS } from '@/domain/limits';
+import type { Tile } from '@/domain/tiles/tile-layers';
+import type { Environment } from '../server-context';
+import type { UpstreamClient } from '../upstream/upstream-client';
+import { getUrlVariableName, type UpstreamSource } from '../upstream/upstream-source';
+
+/** Resolves to a vector tile, which is empty where the data has none. */
+export type VectorTileReader = (tile: Tile) => Promise<Uint8Array>;
+
+/** A public mirror of the Protomaps basemap. A release sets `SOURCE_URL_STREETS` to its own copy. */
+export const STREET_SERVICE: UpstreamSource = {
+  id: 'streets',
+  defaultUrl: 'https://data.source.coop/protomaps/openstreetmap/v4.pmtiles',
+  maxConcurrency: 32,
+  retryCount: 1,
+  // Tiles and directories have their own caches, and a replaced file's header must expire soon.
+  cacheTtlMs: 1000,
+};
+
+const decompress: DecompressFunc = async (buffer, compression) => {
+  if (compression === Compression.None) {
+    return buffer;
+  }
+  const bytes = await promisify(gunzip)(buffer, { maxOutputLength: LIMITS.sourceResponseBytes });
+  return new Uint8Array(bytes).buffer;
+};
+
+function createFileReader(location: string): Source['getBytes'] {
+  return async (offset, length) => {
+    const file = await open(location.startsWith('file:') ? new URL(location) : location);
+    try {
+      const { buffer, bytesRead } = await file.read(new Uint8Array(length), 0, length, offset);
+      return { data: buffer.buffer.slice(0, bytesRead) };
+    } finally {
+      await file.close();
+    }
+  };
+}
+
+function createHttpReader(client: UpstreamClient): Source['getBytes'] {
+  return async (offset, length, _signal, expectedEtag) => {
+    const response = await client.sendRequest(
+      STREET_SERVICE,
+      { query: { offset }, headers: { range: `bytes=${offset}-${offset + length - 1}` } },
+      (bytes) => ({ data: new Uint8Array(bytes).buffer, etag: undefined }),
+    );
+    if (expectedEtag !== undefined && response.etag !== expectedEtag) {
+      throw new EtagMismatch(`etag=${response.etag} differs from expectedEtag=${expectedEtag}`);
+    }
+    return response;
+  };
+}
+
+/** Reads the PMTiles file at `SOURCE_URL_STREETS`: an HTTP URL, a `file:` URL or a path. */
+export function openStreetArchive(
+  environment: Environment,
+  client: UpstreamClient,
+): VectorTileReader {
+  const location = environment[getUrlVariableName(STREET_SERVICE)];
+  const getBytes =
+    location && !/^https?:/.test(location) ? createFileReader(location) : createHttpReader(client);
+  // The library's default cache would keep a failed request for the life of the instance.
+  const cache = new ResolvedValueCache(undefined, undefined, decompress);
+  const archive = new PMTiles({ getBytes, getKey: () => STREET_SERVICE.id }, cache, decompress);
+  return async ({ x, y, z }) => {
+    const response = await archive.getZxy(z, x, y);
+    return response ? new Uint8Array(response.data) : new Uint8Array();
+  };
+}

@@ -1,0 +1,88 @@
+import {
+  DEFAULT_STREET_TILE_SCALE,
+  STREET_TILE_SIZE_PX,
+  TILE_SIZE_PX,
+  type StreetTileLayer,
+} from '@/domain/tiles/tile-layers';
+import {
+  ALPHA_OFFSET,
+  CHANNEL_COUNT,
+  isOpaque,
+  MAX_LEVEL,
+  type Pixels,
+} from '../raster/tile-pixels';
+import type { StreetPainter } from '../streets/street-painter';
+import { HYBRID_STYLE, MAP_STYLE, OVERVIEW_STYLE, type StreetStyle } from '../streets/street-style';
+import { createPixelPainter } from './pixel-filters';
+import { settleTile, stackTiles, type RenderedTile, type TileRenderer } from './tile-rendering';
+import type { TileRequest } from './tile-source';
+
+interface BaseMapInputs {
+  paintStreets: StreetPainter;
+  renderImagery: TileRenderer;
+  renderOutlines: TileRenderer;
+  hasOrthophoto(request: TileRequest): boolean;
+}
+
+type BaseMapLayer = StreetTileLayer | 'imagery' | 'outlines' | 'map-outlines';
+
+const MAX_OVERVIEW_ZOOM = 11;
+const MAP_OUTLINE_STYLE = { color: '#B93A0B', opacity: 1 };
+
+/** Repaints the pale lines, which would vanish on the light map, and drops their dark casing. */
+function darkenOutlines(pixels: Pixels): Pixels {
+  const darkened = Buffer.alloc(pixels.length);
+  const paintPixel = createPixelPainter(darkened, MAP_OUTLINE_STYLE);
+  for (let offset = 0; offset < pixels.length; offset += CHANNEL_COUNT) {
+    const opacity = pixels[offset + ALPHA_OFFSET] / MAX_LEVEL;
+    if (opacity > 0) {
+      // A casing is translucent, so squaring fades it and keeps an opaque line of any colour.
+      paintPixel(offset, opacity ** 2);
+    }
+  }
+  return darkened;
+}
+
+/** The layers that make up the Satellite, Hybrid and Map base maps. */
+export function createBaseMapRenderers({
+  paintStreets,
+  renderImagery,
+  renderOutlines,
+  hasOrthophoto,
+}: BaseMapInputs): Record<BaseMapLayer, TileRenderer> {
+  function renderStreets(
+    { tile, scale = DEFAULT_STREET_TILE_SCALE }: TileRequest & { scale?: number },
+    style: StreetStyle,
+  ): Promise<RenderedTile> {
+    return settleTile(paintStreets({ tile, style, scale, sizePx: STREET_TILE_SIZE_PX }));
+  }
+
+  return {
+    // Sentinel-2 has no open sea, and its service may have no tiles at country zooms.
+    async imagery(request) {
+      const { tile } = request;
+      const imagery = await renderImagery(request);
+      if (tile.z > MAX_OVERVIEW_ZOOM || (imagery.pixels && isOpaque(imagery.pixels))) {
+        return imagery;
+      }
+      const overview = paintStreets({
+        tile,
+        style: OVERVIEW_STYLE,
+        scale: 1,
+        sizePx: TILE_SIZE_PX,
+      });
+      return stackTiles([await settleTile(overview), imagery]);
+    },
+    streets: (request) =>
+      renderStreets(
+        request,
+        hasOrthophoto(request) ? { ...HYBRID_STYLE, buildings: undefined } : HYBRID_STYLE,
+      ),
+    'street-map': (request) => renderStreets(request, MAP_STYLE),
+    outlines: renderOutlines,
+    async 'map-outlines'(request) {
+      const outlines = await renderOutlines(request);
+      return { ...outlines, pixels: outlines.pixels && darkenOutlines(outlines.pixels) };
+    },
+  };
+}
