@@ -30,16 +30,34 @@ function openFileWriter(temporaryFile: File, destination: File): FileWriter {
   temporaryFile.create();
   // `move` changes the URI of `temporaryFile`, and `abort` must never delete a committed file.
   const temporaryUri = temporaryFile.uri;
+  // On a full disk, `File.write` with `append` raises an Objective-C exception that ends the app.
+  const handle = temporaryFile.open(FileMode.WriteOnly);
+  let isOpen = true;
+
+  function closeHandle(): void {
+    if (isOpen) {
+      isOpen = false;
+      handle.close();
+    }
+  }
+
   return {
     writeChunk: (bytes) => {
       try {
-        temporaryFile.write(bytes, { append: true });
+        handle.writeBytes(bytes);
       } catch (cause) {
         throw createStorageError('writeChunk', cause);
       }
     },
-    commit: () => runStorageOperation('commit', () => moveFile(temporaryFile, destination)),
-    abort: () => deleteIfPresent(new File(temporaryUri)),
+    commit: () =>
+      runStorageOperation('commit', () => {
+        closeHandle();
+        return moveFile(temporaryFile, destination);
+      }),
+    abort: () => {
+      closeHandle();
+      deleteIfPresent(new File(temporaryUri));
+    },
   };
 }
 

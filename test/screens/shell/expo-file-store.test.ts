@@ -59,6 +59,19 @@ test('reads a range of a file that was written in chunks', async () => {
   expect([...files.openReader('archive.zip').readChunk(1, 2)]).toEqual([2, 3]);
 });
 
+test('writes chunks through a file handle, which reports a full disk as an error', () => {
+  jest.spyOn(File.prototype, 'open').mockReturnValue({
+    writeBytes() {
+      throw new Error('NSCocoaErrorDomain Code=640');
+    },
+  });
+  const writer = files.openWriter('archive.zip');
+
+  expect(() => writer.writeChunk(new Uint8Array([1]))).toThrow(
+    expect.objectContaining({ code: 'storage-full' }),
+  );
+});
+
 test('leaves no file after a launch that follows an uncommitted write', async () => {
   files.openWriter('archive.zip').writeChunk(new Uint8Array([1]));
 
