@@ -35,6 +35,7 @@ export async function createCoreServices(
   const api = createAxiosApiClient({
     baseUrl: adapters.apiBaseUrl,
     installationId,
+    crashReporter: adapters.crashReporter,
     getCredentials: () => adapters.authenticator.getCredentials(),
   });
 

@@ -9,7 +9,7 @@ import type {
   ProjectServices,
   RecordChange,
 } from '@/application/project/project-services';
-import { createProjectQueries } from '@/application/project/project-queries';
+import { refetchProjectQueries } from '@/application/project/project-queries';
 import { createSyncWorkers } from '@/application/sync/create-sync-workers';
 import type { SyncServices } from '@/application/sync/sync-service';
 import type { RecordStore } from '@/database/records/record-store';
@@ -19,6 +19,7 @@ import { createSyncRepository } from '@/database/repositories/sync-repository';
 import { createTransferRepository } from '@/database/repositories/transfer-repository';
 import { canUseFeature } from '@/domain/billing/entitlement';
 import { LIMITS } from '@/domain/limits';
+import { RECORD_TYPES } from '@/domain/records/records';
 
 type BaseServices = CoreServices &
   ProjectAdapters &
@@ -39,16 +40,18 @@ function getProjectLimit({ session, clock }: BaseServices): number {
 export async function createProjectServices(
   base: BaseServices,
 ): Promise<ProjectServices & SyncServices> {
-  const { session, appState, crashReporter, shutdownSignal } = base;
+  const { session, appState, crashReporter, queryClient, shutdownSignal } = base;
   const changeListeners = new Set<(changes: RecordChange[]) => void>();
   const getUid = (): string => session.getState().account?.uid ?? GUEST_UID;
-  const projectQueries = createProjectQueries(base.queryClient);
 
   const openStore = createRecordStoreRegistry(base, (uid) => ({
-    onCorruption: projectQueries.refetchAll,
+    onCorruption: () => refetchProjectQueries(queryClient, RECORD_TYPES),
     onChange: (changes) => {
       if (uid === getUid()) {
-        projectQueries.refetchAll();
+        refetchProjectQueries(
+          queryClient,
+          changes.map(({ type }) => type),
+        );
         changeListeners.forEach((listener) => listener(changes));
       }
     },
@@ -69,7 +72,7 @@ export async function createProjectServices(
     getSyncRepository: (uid) => createSyncRepository(() => openStore(uid)),
   });
   // A download changes the local path of an attachment, but not its record.
-  workers.mediaQueue.subscribe(projectQueries.refetchAll);
+  workers.mediaQueue.subscribe(() => refetchProjectQueries(queryClient, ['attachment']));
 
   function saveIndexInBackground(): void {
     if (!appState.getState().isForeground && session.getState().account) {
@@ -94,7 +97,6 @@ export async function createProjectServices(
     ...repositories,
     ...workers,
     subscribeToProjectChanges,
-    projectQueries,
     projectPrompt: createProjectPrompt(),
     addPhotos: (projectId, source, maxCount) =>
       addPhotos(attachmentContext, projectId, source, maxCount),

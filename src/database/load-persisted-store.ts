@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { CoreAdapters } from '@/application/core/core-services';
 import type { PersistedStore, PersistedStoreDefinition } from '@/application/core/persisted-store';
+import { serializeValue } from './serialize-value';
 import { parseStoredJson } from './stored-json';
 
 type StoreAdapters = Pick<CoreAdapters, 'keyValueStore' | 'crashReporter'>;
@@ -37,7 +38,7 @@ export async function loadPersistedStore<State>(
       runSerially(async () => {
         const nextState = computeNextState(store.getState());
         if (nextState !== store.getState()) {
-          await adapters.keyValueStore.setItem(definition.key, JSON.stringify(nextState));
+          await adapters.keyValueStore.setItem(definition.key, serializeValue(nextState));
           setState(nextState, true);
         }
       }),

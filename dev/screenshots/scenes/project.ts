@@ -103,7 +103,7 @@ export const scenes: Scenes = {
     await pressControl(t('common.delete'));
     await captureScreen('projects-delete');
     await pressControl(t('common.delete'));
-    await page.getByText(t('sync.noRefusals')).waitFor();
+    await page.getByText(t('sync.lastSync')).waitFor();
     await openUrl('/recently-deleted');
     await captureScreen('projects-recently-deleted');
   },

@@ -3,6 +3,7 @@ import type { z } from 'zod';
 import { DEFAULT_MAX_BODY_BYTES, type Endpoint, type EndpointAccess } from '@/domain/api/endpoint';
 import { AppError } from '@/domain/errors/app-error';
 import type { ServerContext } from '../server-context';
+import { assertFormatVersion } from './assert-format-version';
 import { identifyCaller, type Caller } from './caller';
 import { parseInput } from './parse-input';
 
@@ -42,6 +43,9 @@ export function registerEndpoint<
     json({ limit: maxBodyBytes }),
     async (request, response) => {
       const caller = await identifyCaller(context, request, access);
+      if (endpoint.formatVersion !== undefined) {
+        assertFormatVersion(request.body, endpoint.formatVersion);
+      }
       response.json(await handleRequest(parseInput(requestSchema, request.body), caller));
     },
   );

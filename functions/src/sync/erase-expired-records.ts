@@ -52,7 +52,7 @@ async function eraseChildren(firestore: Firestore, uid: string, parentId: string
 }
 
 /** `eraseAt` is cleared last, so that the next run resumes an interrupted erasure. */
-async function eraseRecord(
+export async function eraseRecord(
   firestore: Firestore,
   reference: DocumentReference,
   now: number,

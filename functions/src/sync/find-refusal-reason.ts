@@ -2,19 +2,20 @@ import type { RefusalReason } from '@/domain/records/record-entry';
 import type { PushedChange } from '@/domain/sync/sync-protocol';
 import { LIMITS } from '@/domain/limits';
 import { isActive, type SyncRecord } from '@/domain/records/records';
-import { getLimitGroup, PROJECT_LIMIT_GROUP } from './record-documents';
+import { findSlotRefusal } from './project-slots';
+import { getLimitGroup } from './record-documents';
 import type { AccountRecords } from './read-account-records';
 
 function findProjectRefusal(
   account: AccountRecords,
-  { record, precedesProjectDeletion }: PushedChange,
+  { record, precedesParentDeletion }: PushedChange,
 ): RefusalReason | null {
   if (record.type === 'project' || !isActive(record)) {
     return null;
   }
   const project = account.headers.get(record.projectId);
   const isProjectErased = project?.record === null;
-  if (precedesProjectDeletion && !isProjectErased) {
+  if (precedesParentDeletion && !isProjectErased) {
     return null;
   }
   if (!project) {
@@ -23,18 +24,35 @@ function findProjectRefusal(
   return project.record?.type === 'project' && isActive(project.record) ? null : 'project-deleted';
 }
 
-function findLimitRefusal(account: AccountRecords, record: SyncRecord): RefusalReason | null {
+function findAdditionRefusal(account: AccountRecords, record: SyncRecord): RefusalReason | null {
   const storedRecord = account.headers.get(record.id)?.record;
-  const limitGroup = getLimitGroup(record);
-  if (limitGroup === null || (storedRecord && isActive(storedRecord))) {
+  if (!isActive(record) || (storedRecord && isActive(storedRecord))) {
     return null;
   }
-  const recordCount = account.groupCounts.get(limitGroup) ?? 0;
-  if (limitGroup === PROJECT_LIMIT_GROUP) {
-    const isAllowed = account.hasUnlimitedProjects || recordCount < LIMITS.freeProjectCount;
-    return isAllowed ? null : 'project-limit';
+  if (record.type === 'project') {
+    return findSlotRefusal(account, record.id);
   }
-  return recordCount < LIMITS.parcelsPerProject ? null : 'parcel-limit';
+  const limitGroup = getLimitGroup(record);
+  const parcelCount = limitGroup === null ? 0 : (account.groupCounts.get(limitGroup) ?? 0);
+  return parcelCount < LIMITS.parcelsPerProject ? null : 'parcel-limit';
+}
+
+/** A new corner record of a deleted parcel or drawing would be on no screen. */
+function findItemRefusal(
+  { headers }: AccountRecords,
+  { record, precedesParentDeletion }: PushedChange,
+): RefusalReason | null {
+  if (
+    record.type !== 'corner-record' ||
+    !isActive(record) ||
+    precedesParentDeletion ||
+    headers.has(record.id)
+  ) {
+    return null;
+  }
+  const item = headers.get(record.itemId);
+  const isItemDeleted = item !== undefined && (item.record === null || !isActive(item.record));
+  return isItemDeleted ? 'item-deleted' : null;
 }
 
 /**
@@ -47,8 +65,14 @@ export function findRefusalReason(
 ): RefusalReason | null {
   const { record } = change;
   const storedRecord = account.headers.get(record.id)?.record ?? record;
-  if (storedRecord.type !== record.type || storedRecord.projectId !== record.projectId) {
+  const isSameRecord =
+    storedRecord.type === record.type && storedRecord.projectId === record.projectId;
+  if (!isSameRecord || (isActive(record) && record.isErasureRequested)) {
     return 'record-invalid';
   }
-  return findProjectRefusal(account, change) ?? findLimitRefusal(account, record);
+  return (
+    findProjectRefusal(account, change) ??
+    findItemRefusal(account, change) ??
+    findAdditionRefusal(account, record)
+  );
 }

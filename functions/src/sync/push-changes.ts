@@ -31,7 +31,7 @@ function applyChange(
 ): RefusalReason | null {
   const { id } = change.record;
   const stored = push.account.headers.get(id);
-  if (stored?.record === null) {
+  if (stored && (stored.record === null || stored.record.isErasureRequested)) {
     if (isActive(change.record)) {
       return 'record-erased';
     }

@@ -3,6 +3,7 @@ import type { SyncRequest } from '@/domain/sync/sync-protocol';
 import type { SyncRecord } from '@/domain/records/records';
 import type { ServerVersion } from '@/domain/sync/resolve-change';
 import type { ServerContext } from '../server-context';
+import { getActivationTime } from './project-slots';
 import { readAccountRecords, type AccountRecords } from './read-account-records';
 import {
   createContentDocument,
@@ -38,7 +39,10 @@ export class PushTransaction {
 
   writeRecord(version: ServerVersion, geometry?: string): void {
     const { id } = version.record;
-    const document = createContentDocument(version, this.allocateSequenceNumber(), geometry);
+    const document = {
+      ...createContentDocument(version, this.allocateSequenceNumber(), geometry),
+      activatedAt: getActivationTime(this.account, version.record),
+    };
     this.transaction.set(getRecordCollection(this.firestore, this.uid).doc(id), document);
     this.adjustGroupCount(this.account.headers.get(id)?.record, -1);
     this.adjustGroupCount(version.record, 1);

@@ -1,11 +1,12 @@
 import type { Query, Transaction } from 'firebase-admin/firestore';
-import { canUseFeature } from '@/domain/billing/entitlement';
+import { FREE_ENTITLEMENT, type Entitlement } from '@/domain/billing/entitlement';
 import { AppError } from '@/domain/errors/app-error';
-import type { SyncRecord } from '@/domain/records/records';
+import { listParentIds, type SyncRecord } from '@/domain/records/records';
 import { getTombstoneCollection } from '../identity/deletion-tombstones';
 import { readEntitlement } from '../billing/entitlements';
 import type { ServerContext } from '../server-context';
 import {
+  DELETED_PROJECT_GROUP,
   getLimitGroup,
   getRecordCollection,
   getSequenceDocument,
@@ -17,11 +18,13 @@ import {
 /** What a push needs to know of an account. */
 export interface AccountRecords {
   lastSequenceNumber: number;
-  /** The stored versions of the pushed records and of their projects. */
+  /** The stored versions of the pushed records and their parents, and with a project, all deleted ones. */
   headers: Map<string, RecordHeader>;
   /** The number of records in each limit group of the pushed records. */
   groupCounts: Map<string, number>;
-  hasUnlimitedProjects: boolean;
+  /** Read only when an active project is pushed. */
+  entitlement: Entitlement;
+  now: number;
 }
 
 /**
@@ -54,16 +57,19 @@ export async function readAccountRecords(
     throw new AppError('unauthenticated', 'the account was deleted during the request');
   }
 
-  const ids = new Set(pushedRecords.flatMap(({ id, projectId }) => [id, projectId]));
+  const ids = new Set(pushedRecords.flatMap((record) => [record.id, ...listParentIds(record)]));
   const documents = await transaction.getAll(...[...ids].map((id) => collection.doc(id)), {
     fieldMask: HEADER_FIELDS,
   });
 
   const groupCounts = await countGroupRecords(collection, pushedRecords);
 
-  const entitlement = groupCounts.has(PROJECT_LIMIT_GROUP)
-    ? await readEntitlement(context, uid, transaction)
-    : null;
+  let entitlement = FREE_ENTITLEMENT;
+  if (groupCounts.has(PROJECT_LIMIT_GROUP)) {
+    entitlement = await readEntitlement(context, uid, transaction);
+    const deletedProjects = collection.where('limitGroup', '==', DELETED_PROJECT_GROUP);
+    documents.push(...(await deletedProjects.get()).docs);
+  }
 
   return {
     lastSequenceNumber: sequence.data()?.lastSequenceNumber ?? 0,
@@ -71,7 +77,7 @@ export async function readAccountRecords(
       documents.filter((doc) => doc.exists).map((doc) => [doc.id, doc.data() as RecordHeader]),
     ),
     groupCounts,
-    hasUnlimitedProjects:
-      entitlement !== null && canUseFeature(entitlement, 'unlimited-projects', clock.now()),
+    entitlement,
+    now: clock.now(),
   };
 }

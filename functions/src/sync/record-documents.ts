@@ -7,11 +7,12 @@ import type {
 import { getParcelKey } from '@/domain/parcel/parcel';
 import { getRestoreDeadline } from '@/domain/project/restore-period';
 import { estimateChangeBytes } from '@/domain/sync/page-size';
-import { isActive, type SyncRecord } from '@/domain/records/records';
+import { isActive, listParentIds, type SyncRecord } from '@/domain/records/records';
 import type { ServerVersion } from '@/domain/sync/resolve-change';
 
 export const RECORD_COLLECTION_ID = 'records';
 export const PROJECT_LIMIT_GROUP = 'projects';
+export const DELETED_PROJECT_GROUP = 'deleted-projects';
 
 /** The fields beside `record` exist so that every query uses a single-field index. */
 export interface ContentDocument extends ServerVersion {
@@ -19,11 +20,13 @@ export interface ContentDocument extends ServerVersion {
   geometry: Uint8Array | null;
   /** The size of the record and its geometry in a sync response. */
   sizeBytes: number;
-  /** The project, and the item of a corner record. Erasing one of them erases this record. */
+  /** Erasing one of them erases this record. */
   parentIds: string[];
   limitGroup: string | null;
   /** Set for a parcel that is not deleted. */
   parcelKey: string | null;
+  /** When the server last accepted the record's creation or restore. Format 1 did not store it. */
+  activatedAt?: number;
   /** Set for a deleted record. */
   eraseAt: number | null;
 }
@@ -39,10 +42,12 @@ export type RecordDocument = ContentDocument | TombstoneDocument;
 
 /** A `RecordDocument` that was read with `HEADER_FIELDS`, which omit the geometry. */
 export type RecordHeader =
-  (ServerVersion & Pick<ContentDocument, 'sequenceNumber' | 'sizeBytes'>) | TombstoneDocument;
+  | (ServerVersion & Pick<ContentDocument, 'sequenceNumber' | 'sizeBytes' | 'activatedAt'>)
+  | TombstoneDocument;
 export const HEADER_FIELDS = [
   'sequenceNumber',
   'sizeBytes',
+  'activatedAt',
   'record',
   'branchId',
   'processedEdits',
@@ -76,13 +81,14 @@ export function isActiveDocument(snapshot: DocumentSnapshot<RecordDocument>): bo
 
 /** The records of one group count towards the same limit. Null when `record` counts towards none. */
 export function getLimitGroup(record: SyncRecord): string | null {
-  if (!isActive(record)) {
-    return null;
-  }
   if (record.type === 'project') {
-    return PROJECT_LIMIT_GROUP;
+    return isActive(record) ? PROJECT_LIMIT_GROUP : DELETED_PROJECT_GROUP;
   }
-  return record.type === 'parcel' ? `parcels/${record.projectId}` : null;
+  return record.type === 'parcel' && isActive(record) ? `parcels/${record.projectId}` : null;
+}
+
+function getErasureTime({ deletedAt, isErasureRequested }: SyncRecord): number | null {
+  return deletedAt === null || isErasureRequested ? deletedAt : getRestoreDeadline(deletedAt);
 }
 
 export function createContentDocument(
@@ -97,10 +103,9 @@ export function createContentDocument(
     sequenceNumber,
     geometry: geometry === undefined ? null : Buffer.from(geometry, 'base64'),
     sizeBytes: estimateChangeBytes({ record, geometry }),
-    parentIds:
-      record.type === 'corner-record' ? [record.projectId, record.itemId] : [record.projectId],
+    parentIds: listParentIds(record),
     limitGroup: getLimitGroup(record),
     parcelKey: record.type === 'parcel' && isActive(record) ? getParcelKey(record.summary) : null,
-    eraseAt: record.deletedAt === null ? null : getRestoreDeadline(record.deletedAt),
+    eraseAt: getErasureTime(record),
   };
 }

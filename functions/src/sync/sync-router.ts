@@ -7,8 +7,10 @@ import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
 import { removeProjectLinks, removePublishedPhoto } from '../links/remove-published-content';
 import type { ServerContext } from '../server-context';
+import { eraseRecord } from './erase-expired-records';
 import { pullChanges } from './pull-changes';
 import { pushChanges } from './push-changes';
+import { getRecordCollection } from './record-documents';
 
 const SYNC_RATE_LIMIT: RateLimit = { name: 'sync', maxCount: 600, windowMs: millisecondsInMinute };
 
@@ -25,8 +27,9 @@ async function unpublishRecord(
 }
 
 export function createSyncRouter(dependencies: Dependencies): Router {
+  const { firestore, clock } = dependencies;
   const router = Router();
-  const countRequest = createMemoryRateLimiter(dependencies.clock, SYNC_RATE_LIMIT);
+  const countRequest = createMemoryRateLimiter(clock, SYNC_RATE_LIMIT);
 
   registerEndpoint(router, dependencies, syncEndpoint, async (request, { account: { uid } }) => {
     countRequest(uid);
@@ -34,6 +37,13 @@ export function createSyncRouter(dependencies: Dependencies): Router {
     // A failure here fails the request, so the device sends the deletion again.
     for (const record of deletedRecords) {
       await unpublishRecord(dependencies, uid, record);
+      if (record.isErasureRequested) {
+        await eraseRecord(
+          firestore,
+          getRecordCollection(firestore, uid).doc(record.id),
+          clock.now(),
+        );
+      }
     }
     return { refusals, ...(await pullChanges(dependencies, uid, request)) };
   });

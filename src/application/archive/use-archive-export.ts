@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { AppError } from '@/domain/errors/app-error';
 import type { ProjectContent } from '@/domain/project/entities';
+import { RECORD_TYPES } from '@/domain/records/records';
 import { useProgressTask, type ProgressTask } from '../core/use-progress-task';
 import { useServices } from '../core/use-services';
 import { useProjectQuery } from '../project/use-project-query';
@@ -14,10 +15,14 @@ interface ArchiveSubject {
 /** `data` is null for a missing or deleted project. */
 export function useArchiveSubject(projectId?: string): UseQueryResult<ArchiveSubject | null> {
   const services = useServices();
-  return useProjectQuery(['archive-subject', projectId], async () => {
-    const content = projectId ? await services.projects.loadProjectContent(projectId) : null;
-    return content && { content, storedFiles: await listStoredFiles(services, content) };
-  });
+  return useProjectQuery(
+    ['archive-subject', projectId],
+    async () => {
+      const content = projectId ? await services.projects.loadProjectContent(projectId) : null;
+      return content && { content, storedFiles: await listStoredFiles(services, content) };
+    },
+    { recordTypes: RECORD_TYPES },
+  );
 }
 
 /** Writes the archive and opens the share sheet. */

@@ -24,6 +24,8 @@ export interface TransferRepository {
 export interface MediaQueueState {
   /** By attachment id. */
   failures: ReadonlyMap<string, TransferFailure>;
+  /** The transfers of the running pass that have not finished. */
+  waitingCount: number;
 }
 
 interface MediaQueueContext extends TaskContext, Pick<CoreServices, 'documentFiles'> {
@@ -60,14 +62,19 @@ async function runTransfer(context: MediaQueueContext, transfer: Transfer): Prom
 /** Transfers one file at a time, and publishes its state after each. A failure blocks no other file. */
 export function createMediaQueue(context: MediaQueueContext): BackgroundTask {
   const { repository, signal, publishState } = context;
-  const failures = new Map<string, TransferFailure>();
+  let failures = new Map<string, TransferFailure>();
 
   async function runOnce(): Promise<void> {
     const retryableErrors: unknown[] = [];
-    for (const transfer of await repository.listTransfers()) {
+    const transfers = await repository.listTransfers();
+    // The failure of an attachment ends with its deletion.
+    const attachmentIds = new Set(transfers.map(({ attachmentId }) => attachmentId));
+    failures = new Map([...failures].filter(([id]) => attachmentIds.has(id)));
+    for (const [index, transfer] of transfers.entries()) {
       if (signal.aborted || failures.get(transfer.attachmentId) === 'refused') {
         continue;
       }
+      publishState({ failures: new Map(failures), waitingCount: transfers.length - index });
       try {
         await runTransfer(context, transfer);
         failures.delete(transfer.attachmentId);
@@ -78,8 +85,8 @@ export function createMediaQueue(context: MediaQueueContext): BackgroundTask {
           retryableErrors.push(error);
         }
       }
-      publishState({ failures: new Map(failures) });
     }
+    publishState({ failures: new Map(failures), waitingCount: 0 });
     if (retryableErrors.length > 0) {
       throw retryableErrors[0];
     }

@@ -5,7 +5,6 @@ import type { MediaQueueState } from './media-queue';
 import type { MediaStore } from './media-store';
 import type { PhotoPicker, PhotoSource } from './photo-picker';
 import type { ProjectPrompt } from './project-prompt';
-import type { ProjectQueries } from './project-queries';
 import type { Repositories } from './repositories';
 
 export interface ProjectAdapters {
@@ -27,7 +26,6 @@ export interface RecordChange {
 export interface ProjectServices extends Repositories {
   mediaQueue: ReadonlyStore<MediaQueueState>;
   projectPrompt: ProjectPrompt;
-  projectQueries: ProjectQueries;
   /**
    * Opens the camera or the library and stores up to `maxCount` photos, 1 by default. Resolves to
    * an empty array when the user cancels.

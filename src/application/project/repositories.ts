@@ -79,6 +79,11 @@ export interface SavedParcelRepository {
   listSummaries(projectId?: string): Promise<SavedParcelSummary[]>;
 }
 
+export interface DrawingSummary extends Omit<Drawing, 'id' | 'points' | 'holes'> {
+  itemId: string;
+  boundingBox: BoundingBox;
+}
+
 export interface DrawingRepository {
   addDrawing(projectId: string, draft: ItemDraft<Drawing>): Promise<Drawing>;
   /** Stores all of `drafts` or none. */
@@ -87,6 +92,8 @@ export interface DrawingRepository {
   /** Resolves to null when `itemId` is not a drawing, or is deleted. */
   getDrawing(itemId: string): Promise<Drawing | null>;
   listInBoundingBox(boundingBox: BoundingBox): Promise<Drawing[]>;
+  /** The drawings of every project. Reads no geometry. */
+  listSummaries(): Promise<DrawingSummary[]>;
 }
 
 export interface NoteRepository {
@@ -114,12 +121,20 @@ export interface AttachmentSource extends Pick<Attachment, 'type' | 'fileName' |
   uri: string;
 }
 
+export interface DeviceOnlyFiles {
+  project: Project;
+  fileCount: number;
+  sizeBytes: number;
+}
+
 export interface AttachmentRepository {
   addAttachment(projectId: string, source: AttachmentSource): Promise<Attachment>;
   updateCaption(attachmentId: string, caption: string): Promise<void>;
   getAttachment(attachmentId: string): Promise<Attachment | null>;
   /** The path in `documentFiles`, or null when the file is not on this device. */
   getLocalPath(attachmentId: string): Promise<string | null>;
+  /** For each project that has any, the files on this device that were never uploaded. */
+  listDeviceOnlyFiles(): Promise<DeviceOnlyFiles[]>;
 }
 
 export interface DeletedRecord {
@@ -134,8 +149,10 @@ export interface RecordRepository {
   /** Changes the given fields of parcels and drawings. `lot: undefined` takes them out of their lot. */
   updateLabels(itemIds: string[], changes: ItemLabel): Promise<void>;
   deleteRecord(recordId: string): Promise<void>;
-  /** Rejects like adding the record would. */
+  /** An item rejects like adding it would. The server decides whether the plan allows a project. */
   restoreRecord(recordId: string): Promise<void>;
+  /** Deletes the files of a deleted record now. The next sync erases it on every device. */
+  eraseRecord(recordId: string): Promise<void>;
   /**
    * Moves an item, or all items of a project, into another project under new ids, and deletes the
    * original. A parcel or drawing moves with its corner records and their photos.

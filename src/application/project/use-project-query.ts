@@ -1,8 +1,15 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
 import { useAccount } from '../account/use-account';
+import type { RecordType } from '@/domain/records/records';
 import { PROJECT_QUERY_KEY_ROOT } from './project-queries';
 
-type ProjectQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeholderData'>;
+interface ProjectQueryOptions<Data> extends Pick<
+  UseQueryOptions<Data>,
+  'enabled' | 'placeholderData'
+> {
+  /** The types of record that the query reads. The default is every type except `note`. */
+  recordTypes?: RecordType[];
+}
 
 /**
  * A read from the repositories. It is cached for the signed-in account only, and runs again after
@@ -11,7 +18,7 @@ type ProjectQueryOptions<Data> = Pick<UseQueryOptions<Data>, 'enabled' | 'placeh
 export function useProjectQuery<Data>(
   keyParts: readonly unknown[],
   queryFn: () => Promise<Data>,
-  options: ProjectQueryOptions<Data> = {},
+  { recordTypes, ...options }: ProjectQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
   const uid = useAccount()?.uid ?? null;
   // Without an observer a result is dropped, so that a screen never opens with an outdated record.
@@ -19,6 +26,7 @@ export function useProjectQuery<Data>(
     queryKey: [PROJECT_QUERY_KEY_ROOT, uid, ...keyParts],
     queryFn,
     gcTime: 0,
+    meta: { recordTypes },
     ...options,
   });
 }

@@ -1,3 +1,4 @@
+import type { Clock } from '@/domain/clock';
 import { AppError } from '@/domain/errors/app-error';
 import { selectRefusedRecords } from '@/domain/sync/pending-changes';
 import { startBackgroundTask, type TaskContext } from '../core/background-task';
@@ -5,15 +6,14 @@ import { runSyncPass, type SyncPassContext } from './run-sync-pass';
 import type { SyncService, SyncState } from './sync-service';
 
 interface AccountSyncContext extends SyncPassContext, TaskContext {
+  clock: Clock;
   publishState(changes: Partial<SyncState>): void;
 }
 
 export interface AccountSync extends Pick<
   SyncService,
-  'syncNow' | 'syncProject' | 'repairCorruptRecords'
+  'schedulePass' | 'syncNow' | 'syncProject' | 'repairCorruptRecords'
 > {
-  /** Starts a pass, unless the device is offline. */
-  schedulePass(): void;
   /** Starts a pass once the user pauses, so that typing does not send a request for each key. */
   schedulePassAfterEdit(): void;
   /** Lets the next pass push the refused records again. */
@@ -29,11 +29,12 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
   let isRepairRequested = false;
   let hasDeletedOrphans = false;
 
-  async function publishCounts(): Promise<void> {
+  async function publishStoredState(): Promise<void> {
     try {
       const entries = await repository.listPendingEntries();
       const refusedCount = selectRefusedRecords(entries).length;
-      publishState({ refusedCount, waitingCount: entries.length - refusedCount });
+      const lastSyncedAt = await repository.readLastSyncTime();
+      publishState({ lastSyncedAt, refusedCount, waitingCount: entries.length - refusedCount });
     } catch (error) {
       publishState({ error });
     }
@@ -45,8 +46,12 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
       isRepairRequested = false;
     }
     await runSyncPass(context, refusedChangeKeys);
+    if (signal.aborted) {
+      return;
+    }
+    await repository.saveLastSyncTime(context.clock.now());
     // Before a complete pull, a file without a record may be a photo from a device backup.
-    if (!hasDeletedOrphans && !signal.aborted) {
+    if (!hasDeletedOrphans) {
       hasDeletedOrphans = true;
       await repository.deleteOrphanFiles();
     }
@@ -61,16 +66,16 @@ export function createAccountSync(context: AccountSyncContext): AccountSync {
       publishState({ error });
       throw error;
     } finally {
-      await publishCounts();
+      await publishStoredState();
       publishState({ isSyncing: false });
     }
   }
 
   const task = startBackgroundTask(context, { runOnce, signal });
-  void publishCounts();
+  void publishStoredState();
 
   function schedulePass(delayMs = 0): void {
-    void publishCounts();
+    void publishStoredState();
     task.scheduleRun(delayMs);
   }
 

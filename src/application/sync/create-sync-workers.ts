@@ -1,4 +1,4 @@
-import { createStore } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '@/domain/errors/app-error';
 import type { AccountServices } from '../account/account-services';
 import type { CoreServices } from '../core/core-services';
@@ -34,8 +34,21 @@ const IDLE_SYNC_STATE: SyncState = {
   error: null,
   waitingCount: 0,
   refusedCount: 0,
+  lastSyncedAt: null,
 };
-const IDLE_MEDIA_STATE: MediaQueueState = { failures: new Map() };
+const IDLE_MEDIA_STATE: MediaQueueState = { failures: new Map(), waitingCount: 0 };
+
+/** A worker can finish after its account has signed out, and must not publish then. */
+function createPublisher<State>(
+  store: StoreApi<State>,
+  signal: AbortSignal,
+): (changes: Partial<State>) => void {
+  return (changes) => {
+    if (!signal.aborted) {
+      store.setState(changes);
+    }
+  };
+}
 
 /**
  * Runs sync and the media queue for the signed-in account: at sign-in, after an edit, on reconnection,
@@ -61,7 +74,7 @@ export function createSyncWorkers(context: SyncWorkersContext): {
         uid,
         signal,
         repository: context.getSyncRepository(uid),
-        publishState: (changes) => signal.aborted || syncState.setState(changes),
+        publishState: createPublisher(syncState, signal),
       }),
       mediaQueue:
         mediaStore &&
@@ -70,7 +83,7 @@ export function createSyncWorkers(context: SyncWorkersContext): {
           mediaStore,
           signal,
           repository: context.getTransferRepository(uid),
-          publishState: (state) => signal.aborted || mediaState.setState(state),
+          publishState: createPublisher(mediaState, signal),
         }),
     };
   }
@@ -128,6 +141,7 @@ export function createSyncWorkers(context: SyncWorkersContext): {
     mediaQueue: mediaState,
     sync: {
       ...syncState,
+      schedulePass: () => workers?.sync.schedulePass(),
       syncNow: async () => getAccountSync().syncNow(),
       syncProject: async (projectId) => getAccountSync().syncProject(projectId),
       repairCorruptRecords: async () => getAccountSync().repairCorruptRecords(),

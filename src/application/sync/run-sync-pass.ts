@@ -1,10 +1,14 @@
 import { fromByteArray } from 'base64-js';
-import type { PulledChange, PushedChange } from '@/domain/sync/sync-protocol';
+import {
+  SYNC_FORMAT_VERSION,
+  type PulledChange,
+  type PushedChange,
+} from '@/domain/sync/sync-protocol';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { LIMITS } from '@/domain/limits';
 import { estimateChangeBytes, MAX_PAGE_BYTES } from '@/domain/sync/page-size';
 import { orderChanges } from '@/domain/sync/pending-changes';
-import { hasGeometry, isActive } from '@/domain/records/records';
+import { hasGeometry } from '@/domain/records/records';
 import type { ApiClient } from '../core/api-client';
 import type { SyncRepository } from './sync-repository';
 
@@ -45,12 +49,12 @@ async function buildPage(
 }
 
 /** Deleting a project gives its refused items a new key, because the server then accepts them. */
-function getChangeKey({ record, precedesProjectDeletion }: PushedChange): string {
-  return `${record.mutationId}/${precedesProjectDeletion}`;
+function getChangeKey({ record, precedesParentDeletion }: PushedChange): string {
+  return `${record.mutationId}/${precedesParentDeletion}`;
 }
 
 function canResolveRefusal({ record }: PulledChange): boolean {
-  return record?.type === 'project' || (record?.type === 'parcel' && !isActive(record));
+  return record === null || record.type === 'project' || hasGeometry(record);
 }
 
 /**
@@ -76,7 +80,7 @@ export async function runSyncPass(
     const changes = await buildPage(repository, queuedChanges);
     const response = await api.callEndpoint(
       syncEndpoint,
-      { cursor: await repository.readCursor(), changes },
+      { formatVersion: SYNC_FORMAT_VERSION, cursor: await repository.readCursor(), changes },
       { uid, signal, timeoutMs: SYNC_TIMEOUT_MS },
     );
     if (signal.aborted) {

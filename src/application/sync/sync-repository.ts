@@ -5,6 +5,8 @@ import type { GeometryRecord } from '@/domain/records/records';
 /** The sync state of one account on this device. */
 export interface SyncRepository {
   readCursor(): Promise<number>;
+  readLastSyncTime(): Promise<number | null>;
+  saveLastSyncTime(time: number): Promise<void>;
   listPendingEntries(): Promise<PendingEntry[]>;
   /** Resolves to null when the file is missing. */
   readEncodedGeometry(record: GeometryRecord): Promise<Uint8Array | null>;

@@ -7,9 +7,13 @@ export interface SyncState {
   /** The number of records that wait to be sent. */
   waitingCount: number;
   refusedCount: number;
+  /** The end of the last complete pass on this device, in epoch milliseconds; null before the first. */
+  lastSyncedAt: number | null;
 }
 
 export interface SyncService extends ReadonlyStore<SyncState> {
+  /** Starts a pass, unless the device is offline or the user is a guest. */
+  schedulePass(): void;
   /** Runs a pass that also retries refused records. Rejects with the pass's failure. */
   syncNow(): Promise<void>;
   /**

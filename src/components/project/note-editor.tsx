@@ -1,5 +1,4 @@
 import { useMutation } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -28,9 +27,7 @@ function isValidText(text: string): boolean {
 
 export function NoteEditor({ projectId, initialNote }: NoteEditorProps): ReactElement {
   const { t } = useTranslation();
-  const { notes, projectQueries } = useServices();
-  // Each keystroke is a write, which would reload every screen that the editor covers.
-  useFocusEffect(projectQueries.pauseRefetching);
+  const { notes } = useServices();
   const [writeText] = useState(() => createNoteWriter(notes, projectId, initialNote));
   const [text, setText] = useState(initialNote?.text ?? '');
   // The outcome of the last finished write, which stays on screen while the next one runs.

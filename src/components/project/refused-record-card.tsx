@@ -7,7 +7,7 @@ import { useRequireFeature } from '@/application/account/use-require-feature';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import { shareAttachment } from '@/application/project/share-attachment';
-import { useChooseProject } from '@/application/project/use-choose-project';
+import { useMoveRecord } from '@/application/project/use-record-recovery';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import type { SyncRecord } from '@/domain/records/records';
 import { Button, LinkButton } from '@/ui/button';
@@ -20,11 +20,6 @@ import type { DeletionTarget } from './use-deletion-prompt';
 
 interface RefusedRecordCardProps extends RefusedRecord {
   onDelete: (target: DeletionTarget) => void;
-}
-
-/** A corner record has a meaning only with its parcel or drawing, so the two move together. */
-function getMovedRecordId(record: SyncRecord): string {
-  return record.type === 'corner-record' ? record.itemId : record.id;
 }
 
 function useExportRecord(): (record: SyncRecord) => void {
@@ -56,20 +51,10 @@ export function RefusedRecordCard({
   onDelete,
 }: RefusedRecordCardProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
   const hasUnlimitedProjects = useCanUseFeature('unlimited-projects');
   const requireFeature = useRequireFeature();
-  const chooseProject = useChooseProject();
+  const { mutate: moveRecord } = useMoveRecord(() => showToast('success', t('sync.moved')));
   const exportRecord = useExportRecord();
-  const { mutate: startMove } = useMutation({
-    mutationFn: async () => {
-      const projectId = await chooseProject();
-      if (projectId !== null) {
-        await services.records.moveRecord(getMovedRecordId(record), projectId);
-        showToast('success', t('sync.moved'));
-      }
-    },
-  });
   // Recently deleted lists neither an erased record nor an item of a deleted project.
   const isPermanent = reason === 'record-erased' || reason === 'project-deleted';
   return (
@@ -81,8 +66,20 @@ export function RefusedRecordCard({
           onPress={() => requireFeature('unlimited-projects')}
         />
       )}
+      {(reason === 'project-slot-reserved' || reason === 'item-deleted') && (
+        <Button
+          variant="secondary"
+          label={t('deletion.title')}
+          onPress={() => router.navigate('/recently-deleted')}
+        />
+      )}
       <Row canWrap>
-        <Button isFlexible variant="secondary" label={t('sync.move')} onPress={startMove} />
+        <Button
+          isFlexible
+          variant="secondary"
+          label={t('sync.move')}
+          onPress={() => moveRecord(record)}
+        />
         <Button
           isFlexible
           variant="secondary"

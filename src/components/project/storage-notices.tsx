@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { useServices } from '@/application/core/use-services';
 import { useProjectQuery } from '@/application/project/use-project-query';
 import { hasErrorCode } from '@/domain/errors/app-error';
+import { RECORD_TYPES } from '@/domain/records/records';
 import { translateError } from '@/i18n/translate-error';
 import { LinkButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
@@ -15,8 +16,10 @@ export function StorageNotices(): ReactElement {
   const { t } = useTranslation();
   const { sync, records } = useServices();
   const syncError = useStore(sync, ({ error }) => error);
-  const { data: corruptCount = 0 } = useProjectQuery(['corrupt-count'], () =>
-    records.countCorruptRecords(),
+  const { data: corruptCount = 0 } = useProjectQuery(
+    ['corrupt-count'],
+    () => records.countCorruptRecords(),
+    { recordTypes: RECORD_TYPES },
   );
   const repair = useMutation({ mutationFn: () => sync.repairCorruptRecords() });
   return (
@@ -28,6 +31,9 @@ export function StorageNotices(): ReactElement {
           title={t('sync.status.error')}
           message={translateError(t, syncError)}
         />
+      )}
+      {hasErrorCode(syncError, 'update-required') && (
+        <Notice tone="warning" message={translateError(t, syncError)} />
       )}
       {corruptCount > 0 && (
         <Notice tone="danger" message={t('projects.corruptCount', { count: corruptCount })}>

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { KeyValueStore } from '@/application/core/key-value-store';
 import { projectIndexRowSchema, type ProjectIndexRow } from '@/domain/records/project-summary';
 import { parseStoredJson } from '../stored-json';
-import { serializeValue } from './serialize-value';
+import { serializeValue } from '../serialize-value';
 
 export interface IndexRowSource {
   listProjectIds(): Promise<string[]>;

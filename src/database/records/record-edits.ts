@@ -18,6 +18,7 @@ export interface RecordIdentity {
   id: string;
   projectId: string;
   createdAt: number;
+  updatedAt: number;
 }
 
 /** The record fields of a parcel or drawing, and the bytes of the file that they name. */
@@ -45,7 +46,16 @@ export function createIdentity(store: RecordStore, projectId?: string): RecordId
   const id = store.context.createUuid();
   const createdAt = Math.max(store.context.clock.now(), (lastCreationTimes.get(store) ?? 0) + 1);
   lastCreationTimes.set(store, createdAt);
-  return { id, projectId: projectId ?? id, createdAt };
+  return { id, projectId: projectId ?? id, createdAt, updatedAt: store.context.clock.now() };
+}
+
+/** The identity of a copy in another project. It keeps the dates that users see. */
+export function createCopyIdentity(
+  store: RecordStore,
+  { createdAt, updatedAt }: RecordIdentity,
+  projectId: string,
+): RecordIdentity {
+  return { id: store.context.createUuid(), projectId, createdAt, updatedAt };
 }
 
 /** Validates the record, because the server would reject a whole request for an invalid one. */
@@ -74,8 +84,7 @@ export function createEntry<Type extends RecordType>(
   identity: RecordIdentity,
   fields: RecordFields<Type>,
 ): RecordEntry<Type> {
-  const updatedAt = store.context.clock.now();
-  return createVersion(store, { ...fields, ...identity, type, updatedAt, deletedAt: null }, null);
+  return createVersion(store, { ...fields, ...identity, type, deletedAt: null }, null);
 }
 
 /** A user's edit. Its timestamp is greater than the one it replaces, whatever the device's clock. */

@@ -8,7 +8,7 @@ import { insertBatch, rollBackBatch } from './batch-journal';
 import { ProjectIndex } from './project-index';
 import { RecordFiles } from './record-files';
 import { RecordTable } from './record-table';
-import { serializeValue } from './serialize-value';
+import { serializeValue } from '../serialize-value';
 import type { StorageContext } from './storage-context';
 
 export interface RecordStoreListener {

@@ -1,8 +1,28 @@
-import type { AttachmentRepository } from '@/application/project/repositories';
-import { convertToAttachment } from '@/domain/records/record-conversion';
+import type { AttachmentRepository, DeviceOnlyFiles } from '@/application/project/repositories';
+import type { Project } from '@/domain/project/entities';
+import { convertToAttachment, convertToProject } from '@/domain/records/record-conversion';
 import { createEntry, createIdentity, editEntry, runWrite } from '../records/record-edits';
-import { findVisibleEntry, requireVisibleEntry } from '../records/record-queries';
-import type { GetRecordStore } from '../records/record-store';
+import {
+  findVisibleEntry,
+  listActiveProjects,
+  listVisibleRecords,
+  requireVisibleEntry,
+} from '../records/record-queries';
+import type { GetRecordStore, RecordStore } from '../records/record-store';
+
+async function countDeviceOnlyFiles(
+  store: RecordStore,
+  project: Project,
+): Promise<DeviceOnlyFiles> {
+  const files = { project, fileCount: 0, sizeBytes: 0 };
+  for (const record of await listVisibleRecords(store, 'attachment', { projectId: project.id })) {
+    if (record.remoteKey === null && (await store.files.isStored(record))) {
+      files.fileCount += 1;
+      files.sizeBytes += record.sizeBytes;
+    }
+  }
+  return files;
+}
 
 export function createAttachmentRepository(getStore: GetRecordStore): AttachmentRepository {
   return {
@@ -34,6 +54,15 @@ export function createAttachmentRepository(getStore: GetRecordStore): Attachment
       const store = await getStore();
       const record = (await store.getEntry('attachment', attachmentId))?.record;
       return record && (await store.files.isStored(record)) ? store.files.getPath(record) : null;
+    },
+
+    async listDeviceOnlyFiles() {
+      const store = await getStore();
+      const projects = (await listActiveProjects(store)).map(convertToProject);
+      const counts = await Promise.all(
+        projects.map((project) => countDeviceOnlyFiles(store, project)),
+      );
+      return counts.filter(({ fileCount }) => fileCount > 0);
     },
   };
 }

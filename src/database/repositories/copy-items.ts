@@ -1,7 +1,7 @@
 import type { RecordEntry } from '@/domain/records/record-entry';
 import { remapReferences } from '@/domain/records/record-references';
 import { isActive, type SyncRecord } from '@/domain/records/records';
-import { createEntry, createIdentity } from '../records/record-edits';
+import { createEntry, createCopyIdentity } from '../records/record-edits';
 import { hasFile } from '../records/record-files';
 import type { RecordStore } from '../records/record-store';
 
@@ -39,7 +39,7 @@ export async function copyItems(
   const newIds = new Map<string, string>();
   const copies: RecordEntry[] = [];
   for (const record of items) {
-    const identity = createIdentity(store, projectId);
+    const identity = createCopyIdentity(store, record, projectId);
     const copy = createEntry(store, record.type, identity, remapReferences(record, newIds));
     if (hasFile(record) && hasFile(copy.record) && (await files.isStored(record))) {
       const sourceUri = documentFiles.getUri(files.getPath(record));

@@ -20,6 +20,6 @@ export function createRepositories(
     notes: createNoteRepository(getStore),
     cornerRecords: createCornerRecordRepository(getStore),
     attachments: createAttachmentRepository(getStore),
-    records: createRecordRepository(getStore, getProjectLimit),
+    records: createRecordRepository(getStore),
   };
 }

@@ -14,6 +14,7 @@ import {
 import {
   findVisibleEntry,
   listShapesInBoundingBox,
+  listVisibleRecords,
   requireVisibleEntry,
 } from '../records/record-queries';
 import type { GetRecordStore } from '../records/record-store';
@@ -62,6 +63,11 @@ export function createDrawingRepository(getStore: GetRecordStore): DrawingReposi
     async listInBoundingBox(boundingBox) {
       const store = await getStore();
       return store.files.loadDrawings(await listShapesInBoundingBox(store, 'drawing', boundingBox));
+    },
+
+    async listSummaries() {
+      const records = await listVisibleRecords(await getStore(), 'drawing');
+      return records.map(({ id, ...fields }) => ({ ...fields, itemId: id }));
     },
   };
 }

@@ -3,7 +3,12 @@ import type { RecordEntry } from '@/domain/records/record-entry';
 import { remapReferences } from '@/domain/records/record-references';
 import type { RecordOf } from '@/domain/records/records';
 import { encodeDrawing, encodeParcel } from '../records/encode-shapes';
-import { createEntry, createIdentity, type RecordIdentity } from '../records/record-edits';
+import {
+  createCopyIdentity,
+  createEntry,
+  createIdentity,
+  type RecordIdentity,
+} from '../records/record-edits';
 import { assertParcelCount } from '../records/record-limits';
 import type { RecordStore } from '../records/record-store';
 
@@ -19,10 +24,10 @@ export async function insertProjectContent(
   const entries: RecordEntry[] = [project];
   const newIds = new Map<string, string>();
 
-  function assignIdentity({ id, createdAt }: ProjectItem): RecordIdentity {
-    const newId = createUuid();
-    newIds.set(id, newId);
-    return { id: newId, projectId: project.record.id, createdAt };
+  function assignIdentity(item: ProjectItem): RecordIdentity {
+    const identity = createCopyIdentity(store, item, project.record.id);
+    newIds.set(item.id, identity.id);
+    return identity;
   }
 
   for (const parcel of content.parcels) {

@@ -4,12 +4,8 @@ import { countRestoreDays } from '@/domain/project/restore-period';
 import { selectRefusedRecords } from '@/domain/sync/pending-changes';
 import type { RecordEntry } from '@/domain/records/record-entry';
 import { isActive, type SyncRecord } from '@/domain/records/records';
-import { editEntry, runWrite } from '../records/record-edits';
-import {
-  assertCanAddParcels,
-  assertProjectLimit,
-  type GetProjectLimit,
-} from '../records/record-limits';
+import { editEntry, editEntryInBackground, runWrite } from '../records/record-edits';
+import { assertCanAddParcels } from '../records/record-limits';
 import {
   listActiveProjects,
   listPendingEntries,
@@ -43,10 +39,19 @@ async function deleteEntry(store: RecordStore, entry: RecordEntry): Promise<void
   }
 }
 
-export function createRecordRepository(
-  getStore: GetRecordStore,
-  getProjectLimit: GetProjectLimit,
-): RecordRepository {
+/** The files go first, because the disk may be too full to write the record. */
+async function requestErasure(store: RecordStore, entry: RecordEntry): Promise<void> {
+  const { id, projectId } = entry.record;
+  for (const { record } of await store.listEntries('attachment', projectId)) {
+    if (record.id === id || record.projectId === id) {
+      await store.context.documentFiles.deleteFile(store.files.getPath(record));
+    }
+  }
+  // The least timestamp lets a restore on another device win.
+  await store.putEntry(editEntryInBackground(store, entry, { isErasureRequested: true }), 'local');
+}
+
+export function createRecordRepository(getStore: GetRecordStore): RecordRepository {
   return {
     updateLabels: (itemIds, changes) =>
       runWrite(getStore, async (store) => {
@@ -66,10 +71,18 @@ export function createRecordRepository(
         if (isActive(record)) {
           return;
         }
-        await (record.type === 'project'
-          ? assertProjectLimit(store, getProjectLimit())
-          : assertCanAddItems(store, record.projectId, [record]));
+        if (record.type !== 'project') {
+          await assertCanAddItems(store, record.projectId, [record]);
+        }
         await store.putEntry(editEntry(store, entry, { deletedAt: null }), 'local');
+      }),
+
+    eraseRecord: (recordId) =>
+      runWrite(getStore, async (store) => {
+        const entry = await requireEntry(store, recordId);
+        if (!isActive(entry.record)) {
+          await requestErasure(store, entry);
+        }
       }),
 
     moveRecord: (recordId, projectId) =>
@@ -101,7 +114,9 @@ export function createRecordRepository(
           remainingDayCount:
             record.deletedAt === null ? 0 : countRestoreDays(record.deletedAt, now),
         }))
-        .filter(({ remainingDayCount }) => remainingDayCount > 0)
+        .filter(
+          ({ record, remainingDayCount }) => remainingDayCount > 0 && !record.isErasureRequested,
+        )
         .filter(({ record, projectName }) => record.type === 'project' || projectName !== null)
         .sort((first, second) => second.record.updatedAt - first.record.updatedAt);
     },

@@ -7,6 +7,7 @@ import { decodeSnapshot } from '@/domain/records/geometry-codec';
 import { convertToParcel } from '@/domain/records/record-conversion';
 import type { RecordOf } from '@/domain/records/records';
 import { encodeParcel } from '../records/encode-shapes';
+import { reattachCornerRecords } from '../records/reattach-corner-records';
 import {
   editEntryInBackground,
   createEntry,
@@ -65,6 +66,7 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
         const { fields, geometry } = encodeParcel({ snapshot: parcel }, store.context.createUuid());
         const entry = createEntry(store, 'parcel', createIdentity(store, projectId), fields);
         await putShape(store, entry, geometry);
+        await reattachCornerRecords(store, projectId);
         return convertToParcel(entry.record, decodeSnapshot(geometry));
       }),
 

@@ -4,6 +4,7 @@ import type { SyncRepository } from '@/application/sync/sync-repository';
 import type { RefusalReason } from '@/domain/records/record-entry';
 import type { PulledChange, PushedChange, SyncResponse } from '@/domain/sync/sync-protocol';
 import { hasGeometry, type SyncRecord } from '@/domain/records/records';
+import { reattachCornerRecords } from '../records/reattach-corner-records';
 import { runWrite } from '../records/record-edits';
 import { hasFile } from '../records/record-files';
 import { deleteOrphanFiles, quarantineCorruptRecords } from '../records/record-maintenance';
@@ -16,6 +17,10 @@ const cursorSchema = z.coerce.number().int().nonnegative().catch(0);
 
 function getCursorKey(store: RecordStore): string {
   return `${store.keyPrefix}sync-cursor`;
+}
+
+function getSyncTimeKey(store: RecordStore): string {
+  return `${store.keyPrefix}last-synced-at`;
 }
 
 async function readCursor(store: RecordStore): Promise<number> {
@@ -85,6 +90,15 @@ async function applyPushOutcome(
   }
 }
 
+async function repairPulledRecords(store: RecordStore, records: SyncRecord[]): Promise<void> {
+  const projectIds = records
+    .filter(({ type }) => type === 'parcel' || type === 'corner-record')
+    .map(({ projectId }) => projectId);
+  for (const projectId of new Set(projectIds)) {
+    await reattachCornerRecords(store, projectId);
+  }
+}
+
 async function applyResponse(
   store: RecordStore,
   pushedChanges: PushedChange[],
@@ -101,12 +115,23 @@ async function applyResponse(
   for (const record of pushedRecords) {
     await applyPushOutcome(store, record, reasonById.get(record.id));
   }
+  const pulledRecords = changes.flatMap(({ record }) => record ?? []);
+  await repairPulledRecords(store, pulledRecords);
   await saveCursor(store, cursor);
 }
 
 export function createSyncRepository(getStore: GetRecordStore): SyncRepository {
   return {
     readCursor: async () => readCursor(await getStore()),
+    async readLastSyncTime() {
+      const store = await getStore();
+      const value = await store.context.keyValueStore.getItem(getSyncTimeKey(store));
+      return value === null ? null : Number(value);
+    },
+    saveLastSyncTime: (time) =>
+      runWrite(getStore, (store) =>
+        store.context.keyValueStore.setItem(getSyncTimeKey(store), String(time)),
+      ),
     listPendingEntries: async () => listPendingEntries(await getStore()),
     readEncodedGeometry: async (record) => (await getStore()).files.readEncodedGeometry(record),
     applyResponse: (pushedChanges, response) =>

@@ -14,6 +14,8 @@ export interface Endpoint<
 > {
   path: `/${string}`;
   access: Access;
+  /** When set, a request must state the same `formatVersion`. It is checked before the schema. */
+  formatVersion?: number;
   requestSchema: RequestSchema;
   responseSchema: ResponseSchema;
   /** Defaults to `DEFAULT_MAX_BODY_BYTES`. */

@@ -12,7 +12,8 @@ import {
 import { sumExpandedBytes, type ZipEntry } from '../zip/read-zip';
 
 const ARCHIVE_FORMAT = 'merestone-project';
-export const ARCHIVE_VERSION = 1;
+/** Raised with `SYNC_FORMAT_VERSION`, so that an older app refuses fields that it would drop. */
+export const ARCHIVE_VERSION = 2;
 export const MANIFEST_PATH = 'manifest.json';
 
 export const ARCHIVE_LIMITS = {

@@ -13,6 +13,7 @@ const RETRYABLE_CODES: readonly ErrorCode[] = [
   'request-timeout',
   'rate-limited',
   'source-unavailable',
+  'server-unavailable',
   'internal',
 ];
 

@@ -24,8 +24,7 @@ export const projectIndexRowSchema = z.object({
   /** Null for a project that is deleted or erased. */
   summary: projectSummarySchema.nullable(),
   hasPendingRecords: z.boolean(),
-  /** The key of each parcel item, joined by commas: one string parses much faster than a list. */
-  parcelKeys: z.string(),
+  parcelKeys: z.array(z.string()),
 });
 export type ProjectIndexRow = z.infer<typeof projectIndexRowSchema>;
 
@@ -61,8 +60,8 @@ export function computeProjectIndexRow(projectId: string, entries: RecordEntry[]
     projectId,
     summary: summarizeProject(records),
     hasPendingRecords: entries.some(isPending),
-    parcelKeys: records
-      .flatMap((record) => (record.type === 'parcel' ? getParcelKey(record.summary) : []))
-      .join(),
+    parcelKeys: records.flatMap((record) =>
+      record.type === 'parcel' ? getParcelKey(record.summary) : [],
+    ),
   };
 }

@@ -10,9 +10,11 @@ export const branchSchema = z.object({
 
 export const refusalReasonSchema = z.enum([
   'project-limit',
+  'project-slot-reserved',
   'parcel-limit',
   'project-deleted',
   'project-not-synced',
+  'item-deleted',
   'record-erased',
   'record-invalid',
 ]);

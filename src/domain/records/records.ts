@@ -11,8 +11,12 @@ import {
   projectParcelSchema,
 } from '../project/entities';
 
-/** `mutationId` identifies one version of a record. */
-const versionShape = { mutationId: z.uuid() };
+const versionShape = {
+  /** Identifies one version of a record. */
+  mutationId: z.uuid(),
+  /** Set on a deleted record that the server must erase without waiting for its restore period. */
+  isErasureRequested: z.boolean().optional(),
+};
 
 /** The geometry is stored apart from the record. `geometryId` changes whenever its bytes do. */
 const geometryShape = { geometryId: z.uuid(), boundingBox: boundingBoxSchema };
@@ -62,6 +66,14 @@ export function hasGeometry(record: SyncRecord): record is GeometryRecord {
 
 export function isActive({ deletedAt }: Pick<SyncRecord, 'deletedAt'>): boolean {
   return deletedAt === null;
+}
+
+/** The project, and the parcel or drawing of a corner record. Deleting one of them hides `record`. */
+export function listParentIds(record: SyncRecord): string[] {
+  if (record.type === 'project') {
+    return [];
+  }
+  return record.type === 'corner-record' ? [record.projectId, record.itemId] : [record.projectId];
 }
 
 /** Gives the same order on every device and on the server. */

@@ -1,7 +1,6 @@
-import type { RefusalReason } from '../records/record-entry';
+import type { PendingEntry, RefusalReason } from '../records/record-entry';
+import { compareByCreation, isActive, listParentIds, type SyncRecord } from '../records/records';
 import type { PushedChange } from './sync-protocol';
-import type { PendingEntry } from '../records/record-entry';
-import { compareByCreation, isActive, type SyncRecord } from '../records/records';
 
 export interface RefusedRecord {
   record: SyncRecord;
@@ -9,14 +8,14 @@ export interface RefusedRecord {
 }
 
 /** Deletions come first because they lower a limited count, and a new project precedes its items. */
-const PUSH_STAGES = ['item-of-deleted-project', 'deletion', 'project', 'item'] as const;
+const PUSH_STAGES = ['item-of-deleted-parent', 'deletion', 'project', 'item'] as const;
 
 function getPushStage({
   record,
-  precedesProjectDeletion,
+  precedesParentDeletion,
 }: PushedChange): (typeof PUSH_STAGES)[number] {
-  if (precedesProjectDeletion) {
-    return 'item-of-deleted-project';
+  if (precedesParentDeletion) {
+    return 'item-of-deleted-parent';
   }
   if (!isActive(record)) {
     return 'deletion';
@@ -51,7 +50,7 @@ export function orderChanges(entries: PendingEntry[]): PushedChange[] {
       record,
       branchId,
       baseMutationId,
-      precedesProjectDeletion: record.type !== 'project' && deletedIds.has(record.projectId),
+      precedesParentDeletion: listParentIds(record).some((id) => deletedIds.has(id)),
     }))
     .sort(compareByPushOrder);
 }

@@ -88,8 +88,10 @@ export function resolveChange(
   const isAccepted = isLaterWrite(record, stored.record);
   const [winner, loser] = isAccepted ? [pushed, stored] : [stored, pushed];
   const isConcurrent = stored.branchId !== branchId && stored.record.mutationId !== baseMutationId;
+  // A device that has not seen the stored version cannot have meant to remove its optional fields.
+  const keptRecord = isConcurrent ? { ...stored.record, ...winner.record } : winner.record;
   return {
-    version: { record: winner.record, branchId: winner.branchId, processedEdits },
+    version: { record: keptRecord, branchId: winner.branchId, processedEdits },
     isAccepted,
     losingNote: isConcurrent ? findLosingNote(winner.record, loser.record) : null,
   };

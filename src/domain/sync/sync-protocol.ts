@@ -3,6 +3,12 @@ import { LIMITS } from '../limits';
 import { branchSchema, refusalReasonSchema } from '../records/record-entry';
 import { recordSchema } from '../records/records';
 
+/**
+ * Raise it in any release that adds a synced field, record type or enumeration value. An app drops
+ * what it does not know, so only an app of the server's version may read or write records.
+ */
+export const SYNC_FORMAT_VERSION = 2;
+
 const sequenceNumberSchema = z.int().nonnegative();
 
 const pushedChangeSchema = branchSchema.extend({
@@ -10,10 +16,10 @@ const pushedChangeSchema = branchSchema.extend({
   /** The encoded geometry of a parcel or drawing, in base64. */
   geometry: z.string().optional(),
   /**
-   * True for an item whose project the same device then deleted. The server stores the item
-   * although the project is not active, so that restoring the project restores it too.
+   * True for an item whose project, parcel or drawing the same device then deleted. The server
+   * stores the item although that parent is not active, so that restoring the parent restores it too.
    */
-  precedesProjectDeletion: z.boolean().optional(),
+  precedesParentDeletion: z.boolean().optional(),
 });
 export type PushedChange = z.infer<typeof pushedChangeSchema>;
 
@@ -31,6 +37,7 @@ const refusalSchema = z.object({ id: z.uuid(), reason: refusalReasonSchema });
 export type Refusal = z.infer<typeof refusalSchema>;
 
 export const syncRequestSchema = z.object({
+  formatVersion: z.literal(SYNC_FORMAT_VERSION),
   cursor: sequenceNumberSchema,
   changes: z.array(pushedChangeSchema).max(LIMITS.syncRecordCount),
 });

@@ -1,53 +1,22 @@
-import {
-  create as createAxios,
-  isAxiosError,
-  type AxiosRequestConfig,
-  type AxiosResponse,
-} from 'axios';
+import { create as createAxios, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import type {
   ApiClient,
   Credentials,
   GetCredentials,
   RequestOptions,
 } from '@/application/core/api-client';
-import {
-  errorResponseSchema,
-  INSTALLATION_ID_HEADER,
-  type EndpointAccess,
-} from '@/domain/api/endpoint';
+import type { CoreAdapters } from '@/application/core/core-services';
+import { INSTALLATION_ID_HEADER, type EndpointAccess } from '@/domain/api/endpoint';
 import { AppError } from '@/domain/errors/app-error';
+import { convertToAppError, parseResponseBody } from './response-errors';
 
-interface ApiClientOptions {
+interface ApiClientOptions extends Pick<CoreAdapters, 'crashReporter'> {
   baseUrl: string;
   installationId: string;
   getCredentials: GetCredentials;
 }
 
 const DEFAULT_TIMEOUT_MS = 20_000;
-const TIMEOUT_ERROR_CODES = ['ECONNABORTED', 'ETIMEDOUT'];
-
-function readErrorBody({ data, headers, config }: AxiosResponse): unknown {
-  const isEncodedJson =
-    config.responseType === 'arraybuffer' && String(headers['content-type']).includes('json');
-  return isEncodedJson ? JSON.parse(new TextDecoder().decode(new Uint8Array(data))) : data;
-}
-
-function convertToAppError(cause: unknown): AppError {
-  if (!isAxiosError(cause) || !cause.response) {
-    const isTimeout = isAxiosError(cause) && TIMEOUT_ERROR_CODES.includes(cause.code ?? '');
-    return isTimeout
-      ? new AppError('request-timeout', 'request exceeded timeoutMs')
-      : new AppError('network-unavailable', 'request received no response');
-  }
-  const body = errorResponseSchema.safeParse(readErrorBody(cause.response)).data;
-  // A body in another format comes from a proxy, a captive portal or Google's front end.
-  return body
-    ? new AppError(body.error.code, body.error.message, { details: body.error.details })
-    : new AppError(
-        'network-unavailable',
-        `response with status=${cause.response.status} has no error code`,
-      );
-}
 
 /** Firebase waits up to 60 s for a token refresh on a stalled connection. */
 function getCredentialsWithTimeout(
@@ -70,6 +39,7 @@ export function createAxiosApiClient({
   baseUrl,
   installationId,
   getCredentials,
+  crashReporter,
 }: ApiClientOptions): ApiClient {
   const http = createAxios({
     baseURL: baseUrl,
@@ -79,6 +49,7 @@ export function createAxiosApiClient({
   async function sendRequest<Body>(
     config: AxiosRequestConfig,
     access: EndpointAccess,
+    readBody: (response: AxiosResponse) => Body,
     { signal, uid, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
   ): Promise<Body> {
     const credentials =
@@ -88,33 +59,31 @@ export function createAxiosApiClient({
     }
     const headers = credentials ? { Authorization: `Bearer ${credentials.idToken}` } : {};
     try {
-      const response = await http.request<Body>({ ...config, headers, signal, timeout: timeoutMs });
-      return response.data;
+      return readBody(await http.request({ ...config, headers, signal, timeout: timeoutMs }));
     } catch (cause) {
-      throw convertToAppError(cause);
+      const error = convertToAppError(cause);
+      if (error.code === 'invalid-response') {
+        crashReporter.reportError(error);
+      }
+      throw error;
     }
   }
 
   return {
     baseUrl,
-    callEndpoint: async ({ path, access, responseSchema }, body, options) => {
-      const result = responseSchema.safeParse(
-        await sendRequest({ method: 'POST', url: path, data: body }, access, options),
-      );
-      if (!result.success) {
-        throw new AppError('network-unavailable', `response of path=${path} fails its schema`, {
-          cause: result.error,
-        });
-      }
-      return result.data;
-    },
-    getBytes: async (path, access, options) =>
-      new Uint8Array(
-        await sendRequest<ArrayBuffer>(
-          { method: 'GET', url: path, responseType: 'arraybuffer' },
-          access,
-          options,
-        ),
+    callEndpoint: ({ path, access, responseSchema }, body, options) =>
+      sendRequest(
+        { method: 'POST', url: path, data: body },
+        access,
+        (response) => parseResponseBody(responseSchema, response),
+        options,
+      ),
+    getBytes: (path, access, options) =>
+      sendRequest(
+        { method: 'GET', url: path, responseType: 'arraybuffer' },
+        access,
+        ({ data }) => new Uint8Array(data),
+        options,
       ),
   };
 }

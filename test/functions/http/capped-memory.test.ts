@@ -18,6 +18,7 @@ import {
 } from '@/domain/api/sharing-endpoints';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
+import { SYNC_FORMAT_VERSION } from '@/domain/sync/sync-protocol';
 import { FRENCH_DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { MAX_PROJECT_VERTEX_COUNT } from '../../../functions/src/sync/read-project-content';
 import { MAX_EXPANDED_BYTES_PER_REQUEST } from '../../../functions/src/sync/validate-geometry';
@@ -74,6 +75,7 @@ async function pushProject(createChange, item, { geometryFields, copyCount = 1 }
     record: { ...change.record, id: randomUUID() },
   }));
   const { refusals } = await requestBody(syncEndpoint, {
+    formatVersion: SYNC_FORMAT_VERSION,
     cursor: Number.MAX_SAFE_INTEGER,
     changes: [createProjectChange(projectId), ...copies],
   });
@@ -119,7 +121,11 @@ test.each([
 });
 
 test('refuses a sync request of a million changes and names the limit', async () => {
-  const { error } = await requestBody(syncEndpoint, { cursor: 0, changes: Array(1e6).fill({}) });
+  const { error } = await requestBody(syncEndpoint, {
+    formatVersion: SYNC_FORMAT_VERSION,
+    cursor: 0,
+    changes: Array(1e6).fill({}),
+  });
 
   expect(error.message).toContain(String(LIMITS.syncRecordCount));
 });

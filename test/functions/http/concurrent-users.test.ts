@@ -5,6 +5,7 @@ import { listChatMessagesEndpoint, sendChatMessageEndpoint } from '@/domain/api/
 import { lookupParcelEndpoint } from '@/domain/api/parcel-endpoints';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { LIMITS } from '@/domain/limits';
+import { SYNC_FORMAT_VERSION } from '@/domain/sync/sync-protocol';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { createNoteChange, createProjectChange } from '../../support/functions/pushed-changes';
 import { startTestServer } from '../../support/functions/test-server';
@@ -43,7 +44,11 @@ async function pushProject(client) {
   const projectId = randomUUID();
   const notes = Array.from({ length: 3 }, () => createNoteChange(projectId, client.account.uid));
   const changes = [createProjectChange(projectId), ...notes];
-  const { refusals } = await sendRequest(client, syncEndpoint, { cursor: 0, changes });
+  const { refusals } = await sendRequest(client, syncEndpoint, {
+    formatVersion: SYNC_FORMAT_VERSION,
+    cursor: 0,
+    changes,
+  });
   return changes
     .map(({ record }) => record)
     .filter((record) => refusals.every(({ id }) => id !== record.id));
@@ -57,7 +62,11 @@ async function runUserSession(client) {
     Promise.all([pushProject(client), pushProject(client)]).then((pushes) => pushes.flat()),
     sendRequest(client, sendChatMessageEndpoint, { id: randomUUID(), body: uid, language: 'en' }),
   ]);
-  const { changes } = await sendRequest(client, syncEndpoint, { cursor: 0, changes: [] });
+  const { changes } = await sendRequest(client, syncEndpoint, {
+    formatVersion: SYNC_FORMAT_VERSION,
+    cursor: 0,
+    changes: [],
+  });
   const { messages } = await sendRequest(client, listChatMessagesEndpoint, { cursor: 0 });
   return {
     uid,

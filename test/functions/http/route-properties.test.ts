@@ -10,6 +10,7 @@ import {
   sendEmailReportEndpoint,
 } from '@/domain/api/sharing-endpoints';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
+import { SYNC_FORMAT_VERSION } from '@/domain/sync/sync-protocol';
 import { createFakePurchaseVerifier } from '../../../dev/functions/fake-purchase-verifier';
 import { createApi } from '../../../functions/src/create-api';
 import { createFakeTileSource } from '../../fakes/fake-tile-source';
@@ -169,7 +170,11 @@ test.each([
       const checkEndpoint = (endpoint, fields) =>
         expectResultOrTypedError(client, endpoint, { ...inputs[endpoint.path], ...fields });
 
-      await checkEndpoint(syncEndpoint, { changes, cursor: Number.MAX_SAFE_INTEGER });
+      await checkEndpoint(syncEndpoint, {
+        formatVersion: SYNC_FORMAT_VERSION,
+        changes,
+        cursor: Number.MAX_SAFE_INTEGER,
+      });
       await checkEndpoint(sendEmailReportEndpoint, { projectId, requestId: randomUUID() });
       const { linkId } = await checkEndpoint(createLinkDraftEndpoint, { projectId, photoIds: [] });
       await checkEndpoint(publishLinkEndpoint, { linkId });

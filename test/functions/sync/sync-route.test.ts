@@ -3,6 +3,7 @@ import { deflateRawSync } from 'node:zlib';
 import { describe, expect, it } from 'vitest';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
+import { SYNC_FORMAT_VERSION } from '@/domain/sync/sync-protocol';
 import { readProjectContent } from '../../../functions/src/sync/read-project-content';
 import { createSyncedAccount, setUpSyncServer } from '../../support/functions/sync-accounts';
 import { createParcelRow } from '../../support/project-fixtures';
@@ -10,7 +11,11 @@ import { createParcelRow } from '../../support/project-fixtures';
 const server = setUpSyncServer();
 
 function pushChanges(client, changes) {
-  return client.callEndpoint(syncEndpoint, { cursor: 0, changes });
+  return client.callEndpoint(syncEndpoint, {
+    formatVersion: SYNC_FORMAT_VERSION,
+    cursor: 0,
+    changes,
+  });
 }
 
 /** A later edit, by another device, of a change that was already pushed. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { millisecondsInYear } from 'date-fns/constants';
 import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
+import { SYNC_FORMAT_VERSION } from '@/domain/sync/sync-protocol';
 import { encodeFakePurchaseToken } from '../../../dev/account/fake-purchase-token';
 import { DEMO_FARM_CENTER, DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { getTileAtPoint } from '../../../functions/src/raster/tile-math';
@@ -88,7 +89,7 @@ export async function createValidRequests(server) {
       recipient: 'client@example.test',
       settings,
     },
-    '/sync': { cursor: 0, changes },
+    '/sync': { formatVersion: SYNC_FORMAT_VERSION, cursor: 0, changes },
     '/tiles/:layer/:z/:x/:y': tile,
   };
   return { client, linkId, inputs };

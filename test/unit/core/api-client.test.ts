@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { afterAll, beforeAll, expect, test, vi } from 'vitest';
 import { z } from 'zod';
 import { createAxiosApiClient } from '@/infrastructure/http/axios-api-client';
 import { startSourceServer } from '../../support/functions/source-server';
@@ -8,9 +8,11 @@ const ENDPOINT = {
   access: 'optional',
   responseSchema: z.object({ value: z.int() }),
 };
+const JSON_HEADERS = { 'content-type': 'application/json' };
 const CREDENTIALS = { uid: 'first-user', idToken: 'first-token' };
 const QUOTA_ERROR = { code: 'quota-exceeded', message: 'viewCount=5', details: { limit: 5 } };
 
+const reportError = vi.fn();
 let server;
 beforeAll(async () => {
   server = await startSourceServer();
@@ -22,6 +24,7 @@ function createClient(getCredentials = async () => CREDENTIALS) {
     baseUrl: server.url,
     installationId: 'installation',
     getCredentials,
+    crashReporter: { reportError },
   });
 }
 
@@ -40,7 +43,7 @@ test.each([
 );
 
 test('rejects with the code and details of an error response', async () => {
-  server.setHandler(() => ({ status: 402, body: { error: QUOTA_ERROR } }));
+  server.setHandler(() => ({ status: 402, headers: JSON_HEADERS, body: { error: QUOTA_ERROR } }));
 
   await expect(createClient().callEndpoint(ENDPOINT, {})).rejects.toMatchObject(QUOTA_ERROR);
 });
@@ -48,7 +51,7 @@ test('rejects with the code and details of an error response', async () => {
 test('reads the error code of a binary request', async () => {
   server.setHandler(() => ({
     status: 402,
-    headers: { 'content-type': 'application/json' },
+    headers: JSON_HEADERS,
     body: { error: QUOTA_ERROR },
   }));
 
@@ -61,6 +64,31 @@ test('treats the page of a captive portal as no connection', async () => {
   await expect(createClient().callEndpoint(ENDPOINT, {})).rejects.toMatchObject({
     code: 'network-unavailable',
   });
+});
+
+test.each([429, 500, 502, 504])(
+  'treats status %i without an error code as a server failure',
+  async (status) => {
+    server.setHandler(() => ({ status, body: '<html>Error</html>' }));
+
+    await expect(createClient().callEndpoint(ENDPOINT, {})).rejects.toMatchObject({
+      code: 'server-unavailable',
+    });
+  },
+);
+
+test.each([
+  ['a response that fails its schema', { body: { value: 'text' } }],
+  ['an unknown error code', { status: 409, body: { error: { ...QUOTA_ERROR, code: 'new-code' } } }],
+])('reports %s as an invalid response', async (_description, response) => {
+  server.setHandler(() => ({ ...response, headers: JSON_HEADERS }));
+
+  const error = await createClient()
+    .callEndpoint(ENDPOINT, {})
+    .catch((reason) => reason);
+
+  expect(error.code).toBe('invalid-response');
+  expect(reportError).toHaveBeenLastCalledWith(error);
 });
 
 test('times out on a server that does not answer', async () => {

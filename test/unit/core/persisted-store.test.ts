@@ -39,3 +39,11 @@ test('keeps a copy of a corrupt value', async () => {
 
   expect(await device.keyValueStore.getItem('device/counter.corrupt')).toBe('{"count":');
 });
+
+test('pads a value to the length at which iOS writes it atomically', async () => {
+  const store = await loadPersistedStore(device, COUNTER);
+
+  await store.updateState(incrementCount);
+
+  expect(await device.keyValueStore.getItem(COUNTER.key)).toHaveLength(1025);
+});

@@ -1,17 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
 import { useRefusedRecords } from '@/application/project/use-projects';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import { Button } from '@/ui/button';
-import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
 import { CardList } from './card-list';
 import { QueryFallback } from './query-fallback';
 import { RefusedRecordCard } from './refused-record-card';
 import { StorageNotices } from './storage-notices';
+import { DeviceOnlyFileGroup, SyncSummary } from './sync-summary';
 import { useDeletionPrompt } from './use-deletion-prompt';
 
 /** The card of a refused project stands for its items. */
@@ -22,37 +21,32 @@ function omitItemsOfRefusedProjects(refusedRecords: RefusedRecord[]): RefusedRec
   );
 }
 
-export function NotSyncedScreen(): ReactElement {
+export function SyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { sync } = useServices();
   const query = useRefusedRecords();
   const { requestDeletion, confirmationSheet } = useDeletionPrompt();
   const retry = useMutation({ mutationFn: () => sync.syncNow() });
   const refusedRecords = omitItemsOfRefusedProjects(query.data ?? []);
-  const hasRefusals = refusedRecords.length > 0;
   return (
     <Screen
-      title={t('sync.status.refused')}
-      subtitle={hasRefusals ? t('note.saved') : undefined}
+      title={t('sync.title')}
       isScrollable={false}
-      footer={
-        hasRefusals && (
-          <Button label={t('common.tryAgain')} isBusy={retry.isPending} onPress={retry.mutate} />
-        )
-      }
+      footer={<Button label={t('sync.syncNow')} isBusy={retry.isPending} onPress={retry.mutate} />}
     >
-      {!query.data && <QueryFallback query={query} />}
-      {query.data?.length === 0 && (
-        <EmptyState glyph={CloudCheck} tone="success" title={t('sync.noRefusals')} />
-      )}
-      {hasRefusals && (
-        <CardList
-          items={refusedRecords}
-          getKey={({ record }) => record.id}
-          renderCard={(refused) => <RefusedRecordCard {...refused} onDelete={requestDeletion} />}
-          header={<StorageNotices />}
-        />
-      )}
+      <CardList
+        items={refusedRecords}
+        getKey={({ record }) => record.id}
+        renderCard={(refused) => <RefusedRecordCard {...refused} onDelete={requestDeletion} />}
+        header={
+          <>
+            <StorageNotices />
+            <SyncSummary />
+            {query.isError && <QueryFallback query={query} />}
+          </>
+        }
+        footer={<DeviceOnlyFileGroup />}
+      />
       {confirmationSheet}
     </Screen>
   );

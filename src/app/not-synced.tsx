@@ -1,1 +1,0 @@
-export { NotSyncedScreen as default } from '@/components/project/not-synced-screen';
