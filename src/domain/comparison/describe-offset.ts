@@ -1,0 +1,21 @@
+import type { TFunction } from 'i18next';
+import type { Formatters } from '../format/formatters';
+import type { PointOffset } from './compare-with-boundary';
+
+/** A smaller offset is displayed as 0.00 m, which has no side. */
+const MIN_VISIBLE_OFFSET_M = 0.005;
+
+/** For example "2.00 m inside". An offset within the point's accuracy names no side. */
+export function describeOffset(
+  { offsetM, placement, isWithinAccuracy }: PointOffset,
+  t: TFunction,
+  { formatLength }: Pick<Formatters, 'formatLength'>,
+): string {
+  const distance = formatLength(offsetM);
+  if (isWithinAccuracy) {
+    return t('comparison.withinAccuracy', { distance });
+  }
+  return offsetM < MIN_VISIBLE_OFFSET_M
+    ? t('boundaryLine.onLine')
+    : t(`comparison.${placement}`, { distance });
+}
