@@ -1,6 +1,7 @@
 // Usage: npx tsx scripts/render-icons.ts
 import sharp from 'sharp';
-import { BRAND_COLOR, BRAND_MARK_SVG } from '@/ui/brand-mark-svg';
+import { BRAND_MARK_SVG } from '@/ui/brand-mark-svg';
+import { BRAND_COLORS } from '@/ui/tokens';
 import { runMain } from './run-main';
 
 const ICON_SIZE_PX = 1024;
@@ -12,7 +13,7 @@ runMain(async () => {
   await mark
     .clone()
     .resize(ICON_SIZE_PX)
-    .flatten({ background: BRAND_COLOR })
+    .flatten({ background: BRAND_COLORS.background })
     .toFile('assets/brand/icon.png');
   await mark
     .resize(ICON_SIZE_PX - 2 * ADAPTIVE_MARGIN_PX)

@@ -3,6 +3,7 @@ import type { Browser } from 'playwright-core';
 import { DEFAULT_DEVICE_SETTINGS } from '@/application/core/device-settings';
 import type { Language } from '@/domain/language';
 import { createTranslator } from '@/i18n/create-translator';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/ui/double-tap';
 import { PORTS } from '../backend-addresses';
 import { findClippedText } from './find-clipped-text';
 import type { SceneTools } from './scene';
@@ -46,8 +47,10 @@ export async function createSceneTools(
       message.type() === 'error' && console.error(`Console error: ${message.text().slice(0, 600)}`),
   );
 
-  const pressControl: SceneTools['pressControl'] = (name, role = 'button') =>
-    page.getByRole(role, { name }).last().click();
+  const pressControl: SceneTools['pressControl'] = async (name, role = 'button') => {
+    await page.getByRole(role, { name }).last().click();
+    await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
+  };
 
   return {
     page,

@@ -1,8 +1,25 @@
+import type { QueryClient } from '@tanstack/react-query';
 import type { AccountAdapters, AccountServices } from '@/application/account/account-services';
 import { createScreenPrompt } from '@/application/account/screen-prompt';
 import { GUEST_SESSION, sessionSchema } from '@/application/account/session';
+import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import type { CoreServices } from '@/application/core/core-services';
+import { PROJECT_QUERY_KEY_ROOT } from '@/application/project/project-queries';
 import { loadPersistedStore } from '@/database/load-persisted-store';
+
+/** A sign-out discards every result. A sign-in keeps each one until it has been read again. */
+function updateQueriesOnAccountChange(
+  session: AccountServices['session'],
+  queryClient: QueryClient,
+): void {
+  const filter = { queryKey: [PROJECT_QUERY_KEY_ROOT] };
+  subscribeToSignOut(session, () => queryClient.removeQueries());
+  session.subscribe(({ account }, previous) => {
+    if (account && !previous.account) {
+      void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+    }
+  });
+}
 
 export async function createAccountServices(
   base: CoreServices & AccountAdapters,
@@ -16,6 +33,7 @@ export async function createAccountServices(
     // Keychain entries outlast a reinstallation and an interrupted sign-out.
     base.authenticator.signOut().catch(base.crashReporter.reportError);
   }
+  updateQueriesOnAccountChange(session, base.queryClient);
   return {
     session,
     accountErasureHandlers: new Set(),

@@ -10,7 +10,7 @@ import { Text } from './text';
 import { useTheme } from './theme';
 import { ToastHost } from './toast';
 import { RADII, SIZES, SPACING } from './tokens';
-import type { Sheet } from './use-sheet';
+import { SheetContext, type Sheet } from './use-sheet';
 
 interface BottomSheetProps {
   sheet: Sheet;
@@ -49,6 +49,8 @@ export function BottomSheet({
   useEffect(() => {
     onClosedRef.current = onClosed;
   });
+  // ActionSheet does not call `onClose` when it unmounts during its closing animation.
+  useEffect(() => sheet.notifyClosed, [sheet]);
 
   return (
     <ActionSheet
@@ -67,29 +69,31 @@ export function BottomSheet({
       containerStyle={[styles.container, { backgroundColor: colors.surface }]}
       ExtraOverlayComponent={<ToastHost />}
     >
-      <SheetGrip onSwipeDown={hasInput ? undefined : sheet.close}>
-        <Row gap="xs" style={styles.header}>
-          <Column isFlexible gap="none">
-            <Text role="heading" variant="section">
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="secondary" color="textSecondary">
-                {subtitle}
+      <SheetContext value={sheet}>
+        <SheetGrip onSwipeDown={hasInput ? undefined : sheet.close}>
+          <Row gap="xs" style={styles.header}>
+            <Column isFlexible gap="none">
+              <Text role="heading" variant="section">
+                {title}
               </Text>
-            )}
-          </Column>
-          {headerActions}
-          <IconButton label={t('common.close')} glyph={X} onPress={sheet.close} />
-        </Row>
-      </SheetGrip>
-      {isScrollable ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
-      ) : (
-        children
-      )}
+              {subtitle !== undefined && (
+                <Text variant="secondary" color="textSecondary">
+                  {subtitle}
+                </Text>
+              )}
+            </Column>
+            {headerActions}
+            <IconButton label={t('common.close')} glyph={X} onPress={sheet.close} />
+          </Row>
+        </SheetGrip>
+        {isScrollable ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </SheetContext>
     </ActionSheet>
   );
 }

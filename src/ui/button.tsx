@@ -10,7 +10,7 @@ type ButtonColors = Record<'fill' | 'border' | 'content', ColorRole>;
 
 const VARIANT_COLORS = {
   primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
-  navigation: { fill: 'info', border: 'info', content: 'onInfo' },
+  navigation: { fill: 'primary', border: 'primary', content: 'onPrimary' },
   secondary: { fill: 'surface', border: 'controlBorder', content: 'text' },
   danger: { fill: 'dangerTint', border: 'danger', content: 'danger' },
 } as const satisfies Record<string, ButtonColors>;
@@ -31,6 +31,8 @@ interface ButtonProps {
   isFlexible?: boolean;
   isDisabled?: boolean;
   isBusy?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
 }
 
 export function Button({
@@ -42,6 +44,7 @@ export function Button({
   isFlexible,
   isDisabled,
   isBusy,
+  isRepeatable,
 }: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const { fill, border, content } = isDisabled ? DISABLED_COLORS : VARIANT_COLORS[variant];
@@ -50,6 +53,7 @@ export function Button({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

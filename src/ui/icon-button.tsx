@@ -15,6 +15,8 @@ interface IconButtonProps {
   /** Makes the button a toggle. */
   isChecked?: boolean;
   isDisabled?: boolean;
+  /** See `Touchable`. */
+  isRepeatable?: boolean;
 }
 
 export function IconButton({
@@ -24,6 +26,7 @@ export function IconButton({
   variant = 'plain',
   isChecked,
   isDisabled,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { colors } = useTheme();
   const enabledColor = isChecked ? 'onInfo' : 'text';
@@ -33,6 +36,7 @@ export function IconButton({
       aria-label={label}
       aria-checked={isChecked}
       disabled={isDisabled}
+      isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
         styles.button,

@@ -1,65 +1,6 @@
-export const LIGHT_COLORS = {
-  canvas: '#F7F9FC',
-  surface: '#FFFFFF',
-  surfaceSunken: '#EEF2F7',
-  border: '#D9E0EA',
-  controlBorder: '#7F8A9D',
-  text: '#171A2B',
-  textSecondary: '#465064',
-  textHint: '#5D677B',
-  primary: '#15174C',
-  onPrimary: '#FFFFFF',
-  info: '#1257DE',
-  infoTint: '#EAF1FF',
-  onInfo: '#FFFFFF',
-  success: '#076E39',
-  successTint: '#E8F7EF',
-  warning: '#9E3E06',
-  warningTint: '#FDF3E2',
-  danger: '#B42318',
-  dangerTint: '#FCF0EE',
-};
-export type ColorRole = keyof typeof LIGHT_COLORS;
-export type Colors = Record<ColorRole, string>;
+import { SHADOW_COLOR, type ColorRole } from '@/domain/tokens';
 
-export const DARK_COLORS: Colors = {
-  canvas: '#0E1120',
-  surface: '#181C2E',
-  surfaceSunken: '#23283D',
-  border: '#30364D',
-  controlBorder: '#7B84A0',
-  text: '#EEF1F7',
-  textSecondary: '#C3CAD9',
-  textHint: '#A0A9BD',
-  primary: '#B7BDFF',
-  onPrimary: '#0D0F38',
-  info: '#8AB4FF',
-  infoTint: '#1A2947',
-  onInfo: '#0A1733',
-  success: '#72D39C',
-  successTint: '#142D22',
-  warning: '#F0B866',
-  warningTint: '#332815',
-  danger: '#FF968C',
-  dangerTint: '#391D1E',
-};
-
-/** Colours drawn over imagery. They are the same in both themes. */
-export const MAP_COLORS = {
-  background: '#39443A',
-  selection: '#FFD60A',
-  selectionFill: 'rgba(255, 214, 10, 0.14)',
-  casing: '#11142B',
-  saved: '#FFFFFF',
-  savedFill: 'rgba(255, 255, 255, 0.12)',
-  drawing: '#5CD6FF',
-  drawingFill: 'rgba(92, 214, 255, 0.16)',
-  highlight: '#155EEF',
-  accuracyFill: 'rgba(21, 94, 239, 0.18)',
-  label: '#FFFFFF',
-} as const;
-
-export const PLAN_EDGE_COLOR = '#D92D20';
+export * from '@/domain/tokens';
 
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 20, xl: 28 } as const;
 export const RADII = { input: 8, button: 12, card: 16, full: 999 } as const;
@@ -72,7 +13,7 @@ export const SIZES = {
 } as const;
 export const ICON_STROKE_WIDTH = 1.8;
 export const PRESSED_OPACITY = 0.7;
-export const FLOATING_SHADOW = '0 2px 8px rgba(13, 15, 56, 0.25)';
+export const FLOATING_SHADOW = `0 2px 8px ${SHADOW_COLOR}`;
 
 export type FontWeight = '400' | '500' | '600' | '700';
 

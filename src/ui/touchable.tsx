@@ -1,16 +1,21 @@
 import { NavigationContext } from 'expo-router/react-navigation';
-import { use, type ReactElement, type ReactNode } from 'react';
+import { use, useId, type ReactElement, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { acceptPress } from './double-tap';
 import { PRESSED_OPACITY, SIZES } from './tokens';
+import { SheetContext } from './use-sheet';
 
 interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
+  /** Acts on each tap of a quick series, as Undo and Next do. Otherwise a double tap acts once. */
+  isRepeatable?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -20,14 +25,21 @@ export function Touchable({
   role = 'button',
   style,
   onPress,
+  isRepeatable = false,
   ...pressableProps
 }: TouchableProps): ReactElement {
   const navigation = use(NavigationContext);
+  const sheet = use(SheetContext);
+  const controlId = useId();
 
   // The press event is dropped so that it cannot reach an optional parameter of `onPress`.
-  function handlePress(): void {
-    // The second press of a double tap can arrive after the first has left the screen.
-    if (navigation?.isFocused() ?? true) {
+  function handlePress({ nativeEvent: { pageX, pageY }, timeStamp }: GestureResponderEvent): void {
+    // A screen or sheet still receives touches during its closing animation.
+    const isClosing = navigation?.isFocused() === false || sheet?.isClosing();
+    if (
+      !isClosing &&
+      acceptPress({ controlId, pageX, pageY, timestamp: timeStamp }, isRepeatable)
+    ) {
       onPress();
     }
   }

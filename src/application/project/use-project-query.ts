@@ -1,5 +1,4 @@
 import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
-import { useAccount } from '../account/use-account';
 import type { RecordType } from '@/domain/records/records';
 import { PROJECT_QUERY_KEY_ROOT } from './project-queries';
 
@@ -12,18 +11,17 @@ interface ProjectQueryOptions<Data> extends Pick<
 }
 
 /**
- * A read from the repositories. It is cached for the signed-in account only, and runs again after
- * every change to that account's records.
+ * A read from the repositories. It runs again after a change to the records and at sign-in, and
+ * keeps its data meanwhile, so that the calling screen stays mounted. Sign-out discards it.
  */
 export function useProjectQuery<Data>(
   keyParts: readonly unknown[],
   queryFn: () => Promise<Data>,
   { recordTypes, ...options }: ProjectQueryOptions<Data> = {},
 ): UseQueryResult<Data> {
-  const uid = useAccount()?.uid ?? null;
   // Without an observer a result is dropped, so that a screen never opens with an outdated record.
   return useQuery({
-    queryKey: [PROJECT_QUERY_KEY_ROOT, uid, ...keyParts],
+    queryKey: [PROJECT_QUERY_KEY_ROOT, ...keyParts],
     queryFn,
     gcTime: 0,
     meta: { recordTypes },

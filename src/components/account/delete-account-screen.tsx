@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Link from 'lucide-react-native/icons/link';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '@/application/account/delete-account';
 import { useAccount } from '@/application/account/use-account';
@@ -15,7 +15,6 @@ import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { closeScreen } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
@@ -27,8 +26,7 @@ export function DeleteAccountScreen(): ReactElement {
   const services = useServices();
   const isOnline = useIsOnline();
   const confirmSheet = useSheet();
-  // The deletion signs the account out before it finishes erasing the device's data.
-  const [account] = useState(useAccount());
+  const account = useAccount();
   const { mutate: startDeletion, isPending } = useMutation({
     mutationFn: (uid: string) => deleteAccount(services, uid),
     onSuccess: () => showToast('success', t('accountDeletion.done')),
@@ -67,7 +65,7 @@ export function DeleteAccountScreen(): ReactElement {
         message={t('accountDeletion.confirmMessage', { email: account.email })}
         confirmLabel={t('accountDeletion.confirm')}
         isDestructive
-        onConfirm={() => startDeletion(account.uid, { onSuccess: closeScreen })}
+        onConfirm={() => startDeletion(account.uid)}
       />
     </Screen>
   );

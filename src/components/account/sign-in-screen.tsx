@@ -19,7 +19,9 @@ export function SignInScreen(): ReactElement {
   useEffect(
     () =>
       session.subscribe((state, previous) => {
-        if (state.account && state.account !== previous.account) {
+        // Replacing another account resets the routes, which removes this screen.
+        const isReplacement = previous.account && previous.account.uid !== state.account?.uid;
+        if (state.account !== previous.account && !isReplacement) {
           closeScreen();
         }
       }),

@@ -24,8 +24,13 @@ export function DiscardGuard({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    setBlockedAction(data.action);
-    sheet.open();
+    // Only a sign-out resets the routes, and the input must not stay on screen after it.
+    if (data.action.type === 'RESET') {
+      navigation.dispatch(data.action);
+    } else {
+      setBlockedAction(data.action);
+      sheet.open();
+    }
   });
 
   return (

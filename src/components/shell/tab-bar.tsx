@@ -41,7 +41,7 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
       <Row role="tablist" gap="none" align="stretch" style={styles.tabs}>
         {TABS.map(({ routeName, labelKey, glyph }) => {
           const isSelected = state.routes[state.index].name === routeName;
-          const color = isSelected ? 'onInfo' : 'textSecondary';
+          const color = isSelected ? 'info' : 'textSecondary';
           const hasUnreadDot = routeName === 'settings' && unreadCount > 0;
           return (
             <Touchable
@@ -53,18 +53,11 @@ export function TabBar({ state, navigation, insets }: TabBarProps): ReactElement
                 hasUnreadDot ? t('support.unread', { count: unreadCount }) : undefined
               }
               onPress={() => navigation.navigate(routeName)}
-              style={[styles.tab, isSelected && { backgroundColor: colors.info }]}
+              style={[styles.tab, isSelected && { backgroundColor: colors.infoTint }]}
             >
               <View>
                 <Icon glyph={glyph} color={color} />
-                {hasUnreadDot && (
-                  <View
-                    style={[
-                      styles.dot,
-                      { backgroundColor: isSelected ? colors.onInfo : colors.info },
-                    ]}
-                  />
-                )}
+                {hasUnreadDot && <View style={[styles.dot, { backgroundColor: colors.info }]} />}
               </View>
               <Text
                 variant="metadata"

@@ -1,8 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-
-/** Paul Tol's medium-contrast scheme, which colour-blind readers and a grey print tell apart. */
-export const LOT_COLORS = ['#004488', '#EECC66', '#994455', '#6699CC', '#997700', '#EE99AA'];
+import { LOT_COLORS } from '../tokens';
 
 /** Each item holds a copy of its lot. Within a project, the name identifies the lot. */
 export const lotSchema = z.object({

@@ -6,6 +6,7 @@ import {
   createTestEmail,
   requestCode,
   signInTestUser,
+  signOutInSettings,
 } from '../../support/screens/sign-in';
 import { createTestDevice } from '../../support/screens/test-device';
 import { createTestProject } from '../../support/screens/test-projects';
@@ -22,13 +23,6 @@ async function renderSettings({ email = createTestEmail(), plan } = {}) {
 async function selectOption(rowName, optionName) {
   await pressButton(rowName);
   await pressControl('radio', optionName);
-}
-
-async function signOut() {
-  await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  await pressButton('Sign out');
-  await screen.findByRole('button', { name: 'Sign in' });
 }
 
 async function deleteAccount() {
@@ -148,7 +142,7 @@ describe('session', () => {
     const { device, email, services } = await renderSettings();
     device.network.setOnline(false);
     await createTestProject(services, { name: 'Farm North' });
-    await signOut();
+    await signOutInSettings();
     device.network.setOnline(true);
 
     await signInTestUser(services);

@@ -29,3 +29,10 @@ export async function completeSignIn(email = createTestEmail()) {
   await enterText('Sign-in code', await requestCode(email));
   await waitFor(() => expect(screen.queryByText('Check your email')).not.toBeOnTheScreen());
 }
+
+export async function signOutInSettings() {
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
+  await screen.findByRole('button', { name: 'Sign in' });
+}

@@ -1,13 +1,32 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
+const DELIBERATE_TAP_INTERVAL_MS = 2000;
+const DOUBLE_TAP_INTERVAL_MS = 150;
+
+let lastTapTimestamp = 0;
+
 /** Waits for an enabled control. The last match is the topmost one when a sheet is open. */
-export async function pressControl(role, name) {
+export async function pressControl(role, name, intervalMs = DELIBERATE_TAP_INTERVAL_MS) {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  fireEvent.press(controls.at(-1));
+  pressElement(controls.at(-1), intervalMs);
+}
+
+/** Every tap is at one position, `intervalMs` after the previous one on the native clock. */
+export function pressElement(element, intervalMs = DELIBERATE_TAP_INTERVAL_MS) {
+  lastTapTimestamp += intervalMs;
+  fireEvent.press(element, {
+    nativeEvent: { pageX: 195, pageY: 780 },
+    timeStamp: lastTapTimestamp,
+  });
 }
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+/** Presses a button as the second tap of a double tap. */
+export function pressButtonAsSecondTap(name) {
+  return pressControl('button', name, DOUBLE_TAP_INTERVAL_MS);
 }
 
 export function pressTab(name) {

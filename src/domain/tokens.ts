@@ -1,0 +1,96 @@
+// Every colour of the app, its documents and its tiles. They are in the domain layer because the
+// functions draw with them too. Screens import them through src/ui/tokens.ts.
+
+export const LIGHT_COLORS = {
+  canvas: '#F7F9FC',
+  surface: '#FFFFFF',
+  surfaceSunken: '#EEF2F7',
+  border: '#D9E0EA',
+  controlBorder: '#7F8A9D',
+  text: '#171A2B',
+  textSecondary: '#465064',
+  textHint: '#5D677B',
+  primary: '#15174C',
+  onPrimary: '#FFFFFF',
+  info: '#1257DE',
+  infoTint: '#EAF1FF',
+  onInfo: '#FFFFFF',
+  success: '#076E39',
+  successTint: '#E8F7EF',
+  warning: '#9E3E06',
+  warningTint: '#FDF3E2',
+  danger: '#B42318',
+  dangerTint: '#FCF0EE',
+};
+export type ColorRole = keyof typeof LIGHT_COLORS;
+export type Colors = Record<ColorRole, string>;
+
+export const DARK_COLORS: Colors = {
+  canvas: '#0E1120',
+  surface: '#181C2E',
+  surfaceSunken: '#23283D',
+  border: '#30364D',
+  controlBorder: '#7B84A0',
+  text: '#EEF1F7',
+  textSecondary: '#C3CAD9',
+  textHint: '#A0A9BD',
+  primary: '#B7BDFF',
+  onPrimary: '#0D0F38',
+  info: '#8AB4FF',
+  infoTint: '#1A2947',
+  onInfo: '#0A1733',
+  success: '#72D39C',
+  successTint: '#142D22',
+  warning: '#F0B866',
+  warningTint: '#332815',
+  danger: '#FF968C',
+  dangerTint: '#391D1E',
+};
+
+/** Colours drawn over imagery. They are the same in both themes. */
+export const MAP_COLORS = {
+  background: '#39443A',
+  selection: '#FFD60A',
+  selectionFill: 'rgba(255, 214, 10, 0.14)',
+  casing: '#11142B',
+  saved: '#FFFFFF',
+  savedFill: 'rgba(255, 255, 255, 0.12)',
+  drawing: '#5CD6FF',
+  drawingFill: 'rgba(92, 214, 255, 0.16)',
+  highlight: '#155EEF',
+  accuracyFill: 'rgba(21, 94, 239, 0.18)',
+  label: '#FFFFFF',
+  parcelOutline: '#FFF3D6',
+  /** Stands for imagery behind a legend's samples. */
+  imagerySample: '#66784A',
+} as const;
+
+export const PLAN_EDGE_COLOR = '#D92D20';
+
+export const SHADOW_COLOR = 'rgba(13, 15, 56, 0.25)';
+
+/** Paul Tol's medium-contrast scheme, which colour-blind readers and a grey print tell apart. */
+export const LOT_COLORS = ['#004488', '#EECC66', '#994455', '#6699CC', '#997700', '#EE99AA'];
+
+export const OVERLAY_COLORS = {
+  woodland: '#12C26A',
+  protectedArea: '#E85BD0',
+  higherFloodRisk: '#4338F2',
+  lowerFloodRisk: '#A5B4FF',
+  water: '#14A9F5',
+  minorContour: '#FFD9A8',
+  majorContour: '#FF9838',
+  litSlope: '#FFF8E1',
+  shadedSlope: '#0B1026',
+} as const;
+
+/** The cut faces of the 3D relief. */
+export const RELIEF_WALL_COLORS = { northSouth: '#7A6248', eastWest: '#5E4A36' } as const;
+
+export const BRAND_COLORS = {
+  background: LIGHT_COLORS.primary,
+  parcel: '#262A7A',
+  stoneTop: '#FFFFFF',
+  stoneLitFace: '#DDE1F7',
+  stoneShadedFace: '#9FA7DC',
+} as const;
