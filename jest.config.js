@@ -12,6 +12,8 @@ const TRANSFORMED_PACKAGES = [
   'lucide-react-native',
   '@mapbox/tilebelt',
   '@rapideditor/country-coder',
+  '@exodus/bytes',
+  'clipper2-ts',
   'flatbush',
   'flatqueue',
   'is-network-error',

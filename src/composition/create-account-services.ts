@@ -4,19 +4,19 @@ import { createScreenPrompt } from '@/application/account/screen-prompt';
 import { GUEST_SESSION, sessionSchema } from '@/application/account/session';
 import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import type { CoreServices } from '@/application/core/core-services';
-import { PROJECT_QUERY_KEY_ROOT } from '@/application/project/project-queries';
+import { refetchProjectQueries } from '@/application/project/project-queries';
 import { loadPersistedStore } from '@/database/load-persisted-store';
+import { RECORD_TYPES } from '@/domain/records/records';
 
 /** A sign-out discards every result. A sign-in keeps each one until it has been read again. */
 function updateQueriesOnAccountChange(
   session: AccountServices['session'],
   queryClient: QueryClient,
 ): void {
-  const filter = { queryKey: [PROJECT_QUERY_KEY_ROOT] };
   subscribeToSignOut(session, () => queryClient.removeQueries());
   session.subscribe(({ account }, previous) => {
     if (account && !previous.account) {
-      void queryClient.cancelQueries(filter).then(() => queryClient.invalidateQueries(filter));
+      refetchProjectQueries(queryClient, RECORD_TYPES);
     }
   });
 }

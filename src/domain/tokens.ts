@@ -62,7 +62,11 @@ export const MAP_COLORS = {
   label: '#FFFFFF',
   parcelOutline: '#FFF3D6',
   /** Stands for imagery behind a legend's samples. */
-  imagerySample: '#66784A',
+  legendGround: '#66784A',
+  invalid: '#E5281B',
+  noFill: 'rgba(0, 0, 0, 0)',
+  scrim: 'rgba(17, 20, 43, 0.72)',
+  streetMapBackground: '#F4F2ED',
 } as const;
 
 export const PLAN_EDGE_COLOR = '#D92D20';
