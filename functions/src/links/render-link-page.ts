@@ -1,7 +1,8 @@
 import { countCorners } from '@/domain/shape/load-shapes';
 import { markup, type Markup } from '@/domain/format/markup';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/domain/language';
-import { createFittedFrame } from '@/domain/plan/plan-frame';
+import { listImageryTiles } from '@/domain/plan/frame-tiles';
+import { computePlanExtent, createFittedFrame } from '@/domain/plan/plan-frame';
 import { renderPlanSvg } from '@/domain/plan/render-plan-svg';
 import { describeCorners } from '@/domain/report/describe-corners';
 import { drawFigure, formatImageryCredits } from '@/domain/report/draw-figure';
@@ -45,8 +46,11 @@ function renderLanguageSwitcher(
 }
 
 function renderFigureOverImagery(figure: PlanFigure, context: ReportContext): Markup {
-  const frame = createFittedFrame(figure.shapes, WEB_PLAN_SIZE);
-  const images = frame.tiles.map((placedTile) => ({
+  const frame = createFittedFrame(
+    computePlanExtent(figure.shapes.flatMap((shape) => shape.boundary.corners)),
+    WEB_PLAN_SIZE,
+  );
+  const images = listImageryTiles(frame).map((placedTile) => ({
     ...placedTile,
     href: `..${getTilePath('imagery', placedTile.tile)}`,
   }));

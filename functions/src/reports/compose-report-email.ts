@@ -8,7 +8,7 @@ import { createKmlEncoder } from '@/domain/export/kml-encoder';
 import { countCorners, loadShapes } from '@/domain/shape/load-shapes';
 import { markup, type Markup } from '@/domain/format/markup';
 import { loadImagery } from '@/domain/plan/load-imagery';
-import { createFittedFrame } from '@/domain/plan/plan-frame';
+import { computePlanExtent, createFittedFrame } from '@/domain/plan/plan-frame';
 import { describeCorners } from '@/domain/report/describe-corners';
 import { describeShapeTotals } from '@/domain/report/describe-summary';
 import { drawFigure, formatImageryCredits } from '@/domain/report/draw-figure';
@@ -44,7 +44,10 @@ async function createInlineFigure(
   { figure, cid, clientKey }: { figure: PlanFigure; cid: string; clientKey: string },
   context: ReportContext,
 ): Promise<InlineFigure> {
-  const frame = createFittedFrame(figure.shapes, WEB_PLAN_SIZE);
+  const frame = createFittedFrame(
+    computePlanExtent(figure.shapes.flatMap((shape) => shape.boundary.corners)),
+    WEB_PLAN_SIZE,
+  );
   const images = figure.isDetailed
     ? []
     : await loadImagery(frame, async (tile) => {

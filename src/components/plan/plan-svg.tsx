@@ -1,8 +1,26 @@
-import type { ReactElement, Ref } from 'react';
-import Svg, { G, Image, Path, Text } from 'react-native-svg';
+import { useId, type ReactElement, type Ref } from 'react';
+import Svg, { ClipPath, Defs, G, Image, Path, Rect, Text } from 'react-native-svg';
 import { PLAN_GROUP_ATTRIBUTES, type Plan, type PlanElement } from '@/domain/plan/plan';
 import { getFontStyle } from '@/ui/fonts';
 import { useTheme } from '@/ui/theme';
+
+function PlanInset({ x, y, plan }: { x: number; y: number; plan: Plan }): ReactElement {
+  const clipId = useId();
+  return (
+    <G transform={`translate(${x} ${y})`}>
+      <Defs>
+        <ClipPath id={clipId}>
+          <Rect width={plan.width} height={plan.height} />
+        </ClipPath>
+      </Defs>
+      <G clipPath={`url(#${clipId})`}>{renderElements(plan)}</G>
+    </G>
+  );
+}
+
+function renderElements({ elements }: Plan): ReactElement[] {
+  return elements.map((element, index) => <PlanSvgElement key={index} element={element} />);
+}
 
 function PlanSvgElement({ element }: { element: PlanElement }): ReactElement {
   const { language } = useTheme();
@@ -11,6 +29,8 @@ function PlanSvgElement({ element }: { element: PlanElement }): ReactElement {
       return <Path {...element.attributes} />;
     case 'image':
       return <Image {...element.attributes} preserveAspectRatio="none" />;
+    case 'inset':
+      return <PlanInset {...element.attributes} plan={element.plan} />;
     case 'text': {
       const { fontWeight, ...attributes } = element.attributes;
       const { fontFamily } = getFontStyle(fontWeight, language);
@@ -27,11 +47,7 @@ function PlanSvgElement({ element }: { element: PlanElement }): ReactElement {
 export function PlanSvg({ plan, ref }: { plan: Plan; ref?: Ref<Svg> }): ReactElement {
   return (
     <Svg ref={ref} width="100%" height="100%" viewBox={`0 0 ${plan.width} ${plan.height}`}>
-      <G {...PLAN_GROUP_ATTRIBUTES}>
-        {plan.elements.map((element, index) => (
-          <PlanSvgElement key={index} element={element} />
-        ))}
-      </G>
+      <G {...PLAN_GROUP_ATTRIBUTES}>{renderElements(plan)}</G>
     </Svg>
   );
 }

@@ -6,13 +6,22 @@ import { measureDrawing, type DrawingGeometry } from '@/domain/drawing/measure-d
 import { computeBoundary } from '@/domain/geometry/boundary';
 import type { LatLon, Outline } from '@/domain/geometry/geometry-types';
 import { drawPlan } from '@/domain/plan/draw-plan';
-import { createFittedFrame } from '@/domain/plan/plan-frame';
-import { getGeometryType, type PlanShape } from '@/domain/shape/plan-shape';
+import type { ShadedArea } from '@/domain/plan/draw-shapes';
+import { computePlanExtent, createFittedFrame } from '@/domain/plan/plan-frame';
+import { getGeometryType, listShapeCorners, type PlanShape } from '@/domain/shape/plan-shape';
 import { useTheme } from '@/ui/theme';
 import { PLAN_EDGE_COLOR, RADII } from '@/ui/tokens';
 import { PlanSvg } from './plan-svg';
 
-type Decoration = Pick<PlanShape, 'label' | 'lot' | 'isHighlighted' | 'hasCornerLabels'>;
+type Decoration = Pick<
+  PlanShape,
+  'label' | 'shortLabel' | 'lot' | 'isHighlighted' | 'hasCornerLabels'
+>;
+
+interface SideEnds {
+  from: LatLon;
+  to: LatLon;
+}
 
 interface PlanViewProps {
   /** Edged red. A `Parcel` is an `Outline`. */
@@ -26,7 +35,12 @@ interface PlanViewProps {
   /** Shows the number, or the name, of each corner whose label fits. */
   hasCornerLabels?: boolean;
   /** Drawn thick and green. Takes a `Side`. */
-  highlightedSide?: { from: LatLon; to: LatLon };
+  highlightedSide?: SideEnds;
+  /** Drawn thick in the danger colour. */
+  errorSides?: readonly SideEnds[];
+  shadedAreas?: readonly ShadedArea[];
+  /** The plan is fitted to these points, and by default to every corner. */
+  focusPoints?: readonly LatLon[];
 }
 
 const DEFAULT_HEIGHT = 220;
@@ -58,6 +72,9 @@ export function PlanView({
   isThumbnail = false,
   hasCornerLabels,
   highlightedSide,
+  errorSides = [],
+  shadedAreas,
+  focusPoints,
 }: PlanViewProps): ReactElement {
   const { t } = useTranslation();
   const { colors, isDark } = useTheme();
@@ -75,18 +92,24 @@ export function PlanView({
   const plan =
     shapes.length > 0 &&
     drawPlan({
-      frame: createFittedFrame(shapes, size),
+      frame: createFittedFrame(computePlanExtent(focusPoints ?? listShapeCorners(shapes)), size),
       shapes,
       hasCornerLabels,
-      highlightedSide,
+      shadedAreas,
+      markedSides: [
+        ...(highlightedSide ? [{ ...highlightedSide, color: colors.success }] : []),
+        ...errorSides.map((side) => ({ ...side, color: colors.danger })),
+      ],
       marginalia: isThumbnail ? undefined : { lengthUnit, formatLength },
       style: {
         fontSize: FONT_SIZE,
         backgroundColor: colors.surfaceSunken,
         textColor: colors.text,
+        secondaryTextColor: colors.textSecondary,
         parcelColor: isDark ? colors.danger : PLAN_EDGE_COLOR,
         drawingColor: colors.info,
         highlightColor: colors.success,
+        warningColor: colors.warning,
       },
     });
 

@@ -1,15 +1,20 @@
 import { abbreviateText } from '../format/abbreviate-text';
 import type { Corner } from '../geometry/boundary';
 import type { Position } from '../geometry/geometry-types';
-import { computePlanarDistance, computeSignedArea } from '../geometry/planar';
+import { listRingMajorSides, type MajorSide } from '../geometry/major-sides';
+import { computeSignedArea } from '../geometry/planar';
+import {
+  computeAngleRad,
+  computeUprightRotationDeg,
+  createLabelBeside,
+  interpolatePosition,
+  LABEL_GAP,
+  MAX_LABEL_LENGTH,
+  movePosition,
+} from './label-geometry';
 import type { Label, LabelSpace } from './label-space';
-import type { PlanShape } from '../shape/plan-shape';
+import { listPositions, type ProjectedShape } from './project-shape';
 import { estimateTextWidth } from './text-metrics';
-
-/** A shape on a plan: `positions[corner.number - 1]` is the corner's position in plan units. */
-export interface ProjectedShape extends PlanShape {
-  positions: Position[];
-}
 
 interface CornerLabel {
   label: Label;
@@ -31,46 +36,17 @@ interface CornerAnchor {
 const MAX_CORNER_LABEL_COUNT = 80;
 /** Up to this many corner labels may cover a line where they fit nowhere else. */
 const MAX_SPARSE_CORNER_COUNT = 12;
-/** A longer name would rarely fit on a plan. */
-export const MAX_LABEL_LENGTH = 30;
-/** The clearance between a label and its corner or side, in plan units. */
-export const LABEL_GAP = 3.5;
 /** The directions in which a corner's label is tried, relative to the outward one. */
 const CORNER_DIRECTIONS_RAD = [0, 1, -1, 4, 2, -2, 3, -3].map((octant) => (octant * Math.PI) / 4);
 
-export function listPositions(shape: ProjectedShape, corners: readonly Corner[]): Position[] {
-  return corners.map((corner) => shape.positions[corner.number - 1]);
-}
-
-function computeAngleRad(from: Position, to: Position): number {
-  return Math.atan2(to[1] - from[1], to[0] - from[0]);
-}
-
-function movePosition([x, y]: Position, angleRad: number, distance: number): Position {
-  return [x + Math.cos(angleRad) * distance, y + Math.sin(angleRad) * distance];
-}
-
-/** The rotation, within ±90°, of text that runs along a side. */
-export function computeUprightRotationDeg(from: Position, to: Position): number {
-  return (((computeAngleRad(from, to) * 180) / Math.PI + 270) % 180) - 90;
-}
+/** The positions along a side at which its length is tried, and the further gaps that clear its bends. */
+const SIDE_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8];
+const SIDE_GAPS = [0, 4, 10];
+const MIN_SIDE_LENGTH_EM = 3.4;
 
 /** The quarter turn from the direction of travel along a ring to its outside. */
 function getOutwardTurnRad(ringPositions: Position[]): number {
   return computeSignedArea(ringPositions) >= 0 ? -Math.PI / 2 : Math.PI / 2;
-}
-
-export function createLabelBeside(
-  { text, fontSize }: Pick<Label, 'text' | 'fontSize'>,
-  position: Position,
-  angleRad: number,
-  gap: number,
-): Label {
-  const halfExtent =
-    (Math.abs(Math.cos(angleRad)) * (estimateTextWidth(text, fontSize) + fontSize / 2) +
-      Math.abs(Math.sin(angleRad)) * fontSize) /
-    2;
-  return { text, fontSize, center: movePosition(position, angleRad, gap + halfExtent) };
 }
 
 function listCornerAnchors(shape: ProjectedShape, corners: ReadonlySet<Corner>): CornerAnchor[] {
@@ -127,32 +103,78 @@ export function layOutCornerLabels(
   return reserveCornerLabels(shape, selectedCorners, space, fontSize);
 }
 
-/** Writes the length along each side that is longer than its text. */
+/** The position `distanceM` along `majorSide`, or its nearer end. */
+function locateAlongSide(
+  { positions }: ProjectedShape,
+  { sides, to }: MajorSide,
+  distanceM: number,
+): Position {
+  let remainingM = Math.max(distanceM, 0);
+  for (const side of sides) {
+    if (remainingM < side.lengthM) {
+      return interpolatePosition(
+        positions[side.from.number - 1],
+        positions[side.to.number - 1],
+        remainingM / side.lengthM,
+      );
+    }
+    remainingM -= side.lengthM;
+  }
+  return positions[to.number - 1];
+}
+
+/** The text is parallel to the chord of the stretch of boundary that it spans. */
+function* generateSideCandidates(
+  shape: ProjectedShape,
+  { side, turnRad }: { side: MajorSide; turnRad: number },
+  text: Pick<Label, 'text' | 'fontSize'>,
+  textLengthM: number,
+): Generator<Label> {
+  for (const gap of SIDE_GAPS) {
+    for (const sign of [1, -1]) {
+      for (const fraction of SIDE_FRACTIONS) {
+        const [from, middle, to] = [-0.5, 0, 0.5].map((offset) =>
+          locateAlongSide(shape, side, fraction * side.lengthM + offset * textLengthM),
+        );
+        const distance = sign * (0.6 * text.fontSize + LABEL_GAP + gap);
+        const center = movePosition(middle, computeAngleRad(from, to) + turnRad, distance);
+        yield { ...text, center, rotationDeg: computeUprightRotationDeg(from, to) };
+      }
+    }
+  }
+}
+
+interface SideLabelOptions {
+  fontSize: number;
+  metresPerUnit: number;
+  formatLength(lengthM: number): string;
+}
+
+/** Writes the length of the longest major side, and of each other one that is about as long as its text. */
 export function layOutSideLabels(
   shape: ProjectedShape,
   space: LabelSpace,
-  fontSize: number,
-  formatLength: (lengthM: number) => string,
+  { fontSize, metresPerUnit, formatLength }: SideLabelOptions,
 ): SideLabel[] {
-  return shape.boundary.rings.flatMap((ring) => {
-    const turnRad = getOutwardTurnRad(listPositions(shape, ring.corners));
-    return ring.sides.flatMap((side) => {
-      const from = shape.positions[side.from.number - 1];
-      const to = shape.positions[side.to.number - 1];
-      const sideLength = computePlanarDistance(from, to);
-      const text = sideLength > 3 * fontSize ? formatLength(side.lengthM) : '';
-      if (!text || estimateTextWidth(text, fontSize) > sideLength) {
-        return [];
-      }
-      const midpoint: Position = [(from[0] + to[0]) / 2, (from[1] + to[1]) / 2];
-      const outwardRad = computeAngleRad(from, to) + turnRad;
-      const distance = 0.6 * fontSize + LABEL_GAP;
-      const rotationDeg = computeUprightRotationDeg(from, to);
-      const candidates = [distance, -distance].map((offset) => {
-        return { text, fontSize, rotationDeg, center: movePosition(midpoint, outwardRad, offset) };
-      });
-      const label = space.reserveLabel(candidates);
-      return label ? [{ label, endPositions: [from, to] }] : [];
+  return shape.boundary.rings
+    .flatMap((ring) => {
+      const turnRad = getOutwardTurnRad(listPositions(shape, ring.corners));
+      return listRingMajorSides(ring).map((side) => ({ side, turnRad }));
+    })
+    .sort((first, second) => second.side.lengthM - first.side.lengthM)
+    .filter(
+      ({ side }, index) =>
+        index === 0 || side.lengthM / metresPerUnit >= MIN_SIDE_LENGTH_EM * fontSize,
+    )
+    .flatMap((orientedSide) => {
+      const { from, to, lengthM } = orientedSide.side;
+      const text = formatLength(lengthM);
+      const textLengthM = estimateTextWidth(text, fontSize) * metresPerUnit;
+      const label = space.reserveLabel(
+        generateSideCandidates(shape, orientedSide, { text, fontSize }, textLengthM),
+      );
+      return label ? [{ label, endPositions: listPositions(shape, [from, to]) }] : [];
     });
-  });
 }
+
+export { computeUprightRotationDeg };

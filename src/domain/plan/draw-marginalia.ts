@@ -26,7 +26,7 @@ const MAX_BAR_FRACTION = 0.3;
 const BAR_SEGMENT_COUNT = 5;
 
 /** The greatest of 1, 2 or 5 times a power of ten that does not exceed `maxValue`. */
-function selectRoundValue(maxValue: number): number {
+export function selectRoundValue(maxValue: number): number {
   const magnitude = 10 ** Math.floor(Math.log10(maxValue));
   return magnitude * ([5, 2].find((digit) => digit * magnitude <= maxValue) ?? 1);
 }

@@ -16,19 +16,18 @@ const FREE_CELL = 0;
 const LINE_CELL = 1;
 const RESERVED_CELL = 2;
 
-/** Covers a label at any rotation with overlapping squares along its baseline. */
-function listLabelBoxes({ text, center, fontSize, rotationDeg = 0 }: Label): BoundingBox[] {
+/** The centres of overlapping squares of the font size that cover a label at any rotation. */
+function listSquareCenters({ text, center, fontSize, rotationDeg = 0 }: Label): Position[] {
   const cosine = Math.cos((rotationDeg * Math.PI) / 180);
   const sine = Math.sin((rotationDeg * Math.PI) / 180);
-  const halfSize = fontSize / 2;
-  const length = Math.max(estimateTextWidth(text, fontSize) - halfSize, 0);
-  const stepCount = Math.max(Math.ceil(length / halfSize), 1);
-  return Array.from({ length: stepCount + 1 }, (_value, step) => {
+  const length = Math.max(estimateTextWidth(text, fontSize) - fontSize / 2, 0);
+  const stepCount = Math.max(Math.ceil(length / (0.8 * fontSize)), 1);
+  const centers: Position[] = [];
+  for (let step = 0; step <= stepCount; step++) {
     const offset = (step / stepCount - 0.5) * length;
-    const x = center[0] + offset * cosine;
-    const y = center[1] + offset * sine;
-    return [x - halfSize, y - halfSize, x + halfSize, y + halfSize];
-  });
+    centers.push([center[0] + offset * cosine, center[1] + offset * sine]);
+  }
+  return centers;
 }
 
 /** An occupancy bitmap of a plan, in which reserving a label costs the same however full it is. */
@@ -37,70 +36,106 @@ export class LabelSpace {
   private readonly rowCount: number;
   private readonly cells: Uint8Array;
 
-  constructor({ width, height }: PlanSize) {
-    this.columnCount = Math.ceil(width);
-    this.rowCount = Math.ceil(height);
+  constructor(readonly size: PlanSize) {
+    this.columnCount = Math.ceil(size.width);
+    this.rowCount = Math.ceil(size.height);
     this.cells = new Uint8Array(this.columnCount * this.rowCount);
   }
 
   clone(): LabelSpace {
-    const space = new LabelSpace({ width: this.columnCount, height: this.rowCount });
+    const space = new LabelSpace(this.size);
     space.cells.set(this.cells);
     return space;
   }
 
-  /** `positions` must lie inside the plan. */
   addLine(positions: readonly Position[]): void {
+    const { cells } = this;
     for (let index = 1; index < positions.length; index++) {
-      const from = positions[index - 1];
-      const to = positions[index];
-      const stepCount = Math.ceil(computePlanarDistance(from, to));
-      for (let step = 0; step < stepCount; step++) {
-        const column = Math.floor(from[0] + ((to[0] - from[0]) * step) / stepCount);
-        const row = Math.floor(from[1] + ((to[1] - from[1]) * step) / stepCount);
-        const cellIndex = row * this.columnCount + column;
-        this.cells[cellIndex] = Math.max(this.cells[cellIndex], LINE_CELL);
-      }
+      this.listLineCells(positions[index - 1], positions[index]).forEach((cellIndex) => {
+        if (cells[cellIndex] === FREE_CELL) {
+          cells[cellIndex] = LINE_CELL;
+        }
+      });
     }
   }
 
-  /** Keeps every label off the marker at `position`, which must lie inside the plan. */
-  reservePoint([x, y]: Position): void {
-    this.reserveBox([x, y, x + 1, y + 1]);
+  doesLineCrossLabel(from: Position, to: Position): boolean {
+    return this.listLineCells(from, to).some(
+      (cellIndex) => this.cells[cellIndex] === RESERVED_CELL,
+    );
   }
 
-  /** `[left, top, right, bottom]` must lie inside the plan. */
-  reserveBox([left, top, right, bottom]: BoundingBox): void {
-    for (let row = Math.floor(top); row < bottom; row++) {
+  reserveSquare(center: Position, size: number): void {
+    const halfSize = size / 2;
+    this.reserveBox([
+      center[0] - halfSize,
+      center[1] - halfSize,
+      center[0] + halfSize,
+      center[1] + halfSize,
+    ]);
+  }
+
+  /** `box` is `[left, top, right, bottom]`. */
+  reserveBox(box: BoundingBox): void {
+    const startColumn = Math.max(Math.floor(box[0]), 0);
+    const endColumn = Math.min(Math.ceil(box[2]), this.columnCount);
+    for (let row = Math.max(Math.floor(box[1]), 0); row < box[3]; row++) {
       const rowStart = row * this.columnCount;
-      this.cells.fill(RESERVED_CELL, rowStart + Math.floor(left), rowStart + Math.ceil(right));
+      this.cells.fill(RESERVED_CELL, rowStart + startColumn, rowStart + endColumn);
     }
   }
 
   /** Reserves and returns the first candidate that fits, or returns null. */
-  reserveLabel(candidates: readonly Label[]): Label | null {
+  reserveLabel(candidates: Iterable<Label>): Label | null {
     for (const label of candidates) {
-      const boxes = listLabelBoxes(label);
-      const maxCell = label.mayCoverLines ? LINE_CELL : FREE_CELL;
-      if (boxes.every((box) => this.isBoxFree(box, maxCell))) {
-        boxes.forEach((box) => this.reserveBox(box));
+      if (this.doesLabelFit(label)) {
+        listSquareCenters(label).forEach((center) => this.reserveSquare(center, label.fontSize));
         return label;
       }
     }
     return null;
   }
 
-  private isBoxFree([left, top, right, bottom]: BoundingBox, maxCell: number): boolean {
-    if (left < 0 || top < 0 || right > this.columnCount || bottom > this.rowCount) {
+  doesLabelFit(label: Label): boolean {
+    const isFree = (center: Position): boolean =>
+      this.isSquareFree(center, label.fontSize, label.mayCoverLines);
+    return isFree(label.center) && listSquareCenters(label).every(isFree);
+  }
+
+  /** False for a square that reaches outside the plan. */
+  isSquareFree(center: Position, size: number, mayCoverLines = false): boolean {
+    const { cells, columnCount, rowCount } = this;
+    const left = center[0] - size / 2;
+    const top = center[1] - size / 2;
+    const right = left + size;
+    const bottom = top + size;
+    if (left < 0 || top < 0 || right > columnCount || bottom > rowCount) {
       return false;
     }
+    const maxCell = mayCoverLines ? LINE_CELL : FREE_CELL;
+    const startColumn = Math.floor(left);
     for (let row = Math.floor(top); row < bottom; row++) {
-      for (let column = Math.floor(left); column < right; column++) {
-        if (this.cells[row * this.columnCount + column] > maxCell) {
+      for (let column = startColumn; column < right; column++) {
+        if (cells[row * columnCount + column] > maxCell) {
           return false;
         }
       }
     }
     return true;
+  }
+
+  /** The indexes of the cells inside the plan that a segment passes through. */
+  private listLineCells(from: Position, to: Position): number[] {
+    const { columnCount, rowCount } = this;
+    const stepCount = Math.ceil(computePlanarDistance(from, to));
+    const stepX = (to[0] - from[0]) / stepCount;
+    const stepY = (to[1] - from[1]) / stepCount;
+    const cellIndexes: number[] = [];
+    for (let step = 0, x = from[0], y = from[1]; step < stepCount; step++, x += stepX, y += stepY) {
+      if (x >= 0 && y >= 0 && x < columnCount && y < rowCount) {
+        cellIndexes.push(Math.floor(y) * columnCount + Math.floor(x));
+      }
+    }
+    return cellIndexes;
   }
 }

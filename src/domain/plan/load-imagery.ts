@@ -3,7 +3,8 @@ import { AppError } from '../errors/app-error';
 import { isCompleteImage } from '../offline/is-complete-image';
 import type { Tile } from '../tiles/tile-layers';
 import type { ImageAttributes } from './plan';
-import type { FittedFrame } from './plan-frame';
+import { listImageryTiles } from './frame-tiles';
+import type { PlanFrame } from './plan-frame';
 
 /** Resolves to null, or rejects with an `AppError`, when the tile is unavailable. */
 export type ReadImageryTile = (tile: Tile) => Promise<Uint8Array | null>;
@@ -26,11 +27,11 @@ async function readDataUrl(tile: Tile, readTile: ReadImageryTile): Promise<strin
 
 /** Embeds the available tiles of `frame`. Where one is missing, the plan's background shows. */
 export async function loadImagery(
-  { tiles }: FittedFrame,
+  frame: PlanFrame,
   readTile: ReadImageryTile,
 ): Promise<ImageAttributes[]> {
   const images = await Promise.all(
-    tiles.map(async ({ tile, ...rectangle }) => {
+    listImageryTiles(frame).map(async ({ tile, ...rectangle }) => {
       const href = await readDataUrl(tile, readTile);
       return href ? [{ ...rectangle, href }] : [];
     }),

@@ -1,9 +1,5 @@
-import { decimatePath } from '../geometry/decimate-path';
 import type { Position } from '../geometry/geometry-types';
 import { roundDecimal } from '../round-decimal';
-
-/** Vertices closer than this many plan units (0.07 mm on paper) are drawn as one. */
-const MIN_VERTEX_SPACING = 0.2;
 
 export function roundUnits(value: number): number {
   return roundDecimal(value, 2);
@@ -13,11 +9,8 @@ function formatPosition(position: Position): string {
   return `${roundUnits(position[0])} ${roundUnits(position[1])}`;
 }
 
-export function createLineData(positions: readonly Position[], isClosed: boolean): string {
-  const keptPositions = decimatePath(positions, MIN_VERTEX_SPACING);
-  // A closed subpath of one vertex is drawn as a dot, so a tiny shape stays visible.
-  const ending = isClosed || keptPositions.length === 1 ? 'Z' : '';
-  return `M${keptPositions.map(formatPosition).join('L')}${ending}`;
+export function createLineData(positions: readonly Position[]): string {
+  return `M${positions.map(formatPosition).join('L')}`;
 }
 
 export function createRectangleData(x: number, y: number, width: number, height: number): string {

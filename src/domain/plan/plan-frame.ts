@@ -1,130 +1,168 @@
-import { computeBoundingBox } from '../geometry/bounding-box';
-import type { GridPoint, LatLon, Position } from '../geometry/geometry-types';
-import { createMercatorPlane, type TileRectangle } from './mercator-plane';
+import { compose, inverse, scale, translate, type Matrix } from 'transformation-matrix';
+import { clamp } from '../clamp';
+import { convertWithinGrid } from '../geodesy/grid-converter';
+import {
+  computeBoundingBox,
+  computePointsBoundingBox,
+  getBoundingBoxCenter,
+  getLongitudeScale,
+} from '../geometry/bounding-box';
+import type { BoundingBox, LatLon, Position } from '../geometry/geometry-types';
+import type { PlaneConverter } from '../geometry/local-converter';
+import { MAX_MERCATOR_LAT, projectToWorld, unprojectFromWorld } from '../geometry/web-mercator';
+import { computeCurvatureRadii } from '../positioning/local-plane';
 import type { PlanSize } from './plan';
-import type { PlanShape } from '../shape/plan-shape';
 
-export type PlanPoint = LatLon & { gridPoint?: GridPoint | null };
+/** What a plan must show, on a plane in metres east and south. The plane is affine to Web Mercator. */
+export interface PlanExtent {
+  box: BoundingBox;
+  north: 'grid' | 'true';
+  worldToPlane: Matrix;
+  /** Null without a national grid. */
+  worldToGrid: Matrix | null;
+}
 
-/** Maps the ground onto a plan, north up, with the shapes in its centre. */
+/** Maps the ground onto a plan, north up, with an extent in its centre. */
 export interface PlanFrame extends PlanSize {
   metresPerUnit: number;
-  projectPoint(point: PlanPoint): Position;
+  worldToPlan: Matrix;
+  planToGrid: Matrix | null;
+  projectPoint(point: LatLon): Position;
 }
 
-export interface FittedFrame extends PlanFrame {
-  /** The imagery tiles that cover the frame, in plan units. */
-  tiles: TileRectangle[];
-}
-
-interface ScaledFrame extends PlanFrame {
-  /** 1250 for a scale of 1:1250, when one plan unit is printed as one point. */
-  scaleDenominator: number;
-  north: 'grid' | 'true';
-}
-
-interface FrameSize extends PlanSize {
+export interface FrameSize extends PlanSize {
   /** The least distance from a shape to the edge, which leaves space for labels. */
   margin: number;
 }
 
-interface PrintSize extends FrameSize {
-  /** The frame is cropped to its shapes, from `height` down to this. */
-  minHeight: number;
-}
-
-/** Four CSS pixels. A WebView rounds an SVG to whole pixels, which would alter the scale. */
-const PRINT_HEIGHT_STEP = 3;
 const PAPER_METRES_PER_POINT = 0.0254 / 72;
 /** The ground that a fitted plan of a single point shows. */
 const MIN_EXTENT_M = 10;
+/** About 25 m, in world coordinates. */
+const DERIVATIVE_STEP = 1e-6;
 
 /** The site plan scales, then 1:2500, 1:5000 and 1:10000 times each power of ten. */
-const STANDARD_SCALES = [100, 200, 250, 500, 1250].concat(
+export const STANDARD_SCALES = [100, 200, 250, 500, 1250].concat(
   [1, 10, 100, 1e3, 1e4, 1e5].flatMap((factor) => [2500 * factor, 5000 * factor, 10_000 * factor]),
 );
 
-/** The largest standard scale whose denominator is at least `minDenominator`. */
-function selectStandardScale(minDenominator: number): number {
-  return STANDARD_SCALES.find((scale) => scale >= minDenominator) ?? Math.ceil(minDenominator);
-}
-
-interface PlaneFit {
-  center: Position;
-  heightM: number;
-  minMetresPerUnit: number;
-}
-
-/** `positions` are metres east and south. */
-function fitPositions(positions: Position[], { width, height, margin }: FrameSize): PlaneFit {
-  const [left, top, right, bottom] = computeBoundingBox(positions);
-  return {
-    center: [(left + right) / 2, (top + bottom) / 2],
-    heightM: bottom - top,
-    minMetresPerUnit: Math.max(
-      Math.max(right - left, MIN_EXTENT_M) / (width - 2 * margin),
-      (bottom - top) / (height - 2 * margin),
-    ),
+function createProjection({ a, b, c, d, e, f }: Matrix): PlanFrame['projectPoint'] {
+  return (point) => {
+    const { x, y } = projectToWorld(point);
+    return [a * x + c * y + e, b * x + d * y + f];
   };
 }
 
+/** On the ellipsoid, Web Mercator's scale differs between the axes by up to 0.7%. */
+function computeWorldToMetres(center: LatLon): Matrix {
+  const lat = clamp(center.lat, -MAX_MERCATOR_LAT, MAX_MERCATOR_LAT);
+  const { primeVerticalM, meridianM } = computeCurvatureRadii(lat);
+  const factor = 2 * Math.PI * getLongitudeScale(lat);
+  return scale(factor * primeVerticalM, factor * meridianM);
+}
+
+/** Linearises a grid at `center`. The error is 1 mm at 100 m from it, and 0.1 m at 1 km. */
+function computeWorldToGrid(center: LatLon, converter: PlaneConverter): Matrix {
+  const { x, y } = projectToWorld(center);
+  const [origin, east, south] = [
+    { x, y },
+    { x: x + DERIVATIVE_STEP, y },
+    { x, y: y + DERIVATIVE_STEP },
+  ].map((point) => converter.convertToGrid(unprojectFromWorld(point)));
+  const stepsToGrid = {
+    a: east.easting - origin.easting,
+    b: east.northing - origin.northing,
+    c: south.easting - origin.easting,
+    d: south.northing - origin.northing,
+    e: origin.easting,
+    f: origin.northing,
+  };
+  return compose(stepsToGrid, scale(1 / DERIVATIVE_STEP), translate(-x, -y));
+}
+
+interface ExtentOptions {
+  converter?: PlaneConverter | null;
+  /** `grid` applies only with a `converter`. Imagery needs `true`. */
+  north?: PlanExtent['north'];
+  /** The ground that is included on each side of the points. */
+  paddingM?: number;
+}
+
+/** `points` must not be empty. */
+export function computePlanExtent(
+  points: readonly LatLon[],
+  { converter = null, north = 'true', paddingM = 0 }: ExtentOptions = {},
+): PlanExtent {
+  const center = getBoundingBoxCenter(computePointsBoundingBox(points));
+  const worldToGrid = converter && convertWithinGrid(() => computeWorldToGrid(center, converter));
+  const isGridNorth = north === 'grid' && worldToGrid !== null;
+  const worldToPlane = isGridNorth
+    ? compose(scale(1, -1), worldToGrid)
+    : computeWorldToMetres(center);
+  const [left, top, right, bottom] = computeBoundingBox(points.map(createProjection(worldToPlane)));
+  return {
+    box: [left - paddingM, top - paddingM, right + paddingM, bottom + paddingM],
+    north: isGridNorth ? 'grid' : 'true',
+    worldToPlane,
+    worldToGrid,
+  };
+}
+
+function computeMinMetresPerUnit(
+  { box: [left, top, right, bottom] }: PlanExtent,
+  { width, height, margin }: FrameSize,
+): number {
+  return Math.max(
+    Math.max(right - left, MIN_EXTENT_M) / (width - 2 * margin),
+    (bottom - top) / (height - 2 * margin),
+  );
+}
+
 function createFrame(
-  projectToPlane: (point: PlanPoint) => Position,
-  center: Position,
-  metresPerUnit: number,
+  { box: [left, top, right, bottom], worldToPlane, worldToGrid }: PlanExtent,
   { width, height }: PlanSize,
+  metresPerUnit: number,
 ): PlanFrame {
+  const worldToPlan = compose(
+    translate(width / 2, height / 2),
+    scale(1 / metresPerUnit),
+    translate(-(left + right) / 2, -(top + bottom) / 2),
+    worldToPlane,
+  );
   return {
     width,
     height,
     metresPerUnit,
-    projectPoint: (point) => {
-      const position = projectToPlane(point);
-      return [
-        width / 2 + (position[0] - center[0]) / metresPerUnit,
-        height / 2 + (position[1] - center[1]) / metresPerUnit,
-      ];
-    },
+    worldToPlan,
+    planToGrid: worldToGrid && compose(worldToGrid, inverse(worldToPlan)),
+    projectPoint: createProjection(worldToPlan),
   };
 }
 
-function listCorners(shapes: readonly PlanShape[]): PlanPoint[] {
-  return shapes.flatMap((shape) => shape.boundary.corners);
+/** Shows `extent` as large as `size` allows. */
+export function createFittedFrame(extent: PlanExtent, size: FrameSize): PlanFrame {
+  return createFrame(extent, size, computeMinMetresPerUnit(extent, size));
 }
 
-/** Shows `shapes` as large as `size` allows, with true north up. They must have a corner. */
-export function createFittedFrame(shapes: readonly PlanShape[], size: FrameSize): FittedFrame {
-  const corners = listCorners(shapes);
-  const plane = createMercatorPlane(corners);
-  const { center, minMetresPerUnit } = fitPositions(corners.map(plane.projectPoint), size);
-  return {
-    ...createFrame(plane.projectPoint, center, minMetresPerUnit, size),
-    tiles: plane.listTiles(center, minMetresPerUnit, size),
-  };
+/** The denominator of the largest standard scale at which `extent` fits `size`, in points. */
+export function findStandardScale(extent: PlanExtent, size: FrameSize): number {
+  const minDenominator = computeMinMetresPerUnit(extent, size) / PAPER_METRES_PER_POINT;
+  return (
+    STANDARD_SCALES.find((denominator) => denominator >= minDenominator) ??
+    Math.ceil(minDenominator)
+  );
 }
 
-function projectToGrid({ gridPoint }: PlanPoint): Position {
-  if (!gridPoint) {
-    throw new Error('a frame with north=grid cannot project a point without gridPoint');
-  }
-  return [gridPoint.easting, -gridPoint.northing];
+/** The height of `extent` in points, at a scale of 1 to `scaleDenominator`. */
+export function measurePrintedHeight({ box }: PlanExtent, scaleDenominator: number): number {
+  return (box[3] - box[1]) / (scaleDenominator * PAPER_METRES_PER_POINT);
 }
 
-/** Shows `shapes` at the largest standard scale that fits, in their grid if they share one. */
-export function createScaledFrame(shapes: readonly PlanShape[], size: PrintSize): ScaledFrame {
-  const corners = listCorners(shapes);
-  const { epsgCode } = shapes[0].boundary;
-  const hasOneGrid =
-    epsgCode !== null && shapes.every((shape) => shape.boundary.epsgCode === epsgCode);
-  const projectToPlane = hasOneGrid ? projectToGrid : createMercatorPlane(corners).projectPoint;
-  const { center, heightM, minMetresPerUnit } = fitPositions(corners.map(projectToPlane), size);
-  const scaleDenominator = selectStandardScale(minMetresPerUnit / PAPER_METRES_PER_POINT);
-  const metresPerUnit = scaleDenominator * PAPER_METRES_PER_POINT;
-  const croppedHeight = Math.max(heightM / metresPerUnit + 2 * size.margin, size.minHeight);
-  const height = PRINT_HEIGHT_STEP * Math.ceil(croppedHeight / PRINT_HEIGHT_STEP);
-  return {
-    ...createFrame(projectToPlane, center, metresPerUnit, { width: size.width, height }),
-    scaleDenominator,
-    north: hasOneGrid ? 'grid' : 'true',
-  };
+/** The scale is 1 to `scaleDenominator` when one plan unit is printed as one point. */
+export function createScaledFrame(
+  extent: PlanExtent,
+  size: PlanSize,
+  scaleDenominator: number,
+): PlanFrame {
+  return createFrame(extent, size, scaleDenominator * PAPER_METRES_PER_POINT);
 }

@@ -9,16 +9,19 @@ export interface PlanSize {
   height: number;
 }
 
-interface Paint {
+export interface Paint {
   fill: string;
+  fillRule?: 'nonzero';
   fillOpacity?: number;
   stroke?: string;
+  strokeOpacity?: number;
   strokeWidth?: number;
   strokeDasharray?: string;
 }
 
 export interface PathAttributes extends Paint {
   d: string;
+  transform?: string;
 }
 
 export interface TextAttributes extends Paint {
@@ -26,7 +29,7 @@ export interface TextAttributes extends Paint {
   y: number;
   fontSize: number;
   fontWeight: '400' | '600';
-  textAnchor: 'start' | 'middle';
+  textAnchor: 'start' | 'middle' | 'end';
   transform?: string;
 }
 
@@ -39,7 +42,13 @@ export interface ImageAttributes extends PlanSize {
 export type PlanElement =
   | { type: 'path'; attributes: PathAttributes }
   | { type: 'text'; attributes: TextAttributes; text: string }
-  | { type: 'image'; attributes: ImageAttributes };
+  | { type: 'image'; attributes: ImageAttributes }
+  /** Another plan, clipped to its size, with its top left corner at `x` and `y`. */
+  | { type: 'inset'; attributes: { x: number; y: number }; plan: Plan };
+
+export function drawPath(attributes: PathAttributes): PlanElement {
+  return { type: 'path', attributes };
+}
 
 /** Inherited by every element. */
 export const PLAN_GROUP_ATTRIBUTES = {
@@ -48,13 +57,18 @@ export const PLAN_GROUP_ATTRIBUTES = {
   strokeLinejoin: 'round',
 } as const;
 
+/** Lets the buildings and the label of a lot show, and keeps the lot colours distinct. */
+export const LOT_FILL_OPACITY = 0.6;
+
 export interface PlanStyle {
   fontSize: number;
   backgroundColor: string;
   textColor: string;
+  secondaryTextColor: string;
   parcelColor: string;
   drawingColor: string;
   highlightColor: string;
+  warningColor: string;
 }
 
 /** Documents are dark on white in both themes of the app. */
@@ -62,7 +76,9 @@ export const DOCUMENT_PLAN_STYLE: PlanStyle = {
   fontSize: 10,
   backgroundColor: '#FFFFFF',
   textColor: '#171A2B',
+  secondaryTextColor: '#465064',
   parcelColor: '#D92D20',
   drawingColor: '#1257DE',
   highlightColor: '#076E39',
+  warningColor: '#9E3E06',
 };

@@ -16,6 +16,10 @@ function renderElement(element: PlanElement): Markup {
       return markup`<text${attributes}>${element.text}</text>`;
     case 'image':
       return markup`<image${attributes} preserveAspectRatio="none"/>`;
+    case 'inset': {
+      const { width, height, elements } = element.plan;
+      return markup`<svg${attributes} width="${width}" height="${height}">${elements.map(renderElement)}</svg>`;
+    }
   }
 }
 

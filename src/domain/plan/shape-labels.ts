@@ -1,109 +1,166 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { abbreviateText } from '../format/abbreviate-text';
-import { computeBoundingBox } from '../geometry/bounding-box';
-import type { BoundingBox, MultiPolygon, Position } from '../geometry/geometry-types';
-import { findLabelPosition } from '../geometry/interior-point';
-import { computePlanarDistance, computePolygonsArea } from '../geometry/planar';
-import { closeRing } from '../geometry/positions';
-import type { Label, LabelSpace } from './label-space';
-import {
-  createLabelBeside,
-  LABEL_GAP,
-  listPositions,
-  MAX_LABEL_LENGTH,
-  type ProjectedShape,
-} from './dimension-labels';
+import { computeBoundingBox, isInBoundingBox } from '../geometry/bounding-box';
 import { decimatePath } from '../geometry/decimate-path';
-import { listParts } from '../shape/plan-shape';
+import type { Position } from '../geometry/geometry-types';
+import { findLabelPosition } from '../geometry/interior-point';
+import { computePlanarDistance } from '../geometry/planar';
+import { computeUprightRotationDeg, interpolatePosition, MAX_LABEL_LENGTH } from './label-geometry';
+import type { Label, LabelSpace } from './label-space';
+import { reserveLeaderLabel } from './leader-labels';
+import { rasterizePolygons, type FindPolygon } from './polygon-raster';
+import type { ProjectedShape } from './project-shape';
+import { estimateTextWidth } from './text-metrics';
 
-interface LabelTarget {
-  text: string;
-  firstPosition: Position;
-  /** In plan units. Turf tests `bbox` first. */
-  geometry: MultiPolygon & { bbox: BoundingBox };
-  /** 0 for a line and a point list. */
-  area: number;
+export interface ShapeLabel {
+  shape: ProjectedShape;
+  label: Label;
+  /** From a position on the shape to the edge of the label. */
+  leader?: Position[];
 }
 
-/** Finer detail, in plan units, does not move a label but slows the search for its position. */
-const TARGET_VERTEX_SPACING = 3;
-const SIDE_DIRECTIONS_RAD = [-Math.PI / 2, Math.PI / 2, 0, Math.PI];
+interface Layout {
+  space: LabelSpace;
+  fontSize: number;
+  polygons: readonly ProjectedShape[];
+  findPolygon: FindPolygon;
+}
+
+/** A search that fails has scanned the whole plan, so a full plan stops searching. */
+const MAX_FAILED_SEARCH_COUNT = 5;
+/** Finer detail, as a fraction of the root of the area, does not move a label but slows the search. */
+const DETAIL_FRACTION = 0.05;
 /** The positions along each axis of a polygon at which a displaced label is tried. */
 const SAMPLE_FRACTIONS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
+const MAX_SAMPLE_COUNT = 16;
+/** A number stays upright, so that 6 and 9 are not confused. */
+const MIN_ROTATED_TEXT_LENGTH = 4;
 
-function createLabelTarget(shape: ProjectedShape, text: string): LabelTarget {
-  const parts = shape.geometryType === 'polygon' ? listParts(shape.boundary) : [];
-  const coordinates = parts.map((rings) =>
-    rings.map((ring) =>
-      closeRing(decimatePath(listPositions(shape, ring.corners), TARGET_VERTEX_SPACING)),
-    ),
+function listTexts({ label, shortLabel }: ProjectedShape): string[] {
+  return [label, shortLabel].flatMap((text) =>
+    text ? abbreviateText(text, MAX_LABEL_LENGTH) : [],
   );
-  return {
-    text,
-    firstPosition: shape.positions[0],
-    geometry: { type: 'MultiPolygon', coordinates, bbox: computeBoundingBox(shape.positions) },
-    area: computePolygonsArea(coordinates),
-  };
 }
 
-/** Prefers positions outside `smallerTargets`, where the label would seem to name one of them. */
-function listInteriorCandidates(
-  { text, geometry }: LabelTarget,
-  smallerTargets: LabelTarget[],
-  fontSize: number,
-): Label[] {
-  const isInSmallerTarget = (position: Position): boolean =>
-    smallerTargets.some((target) => booleanPointInPolygon(position, target.geometry));
-  const center = findLabelPosition(geometry);
-  const centralLabel = { text, fontSize, center, mayCoverLines: true };
-  if (!isInSmallerTarget(center)) {
-    return [centralLabel];
-  }
+function isInPolygon(position: Position, { parts, box }: ProjectedShape): boolean {
+  return (
+    isInBoundingBox(position, box) &&
+    booleanPointInPolygon(position, { type: 'MultiPolygon', coordinates: parts })
+  );
+}
 
-  const [left, top, right, bottom] = geometry.bbox;
-  const displacedLabels = SAMPLE_FRACTIONS.flatMap((x) =>
+function findPolygonCenter(shape: ProjectedShape): Position {
+  const spacing = DETAIL_FRACTION * Math.sqrt(shape.area);
+  const coordinates = shape.parts.map((rings) => rings.map((ring) => decimatePath(ring, spacing)));
+  return findLabelPosition({ type: 'MultiPolygon', coordinates });
+}
+
+/** The first point of a point list, or a position halfway through the vertices of a path. */
+function findPathAnchor({ parts }: ProjectedShape): Position {
+  const path = parts[0][0];
+  const middleIndex = (path.length - 1) / 2;
+  return interpolatePosition(path[Math.floor(middleIndex)], path[Math.ceil(middleIndex)], 0.5);
+}
+
+function computeLongestSideRotationDeg({ parts }: ProjectedShape): number {
+  const ring = parts[0][0];
+  const lengths = ring
+    .slice(1)
+    .map((position, index) => computePlanarDistance(ring[index], position));
+  const index = lengths.reduce(
+    (longest, length, candidate) => (length > lengths[longest] ? candidate : longest),
+    0,
+  );
+  return computeUprightRotationDeg(ring[index], ring[index + 1]);
+}
+
+/** Positions at which `shape` is the smallest polygon, nearest to `center` first. */
+function listSamples(shape: ProjectedShape, center: Position, { findPolygon }: Layout): Position[] {
+  const [left, top, right, bottom] = computeBoundingBox(shape.parts.flatMap((rings) => rings[0]));
+  return SAMPLE_FRACTIONS.flatMap((x) =>
     SAMPLE_FRACTIONS.map((y): Position => [left + x * (right - left), top + y * (bottom - top)]),
   )
-    .filter((position) => booleanPointInPolygon(position, geometry) && !isInSmallerTarget(position))
-    .sort(
-      (first, second) =>
-        computePlanarDistance(first, center) - computePlanarDistance(second, center),
-    )
-    .map((position) => ({ text, fontSize, center: position }));
-  return [...displacedLabels, centralLabel];
+    .filter((position) => findPolygon(position) === shape)
+    .map((position) => ({ position, distance: computePlanarDistance(position, center) }))
+    .sort((first, second) => first.distance - second.distance)
+    .map(({ position }) => position);
 }
 
-/** A polygon is labelled inside, and a line, a point list or a tiny polygon beside. */
-function listCandidates(target: LabelTarget, targets: LabelTarget[], fontSize: number): Label[] {
-  const { text, area, geometry, firstPosition } = target;
-  const [left, top, right, bottom] = geometry.bbox;
-  const radius = Math.max(right - left, bottom - top) / 2;
-  const isTiny = radius < fontSize;
-  if (area > 0 && !isTiny) {
-    return listInteriorCandidates(
-      target,
-      targets.filter((other) => other.area < area),
-      fontSize,
-    );
+function* generateInteriorCandidates(
+  shape: ProjectedShape,
+  center: Position,
+  layout: Layout,
+): Generator<Label> {
+  const { fontSize, space, findPolygon } = layout;
+  const isUsable = (position: Position): boolean =>
+    findPolygon(position) === shape && space.isSquareFree(position, fontSize);
+  let samples: Position[] | undefined;
+  for (const text of listTexts(shape)) {
+    if (estimateTextWidth(text, fontSize) * fontSize < shape.area) {
+      const rotationsDeg =
+        text.length < MIN_ROTATED_TEXT_LENGTH ? [0] : [0, computeLongestSideRotationDeg(shape)];
+      const listCandidates = (position: Position): Label[] =>
+        rotationsDeg.map((rotationDeg) => ({ text, fontSize, rotationDeg, center: position }));
+      yield* [center].filter(isUsable).flatMap(listCandidates);
+      samples ??= listSamples(shape, center, layout).filter(isUsable).slice(0, MAX_SAMPLE_COUNT);
+      yield* samples.flatMap(listCandidates);
+    }
   }
-  const anchor: Position = isTiny ? [(left + right) / 2, (top + bottom) / 2] : firstPosition;
-  const gap = isTiny ? radius + LABEL_GAP / 2 : LABEL_GAP;
-  const candidates = SIDE_DIRECTIONS_RAD.map((directionRad) =>
-    createLabelBeside({ text, fontSize }, anchor, directionRad, gap),
-  );
-  return [...candidates, { ...candidates[0], mayCoverLines: true }];
 }
 
-/** Lays out the `label` of each shape, and omits one that does not fit. */
+/** A leader that starts inside a smaller polygon would seem to name that one. */
+function findPolygonAnchor(shape: ProjectedShape, center: Position, layout: Layout): Position {
+  const isExclusive = (position: Position): boolean =>
+    isInPolygon(position, shape) &&
+    !layout.polygons.some((polygon) => polygon.area < shape.area && isInPolygon(position, polygon));
+  return isExclusive(center)
+    ? center
+    : (listSamples(shape, center, layout).find(isExclusive) ?? findPathAnchor(shape));
+}
+
+/** Identifies every shape that has a `label`: inside it where the text fits, or with a leader line. */
 export function layOutShapeLabels(
   shapes: readonly ProjectedShape[],
   space: LabelSpace,
   fontSize: number,
-): Label[] {
-  const targets = shapes.flatMap((shape) =>
-    shape.label ? createLabelTarget(shape, abbreviateText(shape.label, MAX_LABEL_LENGTH)) : [],
+): ShapeLabel[] {
+  const labelledShapes = shapes.filter(({ label }) => label);
+  if (labelledShapes.length === 0) {
+    return [];
+  }
+  const polygons = shapes.filter(
+    ({ area, kind, label }) => area > 0 && (kind === 'parcel' || label !== undefined),
   );
-  return targets.flatMap(
-    (target) => space.reserveLabel(listCandidates(target, targets, fontSize)) ?? [],
-  );
+  const findPolygon = rasterizePolygons(polygons, space.size);
+  const layout = { space, fontSize, polygons, findPolygon };
+  const interiorResults = labelledShapes.map((shape) => {
+    const center = shape.area > 0 ? findPolygonCenter(shape) : findPathAnchor(shape);
+    return {
+      shape,
+      center,
+      label: space.reserveLabel(generateInteriorCandidates(shape, center, layout)),
+    };
+  });
+
+  let failedSearchCount = 0;
+  return interiorResults.map(({ shape, center, label }) => {
+    if (label) {
+      return { shape, label };
+    }
+    const anchor = shape.area > 0 ? findPolygonAnchor(shape, center, layout) : center;
+    const text = { text: listTexts(shape).slice(-1)[0], fontSize };
+    // Only a line or a point can be labelled in the polygon that it lies in.
+    const allowedPolygons = shape.area > 0 ? [undefined] : [undefined, findPolygon(anchor)];
+    const isAllowed = (position: Position): boolean =>
+      allowedPolygons.includes(findPolygon(position));
+    const leaderLabel =
+      failedSearchCount < MAX_FAILED_SEARCH_COUNT &&
+      reserveLeaderLabel(space, text, anchor, isAllowed);
+    if (leaderLabel) {
+      return { shape, ...leaderLabel };
+    }
+    // On a full plan a label stays on its own shape, even if it covers another label.
+    failedSearchCount += 1;
+    return { shape, label: { ...text, center: anchor } };
+  });
 }

@@ -1,3 +1,5 @@
+import { abbreviateText } from '../format/abbreviate-text';
+
 const NARROW_CHARACTER = /[\s.,:;'|!ijlI]/;
 const WIDE_CHARACTER = /[mwMW@%—жмшщыюЖМФШЩЫЮ\u2e80-\uffff]/;
 
@@ -11,11 +13,18 @@ function estimateCharacterWidthEm(character: string): number {
   return character === character.toLowerCase() ? 0.59 : 0.76;
 }
 
+const characterWidthsEm = new Map<string, number>();
+
 /** An upper estimate for sans-serif fonts, whose metrics are unknown when a layout is computed. */
 export function estimateTextWidth(text: string, fontSize: number): number {
   let widthEm = 0;
   for (const character of text) {
-    widthEm += estimateCharacterWidthEm(character);
+    let characterWidthEm = characterWidthsEm.get(character);
+    if (characterWidthEm === undefined) {
+      characterWidthEm = estimateCharacterWidthEm(character);
+      characterWidthsEm.set(character, characterWidthEm);
+    }
+    widthEm += characterWidthEm;
   }
   return widthEm * fontSize;
 }
@@ -40,4 +49,13 @@ export function wrapText(paragraph: string, fontSize: number, maxWidth: number):
     lineWidth += segmentWidth;
   }
   return lines;
+}
+
+/** Ends `text` with an ellipsis where it is wider than `maxWidth`. */
+export function truncateText(text: string, fontSize: number, maxWidth: number): string {
+  let truncatedText = text;
+  while (truncatedText.length > 1 && estimateTextWidth(truncatedText, fontSize) > maxWidth) {
+    truncatedText = abbreviateText(text, truncatedText.length - 1);
+  }
+  return truncatedText;
 }

@@ -8,7 +8,7 @@ import {
   type PlanElement,
   type TextAttributes,
 } from '../plan/plan';
-import { createFittedFrame } from '../plan/plan-frame';
+import { computePlanExtent, createFittedFrame } from '../plan/plan-frame';
 import { createPlanShape } from '../shape/plan-shape';
 import { wrapText } from '../plan/text-metrics';
 import { describeMeasurements } from './describe-shape';
@@ -60,7 +60,10 @@ export async function createPlanImage(
     isDetailed,
     description: title,
   };
-  const frame = createFittedFrame(figure.shapes, FRAME_SIZE);
+  const frame = createFittedFrame(
+    computePlanExtent(figure.shapes.flatMap((shape) => shape.boundary.corners)),
+    FRAME_SIZE,
+  );
   const images = await loadImagery(frame, readTile);
   const facts = isDetailed
     ? describeMeasurements(shapes[0], context)

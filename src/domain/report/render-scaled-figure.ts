@@ -1,5 +1,5 @@
 import type { Markup } from '../format/markup';
-import { createScaledFrame } from '../plan/plan-frame';
+import { computePlanExtent, createScaledFrame, findStandardScale } from '../plan/plan-frame';
 import { renderPlanSvg } from '../plan/render-plan-svg';
 import { drawFigure } from './draw-figure';
 import { LARGE_PLAN_SIZE, PLAN_SIZE, TEXT_STYLES } from './print-layout';
@@ -17,11 +17,13 @@ export function renderScaledFigure(
   const { shapes, isDetailed, description } = figure;
   const rowCount = isDetailed ? shapes[0].boundary.corners.length : shapes.length;
   const size = rowCount > MAX_SINGLE_PAGE_ROW_COUNT ? LARGE_PLAN_SIZE : PLAN_SIZE;
-  const frame = createScaledFrame(shapes, size);
+  const extent = computePlanExtent(shapes.flatMap((shape) => shape.boundary.corners));
+  const denominator = findStandardScale(extent, size);
+  const frame = createScaledFrame(extent, size, denominator);
   const plan = drawFigure(figure, frame, context, { fontSize: TEXT_STYLES.small.fontSize });
   const html = renderPlanFigure(renderPlanSvg(plan, description), [
-    context.t('report.scale', { denominator: frame.scaleDenominator }),
-    context.t(`report.north.${frame.north}`),
+    context.t('report.scale', { denominator }),
+    context.t(`report.north.${extent.north}`),
   ]);
   return { html, height: frame.height };
 }

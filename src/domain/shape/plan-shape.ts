@@ -8,8 +8,12 @@ export interface PlanShape {
   kind: 'parcel' | 'drawing';
   geometryType: GeometryType;
   boundary: Boundary;
-  /** Written inside or beside the shape, where it fits. */
+  /** Written inside the shape, or outside with a leader line. */
   label?: string;
+  /** Replaces a `label` that does not fit inside. */
+  shortLabel?: string;
+  /** Another item of the project, which is drawn thinner and without dimensions. */
+  isBackground?: boolean;
   /** A polygon is filled with the colour of its lot. */
   lot?: Lot;
   isHighlighted?: boolean;
@@ -30,7 +34,13 @@ export function getGeometryType({
 
 export function createPlanShape(shape: Shape, label?: string): PlanShape {
   const kind = shape.parcel ? 'parcel' : 'drawing';
-  return { kind, geometryType: getGeometryType(shape), boundary: shape.boundary, label };
+  return {
+    kind,
+    geometryType: getGeometryType(shape),
+    boundary: shape.boundary,
+    label,
+    lot: shape.item?.lot,
+  };
 }
 
 export function isRingClosed({ corners, sides }: BoundaryRing): boolean {
@@ -53,4 +63,8 @@ export function listParts({ rings }: Boundary): BoundaryRing[][] {
     }
   }
   return parts;
+}
+
+export function listShapeCorners(shapes: readonly Pick<PlanShape, 'boundary'>[]): Corner[] {
+  return shapes.flatMap((shape) => shape.boundary.corners);
 }

@@ -1,0 +1,103 @@
+import type { LatLon } from '../geometry/geometry-types';
+import { getLotColor } from '../project/lots';
+import type { PlanShape } from '../shape/plan-shape';
+import { createCircleData, createLineData } from './path-data';
+import { LOT_FILL_OPACITY, type Paint, type PathAttributes, type PlanStyle } from './plan';
+import type { PlanFrame } from './plan-frame';
+import type { ProjectedShape } from './project-shape';
+
+/** The land between a drawing and a boundary. */
+export interface ShadedArea {
+  placement: 'inside' | 'outside';
+  rings: readonly (readonly LatLon[])[];
+}
+
+export interface MarkedSide {
+  from: LatLon;
+  to: LatLon;
+  color: string;
+}
+
+export interface ShapeOptions {
+  frame: PlanFrame;
+  style: PlanStyle;
+  shadedAreas?: readonly ShadedArea[];
+  markedSides?: readonly MarkedSide[];
+}
+
+const EDGE_WIDTH = 1.6;
+const BACKGROUND_EDGE_WIDTH = 0.7;
+const MARKED_SIDE_WIDTH = 4.5;
+const DRAWING_DASHES = '5 4.5';
+export const MARKER_RADIUS = 2;
+
+export function getShapeColor({ kind, isHighlighted }: PlanShape, style: PlanStyle): string {
+  if (isHighlighted) {
+    return style.highlightColor;
+  }
+  return kind === 'parcel' ? style.parcelColor : style.drawingColor;
+}
+
+/** The two opacities differ, so that a grey print tells the sides apart. */
+export function getShadingPaint(placement: ShadedArea['placement'], style: PlanStyle): Paint {
+  return placement === 'inside'
+    ? { fill: style.highlightColor, fillOpacity: 0.3 }
+    : { fill: style.warningColor, fillOpacity: 0.65 };
+}
+
+function getFill(shape: ProjectedShape, color: string): Paint {
+  if (shape.geometryType !== 'polygon') {
+    return { fill: shape.geometryType === 'points' ? color : 'none' };
+  }
+  if (shape.isHighlighted) {
+    return { fill: color, fillOpacity: 0.25 };
+  }
+  const emphasis = shape.isBackground ? 0.3 : 1;
+  return shape.lot
+    ? { fill: getLotColor(shape.lot), fillOpacity: emphasis * LOT_FILL_OPACITY }
+    : { fill: color, fillOpacity: emphasis * 0.1 };
+}
+
+function createShapePath(shape: ProjectedShape, style: PlanStyle): PathAttributes {
+  const { kind, geometryType, parts, isHighlighted, isBackground } = shape;
+  const isPointList = geometryType === 'points';
+  const color = getShapeColor(shape, style);
+  return {
+    d: parts
+      .flat()
+      .map((path) =>
+        isPointList ? createCircleData(path[0], MARKER_RADIUS) : createLineData(path),
+      )
+      .join(''),
+    ...getFill(shape, color),
+    stroke: color,
+    strokeWidth: isBackground || isPointList ? BACKGROUND_EDGE_WIDTH : EDGE_WIDTH,
+    // Dashes tell a drawing from a parcel on a monochrome copy.
+    strokeDasharray:
+      kind === 'drawing' && !isHighlighted && !isPointList ? DRAWING_DASHES : undefined,
+  };
+}
+
+/** Larger shapes are drawn first, so that their fill hides no smaller one. */
+export function listShapePaths(
+  shapes: readonly ProjectedShape[],
+  { frame, style, shadedAreas = [], markedSides = [] }: ShapeOptions,
+): PathAttributes[] {
+  const createPathData = (points: readonly LatLon[]): string =>
+    createLineData(points.map(frame.projectPoint));
+  return [
+    ...shadedAreas.map(({ placement, rings }) => ({
+      d: rings.map(createPathData).join(''),
+      ...getShadingPaint(placement, style),
+    })),
+    ...[...shapes]
+      .sort((first, second) => second.area - first.area)
+      .map((shape) => createShapePath(shape, style)),
+    ...markedSides.map(({ from, to, color }) => ({
+      d: createPathData([from, to]),
+      fill: 'none',
+      stroke: color,
+      strokeWidth: MARKED_SIDE_WIDTH,
+    })),
+  ];
+}

@@ -1,0 +1,71 @@
+import type { Position } from '../geometry/geometry-types';
+import { createLabelBeside, LABEL_GAP, movePosition } from './label-geometry';
+import type { Label, LabelSpace } from './label-space';
+import { estimateTextWidth } from './text-metrics';
+
+interface LeaderLabel {
+  label: Label;
+  leader: Position[];
+}
+
+type LabelText = Pick<Label, 'text' | 'fontSize'>;
+
+/** The distance between the positions that are tried, in plan units. */
+const SEARCH_STEP = 7;
+/** A leader that crosses another label is used only if none is found within this further distance. */
+const MAX_DETOUR = 42;
+
+/** The leader ends where the line from `anchor` to the centre of the label meets the text. */
+function createLeaderLabel(
+  text: LabelText,
+  anchor: Position,
+  angleRad: number,
+  distance: number,
+): LeaderLabel {
+  const label = createLabelBeside(text, anchor, angleRad, distance);
+  const edgeDistance = Math.min(
+    (estimateTextWidth(text.text, text.fontSize) / 2 + 1) / Math.abs(Math.cos(angleRad)),
+    (text.fontSize / 2 + 0.5) / Math.abs(Math.sin(angleRad)),
+  );
+  return { label, leader: [anchor, movePosition(label.center, angleRad, -edgeDistance)] };
+}
+
+/**
+ * Searches outwards from `anchor` for the nearest free position that `isAllowed` accepts, and
+ * reserves the label and its leader line. Returns null when the plan has no such position.
+ */
+export function reserveLeaderLabel(
+  space: LabelSpace,
+  text: LabelText,
+  anchor: Position,
+  isAllowed: (position: Position) => boolean,
+): LeaderLabel | null {
+  function reserveCandidate(candidate: LeaderLabel): LeaderLabel {
+    space.reserveLabel([candidate.label]);
+    space.addLine(candidate.leader);
+    return candidate;
+  }
+
+  let crossingCandidate: LeaderLabel | null = null;
+  let maxDistance = Math.hypot(space.size.width, space.size.height);
+  for (let distance = SEARCH_STEP; distance < maxDistance; distance += SEARCH_STEP) {
+    const directionCount = 4 * Math.ceil((Math.PI * distance) / (2 * SEARCH_STEP));
+    for (let index = 0; index < directionCount; index++) {
+      const angleRad = (2 * Math.PI * index) / directionCount;
+      const end = movePosition(anchor, angleRad, distance);
+      if (!space.isSquareFree(end, 1) || !isAllowed(end)) {
+        continue;
+      }
+      const candidate = createLeaderLabel(text, anchor, angleRad, distance);
+      if (isAllowed(candidate.label.center) && space.doesLabelFit(candidate.label)) {
+        // The anchor of a point is itself reserved.
+        if (!space.doesLineCrossLabel(movePosition(anchor, angleRad, 2 * LABEL_GAP), end)) {
+          return reserveCandidate(candidate);
+        }
+        crossingCandidate ??= candidate;
+        maxDistance = Math.min(maxDistance, distance + MAX_DETOUR);
+      }
+    }
+  }
+  return crossingCandidate && reserveCandidate(crossingCandidate);
+}
