@@ -9,7 +9,7 @@ export interface Settlement {
 }
 
 /** GeoNames lists Åland and overseas France under their own codes. */
-const COUNTRIES_BY_GEONAMES_CODE = new Map<string, CountryCode>([
+export const COUNTRIES_BY_GEONAMES_CODE = new Map<string, CountryCode>([
   ...COUNTRY_CODES.map((code) => [code, code] as const),
   ...['GF', 'GP', 'MQ', 'RE', 'YT'].map((code) => [code, 'FR'] as const),
   ['AX', 'FI'],

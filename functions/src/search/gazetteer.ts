@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { LRUCache } from 'lru-cache';
 import type { Locality } from '@/domain/api/locality-endpoints';
 import { COUNTRY_CODES, type CountryCode } from '@/domain/country/country-code';
-import { createLoadingCache } from '../upstream/create-loading-cache';
 import { getGazetteerPath, type GazetteerEntry } from './gazetteer-file';
 import type { LocalitySource } from './locality-source';
 import { createNameIndex } from './name-index';
@@ -44,13 +44,14 @@ export function createGazetteer(
   loadEntries: (countryCode: CountryCode) => Promise<GazetteerEntry[]>,
 ): LocalitySource {
   // Indexing a country blocks the event loop, so no country is evicted.
-  const loadCached = createLoadingCache<CountryIndexes>({ max: COUNTRY_CODES.length });
-  const loadIndexes = (countryCode: CountryCode): Promise<CountryIndexes> =>
-    loadCached(countryCode, async () => createIndexes(await loadEntries(countryCode)));
+  const indexes = new LRUCache<CountryCode, CountryIndexes>({
+    max: COUNTRY_CODES.length,
+    fetchMethod: async (countryCode) => createIndexes(await loadEntries(countryCode)),
+  });
 
   return {
     async searchLocalities(text, countryCode) {
-      const { findByName, findNearestTown } = await loadIndexes(countryCode);
+      const { findByName, findNearestTown } = await indexes.forceFetch(countryCode);
       const entries = findByName(text, MAX_RESULT_COUNT);
       return entries.map((entry) => {
         const hasDuplicateName = entries.some(
@@ -64,7 +65,7 @@ export function createGazetteer(
       });
     },
     async findNearestLocality(point, countryCode) {
-      const { findNearestEntry } = await loadIndexes(countryCode);
+      const { findNearestEntry } = await indexes.forceFetch(countryCode);
       const entry = findNearestEntry(point, MAX_LOCALITY_DISTANCE_M);
       return entry ? convertToLocality(entry) : null;
     },

@@ -1,7 +1,7 @@
-import { pointToTileFraction } from '@mapbox/tilebelt';
 import { distance } from '@turf/distance';
 import Flatbush from 'flatbush';
 import type { LatLon } from '@/domain/geometry/geometry-types';
+import { projectToWorld } from '@/domain/geometry/web-mercator';
 import type { GazetteerEntry } from './gazetteer-file';
 
 type FindNearestEntry = (
@@ -17,13 +17,13 @@ export function createProximityIndex(entries: GazetteerEntry[]): FindNearestEntr
   }
   const index = new Flatbush(entries.length);
   for (const { lat, lon } of entries) {
-    const [x, y] = pointToTileFraction(lon, lat, 0);
+    const { x, y } = projectToWorld({ lat, lon });
     index.add(x, y);
   }
   index.finish();
 
   return ({ lat, lon }, maxDistanceM, isEligible = () => true) => {
-    const [x, y] = pointToTileFraction(lon, lat, 0);
+    const { x, y } = projectToWorld({ lat, lon });
     return index
       .neighbors(x, y, 1, Infinity, (entryIndex) => isEligible(entries[entryIndex]))
       .map((entryIndex) => entries[entryIndex])

@@ -1,4 +1,5 @@
 import type { CountryCode } from '../country/country-code';
+import type { ParcelSummary } from './parcel';
 
 /** A pattern over upper-case text, and the function that writes its groups in canonical form. */
 type IdentifierForm = [pattern: RegExp, formatGroups?: (...groups: string[]) => string];
@@ -6,10 +7,23 @@ type IdentifierForm = [pattern: RegExp, formatGroups?: (...groups: string[]) => 
 interface IdentifierSyntax {
   example: string;
   forms: IdentifierForm[];
+  /** Removes the part of a canonical identifier that deeds and people leave out. */
+  removeOptionalPart?(identifier: string): string;
 }
 
 const joinGroups = (...groups: string[]): string => groups.join('');
 const padNumber = (digits: string, length: number): string => digits.padStart(length, '0');
+const removePadding = (numbers: string): string => numbers.replace(/\b0+(?=\w)/g, '');
+const joinAreaAndNumber = (area: string, number: string): string =>
+  removePadding(`${area} ${number}`);
+
+/** Words before an identifier that say what it is, in the languages of the supported countries. */
+const LABEL_WORDS = [
+  'ID|IDU|N[OR]?|RC|E-?GRID|CAPAKEY|INSPIRE(?:-?ID)?|LAND|REGISTRY|TITLE|POLYGON|AANDUIDING',
+  String.raw`(?:IDENT|R[EÉ]F|NUM|P[AE]RC|PARZ|PARTIC|[CK]A[DT]AST|FLURST|DZIA|MATRIK|KIINTEIST)[^\s\d.:]*`,
+].join('|');
+const LABEL = new RegExp(String.raw`^(?:(?:${LABEL_WORDS})[\s.:#=°º]+)+|^[^\d:]+: ?`);
+const ENCLOSING_PUNCTUATION = /^[\s"'“„«‘([#]+|[\s"'”“»’)\].,;:!?]+$/g;
 
 const IDENTIFIER_SYNTAXES: Record<CountryCode, IdentifierSyntax> = {
   BE: {
@@ -23,19 +37,34 @@ const IDENTIFIER_SYNTAXES: Record<CountryCode, IdentifierSyntax> = {
       [/^(CP\.\d{1,15})$/],
       [
         /^(\d{6})[ -](ST\.? ?)?(\d{1,5}(?:\/\d{1,4})?)$/,
-        (area, buildingMark, number) => `${area}-${buildingMark ? 'st. ' : ''}${number}`,
+        (area, buildingMark, number) =>
+          `${area}-${buildingMark ? 'st. ' : ''}${removePadding(number)}`,
       ],
     ],
   },
   DE: {
     example: '053441-21-139',
     forms: [
-      [/^(\d{6}[\d_]{3}\d{5}[\d_]{0,6})$/, (key) => key.padEnd(20, '_')],
+      // The states fill an absent section, denominator or sequence number with `_` or with `0`.
       [
-        /^(\d{6})[ -](?:0*(\d{1,3})[ -])?0*(\d{1,5}(?:\/\w{1,4})?)$/,
-        (district, section, number) => [district, section, number].filter(Boolean).join('-'),
+        /^(\d{6})([\d_]{3})(\d{5})(\w{0,4})(\w{0,2})$/,
+        (district, section, numerator, denominator, sequenceNumber) =>
+          district +
+          section.replace('000', '___') +
+          numerator +
+          denominator.replace('0000', '').padEnd(4, '_') +
+          sequenceNumber.replace('00', '').padEnd(2, '_'),
+      ],
+      [
+        /^(\d{6})[ -](?:(\d{1,4})[ -])?(\d{1,5})(?:\/(\w{1,4})| ?([A-Z]))?$/,
+        (district, section, numerator, denominator, letter) => {
+          const number = [numerator, denominator ?? letter].filter(Boolean).join('/');
+          const fields = [district, Number(section), removePadding(number).replace(/\/0$/, '')];
+          return fields.filter(Boolean).join('-');
+        },
       ],
     ],
+    removeOptionalPart: (identifier) => identifier.replace(/^(\w{18})\w\w$/, '$1__'),
   },
   EE: {
     example: '78401:101:7194',
@@ -74,15 +103,12 @@ const IDENTIFIER_SYNTAXES: Record<CountryCode, IdentifierSyntax> = {
       ],
     ],
   },
-  GB: { example: '37380962', forms: [[/^(\d{7,9})$/], [/^(?:GB\.ROS\.LR\.)?(SCT\d{10})$/]] },
+  GB: { example: '37380962', forms: [[/^0*(\d{7,9})$/], [/^(?:GB\.ROS\.LR\.)?(SCT\d{10})$/]] },
   HR: {
     example: '335240 2379',
-    forms: [
-      [/^(\d{7,10})$/],
-      [/^(\d{6})[ -](\*?\d{1,5}(?:\/\d{1,4})?)$/, (...groups) => groups.join(' ')],
-    ],
+    forms: [[/^(\d{7,10})$/], [/^([1-9]\d{5})[ -](\*?\d{1,5}(?:\/\d{1,4})?)$/, joinAreaAndNumber]],
   },
-  IE: { example: '1737318', forms: [[/^(\d{1,9})$/]] },
+  IE: { example: '1737318', forms: [[/^0*(\d{1,9})$/]] },
   IT: {
     example: 'H501A048700.1',
     forms: [[/^(?:IT\.AGE\.PLA\.)?([A-Z]\d{3}[A-Z_]\d{4}\w{2}\.\w{1,12})$/]],
@@ -108,14 +134,23 @@ const IDENTIFIER_SYNTAXES: Record<CountryCode, IdentifierSyntax> = {
     forms: [
       [/^(\d{6,12})$/],
       [
-        /^(\d{3,4})[ /-](\d{1,5}(?:\/\d{1,5}){1,3})$/,
-        (municipality, number) => `${padNumber(municipality, 4)}-${number}`,
+        /^(\d{3,4})[ /-](\d{1,5}\/\d{1,5})((?:\/\d{1,5}){0,2})$/,
+        // A lease or unit number of 0 means that there is none.
+        (municipality, number, subdivision) =>
+          `${padNumber(municipality, 4)}-${removePadding(number + subdivision.replace(/(?:\/0+)+$/, ''))}`,
       ],
     ],
   },
   PL: {
     example: '146510_8.0502.1/3',
-    forms: [[/^(\d{6}_\d\.\d{4}\.(?:AR_[\d-]{1,8}\.)?[\d/]{1,16})$/]],
+    forms: [
+      [
+        /^(\d{6}_\d\.)(\d{1,4})\.(AR_[\d-]{1,8}\.)?([\d/]{1,16})$/,
+        (commune, district, sheet = '', number) =>
+          `${commune}${padNumber(district, 4)}.${sheet}${removePadding(number)}`,
+      ],
+    ],
+    removeOptionalPart: (identifier) => identifier.replace(/AR_[\d-]+\./, ''),
   },
   PT: {
     example: 'AAA 000 053 323',
@@ -124,28 +159,20 @@ const IDENTIFIER_SYNTAXES: Record<CountryCode, IdentifierSyntax> = {
   RO: { example: 'RO.127.54975.256892', forms: [[/^(RO\.\d{1,3}\.\d{1,6}\.\d{1,9})$/]] },
   SI: {
     example: '1725 2468/4',
-    forms: [
-      [/^(\d{18})$/],
-      [/^(\d{1,4})[ -](\*?\d{1,5}(?:\/\d{1,4})?)$/, (...groups) => groups.join(' ')],
-    ],
+    forms: [[/^(\d{18})$/], [/^(\d{1,4})[ -](\*?\d{1,5}(?:\/\d{1,4})?)$/, joinAreaAndNumber]],
   },
   SK: {
     example: '804096_9179/3.C',
     forms: [
       [
         /^(?:SK\.ESKN\.CP\.)?(\d{6})[ _-]((?:\d{1,2}-)?\d{1,5}(?:\/\d{1,4})?)(?:[ .]?([CE]))?$/,
-        (area, number, register = 'C') => `${area}_${number}.${register}`,
+        (area, number, register = 'C') => `${area}_${removePadding(number)}.${register}`,
       ],
     ],
   },
 };
 
-/**
- * Returns the canonical spelling of an INSPIRE ID or national reference, or null if `text` is
- * neither. The two identifiers of one parcel may have different canonical spellings.
- */
-export function normalizeParcelIdentifier(text: string, countryCode: CountryCode): string | null {
-  const upperCaseText = text.trim().replace(/\s+/g, ' ').toUpperCase();
+function formatIdentifier(upperCaseText: string, countryCode: CountryCode): string | null {
   for (const [pattern, formatGroups = joinGroups] of IDENTIFIER_SYNTAXES[countryCode].forms) {
     const match = pattern.exec(upperCaseText);
     if (match) {
@@ -153,6 +180,37 @@ export function normalizeParcelIdentifier(text: string, countryCode: CountryCode
     }
   }
   return null;
+}
+
+/**
+ * Returns the canonical spelling of an INSPIRE ID or national reference, or null if `text` is
+ * neither. The two identifiers of one parcel may have different canonical spellings.
+ */
+export function normalizeParcelIdentifier(text: string, countryCode: CountryCode): string | null {
+  const upperCaseText = text
+    .replace(/\s+/g, ' ')
+    .replace(/[\u2010-\u2015]/g, '-')
+    .replace(/[\u200b-\u200f\u202a-\u202e]/g, '')
+    .replace(ENCLOSING_PUNCTUATION, '')
+    .toUpperCase();
+  const unlabelledText = upperCaseText.replace(LABEL, '').replace(ENCLOSING_PUNCTUATION, '');
+  return (
+    formatIdentifier(upperCaseText, countryCode) ?? formatIdentifier(unlabelledText, countryCode)
+  );
+}
+
+/** `identifier` is in canonical form. Without its optional part, it can match several parcels. */
+export function matchesParcelIdentifier(
+  parcel: Pick<ParcelSummary, 'countryCode' | 'inspireId' | 'nationalReference'>,
+  identifier: string,
+): boolean {
+  const { countryCode, inspireId, nationalReference = '' } = parcel;
+  const { removeOptionalPart } = IDENTIFIER_SYNTAXES[countryCode];
+  return [inspireId, nationalReference]
+    .flatMap((text) => normalizeParcelIdentifier(text, countryCode) ?? [])
+    .some(
+      (candidate) => candidate === identifier || removeOptionalPart?.(candidate) === identifier,
+    );
 }
 
 /** True also where the source cannot search by ID, so that the search can say so. */

@@ -4,6 +4,7 @@ import { COUNTRY_CODES } from '@/domain/country/country-code';
 import {
   getIdentifierExample,
   isParcelIdentifier,
+  matchesParcelIdentifier,
   normalizeParcelIdentifier,
 } from '@/domain/parcel/parcel-identifiers';
 
@@ -29,6 +30,34 @@ describe('normalizeParcelIdentifier', () => {
     expect(normalizeParcelIdentifier(text, countryCode)).toBe(expectedIdentifier);
   });
 
+  it.each([
+    ['GB', 'INSPIRE ID 37380962', '37380962'],
+    ['GB', 'Land Registry INSPIRE ID: "37380962".', '37380962'],
+    ['GB', '(37380962),', '37380962'],
+    ['ES', 'Ref. catastral: 1234567AB1234C', '1234567AB1234C'],
+    ['FR', 'Parcelle n° 36001 A 75.', '360010000A0075'],
+    ['NL', 'perceel ASD05 G 1933;', 'ASD05 G 1933'],
+    ['PL', 'Identyfikator działki 300901_1.0001.47/2.', '300901_1.0001.47/2'],
+    ['EE', 'Katastritunnus: 78401:101:7194', '78401:101:7194'],
+  ])('ignores the label and punctuation of %s %j', (countryCode, text, expectedIdentifier) => {
+    expect(normalizeParcelIdentifier(text, countryCode)).toBe(expectedIdentifier);
+  });
+
+  it.each([
+    ['DE', '145511-00166/0017', '145511-166/17'],
+    ['DE', '145511-000-00166/0000', '145511-166'],
+    ['CZ', '600001-0845/06', '600001-845/6'],
+    ['NO', '0301-0012/0003/0/0', '0301-12/3'],
+    ['PL', '300901_1.1.047/02', '300901_1.0001.47/2'],
+    ['SI', '0657 0012/4', '657 12/4'],
+  ])('removes the padding of %s %j', (countryCode, text, expectedIdentifier) => {
+    expect(normalizeParcelIdentifier(text, countryCode)).toBe(expectedIdentifier);
+  });
+
+  it('does not take a street name for a label', () => {
+    expect(normalizeParcelIdentifier('Main Street 12', 'IE')).toBeNull();
+  });
+
   it('returns null or a spelling that it leaves unchanged, for any edit of an example', () => {
     fc.assert(
       fc.property(
@@ -45,6 +74,30 @@ describe('normalizeParcelIdentifier', () => {
       ),
       { numRuns: 2000 },
     );
+  });
+});
+
+describe('matchesParcelIdentifier', () => {
+  function isMatch(countryCode, text, inspireId, nationalReference) {
+    const identifier = normalizeParcelIdentifier(text, countryCode);
+    return matchesParcelIdentifier({ countryCode, inspireId, nationalReference }, identifier);
+  }
+
+  it.each([
+    ['DE', '140415___00532000c01', '140415___00532000c01', '140415-532/c'],
+    ['DE', '140415-532c', '140415___00532000c01', '140415-532/c'],
+    ['DE', '145511000001660017', '145511___00166001702', '145511-166/17'],
+    ['PL', '300901_1.0001.47/2', '300901_1.0001.AR_2.47/2', undefined],
+  ])('matches %s %s with the parcel %s', (...testCase) => {
+    expect(isMatch(...testCase)).toBe(true);
+  });
+
+  it.each([
+    ['DE', '140415-532', '140415___00532000c01', '140415-532/c'],
+    ['DE', '145511___00166001701', '145511___00166001702', '145511-166/17'],
+    ['PL', '300901_1.0001.AR_1.47/2', '300901_1.0001.AR_2.47/2', undefined],
+  ])('does not match %s %s with the parcel %s', (...testCase) => {
+    expect(isMatch(...testCase)).toBe(false);
   });
 });
 
