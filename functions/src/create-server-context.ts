@@ -16,6 +16,7 @@ export function createServerContext(firebaseApp: App, assetDirectory: string): S
     clock: systemClock,
     logger,
     environment: process.env,
+    hostQueues: new Map(),
     assetDirectory,
     readGridFile: createGridFileReader(assetDirectory),
   };

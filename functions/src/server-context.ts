@@ -1,6 +1,7 @@
 import type { Auth } from 'firebase-admin/auth';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { Clock } from '@/domain/clock';
+import type { HostQueue } from './upstream/host-queue';
 
 export type Environment = Record<string, string | undefined>;
 
@@ -16,6 +17,8 @@ export interface ServerContext {
   clock: Clock;
   logger: Logger;
   environment: Environment;
+  /** By host name. The adapters share them, because several request the same hosts. */
+  hostQueues: Map<string, HostQueue>;
   /** Absolute path of the directory that contains `grids/` and the other bundled data. */
   assetDirectory: string;
   readGridFile(fileName: string): Promise<ArrayBuffer>;

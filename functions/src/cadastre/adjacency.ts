@@ -4,99 +4,149 @@ import {
   doBoundingBoxesIntersect,
   expandBoundingBox,
 } from '@/domain/geometry/bounding-box';
-import type { MultiPolygon, Position } from '@/domain/geometry/geometry-types';
+import type { BoundingBox, MultiPolygon, Position } from '@/domain/geometry/geometry-types';
+import type { Interval } from '@/domain/geometry/intervals';
 import {
   computeCrossProduct,
   computePlanarDistance,
   computeSignedArea,
 } from '@/domain/geometry/planar';
+import type { BoundaryStretch, SharedBoundary } from '@/domain/parcel/parcel';
 import type { CadastreParcel } from './cadastre';
+import { createPlaneProjector } from './parcel-plane';
+import { createBoundaryDescriber } from './shared-boundary';
 
-type ParcelGeometry = Pick<CadastreParcel, 'inspireId' | 'geometry' | 'boundingBox'>;
-type Segment = [start: Position, end: Position];
+export type ParcelGeometry = Pick<CadastreParcel, 'inspireId' | 'geometry' | 'boundingBox'>;
+
+export interface Neighbour<Candidate> {
+  parcel: Candidate;
+  sharedBoundary: SharedBoundary;
+}
+
+/** A side in metres, from the vertex `vertexIndex` of its ring to the next. */
+interface Side {
+  from: Position;
+  to: Position;
+  ringIndex: number;
+  vertexIndex: number;
+  isInteriorOnLeft: boolean;
+}
 
 /** The widest gap within a shared boundary. Degrees with 6 decimals are 0.11 m apart. */
 export const ADJACENCY_TOLERANCE_M = 0.2;
 /** Parcels that meet only at a corner can be within the tolerance along two sides of it. */
 const MIN_SHARED_LENGTH_M = 2 * ADJACENCY_TOLERANCE_M;
 
-/** The sides of a geometry in degrees, in metres from `origin`, with the interior on their left. */
-function listSegments({ coordinates }: MultiPolygon, origin: Position): Segment[] {
-  const [, , east, north] = expandBoundingBox([...origin, ...origin], 1);
-  const [lonPerMetre, latPerMetre] = [east - origin[0], north - origin[1]];
-  return coordinates.flatMap((rings) =>
-    rings.flatMap((ring, ringIndex) => {
-      const positions = ring.map(([lon, lat]): Position => [
-        (lon - origin[0]) / lonPerMetre,
-        (lat - origin[1]) / latPerMetre,
-      ]);
-      const isCounterClockwise = computeSignedArea(positions) > 0;
-      if (isCounterClockwise !== (ringIndex === 0)) {
-        positions.reverse();
+function listSides({ coordinates }: MultiPolygon): Side[] {
+  const sides: Side[] = [];
+  let ringIndex = 0;
+  for (const rings of coordinates) {
+    for (const ring of rings) {
+      const isCounterClockwise = computeSignedArea(ring) > 0;
+      const isInteriorOnLeft = isCounterClockwise === (ring === rings[0]);
+      for (let vertexIndex = 0; vertexIndex < ring.length - 1; vertexIndex++) {
+        const to = ring[vertexIndex + 1];
+        sides.push({ from: ring[vertexIndex], to, ringIndex, vertexIndex, isInteriorOnLeft });
       }
-      return positions.slice(1).map((end, index): Segment => [positions[index], end]);
-    }),
-  );
+      ringIndex += 1;
+    }
+  }
+  return sides;
 }
 
-/** `position` as its distance along `segment` and its signed distance from that line. */
-function projectOntoSegment(position: Position, [start, end]: Segment, lengthM: number): Position {
-  const dotProduct =
-    (position[0] - start[0]) * (end[0] - start[0]) + (position[1] - start[1]) * (end[1] - start[1]);
-  return [dotProduct / lengthM, computeCrossProduct(start, end, position) / lengthM];
-}
-
-/**
- * The length of `side` along which `other` runs within the tolerance and in the opposite direction.
- * Sides in the same direction belong to titles that cover the same ground.
- */
-function measureSharedLength(side: Segment, other: Segment): number {
-  const lengthM = computePlanarDistance(...side);
-  const [startAlongM, startOffsetM] = projectOntoSegment(other[0], side, lengthM);
-  const [endAlongM, endOffsetM] = projectOntoSegment(other[1], side, lengthM);
-  const fromM = Math.max(0, endAlongM);
-  const toM = Math.min(lengthM, startAlongM);
-  const slope = (endOffsetM - startOffsetM) / (endAlongM - startAlongM);
-  const isWithinTolerance = (alongM: number): boolean =>
-    Math.abs(startOffsetM + slope * (alongM - startAlongM)) <= ADJACENCY_TOLERANCE_M;
-  return toM > fromM && isWithinTolerance(fromM) && isWithinTolerance(toM) ? toM - fromM : 0;
-}
-
-function indexSegments(segments: readonly Segment[]): Flatbush {
-  const index = new Flatbush(segments.length);
+function indexSides(sides: readonly Side[]): Flatbush {
+  const index = new Flatbush(sides.length);
   const marginM = ADJACENCY_TOLERANCE_M;
-  for (const segment of segments) {
-    const [west, south, east, north] = computeBoundingBox(segment);
+  for (const { from, to } of sides) {
+    const [west, south, east, north] = computeBoundingBox([from, to]);
     index.add(west - marginM, south - marginM, east + marginM, north + marginM);
   }
   index.finish();
   return index;
 }
 
-/** The `candidates` that share a length of boundary with `parcel`. A shared corner is not enough. */
-export function findAdjacentParcels<Candidate extends ParcelGeometry>(
+/** The distance of `position` along `side`, and its signed distance from that line. */
+function projectOntoSide(
+  position: Position,
+  { from, to }: Side,
+  lengthM: number,
+): { alongM: number; offsetM: number } {
+  const dotProduct =
+    (position[0] - from[0]) * (to[0] - from[0]) + (position[1] - from[1]) * (to[1] - from[1]);
+  return {
+    alongM: dotProduct / lengthM,
+    offsetM: computeCrossProduct(from, to, position) / lengthM,
+  };
+}
+
+/**
+ * The fractions of `side` between which `other` runs within the tolerance, with its parcel on the
+ * opposite side. Parcels on the same side of a line cover the same ground.
+ */
+function findSharedFractions(side: Side, other: Side): Interval | null {
+  const lengthM = computePlanarDistance(side.from, side.to);
+  const isReversed = side.isInteriorOnLeft === other.isInteriorOnLeft;
+  const first = projectOntoSide(isReversed ? other.to : other.from, side, lengthM);
+  const last = projectOntoSide(isReversed ? other.from : other.to, side, lengthM);
+  const startM = Math.max(0, first.alongM);
+  const endM = Math.min(lengthM, last.alongM);
+  const slope = (last.offsetM - first.offsetM) / (last.alongM - first.alongM);
+  const maxOffsetM = Math.max(
+    Math.abs(first.offsetM + slope * (startM - first.alongM)),
+    Math.abs(first.offsetM + slope * (endM - first.alongM)),
+  );
+  return endM > startM && maxOffsetM <= ADJACENCY_TOLERANCE_M
+    ? { start: startM / lengthM, end: endM / lengthM }
+    : null;
+}
+
+/** The `candidates` other than `parcel` whose bounding box intersects `box`. */
+export function listOthersInBox<Candidate extends ParcelGeometry>(
   parcel: ParcelGeometry,
   candidates: readonly Candidate[],
+  box: BoundingBox,
 ): Candidate[] {
-  const box = expandBoundingBox(parcel.boundingBox, ADJACENCY_TOLERANCE_M);
-  const origin = parcel.geometry.coordinates[0][0][0];
-  const sides = listSegments(parcel.geometry, origin);
-  const sideIndex = indexSegments(sides);
+  return candidates.filter(
+    (candidate) =>
+      doBoundingBoxesIntersect(candidate.boundingBox, box) &&
+      candidate.inspireId !== parcel.inspireId,
+  );
+}
 
-  function hasSharedBoundary(geometry: MultiPolygon): boolean {
-    let sharedLengthM = 0;
-    for (const segment of listSegments(geometry, origin)) {
-      for (const index of sideIndex.search(...computeBoundingBox(segment))) {
-        sharedLengthM += measureSharedLength(sides[index], segment);
+/** The `candidates` that share a length of boundary with `parcel`. A shared corner is not enough. */
+export function findNeighbours<Candidate extends ParcelGeometry>(
+  parcel: ParcelGeometry & Pick<CadastreParcel, 'nationalGeometry'>,
+  candidates: readonly Candidate[],
+): Neighbour<Candidate>[] {
+  const projectGeometry = createPlaneProjector(parcel.geometry);
+  const planeGeometry = projectGeometry(parcel.geometry);
+  const sides = listSides(planeGeometry);
+  const sideIndex = indexSides(sides);
+
+  function listSharedStretches({ geometry }: Candidate): BoundaryStretch[] {
+    const stretches: BoundaryStretch[] = [];
+    for (const other of listSides(projectGeometry(geometry))) {
+      for (const index of sideIndex.search(...computeBoundingBox([other.from, other.to]))) {
+        const { ringIndex, vertexIndex } = sides[index];
+        const shared = findSharedFractions(sides[index], other);
+        if (shared) {
+          stretches.push({
+            ringIndex,
+            start: vertexIndex + shared.start,
+            end: vertexIndex + shared.end,
+          });
+        }
       }
     }
-    return sharedLengthM > MIN_SHARED_LENGTH_M;
+    return stretches;
   }
 
-  return candidates.filter(
-    ({ inspireId, geometry, boundingBox }) =>
-      doBoundingBoxesIntersect(boundingBox, box) &&
-      inspireId !== parcel.inspireId &&
-      hasSharedBoundary(geometry),
-  );
+  const describeStretches = createBoundaryDescriber(planeGeometry, parcel.nationalGeometry);
+  const box = expandBoundingBox(parcel.boundingBox, ADJACENCY_TOLERANCE_M);
+  return listOthersInBox(parcel, candidates, box)
+    .map((other) => ({
+      parcel: other,
+      sharedBoundary: describeStretches(listSharedStretches(other)),
+    }))
+    .filter(({ sharedBoundary }) => sharedBoundary.lengthM > MIN_SHARED_LENGTH_M);
 }

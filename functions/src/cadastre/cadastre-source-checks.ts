@@ -1,22 +1,14 @@
 import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
-import { computePointsBoundingBox, expandBoundingBox } from '@/domain/geometry/bounding-box';
 import { getIdentifierExample } from '@/domain/parcel/parcel-identifiers';
 import type { SourceCheck } from '../upstream/source-check';
 import type { UpstreamSource } from '../upstream/upstream-source';
 import type { ParcelList } from './read-parcels';
+import type { SourceConnection } from './source-connection';
 import { convertSourceParcel } from './source-parcel';
-import {
-  queryBoxes,
-  queryDetails,
-  queryIdentifier,
-  queryPoint,
-  type SourceConnection,
-} from './source-queries';
+import { queryDetails, queryIdentifier, queryPoint } from './source-queries';
 import { cadastreSources } from './sources';
 
 type Check = (connection: SourceConnection) => Promise<string>;
-
-const CHECK_BOX_MARGIN_M = 20;
 
 async function describeParcels(
   { source, readGridFile }: SourceConnection,
@@ -33,14 +25,6 @@ async function describeParcels(
 
 async function checkPointQuery(connection: SourceConnection): Promise<string> {
   return describeParcels(connection, await queryPoint(connection, connection.source.checkPoint));
-}
-
-async function checkBoxQuery(connection: SourceConnection): Promise<string> {
-  const box = expandBoundingBox(
-    computePointsBoundingBox([connection.source.checkPoint]),
-    CHECK_BOX_MARGIN_M,
-  );
-  return describeParcels(connection, await queryBoxes(connection, [box]));
 }
 
 async function checkGeocoder(connection: SourceConnection): Promise<string> {
@@ -66,7 +50,6 @@ export function listCadastreSourceChecks(readGridFile: ReadGridFile): SourceChec
         : [];
     return [
       ...createChecks(source, checkPointQuery),
-      ...createChecks(source.layerSource, checkBoxQuery),
       ...createChecks(source.geocoder?.source, checkGeocoder),
       ...createChecks(source.details?.source, checkDetails),
     ];

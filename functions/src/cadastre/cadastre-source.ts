@@ -1,32 +1,36 @@
 import type { CountryCode } from '../../../src/domain/country/country-code';
 import { AppError } from '../../../src/domain/errors/app-error';
+import type { ReadGridFile } from '../../../src/domain/geodesy/grid-converter';
 import type { BoundingBox, LatLon } from '../../../src/domain/geometry/geometry-types';
 import type { CadastreSourceId } from '../../../src/domain/parcel/source-attributions';
-import type { FeaturePage, FeatureProperties } from '../../../src/domain/formats/feature';
+import type { FeaturePage } from '../../../src/domain/formats/feature';
 import { parseFeatures } from '../formats/parse-features';
-import type { RateLimit } from '../http/rate-limit';
 import type { FeatureLayer, FeatureRequest } from '../protocols/feature-query';
 import type { UpstreamSource } from '../upstream/upstream-source';
 import type { ParcelAttributes } from './cadastre';
-import { readParcels, requireSupportedParcels } from './read-parcels';
+import { assertAllSupported, readParcels, type FeatureFormat } from './read-parcels';
 import type { SourceParcel } from './source-parcel';
 
-export interface CadastreSourceDefinition extends UpstreamSource {
+export interface CadastreSourceDefinition extends UpstreamSource, FeatureFormat {
   id: CadastreSourceId;
   countryCode: CountryCode;
   /** Boxes that enclose the source's territory. Defaults to the whole country. */
   coverage?: BoundingBox[];
   /** A point at which `npm run check:sources` expects a parcel. */
   checkPoint: LatLon;
-  /** The most requests that the provider tolerates from all function instances together. */
-  requestBudget?: RateLimit;
-  /** The CRS of a response that declares none and is not in degrees. */
-  gridEpsgCode?: number;
   /** Its box query also finds the parcel at a point and the neighbours. */
   layer?: Pick<FeatureLayer, 'boxEpsgCode' | 'createBoxRequest'>;
   /** The service that has `layer`, if it is not the one at `defaultUrl`. */
   layerSource?: UpstreamSource;
+  /** A box that is larger, in degrees, is split. */
+  maxBoxSizeDeg?: number;
+  /** A box whose first page is full is split, because the service has no further pages. */
+  ignoresPageOffset?: boolean;
+  /** An empty result is requested again with another box, and is never cached. */
+  hasFalseEmptyResults?: boolean;
   createPointRequest?(point: LatLon): FeatureRequest;
+  /** For a source with `recoverGrid`: converts the point of a request to the source's degrees. */
+  convertPoint?(point: LatLon, readGridFile: ReadGridFile): Promise<LatLon>;
   /** `identifier` is in canonical form. Returns null if the source cannot search for it. */
   createIdRequest?(identifier: string): FeatureRequest | null;
   /** A second service that locates an identifier for which there is no ID request. */
@@ -42,8 +46,6 @@ export interface CadastreSourceDefinition extends UpstreamSource {
   };
   /** Defaults to `parseFeatures`. */
   parsePage?(body: string): FeaturePage;
-  /** Returns null for a feature that is not a parcel. */
-  readAttributes(properties: FeatureProperties): Partial<ParcelAttributes> | null;
 }
 
 export interface CadastreSource extends CadastreSourceDefinition {
@@ -62,7 +64,9 @@ export function defineCadastreSource(definition: CadastreSourceDefinition): Cada
     parsePage,
     parseResponse(body) {
       try {
-        return requireSupportedParcels(readParcels(definition, parsePage(body).features));
+        const list = readParcels(definition, parsePage(body).features);
+        assertAllSupported(list);
+        return list.parcels;
       } catch (cause) {
         throw cause instanceof AppError
           ? cause

@@ -1,7 +1,7 @@
 import type { CountryCode } from '@/domain/country/country-code';
-import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
-import type { Outline } from '@/domain/geometry/geometry-types';
+import type { BoundingBox, LatLon, Outline, Position } from '@/domain/geometry/geometry-types';
 import type { Parcel } from '@/domain/parcel/parcel';
+import type { Requester } from '../upstream/requester';
 
 /** What a source records about a parcel, besides its outline. */
 export type ParcelAttributes = Pick<
@@ -18,29 +18,52 @@ export interface CadastreParcel extends ParcelAttributes, Outline {
   hasIdLookup: boolean;
 }
 
+/** Parcel boundaries without identifiers. */
+export interface BoundaryLines {
+  /** Open or closed paths in degrees. */
+  lines: Position[][];
+  /** The sources of `lines`, for their attribution. */
+  sourceIds: string[];
+}
+
 /**
  * The parcels of every country. No match is an empty list. A failed source rejects with
  * `source-unavailable`, and a location that no source covers with `region-not-covered`.
- * `clientKey` names the client whose share of a source's request budget is charged.
  */
 export interface Cadastre {
   /** Every parcel that contains `point`; titles can overlap. */
   findParcelsAtPoint(
     countryCode: CountryCode,
     point: LatLon,
-    clientKey?: string,
+    requester?: Requester,
   ): Promise<CadastreParcel[]>;
   /** `text` is an INSPIRE ID or a national reference. May reject with `id-search-unsupported`. */
   findParcelsById(
     countryCode: CountryCode,
     text: string,
-    clientKey?: string,
+    requester?: Requester,
   ): Promise<CadastreParcel[]>;
   /**
    * Every parcel whose bounding box intersects `box` (degrees, at most about 1 km across).
    * Resolves to an empty list where no source has a box query.
    */
-  findParcelsInBox(countryCode: CountryCode, box: BoundingBox): Promise<CadastreParcel[]>;
-  /** The parcels that share a length of boundary with `parcel`, or null if its source cannot tell. */
-  findNeighbours(parcel: CadastreParcel, clientKey?: string): Promise<CadastreParcel[] | null>;
+  findParcelsInBox(
+    countryCode: CountryCode,
+    box: BoundingBox,
+    requester?: Requester,
+  ): Promise<CadastreParcel[]>;
+  /** Like `findParcelsInBox`, for the unclipped boundaries only, which can be far cheaper. */
+  findLinesInBox(
+    countryCode: CountryCode,
+    box: BoundingBox,
+    requester?: Requester,
+  ): Promise<BoundaryLines>;
+  /**
+   * Every parcel that touches or overlaps `parcel`, and possibly others and itself. Resolves to
+   * null if its source has no such query.
+   */
+  findParcelsAround(
+    parcel: CadastreParcel,
+    requester?: Requester,
+  ): Promise<CadastreParcel[] | null>;
 }

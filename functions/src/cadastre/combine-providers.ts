@@ -1,14 +1,21 @@
 import type { CountryCode } from '@/domain/country/country-code';
 import { AppError } from '@/domain/errors/app-error';
-import { computePointsBoundingBox, doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
-import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
+import {
+  computeBoundingBox,
+  computePointsBoundingBox,
+  doBoundingBoxesIntersect,
+} from '@/domain/geometry/bounding-box';
+import type { BoundingBox, LatLon, Position } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { normalizeParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
-import { findAdjacentParcels } from './adjacency';
+import { isUnsentRequestError } from '../upstream/host-queue';
+import type { Requester } from '../upstream/requester';
 import type { Cadastre, CadastreParcel } from './cadastre';
 import { isInCoverageGap } from './coverage-gaps';
 import { findFirstMatch } from './find-first-match';
 import type { ParcelProvider } from './parcel-provider';
+
+type ProviderQuery<Match> = (provider: ParcelProvider) => Promise<Match[]>;
 
 function hasIdentifier(parcel: CadastreParcel, identifier: string): boolean {
   return [parcel.inspireId, parcel.nationalReference ?? ''].some(
@@ -19,10 +26,10 @@ function hasIdentifier(parcel: CadastreParcel, identifier: string): boolean {
 async function findAtPoint(
   provider: ParcelProvider,
   point: LatLon,
-  clientKey?: string,
+  requester?: Requester,
 ): Promise<CadastreParcel[]> {
   const { countryCode, isCoverageReported } = provider;
-  const candidates = await provider.findAtPoint(point, clientKey);
+  const candidates = await provider.findAtPoint(point, requester);
   const parcels = candidates.filter((parcel) => isPointInOutline(point, parcel));
   if (parcels.length === 0 && !isCoverageReported && isInCoverageGap(countryCode, point)) {
     throw new AppError('region-not-covered', `point is in a gap of countryCode=${countryCode}`);
@@ -38,17 +45,32 @@ function groupProviders(providers: ParcelProvider[]): ParcelProvider[][] {
   ];
 }
 
-/** Coverage boxes overlap widely, so a failure counts only if no provider has a parcel in `box`. */
-async function findInBox(group: ParcelProvider[], box: BoundingBox): Promise<CadastreParcel[]> {
-  const results = await Promise.allSettled(group.map((provider) => provider.findInBox(box)));
-  const parcels = results
-    .flatMap((result) => (result.status === 'fulfilled' ? result.value : []))
-    .filter(({ boundingBox }) => doBoundingBoxesIntersect(boundingBox, box));
-  const failure = results.find((result) => result.status === 'rejected');
-  if (parcels.length === 0 && failure) {
-    throw failure.reason;
+async function findLines(
+  provider: ParcelProvider,
+  box: BoundingBox,
+  requester?: Requester,
+): Promise<Position[][]> {
+  const lines = provider.findLinesInBox
+    ? await provider.findLinesInBox(box)
+    : (await provider.findInBox(box, requester)).flatMap(({ geometry }) =>
+        geometry.coordinates.flat(),
+      );
+  return lines.filter((line) => doBoundingBoxesIntersect(computeBoundingBox(line), box));
+}
+
+/** Coverage boxes overlap widely, so a source's failure counts only if no other has a match. */
+async function findInGroup<Match>(
+  group: ParcelProvider[],
+  findMatches: ProviderQuery<Match>,
+): Promise<Match[]> {
+  const results = await Promise.allSettled(group.map(findMatches));
+  const matches = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+  const errors = results.flatMap((result) => (result.status === 'rejected' ? result.reason : []));
+  const error = matches.length === 0 ? errors[0] : errors.find(isUnsentRequestError);
+  if (error) {
+    throw error;
   }
-  return parcels;
+  return matches;
 }
 
 /**
@@ -66,15 +88,27 @@ export function combineProviders(providers: readonly ParcelProvider[]): Cadastre
     );
   }
 
+  function findInBox<Match>(
+    countryCode: CountryCode,
+    box: BoundingBox,
+    findMatches: ProviderQuery<Match>,
+  ): Promise<Match[]> {
+    return findFirstMatch(
+      groupProviders(listCoveringProviders(countryCode, box)),
+      (group) => findInGroup(group, findMatches),
+      'region-not-covered',
+    );
+  }
+
   return {
-    findParcelsAtPoint: (countryCode, point, clientKey) =>
+    findParcelsAtPoint: (countryCode, point, requester) =>
       findFirstMatch(
         listCoveringProviders(countryCode, computePointsBoundingBox([point])),
-        (provider) => findAtPoint(provider, point, clientKey),
+        (provider) => findAtPoint(provider, point, requester),
         'region-not-covered',
       ),
 
-    async findParcelsById(countryCode, text, clientKey) {
+    async findParcelsById(countryCode, text, requester) {
       const identifier = normalizeParcelIdentifier(text, countryCode);
       if (identifier === null) {
         return [];
@@ -82,24 +116,33 @@ export function combineProviders(providers: readonly ParcelProvider[]): Cadastre
       return findFirstMatch(
         listProviders(countryCode),
         async (provider) => {
-          const candidates = await provider.findById(identifier, clientKey);
+          const candidates = await provider.findById(identifier, requester);
           return candidates && candidates.filter((parcel) => hasIdentifier(parcel, identifier));
         },
         'id-search-unsupported',
       );
     },
 
-    findParcelsInBox: (countryCode, box) =>
-      findFirstMatch(
-        groupProviders(listCoveringProviders(countryCode, box)),
-        (group) => findInBox(group, box),
-        'region-not-covered',
-      ),
+    findParcelsInBox: (countryCode, box, requester) =>
+      findInBox(countryCode, box, async (provider) => {
+        const parcels = await provider.findInBox(box, requester);
+        return parcels.filter(({ boundingBox }) => doBoundingBoxesIntersect(boundingBox, box));
+      }),
 
-    async findNeighbours(parcel, clientKey) {
+    async findLinesInBox(countryCode, box, requester) {
+      const matches = await findInBox(countryCode, box, async (provider) => {
+        const lines = await findLines(provider, box, requester);
+        return lines.length > 0 ? [{ lines, sourceId: provider.sourceId }] : [];
+      });
+      return {
+        lines: matches.flatMap(({ lines }) => lines),
+        sourceIds: matches.map(({ sourceId }) => sourceId),
+      };
+    },
+
+    async findParcelsAround(parcel, requester) {
       const provider = providers.find(({ sourceId }) => sourceId === parcel.sourceId);
-      const candidates = await provider?.findAround(parcel, clientKey);
-      return candidates ? findAdjacentParcels(parcel, candidates) : null;
+      return provider ? provider.findAround(parcel, requester) : null;
     },
   };
 }

@@ -3,7 +3,6 @@ import { createUpstreamClient } from '../upstream/upstream-client';
 import type { Cadastre } from './cadastre';
 import { combineProviders } from './combine-providers';
 import { createLandRegistryProvider } from './land-registry/land-registry-provider';
-import { applyRequestBudget } from './request-budget';
 import { createSourceProvider } from './source-provider';
 import { cadastreSources } from './sources';
 
@@ -11,12 +10,6 @@ export function createCadastre(context: ServerContext): Cadastre {
   const client = createUpstreamClient(context);
   return combineProviders([
     createLandRegistryProvider(context),
-    ...cadastreSources.map((source) =>
-      createSourceProvider(
-        source,
-        (clientKey) => applyRequestBudget(context, client, source, clientKey),
-        context.readGridFile,
-      ),
-    ),
+    ...cadastreSources.map((source) => createSourceProvider(source, client, context.readGridFile)),
   ]);
 }

@@ -1,4 +1,5 @@
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
+import { isUnsentRequestError } from '../upstream/host-queue';
 
 /** The error code with which a candidate states that the query does not apply to it. */
 type InapplicableCode = 'region-not-covered' | 'id-search-unsupported';
@@ -29,7 +30,8 @@ export async function findFirstMatch<Candidate, Match>(
     }
   }
   if (failures.length > 0) {
-    throw failures[0];
+    // A request that was not sent may yet succeed, whatever the other candidates answered.
+    throw failures.find(isUnsentRequestError) ?? failures[0];
   }
   if (!hasEmptyResult) {
     throw new AppError(

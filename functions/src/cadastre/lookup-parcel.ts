@@ -9,8 +9,11 @@ import { LIMITS } from '@/domain/limits';
 import type { Parcel, ParcelSummary } from '@/domain/parcel/parcel';
 import type { Dependencies } from '../dependencies';
 import { applyTimeout, runWithDeadline } from '../upstream/deadline';
+import type { Requester } from '../upstream/requester';
+import { findNeighbours } from './adjacency';
 import type { Cadastre, CadastreParcel } from './cadastre';
 import { findFirstMatch } from './find-first-match';
+import { findOverlappingParcels } from './overlaps';
 import { summarizeParcel } from './summarize-parcel';
 
 /** A lookup can query several sources in sequence, and must end before the app's 20 s timeout. */
@@ -18,62 +21,75 @@ const LOOKUP_TIMEOUT_MS = 17_000;
 
 type LookupContext = Pick<Dependencies, 'cadastre' | 'localitySource' | 'clock'>;
 
-interface NeighbourResult {
+interface Surroundings {
   neighbourStatus: Parcel['neighbourStatus'];
-  neighbours: CadastreParcel[];
+  nearbyParcels: CadastreParcel[];
 }
 
-interface LookupResult extends NeighbourResult {
+interface LookupResult extends Surroundings {
   parcel: CadastreParcel;
-  overlappingParcels: CadastreParcel[];
+  /** The other titles that contain the point of the query. */
+  parcelsAtPoint: CadastreParcel[];
+}
+
+function sortByArea(parcels: CadastreParcel[]): CadastreParcel[] {
+  return parcels
+    .map((parcel) => ({ parcel, areaM2: measureOutline(parcel).areaM2 }))
+    .sort(
+      (first, second) =>
+        first.areaM2 - second.areaM2 ||
+        first.parcel.inspireId.localeCompare(second.parcel.inspireId),
+    )
+    .map(({ parcel }) => parcel);
+}
+
+function listDistinctParcels(parcels: CadastreParcel[]): CadastreParcel[] {
+  return [...new Map(parcels.map((parcel) => [parcel.inspireId, parcel])).values()];
 }
 
 /** Smallest first. Country polygons are generalised, so each nearby country is a candidate. */
 async function findParcelsAtPoint(
   cadastre: Cadastre,
   point: LatLon,
-  clientKey: string,
+  requester: Requester,
 ): Promise<CadastreParcel[]> {
   const parcels = await findFirstMatch(
     findCountriesNearPoint(point),
-    (countryCode) => cadastre.findParcelsAtPoint(countryCode, point, clientKey),
+    (countryCode) => cadastre.findParcelsAtPoint(countryCode, point, requester),
     'region-not-covered',
   );
   if (parcels.length === 0) {
     throw new AppError('parcel-not-found', 'no parcel contains point');
   }
-  return parcels.sort(
-    (first, second) =>
-      measureOutline(first).areaM2 - measureOutline(second).areaM2 ||
-      first.inspireId.localeCompare(second.inspireId),
-  );
+  return sortByArea(parcels);
 }
 
-async function findParcelById(
+/** The parcel, followed by the other titles at `lookupPoint`. */
+async function findParcelsById(
   cadastre: Cadastre,
   { countryCode, inspireId, lookupPoint }: Extract<ParcelQuery, { kind: 'id' }>,
-  clientKey: string,
-): Promise<CadastreParcel> {
+  requester: Requester,
+): Promise<CadastreParcel[]> {
   const parcels = lookupPoint
-    ? await cadastre.findParcelsAtPoint(countryCode, lookupPoint, clientKey)
-    : await cadastre.findParcelsById(countryCode, inspireId, clientKey);
+    ? await cadastre.findParcelsAtPoint(countryCode, lookupPoint, requester)
+    : await cadastre.findParcelsById(countryCode, inspireId, requester);
   // A national reference opens a parcel only if it is unambiguous.
   const isOnlyMatch = !lookupPoint && parcels.length === 1;
   const parcel = isOnlyMatch ? parcels[0] : parcels.find((match) => match.inspireId === inspireId);
   if (!parcel) {
     throw new AppError('parcel-id-not-found', `inspireId is unknown in countryCode=${countryCode}`);
   }
-  return parcel;
+  return [parcel, ...(lookupPoint ? parcels.filter((other) => other !== parcel) : [])];
 }
 
 async function findQueryMatches(
   cadastre: Cadastre,
   query: ParcelQuery,
-  clientKey: string,
+  requester: Requester,
 ): Promise<CadastreParcel[]> {
   return query.kind === 'point'
-    ? findParcelsAtPoint(cadastre, query.point, clientKey)
-    : [await findParcelById(cadastre, query, clientKey)];
+    ? findParcelsAtPoint(cadastre, query.point, requester)
+    : findParcelsById(cadastre, query, requester);
 }
 
 function assertVertexCount({ geometry }: CadastreParcel): void {
@@ -87,57 +103,72 @@ function assertVertexCount({ geometry }: CadastreParcel): void {
 }
 
 /** A failed neighbour query does not withhold the parcel itself. */
-async function settleNeighbours(query: Promise<CadastreParcel[] | null>): Promise<NeighbourResult> {
+async function loadSurroundings(query: Promise<CadastreParcel[] | null>): Promise<Surroundings> {
   try {
-    const neighbours = await query;
+    const nearbyParcels = await query;
     return {
-      neighbourStatus: neighbours ? 'complete' : 'unsupported',
-      neighbours: neighbours ?? [],
+      neighbourStatus: nearbyParcels ? 'complete' : 'unsupported',
+      nearbyParcels: nearbyParcels ?? [],
     };
   } catch (error) {
     if (error instanceof AppError) {
-      return { neighbourStatus: 'unavailable', neighbours: [] };
+      return { neighbourStatus: 'unavailable', nearbyParcels: [] };
     }
     throw error;
   }
 }
 
-function findParcelWithNeighbours(
+function findParcelWithSurroundings(
   cadastre: Cadastre,
   query: ParcelQuery,
-  clientKey: string,
+  requester: Requester,
 ): Promise<LookupResult> {
   return runWithDeadline(LOOKUP_TIMEOUT_MS, async (deadline) => {
-    const [parcel, ...overlappingParcels] = await Promise.race([
-      findQueryMatches(cadastre, query, clientKey),
+    const [parcel, ...parcelsAtPoint] = await Promise.race([
+      findQueryMatches(cadastre, query, requester),
       deadline,
     ]);
+    if (query.kind === 'point' && parcel.inspireId === query.knownId) {
+      throw new AppError('parcel-unchanged', 'the parcel at point has knownId');
+    }
     assertVertexCount(parcel);
-    const neighbourQuery = Promise.race([cadastre.findNeighbours(parcel, clientKey), deadline]);
-    return { parcel, overlappingParcels, ...(await settleNeighbours(neighbourQuery)) };
+    const nearbyQuery = Promise.race([cadastre.findParcelsAround(parcel, requester), deadline]);
+    return { parcel, parcelsAtPoint, ...(await loadSurroundings(nearbyQuery)) };
   });
 }
 
 export async function lookUpParcel(
   { cadastre, localitySource, clock }: LookupContext,
   query: ParcelQuery,
-  clientKey: string,
+  requester: Requester,
 ): Promise<Parcel> {
-  const { parcel, overlappingParcels, neighbourStatus, neighbours } =
-    await findParcelWithNeighbours(cadastre, query, clientKey);
-  const relatedById = new Map(
-    [...overlappingParcels, ...neighbours].map((related) => [related.inspireId, related]),
+  const { parcel, parcelsAtPoint, neighbourStatus, nearbyParcels } =
+    await findParcelWithSurroundings(cadastre, query, requester);
+  const overlappingParcels = sortByArea(
+    listDistinctParcels([...findOverlappingParcels(parcel, nearbyParcels), ...parcelsAtPoint]),
   );
+  const neighbours = findNeighbours(parcel, nearbyParcels);
+  const sharedBoundaries = new Map(
+    neighbours.map((neighbour) => [neighbour.parcel.inspireId, neighbour.sharedBoundary]),
+  );
+  const relatedParcels = listDistinctParcels([
+    ...overlappingParcels,
+    ...neighbours.map((neighbour) => neighbour.parcel),
+  ]);
   const { hasIdLookup, boundingBox, ...sourceFields } = parcel;
   return {
     ...sourceFields,
     ...(await summarizeParcel(localitySource, parcel)),
     perimeterM: measureOutline(parcel).perimeterM,
     neighbourStatus,
-    neighbourIds: neighbours.map(({ inspireId }) => inspireId).sort(),
+    neighbourIds: [...sharedBoundaries.keys()].sort(),
     overlappingIds: overlappingParcels.map(({ inspireId }) => inspireId),
+    hasAllOverlaps: neighbourStatus === 'complete',
     relatedParcels: await Promise.all(
-      [...relatedById.values()].map((related) => summarizeParcel(localitySource, related)),
+      relatedParcels.map(async (related) => ({
+        ...(await summarizeParcel(localitySource, related)),
+        sharedBoundary: sharedBoundaries.get(related.inspireId),
+      })),
     ),
     fetchedAt: clock.now(),
   };
@@ -146,10 +177,10 @@ export async function lookUpParcel(
 export async function searchParcels(
   { cadastre, localitySource }: LookupContext,
   { countryCode, text }: { countryCode: CountryCode; text: string },
-  clientKey: string,
+  requester: Requester,
 ): Promise<ParcelSummary[]> {
   const matches = await applyTimeout(
-    cadastre.findParcelsById(countryCode, text, clientKey),
+    cadastre.findParcelsById(countryCode, text, requester),
     LOOKUP_TIMEOUT_MS,
   );
   return Promise.all(matches.map((match) => summarizeParcel(localitySource, match)));

@@ -1,6 +1,7 @@
 import type { CountryCode } from '@/domain/country/country-code';
-import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
+import type { BoundingBox, LatLon, Position } from '@/domain/geometry/geometry-types';
 import type { CadastreSourceId } from '@/domain/parcel/source-attributions';
+import type { Requester } from '../upstream/requester';
 import type { CadastreParcel } from './cadastre';
 
 /** One source of a country's parcels. A query may return more parcels than it was asked for. */
@@ -11,10 +12,12 @@ export interface ParcelProvider {
   coverage?: BoundingBox[];
   /** `findAtPoint` itself rejects with `region-not-covered`, so the coverage gaps do not apply. */
   isCoverageReported?: boolean;
-  findAtPoint(point: LatLon, clientKey?: string): Promise<CadastreParcel[]>;
+  findAtPoint(point: LatLon, requester?: Requester): Promise<CadastreParcel[]>;
   /** `identifier` is in canonical form. Resolves to null if the source cannot search for it. */
-  findById(identifier: string, clientKey?: string): Promise<CadastreParcel[] | null>;
-  findInBox(box: BoundingBox): Promise<CadastreParcel[]>;
-  /** Candidates for the neighbours of `parcel`, or null if the source has no such query. */
-  findAround(parcel: CadastreParcel, clientKey?: string): Promise<CadastreParcel[] | null>;
+  findById(identifier: string, requester?: Requester): Promise<CadastreParcel[] | null>;
+  findInBox(box: BoundingBox, requester?: Requester): Promise<CadastreParcel[]>;
+  /** A cheaper query for only the boundaries of `findInBox`, in degrees. */
+  findLinesInBox?(box: BoundingBox): Promise<Position[][]>;
+  /** The parcels that may touch or overlap `parcel`, or null if the source has no such query. */
+  findAround(parcel: CadastreParcel, requester?: Requester): Promise<CadastreParcel[] | null>;
 }

@@ -23,13 +23,13 @@ export function createParcelRouter(dependencies: Dependencies): Router {
 
   registerEndpoint(router, dependencies, lookupParcelEndpoint, async (query, caller) => {
     countRequest(caller.clientKey);
-    const parcel = await lookUpParcel(dependencies, query, caller.clientKey);
+    const parcel = await lookUpParcel(dependencies, query, caller);
     return { parcel, quota: await recordParcelView(dependencies, caller, parcel) };
   });
 
   registerEndpoint(router, dependencies, searchParcelsEndpoint, async (search, caller) => {
     countRequest(caller.clientKey);
-    return { parcels: await searchParcels(dependencies, search, caller.clientKey) };
+    return { parcels: await searchParcels(dependencies, search, caller) };
   });
 
   registerEndpoint(router, dependencies, getViewQuotaEndpoint, async ({ countryCode }, caller) => {

@@ -2,10 +2,19 @@ import { AppError } from '../../../src/domain/errors/app-error';
 import type { MultiPolygon } from '../../../src/domain/geometry/geometry-types';
 import { parcelIdSchema } from '../../../src/domain/parcel/parcel';
 import { WGS84_EPSG_CODE } from '../../../src/domain/formats/crs-name';
-import type { Feature } from '../../../src/domain/formats/feature';
+import type { Feature, FeatureProperties } from '../../../src/domain/formats/feature';
 import type { ParcelAttributes } from './cadastre';
-import type { CadastreSourceDefinition } from './cadastre-source';
 import type { SourceParcel } from './source-parcel';
+
+/** How the features of one source describe parcels. */
+export interface FeatureFormat {
+  /** The CRS of a response that declares none and is not in degrees. */
+  gridEpsgCode?: number;
+  /** Returns null for a feature that is not a parcel. */
+  readAttributes(properties: FeatureProperties): Partial<ParcelAttributes> | null;
+  /** For a source whose degrees are not ETRS89: the grid coordinates that it computed them from. */
+  recoverGrid?(geometry: MultiPolygon): Pick<SourceParcel, 'geometry' | 'epsgCode'>;
+}
 
 export interface ParcelList {
   parcels: SourceParcel[];
@@ -15,10 +24,7 @@ export interface ParcelList {
 
 type FeatureGroup = { attributes: ParcelAttributes; features: Feature[] };
 
-function groupFeaturesByParcel(
-  source: CadastreSourceDefinition,
-  features: Feature[],
-): FeatureGroup[] {
+function groupFeaturesByParcel(source: FeatureFormat, features: Feature[]): FeatureGroup[] {
   const groups = new Map<string, FeatureGroup>();
   for (const feature of features) {
     const attributes = source.readAttributes(feature.properties);
@@ -53,14 +59,15 @@ function inferEpsgCode({ coordinates }: MultiPolygon, gridEpsgCode = WGS84_EPSG_
 }
 
 /** Features with the same identifier become one parcel. Throws for a parcel with no identifier. */
-export function readParcels(source: CadastreSourceDefinition, allFeatures: Feature[]): ParcelList {
+export function readParcels(source: FeatureFormat, allFeatures: Feature[]): ParcelList {
   const list: ParcelList = { parcels: [], unsupportedIds: [] };
   for (const { attributes, features } of groupFeaturesByParcel(source, allFeatures)) {
     const geometries = features.map(({ geometry }) => geometry);
     if (geometries.every((geometry) => geometry !== null)) {
       const geometry = mergeGeometries(geometries);
       const epsgCode = features[0].epsgCode ?? inferEpsgCode(geometry, source.gridEpsgCode);
-      list.parcels.push({ ...attributes, geometry, epsgCode });
+      const gridOutline = epsgCode === WGS84_EPSG_CODE ? source.recoverGrid?.(geometry) : null;
+      list.parcels.push({ ...attributes, geometry, epsgCode, ...gridOutline });
     } else {
       list.unsupportedIds.push(attributes.inspireId);
     }
@@ -69,12 +76,11 @@ export function readParcels(source: CadastreSourceDefinition, allFeatures: Featu
 }
 
 /** Throws `parcel-geometry-unsupported` unless `parcels` is everything that the source sent. */
-export function requireSupportedParcels({ parcels, unsupportedIds }: ParcelList): SourceParcel[] {
+export function assertAllSupported({ unsupportedIds }: ParcelList): void {
   if (unsupportedIds.length > 0) {
     throw new AppError(
       'parcel-geometry-unsupported',
       `geometry of inspireId=${unsupportedIds[0]} is not a polygon with straight sides`,
     );
   }
-  return parcels;
 }

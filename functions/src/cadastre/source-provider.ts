@@ -2,11 +2,13 @@ import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { normalizeParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
-import type { UpstreamClient } from '../upstream/upstream-client';
+import type { Requester } from '../upstream/requester';
+import { bindRequester, type UpstreamClient } from '../upstream/upstream-client';
 import type { CadastreParcel } from './cadastre';
 import type { CadastreSource } from './cadastre-source';
 import type { ParcelProvider } from './parcel-provider';
-import { requireSupportedParcels } from './read-parcels';
+import { assertAllSupported, type ParcelList } from './read-parcels';
+import type { SourceConnection } from './source-connection';
 import { convertSourceParcel, type SourceParcel } from './source-parcel';
 import {
   queryAroundParcel,
@@ -14,7 +16,6 @@ import {
   queryDetails,
   queryIdentifier,
   queryPoint,
-  type SourceConnection,
 } from './source-queries';
 
 function convertParcels(
@@ -29,6 +30,14 @@ function convertParcels(
       return convertSourceParcel(parcel, { sourceId, countryCode, hasIdLookup }, readGridFile);
     }),
   );
+}
+
+function convertWholeList(
+  connection: SourceConnection,
+  list: ParcelList,
+): Promise<CadastreParcel[]> {
+  assertAllSupported(list);
+  return convertParcels(connection, list.parcels);
 }
 
 /** The details are optional, so a parcel is returned without them if their service fails. */
@@ -49,9 +58,7 @@ async function findById(
   identifier: string,
 ): Promise<CadastreParcel[] | null> {
   const list = await queryIdentifier(connection, identifier);
-  return (
-    list && addDetails(connection, await convertParcels(connection, requireSupportedParcels(list)))
-  );
+  return list && addDetails(connection, await convertWholeList(connection, list));
 }
 
 async function loadAllParts(
@@ -68,7 +75,7 @@ async function findAtPoint(connection: SourceConnection, point: LatLon): Promise
   const parcels = candidates.filter((parcel) => isPointInOutline(point, parcel));
   if (parcels.length === 0) {
     // The point may be in a parcel whose outline could not be read.
-    requireSupportedParcels(list);
+    assertAllSupported(list);
   }
   return connection.source.hasFeaturePerPart
     ? Promise.all(parcels.map((parcel) => loadAllParts(connection, parcel)))
@@ -80,29 +87,29 @@ async function findAround(
   parcel: CadastreParcel,
 ): Promise<CadastreParcel[] | null> {
   const list = await queryAroundParcel(connection, parcel);
-  return list && convertParcels(connection, requireSupportedParcels(list));
+  return list && convertWholeList(connection, list);
 }
 
 /** Serves the parcels of a public service. */
 export function createSourceProvider(
   source: CadastreSource,
-  getClient: (clientKey?: string) => UpstreamClient,
+  client: UpstreamClient,
   readGridFile: ReadGridFile,
 ): ParcelProvider {
-  const createConnection = (clientKey?: string): SourceConnection => ({
+  const createConnection = (requester?: Requester): SourceConnection => ({
     source,
-    client: getClient(clientKey),
+    client: bindRequester(client, requester),
     readGridFile,
   });
   return {
     sourceId: source.id,
     countryCode: source.countryCode,
     coverage: source.coverage,
-    findAtPoint: (point, clientKey) => findAtPoint(createConnection(clientKey), point),
-    findById: (identifier, clientKey) => findById(createConnection(clientKey), identifier),
-    findAround: (parcel, clientKey) => findAround(createConnection(clientKey), parcel),
-    async findInBox(box) {
-      const connection = createConnection();
+    findAtPoint: (point, requester) => findAtPoint(createConnection(requester), point),
+    findById: (identifier, requester) => findById(createConnection(requester), identifier),
+    findAround: (parcel, requester) => findAround(createConnection(requester), parcel),
+    async findInBox(box, requester) {
+      const connection = createConnection(requester);
       return convertParcels(connection, (await queryBoxes(connection, [box])).parcels);
     },
   };

@@ -1,5 +1,4 @@
 import { AppError } from '@/domain/errors/app-error';
-import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
 import {
   computeBoundingBox,
   computePointsBoundingBox,
@@ -7,81 +6,39 @@ import {
   mergeBoundingBoxes,
 } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, LatLon, Ring } from '@/domain/geometry/geometry-types';
-import type { FeaturePage } from '../../../src/domain/formats/feature';
 import { parseFeatures } from '../formats/parse-features';
-import { fetchAllFeatures, type FeatureRequest } from '../protocols/feature-query';
-import type { UpstreamClient } from '../upstream/upstream-client';
-import type { UpstreamSource } from '../upstream/upstream-source';
+import type { FeatureRequest } from '../protocols/feature-query';
+import { createBoxRequest, fetchBoxFeatures, retryEmptyResult } from './box-query';
 import type { CadastreParcel, ParcelAttributes } from './cadastre';
-import type { CadastreSource } from './cadastre-source';
-import { projectBox } from './planar-box';
 import { readParcels, type ParcelList } from './read-parcels';
-
-export interface SourceConnection {
-  source: CadastreSource;
-  client: UpstreamClient;
-  readGridFile: ReadGridFile;
-}
+import { fetchPage, type SourceConnection } from './source-connection';
 
 const POINT_MARGIN_M = 10;
 const PART_MARGIN_M = 1;
 /** The parts of a parcel can be far apart. Up to this many are queried one by one. */
 const MAX_PART_QUERY_COUNT = 8;
 
-function fetchPage(
-  { source, client }: SourceConnection,
-  request: FeatureRequest,
-  upstreamSource: UpstreamSource = source,
-): Promise<FeaturePage> {
-  return client.sendRequest(upstreamSource, request, (bytes) => {
-    const page = source.parsePage(bytes.toString());
-    // Throws for features that are not parcels, so that the client does not cache them.
-    readParcels(source, page.features);
-    return page;
-  });
-}
-
 async function fetchParcels(
   connection: SourceConnection,
   request: FeatureRequest,
-  upstreamSource?: UpstreamSource,
 ): Promise<ParcelList> {
-  const { features } = await fetchPage(connection, request, upstreamSource);
+  const { features } = await fetchPage(connection, request);
   return readParcels(connection.source, features);
 }
 
-/** Resolves to null if the source has no box query, or `box` is outside its grid. */
-async function createBoxRequest(
-  { source: { layer, countryCode }, readGridFile }: SourceConnection,
-  box: BoundingBox,
-): Promise<FeatureRequest | null> {
-  if (!layer) {
-    return null;
-  }
-  const layerBox = await projectBox(
-    box,
-    { countryCode, epsgCode: layer.boxEpsgCode },
-    readGridFile,
-  );
-  return layerBox && layer.createBoxRequest(layerBox);
-}
-
+/** An empty result that may be false is a failure, so that it becomes no tile or neighbour list. */
 export async function queryBoxes(
   connection: SourceConnection,
   boxes: BoundingBox[],
 ): Promise<ParcelList> {
   const { source } = connection;
-  const featureLists = await Promise.all(
-    boxes.map(async (box) => {
-      const firstRequest = await createBoxRequest(connection, box);
-      return firstRequest
-        ? fetchAllFeatures(firstRequest, (request) =>
-            fetchPage(connection, request, source.layerSource),
-          )
-        : [];
-    }),
-  );
-  return readParcels(source, featureLists.flat());
+  const features = (
+    await Promise.all(boxes.map((box) => fetchBoxFeatures(connection, box)))
+  ).flat();
+  if (features.length === 0 && source.hasFalseEmptyResults) {
+    throw new AppError('source-unavailable', `sourceId=${source.id} keeps sending empty results`);
+  }
+  return readParcels(source, features);
 }
 
 function queryAroundParts(connection: SourceConnection, parts: Ring[][]): Promise<ParcelList> {
@@ -94,13 +51,23 @@ function queryAroundParts(connection: SourceConnection, parts: Ring[][]): Promis
 
 /** The result can include parcels near `point`. */
 export async function queryPoint(connection: SourceConnection, point: LatLon): Promise<ParcelList> {
-  const { source } = connection;
-  const box = expandBoundingBox(computePointsBoundingBox([point]), POINT_MARGIN_M);
-  const request = source.createPointRequest?.(point) ?? (await createBoxRequest(connection, box));
-  if (!request) {
-    throw new AppError('region-not-covered', `point is outside the grid of sourceId=${source.id}`);
+  const { source, readGridFile } = connection;
+  if (source.createPointRequest) {
+    const sourcePoint = (await source.convertPoint?.(point, readGridFile)) ?? point;
+    return fetchParcels(connection, source.createPointRequest(sourcePoint));
   }
-  return fetchParcels(connection, request);
+  const pointBox = expandBoundingBox(computePointsBoundingBox([point]), POINT_MARGIN_M);
+  const features = await retryEmptyResult(connection, pointBox, async (box) => {
+    const request = await createBoxRequest(connection, box);
+    if (!request) {
+      throw new AppError(
+        'region-not-covered',
+        `point is outside the grid of sourceId=${source.id}`,
+      );
+    }
+    return (await fetchPage(connection, request)).features;
+  });
+  return readParcels(source, features);
 }
 
 /** Resolves to null if the source cannot search for `identifier`. */

@@ -15,8 +15,8 @@ import { latvianSource } from './sources/latvia';
 import { lithuanianSource } from './sources/lithuania';
 import { luxembourgishSource } from './sources/luxembourg';
 import { dutchSource } from './sources/netherlands';
-import { norwegianSource } from './sources/norway';
-import { polishSource } from './sources/poland';
+import { norwegianFallbackSource, norwegianSource } from './sources/norway';
+import { polishFallbackSource, polishSource } from './sources/poland';
 import { portugueseSource } from './sources/portugal';
 import { romanianSource } from './sources/romania';
 import { slovakSources } from './sources/slovakia';
@@ -43,7 +43,9 @@ export const cadastreSources: CadastreSource[] = [
   luxembourgishSource,
   dutchSource,
   norwegianSource,
+  norwegianFallbackSource,
   polishSource,
+  polishFallbackSource,
   portugueseSource,
   romanianSource,
   ...slovakSources,

@@ -5,6 +5,7 @@ import { INSTALLATION_ID_HEADER, type EndpointAccess } from '@/domain/api/endpoi
 import { AppError } from '@/domain/errors/app-error';
 import { verifyAccount } from '../identity/verify-account';
 import type { ServerContext } from '../server-context';
+import { createDisconnectSignal } from './disconnect-signal';
 import { getIpAddressKey } from './rate-limit';
 
 export interface Caller<Access extends EndpointAccess = EndpointAccess> {
@@ -14,6 +15,8 @@ export interface Caller<Access extends EndpointAccess = EndpointAccess> {
   ipKey: string;
   /** The rate limit key of the caller: its uid, or `ipKey` for a guest. */
   clientKey: string;
+  /** Aborted when the caller disconnects. */
+  signal: AbortSignal;
 }
 
 const BEARER_PREFIX = 'Bearer ';
@@ -46,6 +49,7 @@ export async function identifyCaller<Access extends EndpointAccess>(
   request: Request,
   access: Access,
 ): Promise<Caller<Access>> {
+  const signal = createDisconnectSignal(request);
   const account = await findAccount(context, request, access);
   const ipKey = getIpKey(request);
   return {
@@ -54,5 +58,6 @@ export async function identifyCaller<Access extends EndpointAccess>(
       installationIdSchema.safeParse(request.get(INSTALLATION_ID_HEADER)).data ?? null,
     ipKey,
     clientKey: account?.uid ?? ipKey,
+    signal,
   };
 }

@@ -8,6 +8,7 @@ import type { Tile } from '@/domain/tiles/tile-layers';
 import { defineXyzRequest, parseTileResponse, type RasterService } from '../raster/raster-service';
 import { getAncestorTile, getTileBoundingBox, getTileWidthM } from '../raster/tile-math';
 import { CHANNEL_COUNT, getSizePx, type Pixels } from '../raster/tile-pixels';
+import type { Requester } from '../upstream/requester';
 import type { UpstreamClient } from '../upstream/upstream-client';
 
 export interface ElevationTile {
@@ -22,7 +23,7 @@ export interface ElevationTile {
 export interface ElevationSource {
   id: MapSourceId;
   /** Resolves to the heights of `tile`, or of the smallest larger tile that the source has. */
-  loadElevationTile(tile: Tile): Promise<ElevationTile>;
+  loadElevationTile(tile: Tile, requester?: Requester): Promise<ElevationTile>;
 }
 
 export interface ElevationService extends RasterService {
@@ -46,7 +47,6 @@ export const ELEVATION_SERVICES: ElevationService[] = [
     createRequest: defineXyzRequest('/{z}/{x}/{y}.webp'),
     maxZoom: 16,
     globalZoom: 12,
-    maxConcurrency: 8,
     getSurveyResolutionM(tile) {
       const countryCode = findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile)));
       return countryCode && tile.z > this.globalZoom
@@ -60,7 +60,6 @@ export const ELEVATION_SERVICES: ElevationService[] = [
     createRequest: defineXyzRequest('/{z}/{x}/{y}.png'),
     maxZoom: 14,
     globalZoom: 14,
-    maxConcurrency: 8,
     getSurveyResolutionM: () => GLOBAL_MODEL_RESOLUTION_M,
   },
 ];
@@ -83,11 +82,14 @@ export function createElevationSource(
   client: UpstreamClient,
   service: ElevationService,
 ): ElevationSource {
-  async function loadElevationTile(requestedTile: Tile): Promise<ElevationTile> {
+  async function loadElevationTile(
+    requestedTile: Tile,
+    requester?: Requester,
+  ): Promise<ElevationTile> {
     const tile = getAncestorTile(requestedTile, service.maxZoom);
     const pixels = await client.sendRequest(
       service,
-      service.createRequest(tile),
+      { ...service.createRequest(tile), requester },
       parseTileResponse,
     );
     if (pixels) {
@@ -101,7 +103,7 @@ export function createElevationSource(
     if (tile.z <= service.globalZoom) {
       throw new AppError('source-unavailable', `sourceId=${service.id} has no tile at z=${tile.z}`);
     }
-    return loadElevationTile(getAncestorTile(tile, tile.z - 1));
+    return loadElevationTile(getAncestorTile(tile, tile.z - 1), requester);
   }
   return { id: service.id, loadElevationTile };
 }

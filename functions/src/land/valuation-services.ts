@@ -97,7 +97,6 @@ export const VALUATION_SERVICES: ValuationService[] = [
   {
     id: 'it-omi-zones',
     defaultUrl: 'https://www1.agenziaentrate.gov.it/servizi/geopoi_omi/zoneomi.php',
-    maxConcurrency: 2,
     async findValuation({ client, inspireId, point }) {
       const municipalityCode = extractFromId(inspireId, /[A-Z]\d{3}(?=[A-Z_]\d{4})/);
       const semester = await client.sendRequest(this, { query: { richiesta: 5 } }, (bytes) =>

@@ -108,7 +108,6 @@ export const SCOTTISH_FLOOD_SERVICE: ZoneService = {
   id: 'gb-sct-flood',
   section: 'floodZones',
   defaultUrl: 'https://map.sepa.org.uk/server/rest/services/Open/Flood_Maps/MapServer',
-  maxConcurrency: 9,
   queries: (['flood-high', 'flood-medium', 'flood-low'] as const).flatMap((kind) =>
     SEPA_LAYER_IDS[kind].map((layerId) => ({
       createRequest: defineArcgisRequest(layerId),

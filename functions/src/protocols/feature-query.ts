@@ -31,15 +31,19 @@ export function formatSqlFilter(filter: AttributeFilter): string {
     .join(' AND ');
 }
 
+export function isLastPage(
+  { paging }: FeatureRequest,
+  { features, isPartial }: FeaturePage,
+): boolean {
+  return !isPartial && features.length < (paging?.pageSize ?? Infinity);
+}
+
 function createNextRequest(
   request: FeatureRequest,
-  { features, isPartial, nextUrl }: FeaturePage,
+  { nextUrl }: FeaturePage,
   offset: number,
-): FeatureRequest | null {
+): FeatureRequest {
   const { query, paging } = request;
-  if (!isPartial && features.length < (paging?.pageSize ?? Infinity)) {
-    return null;
-  }
   if (paging) {
     return { ...request, query: { ...query, [paging.offsetParameter]: offset } };
   }
@@ -61,7 +65,7 @@ export async function fetchAllFeatures(
     }
     const page = await fetchPage(request);
     features = features.concat(page.features);
-    request = createNextRequest(request, page, features.length);
+    request = isLastPage(request, page) ? null : createNextRequest(request, page, features.length);
   }
   return features;
 }

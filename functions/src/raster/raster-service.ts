@@ -1,8 +1,8 @@
 import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
-import type { UpstreamClient, UpstreamRequest } from '../upstream/upstream-client';
+import type { UpstreamRequest } from '../upstream/upstream-client';
 import type { UpstreamSource } from '../upstream/upstream-source';
-import { getAncestorTile, getTileMercatorBox } from './tile-math';
-import { cropToTile, decodePixels, type Pixels } from './tile-pixels';
+import { getTileMercatorBox } from './tile-math';
+import { decodePixels, type Pixels } from './tile-pixels';
 
 export type TileRequestBuilder = (tile: Tile) => UpstreamRequest;
 
@@ -100,24 +100,4 @@ export function defineExportRequest(layerIds?: readonly number[]): TileRequestBu
 /** Resolves to null where the service has no tile. */
 export async function parseTileResponse(bytes: Buffer, status: number): Promise<Pixels | null> {
   return status === MISSING_TILE_STATUS ? null : decodePixels(bytes);
-}
-
-interface LoadOptions extends Pick<UpstreamRequest, 'onCacheMiss'> {
-  /** Applied to the service's whole image, before `tile` is cut out. Null discards the image. */
-  filterImage?: (pixels: Pixels) => Pixels | null;
-}
-
-/** Resolves to null where the service has no image. */
-export async function loadRasterTile(
-  client: UpstreamClient,
-  service: RasterService,
-  tile: Tile,
-  { filterImage = (pixels) => pixels, onCacheMiss }: LoadOptions = {},
-): Promise<Pixels | null> {
-  const sourceZoom = Math.min(tile.z, service.maxZoom) - (service.metatileLevelCount ?? 0);
-  const sourceTile = getAncestorTile(tile, sourceZoom);
-  const request = { ...service.createRequest(sourceTile), onCacheMiss };
-  const sourcePixels = await client.sendRequest(service, request, parseTileResponse);
-  const pixels = sourcePixels && filterImage(sourcePixels);
-  return pixels && cropToTile(pixels, sourceTile, tile);
 }

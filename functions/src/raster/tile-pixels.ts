@@ -2,11 +2,9 @@ import sharp, { type Sharp } from 'sharp';
 import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
 import { locateInAncestor } from './tile-math';
 
-export interface EncodedTile {
+export interface EncodedImage {
   bytes: Buffer;
   contentType: 'image/jpeg' | 'image/png';
-  /** False when a source failed, so that the image is a substitute and must not be stored. */
-  isFinal: boolean;
 }
 
 /** A square RGBA image, row by row, without premultiplication. */
@@ -19,6 +17,7 @@ export const MAX_LEVEL = 255;
 const MAX_SOURCE_PIXEL_COUNT = 2048 ** 2;
 const SOURCE_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 86;
+const LINE_ART_COLOR_COUNT = 16;
 /** The reach of cubic interpolation. Without this margin, enlarged tiles show seams. */
 const INTERPOLATION_MARGIN_PX = 2;
 
@@ -26,11 +25,11 @@ export function getSizePx(pixels: Pixels): number {
   return Math.sqrt(pixels.length / CHANNEL_COUNT);
 }
 
-export function createTransparentPixels(): Pixels {
-  return Buffer.alloc(TILE_SIZE_PX ** 2 * CHANNEL_COUNT);
+export function createTransparentPixels(sizePx = TILE_SIZE_PX): Pixels {
+  return Buffer.alloc(sizePx ** 2 * CHANNEL_COUNT);
 }
 
-function openPixels(pixels: Pixels): Sharp {
+export function openPixels(pixels: Pixels): Sharp {
   const sizePx = getSizePx(pixels);
   return sharp(pixels, { raw: { width: sizePx, height: sizePx, channels: CHANNEL_COUNT } });
 }
@@ -50,6 +49,9 @@ export async function cropToTile(pixels: Pixels, sourceTile: Tile, tile: Tile): 
   const sizePx = getSizePx(pixels);
   const { left, top, width } = locateInAncestor(tile, sourceTile);
   const scale = TILE_SIZE_PX / (width * sizePx);
+  if (width === 1 && scale === 1) {
+    return pixels;
+  }
   const [columns, rows] = [left, top].map((start) => {
     const startPx = Math.max(0, Math.floor(start * sizePx) - INTERPOLATION_MARGIN_PX);
     const endPx = Math.min(sizePx, Math.ceil((start + width) * sizePx) + INTERPOLATION_MARGIN_PX);
@@ -100,9 +102,15 @@ export async function stackPixels(images: (Pixels | null)[]): Promise<Pixels | n
     .toBuffer();
 }
 
-export async function encodePixels(pixels: Pixels): Promise<Omit<EncodedTile, 'isFinal'>> {
+export async function encodePixels(pixels: Pixels): Promise<EncodedImage> {
   const image = openPixels(pixels);
   return isOpaque(pixels)
     ? { contentType: 'image/jpeg', bytes: await image.jpeg({ quality: JPEG_QUALITY }).toBuffer() }
     : { contentType: 'image/png', bytes: await image.png().toBuffer() };
+}
+
+/** A PNG with 4 bits a pixel, for lines of one or two colours. */
+export async function encodeLineArt(pixels: Pixels): Promise<EncodedImage> {
+  const options = { palette: true, colours: LINE_ART_COLOR_COUNT, effort: 1, dither: 0 };
+  return { contentType: 'image/png', bytes: await openPixels(pixels).png(options).toBuffer() };
 }

@@ -29,7 +29,6 @@ export const SENTINEL_SERVICE: ImageryService = {
     TIME: '2021-01-01',
   }),
   maxZoom: 14,
-  maxConcurrency: 8,
   retryCount: 1,
 };
 
@@ -37,9 +36,13 @@ export const ENGLISH_LIDAR_SERVICE: ImageryService = {
   id: 'gb-eng-lidar',
   defaultUrl:
     'https://environment.data.gov.uk/geoservices/datasets/9ba4d5ac-d596-445a-9056-dae3ddec0178/wms',
-  createRequest: defineWmsRequest('Lidar_Composite_Hillshade_LZ_DSM_1m', TRANSPARENT_WMS_QUERY),
+  createRequest: defineWmsRequest('Lidar_Composite_Hillshade_LZ_DSM_1m', {
+    ...TRANSPARENT_WMS_QUERY,
+    WIDTH: 1024,
+    HEIGHT: 1024,
+  }),
   maxZoom: 17,
-  maxConcurrency: 8,
+  metatileLevelCount: 2,
 };
 
 const ARCGIS_TILE_REQUEST = defineXyzRequest('/tile/{z}/{y}/{x}');

@@ -1,50 +1,33 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 import type { CountryCode } from '@/domain/country/country-code';
 import { hasErrorCode } from '@/domain/errors/app-error';
-import type { MultiPolygon } from '@/domain/geometry/geometry-types';
-import { countVertices } from '@/domain/geometry/positions';
-import { MIN_TILE_ZOOMS, type Tile } from '@/domain/tiles/tile-layers';
+import type { Position } from '@/domain/geometry/geometry-types';
+import { MIN_TILE_ZOOMS } from '@/domain/tiles/tile-layers';
 import type { Cadastre } from '../cadastre/cadastre';
-import { createLoadingCache } from '../upstream/create-loading-cache';
-import { formatTilePath, rasterizeTileSvg } from './draw-polygons';
 import { getAncestorTile, getTileBoundingBox, getTileKey } from '../raster/tile-math';
 import type { Pixels } from '../raster/tile-pixels';
+import { drawOutlines } from './draw-outlines';
+import type { TileRequest } from './tile-source';
 
 /** Resolves to null for a tile without outlines. */
-export type OutlineDrawer = (countryCode: CountryCode, tile: Tile) => Promise<Pixels | null>;
+export type OutlineDrawer = (
+  countryCode: CountryCode,
+  request: TileRequest | TileRequest['tile'],
+) => Promise<Pixels | null>;
+
+type LineQuery = TileRequest & { countryCode: CountryCode };
 
 const CACHED_VERTEX_COUNT = 500_000;
-const OUTLINE_STROKES = [
-  'stroke="#11142B" stroke-opacity="0.35" stroke-width="2.6"',
-  'stroke="#FFF3D6" stroke-opacity="0.85" stroke-width="1.1"',
-];
-
-export async function drawOutlines(geometries: MultiPolygon[], tile: Tile): Promise<Pixels | null> {
-  const path = geometries.map((geometry) => formatTilePath(geometry, tile)).join('');
-  if (path === '') {
-    return null;
-  }
-  return rasterizeTileSvg(
-    OUTLINE_STROKES.map(
-      (stroke) => `<path d="${path}" fill="none" stroke-linejoin="round" ${stroke}/>`,
-    ).join(''),
-  );
-}
+/** The federal Swiss service allows few requests, so each covers four times the usual area. */
+const QUERY_ZOOMS: Partial<Record<CountryCode, number>> = { CH: MIN_TILE_ZOOMS.outlines - 1 };
 
 /** One cadastre query for a tile of the layer's lowest zoom serves all the tiles inside it. */
-export function createOutlineDrawer(cadastre: Pick<Cadastre, 'findParcelsInBox'>): OutlineDrawer {
-  const loadCached = createLoadingCache<MultiPolygon[]>({
-    maxSize: CACHED_VERTEX_COUNT,
-    max: 2000,
-    sizeCalculation: (geometries) =>
-      geometries.reduce((sum, geometry) => sum + countVertices(geometry), 1),
-    ttl: millisecondsInHour,
-  });
-
-  async function findGeometries(countryCode: CountryCode, tile: Tile): Promise<MultiPolygon[]> {
+export function createOutlineDrawer(cadastre: Pick<Cadastre, 'findLinesInBox'>): OutlineDrawer {
+  async function findLines({ countryCode, ...request }: LineQuery): Promise<Position[][]> {
     try {
-      const parcels = await cadastre.findParcelsInBox(countryCode, getTileBoundingBox(tile));
-      return parcels.map(({ geometry }) => geometry);
+      const box = getTileBoundingBox(request.tile);
+      return (await cadastre.findLinesInBox(countryCode, box, request)).lines;
     } catch (error) {
       if (hasErrorCode(error, 'region-not-covered', 'outside-grid')) {
         return [];
@@ -53,11 +36,24 @@ export function createOutlineDrawer(cadastre: Pick<Cadastre, 'findParcelsInBox'>
     }
   }
 
-  return async (countryCode, tile) => {
-    const queryTile = getAncestorTile(tile, MIN_TILE_ZOOMS.outlines);
-    const geometries = await loadCached(`${countryCode}/${getTileKey(queryTile)}`, () =>
-      findGeometries(countryCode, queryTile),
-    );
-    return drawOutlines(geometries, tile);
+  const cache = new LRUCache<string, Position[][], LineQuery>({
+    max: 2000,
+    maxSize: CACHED_VERTEX_COUNT,
+    sizeCalculation: (lines) => lines.reduce((sum, line) => sum + line.length, 1),
+    ttl: millisecondsInHour,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _staleLines, { context }) => findLines(context),
+  });
+
+  return async (countryCode, target) => {
+    const request: TileRequest =
+      'tile' in target
+        ? target
+        : { tile: target, layer: 'outlines', purpose: 'screen', clientKey: '' };
+    const tile = getAncestorTile(request.tile, QUERY_ZOOMS[countryCode] ?? MIN_TILE_ZOOMS.outlines);
+    const lines = await cache.forceFetch(`${countryCode}/${getTileKey(tile)}`, {
+      context: { ...request, countryCode, tile },
+    });
+    return drawOutlines(lines, request.tile);
   };
 }

@@ -1,28 +1,24 @@
-import { millisecondsInHour } from 'date-fns/constants';
 import { COUNTRY_CODES } from '@/domain/country/country-code';
+import { hasPackOutlines } from '@/domain/tiles/pack-tile-response';
 import { findRegions } from '@/domain/tiles/regions';
-import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
+import { createRasterLoader } from '../raster/raster-loader';
+import { getTileBoundingBox } from '../raster/tile-math';
+import { encodeLineArt, type Pixels } from '../raster/tile-pixels';
 import type { ServerContext } from '../server-context';
 import type { UpstreamClient } from '../upstream/upstream-client';
 import type { OutlineDrawer } from './outline-drawer';
-import { ONLINE_ONLY_OUTLINE_COUNTRIES, OUTLINE_SERVICES } from './outline-services';
-import { loadRasterTile } from '../raster/raster-service';
+import { OUTLINE_SERVICES, type OutlineService } from './outline-services';
+import { alignScottishService } from './scottish-outlines';
 import { isSourceEnabled } from './tile-configuration';
-import { getTileBoundingBox } from '../raster/tile-math';
 import { stackSourceImages, type TileRenderer } from './tile-rendering';
-
-const CLIENT_LIMIT: RateLimit = {
-  name: 'outline-images',
-  maxCount: 120,
-  windowMs: millisecondsInHour,
-};
+import type { TileRequest } from './tile-source';
 
 export function createOutlineRenderer(
-  { environment, clock }: Pick<ServerContext, 'environment' | 'clock'>,
+  { environment, readGridFile }: Pick<ServerContext, 'environment' | 'readGridFile'>,
   client: UpstreamClient,
   drawCountryOutlines: OutlineDrawer,
 ): TileRenderer {
-  const countClientRequest = createMemoryRateLimiter(clock, CLIENT_LIMIT);
+  const loadRasterTile = createRasterLoader(client);
   const services = OUTLINE_SERVICES.filter(({ id }) => isSourceEnabled(environment, id));
   const drawnCountryCodes = COUNTRY_CODES.filter(
     (countryCode) =>
@@ -30,22 +26,31 @@ export function createOutlineRenderer(
       isSourceEnabled(environment, `${countryCode.toLowerCase()}-outlines`),
   );
 
-  return ({ tile, purpose, clientKey }) => {
+  async function loadProviderImage(
+    service: OutlineService,
+    request: TileRequest,
+  ): Promise<Pixels | null> {
+    const alignedService =
+      service.region === 'GB-SCT'
+        ? await alignScottishService(service, request.tile, readGridFile)
+        : service;
+    return loadRasterTile(alignedService, request);
+  }
+
+  return async (request) => {
+    const { tile, purpose } = request;
     const regions = findRegions(getTileBoundingBox(tile)).filter(
-      (region) => purpose === 'screen' || !ONLINE_ONLY_OUTLINE_COUNTRIES.includes(region),
+      (region) => purpose === 'screen' || hasPackOutlines(region),
     );
     const providerImages = services
       .filter(({ region, minZoom }) => tile.z >= minZoom && regions.includes(region))
-      .map((service) =>
-        loadRasterTile(client, service, tile, {
-          onCacheMiss: service.isLimitedPerClient
-            ? async () => countClientRequest(clientKey)
-            : undefined,
-        }),
-      );
+      .map((service) => loadProviderImage(service, request));
     const drawnImages = drawnCountryCodes
       .filter((countryCode) => regions.includes(countryCode))
-      .map((countryCode) => drawCountryOutlines(countryCode, tile));
-    return stackSourceImages([...providerImages, ...drawnImages]);
+      .map((countryCode) => drawCountryOutlines(countryCode, request));
+    const renderedTile = await stackSourceImages([...providerImages, ...drawnImages]);
+    return providerImages.length > 0
+      ? renderedTile
+      : { ...renderedTile, encodePixels: encodeLineArt };
   };
 }

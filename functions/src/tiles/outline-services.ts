@@ -11,15 +11,7 @@ import {
 export interface OutlineService extends RasterService {
   region: Region;
   minZoom: number;
-  /** Each client has an hourly allowance of requests to this service. */
-  isLimitedPerClient?: boolean;
 }
-
-/**
- * Packs have no outline layer here, and show only the saved parcels: Spain and Italy block bulk
- * requests, and Romania's service is usually offline.
- */
-export const ONLINE_ONLY_OUTLINE_COUNTRIES: readonly Region[] = ['ES', 'IT', 'RO'];
 
 function defineOutlineWmsRequest(layer: string, style = ''): TileRequestBuilder {
   return defineWmsRequest(layer, { ...TRANSPARENT_WMS_QUERY, STYLES: style });
@@ -49,8 +41,6 @@ export const OUTLINE_SERVICES: OutlineService[] = [
     minZoom: 16,
     maxZoom: 19,
     metatileLevelCount: 2,
-    maxConcurrency: 2,
-    isLimitedPerClient: true,
   },
   {
     id: 'fr-outlines',

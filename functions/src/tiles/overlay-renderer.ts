@@ -1,20 +1,21 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { LRUCache } from 'lru-cache';
 import { countVertices } from '@/domain/geometry/positions';
 import { isSourceInRegions } from '@/domain/tiles/map-sources';
 import { OVERLAY_STYLES } from '@/domain/tiles/overlay-styles';
 import { findRegions } from '@/domain/tiles/regions';
-import type { Tile } from '@/domain/tiles/tile-layers';
 import { findServiceZones, type Zone } from '../land/find-zones';
 import type { ZoneService } from '../land/zone-services';
-import { createLoadingCache } from '../upstream/create-loading-cache';
-import type { UpstreamClient } from '../upstream/upstream-client';
-import { drawZones } from './draw-zones';
-import type { OverlayServices } from './overlay-services';
-import { tintPixels } from './pixel-filters';
-import { loadRasterTile } from '../raster/raster-service';
+import { createRasterLoader } from '../raster/raster-loader';
 import { getAncestorTile, getTileBoundingBox, getTileKey } from '../raster/tile-math';
-import type { Pixels } from '../raster/tile-pixels';
+import { stackPixels, type Pixels } from '../raster/tile-pixels';
+import { bindRequester, type UpstreamClient } from '../upstream/upstream-client';
+import { drawZones } from './draw-zones';
+import { FAILURE_HATCHING } from './failure-hatching';
+import type { OverlayServices, RasterOverlayService } from './overlay-services';
+import { tintPixels } from './pixel-filters';
 import { stackSourceImages, type TileRenderer } from './tile-rendering';
+import type { TileRequest } from './tile-source';
 
 /** One query for a tile of this zoom, about 1.5 km wide, serves all the tiles inside it. */
 const ZONE_QUERY_ZOOM = 14;
@@ -24,33 +25,41 @@ export function createOverlayRenderer(
   client: UpstreamClient,
   { rasterServices, zoneServices }: OverlayServices,
 ): TileRenderer {
-  const loadCached = createLoadingCache<Zone[]>({
-    maxSize: CACHED_VERTEX_COUNT,
+  const loadRasterTile = createRasterLoader<RasterOverlayService>(
+    client,
+    (pixels, { styleId, ignoredColor }) =>
+      tintPixels(pixels, OVERLAY_STYLES[styleId], ignoredColor),
+  );
+  const zoneCache = new LRUCache<string, Zone[], TileRequest & { service: ZoneService }>({
     max: 2000,
+    maxSize: CACHED_VERTEX_COUNT,
     sizeCalculation: (zones) => zones.reduce((sum, zone) => sum + countVertices(zone.geometry), 1),
     ttl: millisecondsInHour,
+    ignoreFetchAbort: true,
+    fetchMethod: (_key, _staleZones, { context: { service, tile, ...requester } }) =>
+      findServiceZones(bindRequester(client, requester), service, getTileBoundingBox(tile)),
   });
 
-  async function drawServiceZones(service: ZoneService, tile: Tile): Promise<Pixels | null> {
-    const queryTile = getAncestorTile(tile, ZONE_QUERY_ZOOM);
-    const zones = await loadCached(`${service.id}/${getTileKey(queryTile)}`, () =>
-      findServiceZones(client, service, getTileBoundingBox(queryTile)),
-    );
-    return drawZones(zones, tile);
+  async function drawServiceZones(
+    service: ZoneService,
+    request: TileRequest,
+  ): Promise<Pixels | null> {
+    const tile = getAncestorTile(request.tile, ZONE_QUERY_ZOOM);
+    const zones = await zoneCache.forceFetch(`${service.id}/${getTileKey(tile)}`, {
+      context: { ...request, service, tile },
+    });
+    return drawZones(zones, request.tile);
   }
 
-  return ({ tile }) => {
-    const regions = findRegions(getTileBoundingBox(tile));
+  return async (request) => {
+    const regions = findRegions(getTileBoundingBox(request.tile));
     const providerImages = rasterServices
       .filter(({ id }) => isSourceInRegions(id, regions))
-      .map((service) =>
-        loadRasterTile(client, service, tile, {
-          filterImage: (pixels) => tintPixels(pixels, OVERLAY_STYLES[service.styleId]),
-        }),
-      );
+      .map((service) => loadRasterTile(service, request));
     const drawnImages = zoneServices
       .filter(({ id }) => isSourceInRegions(id, regions))
-      .map((service) => drawServiceZones(service, tile));
-    return stackSourceImages([...providerImages, ...drawnImages]);
+      .map((service) => drawServiceZones(service, request));
+    const { pixels, isFinal } = await stackSourceImages([...providerImages, ...drawnImages]);
+    return { pixels: isFinal ? pixels : await stackPixels([pixels, FAILURE_HATCHING]), isFinal };
   };
 }

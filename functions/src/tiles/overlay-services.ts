@@ -16,6 +16,7 @@ import {
   WELSH_SSSI_SERVICE,
   type ZoneService,
 } from '../land/zone-services';
+import { formatSqlFilter } from '../protocols/feature-query';
 import type { UpstreamSource } from '../upstream/upstream-source';
 import {
   defineExportRequest,
@@ -29,6 +30,8 @@ import {
 export interface RasterOverlayService extends RasterService {
   id: MapSourceId;
   styleId: OverlayStyleId;
+  /** `#RRGGBB`. What the service draws in this colour is not part of the theme. */
+  ignoredColor?: string;
 }
 
 export interface OverlayServices {
@@ -49,6 +52,38 @@ function defineOverlay(
   maxZoom = 16,
 ): RasterOverlayService {
   return { ...source, styleId, createRequest, maxZoom };
+}
+
+/** Defra allows about 15 requests a minute, so one image covers 16 × 16 tiles: a view or more. */
+function defineDefraOverlay(
+  source: UpstreamSource & { id: MapSourceId },
+  styleId: OverlayStyleId,
+  layer: string,
+  filterQuery?: Record<string, string>,
+): RasterOverlayService {
+  const query = { ...TRANSPARENT_WMS_QUERY, WIDTH: 2048, HEIGHT: 2048, ...filterQuery };
+  return {
+    ...defineOverlay(source, styleId, defineWmsRequest(layer, query, '/wms'), 17),
+    metatileLevelCount: 4,
+  };
+}
+
+function defineEnglishFloodOverlay(styleId: OverlayStyleId, zone: string): RasterOverlayService {
+  return defineDefraOverlay(ENGLISH_FLOOD_SERVICE, styleId, 'Flood_Zones_2_3_Rivers_and_Sea', {
+    CQL_FILTER: formatSqlFilter({ flood_zone: zone }),
+  });
+}
+
+/** From the WMS, because one polygon of the WFS can have several MB. */
+function defineWelshFloodOverlay(styleId: OverlayStyleId, risk: string): RasterOverlayService {
+  const query = {
+    ...TRANSPARENT_WMS_QUERY,
+    WIDTH: 1024,
+    HEIGHT: 1024,
+    CQL_FILTER: formatSqlFilter({ risk }),
+  };
+  const createRequest = defineWmsRequest('inspire-nrw:NRW_FLOODZONE_RIVERS_SEAS_MERGED', query);
+  return { ...defineOverlay(WELSH_FLOOD_SERVICE, styleId, createRequest), metatileLevelCount: 2 };
 }
 
 export const OVERLAY_SERVICES = {
@@ -77,16 +112,20 @@ export const OVERLAY_SERVICES = {
         'water',
         defineExportRequest(EU_HYDRO_LAYER_IDS),
       ),
-      defineOverlay(
-        { id: 'gb-eng-rivers', defaultUrl: `${DEFRA_URL}/statutory-main-river-map/wms` },
+      defineDefraOverlay(
+        { id: 'gb-eng-rivers', defaultUrl: `${DEFRA_URL}/statutory-main-river-map` },
         'water',
-        defineWmsRequest('Statutory_Main_River_Map', TRANSPARENT_WMS_QUERY),
+        'Statutory_Main_River_Map',
       ),
     ],
   },
   'flood-zones': {
-    zoneServices: [ENGLISH_FLOOD_SERVICE, WELSH_FLOOD_SERVICE],
+    zoneServices: [],
     rasterServices: [
+      defineEnglishFloodOverlay('lowerFloodRisk', 'FZ2'),
+      defineEnglishFloodOverlay('higherFloodRisk', 'FZ3'),
+      defineWelshFloodOverlay('lowerFloodRisk', 'Flood Zone 2'),
+      defineWelshFloodOverlay('higherFloodRisk', 'Flood Zone 3'),
       defineOverlay(
         SCOTTISH_FLOOD_SERVICE,
         'lowerFloodRisk',
@@ -97,25 +136,25 @@ export const OVERLAY_SERVICES = {
         'higherFloodRisk',
         defineExportRequest([...SEPA_LAYER_IDS['flood-high'], ...SEPA_LAYER_IDS['flood-medium']]),
       ),
-      defineOverlay(
-        { id: 'eu-flood', defaultUrl: 'https://ows.globalfloods.eu/glofas-ows/ows.py' },
-        'higherFloodRisk',
-        defineWmsRequest('FloodHazard100y', TRANSPARENT_WMS_QUERY),
-        13,
-      ),
+      {
+        ...defineOverlay(
+          { id: 'eu-flood', defaultUrl: 'https://ows.globalfloods.eu/glofas-ows/ows.py' },
+          'higherFloodRisk',
+          defineWmsRequest('FloodHazard100y', TRANSPARENT_WMS_QUERY),
+          13,
+        ),
+        // Lakes and river channels.
+        ignoredColor: '#3338FF',
+      },
     ],
   },
   'protected-areas': {
     zoneServices: [SCOTTISH_SSSI_SERVICE],
     rasterServices: [
-      defineOverlay(
+      defineDefraOverlay(
         ENGLISH_SSSI_SERVICE,
         'protectedArea',
-        defineWmsRequest(
-          'Sites_of_Special_Scientific_Interest_England',
-          TRANSPARENT_WMS_QUERY,
-          '/wms',
-        ),
+        'Sites_of_Special_Scientific_Interest_England',
       ),
       defineOverlay(
         WELSH_SSSI_SERVICE,

@@ -13,9 +13,22 @@ const UNIFORM_TOLERANCE = 3;
 const MIN_MARGIN_FRACTION = 0.1;
 /** Thematic rasters paint "nothing here" in white or pale grey. */
 const MIN_BACKGROUND_LEVEL = 235;
+/** A service quantises its palette for each image, which varies a colour by this many levels. */
+const PALETTE_TOLERANCE = 50;
 /** The level of flat ground in a hillshade that is lit from 45° above the horizon. */
 const FLAT_HILLSHADE_LEVEL = 180;
 const HILLSHADE_STRENGTH = 0.75;
+
+/** The levels of `#RRGGBB`. */
+export function parseColor(color: string): Buffer {
+  return Buffer.from(color.slice(1), 'hex');
+}
+
+function hasColor(pixels: Pixels, offset: number, levels: Buffer): boolean {
+  return levels.every(
+    (level, channel) => Math.abs(pixels[offset + channel] - level) <= PALETTE_TOLERANCE,
+  );
+}
 
 function getDarkestLevel(pixels: Pixels, offset: number): number {
   return Math.min(pixels[offset], pixels[offset + 1], pixels[offset + 2]);
@@ -53,19 +66,24 @@ export function createPixelPainter(
   pixels: Pixels,
   { color, opacity }: OverlayStyle,
 ): (offset: number, coverage: number) => void {
-  const levels = Buffer.from(color.slice(1), 'hex');
+  const [red, green, blue] = parseColor(color);
   return (offset, coverage) => {
-    pixels.set(levels, offset);
+    pixels[offset] = red;
+    pixels[offset + 1] = green;
+    pixels[offset + 2] = blue;
     pixels[offset + ALPHA_OFFSET] = Math.round(coverage * opacity * MAX_LEVEL);
   };
 }
 
 /** Repaints whatever a service drew in `style`, so that the app's legend describes it. */
-export function tintPixels(pixels: Pixels, style: OverlayStyle): Pixels {
+export function tintPixels(pixels: Pixels, style: OverlayStyle, ignoredColor?: string): Pixels {
+  const ignoredLevels = ignoredColor && parseColor(ignoredColor);
   const tinted = Buffer.alloc(pixels.length);
   const paintPixel = createPixelPainter(tinted, style);
   for (let offset = 0; offset < pixels.length; offset += CHANNEL_COUNT) {
-    if (getDarkestLevel(pixels, offset) < MIN_BACKGROUND_LEVEL) {
+    const isDrawn =
+      pixels[offset + ALPHA_OFFSET] > 0 && getDarkestLevel(pixels, offset) < MIN_BACKGROUND_LEVEL;
+    if (isDrawn && !(ignoredLevels && hasColor(pixels, offset, ignoredLevels))) {
       paintPixel(offset, pixels[offset + ALPHA_OFFSET] / MAX_LEVEL);
     }
   }

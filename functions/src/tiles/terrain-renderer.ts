@@ -2,10 +2,11 @@ import { clamp } from '@/domain/clamp';
 import { CONTOUR_INTERVALS_M, OVERLAY_STYLES } from '@/domain/tiles/overlay-styles';
 import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
 import { sampleHeightM, type ElevationSource, type ElevationTile } from '../land/elevation-sources';
+import { FAILURE_HATCHING } from './failure-hatching';
 import { createPixelPainter } from './pixel-filters';
 import { getAncestorTile, getTileWidthM, locateInAncestor } from '../raster/tile-math';
 import { CHANNEL_COUNT, createTransparentPixels, type Pixels } from '../raster/tile-pixels';
-import { settleTile, type TileRenderer } from './tile-rendering';
+import { catchSourceFailure, type TileRenderer } from './tile-rendering';
 
 /** The rises are metres per pixel. */
 type PixelVisitor = (
@@ -85,19 +86,19 @@ export function createTerrainRenderer(
   sources: ElevationSource[],
   paintTile: TerrainPainter,
 ): TileRenderer {
-  return async ({ tile }) => {
+  return async ({ tile, ...requester }) => {
     // The preferred source has 512 px tiles, so the parent tile is sharp enough.
     const parentTile = getAncestorTile(tile, tile.z - 1);
     for (const source of sources) {
-      const { pixels } = await settleTile(
+      const { pixels } = await catchSourceFailure(
         source
-          .loadElevationTile(parentTile)
+          .loadElevationTile(parentTile, requester)
           .then((elevationTile) => paintTile(elevationTile, tile)),
       );
       if (pixels) {
         return { pixels, isFinal: source === sources[0] };
       }
     }
-    return { pixels: null, isFinal: false };
+    return { pixels: FAILURE_HATCHING, isFinal: false };
   };
 }

@@ -32,7 +32,7 @@ function defineLicensedImagery(countryCode: CountryCode, template: string): Lice
     countryCode,
     defaultUrl: new URL(template).origin,
     maxZoom: MAX_TILE_ZOOM,
-    maxConcurrency: 16,
+    hostLimits: { maxConcurrency: 24 },
     createRequest(tile) {
       const { pathname, searchParams } = new URL(fillTileTemplate(template, tile));
       return defineXyzRequest(pathname, Object.fromEntries(searchParams))(tile);

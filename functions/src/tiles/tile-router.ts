@@ -1,13 +1,22 @@
 import { millisecondsInMinute, secondsInDay } from 'date-fns/constants';
-import { Router } from 'express';
+import { Router, type Request } from 'express';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors/app-error';
-import { MAX_TILE_ZOOM, packLayerSchema, tileLayerSchema } from '@/domain/tiles/tile-layers';
-import { assertFeatureAllowed } from '../billing/entitlements';
+import { PLAIN_IMAGERY_HEADER } from '@/domain/tiles/pack-tile-response';
+import {
+  getMaxTileZoom,
+  packLayerSchema,
+  streetTileScaleSchema,
+  tileLayerSchema,
+  type TileLayer,
+} from '@/domain/tiles/tile-layers';
 import type { Dependencies } from '../dependencies';
-import { getIpKey, identifyCaller } from '../http/caller';
+import { getIpKey } from '../http/caller';
+import { createDisconnectSignal } from '../http/disconnect-signal';
 import { parseInput } from '../http/parse-input';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
+import { createPackAuthorizer } from './pack-access';
+import type { TileRequest, TileStatus } from './tile-source';
 
 /** One view with every layer enabled is about 200 tiles, and an office shares one address. */
 export const SCREEN_TILE_LIMIT: RateLimit = {
@@ -26,23 +35,47 @@ const indexSchema = z
   .regex(/^\d{1,7}$/)
   .transform(Number);
 const tileSchema = z
-  .object({ z: indexSchema.pipe(z.number().max(MAX_TILE_ZOOM)), x: indexSchema, y: indexSchema })
+  .object({ z: indexSchema, x: indexSchema, y: indexSchema })
   .refine((tile) => Math.max(tile.x, tile.y) < 2 ** tile.z, 'x and y must be less than 2^z');
+
+function parseTilePath(
+  { params, query }: Request,
+  layerSchema: z.ZodType<TileLayer>,
+): Pick<TileRequest, 'layer' | 'tile' | 'scale'> {
+  const layer = parseInput(layerSchema, params.layer);
+  const tile = parseInput(tileSchema, params);
+  if (tile.z > getMaxTileZoom(layer)) {
+    throw new AppError('invalid-request', `z=${tile.z} exceeds maxZoom=${getMaxTileZoom(layer)}`);
+  }
+  return { layer, tile, scale: parseInput(streetTileScaleSchema, query.scale) };
+}
+
+function assertPackCanStore({ isFinal, isPlainImagery, retryAfterSeconds }: TileStatus): void {
+  if (retryAfterSeconds !== undefined) {
+    throw new AppError('rate-limited', 'a source of the tile is busy', {
+      details: { retryAfterSeconds },
+    });
+  }
+  if (!isFinal && !isPlainImagery) {
+    throw new AppError('source-unavailable', 'a source of the tile failed');
+  }
+}
 
 export function createTileRouter(dependencies: Dependencies): Router {
   const { tileSource, clock } = dependencies;
   const router = Router();
   const countScreenTile = createMemoryRateLimiter(clock, SCREEN_TILE_LIMIT);
   const countPackTile = createMemoryRateLimiter(clock, PACK_TILE_LIMIT);
+  const authorizePack = createPackAuthorizer(dependencies);
 
   router.get('/tiles/:layer/:z/:x/:y', async (request, response) => {
     const clientKey = getIpKey(request);
     countScreenTile(clientKey);
     const { bytes, contentType, isFinal } = await tileSource.getTile({
-      layer: parseInput(tileLayerSchema, request.params.layer),
-      tile: parseInput(tileSchema, request.params),
+      ...parseTilePath(request, tileLayerSchema),
       purpose: 'screen',
       clientKey,
+      signal: createDisconnectSignal(request),
     });
     if (isFinal) {
       response.set('Cache-Control', `public, max-age=${secondsInDay}`);
@@ -51,18 +84,18 @@ export function createTileRouter(dependencies: Dependencies): Router {
   });
 
   router.get('/pack-tiles/:layer/:z/:x/:y', async (request, response) => {
-    const { account } = await identifyCaller(dependencies, request, 'account');
-    countPackTile(account.uid);
-    await assertFeatureAllowed(dependencies, account.uid, 'offline-maps');
-    const layer = parseInput(packLayerSchema, request.params.layer);
-    const { bytes, contentType, isFinal } = await tileSource.getTile({
-      layer,
-      tile: parseInput(tileSchema, request.params),
+    const signal = createDisconnectSignal(request);
+    const uid = await authorizePack(request);
+    countPackTile(uid);
+    const { bytes, contentType, ...status } = await tileSource.getTile({
+      ...parseTilePath(request, packLayerSchema),
       purpose: 'pack',
-      clientKey: account.uid,
+      clientKey: uid,
+      signal,
     });
-    if (!isFinal) {
-      throw new AppError('source-unavailable', `a source of layer=${layer} failed`);
+    assertPackCanStore(status);
+    if (status.isPlainImagery) {
+      response.set(PLAIN_IMAGERY_HEADER, 'true');
     }
     response.type(contentType).send(bytes);
   });

@@ -5,7 +5,8 @@ import { ENGLISH_LIDAR_SERVICE, SENTINEL_SERVICE } from './imagery-services';
 import { OUTLINE_SERVICES } from './outline-services';
 import { OVERLAY_SERVICES } from './overlay-services';
 import { isUniform } from './pixel-filters';
-import { loadRasterTile, type RasterService } from '../raster/raster-service';
+import { createRasterLoader } from '../raster/raster-loader';
+import type { RasterService } from '../raster/raster-service';
 import { isSourceEnabled, listEnabledOrthophotos, listLicensedImagery } from './tile-configuration';
 import { getTileAtPoint, getTileKey } from '../raster/tile-math';
 
@@ -17,7 +18,7 @@ function defineTileCheck(service: RasterService, zoom: number): SourceCheck {
     source: service,
     async runCheck(client) {
       const tile = getTileAtPoint(getCheckPoint(service.id), Math.min(zoom, service.maxZoom));
-      const pixels = await loadRasterTile(client, service, tile);
+      const pixels = await createRasterLoader(client)(service, { tile, clientKey: 'operator' });
       if (!pixels || isUniform(pixels)) {
         throw new Error(`tile=${getTileKey(tile)} is blank`);
       }

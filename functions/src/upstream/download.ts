@@ -6,13 +6,34 @@ export interface DownloadOptions {
   headers?: Record<string, string>;
   /** Statuses besides 2xx that are an answer, such as 404 for "no match". */
   acceptedStatuses?: readonly number[];
+  /** Requests part of a file. Any answer but HTTP 206 is then a failure. */
+  byteRange?: { offset: number; length: number };
 }
 
 export interface Download {
   status: number;
   bytes: Buffer;
+  etag?: string;
 }
 
+interface TransferOptions extends DownloadOptions {
+  timeoutMs: number;
+  refusesRedirects?: boolean;
+}
+
+export class HttpStatusError extends Error {
+  readonly status: number;
+  /** The Retry-After header. */
+  readonly retryAfter: string | null;
+
+  constructor({ status, headers }: Response) {
+    super(`unexpected status=${status}`);
+    this.status = status;
+    this.retryAfter = headers.get('retry-after');
+  }
+}
+
+const PARTIAL_CONTENT_STATUS = 206;
 const MAX_REDIRECT_COUNT = 3;
 const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 // Some services answer 403 to a request without a product User-Agent.
@@ -27,7 +48,7 @@ export function assertSameOrigin(url: URL, expectedOrigin: string): void {
 async function fetchWithinOrigin(firstUrl: URL, init: RequestInit): Promise<Response> {
   let url = firstUrl;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
-    const response = await fetch(url.href, { ...init, redirect: 'manual' });
+    const response = await fetch(url.href, init);
     const location = response.headers.get('location');
     if (!REDIRECT_STATUSES.includes(response.status) || location === null) {
       return response;
@@ -55,18 +76,30 @@ async function readLimitedBody(response: Response): Promise<Buffer> {
 
 export async function downloadUrl(
   url: URL,
-  { body, headers, acceptedStatuses = [] }: DownloadOptions,
-  signal: AbortSignal,
+  { body, headers, acceptedStatuses = [], byteRange, timeoutMs, refusesRedirects }: TransferOptions,
 ): Promise<Download> {
-  const response = await fetchWithinOrigin(url, {
+  const init: RequestInit = {
     method: body === undefined ? 'GET' : 'POST',
-    headers: { 'user-agent': USER_AGENT, ...headers },
+    headers: {
+      'user-agent': USER_AGENT,
+      ...(byteRange && {
+        range: `bytes=${byteRange.offset}-${byteRange.offset + byteRange.length - 1}`,
+      }),
+      ...headers,
+    },
     body,
-    signal,
-  });
-  if (!response.ok && !acceptedStatuses.includes(response.status)) {
+    redirect: 'manual',
+    signal: AbortSignal.timeout(timeoutMs),
+  };
+  const response = await (refusesRedirects ? fetch(url.href, init) : fetchWithinOrigin(url, init));
+  const isSuccess = byteRange ? response.status === PARTIAL_CONTENT_STATUS : response.ok;
+  if (!isSuccess && !acceptedStatuses.includes(response.status)) {
     await response.body?.cancel();
-    throw new Error(`unexpected status=${response.status}`);
+    throw new HttpStatusError(response);
   }
-  return { status: response.status, bytes: await readLimitedBody(response) };
+  return {
+    status: response.status,
+    bytes: await readLimitedBody(response),
+    etag: response.headers.get('etag') ?? undefined,
+  };
 }

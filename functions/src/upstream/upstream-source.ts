@@ -1,17 +1,21 @@
 import { z } from 'zod';
 import type { Environment } from '../server-context';
+import type { HostLimits } from './hosts';
 
 /** A public data service. */
 export interface UpstreamSource {
   /** Kebab-case and unique. `fr-cadastre` is configured by `SOURCE_URL_FR_CADASTRE`. */
   id: string;
+  /** Its host determines the limits, also where the configuration replaces the URL. */
   defaultUrl: string;
-  /** Simultaneous requests per function instance. Defaults to 4. */
-  maxConcurrency?: number;
+  /** For a host that comes from the configuration, and is therefore not in `hosts.ts`. */
+  hostLimits?: Partial<HostLimits>;
   /** Defaults to one hour. */
   cacheTtlMs?: number;
-  /** Further attempts after a failed transfer, within the same deadline. Defaults to 0. */
+  /** Further attempts after a failed transfer, except after a timeout. Defaults to 0. */
   retryCount?: number;
+  /** Treats a redirect as a failure. */
+  refusesRedirects?: boolean;
 }
 
 const DEFAULT_TIMEOUT_MS = 10_000;
@@ -44,7 +48,7 @@ export function getSourceUrl(environment: Environment, source: UpstreamSource): 
   );
 }
 
-/** The deadline of one source request, including its wait for the concurrency limit. */
+/** The deadline of one source request, from the moment at which it is sent. */
 export function getSourceTimeoutMs(environment: Environment): number {
   return timeoutSchema.parse(environment.SOURCE_TIMEOUT_MS);
 }

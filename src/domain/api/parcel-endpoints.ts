@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { countryCodeSchema } from '../country/country-code';
 import { latLonSchema } from '../geometry/geometry-types';
 import { LIMITS } from '../limits';
-import { parcelReferenceSchema, parcelSchema, parcelSummarySchema } from '../parcel/parcel';
+import {
+  parcelIdSchema,
+  parcelReferenceSchema,
+  parcelSchema,
+  parcelSummarySchema,
+} from '../parcel/parcel';
 import { defineEndpoint } from './endpoint';
 
 const viewQuotaSchema = z.object({
@@ -16,7 +21,12 @@ export type ViewQuota = z.infer<typeof viewQuotaSchema>;
 
 const parcelQuerySchema = z.discriminatedUnion('kind', [
   /** The server resolves the country from the point. */
-  z.object({ kind: z.literal('point'), point: latLonSchema }),
+  z.object({
+    kind: z.literal('point'),
+    point: latLonSchema,
+    /** The INSPIRE ID of a snapshot that the app has for `point`. */
+    knownId: parcelIdSchema.optional(),
+  }),
   /** A `ParcelSummary` can be spread into this query; pass its `lookupPoint` when it has one. */
   parcelReferenceSchema.extend({ kind: z.literal('id'), lookupPoint: latLonSchema.optional() }),
 ]);
@@ -26,7 +36,7 @@ export type ParcelQuery = z.infer<typeof parcelQuerySchema>;
  * Returns a parcel with its neighbours and counts one view. A failure counts none:
  * `quota-exceeded` (with `details.countryCode`), `parcel-not-found` (point), `parcel-id-not-found`,
  * `region-not-covered`, `id-search-unsupported`, `parcel-geometry-unsupported`, `parcel-too-large`,
- * `source-unavailable` or `rate-limited`.
+ * `source-unavailable`, `rate-limited`, or `parcel-unchanged` when the parcel has `knownId`.
  */
 export const lookupParcelEndpoint = defineEndpoint({
   path: '/parcels/lookup',

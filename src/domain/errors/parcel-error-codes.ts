@@ -4,5 +4,6 @@ export const PARCEL_ERROR_STATUSES = {
   'region-not-covered': 404,
   'id-search-unsupported': 422,
   'parcel-geometry-unsupported': 422,
+  'parcel-unchanged': 409,
   'parcel-too-large': 422,
 } as const;

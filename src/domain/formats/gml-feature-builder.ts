@@ -1,4 +1,5 @@
 import type { Position, Ring } from '../geometry/geometry-types';
+import { isSamePosition } from '../geometry/positions';
 import { isNorthingFirst, parseEpsgCode } from './crs-name';
 import type { Feature, FeatureProperties } from './feature';
 import { createMultiPolygon } from './polygon-geometry';
@@ -7,7 +8,7 @@ export type XmlAttributes = Partial<Record<string, string>>;
 
 const SURFACE_ROOT_NAMES = new Set(['Polygon', 'Surface', 'MultiSurface', 'MultiPolygon']);
 
-/** Any other element inside a surface, such as `Curve` or `Arc`, makes the geometry unsupported. */
+/** Any other element inside a surface, such as `Arc`, makes the geometry unsupported. */
 const SURFACE_CONTENT_NAMES = new Set([
   ...SURFACE_ROOT_NAMES,
   'surfaceMember',
@@ -17,9 +18,19 @@ const SURFACE_CONTENT_NAMES = new Set([
   'PolygonPatch',
   'exterior',
   'interior',
+  'outerBoundaryIs',
+  'innerBoundaryIs',
   'LinearRing',
+  'Ring',
+  'curveMember',
+  'CompositeCurve',
+  'Curve',
+  'segments',
+  'LineStringSegment',
+  'LineString',
   'posList',
   'pos',
+  'coordinates',
 ]);
 
 /** Builds one feature from the elements inside a collection member, given by local name. */
@@ -41,9 +52,9 @@ export class GmlFeatureBuilder {
     this.surfaceDepth += 1;
     this.isGeometrySupported &&= SURFACE_CONTENT_NAMES.has(name) && !attributes['xlink:href'];
     this.readCrs(attributes);
-    if (name === 'exterior') {
+    if (name === 'exterior' || name === 'outerBoundaryIs') {
       this.parts.push([]);
-    } else if (name === 'LinearRing') {
+    } else if (name === 'LinearRing' || name === 'Ring') {
       this.parts.at(-1)?.push([]);
     }
   }
@@ -55,7 +66,10 @@ export class GmlFeatureBuilder {
     }
     this.surfaceDepth -= 1;
     if (name === 'posList' || name === 'pos') {
-      this.addPositions(text);
+      this.addPositions(text, this.dimensionCount);
+    } else if (name === 'coordinates') {
+      // GML 2 separates the values of a position with commas.
+      this.addPositions(text.replaceAll(',', ' '), text.split(/\s/, 1)[0].split(',').length);
     }
   }
 
@@ -85,17 +99,25 @@ export class GmlFeatureBuilder {
     }
   }
 
-  private addPositions(text: string): void {
+  private addPositions(text: string, dimensionCount: number): void {
     const values = text.split(/\s+/).map(Number);
-    if (values.length % this.dimensionCount !== 0 || !values.every(Number.isFinite)) {
-      throw new Error(`posList must hold finite tuples of dimensionCount=${this.dimensionCount}`);
+    if (
+      dimensionCount < 2 ||
+      values.length % dimensionCount !== 0 ||
+      !values.every(Number.isFinite)
+    ) {
+      throw new Error(`posList must hold finite tuples of dimensionCount=${dimensionCount}`);
     }
     const ring = this.parts.at(-1)?.at(-1);
-    for (let index = 0; index < values.length; index += this.dimensionCount) {
+    for (let index = 0; index < values.length; index += dimensionCount) {
       const position: Position = this.isAxisOrderSwapped
         ? [values[index + 1], values[index]]
         : [values[index], values[index + 1]];
-      ring?.push(position);
+      // Each segment of a curve starts with the last position of the previous one.
+      const previous = index === 0 ? ring?.at(-1) : undefined;
+      if (!previous || !isSamePosition(previous, position)) {
+        ring?.push(position);
+      }
     }
   }
 }

@@ -1,7 +1,7 @@
 import type { CountryCode } from '../country/country-code';
 
 /** The time zone of each capital. */
-const TIME_ZONES: Record<CountryCode, string> = {
+export const TIME_ZONES: Record<CountryCode, string> = {
   BE: 'Europe/Brussels',
   CH: 'Europe/Zurich',
   CZ: 'Europe/Prague',

@@ -6,6 +6,7 @@ export function createSourceContext(sourceServer, environment = {}) {
   return {
     clock,
     readGridFile,
+    hostQueues: new Map(),
     logger: { warn: () => undefined, error: console.error },
     environment: { ...sourceServer.environment, ...environment },
   };

@@ -14,6 +14,8 @@ import { listTitleCellIds } from './title-cells';
 interface CellDocument {
   /** By INSPIRE ID. */
   gridBoxes: Record<string, BoundingBox>;
+  /** The boundary lines that cross the cell, as deflated JSON. Absent until they are rebuilt. */
+  lines?: Buffer;
 }
 
 /** A new title has no `previousBox`, and a deleted one has no `gridBox`. */
@@ -23,7 +25,7 @@ export interface TitleChange {
   gridBox?: BoundingBox;
 }
 
-function getCellCollection(firestore: Firestore): CollectionReference<CellDocument> {
+export function getCellCollection(firestore: Firestore): CollectionReference<CellDocument> {
   return firestore.collection('landRegistryCells') as CollectionReference<CellDocument>;
 }
 
@@ -40,7 +42,11 @@ export function updateCells(firestore: Firestore, batch: WriteBatch, changes: Ti
     }
   }
   for (const [cellId, gridBoxes] of Object.entries(updatesByCellId)) {
-    batch.set(getCellCollection(firestore).doc(cellId), { gridBoxes }, { merge: true });
+    batch.set(
+      getCellCollection(firestore).doc(cellId),
+      { gridBoxes, lines: FieldValue.delete() },
+      { merge: true },
+    );
   }
 }
 
@@ -51,7 +57,9 @@ export async function findTitleIds(
   gridBox: BoundingBox,
 ): Promise<string[]> {
   const cells = getCellCollection(firestore);
-  const snapshots = await firestore.getAll(...cellIds.map((cellId) => cells.doc(cellId)));
+  const snapshots = await firestore.getAll(...cellIds.map((cellId) => cells.doc(cellId)), {
+    fieldMask: ['gridBoxes'],
+  });
   const inspireIds = snapshots
     .flatMap((snapshot) => Object.entries<BoundingBox>(snapshot.get('gridBoxes') ?? {}))
     .filter(([, titleBox]) => doBoundingBoxesIntersect(titleBox, gridBox))

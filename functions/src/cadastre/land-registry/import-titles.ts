@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
+import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
 import { countVertices } from '@/domain/geometry/positions';
 import { countAuthorityTitles, findMatchingAuthority, removeWithdrawnTitles } from './authorities';
 import { updateCells, type TitleChange } from './cell-documents';
+import { loadCellLines } from './cell-lines';
 import { readTitleFile, type TitleRecord } from './read-title-file';
+import { listTitleCellIds } from './title-cells';
 import {
   computeTitleHash,
   encodeTitle,
@@ -33,12 +37,19 @@ export interface ImportOptions {
 const TITLES_PER_BATCH = 250;
 /** Keeps a batch below Firestore's limit of 10 MiB a request. */
 const VERTICES_PER_BATCH = 200_000;
+const CONCURRENT_CELL_COUNT = 4;
 
-async function readInspireIds(chunks: AsyncIterable<string>): Promise<Set<string>> {
+async function indexFile(
+  chunks: AsyncIterable<string>,
+): Promise<{ inspireIds: Set<string>; cellIds: Set<string> }> {
   const inspireIds = new Set<string>();
+  const cellIds = new Set<string>();
   try {
-    for await (const { inspireId } of readTitleFile(chunks)) {
+    for await (const { inspireId, geometry } of readTitleFile(chunks)) {
       inspireIds.add(inspireId);
+      for (const cellId of geometry ? listTitleCellIds(computeGeometryBoundingBox(geometry)) : []) {
+        cellIds.add(cellId);
+      }
     }
   } catch (cause) {
     throw new Error(`file is not complete Land Registry GML, so no title was changed. ${cause}`, {
@@ -48,7 +59,7 @@ async function readInspireIds(chunks: AsyncIterable<string>): Promise<Set<string
   if (inspireIds.size === 0) {
     throw new Error('file must contain a title, got titleCount=0');
   }
-  return inspireIds;
+  return { inspireIds, cellIds };
 }
 
 async function* readBatches(chunks: AsyncIterable<string>): AsyncGenerator<TitleRecord[]> {
@@ -111,7 +122,7 @@ export async function importTitles(
   firestore: Firestore,
   { openFile, authorityId, onProgress }: ImportOptions,
 ): Promise<ImportReport> {
-  const inspireIds = await readInspireIds(openFile());
+  const { inspireIds, cellIds } = await indexFile(openFile());
   const report: ImportReport = {
     authorityId:
       authorityId ?? (await findMatchingAuthority(firestore, [...inspireIds])) ?? randomUUID(),
@@ -129,5 +140,9 @@ export async function importTitles(
   if (storedCount > report.titleCount - report.skippedIds.length) {
     report.withdrawnCount = await removeWithdrawnTitles(firestore, report.authorityId, inspireIds);
   }
+  // Loading a cell's lines stores them if they are missing.
+  await pLimit(CONCURRENT_CELL_COUNT).map(cellIds, async (cellId) => {
+    await loadCellLines(firestore, cellId);
+  });
   return report;
 }

@@ -14,9 +14,10 @@ import type { ParcelProvider } from '../parcel-provider';
 import { expandPlanarBox, projectBox } from '../planar-box';
 import { convertSourceParcel } from '../source-parcel';
 import { findTitleIds, isCellImported } from './cell-documents';
+import { createImportedLineFinder } from './imported-lines';
 import { NATIONAL_GRID } from './read-title-file';
-import { listBoundaryCellIds, listQueryCellIds } from './title-cells';
-import { decodeTitle, getTitleCollection, type TitleDocument } from './title-documents';
+import { listCoveredCellIds, listQueryCellIds } from './title-cells';
+import { decodeTitle, readTitleDocuments, type TitleDocument } from './title-documents';
 
 const ORIGIN = { sourceId: 'gb-hmlr', countryCode: 'GB', hasIdLookup: true } as const;
 const CACHED_VERTEX_COUNT = 300_000;
@@ -27,8 +28,7 @@ export function createLandRegistryProvider({
   firestore,
   readGridFile,
 }: Pick<ServerContext, 'firestore' | 'readGridFile'>): ParcelProvider {
-  const titles = getTitleCollection(firestore);
-  // A large title is in many outline tiles, and converting it costs more than reading it.
+  // A large title is the neighbour of many, and converting it costs more than reading it.
   const parcelCache = new LRUCache<string, CadastreParcel>({
     maxSize: CACHED_VERTEX_COUNT,
     sizeCalculation: ({ geometry }) => countVertices(geometry),
@@ -46,15 +46,8 @@ export function createLandRegistryProvider({
   }
 
   async function readTitles(inspireIds: string[]): Promise<CadastreParcel[]> {
-    if (inspireIds.length === 0) {
-      return [];
-    }
-    const snapshots = await firestore.getAll(...inspireIds.map((id) => titles.doc(id)));
-    return Promise.all(
-      snapshots
-        .filter(({ exists }) => exists)
-        .map((snapshot) => convertTitle(snapshot.id, snapshot.data() as TitleDocument)),
-    );
+    const documents = await readTitleDocuments(firestore, inspireIds);
+    return Promise.all(documents.map(([inspireId, document]) => convertTitle(inspireId, document)));
   }
 
   async function findInGridBox(gridBox: BoundingBox): Promise<CadastreParcel[]> {
@@ -86,11 +79,13 @@ export function createLandRegistryProvider({
       return gridBox ? findInGridBox(gridBox) : [];
     },
 
+    findLinesInBox: createImportedLineFinder({ firestore, readGridFile }),
+
     async findAround({ nationalGeometry }) {
       if (!nationalGeometry) {
         return null;
       }
-      const cellIds = listBoundaryCellIds(nationalGeometry, ADJACENCY_TOLERANCE_M);
+      const cellIds = listCoveredCellIds(nationalGeometry, ADJACENCY_TOLERANCE_M);
       const gridBox = expandPlanarBox(
         computeGeometryBoundingBox(nationalGeometry),
         ADJACENCY_TOLERANCE_M,

@@ -1,7 +1,8 @@
 // A title is indexed in the square grid cells that its bounding box touches, at the smallest cell
 // size that needs few of them. A query therefore reads its own cells at every size.
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { computeBoundingBox } from '@/domain/geometry/bounding-box';
-import type { BoundingBox, MultiPolygon, Position } from '@/domain/geometry/geometry-types';
+import type { BoundingBox, MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
 import { computePlanarDistance } from '@/domain/geometry/planar';
 import { expandPlanarBox } from '../planar-box';
 
@@ -17,6 +18,11 @@ function listCellIds([west, south, east, north]: BoundingBox, sizeM: number): st
     }
   }
   return cellIds;
+}
+
+export function getCellBox(cellId: string): BoundingBox {
+  const [sizeM, column, row] = cellId.split('-').map(Number);
+  return [column * sizeM, row * sizeM, (column + 1) * sizeM, (row + 1) * sizeM];
 }
 
 /** The cells under which a title with the bounding box `gridBox` is stored. */
@@ -40,12 +46,19 @@ function listSideCellIds(start: Position, end: Position, marginM: number): strin
   return listQueryCellIds(expandPlanarBox(computeBoundingBox([start, end]), marginM));
 }
 
-/** The query cells along the boundary only, which for a large title are far fewer than its box's. */
-export function listBoundaryCellIds({ coordinates }: MultiPolygon, marginM: number): string[] {
-  const cellIds = coordinates
+/** A cell that no side crosses is wholly inside or outside, so one of its corners tells which. */
+function listInteriorCellIds(rings: Ring[]): string[] {
+  return listQueryCellIds(computeBoundingBox(rings[0])).filter((cellId) =>
+    booleanPointInPolygon(getCellBox(cellId).slice(0, 2), { type: 'Polygon', coordinates: rings }),
+  );
+}
+
+/** The query cells that a title touches, which for a long one are far fewer than its box's. */
+export function listCoveredCellIds({ coordinates }: MultiPolygon, marginM: number): string[] {
+  const boundaryCellIds = coordinates
     .flat()
     .flatMap((ring) =>
       ring.slice(1).flatMap((end, index) => listSideCellIds(ring[index], end, marginM)),
     );
-  return [...new Set(cellIds)];
+  return [...new Set([...boundaryCellIds, ...coordinates.flatMap(listInteriorCellIds)])];
 }

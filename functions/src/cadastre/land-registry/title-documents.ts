@@ -23,6 +23,29 @@ export function getTitleCollection(firestore: Firestore): CollectionReference<Ti
   return firestore.collection('landRegistryTitles') as CollectionReference<TitleDocument>;
 }
 
+/** Each INSPIRE ID that is stored, with its document. */
+export async function readTitleDocuments(
+  firestore: Firestore,
+  inspireIds: string[],
+): Promise<[inspireId: string, document: TitleDocument][]> {
+  if (inspireIds.length === 0) {
+    return [];
+  }
+  const titles = getTitleCollection(firestore);
+  const snapshots = await firestore.getAll(...inspireIds.map((id) => titles.doc(id)));
+  return snapshots
+    .filter(({ exists }) => exists)
+    .map((snapshot) => [snapshot.id, snapshot.data() as TitleDocument]);
+}
+
+export function deflateJson(value: unknown): Buffer {
+  return deflateRawSync(JSON.stringify(value));
+}
+
+export function inflateJson<Value>(bytes: Buffer): Value {
+  return JSON.parse(inflateRawSync(bytes).toString());
+}
+
 export function computeTitleHash({ dataDate, geometry }: Title): string {
   return createHash('sha256')
     .update(JSON.stringify([dataDate, geometry.coordinates]))
@@ -31,7 +54,7 @@ export function computeTitleHash({ dataDate, geometry }: Title): string {
 
 export function encodeTitle(title: Title): Omit<TitleDocument, 'authorityIds'> {
   return {
-    geometry: deflateRawSync(JSON.stringify(title.geometry.coordinates)),
+    geometry: deflateJson(title.geometry.coordinates),
     gridBox: computeGeometryBoundingBox(title.geometry),
     dataDate: title.dataDate ?? null,
     contentHash: computeTitleHash(title),
@@ -42,9 +65,6 @@ export function decodeTitle(inspireId: string, { geometry, dataDate }: TitleDocu
   return {
     inspireId,
     dataDate: dataDate ?? undefined,
-    geometry: {
-      type: 'MultiPolygon',
-      coordinates: JSON.parse(inflateRawSync(geometry).toString()),
-    },
+    geometry: { type: 'MultiPolygon', coordinates: inflateJson(geometry) },
   };
 }

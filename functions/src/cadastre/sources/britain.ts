@@ -1,6 +1,10 @@
 import { geojsonToWKT } from '@terraformer/wkt';
 import { WGS84_EPSG_CODE } from '../../../../src/domain/formats/crs-name';
 import { createBoxPolygon } from '../../../../src/domain/formats/polygon-geometry';
+import {
+  convertToScottishDegrees,
+  recoverScottishGrid,
+} from '../../../../src/domain/parcel/scottish-correction';
 import { PAGE_SIZE } from '../../protocols/feature-query';
 import { parseDate } from '../attribute-values';
 import { defineCadastreSource } from '../cadastre-source';
@@ -55,6 +59,8 @@ export const scottishSource = defineCadastreSource({
     [-8.7, 55.35, -0.7, 60.9],
   ],
   checkPoint: { lat: 55.953068, lon: -3.188091 },
+  recoverGrid: recoverScottishGrid,
+  convertPoint: convertToScottishDegrees,
   createPointRequest: ({ lat, lon }) => ({
     query: {
       service: 'WMS',

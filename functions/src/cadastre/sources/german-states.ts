@@ -10,6 +10,7 @@ export interface GermanState {
   defaultUrl: string;
   box: BoundingBox;
   checkPoint: LatLon;
+  ignoresPageOffset?: boolean;
 }
 
 /** The boxes overlap, and are tried in this order: the two verified services, then by size. */
@@ -76,7 +77,7 @@ export const GERMAN_STATES: GermanState[] = [
     box: [7.5, 47.52, 10.51, 49.8], checkPoint: { lat: 48.7758, lon: 9.1829 },
   },
   {
-    id: 'de-ni', stateKey: '03', schema: 'alkis', epsgCode: 25832,
+    id: 'de-ni', stateKey: '03', schema: 'alkis', epsgCode: 25832, ignoresPageOffset: true,
     defaultUrl: 'https://opendata.lgln.niedersachsen.de/doorman/noauth/alkis_wfs_einfach',
     box: [6.62, 51.28, 11.61, 53.9], checkPoint: { lat: 52.3759, lon: 9.732 },
   },

@@ -1,8 +1,15 @@
+import type { FeatureRequest } from '../../protocols/feature-query';
 import { defineWfsLayer, GET_FEATURE_QUERY } from '../../protocols/wfs';
 import { joinValues, parseArea, parseDate } from '../attribute-values';
 import { defineCadastreSource } from '../cadastre-source';
 
 const TYPE_NAME = 'app:Teig';
+const PROPERTY_API_URL = 'https://api.kartverket.no/eiendom/v1';
+const ETRS89_EPSG_CODE = 4258;
+
+function createReferenceRequest(identifier: string): FeatureRequest {
+  return { query: { matrikkelnummer: identifier, omrade: true, utkoordsys: ETRS89_EPSG_CODE } };
+}
 
 /** A parcel is one piece of land (teig). A written reference finds every piece of the property. */
 export const norwegianSource = defineCadastreSource({
@@ -18,11 +25,9 @@ export const norwegianSource = defineCadastreSource({
   geocoder: {
     source: {
       id: 'no-kartverket-references',
-      defaultUrl: 'https://api.kartverket.no/eiendom/v1/geokoding',
+      defaultUrl: `${PROPERTY_API_URL}/geokoding`,
     },
-    createRequest: (identifier) => ({
-      query: { matrikkelnummer: identifier, omrade: true, utkoordsys: 4258 },
-    }),
+    createRequest: createReferenceRequest,
   },
   // `lagretBeregnetAreal` is the area that the register stores, measured in the local UTM zone.
   readAttributes: (properties) => ({
@@ -32,4 +37,37 @@ export const norwegianSource = defineCadastreSource({
     registeredAreaM2: parseArea(properties.lagretBeregnetAreal),
     dataDate: parseDate(properties.oppdateringsdato),
   }),
+});
+
+/** The same parcels, without their area, for when the WFS fails. Only the WFS has a box query. */
+export const norwegianFallbackSource = defineCadastreSource({
+  id: 'no-kartverket-points',
+  countryCode: 'NO',
+  defaultUrl: PROPERTY_API_URL,
+  checkPoint: norwegianSource.checkPoint,
+  layer: norwegianSource.layer,
+  layerSource: norwegianSource,
+  createPointRequest: ({ lat, lon }) => ({
+    path: '/punkt/omrader',
+    query: {
+      ost: lon,
+      nord: lat,
+      koordsys: ETRS89_EPSG_CODE,
+      utkoordsys: ETRS89_EPSG_CODE,
+      radius: 1,
+    },
+  }),
+  createIdRequest: (identifier) =>
+    identifier.includes('-') ? { ...createReferenceRequest(identifier), path: '/geokoding' } : null,
+  readAttributes: (properties) =>
+    properties.objekttype === 'Teig'
+      ? {
+          inspireId: properties.lokalid,
+          nationalReference: joinValues(
+            [properties.kommunenummer, properties.matrikkelnummertekst],
+            '-',
+          ),
+          dataDate: parseDate(properties.oppdateringsdato),
+        }
+      : null,
 });

@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
 import { ServiceException, type FeaturePage } from '../../../../src/domain/formats/feature';
 import { parseFeatures } from '../../formats/parse-features';
@@ -11,8 +11,6 @@ import {
   type CadastreSourceDefinition,
 } from '../cadastre-source';
 
-/** The Catastro blocks a network for hours after about 320 requests in one hour. */
-const REQUEST_BUDGET = { name: 'es-catastro', maxCount: 280, windowMs: millisecondsInHour };
 const NO_MATCH_PATTERN = /^No records founded|^No se ha encontrado/;
 
 const propertySchema = z.object({
@@ -65,7 +63,6 @@ function defineZoneSource(
     ...definition,
     countryCode: 'ES',
     defaultUrl: 'https://ovc.catastro.meh.es/INSPIRE/wfsCP.aspx',
-    requestBudget: REQUEST_BUDGET,
     cacheTtlMs: millisecondsInDay,
     layer: {
       boxEpsgCode: epsgCode,

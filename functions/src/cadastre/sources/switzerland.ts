@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { z } from 'zod';
 import { readEsriJson } from '../../formats/esri-json';
 import type { FeaturePage } from '../../../../src/domain/formats/feature';
@@ -49,7 +48,6 @@ export const swissFederalSource = defineCadastreSource({
   countryCode: 'CH',
   defaultUrl: 'https://api3.geo.admin.ch/rest/services/api/MapServer',
   checkPoint: CHECK_POINT,
-  requestBudget: { name: 'ch-swisstopo', maxCount: 100, windowMs: 5 * millisecondsInMinute },
   gridEpsgCode: EPSG_CODE,
   layer: {
     boxEpsgCode: EPSG_CODE,
