@@ -1,6 +1,6 @@
 import { closeRing, toLonLatPosition } from '@/domain/geometry/positions';
 import type { Shape } from '@/domain/shape/shape';
-import type { SavedShapes } from '@/application/map/use-saved-shapes';
+import type { SavedShapes } from '@/application/map/load-saved-shapes';
 import type { Drawing } from '@/domain/project/entities';
 import type { MapLine, MapOutline } from './map-features';
 

@@ -1,37 +1,32 @@
-import { iso1A2Code } from '@rapideditor/country-coder';
-import { expandBoundingBox } from '../geometry/bounding-box';
-import type { LatLon } from '../geometry/geometry-types';
-import { COUNTRY_CODES, type CountryCode } from './country-code';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { expandBoundingBox, isInBoundingBox } from '../geometry/bounding-box';
+import type { BoundingBox, LatLon, Ring } from '../geometry/geometry-types';
+import { toLonLatPosition } from '../geometry/positions';
+import countryBorders from './country-borders.json';
+import type { CountryCode } from './country-code';
 
-/** Territories with their own ISO code that a supported country's cadastre covers. */
-const COUNTRIES_BY_TERRITORY: Partial<Record<string, CountryCode>> = {
-  AX: 'FI',
-  BL: 'FR',
-  EA: 'ES',
-  FX: 'FR',
-  GF: 'FR',
-  GP: 'FR',
-  IC: 'ES',
-  MF: 'FR',
-  MQ: 'FR',
-  RE: 'FR',
-  SJ: 'NO',
-  YT: 'FR',
-};
+interface CountryPolygon {
+  countryCode: CountryCode;
+  boundingBox: BoundingBox;
+  rings: Ring[];
+}
 
+/** Written by `scripts/build/extract-country-borders.ts`. */
+const COUNTRY_POLYGONS = countryBorders.polygons as CountryPolygon[];
 const BORDER_SEARCH_DISTANCES_M = [0, 500, 1500, 4000];
 
 /**
  * Returns null outside the supported countries. The country polygons include coastal water and
  * are generalised, so the result can be the adjacent country near a border.
  */
-export function findCountryAtPoint({ lat, lon }: LatLon): CountryCode | null {
-  const territoryCode = iso1A2Code([lon, lat], { level: 'territory' }) ?? '';
-  return (
-    COUNTRIES_BY_TERRITORY[territoryCode] ??
-    COUNTRY_CODES.find((countryCode) => countryCode === territoryCode) ??
-    null
+export function findCountryAtPoint(point: LatLon): CountryCode | null {
+  const position = toLonLatPosition(point);
+  const polygon = COUNTRY_POLYGONS.find(
+    ({ boundingBox, rings }) =>
+      isInBoundingBox(position, boundingBox) &&
+      booleanPointInPolygon(position, { type: 'Polygon', coordinates: rings }),
   );
+  return polygon?.countryCode ?? null;
 }
 
 /** The supported countries that may contain `point`, nearest first. One, away from borders. */

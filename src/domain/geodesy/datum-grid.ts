@@ -41,41 +41,49 @@ export function parseDatumGrid(buffer: ArrayBuffer): DatumGrid {
   const valuesPerRow = (lastColumnIndex + 1) * VALUES_PER_NODE;
   const values = new Float32Array(buffer, BYTE_OFFSETS.nodes, (lastRowIndex + 1) * valuesPerRow);
 
-  /** Bilinear interpolation in the cell whose south-east value is at `index`. */
-  function interpolateDegrees(index: number, westFraction: number, northFraction: number): number {
-    const northIndex = index + valuesPerRow;
-    const southValue =
-      values[index] * (1 - westFraction) + values[index + VALUES_PER_NODE] * westFraction;
-    const northValue =
-      values[northIndex] * (1 - westFraction) + values[northIndex + VALUES_PER_NODE] * westFraction;
-    return (southValue * (1 - northFraction) + northValue * northFraction) / SECONDS_PER_DEGREE;
-  }
-
-  /** The degrees to add to a position in the national datum. */
-  function computeShift(position: Position): Position {
-    const column = (east - position[0]) / lonStep;
-    const row = (position[1] - south) / latStep;
+  /**
+   * Adds `direction` times the shift at `lookupPosition` to `position`. The shift is interpolated
+   * bilinearly between the four nodes around `lookupPosition`.
+   */
+  function applyShift(position: Position, lookupPosition: Position, direction: 1 | -1): Position {
+    const column = (east - lookupPosition[0]) / lonStep;
+    const row = (lookupPosition[1] - south) / latStep;
     const isInGrid = column >= 0 && column < lastColumnIndex && row >= 0 && row < lastRowIndex;
     if (!isInGrid) {
       return [NaN, NaN];
     }
-    const index = Math.floor(row) * valuesPerRow + Math.floor(column) * VALUES_PER_NODE;
+    const columnIndex = Math.floor(column);
+    const rowIndex = Math.floor(row);
+    const southEast = rowIndex * valuesPerRow + columnIndex * VALUES_PER_NODE;
+    const southWest = southEast + VALUES_PER_NODE;
+    const northEast = southEast + valuesPerRow;
+    const northWest = northEast + VALUES_PER_NODE;
+
+    const westFraction = column - columnIndex;
+    const northFraction = row - rowIndex;
+    const southEastWeight = (1 - northFraction) * (1 - westFraction);
+    const southWestWeight = (1 - northFraction) * westFraction;
+    const northEastWeight = northFraction * (1 - westFraction);
+    const northWestWeight = northFraction * westFraction;
+    const northwardSeconds =
+      values[southEast] * southEastWeight +
+      values[southWest] * southWestWeight +
+      values[northEast] * northEastWeight +
+      values[northWest] * northWestWeight;
+    const westwardSeconds =
+      values[southEast + 1] * southEastWeight +
+      values[southWest + 1] * southWestWeight +
+      values[northEast + 1] * northEastWeight +
+      values[northWest + 1] * northWestWeight;
     return [
-      -interpolateDegrees(index + 1, column % 1, row % 1),
-      interpolateDegrees(index, column % 1, row % 1),
+      position[0] - (direction * westwardSeconds) / SECONDS_PER_DEGREE,
+      position[1] + (direction * northwardSeconds) / SECONDS_PER_DEGREE,
     ];
   }
 
   return {
-    shiftToEtrs89(position) {
-      const shift = computeShift(position);
-      return [position[0] + shift[0], position[1] + shift[1]];
-    },
+    shiftToEtrs89: (position) => applyShift(position, position, 1),
     // The shift is indexed by the unknown result, so it is read again at a first estimate of it.
-    shiftFromEtrs89(position) {
-      const firstShift = computeShift(position);
-      const shift = computeShift([position[0] - firstShift[0], position[1] - firstShift[1]]);
-      return [position[0] - shift[0], position[1] - shift[1]];
-    },
+    shiftFromEtrs89: (position) => applyShift(position, applyShift(position, position, -1), -1),
   };
 }

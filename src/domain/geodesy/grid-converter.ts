@@ -26,6 +26,8 @@ export interface GridConverter extends PlaneConverter {
   unprojectPosition(position: Position): Position;
 }
 
+const RADIANS_PER_DEGREE = Math.PI / 180;
+
 const converterCache = new Map<Grid, Promise<GridConverter>>();
 
 /** Names no position, because the message reaches logs and crash reports. */
@@ -33,10 +35,29 @@ function createOutsideGridError(grid: Grid): AppError {
   return new AppError('outside-grid', `position is outside epsgCode=${grid.epsgCode}`);
 }
 
+/**
+ * Without `+towgs84` a definition is only a projection. Calling that directly skips the datum, axis
+ * and unit steps of proj4's converter, which take longer than the projection.
+ */
+function createForwardProjection(definition: string): (position: Position) => Position {
+  if (definition.includes('+towgs84')) {
+    return proj4(definition).forward;
+  }
+  const projection = new proj4.Proj(definition);
+  return (position) => {
+    const { x, y } = projection.forward({
+      x: position[0] * RADIANS_PER_DEGREE,
+      y: position[1] * RADIANS_PER_DEGREE,
+    }) ?? { x: NaN, y: NaN };
+    return [x, y];
+  };
+}
+
 async function createGridConverter(grid: Grid, readGridFile: ReadGridFile): Promise<GridConverter> {
   const { definition, bounds, datumGridFileName } = grid;
   const datumGrid = datumGridFileName && parseDatumGrid(await readGridFile(datumGridFileName));
-  const { forward, inverse } = proj4(definition);
+  const forward = createForwardProjection(definition);
+  const { inverse } = proj4(definition);
 
   function projectPosition(position: Position): Position {
     const datumPosition = datumGrid ? datumGrid.shiftFromEtrs89(position) : position;

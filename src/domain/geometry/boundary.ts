@@ -44,15 +44,21 @@ export interface Boundary {
   epsgCode: number | null;
 }
 
+// These loops run for every vertex, and on Hermes they are much faster than `map` and `flatMap`.
+
 function createCorners(path: VertexPath, firstNumber: number, isClosed: boolean): Corner[] {
   const { vertices, gridVertices } = path;
-  const corners = vertices.map((vertex, index) => ({
-    number: firstNumber + index,
-    lat: vertex[1],
-    lon: vertex[0],
-    gridPoint: gridVertices && toGridPoint(gridVertices[index]),
-    isMajor: false,
-  }));
+  const corners: Corner[] = [];
+  for (let index = 0; index < vertices.length; index++) {
+    const vertex = vertices[index];
+    corners[index] = {
+      number: firstNumber + index,
+      lat: vertex[1],
+      lon: vertex[0],
+      gridPoint: gridVertices && toGridPoint(gridVertices[index]),
+      isMajor: false,
+    };
+  }
   const planarVertices = gridVertices ?? projectToLocalPlane(vertices);
   for (const index of findMajorCornerIndexes(planarVertices, isClosed)) {
     corners[index].isMajor = true;
@@ -61,20 +67,27 @@ function createCorners(path: VertexPath, firstNumber: number, isClosed: boolean)
 }
 
 function createSides({ gridVertices }: VertexPath, corners: Corner[], isClosed: boolean): Side[] {
-  return (isClosed ? corners : corners.slice(0, -1)).map((from, fromIndex) => {
-    const toIndex = (fromIndex + 1) % corners.length;
+  const sideCount = isClosed ? corners.length : corners.length - 1;
+  const sides: Side[] = [];
+  for (let fromIndex = 0; fromIndex < sideCount; fromIndex++) {
+    const toIndex = fromIndex + 1 < corners.length ? fromIndex + 1 : 0;
+    const from = corners[fromIndex];
     const to = corners[toIndex];
-    if (!gridVertices) {
-      return { number: from.number, from, to, ...measureGeodesic(from, to) };
-    }
-    return {
-      number: from.number,
-      from,
-      to,
-      lengthM: computePlanarDistance(gridVertices[fromIndex], gridVertices[toIndex]),
-      bearingDeg: computePlanarBearing(gridVertices[fromIndex], gridVertices[toIndex]),
-    };
-  });
+    sides[fromIndex] = gridVertices
+      ? {
+          number: from.number,
+          from,
+          to,
+          lengthM: computePlanarDistance(gridVertices[fromIndex], gridVertices[toIndex]),
+          bearingDeg: computePlanarBearing(gridVertices[fromIndex], gridVertices[toIndex]),
+        }
+      : { number: from.number, from, to, ...measureGeodesic(from, to) };
+  }
+  return sides;
+}
+
+function concatenate<Item>(lists: Item[][]): Item[] {
+  return lists.length === 1 ? lists[0] : lists.flat();
 }
 
 /** Numbers the vertices of `paths` in the given order. */
@@ -88,11 +101,11 @@ export function createBoundary(
     cornerCount += corners.length;
     return { isHole: path.isHole, corners, sides: createSides(path, corners, isClosed) };
   });
-  const allCorners = rings.flatMap((ring) => ring.corners);
-  if (allCorners.length > 0 && !allCorners.some((corner) => corner.isMajor)) {
-    allCorners[0].isMajor = true;
+  const corners = concatenate(rings.map((ring) => ring.corners));
+  if (corners.length > 0 && !corners.some((corner) => corner.isMajor)) {
+    corners[0].isMajor = true;
   }
-  return { corners: allCorners, sides: rings.flatMap((ring) => ring.sides), rings, epsgCode };
+  return { corners, sides: concatenate(rings.map((ring) => ring.sides)), rings, epsgCode };
 }
 
 /**

@@ -1,5 +1,5 @@
 import type { Position } from './geometry-types';
-import { computePlanarBearing, computePlanarDistance } from './planar';
+import { computePlanarBearing, computePlanarDistance, normalizeAngleDeg } from './planar';
 import { closeRing } from './positions';
 
 const MIN_TURN_DEG = 20;
@@ -86,7 +86,7 @@ export function findMajorCornerIndexes(vertices: readonly Position[], isClosed: 
       return !isClosed;
     }
     const previousBearingDeg = bearingsDeg[(sideIndex + sideCount - 1) % sideCount];
-    const turnDeg = (bearingsDeg[sideIndex] - previousBearingDeg + 360) % 360;
+    const turnDeg = normalizeAngleDeg(bearingsDeg[sideIndex] - previousBearingDeg);
     return turnDeg >= MIN_TURN_DEG && turnDeg <= 360 - MIN_TURN_DEG;
   });
 }

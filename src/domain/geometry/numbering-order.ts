@@ -31,32 +31,44 @@ function findNorthernmostIndex(ring: Ring): number {
   return northernmostIndex;
 }
 
+function reorderVertices(ring: Ring, startIndex: number, step: 1 | -1): Position[] {
+  const vertexCount = ring.length - 1;
+  const vertices: Position[] = [];
+  let index = startIndex;
+  for (let count = 0; count < vertexCount; count++) {
+    vertices[count] = ring[index];
+    index += step;
+    if (index === vertexCount || index === -1) {
+      index -= step * vertexCount;
+    }
+  }
+  return vertices;
+}
+
 function createClockwisePath(ring: Ring, gridRing: Ring | null, isHole: boolean): VertexPath {
   const startIndex = findNorthernmostIndex(gridRing ?? ring);
-  const isClockwise = computeSignedArea(gridRing ?? ring) <= 0;
-
-  function reorderVertices(closedRing: Ring): Position[] {
-    const rotatedRing = closedRing
-      .slice(startIndex, -1)
-      .concat(closedRing.slice(0, startIndex + 1));
-    return (isClockwise ? rotatedRing : rotatedRing.reverse()).slice(0, -1);
-  }
-
+  const step = computeSignedArea(gridRing ?? ring) <= 0 ? 1 : -1;
   return {
     isHole,
-    vertices: reorderVertices(ring),
-    gridVertices: gridRing && reorderVertices(gridRing),
+    vertices: reorderVertices(ring, startIndex, step),
+    gridVertices: gridRing && reorderVertices(gridRing, startIndex, step),
   };
+}
+
+/** The exterior ring followed by the holes. */
+function listPartPaths(rings: Ring[], gridRings: Ring[] | null): VertexPath[] {
+  const paths = rings.map((ring, index) =>
+    createClockwisePath(ring, gridRings && gridRings[index], index > 0),
+  );
+  return paths.length === 1 ? paths : [paths[0], ...paths.slice(1).sort(comparePaths)];
 }
 
 /** The rings in numbering order, which does not depend on the order in the source's data. */
 export function listNumberedPaths({ geometry, nationalGeometry }: Outline): VertexPath[] {
-  const parts = geometry.coordinates.map((rings, partIndex) => {
-    const [exterior, ...holes] = rings.map((ring, ringIndex) => {
-      const gridRing = nationalGeometry && nationalGeometry.coordinates[partIndex][ringIndex];
-      return createClockwisePath(ring, gridRing, ringIndex > 0);
-    });
-    return [exterior, ...holes.sort(comparePaths)];
-  });
-  return parts.sort((first, second) => comparePaths(first[0], second[0])).flat();
+  const parts = geometry.coordinates.map((rings, partIndex) =>
+    listPartPaths(rings, nationalGeometry && nationalGeometry.coordinates[partIndex]),
+  );
+  return parts.length === 1
+    ? parts[0]
+    : parts.sort((first, second) => comparePaths(first[0], second[0])).flat();
 }

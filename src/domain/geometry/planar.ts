@@ -8,9 +8,16 @@ export function computePlanarDistance(from: Position, to: Position): number {
   return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
+/** The equivalent angle from 0 up to, but not including, 360. */
+export function normalizeAngleDeg(angleDeg: number): number {
+  const normalizedDeg = angleDeg - 360 * Math.floor(angleDeg / 360);
+  // A tiny negative angle rounds to 360.
+  return normalizedDeg === 360 ? 0 : normalizedDeg;
+}
+
 /** Degrees clockwise from grid north, in [0, 360). */
 export function computePlanarBearing(from: Position, to: Position): number {
-  return (Math.atan2(to[0] - from[0], to[1] - from[1]) * DEGREES_PER_RADIAN + 360) % 360;
+  return normalizeAngleDeg(Math.atan2(to[0] - from[0], to[1] - from[1]) * DEGREES_PER_RADIAN);
 }
 
 /** Twice the signed area of the triangle: positive when `point` is left of the directed line. */

@@ -1,4 +1,8 @@
+import { iso1A2Code } from '@rapideditor/country-coder';
+import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { getCountryBoundingBox } from '@/domain/country/country-bounds';
+import { COUNTRY_CODES } from '@/domain/country/country-code';
 import { findCountriesNearPoint, findCountryAtPoint } from '@/domain/country/find-country';
 import { readCsvRecords } from '../../support/read-csv';
 
@@ -14,6 +18,20 @@ describe('findCountryAtPoint', () => {
     ['the Atlantic', 45, -30, null],
   ])('resolves %s', (_name, lat, lon, expectedCountryCode) => {
     expect(findCountryAtPoint({ lat, lon })).toBe(expectedCountryCode);
+  });
+
+  it.each(COUNTRY_CODES)('agrees with country-coder within the bounds of %s', (countryCode) => {
+    const [west, south, east, north] = getCountryBoundingBox(countryCode);
+    const fractions = fc.nat(10_000).map((step) => step / 10_000);
+    // Metropolitan France, Åland, Ceuta and Melilla have their own codes.
+    const territoryCodes = { FR: ['FX'], FI: ['FI', 'AX'], ES: ['ES', 'EA'] }[countryCode] ?? [countryCode];
+    fc.assert(
+      fc.property(fractions, fractions, (x, y) => {
+        const [lon, lat] = [west + x * (east - west), south + y * (north - south)];
+        const isExpected = territoryCodes.includes(iso1A2Code([lon, lat], { level: 'territory' }));
+        expect(findCountryAtPoint({ lat, lon }) === countryCode).toBe(isExpected);
+      }),
+    );
   });
 });
 
