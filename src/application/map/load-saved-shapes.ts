@@ -77,9 +77,13 @@ export async function loadSavedShapes(
     const listing = await projects.loadProjectListing(projectId);
     if (listing) {
       const loadedKeys = new Set(shapes.parcels.map(getParcelKey));
-      const records = listing.parcels.filter(({ summary }) => !loadedKeys.has(getParcelKey(summary)));
+      const records = listing.parcels.filter(
+        ({ summary }) => !loadedKeys.has(getParcelKey(summary)),
+      );
       shapes.parcels.push(...(await loadItemsInBounds(records, bounds, savedParcels.getParcel)));
-      shapes.drawings.push(...(await loadItemsInBounds(listing.drawings, bounds, drawings.getDrawing)));
+      shapes.drawings.push(
+        ...(await loadItemsInBounds(listing.drawings, bounds, drawings.getDrawing)),
+      );
     }
     await yieldToEventLoop();
   }

@@ -2,7 +2,7 @@ import proj4 from 'proj4';
 import type { CountryCode } from '../country/country-code';
 import { AppError } from '../errors/app-error';
 import { isInBoundingBox } from '../geometry/bounding-box';
-import type { BoundingBox, MultiPolygon, Position } from '../geometry/geometry-types';
+import type { BoundingBox, MultiPolygon, Position, Outline } from '../geometry/geometry-types';
 import {
   closeRing,
   isFinitePosition,
@@ -10,7 +10,6 @@ import {
   mapRings,
   toLatLon,
 } from '../geometry/positions';
-import type { Outline } from '../geometry/geometry-types';
 import { convertWithinGrid, loadGridConverter, type ReadGridFile } from './grid-converter';
 import { findGrid, selectGrid } from './grids';
 

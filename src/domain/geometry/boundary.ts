@@ -1,7 +1,6 @@
 import { projectToLocalPlane } from './local-converter';
-import type { Outline } from './geometry-types';
+import type { Outline, GridPoint, LatLon } from './geometry-types';
 import { measureGeodesic } from './geodesic';
-import type { GridPoint, LatLon } from './geometry-types';
 import { findMajorCornerIndexes } from './major-corners';
 import { listNumberedPaths, type VertexPath } from './numbering-order';
 import { computePlanarBearing, computePlanarDistance } from './planar';

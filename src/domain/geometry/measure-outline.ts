@@ -1,6 +1,5 @@
-import type { Outline } from './geometry-types';
+import type { Outline, MultiPolygon, Ring } from './geometry-types';
 import { measureGeodesicRing } from './geodesic';
-import type { MultiPolygon, Ring } from './geometry-types';
 import { computePlanarLength, computePolygonsArea } from './planar';
 
 export interface OutlineMeasurement {

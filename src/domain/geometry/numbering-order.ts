@@ -1,5 +1,4 @@
-import type { Outline } from './geometry-types';
-import type { Position, Ring } from './geometry-types';
+import type { Outline, Position, Ring } from './geometry-types';
 import { computeSignedArea } from './planar';
 
 /** The vertices of a ring or an open path in both coordinate systems, without a closing vertex. */

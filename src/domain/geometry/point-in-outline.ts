@@ -1,6 +1,5 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
-import type { Outline } from './geometry-types';
-import type { LatLon } from './geometry-types';
+import type { Outline, LatLon } from './geometry-types';
 import { toLonLatPosition } from './positions';
 
 /** A point on the boundary is inside; a point in a hole is outside. */

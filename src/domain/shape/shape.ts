@@ -5,8 +5,7 @@ import type { GridConverter } from '../geodesy/grid-converter';
 import { findGrid, type Grid } from '../geodesy/grids';
 import { computeBoundary, type Boundary } from '../geometry/boundary';
 import { computeGeometryBoundingBox, computePointsBoundingBox } from '../geometry/bounding-box';
-import type { BoundingBox } from '../geometry/geometry-types';
-import type { Outline } from '../geometry/geometry-types';
+import type { BoundingBox, Outline } from '../geometry/geometry-types';
 import { parcelReferenceSchema, type Parcel, type ParcelSummary } from '../parcel/parcel';
 import type { Drawing, ItemLabel, ProjectItem } from '../project/entities';
 

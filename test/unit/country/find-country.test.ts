@@ -24,7 +24,9 @@ describe('findCountryAtPoint', () => {
     const [west, south, east, north] = getCountryBoundingBox(countryCode);
     const fractions = fc.nat(10_000).map((step) => step / 10_000);
     // Metropolitan France, Åland, Ceuta and Melilla have their own codes.
-    const territoryCodes = { FR: ['FX'], FI: ['FI', 'AX'], ES: ['ES', 'EA'] }[countryCode] ?? [countryCode];
+    const territoryCodes = { FR: ['FR', 'FX'], FI: ['FI', 'AX'], ES: ['ES', 'EA'] }[
+      countryCode
+    ] ?? [countryCode];
     fc.assert(
       fc.property(fractions, fractions, (x, y) => {
         const [lon, lat] = [west + x * (east - west), south + y * (north - south)];
