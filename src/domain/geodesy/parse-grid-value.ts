@@ -38,7 +38,11 @@ function parseGridNumber(text: string, countryCode: CountryCode): number | null 
 }
 
 /** Reads one grid value such as `530000`, `E 530 000.00`, `X=486000,5` or `530000mE`. */
-export function parseGridValue(text: string, countryCode: CountryCode): WrittenGridValue | null {
+export function parseGridValue(
+  text: string,
+  countryCode: CountryCode,
+  parseNumber = parseGridNumber,
+): WrittenGridValue | null {
   const match =
     text.length <= MAX_VALUE_LENGTH && LABELLED_NUMBER.exec(normalizeCoordinateText(text));
   if (!match) {
@@ -47,7 +51,7 @@ export function parseGridValue(text: string, countryCode: CountryCode): WrittenG
   const [, prefix, numberText, suffix] = match;
   const label: string | undefined = prefix ?? suffix;
   const coordinate = label ? findLabelCoordinate(label, countryCode) : null;
-  const value = parseGridNumber(numberText, countryCode);
+  const value = parseNumber(numberText, countryCode);
   const hasInvalidLabel = (prefix && suffix) || (label && !coordinate);
   return value === null || hasInvalidLabel ? null : { value, coordinate };
 }
