@@ -20,7 +20,7 @@ export interface ContentDocument extends ServerVersion {
   geometry: Uint8Array | null;
   /** The size of the record and its geometry in a sync response. */
   sizeBytes: number;
-  /** Erasing one of them erases this record. */
+  /** Erasing one of them erases this record. A project lists itself, so one query reads it whole. */
   parentIds: string[];
   limitGroup: string | null;
   /** Set for a parcel that is not deleted. */
@@ -103,7 +103,7 @@ export function createContentDocument(
     sequenceNumber,
     geometry: geometry === undefined ? null : Buffer.from(geometry, 'base64'),
     sizeBytes: estimateChangeBytes({ record, geometry }),
-    parentIds: listParentIds(record),
+    parentIds: record.type === 'project' ? [record.id] : listParentIds(record),
     limitGroup: getLimitGroup(record),
     parcelKey: record.type === 'parcel' && isActive(record) ? getParcelKey(record.summary) : null,
     eraseAt: getErasureTime(record),

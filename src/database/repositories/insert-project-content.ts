@@ -30,6 +30,15 @@ export async function insertProjectContent(
     return identity;
   }
 
+  for (const attachment of content.attachments) {
+    const fields = { ...attachment, attachmentType: attachment.type, remoteKey: null };
+    const entry = createEntry(store, 'attachment', assignIdentity(attachment), fields);
+    const uri = getAttachmentUri(attachment);
+    if (uri !== null) {
+      await documentFiles.copyFromUri(uri, store.files.getPath(entry.record));
+    }
+    entries.push(entry);
+  }
   for (const parcel of content.parcels) {
     const { fields, geometry } = encodeParcel(parcel, createUuid());
     const entry = createEntry(store, 'parcel', assignIdentity(parcel), fields);
@@ -44,15 +53,6 @@ export async function insertProjectContent(
   }
   for (const note of content.notes) {
     entries.push(createEntry(store, 'note', assignIdentity(note), note));
-  }
-  for (const attachment of content.attachments) {
-    const fields = { ...attachment, attachmentType: attachment.type, remoteKey: null };
-    const entry = createEntry(store, 'attachment', assignIdentity(attachment), fields);
-    const uri = getAttachmentUri(attachment);
-    if (uri !== null) {
-      await documentFiles.copyFromUri(uri, store.files.getPath(entry.record));
-    }
-    entries.push(entry);
   }
   for (const cornerRecord of content.cornerRecords) {
     const fields = remapReferences(cornerRecord, newIds);

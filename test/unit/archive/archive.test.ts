@@ -139,7 +139,7 @@ describe('a refused archive', () => {
     ['another ZIP file', () => DOCUMENT_BYTES, 'archive-unrecognised'],
     [
       'a newer version',
-      () => editManifest({ version: 2, project: null }),
+      () => editManifest({ version: 1000, project: null }),
       'archive-version-unsupported',
     ],
     [
