@@ -11,7 +11,7 @@ service cloud.firestore {
         && !exists(/databases/$(database)/documents/accountDeletions/$(uid));
     }
 
-    // Mirrors preferencesSchema in src/domain/preferences.ts.
+    // Mirrors profileSchema in src/domain/preferences.ts.
     function isValidProfile(profile) {
       return profile.keys().hasOnly([
           'language', 'defaultCountry', 'lengthUnit', 'areaUnit', 'coordDisplay', 'updatedAt'

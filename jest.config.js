@@ -20,6 +20,7 @@ const TRANSFORMED_PACKAGES = [
   'p-limit',
   'p-retry',
   'polylabel',
+  'saxen',
   'tinyqueue',
   'yocto-queue',
   'react-error-boundary',

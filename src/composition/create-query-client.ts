@@ -5,7 +5,7 @@ import { reportUntypedError } from '@/application/core/report-untyped-error';
 import { translateError } from '@/i18n/translate-error';
 import { showToast } from '@/ui/toast';
 
-/** A failed mutation shows a toast unless it defines its own `onError`. */
+/** A failed mutation shows a toast unless it has `meta.showsOwnError` or its own `onError`. */
 export function createQueryClient(
   adapters: Pick<CoreAdapters, 'crashReporter'>,
   i18n: I18n,
@@ -19,7 +19,11 @@ export function createQueryClient(
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false },
       mutations: {
         networkMode: 'always',
-        onError: (error) => showToast('danger', translateError(i18n.t, error)),
+        onError: (error, _variables, _result, { meta }) => {
+          if (!meta?.showsOwnError) {
+            showToast('danger', translateError(i18n.t, error));
+          }
+        },
       },
     },
   });

@@ -98,3 +98,16 @@ export const BRAND_COLORS = {
   stoneLitFace: '#DDE1F7',
   stoneShadedFace: '#9FA7DC',
 } as const;
+
+/** The surroundings on a plan. Only parcel lines are a dark grey. */
+export const PLAN_CONTEXT_COLORS = {
+  waterAreas: '#C9E2F5',
+  waterways: '#A9CFEE',
+  tracks: '#CDBB94',
+  serviceRoads: '#F4EDD9',
+  minorRoads: '#EFE2BE',
+  majorRoads: '#F2CF86',
+  railways: '#A9A4B8',
+  buildings: '#DDD8D3',
+  parcelLines: '#777777',
+} as const;

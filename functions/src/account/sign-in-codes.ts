@@ -11,6 +11,7 @@ export interface SignInCodeStore {
   getAddressKey(email: string): string;
   /** Replaces the previous code of `email`. */
   storeCode(email: string, code: string): Promise<void>;
+  hasValidCode(email: string): Promise<boolean>;
   /** Deletes a matching code. Rejects with `sign-in-code-wrong` or `sign-in-code-expired`. */
   consumeCode(email: string, code: string): Promise<void>;
 }
@@ -46,6 +47,10 @@ export function createSignInCodeStore({
     return computeKeyedHash(email).toString('hex');
   }
 
+  function isValid(stored: StoredCode | undefined): stored is StoredCode {
+    return stored !== undefined && stored.expiresAt.toMillis() > clock.now();
+  }
+
   async function recordAttempt(
     transaction: Transaction,
     email: string,
@@ -53,7 +58,7 @@ export function createSignInCodeStore({
   ): Promise<AttemptOutcome> {
     const reference = codes.doc(getAddressKey(email));
     const stored = (await transaction.get(reference)).data() as StoredCode | undefined;
-    if (!stored || stored.expiresAt.toMillis() <= clock.now()) {
+    if (!isValid(stored)) {
       return 'expired';
     }
     if (timingSafeEqual(stored.codeHash, computeKeyedHash(email, code))) {
@@ -80,6 +85,8 @@ export function createSignInCodeStore({
       };
       await codes.doc(getAddressKey(email)).set(stored);
     },
+    hasValidCode: async (email) =>
+      isValid((await codes.doc(getAddressKey(email)).get()).data() as StoredCode | undefined),
     consumeCode: async (email, code) => {
       // Throwing inside the transaction would roll the failed attempt back.
       const outcome = await firestore.runTransaction((transaction) =>

@@ -1,9 +1,9 @@
 import type { SignInGrant } from '@/domain/api/account-endpoints';
-import { AppError } from '@/domain/errors/app-error';
+import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import type { Language } from '@/domain/language';
-import { preferencesSchema } from '@/domain/preferences';
+import { profileSchema } from '@/domain/preferences';
 import { readEntitlement } from '../billing/entitlements';
-import { consumeRateLimits, resetRateLimit } from '../http/rate-limit';
+import { consumeRateLimits, resetRateLimit, type RateLimitUse } from '../http/rate-limit';
 import type { Mailer } from '../mail/mailer';
 import type { ServerContext } from '../server-context';
 import { findOrCreateUser } from '../identity/auth-users';
@@ -22,6 +22,14 @@ import { getUserReference } from '../identity/user-reference';
 
 type SignInContext = ServerContext & { mailer: Mailer; signInCodes: SignInCodeStore };
 
+/** The limits on sends that a successful sign-in resets. */
+function listResettableUses(addressKey: string, ipKey: string): RateLimitUse[] {
+  return [
+    { limit: RESEND_COOLDOWN, key: addressKey },
+    { limit: SENDS_PER_ADDRESS_AND_IP, key: `${addressKey}/${ipKey}` },
+  ];
+}
+
 /** Reads no account data, so the response is the same for known and unknown addresses. */
 export async function sendSignInCode(
   context: SignInContext,
@@ -31,10 +39,18 @@ export async function sendSignInCode(
   const addressKey = context.signInCodes.getAddressKey(email);
   await consumeRateLimits(context, [{ limit: CODE_REQUESTS_PER_IP, key: ipKey }]);
   const sendCounts = await consumeRateLimits(context, [
-    { limit: RESEND_COOLDOWN, key: addressKey },
-    { limit: SENDS_PER_ADDRESS_AND_IP, key: `${addressKey}/${ipKey}` },
+    ...listResettableUses(addressKey, ipKey),
     { limit: SENDS_PER_ADDRESS, key: addressKey },
-  ]);
+  ]).catch(async (error: unknown) => {
+    // The app answers `sign-in-code-cooldown` by asking for the previous code.
+    if (
+      hasErrorCode(error, 'sign-in-code-cooldown') &&
+      !(await context.signInCodes.hasValidCode(email))
+    ) {
+      throw new AppError('sign-in-code-not-sent', 'the cooldown is active and no code is valid');
+    }
+    throw error;
+  });
   const code = generateSignInCode();
   try {
     await context.mailer.sendMail(createSignInMail(email, code, language));
@@ -67,7 +83,8 @@ export async function redeemSignInCode(
   const { auth, firestore, signInCodes } = context;
   await consumeRateLimits(context, [{ limit: CODE_ATTEMPTS_PER_IP, key: ipKey }]);
   await signInCodes.consumeCode(email, code);
-  await resetRateLimit(context, { limit: RESEND_COOLDOWN, key: signInCodes.getAddressKey(email) });
+  const uses = listResettableUses(signInCodes.getAddressKey(email), ipKey);
+  await Promise.all(uses.map((use) => resetRateLimit(context, use)));
 
   const uid = await resolveUid(context, email);
   const [customToken, entitlement, profile] = await Promise.all([
@@ -75,6 +92,6 @@ export async function redeemSignInCode(
     readEntitlement(context, uid),
     getUserReference(firestore, uid).get(),
   ]);
-  const preferences = preferencesSchema.safeParse(profile.data()).data ?? null;
+  const preferences = profileSchema.safeParse(profile.data()).data ?? null;
   return { customToken, account: { uid, email }, entitlement, preferences };
 }

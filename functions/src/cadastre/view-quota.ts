@@ -59,8 +59,12 @@ async function readCounters(
   }));
 }
 
+/** The caller's own allowance, which a shared counter does not reduce. */
 function countRemainingViews(states: CounterState[]): number {
-  return Math.min(...states.map(({ maxViewCount, viewedIds }) => maxViewCount - viewedIds.length));
+  const ownStates = states.filter(({ isShared }) => !isShared);
+  return Math.min(
+    ...ownStates.map(({ maxViewCount, viewedIds }) => maxViewCount - viewedIds.length),
+  );
 }
 
 async function hasUnlimitedViews(context: ServerContext, { account }: Caller): Promise<boolean> {
@@ -118,6 +122,12 @@ export async function recordParcelView(
       throw new AppError('quota-exceeded', `no view remains in countryCode=${countryCode}`, {
         details: { countryCode, day },
       });
+    }
+    if (states.some(({ maxViewCount, viewedIds }) => viewedIds.length >= maxViewCount)) {
+      throw new AppError(
+        'guest-limit-reached',
+        `the IP address has no guest view left in countryCode=${countryCode}`,
+      );
     }
     for (const state of states) {
       state.viewedIds = [...new Set([...state.viewedIds, inspireId])];

@@ -5,7 +5,7 @@ import type { Dependencies } from '../dependencies';
 import { consumeRateLimits, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
 import { createSupportNotifier } from './support-notifications';
-import { appendMessage, listMessages } from './support-threads';
+import { advanceReadCursor, appendMessage, listMessages } from './support-threads';
 
 const PAGE_SIZE = 100;
 const MESSAGES_PER_ACCOUNT: RateLimit = {
@@ -37,10 +37,14 @@ export function createChatRouter(dependencies: Dependencies): Router {
     router,
     dependencies,
     listChatMessagesEndpoint,
-    async ({ cursor }, { account }) => {
+    async ({ cursor, readCursor }, { account }) => {
       const page = { cursor, maxCount: PAGE_SIZE };
       const messages = await listMessages(dependencies, account.uid, page);
-      return { messages, hasMore: messages.length === PAGE_SIZE };
+      return {
+        messages,
+        hasMore: messages.length === PAGE_SIZE,
+        readCursor: await advanceReadCursor(dependencies, account.uid, readCursor),
+      };
     },
   );
 

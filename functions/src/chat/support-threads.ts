@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { CollectionReference, DocumentReference, Firestore } from 'firebase-admin/firestore';
 import type { Account } from '@/domain/account/account';
 import { threadMessageSchema, type ThreadMessage } from '@/domain/chat/chat-message';
+import { clamp } from '@/domain/clamp';
 import { AppError } from '@/domain/errors/app-error';
 import type { Language } from '@/domain/language';
 import { getUserReference } from '../identity/user-reference';
@@ -18,6 +19,8 @@ export interface SupportThread {
   lastMessageAt: number;
   /** True while the owner waits for a reply. */
   isOpen: boolean;
+  /** The sequence number of the last reply that the owner has read. */
+  readCursor?: number;
 }
 
 type ThreadContext = Pick<ServerContext, 'firestore' | 'clock'>;
@@ -61,6 +64,7 @@ export function appendMessage(
       isNotificationPending: isFromOwner,
     });
     transaction.set(threadReference, {
+      ...thread,
       owner,
       messageCount: sequenceNumber,
       lastMessageAt: message.sentAt,
@@ -82,6 +86,24 @@ export async function listMessages(
     .limit(maxCount)
     .get();
   return docs.map((snapshot) => threadMessageSchema.parse(snapshot.data()));
+}
+
+/** Raises the thread's read cursor to at most its last message, and resolves to the stored value. */
+export function advanceReadCursor(
+  { firestore }: ThreadContext,
+  uid: string,
+  deviceReadCursor: number,
+): Promise<number> {
+  const reference = getThreadReference(firestore, uid);
+  return firestore.runTransaction(async (transaction) => {
+    const { messageCount = 0, readCursor: storedReadCursor = 0 } =
+      (await transaction.get(reference)).data() ?? {};
+    const readCursor = clamp(deviceReadCursor, storedReadCursor, messageCount);
+    if (readCursor > storedReadCursor) {
+      transaction.update(reference, { readCursor });
+    }
+    return readCursor;
+  });
 }
 
 export async function readThread(

@@ -1,5 +1,5 @@
 import type { Entitlement } from '@/domain/billing/entitlement';
-import type { Preferences } from '@/domain/preferences';
+import type { Profile } from '@/domain/preferences';
 import type { GetCredentials } from '../core/api-client';
 import type { CoreServices } from '../core/core-services';
 import type { PersistedStore, ReadonlyStore } from '../core/persisted-store';
@@ -26,8 +26,9 @@ export interface Authenticator {
  */
 export interface AccountDocuments {
   readEntitlement(uid: string): Promise<Entitlement>;
-  readPreferences(uid: string): Promise<Preferences | null>;
-  writePreferences(uid: string, preferences: Preferences): Promise<void>;
+  readPreferences(uid: string): Promise<Profile | null>;
+  /** Leaves the other fields of the document unchanged. */
+  writePreferences(uid: string, changes: Partial<Profile>): Promise<void>;
 }
 
 export interface AccountAdapters {
@@ -51,5 +52,7 @@ export interface AccountServices {
   paywallPrompt: ScreenPrompt;
 }
 
-/** What the account use cases work on. */
-export type AccountContext = CoreServices & AccountAdapters & AccountServices;
+type AvailableServices = CoreServices & AccountAdapters & AccountServices;
+
+/** The services that an account use case names. */
+export type AccountContext<Name extends keyof AvailableServices> = Pick<AvailableServices, Name>;

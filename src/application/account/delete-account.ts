@@ -1,9 +1,23 @@
 import { deleteAccountEndpoint, readDeletionStatusEndpoint } from '@/domain/api/account-endpoints';
-import { getAccountDirectory, getAccountKeyPrefix } from '../core/account-namespace';
+import {
+  getAccountDirectory,
+  getAccountKeyPrefix,
+  listStoredUids,
+} from '../core/account-namespace';
 import type { AccountContext } from './account-services';
 import { GUEST_SESSION } from './session';
 
-async function eraseLocalData(context: AccountContext, uid: string): Promise<void> {
+export type DeletionContext = AccountContext<
+  | 'accountErasureHandlers'
+  | 'api'
+  | 'authenticator'
+  | 'cacheFiles'
+  | 'documentFiles'
+  | 'keyValueStore'
+  | 'session'
+>;
+
+async function eraseLocalData(context: DeletionContext, uid: string): Promise<void> {
   const { accountErasureHandlers, keyValueStore, documentFiles, cacheFiles, session } = context;
   for (const eraseFeatureData of accountErasureHandlers) {
     await eraseFeatureData(uid);
@@ -18,10 +32,14 @@ async function eraseLocalData(context: AccountContext, uid: string): Promise<voi
 }
 
 /** One write signs the account out and records that its data must be erased. */
-async function removeAccountFromDevice(context: AccountContext, uid: string): Promise<void> {
+async function removeAccountFromDevice(
+  context: DeletionContext,
+  uid: string,
+  guestSession = GUEST_SESSION,
+): Promise<void> {
   const { session, authenticator } = context;
   await session.updateState((state) => ({
-    ...(state.account?.uid === uid ? GUEST_SESSION : state),
+    ...(state.account?.uid === uid ? guestSession : state),
     pendingErasureUids: [...state.pendingErasureUids, uid],
   }));
   if (!session.getState().account) {
@@ -30,12 +48,12 @@ async function removeAccountFromDevice(context: AccountContext, uid: string): Pr
   await eraseLocalData(context, uid);
 }
 
-async function isAccountDeleted({ api }: AccountContext, uid: string): Promise<boolean> {
+async function isAccountDeleted({ api }: DeletionContext, uid: string): Promise<boolean> {
   return (await api.callEndpoint(readDeletionStatusEndpoint, { uid })).isDeleted;
 }
 
 /** Erases nothing from the device unless the server has confirmed the deletion. */
-export async function deleteAccount(context: AccountContext, uid: string): Promise<void> {
+export async function deleteAccount(context: DeletionContext, uid: string): Promise<void> {
   try {
     await context.api.callEndpoint(deleteAccountEndpoint, { isConfirmed: true }, { uid });
   } catch (error) {
@@ -48,13 +66,22 @@ export async function deleteAccount(context: AccountContext, uid: string): Promi
 }
 
 /** Completes a deletion that another device requested, or whose response this device missed. */
-export async function removeAccountIfDeleted(context: AccountContext, uid: string): Promise<void> {
+export async function removeAccountIfDeleted(context: DeletionContext, uid: string): Promise<void> {
   if (await isAccountDeleted(context, uid)) {
-    await removeAccountFromDevice(context, uid);
+    await removeAccountFromDevice(context, uid, { ...GUEST_SESSION, hasDeletionNotice: true });
   }
 }
 
-export async function resumePendingErasures(context: AccountContext): Promise<void> {
+/** Erases the data of the accounts that signed out on this device and were deleted later. */
+export async function eraseSignedOutAccounts(context: DeletionContext): Promise<void> {
+  for (const uid of await listStoredUids(context)) {
+    if (uid !== context.session.getState().account?.uid) {
+      await removeAccountIfDeleted(context, uid);
+    }
+  }
+}
+
+export async function resumePendingErasures(context: DeletionContext): Promise<void> {
   for (const uid of context.session.getState().pendingErasureUids) {
     await eraseLocalData(context, uid);
   }

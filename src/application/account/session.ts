@@ -9,6 +9,10 @@ export const sessionSchema = z.object({
   entitlement: entitlementSchema,
   /** Deleted accounts whose data is not yet completely erased from this device. */
   pendingErasureUids: z.array(uidSchema),
+  /** True from the store's charge until the server has verified or refused the purchase. */
+  hasUnverifiedPurchase: z.boolean().default(false),
+  /** True until the user has read that the signed-in account was deleted by another device. */
+  hasDeletionNotice: z.boolean().default(false),
 });
 export type Session = z.infer<typeof sessionSchema>;
 
@@ -16,4 +20,6 @@ export const GUEST_SESSION: Session = {
   account: null,
   entitlement: FREE_ENTITLEMENT,
   pendingErasureUids: [],
+  hasUnverifiedPurchase: false,
+  hasDeletionNotice: false,
 };

@@ -7,9 +7,11 @@ import { hasErrorCode } from '@/domain/errors/app-error';
 import type { AccountContext } from './account-services';
 import { GUEST_SESSION } from './session';
 
-/** Also resolves during the resend cooldown, when the previous code is still valid. */
+export type SessionContext = AccountContext<'authenticator' | 'preferences' | 'session'>;
+
+/** Also resolves during the resend cooldown, provided that the previous code is still valid. */
 export async function requestSignInCode(
-  { api, preferences }: AccountContext,
+  { api, preferences }: AccountContext<'api' | 'preferences'>,
   email: string,
 ): Promise<void> {
   const { language } = preferences.getState();
@@ -24,27 +26,38 @@ export async function requestSignInCode(
 
 /** The account's stored preferences replace those of the device, which may be another user's. */
 export async function startSession(
-  context: AccountContext,
+  context: SessionContext,
   { customToken, account, entitlement, preferences }: SignInGrant,
 ): Promise<void> {
   await context.authenticator.signIn(customToken);
   if (preferences) {
     await context.preferences.updateState(() => preferences);
   }
-  await context.session.updateState((session) => ({ ...session, account, entitlement }));
+  await context.session.updateState(({ pendingErasureUids }) => ({
+    ...GUEST_SESSION,
+    pendingErasureUids,
+    account,
+    entitlement,
+  }));
 }
 
-export async function signInWithCode(
-  context: AccountContext,
+/**
+ * Returns a function that signs in with a code sent to `email`. The server accepts a code once, so a
+ * call after a failure of a later step uses the grant again.
+ */
+export function createCodeRedeemer(
+  context: SessionContext & AccountContext<'api'>,
   email: string,
-  code: string,
-): Promise<void> {
-  const grant = await context.api.callEndpoint(verifySignInCodeEndpoint, { email, code });
-  await startSession(context, grant);
+): (code: string) => Promise<void> {
+  let grant: SignInGrant | null = null;
+  return async (code) => {
+    grant ??= await context.api.callEndpoint(verifySignInCodeEndpoint, { email, code });
+    await startSession(context, grant);
+  };
 }
 
 /** The account's keys and files stay on the device, so unsynced work is there at the next sign-in. */
-export async function signOut({ session, authenticator }: AccountContext): Promise<void> {
+export async function signOut({ session, authenticator }: SessionContext): Promise<void> {
   await session.updateState(({ pendingErasureUids }) => ({ ...GUEST_SESSION, pendingErasureUids }));
   await authenticator.signOut();
 }

@@ -1,11 +1,28 @@
 import { hasErrorCode } from '@/domain/errors/app-error';
-import { runInBackground, startBackgroundTask, type BackgroundTask } from '../core/background-task';
-import type { AccountContext } from './account-services';
-import { removeAccountIfDeleted, resumePendingErasures } from './delete-account';
-import { refreshEntitlement } from './subscription';
-import { syncPreferences } from './sync-preferences';
+import {
+  runInBackground,
+  startBackgroundTask,
+  type BackgroundTask,
+  type TaskContext,
+} from '../core/background-task';
+import {
+  eraseSignedOutAccounts,
+  removeAccountIfDeleted,
+  resumePendingErasures,
+  type DeletionContext,
+} from './delete-account';
+import { refreshEntitlement, type SubscriptionContext } from './subscription';
+import { syncPreferences, type PreferenceContext } from './sync-preferences';
 
-async function refreshAccount(context: AccountContext, uid: string): Promise<void> {
+type AccountTaskContext = Omit<TaskContext, 'session'> &
+  DeletionContext &
+  SubscriptionContext &
+  PreferenceContext;
+
+/** Leaves time for the verification that follows the purchase directly. */
+const VERIFICATION_RETRY_DELAY_MS = 3000;
+
+async function refreshAccount(context: AccountTaskContext, uid: string): Promise<void> {
   try {
     await refreshEntitlement(context, uid);
   } catch (error) {
@@ -17,8 +34,8 @@ async function refreshAccount(context: AccountContext, uid: string): Promise<voi
 }
 
 function startAccountTask(
-  context: AccountContext,
-  runForAccount: (context: AccountContext, uid: string) => Promise<void>,
+  context: AccountTaskContext,
+  runForAccount: (context: AccountTaskContext, uid: string) => Promise<void>,
 ): BackgroundTask {
   return startBackgroundTask(context, {
     async runOnce() {
@@ -30,10 +47,25 @@ function startAccountTask(
   });
 }
 
-/** Keeps the entitlement and the preferences current. Call it after every erasure handler is added. */
-export function startAccountTasks(context: AccountContext): void {
-  startAccountTask(context, refreshAccount);
+/**
+ * Keeps the entitlement and the preferences current, and erases deleted accounts. Call it after
+ * every erasure handler is added.
+ */
+export function startAccountTasks(context: AccountTaskContext): void {
+  const accountRefresh = startAccountTask(context, refreshAccount);
+  context.session.subscribe(({ hasUnverifiedPurchase }, previous) => {
+    if (hasUnverifiedPurchase && !previous.hasUnverifiedPurchase) {
+      accountRefresh.scheduleRun(VERIFICATION_RETRY_DELAY_MS);
+    }
+  });
+
   const preferenceSync = startAccountTask(context, syncPreferences);
-  context.preferences.subscribe(() => preferenceSync.scheduleRun());
+  context.preferences.subscribe(({ unsyncedFields }) => {
+    if (unsyncedFields) {
+      preferenceSync.scheduleRun();
+    }
+  });
+
   runInBackground(context, resumePendingErasures(context));
+  startBackgroundTask(context, { runOnce: () => eraseSignedOutAccounts(context) });
 }

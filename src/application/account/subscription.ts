@@ -1,9 +1,13 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { getActivePlan, type Entitlement } from '@/domain/billing/entitlement';
-import { AppError } from '@/domain/errors/app-error';
+import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import type { AccountContext } from './account-services';
 import type { Session } from './session';
+
+export type SubscriptionContext = AccountContext<
+  'accountDocuments' | 'api' | 'billing' | 'clock' | 'session'
+>;
 
 /** Ignores a response that arrives after `uid` has signed out. */
 function replaceEntitlement(session: Session, uid: string, entitlement: Entitlement): Session {
@@ -12,8 +16,8 @@ function replaceEntitlement(session: Session, uid: string, entitlement: Entitlem
 }
 
 /** Has the server verify `purchaseToken`, and caches the entitlement that it wrote. */
-export async function submitPurchase(
-  { api, session }: AccountContext,
+async function submitPurchase(
+  { api, session }: SubscriptionContext,
   uid: string,
   purchaseToken: string,
 ): Promise<void> {
@@ -21,8 +25,25 @@ export async function submitPurchase(
   await session.updateState((state) => replaceEntitlement(state, uid, entitlement));
 }
 
+function setUnverifiedPurchase(
+  { session }: SubscriptionContext,
+  uid: string,
+  hasUnverifiedPurchase: boolean,
+): Promise<void> {
+  return session.updateState((state) => {
+    const isChanged =
+      state.account?.uid === uid && state.hasUnverifiedPurchase !== hasUnverifiedPurchase;
+    return isChanged ? { ...state, hasUnverifiedPurchase } : state;
+  });
+}
+
+/** After any other failure, a later verification of the same purchase can succeed. */
+function isPurchaseRefusal(error: unknown): boolean {
+  return hasErrorCode(error, 'purchase-refused', 'purchase-in-use');
+}
+
 async function downloadEntitlement(
-  { accountDocuments, session }: AccountContext,
+  { accountDocuments, session }: SubscriptionContext,
   uid: string,
 ): Promise<Entitlement> {
   const entitlementBeforeRead = session.getState().entitlement;
@@ -37,21 +58,32 @@ async function downloadEntitlement(
 }
 
 /** Picks up an operator grant, a renewal, a lapse, or a purchase whose verification had failed. */
-export async function refreshEntitlement(context: AccountContext, uid: string): Promise<void> {
+export async function refreshEntitlement(context: SubscriptionContext, uid: string): Promise<void> {
+  const { hasUnverifiedPurchase } = context.session.getState();
   const { planExpiresAt } = await downloadEntitlement(context, uid);
   const purchase = await context.billing.getCurrentPurchase();
   if (purchase && purchase.expiresAt !== planExpiresAt) {
-    await submitPurchase(context, uid, purchase.purchaseToken);
+    await submitPurchase(context, uid, purchase.purchaseToken).catch((error: unknown) => {
+      if (!isPurchaseRefusal(error)) {
+        throw error;
+      }
+    });
+  }
+  if (hasUnverifiedPurchase) {
+    await setUnverifiedPurchase(context, uid, false);
   }
 }
 
-function hasPaidPlan({ session, clock }: AccountContext): boolean {
+function hasPaidPlan({ session, clock }: SubscriptionContext): boolean {
   return getActivePlan(session.getState().entitlement, clock.now()) === 'pro';
 }
 
-/** Reads the entitlement first, so that an account that already has the plan is not charged. */
+/**
+ * Reads the entitlement first, so that an account that already has the plan is not charged. An
+ * interrupted verification resolves with `hasUnverifiedPurchase` set, for `refreshEntitlement`.
+ */
 export async function purchaseSubscription(
-  context: AccountContext,
+  context: SubscriptionContext,
   uid: string,
   offeringId: string,
 ): Promise<void> {
@@ -60,13 +92,26 @@ export async function purchaseSubscription(
     return;
   }
   const purchase = await context.billing.purchaseOffering(offeringId);
-  if (purchase) {
+  if (!purchase) {
+    return;
+  }
+  await setUnverifiedPurchase(context, uid, true);
+  try {
     await submitPurchase(context, uid, purchase.purchaseToken);
+    await setUnverifiedPurchase(context, uid, false);
+  } catch (error) {
+    if (isPurchaseRefusal(error)) {
+      await setUnverifiedPurchase(context, uid, false);
+      throw error;
+    }
   }
 }
 
 /** Rejects with `purchase-not-found` when neither the account nor the store has an active plan. */
-export async function restoreSubscription(context: AccountContext, uid: string): Promise<void> {
+export async function restoreSubscription(
+  context: SubscriptionContext,
+  uid: string,
+): Promise<void> {
   const purchase = await context.billing.restorePurchase();
   if (purchase) {
     await submitPurchase(context, uid, purchase.purchaseToken);

@@ -1,8 +1,6 @@
-import { useStore } from 'zustand';
-import { canUseFeature, type PaidFeature } from '@/domain/billing/entitlement';
-import { useServices } from '../core/use-services';
+import { PLAN_FEATURES, type PaidFeature } from '@/domain/billing/entitlement';
+import { useActivePlan } from './use-active-plan';
 
 export function useCanUseFeature(feature: PaidFeature): boolean {
-  const { session, clock } = useServices();
-  return useStore(session, ({ entitlement }) => canUseFeature(entitlement, feature, clock.now()));
+  return PLAN_FEATURES[useActivePlan()].includes(feature);
 }

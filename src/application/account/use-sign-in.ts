@@ -3,7 +3,7 @@ import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { SIGN_IN_CODE } from '@/domain/account/sign-in-code';
 import { useServices } from '../core/use-services';
-import { requestSignInCode, signInWithCode } from './sign-in';
+import { createCodeRedeemer, requestSignInCode } from './sign-in';
 
 export interface CodeRequest {
   email: string;
@@ -11,13 +11,10 @@ export interface CodeRequest {
   sentAt: number;
 }
 
-/** Replaces the default toast, because Sign-in shows each error beside its field. */
-const WITHOUT_TOAST = { onError: (): void => undefined };
-
 export function useRequestSignInCode(): UseMutationResult<CodeRequest, Error, string> {
   const services = useServices();
   return useMutation({
-    ...WITHOUT_TOAST,
+    meta: { showsOwnError: true },
     mutationFn: async (email: string) => {
       await requestSignInCode(services, email);
       return { email, sentAt: services.clock.now() };
@@ -27,10 +24,8 @@ export function useRequestSignInCode(): UseMutationResult<CodeRequest, Error, st
 
 export function useSignInWithCode(email: string): UseMutationResult<void, Error, string> {
   const services = useServices();
-  return useMutation({
-    ...WITHOUT_TOAST,
-    mutationFn: (code: string) => signInWithCode(services, email, code),
-  });
+  const [redeemCode] = useState(() => createCodeRedeemer(services, email));
+  return useMutation({ meta: { showsOwnError: true }, mutationFn: redeemCode });
 }
 
 /** Counts down to 0, at which the server sends another code. */

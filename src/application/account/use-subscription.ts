@@ -13,23 +13,27 @@ import type { Offering } from './billing';
 import { runInBackground } from '../core/background-task';
 import { purchaseSubscription, refreshEntitlement, restoreSubscription } from './subscription';
 import { useAccount } from './use-account';
+import { useActivePlan } from './use-active-plan';
 import { useRequireAccount } from './use-require-account';
 
 interface PlanStatus {
   activePlan: Plan;
   /** The end of the active or lapsed paid plan. */
   planExpiresAt: number | null;
+  /** The store has charged for a plan that the server has not yet verified. */
+  isAwaitingVerification: boolean;
 }
 
 export type StoreAction = { kind: 'purchase'; offeringId: string } | { kind: 'restore' };
 
 export function usePlanStatus(): PlanStatus {
-  const { session, clock } = useServices();
-  const activePlan = useStore(session, ({ entitlement }) =>
-    getActivePlan(entitlement, clock.now()),
-  );
-  const planExpiresAt = useStore(session, ({ entitlement }) => entitlement.planExpiresAt);
-  return { activePlan, planExpiresAt };
+  const { entitlement, hasUnverifiedPurchase } = useStore(useServices().session);
+  const activePlan = useActivePlan();
+  return {
+    activePlan,
+    planExpiresAt: entitlement.planExpiresAt,
+    isAwaitingVerification: hasUnverifiedPurchase && activePlan === 'free',
+  };
 }
 
 /** Refreshes the entitlement when the calling screen mounts. A failure leaves the cached one. */

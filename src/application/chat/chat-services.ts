@@ -15,6 +15,7 @@ export interface SupportChat {
   queueMessage(uid: string, body: string): Promise<void>;
   /** Sends the queued messages in order and pulls new ones. Calls run one at a time. */
   syncThread(uid: string): Promise<void>;
+  /** The next `syncThread` tells the account's other devices. */
   markThreadRead(uid: string): Promise<void>;
   /** Resolves once every earlier `syncThread` call has settled. */
   waitUntilIdle(): Promise<void>;

@@ -53,16 +53,43 @@ async function sendQueuedMessages(context: ChatContext, uid: string): Promise<vo
   }
 }
 
+function getLastSequenceNumber(messages: ChatMessage[]): number {
+  return Math.max(0, ...messages.map(({ sequenceNumber }) => sequenceNumber ?? 0));
+}
+
+async function markMessagesRead(
+  context: ChatContext,
+  uid: string,
+  readCursor: number,
+): Promise<void> {
+  const messages = await context.chatRepository.listMessages(uid);
+  const readMessages = messages
+    .filter(({ isRead, sequenceNumber }) => !isRead && (sequenceNumber ?? 0) <= readCursor)
+    .map((message) => ({ ...message, isRead: true }));
+  await saveMessages(context, uid, readMessages);
+}
+
 /** Messages are saved in thread order, so the highest stored sequence number is the cursor. */
 async function pullMessages(context: ChatContext, uid: string): Promise<void> {
   const storedMessages = await context.chatRepository.listMessages(uid);
-  const cursor = Math.max(0, ...storedMessages.map(({ sequenceNumber }) => sequenceNumber ?? 0));
-  const page = await context.api.callEndpoint(listChatMessagesEndpoint, { cursor }, { uid });
+  const readReplies = storedMessages.filter(({ fromSupport, isRead }) => fromSupport && isRead);
+  const cursors = {
+    cursor: getLastSequenceNumber(storedMessages),
+    readCursor: getLastSequenceNumber(readReplies),
+  };
+  const page = await context.api.callEndpoint(listChatMessagesEndpoint, cursors, { uid });
   await saveMessages(
     context,
     uid,
-    page.messages.map((message) => ({ ...message, state: 'sent', isRead: !message.fromSupport })),
+    page.messages.map((message) => ({
+      ...message,
+      state: 'sent',
+      isRead: !message.fromSupport || message.sequenceNumber <= page.readCursor,
+    })),
   );
+  if (page.readCursor > cursors.readCursor) {
+    await markMessagesRead(context, uid, page.readCursor);
+  }
   if (page.hasMore) {
     await pullMessages(context, uid);
   }
@@ -77,20 +104,12 @@ async function syncThread(context: ChatContext, uid: string): Promise<void> {
   }
 }
 
-async function markThreadRead(context: ChatContext, uid: string): Promise<void> {
-  const messages = await context.chatRepository.listMessages(uid);
-  const readMessages = messages
-    .filter(({ isRead }) => !isRead)
-    .map((message) => ({ ...message, isRead: true }));
-  await saveMessages(context, uid, readMessages);
-}
-
 export function createSupportChat(context: ChatContext): SupportChat {
   const runSerially = pLimit(1);
   return {
     queueMessage: (uid, body) => queueMessage(context, uid, body),
     syncThread: (uid) => runSerially(() => syncThread(context, uid)),
-    markThreadRead: (uid) => markThreadRead(context, uid),
+    markThreadRead: (uid) => markMessagesRead(context, uid, Infinity),
     waitUntilIdle: () => runSerially(() => undefined),
   };
 }

@@ -55,10 +55,11 @@ export function usePollThread(uid: string): UseQueryResult<null> {
 
 /** Marks replies as read while the calling screen is mounted. */
 export function useMarkThreadRead(uid: string): void {
-  const { supportChat } = useServices();
+  const services = useServices();
   const unreadCount = useUnreadMessageCount();
   const { mutate: markThreadRead } = useMutation({
-    mutationFn: () => supportChat.markThreadRead(uid),
+    mutationFn: () => services.supportChat.markThreadRead(uid),
+    onSuccess: () => runInBackground(services, services.supportChat.syncThread(uid)),
   });
   useEffect(() => {
     if (unreadCount > 0) {

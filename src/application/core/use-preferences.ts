@@ -1,10 +1,12 @@
 import { useMutation } from '@tanstack/react-query';
 import { useStore } from 'zustand';
 import { createFormatters, type Formatters } from '@/domain/format/formatters';
-import type { Preferences } from '@/domain/preferences';
+import {
+  applyPreferenceChanges,
+  type PreferenceChanges,
+  type Preferences,
+} from '@/domain/preferences';
 import { useServices } from './use-services';
-
-type PreferenceChanges = Partial<Omit<Preferences, 'updatedAt'>>;
 
 export function usePreferences(): Preferences {
   return useStore(useServices().preferences);
@@ -14,11 +16,7 @@ export function useUpdatePreferences(): (changes: PreferenceChanges) => void {
   const { preferences, clock } = useServices();
   return useMutation({
     mutationFn: (changes: PreferenceChanges) =>
-      preferences.updateState((state) => ({
-        ...state,
-        ...changes,
-        updatedAt: Math.max(clock.now(), state.updatedAt + 1),
-      })),
+      preferences.updateState((state) => applyPreferenceChanges(state, changes, clock.now())),
   }).mutate;
 }
 

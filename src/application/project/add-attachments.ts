@@ -3,7 +3,7 @@ import { AppError } from '@/domain/errors/app-error';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
 import type { Attachment } from '@/domain/project/entities';
 import type { CoreServices } from '../core/core-services';
-import type { PhotoPicker, PhotoSource } from './photo-picker';
+import type { PhotoPicker, PhotoSource, PickedPhotos } from './photo-picker';
 import type { AttachmentRepository } from './repositories';
 
 interface AttachmentContext extends Pick<CoreServices, 'keyValueStore' | 'clock' | 'filePicker'> {
@@ -29,6 +29,18 @@ async function storePhotos(
   return photos;
 }
 
+function assertPhotosReadable({ uris, unreadableCount }: PickedPhotos): void {
+  if (unreadableCount > 0) {
+    const details = { savedCount: uris.length, totalCount: uris.length + unreadableCount };
+    throw new AppError(
+      details.totalCount === 1 ? 'photo-unreadable' : 'photos-skipped',
+      `unreadableCount=${unreadableCount} of totalCount=${details.totalCount} photos`,
+      { details },
+    );
+  }
+}
+
+/** Stores every readable photo, and then rejects if one was unreadable. */
 export async function addPhotos(
   context: AttachmentContext,
   projectId: string,
@@ -38,7 +50,10 @@ export async function addPhotos(
   const { keyValueStore, photoPicker } = context;
   await keyValueStore.setItem(PHOTO_TARGET_KEY, projectId);
   try {
-    return await storePhotos(context, projectId, await photoPicker.pickPhotos(source, maxCount));
+    const pickedPhotos = await photoPicker.pickPhotos(source, maxCount);
+    const photos = await storePhotos(context, projectId, pickedPhotos.uris);
+    assertPhotosReadable(pickedPhotos);
+    return photos;
   } finally {
     await keyValueStore.removeItems([PHOTO_TARGET_KEY]);
   }

@@ -53,7 +53,7 @@ export function EmailStep({ initialEmail, onCodeSent }: EmailStepProps): ReactEl
         autoCorrect={false}
         autoFocus
         returnKeyType="send"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={isPending ? undefined : () => submitForm()}
       />
       {error && <Notice tone="danger" message={translateError(t, error)} />}
     </Screen>

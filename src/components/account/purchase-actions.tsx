@@ -57,7 +57,7 @@ function Offer({ isBusy, onPurchase }: OfferProps): ReactElement {
 export function PurchaseActions(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { activePlan } = usePlanStatus();
+  const { activePlan, isAwaitingVerification } = usePlanStatus();
   const { mutate, isPending } = useStoreAction();
 
   function closeIfSubscribed(plan: Plan): void {
@@ -70,6 +70,9 @@ export function PurchaseActions(): ReactElement {
 
   if (activePlan === 'pro') {
     return <Button label={t('common.continue')} isBusy={isPending} onPress={closeScreen} />;
+  }
+  if (isAwaitingVerification) {
+    return <Notice title={t('planStatus.confirming')} message={t('paywall.confirming')} />;
   }
   if (!isOnline) {
     return <Notice tone="warning" title={t('common.offline')} message={t('paywall.offline')} />;

@@ -5,7 +5,10 @@ import { useFormatters } from '@/application/core/use-preferences';
 export function usePlanDescription(): string {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { activePlan, planExpiresAt } = usePlanStatus();
+  const { activePlan, planExpiresAt, isAwaitingVerification } = usePlanStatus();
+  if (isAwaitingVerification) {
+    return t('planStatus.confirming');
+  }
   if (planExpiresAt === null) {
     return activePlan === 'pro' ? t('common.pro') : t('planStatus.free');
   }

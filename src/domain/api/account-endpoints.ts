@@ -3,7 +3,7 @@ import { accountSchema, emailSchema, uidSchema } from '../account/account';
 import { signInCodeSchema } from '../account/sign-in-code';
 import { entitlementSchema } from '../billing/entitlement';
 import { languageSchema } from '../language';
-import { preferencesSchema } from '../preferences';
+import { profileSchema } from '../preferences';
 import { defineEndpoint } from './endpoint';
 
 /** Everything that the app needs to start a session without a further request to the functions. */
@@ -12,7 +12,7 @@ const signInGrantSchema = z.object({
   account: accountSchema,
   entitlement: entitlementSchema,
   /** Null until a device has written the profile document. */
-  preferences: preferencesSchema.nullable(),
+  preferences: profileSchema.nullable(),
 });
 export type SignInGrant = z.infer<typeof signInGrantSchema>;
 

@@ -11,9 +11,20 @@ export const sendChatMessageEndpoint = defineEndpoint({
   responseSchema: z.object({}),
 });
 
+/** The sequence number of the last reply that was read; 0 before the first. */
+const readCursorSchema = z.int().nonnegative();
+
+/** Also stores the device's `readCursor`, and answers with the highest of all devices. */
 export const listChatMessagesEndpoint = defineEndpoint({
   path: '/chat/list',
   access: 'account',
-  requestSchema: z.object({ cursor: z.int().nonnegative() }),
-  responseSchema: z.object({ messages: z.array(threadMessageSchema), hasMore: z.boolean() }),
+  requestSchema: z.object({
+    cursor: z.int().nonnegative(),
+    readCursor: readCursorSchema.default(0),
+  }),
+  responseSchema: z.object({
+    messages: z.array(threadMessageSchema),
+    hasMore: z.boolean(),
+    readCursor: readCursorSchema,
+  }),
 });

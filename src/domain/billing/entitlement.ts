@@ -22,7 +22,7 @@ export const PAID_FEATURES = [
 ] as const;
 export type PaidFeature = (typeof PAID_FEATURES)[number];
 
-const PLAN_FEATURES: Record<Plan, readonly PaidFeature[]> = { free: [], pro: PAID_FEATURES };
+export const PLAN_FEATURES: Record<Plan, readonly PaidFeature[]> = { free: [], pro: PAID_FEATURES };
 
 /** Returns `free` from the instant `planExpiresAt`. `now` is epoch milliseconds. */
 export function getActivePlan({ plan, planExpiresAt }: Entitlement, now: number): Plan {

@@ -3,7 +3,7 @@ import { doc, getDoc, setDoc, type DocumentData, type Firestore } from 'firebase
 import type { AccountDocuments } from '@/application/account/account-services';
 import { entitlementSchema, FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 import { AppError } from '@/domain/errors/app-error';
-import { preferencesSchema } from '@/domain/preferences';
+import { profileSchema } from '@/domain/preferences';
 
 const REFUSAL_CODES = ['permission-denied', 'unauthenticated'];
 
@@ -29,8 +29,8 @@ export function createFirestoreAccountDocuments(firestore: Firestore): AccountDo
         ...(await readDocument('entitlements', uid)),
       }),
     readPreferences: async (uid) =>
-      preferencesSchema.safeParse(await readDocument('users', uid)).data ?? null,
-    writePreferences: (uid, preferences) =>
-      setDoc(doc(firestore, 'users', uid), preferences).catch(throwAppError),
+      profileSchema.safeParse(await readDocument('users', uid)).data ?? null,
+    writePreferences: (uid, changes) =>
+      setDoc(doc(firestore, 'users', uid), changes, { merge: true }).catch(throwAppError),
   };
 }

@@ -5,7 +5,7 @@ import {
   requestCameraPermissionsAsync,
   type ImagePickerResult,
 } from 'expo-image-picker';
-import type { PhotoPicker } from '@/application/project/photo-picker';
+import type { PhotoPicker, PickedPhotos } from '@/application/project/photo-picker';
 import { AppError } from '@/domain/errors/app-error';
 import { saveReducedJpeg } from '../photo/save-reduced-jpeg';
 
@@ -15,20 +15,20 @@ const JPEG_QUALITY = 0.8;
 
 /** Decoding applies the EXIF orientation, and the new file has no EXIF data, so no position. */
 export async function reencodePhoto(uri: string): Promise<string> {
-  try {
-    return (await saveReducedJpeg(uri, MAX_SIDE_PIXELS, { compress: JPEG_QUALITY })).uri;
-  } catch (cause) {
-    throw new AppError('photo-unreadable', 'the picked image could not be re-encoded', { cause });
-  }
+  return (await saveReducedJpeg(uri, MAX_SIDE_PIXELS, { compress: JPEG_QUALITY })).uri;
 }
 
 /** One photo at a time, because each is decoded at full size. */
-async function reencodePhotos({ assets }: ImagePickerResult): Promise<string[]> {
-  const uris: string[] = [];
+async function reencodePhotos(assets: ImagePickerResult['assets']): Promise<PickedPhotos> {
+  const photos: PickedPhotos = { uris: [], unreadableCount: 0 };
   for (const { uri } of assets ?? []) {
-    uris.push(await reencodePhoto(uri));
+    try {
+      photos.uris.push(await reencodePhoto(uri));
+    } catch {
+      photos.unreadableCount += 1;
+    }
   }
-  return uris;
+  return photos;
 }
 
 async function takePhoto(): Promise<ImagePickerResult> {
@@ -48,11 +48,13 @@ function selectFromLibrary(maxCount: number): Promise<ImagePickerResult> {
 }
 
 export const expoPhotoPicker: PhotoPicker = {
-  pickPhotos: async (source, maxCount) =>
-    reencodePhotos(await (source === 'camera' ? takePhoto() : selectFromLibrary(maxCount))),
+  async pickPhotos(source, maxCount) {
+    const { assets } = await (source === 'camera' ? takePhoto() : selectFromLibrary(maxCount));
+    return reencodePhotos(assets);
+  },
 
   async recoverPhotos() {
     const result = await getPendingResultAsync();
-    return result && 'assets' in result ? reencodePhotos(result) : [];
+    return result && 'assets' in result ? (await reencodePhotos(result.assets)).uris : [];
   },
 };

@@ -110,6 +110,24 @@ describe('requesting a code', () => {
     expect((await requestCode(email)).status).toBe(200);
   });
 
+  test('says that no code was sent when the cooldown outlasts the previous code', async () => {
+    const email = createEmail();
+    await failAttempts(email, await obtainCode(email), 5);
+
+    expect((await requestCode(email)).body.error.code).toBe('sign-in-code-not-sent');
+  });
+
+  test('does not count successful sign-ins towards the 5 daily codes', async () => {
+    const email = createEmail();
+    const client = server.createClient();
+    for (let index = 0; index < 5; index += 1) {
+      await requestCode(email, { client });
+      await verifyCode(email, extractSignInCode(listMail(email).at(-1).text), client);
+    }
+
+    expect((await requestCode(email, { client })).status).toBe(200);
+  });
+
   test('sends 5 codes a day to one address for one IP address', async () => {
     const email = createEmail();
 

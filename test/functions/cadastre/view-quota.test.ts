@@ -153,14 +153,14 @@ describe('view quota', () => {
 });
 
 describe('guests at one IP address', () => {
-  it('share a daily limit however many installations they have', async () => {
+  it('must sign in once their shared daily limit is reached', async () => {
     const ipAddress = '192.0.2.1';
     for (let viewCount = 0; viewCount < GUEST_VIEWS_PER_IP_ADDRESS; viewCount++) {
       await viewParcel(server.createClient({ ipAddress }), viewCount + 2);
     }
 
     expect((await viewParcel(server.createClient({ ipAddress }), 1)).error.code).toBe(
-      'quota-exceeded',
+      'guest-limit-reached',
     );
   });
 

@@ -161,3 +161,29 @@ describe('the support team', () => {
     expect(await listOpenUids()).not.toContain(client.account.uid);
   });
 });
+
+describe('read cursor', () => {
+  async function exchangeReadCursor(client, readCursor) {
+    const { body } = await client.callEndpoint(listChatMessagesEndpoint, { cursor: 0, readCursor });
+    return body.readCursor;
+  }
+
+  async function createAnsweredClient() {
+    const client = await server.createSignedInClient();
+    await sendMessage(client);
+    await replyToThread(server, client.account.uid, 'First reply');
+    return client;
+  }
+
+  test('reaches a new device after a further reply', async () => {
+    const client = await createAnsweredClient();
+    await exchangeReadCursor(client, 2);
+    await replyToThread(server, client.account.uid, 'Second reply');
+
+    expect(await exchangeReadCursor(client, 0)).toBe(2);
+  });
+
+  test('does not pass the last message', async () => {
+    expect(await exchangeReadCursor(await createAnsweredClient(), 99)).toBe(2);
+  });
+});

@@ -1,5 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { unavailableBilling } from '@/infrastructure/account/unavailable-billing';
+import { BILLING_PERIOD_MS } from '../../../dev/account/fake-billing';
 import { renderApp } from '../../support/screens/render-app';
 import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
 import { createTestDevice } from '../../support/screens/test-device';
@@ -52,11 +54,47 @@ test('notices a lapse when the app returns to the foreground', async () => {
   await pressButton('Subscribe');
   await screen.findByRole('button', { name: /Pro until/ });
 
-  appState.setState({ isForeground: false });
+  act(() => appState.setState({ isForeground: false }));
   billing.lapseSubscription();
-  appState.setState({ isForeground: true });
+  act(() => appState.setState({ isForeground: true }));
 
   expect(await screen.findByText(/Pro ended on/)).toBeOnTheScreen();
+});
+
+test('shows the end of the plan while Settings stays open', async () => {
+  const { device } = await renderApp({
+    url: '/settings',
+    prepare: (services) => signInTestUser(services, { plan: 'pro' }),
+  });
+  await screen.findByText(/Pro until/);
+
+  device.clock.offsetMs = BILLING_PERIOD_MS;
+
+  expect(await screen.findByText(/Pro ended on/)).toBeOnTheScreen();
+});
+
+describe('a purchase whose verification is cut off', () => {
+  async function subscribeWithoutVerification() {
+    const { network } = await openPaywall();
+    const restoreEndpoint = network.cutOffEndpoint(verifyPurchaseEndpoint);
+    await pressButton('Subscribe');
+    await screen.findByText(/You do not need to pay again/);
+    return restoreEndpoint;
+  }
+
+  test('is not offered again', async () => {
+    await subscribeWithoutVerification();
+
+    expect(screen.queryByRole('button', { name: 'Subscribe' })).not.toBeOnTheScreen();
+  });
+
+  test('is verified by a retry', async () => {
+    const restoreEndpoint = await subscribeWithoutVerification();
+
+    restoreEndpoint();
+
+    expect(await screen.findByText('Your subscription is active')).toBeOnTheScreen();
+  });
 });
 
 test('says that purchases are unavailable with the production billing', async () => {

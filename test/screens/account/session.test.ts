@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { getAccountKeyPrefix } from '@/application/core/account-namespace';
 import { renderApp } from '../../support/screens/render-app';
 import {
@@ -85,9 +85,28 @@ describe('sign-in', () => {
     expect(screen.getByRole('button', { name: 'Continue' })).toBeDisabled();
   });
 
+  test('signs in on a retry after only the Firebase step failed', async () => {
+    const email = createTestEmail();
+    const { device } = await renderApp({ url: '/settings' });
+    await pressButton('Sign in');
+    const code = await requestCode(email);
+    const { intercept } = device.network;
+    device.network.intercept = (request, send) =>
+      request.url.includes('signInWithCustomToken')
+        ? Promise.reject(new TypeError('Network request failed'))
+        : send();
+    await enterText('Sign-in code', code);
+    await screen.findByText(/No connection/);
+
+    device.network.intercept = intercept;
+    await pressButton('Try again');
+
+    expect(await screen.findByText(email)).toBeOnTheScreen();
+  });
+
   test('offers to try again when the function is unreachable', async () => {
     const { device } = await renderApp({ url: '/sign-in' });
-    device.network.setOnline(false);
+    act(() => device.network.setOnline(false));
 
     await enterText('Email address', createTestEmail());
     await pressButton('Send code');
@@ -109,7 +128,7 @@ describe('session', () => {
 
   test('keeps the credentials through an offline restart', async () => {
     const { device, uid } = await renderSettings();
-    device.network.setOnline(false);
+    act(() => device.network.setOnline(false));
 
     const { services } = await renderApp({ device, url: '/settings' });
 
@@ -140,25 +159,25 @@ describe('session', () => {
 
   test('shows unsynced work only to its owner after an account switch', async () => {
     const { device, email, services } = await renderSettings();
-    device.network.setOnline(false);
-    await createTestProject(services, { name: 'Farm North' });
+    act(() => device.network.setOnline(false));
+    await act(() => createTestProject(services, { name: 'Farm North' }));
     await signOutInSettings();
-    device.network.setOnline(true);
+    act(() => device.network.setOnline(true));
 
-    await signInTestUser(services);
+    await act(() => signInTestUser(services));
     await pressTab('Projects');
     expect(await screen.findByText('Create your first project')).toBeOnTheScreen();
 
-    await signInTestUser(services, { email });
+    await act(() => signInTestUser(services, { email }));
     expect(await screen.findByText('Farm North')).toBeOnTheScreen();
   });
 
   test('brings a unit that was chosen offline to a second phone', async () => {
     const { device, email, services, uid } = await renderSettings();
-    device.network.setOnline(false);
+    act(() => device.network.setOnline(false));
     await selectOption('Length unit', 'Feet');
     await screen.findByRole('button', { name: 'Feet' });
-    device.network.setOnline(true);
+    act(() => device.network.setOnline(true));
     await waitFor(async () =>
       expect(await services.accountDocuments.readPreferences(uid)).toMatchObject({
         lengthUnit: 'ft',
@@ -176,7 +195,7 @@ describe('session', () => {
 describe('account deletion', () => {
   test('removes the data and the credentials from the phone', async () => {
     const { device, services, uid } = await renderSettings();
-    await createTestProject(services, { notes: ['Gate code 4711'], photoCount: 1 });
+    await act(() => createTestProject(services, { notes: ['Gate code 4711'], photoCount: 1 }));
 
     await deleteAccount();
 
@@ -188,17 +207,44 @@ describe('account deletion', () => {
     expect(device.secureStore.items.size).toBe(0);
   });
 
-  test('removes the data from a second phone at its next start', async () => {
-    const { device, email, services, uid } = await renderSettings();
-    await createTestProject(services, { name: 'Farm North' });
+  /** Deletes the account on another phone, and then restarts the app on `device`. */
+  async function deleteAccountElsewhere({ device, email }) {
     await renderSettings({ email });
     await deleteAccount();
-
     await renderApp({ device, url: '/settings' });
+  }
 
-    await screen.findByRole('button', { name: 'Sign in' });
-    await waitFor(async () =>
+  function waitForErasure({ device, uid }) {
+    return waitFor(async () =>
       expect(await device.keyValueStore.listKeys(getAccountKeyPrefix(uid))).toEqual([]),
     );
+  }
+
+  test('removes the data from a second phone at its next start', async () => {
+    const app = await renderSettings();
+    await act(() => createTestProject(app.services));
+
+    await deleteAccountElsewhere(app);
+
+    await waitForErasure(app);
+  });
+
+  test('removes the data from a phone that had signed out', async () => {
+    const app = await renderSettings();
+    await act(() => createTestProject(app.services));
+    await signOutInSettings();
+
+    await deleteAccountElsewhere(app);
+
+    await waitForErasure(app);
+  });
+
+  test('tells the user of a second phone', async () => {
+    await deleteAccountElsewhere(await renderSettings());
+
+    await screen.findByText(/were removed from this phone/);
+    await pressButton('Continue');
+
+    expect(await screen.findByRole('tab', { name: 'Map' })).toBeOnTheScreen();
   });
 });

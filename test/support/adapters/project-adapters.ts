@@ -19,17 +19,23 @@ export function createPickedPhoto(cacheFiles, bytes = TEST_PHOTO_BYTES) {
 /** As in production, `mediaStore` is unavailable unless a test overrides it. */
 export function createTestProjectAdapters({ cacheFiles }) {
   const queuedUris = [];
+  function takeQueuedPhotos(maxCount = Infinity) {
+    const entries = queuedUris.splice(0, maxCount);
+    const uris = entries.filter((uri) => uri !== null);
+    return { uris, unreadableCount: entries.length - uris.length };
+  }
   const photoPicker = {
     isCameraAllowed: true,
     /** Adds a photo to the result of the next pick. Without one, the user cancels. */
     queuePhoto: (bytes) => queuedUris.push(createPickedPhoto(cacheFiles, bytes)),
+    queueUnreadablePhoto: () => queuedUris.push(null),
     async pickPhotos(source, maxCount) {
       if (source === 'camera' && !photoPicker.isCameraAllowed) {
         throw new AppError('camera-permission-denied', 'isCameraAllowed=false');
       }
-      return queuedUris.splice(0, maxCount);
+      return takeQueuedPhotos(maxCount);
     },
-    recoverPhotos: async () => queuedUris.splice(0),
+    recoverPhotos: async () => takeQueuedPhotos().uris,
   };
   return { mediaStore: null, photoPicker };
 }

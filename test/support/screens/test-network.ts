@@ -30,6 +30,17 @@ export function createTestNetwork() {
     /** Replace to delay, fail or answer a request. `send()` forwards it to the emulators. */
     intercept: (_request, send) => send(),
     setOnline: (isOnline) => store.setState({ isOnline }),
+    /** Fails the requests to `endpoint` until the returned function is called. */
+    cutOffEndpoint(endpoint) {
+      const { intercept } = network;
+      network.intercept = (request, send) =>
+        request.url.endsWith(endpoint.path)
+          ? Promise.reject(new TypeError('Network request failed'))
+          : intercept(request, send);
+      return () => {
+        network.intercept = intercept;
+      };
+    },
     activate() {
       activeNetwork = network;
     },

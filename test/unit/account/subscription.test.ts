@@ -67,13 +67,34 @@ test('recovers a purchase whose verification failed', async () => {
   context.api.callEndpoint.mockRejectedValueOnce(
     new AppError('network-unavailable', 'injected fault'),
   );
-  await expect(purchaseSubscription(context, TEST_UID, OFFERING_ID)).rejects.toThrow(
-    'injected fault',
-  );
+  await purchaseSubscription(context, TEST_UID, OFFERING_ID);
 
   await refreshEntitlement(context, TEST_UID);
 
   expect(getCachedEntitlement(context).plan).toBe('pro');
+});
+
+test('stops waiting for a purchase that the server refuses on a retry', async () => {
+  const context = await createContext();
+  context.api.callEndpoint
+    .mockRejectedValueOnce(new AppError('network-unavailable', 'injected fault'))
+    .mockRejectedValueOnce(new AppError('purchase-refused', 'injected refusal'));
+  await purchaseSubscription(context, TEST_UID, OFFERING_ID);
+
+  await refreshEntitlement(context, TEST_UID);
+
+  expect(context.session.getState().hasUnverifiedPurchase).toBe(false);
+});
+
+test('reports a refused purchase', async () => {
+  const context = await createContext();
+  context.api.callEndpoint.mockRejectedValueOnce(
+    new AppError('purchase-in-use', 'injected refusal'),
+  );
+
+  await expect(purchaseSubscription(context, TEST_UID, OFFERING_ID)).rejects.toThrow(
+    'injected refusal',
+  );
 });
 
 test('does not charge an account that already has the plan', async () => {

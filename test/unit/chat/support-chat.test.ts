@@ -13,6 +13,7 @@ const PAGE_SIZE = 2;
 function createChatApi() {
   const api = {
     thread: [],
+    readCursor: 0,
     sendError: null,
     appendMessage({ id = randomUUID(), body, fromSupport = false }) {
       if (!api.thread.some((message) => message.id === id)) {
@@ -28,7 +29,7 @@ function createChatApi() {
     async callEndpoint(endpoint, request) {
       if (endpoint !== sendChatMessageEndpoint) {
         const messages = api.thread.slice(request.cursor, request.cursor + PAGE_SIZE);
-        return { messages, hasMore: messages.length === PAGE_SIZE };
+        return { messages, hasMore: messages.length === PAGE_SIZE, readCursor: api.readCursor };
       }
       if (api.sendError) {
         throw api.sendError;
@@ -87,6 +88,21 @@ test('keeps a reply read after the next sync', async () => {
   await supportChat.syncThread(TEST_UID);
 
   expect(await chatRepository.listMessages(TEST_UID)).toMatchObject([{ isRead: true }]);
+});
+
+test('marks a stored reply as read once another device has read it', async () => {
+  const { api, chatRepository, supportChat } = await createContext();
+  api.appendMessage({ body: 'First reply', fromSupport: true });
+  api.appendMessage({ body: 'Second reply', fromSupport: true });
+  await supportChat.syncThread(TEST_UID);
+  api.readCursor = 1;
+
+  await supportChat.syncThread(TEST_UID);
+
+  expect(await chatRepository.listMessages(TEST_UID)).toMatchObject([
+    { isRead: true },
+    { isRead: false },
+  ]);
 });
 
 // The sync marks two messages as sent and then stores both again as pulled.
