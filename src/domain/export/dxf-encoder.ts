@@ -1,4 +1,5 @@
 import { Dxfier, DxfWriter, MTextAttachmentPoint, point3d, Units } from '@tarikjabiri/dxf';
+import { DXF_APPLICATION_NAME } from '../formats/dxf-text';
 import {
   computeBoundingBox,
   computeGeometryBoundingBox,
@@ -6,8 +7,10 @@ import {
 } from '../geometry/bounding-box';
 import type { BoundingBox } from '../geometry/geometry-types';
 import type { Shape } from '../shape/shape';
+import { listDrawingPoints } from './attributes';
 import {
   addCorner,
+  addFinding,
   addOutline,
   addParagraphs,
   addSideLength,
@@ -55,6 +58,7 @@ function createWriter(shapes: readonly Shape[]): DxfWriter {
   writer.document.setViewCenter(point3d((west + east) / 2, (south + north) / 2));
   writer.document.activeVPort.viewHeight = extentM * VIEW_MARGIN_FACTOR;
   writer.document.styleStandard.fontFileName = 'arial.ttf';
+  writer.tables.addAppId(DXF_APPLICATION_NAME);
   Object.entries(DXF_LAYER_COLORS).forEach(([name, color]) => writer.addLayer(name, color));
 
   const heightM = extentM * ATTRIBUTION_HEIGHT_FRACTION;
@@ -82,9 +86,13 @@ export function createDxfEncoder(shapes: readonly Shape[]): FileEncoder {
       const textHeightM = selectTextHeightM(shape);
       addOutline(writer, shape);
       addTitle(writer, shape, textHeightM);
+      shape.findings?.forEach((finding) => addFinding(writer, shape, finding, textHeightM));
       yield flushEntities(writer);
+      const points = listDrawingPoints(shape);
       for (const corners of splitIntoBatches(shape.boundary.corners)) {
-        corners.forEach((corner) => addCorner(writer, shape, corner, textHeightM));
+        for (const corner of corners) {
+          addCorner(writer, shape, { corner, point: points[corner.number - 1] }, textHeightM);
+        }
         yield flushEntities(writer);
       }
       for (const sides of splitIntoBatches(shape.boundary.sides)) {

@@ -1,13 +1,13 @@
 import { AppError } from '../errors/app-error';
-import type { Corner } from '../geometry/boundary';
 import type { GridPoint } from '../geometry/geometry-types';
-import type { Shape } from '../shape/shape';
+import { getShapeName, type Shape } from '../shape/shape';
+import type { ExportShape, Location } from './corner-findings';
 
 /** A text format that is produced in small chunks, so that a large export never blocks for long. */
 export interface FileEncoder {
   header: string;
   /** `shapeIndex` is the position of `shape` in the file. */
-  encodeShape(shape: Shape, shapeIndex: number): Iterable<string>;
+  encodeShape(shape: ExportShape, shapeIndex: number): Iterable<string>;
   footer: string;
 }
 
@@ -22,17 +22,17 @@ export function splitIntoBatches<Item>(items: readonly Item[], batchSize = BATCH
 }
 
 /** Throws `export-grid-missing` for a corner of a shape that no national grid covers. */
-export function requireGridPoint({ gridPoint, number }: Corner, shape: Shape): GridPoint {
+export function requireGridPoint({ gridPoint }: Location, shape: Shape): GridPoint {
   if (!gridPoint) {
-    throw new AppError('export-grid-missing', `corner number=${number} has no gridPoint`, {
-      details: { name: shape.title },
+    throw new AppError('export-grid-missing', 'location has no gridPoint', {
+      details: { name: getShapeName(shape) },
     });
   }
   return gridPoint;
 }
 
 /** Encodes a whole file at once. */
-export function encodeFile(encoder: FileEncoder, shapes: readonly Shape[]): string {
+export function encodeFile(encoder: FileEncoder, shapes: readonly ExportShape[]): string {
   const chunks = shapes.flatMap((shape, index) => Array.from(encoder.encodeShape(shape, index)));
   return encoder.header + chunks.join('') + encoder.footer;
 }

@@ -1,9 +1,14 @@
 import { formatDecimal } from '../geodesy/format-coordinate';
 import type { Position, Ring } from '../geometry/geometry-types';
 import { DOCUMENT_PLAN_STYLE } from '../plan/plan';
-import { DEGREE_DECIMAL_COUNT, splitIntoBatches, type FileEncoder } from './file-encoder';
+import { splitIntoBatches, type FileEncoder } from './file-encoder';
 import { markup, type Markup } from '../format/markup';
-import { listShapeFeatures, type FeatureGeometry, type ShapeFeature } from './shape-features';
+import {
+  listShapeFeatures,
+  POSITION_DECIMAL_COUNT,
+  type FeatureGeometry,
+  type ShapeFeature,
+} from './shape-features';
 
 /** Without a style, Google Earth fills a polygon with opaque white. */
 function renderStyle(styleId: string, cssColor: string): Markup {
@@ -16,7 +21,7 @@ function renderStyle(styleId: string, cssColor: string): Markup {
 
 function renderCoordinates(positions: Position[]): Markup {
   const tuples = positions.map((position) =>
-    position.map((value) => formatDecimal(value, DEGREE_DECIMAL_COUNT)).join(','),
+    position.map((value) => formatDecimal(value, POSITION_DECIMAL_COUNT)).join(','),
   );
   return markup`<coordinates>${tuples.join(' ')}</coordinates>`;
 }
@@ -48,7 +53,7 @@ function renderPlacemark({ properties: { name, ...attributes }, geometry }: Shap
     .map(([key, value]) => markup`<Data name="${key}"><value>${value}</value></Data>`);
   return markup`<Placemark>
 <name>${name}</name>
-<styleUrl>#${attributes.type}</styleUrl>
+<styleUrl>#${attributes.type === 'parcel' ? 'parcel' : 'drawing'}</styleUrl>
 <ExtendedData>${data}</ExtendedData>
 ${renderGeometry(geometry)}
 </Placemark>

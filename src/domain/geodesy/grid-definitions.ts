@@ -23,6 +23,17 @@ export interface GridDefinition {
   conversionAccuracyM?: number;
 }
 
+/** The nine conic zones in which French surveyors work. The northing's millions name the zone. */
+const FRENCH_CONIC_ZONES = [42, 43, 44, 45, 46, 47, 48, 49, 50].map((lat): GridDefinition => {
+  const falseNorthing = (lat - 41) * 1_000_000 + 200_000;
+  return {
+    epsgCode: 3900 + lat,
+    name: `RGF93 / CC${lat}`,
+    definition: `+proj=lcc +lat_0=${lat} +lon_0=3 +lat_1=${lat - 0.75} +lat_2=${lat + 0.75} +x_0=1700000 +y_0=${falseNorthing} +ellps=GRS80`,
+    bounds: [1070000, falseNorthing - 250_000, 2270000, falseNorthing + 250_000],
+  };
+});
+
 /** Parameters from the EPSG dataset. Where zones overlap, the earlier grid is selected. */
 export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
   BE: [
@@ -136,6 +147,7 @@ export const GRID_DEFINITIONS: Record<CountryCode, GridDefinition[]> = {
         '+proj=lcc +lat_0=46.5 +lon_0=3 +lat_1=49 +lat_2=44 +x_0=700000 +y_0=6600000 +ellps=GRS80',
       bounds: [70000, 6020000, 1270000, 7140000],
     },
+    ...FRENCH_CONIC_ZONES,
     {
       epsgCode: 5490,
       name: 'RGAF09 / UTM 20N',

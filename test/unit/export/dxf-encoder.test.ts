@@ -1,7 +1,7 @@
 import DxfParser from 'dxf-parser';
 import { expect, test } from 'vitest';
 import { createDxfEncoder } from '@/domain/export/dxf-encoder';
-import { encodeMTextLines } from '@/domain/export/dxf-text';
+import { encodeMTextLines } from '@/domain/formats/dxf-text';
 import { encodeFile } from '@/domain/export/file-encoder';
 import {
   createRectangle,
@@ -55,6 +55,9 @@ test('uses fixed layer names and writes the full parcel ID as text', async () =>
     'PARCEL_IDS',
     'DRAWINGS',
     'ATTRIBUTION',
+    'NAMES',
+    'POINTS',
+    'CORNER_RECORDS',
   ]);
   expect(listTexts(dxf, 'PARCEL_IDS')).toEqual(['141201_1.0001.12/3']);
 });

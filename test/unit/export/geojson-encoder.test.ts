@@ -51,7 +51,7 @@ test('writes the attributes and the source notice of a parcel', async () => {
   });
 });
 
-test('writes each point of a point list with its name, longitude first, to 8 decimals', async () => {
+test('writes each point of a point list with its name, longitude first, to 9 decimals', async () => {
   const points = [
     { lat: 51.5073510049, lon: -0.1277580051, name: 'Gate' },
     { lat: 51.5, lon: -0.1 },
@@ -61,7 +61,7 @@ test('writes each point of a point list with its name, longitude first, to 8 dec
   expect(await encodeFeatures({ drawings: [drawing] })).toMatchObject([
     {
       properties: { name: 'Gate' },
-      geometry: { type: 'Point', coordinates: [-0.12775801, 51.507351] },
+      geometry: { type: 'Point', coordinates: [-0.127758005, 51.507351005] },
     },
     { properties: { name: '2' }, geometry: { type: 'Point', coordinates: [-0.1, 51.5] } },
   ]);

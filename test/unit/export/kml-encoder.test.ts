@@ -73,7 +73,7 @@ test('writes a longitude next to the prime meridian without an exponent', async 
     await loadTestShapes({ drawings: [drawing] }),
   );
 
-  expect(kml).toContain('<coordinates>0.00000010,51.50000000</coordinates>');
+  expect(kml).toContain('<coordinates>0.000000100,51.500000000</coordinates>');
 });
 
 test('stays well-formed for any name', async () => {
