@@ -1,5 +1,6 @@
 // Usage: npm run check:sources -- [<source id prefix>...]
 import pLimit from 'p-limit';
+import { systemClock } from '@/domain/clock';
 import { listCadastreSourceChecks } from '../functions/src/cadastre/cadastre-source-checks';
 import { createGridFileReader } from '../functions/src/grid-file-reader';
 import { listLandSourceChecks } from '../functions/src/land/land-source-checks';
@@ -64,7 +65,12 @@ runMain(async () => {
   if (checks.length === 0) {
     throw new Error(`no source id starts with idPrefixes=${idPrefixes.join(',')}`);
   }
-  const client = createUpstreamClient({ environment: process.env, logger: SILENT_LOGGER });
+  const client = createUpstreamClient({
+    environment: process.env,
+    logger: SILENT_LOGGER,
+    clock: systemClock,
+    hostQueues: new Map(),
+  });
   const results = await pLimit(CONCURRENT_CHECK_COUNT).map(checks, (check) =>
     runSourceCheck(check, client),
   );

@@ -2,6 +2,7 @@
 import { computeBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { computeCrossProduct, computeSignedArea } from '@/domain/geometry/planar';
+import { interpolatePosition } from '@/domain/geometry/segment-projection';
 
 export type LandCoverKind =
   'pasture' | 'crop' | 'ploughed' | 'wood' | 'garden' | 'yard' | 'lane' | 'water' | 'building';
@@ -66,10 +67,6 @@ export function createRectangle([west, south, east, north]: BoundingBox): Positi
     [east, north],
     [west, north],
   ];
-}
-
-export function interpolatePosition(start: Position, end: Position, fraction: number): Position {
-  return [start[0] + (end[0] - start[0]) * fraction, start[1] + (end[1] - start[1]) * fraction];
 }
 
 /** The part of a convex polygon to the left of the line through `from` and `to`. */

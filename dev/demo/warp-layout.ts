@@ -1,7 +1,7 @@
 import type { Position, Ring } from '@/domain/geometry/geometry-types';
 import { computePlanarDistance } from '@/domain/geometry/planar';
 import { closeRing, listDistinctVertices } from '@/domain/geometry/positions';
-import { interpolatePosition } from './site-layout';
+import { interpolatePosition } from '@/domain/geometry/segment-projection';
 
 const MAX_SIDE_LENGTH_M = 75;
 const MAX_LINE_STEP_M = 20;

@@ -18,6 +18,6 @@ export async function createDemoAdapters(context: ServerContext): Promise<Partia
     streetSource,
     localitySource: createDemoLocalitySource(context),
     tileSource: await createDemoTileSource(context, cadastre, streetSource),
-    landDataSource: await createDemoLandDataSource(context),
+    landDataSource: await createDemoLandDataSource(context, streetSource),
   };
 }

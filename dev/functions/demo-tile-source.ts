@@ -1,3 +1,4 @@
+import type { CountryCode } from '@/domain/country/country-code';
 import { findCountryAtPoint } from '@/domain/country/find-country';
 import { getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
 import type { Tile } from '@/domain/tiles/tile-layers';
@@ -16,7 +17,7 @@ import {
 import { getTileBoundingBox } from '../../functions/src/raster/tile-math';
 import type { Pixels } from '../../functions/src/raster/tile-pixels';
 import {
-  settleTile,
+  catchSourceFailure,
   stackSourceImages,
   type TileRenderer,
 } from '../../functions/src/tiles/tile-rendering';
@@ -33,6 +34,10 @@ type CoverPainters = Record<CoverLayer, (tile: Tile) => Promise<Pixels | null>>;
 /** Below this zoom the overview shows, as where the Sentinel-2 service has no tiles. */
 const MIN_IMAGERY_ZOOM = 11;
 
+function findTileCountry(tile: Tile): CountryCode | null {
+  return findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile)));
+}
+
 function createCoverPainters(landCover: LandCoverArea[]): CoverPainters {
   const zones = createDemoZones(landCover);
   const water = listCoverGeometries(landCover, 'water');
@@ -48,7 +53,7 @@ function createCoverPainters(landCover: LandCoverArea[]): CoverPainters {
 /** Generated imagery, and the real street, outline, zone and terrain renderers on the demo data. */
 export function createDemoTileSource(
   { readGridFile, assetDirectory }: Pick<ServerContext, 'readGridFile' | 'assetDirectory'>,
-  cadastre: Pick<Cadastre, 'findParcelsInBox'>,
+  cadastre: Pick<Cadastre, 'findLinesInBox'>,
   streetSource: Pick<StreetSource, 'loadTile'>,
 ): TileSource {
   const drawOutlines = createOutlineDrawer(cadastre);
@@ -57,7 +62,7 @@ export function createDemoTileSource(
   function createCoverRenderer(layer: CoverLayer): TileRenderer {
     return async ({ tile }) => {
       painters ??= loadDemoLandCover(readGridFile).then(createCoverPainters);
-      return settleTile((await painters)[layer](tile));
+      return catchSourceFailure((await painters)[layer](tile));
     };
   }
 
@@ -69,12 +74,11 @@ export function createDemoTileSource(
         request.tile.z < MIN_IMAGERY_ZOOM
           ? { pixels: null, isFinal: true }
           : renderImagery(request),
-      renderOutlines: ({ tile }) => {
-        const countryCode = findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile)));
-        return stackSourceImages(countryCode ? [drawOutlines(countryCode, tile)] : []);
+      renderOutlines: (request) => {
+        const countryCode = findTileCountry(request.tile);
+        return stackSourceImages(countryCode ? [drawOutlines(countryCode, request)] : []);
       },
-      hasOrthophoto: ({ tile }) =>
-        findCountryAtPoint(getBoundingBoxCenter(getTileBoundingBox(tile))) === 'FR',
+      hasOrthophoto: ({ tile }) => findTileCountry(tile) === 'FR',
     }),
     forests: createCoverRenderer('forests'),
     water: createCoverRenderer('water'),

@@ -38,7 +38,7 @@ export function createDependencies(
     streetSource,
     localitySource: overrides.localitySource ?? createLocalitySource(context),
     tileSource: overrides.tileSource ?? createTileSource(context, cadastre, streetSource),
-    landDataSource: overrides.landDataSource ?? createLandDataSource(context),
+    landDataSource: overrides.landDataSource ?? createLandDataSource(context, streetSource),
     mailer: overrides.mailer ?? createSmtpMailer(context),
     purchaseVerifier: overrides.purchaseVerifier ?? refusingPurchaseVerifier,
   };

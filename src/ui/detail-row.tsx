@@ -7,16 +7,18 @@ import { SPACING } from './tokens';
 interface DetailRowProps {
   label: string;
   value: string;
+  /** For a value that reports the absence of something. */
+  isMuted?: boolean;
 }
 
 /** A label and its value on one line. A long value moves to a second line. */
-export function DetailRow({ label, value }: DetailRowProps): ReactElement {
+export function DetailRow({ label, value, isMuted = false }: DetailRowProps): ReactElement {
   return (
     <Row accessible canWrap justify="space-between" gap="none" style={styles.row}>
       <Text color="textSecondary" style={styles.text}>
         {label}
       </Text>
-      <Text variant="strong" isNumeric selectable style={styles.text}>
+      <Text variant={isMuted ? 'body' : 'strong'} isNumeric selectable style={styles.text}>
         {value}
       </Text>
     </Row>

@@ -22,6 +22,8 @@ export function createTestLandData(overrides: Partial<LandData> = {}): LandData 
         ),
       },
     },
+    constraints: [],
+    nearestStreet: null,
     sourceIds: ['gb-eng-flood', 'mapterhorn'],
     ...overrides,
   };

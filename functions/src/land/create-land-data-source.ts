@@ -4,11 +4,19 @@ import { findInteriorPoint } from '@/domain/geometry/interior-point';
 import { isSourceInRegions, type MapSourceId } from '@/domain/tiles/map-sources';
 import { findCountryRegions } from '@/domain/tiles/regions';
 import type { ServerContext } from '../server-context';
-import { createUpstreamClient } from '../upstream/upstream-client';
+import type { StreetSource } from '../streets/street-source';
+import {
+  bindRequester,
+  createUpstreamClient,
+  type UpstreamClient,
+  type UpstreamContext,
+} from '../upstream/upstream-client';
 import { composeLandDataSource, type LandProviders } from './compose-land-data-source';
 import { createElevationSource, ELEVATION_SERVICES } from './elevation-sources';
 import { findServiceZones } from './find-zones';
 import type { LandDataSource } from './land-data-source';
+import { planningSources } from './planning-sources';
+import { queryPlanningSources } from './planning/query-planning-sources';
 import { mergeValuations } from './valuation-parsers';
 import { VALUATION_SERVICES } from './valuation-services';
 import { ZONE_SERVICES } from './zone-services';
@@ -22,13 +30,21 @@ export function selectCoveringServices<Service extends { id: MapSourceId }>(
   return services.filter(({ id }) => isSourceInRegions(id, regions));
 }
 
-export function createLandDataSource(
-  context: Pick<ServerContext, 'environment' | 'logger' | 'readGridFile'>,
-): LandDataSource {
-  const { logger, readGridFile } = context;
-  const client = createUpstreamClient(context);
-  const providers: LandProviders = {
+function createProviders(
+  client: UpstreamClient,
+  readGridFile: ServerContext['readGridFile'],
+  streetSource: Pick<StreetSource, 'findFeatures'>,
+): LandProviders {
+  return {
     elevationSources: ELEVATION_SERVICES.map((service) => createElevationSource(client, service)),
+    streetSource,
+
+    findConstraints: (request) =>
+      queryPlanningSources(
+        client,
+        selectCoveringServices(planningSources, request),
+        request.geometry,
+      ),
 
     async findZones(section, request) {
       const box = computeGeometryBoundingBox(request.geometry);
@@ -57,5 +73,16 @@ export function createLandDataSource(
       return { value: mergeValuations(valuations), sourceIds: services.map(({ id }) => id) };
     },
   };
-  return composeLandDataSource(providers, logger);
+}
+
+export function createLandDataSource(
+  context: UpstreamContext & Pick<ServerContext, 'readGridFile'>,
+  streetSource: Pick<StreetSource, 'findFeatures'>,
+): LandDataSource {
+  const client = createUpstreamClient(context);
+  return composeLandDataSource(
+    (requester) =>
+      createProviders(bindRequester(client, requester), context.readGridFile, streetSource),
+    context.logger,
+  );
 }

@@ -50,7 +50,7 @@ export function createLandDataRouter(dependencies: Dependencies): Router {
   registerEndpoint(router, dependencies, landDataEndpoint, async (request, caller) => {
     countRequest(caller.clientKey);
     assertGeometryWithinLimits(request);
-    return dependencies.landDataSource.getLandData(request);
+    return dependencies.landDataSource.getLandData(request, caller);
   });
   return router;
 }

@@ -1,5 +1,7 @@
+import { createBoxPolygon } from '@/domain/formats/polygon-geometry';
 import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
 import { expandBoundingBox } from '@/domain/geometry/bounding-box';
+import type { MultiPolygon, Ring } from '@/domain/geometry/geometry-types';
 import { getCheckPoint } from '../raster/check-points';
 import { getTileAtPoint } from '../raster/tile-math';
 import type { SourceCheck } from '../upstream/source-check';
@@ -10,6 +12,9 @@ import {
   type ElevationService,
 } from './elevation-sources';
 import { findServiceZones } from './find-zones';
+import { planningSources } from './planning-sources';
+import type { PlanningService } from './planning/planning-source';
+import { findSourceConstraints } from './planning/query-planning-sources';
 import { VALUATION_SERVICES, type ValuationService } from './valuation-services';
 import { ZONE_SERVICES, type ZoneService } from './zone-services';
 
@@ -63,8 +68,35 @@ function defineValuationCheck(service: ValuationService, readGridFile: ReadGridF
   };
 }
 
+/** Every layer of the service must answer, and one must have a constraint. */
+function definePlanningCheck(service: PlanningService): SourceCheck {
+  return {
+    source: service,
+    async runCheck(client) {
+      const { lat, lon } = service.checkPoint;
+      const box = expandBoundingBox([lon, lat, lon, lat], ZONE_SEARCH_RADIUS_M);
+      const area: MultiPolygon = {
+        type: 'MultiPolygon',
+        coordinates: [createBoxPolygon(box).coordinates as Ring[]],
+      };
+      const constraintLists = await Promise.all(
+        planningSources
+          .filter(({ id }) => id === service.id)
+          .map((source) => findSourceConstraints(client, source, { area, point: { lat, lon } })),
+      );
+      const constraintCount = constraintLists.flat().length;
+      if (constraintCount === 0) {
+        throw new Error(`expected a constraint near lat=${lat}, lon=${lon}`);
+      }
+      return `constraintCount=${constraintCount}`;
+    },
+  };
+}
+
 export function listLandSourceChecks(readGridFile: ReadGridFile): SourceCheck[] {
+  const planningServices = new Map(planningSources.map((source) => [source.id, source]));
   return [
+    ...[...planningServices.values()].map(definePlanningCheck),
     ...ZONE_SERVICES.map(defineZoneCheck),
     ...ELEVATION_SERVICES.map(defineElevationCheck),
     ...VALUATION_SERVICES.map((service) => defineValuationCheck(service, readGridFile)),

@@ -4,9 +4,9 @@ import { AppError } from '@/domain/errors/app-error';
 import { BYTES_PER_MB } from '@/domain/limits';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import { getTileKey } from '../raster/tile-math';
-import type { Logger, ServerContext } from '../server-context';
+import type { Logger } from '../server-context';
 import { addCircuitBreaker } from '../upstream/circuit-breaker';
-import { createUpstreamClient } from '../upstream/upstream-client';
+import { createUpstreamClient, type UpstreamContext } from '../upstream/upstream-client';
 import { decodeStreetTile } from './decode-street-tile';
 import { findFeaturesInBox } from './find-features-in-box';
 import { openStreetArchive, type VectorTileReader } from './street-archive';
@@ -47,9 +47,7 @@ export function composeStreetSource(readTile: VectorTileReader, logger: Logger):
   };
 }
 
-export function createStreetSource(
-  context: Pick<ServerContext, 'environment' | 'logger' | 'clock'>,
-): StreetSource {
+export function createStreetSource(context: UpstreamContext): StreetSource {
   const client = addCircuitBreaker(createUpstreamClient(context), context.clock);
   return composeStreetSource(openStreetArchive(context.environment, client), context.logger);
 }

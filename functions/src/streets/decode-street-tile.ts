@@ -4,6 +4,7 @@ import { PbfReader } from 'pbf';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import type {
   LandCoverKind,
+  LandmarkKind,
   LocalityKind,
   RoadKind,
   StreetAttributes,
@@ -55,6 +56,11 @@ const LOCALITY_KIND_INDEX = indexKinds<LocalityKind>({
   town: ['town'],
   village: ['village', 'hamlet', 'isolated_dwelling', 'farm'],
   district: ['suburb', 'quarter', 'neighbourhood', 'locality'],
+});
+const LANDMARK_KIND_INDEX = indexKinds<LandmarkKind>({
+  park: ['park', 'cemetery', 'forest', 'wood', 'nature_reserve', 'golf_course'],
+  station: ['station', 'aerodrome'],
+  institution: ['hospital', 'university', 'college', 'school', 'place_of_worship', 'townhall'],
 });
 // prettier-ignore
 const LAND_COVER_KIND_INDEX = indexKinds<LandCoverKind>({
@@ -123,6 +129,15 @@ const LAYER_READERS: { [Layer in StreetLayer]: LayerReader<Layer> } = {
       const minZoom = Number(properties.min_zoom ?? 0);
       const rank = minZoom + 1 - Number(properties.population_rank ?? 0) / MAX_POPULATION_RANK;
       return kind && name ? { kind, name, rank, minZoom } : undefined;
+    },
+  },
+  landmarks: {
+    sourceLayers: ['pois'],
+    geometryType: GEOMETRY_TYPES.point,
+    readAttributes(properties) {
+      const kind = LANDMARK_KIND_INDEX.get(properties.kind);
+      const name = kind && readName(properties);
+      return kind && name ? { kind, name, minZoom: Number(properties.min_zoom ?? 0) } : undefined;
     },
   },
   landCover: {

@@ -9,7 +9,13 @@ import {
   type LabelShape,
   type LabelText,
 } from './label-layout';
-import { ROAD_KINDS, type LocalityKind, type RoadKind, type StreetTile } from './street-source';
+import {
+  ROAD_KINDS,
+  type LandmarkKind,
+  type LocalityKind,
+  type RoadKind,
+  type StreetTile,
+} from './street-source';
 import type { LabelKind } from './street-style';
 
 /** One zoom of the map. Its plane is in points from the north-west corner of the world. */
@@ -36,13 +42,13 @@ type Projection = (position: Position) => Position;
 const HOUSE_NUMBER_MIN_ZOOM = 18;
 /** Longer values are lists of numbers or names. */
 const MAX_HOUSE_NUMBER_LENGTH = 8;
-const LOCALITY_MARGIN = 6;
+const NAME_MARGIN = 6;
 const HOUSE_NUMBER_MARGIN = 0.5;
 const LINE_LABEL_SPACING = 280;
 /** Fractions of a stretch of line, in order of preference. */
 const LINE_LABEL_POSITIONS = [0.5, 0.4, 0.6, 0.3, 0.7, 0.2, 0.8];
 /** Localities rank from 0 to about 20. */
-const FIRST_RANKS = { water: 100, roads: 200, houseNumbers: 300 };
+const FIRST_RANKS = { water: 100, roads: 200, landmarks: 300, houseNumbers: 400 };
 
 const LOCALITY_STYLES: Record<LocalityKind, { font: LabelFont; maxZoom: number }> = {
   country: { font: { size: 12, weight: 'semiBold' }, maxZoom: 6 },
@@ -51,6 +57,14 @@ const LOCALITY_STYLES: Record<LocalityKind, { font: LabelFont; maxZoom: number }
   village: { font: { size: 12, weight: 'semiBold' }, maxZoom: 17 },
   district: { font: { size: 10.5, weight: 'semiBold' }, maxZoom: 16 },
 };
+
+/** `zoomDelay` is added to the zoom that the data suggests. */
+const LANDMARK_STYLES: Record<LandmarkKind, { minZoom: number; zoomDelay: number }> = {
+  station: { minZoom: 15, zoomDelay: 1 },
+  park: { minZoom: 13, zoomDelay: 2 },
+  institution: { minZoom: 15, zoomDelay: 3 },
+};
+const LANDMARK_FONT: LabelFont = { size: 10.5, weight: 'medium' };
 
 const ROAD_LABEL_STYLES: Partial<Record<RoadKind, { kind: LabelKind; minZoom: number }>> = {
   motorway: { kind: 'majorRoad', minZoom: 10 },
@@ -61,6 +75,15 @@ const ROAD_LABEL_STYLES: Partial<Record<RoadKind, { kind: LabelKind; minZoom: nu
   track: { kind: 'path', minZoom: 16 },
   path: { kind: 'path', minZoom: 18 },
 };
+
+function createPointCandidate(
+  labelText: LabelText,
+  rank: number,
+  anchor: Position,
+): LabelCandidate {
+  const margin = labelText.kind === 'houseNumber' ? HOUSE_NUMBER_MARGIN : NAME_MARGIN;
+  return { ...labelText, rank, alternatives: [() => layOutPointLabel(labelText, anchor, margin)] };
+}
 
 function listLocalityCandidates(
   { tile, listFeatures }: StreetTile,
@@ -75,10 +98,25 @@ function listLocalityCandidates(
     }
     const isArea = kind === 'country' || kind === 'district';
     const labelText = { kind, font, text: isArea ? name.toUpperCase() : name };
-    const layOutLabel = (): LabelShape =>
-      layOutPointLabel(labelText, project([x, y]), LOCALITY_MARGIN);
-    return { ...labelText, rank, alternatives: [layOutLabel] };
+    return createPointCandidate(labelText, rank, project([x, y]));
   });
+}
+
+function listLandmarkCandidates(
+  { listFeatures }: StreetTile,
+  zoom: number,
+  project: Projection,
+): LabelCandidate[] {
+  return listFeatures('landmarks').flatMap(
+    ({ attributes: { kind, name, minZoom }, box: [x, y] }) => {
+      const style = LANDMARK_STYLES[kind];
+      if (zoom < Math.max(style.minZoom, minZoom + style.zoomDelay)) {
+        return [];
+      }
+      const labelText = { kind, font: LANDMARK_FONT, text: name };
+      return createPointCandidate(labelText, FIRST_RANKS.landmarks + minZoom, project([x, y]));
+    },
+  );
 }
 
 function listHouseNumberCandidates(
@@ -94,9 +132,7 @@ function listHouseNumberCandidates(
     .filter(({ attributes }) => attributes.number.length <= MAX_HOUSE_NUMBER_LENGTH)
     .map(({ attributes, box: [x, y] }) => {
       const labelText: LabelText = { kind: 'houseNumber', font, text: attributes.number };
-      const layOutLabel = (): LabelShape =>
-        layOutPointLabel(labelText, project([x, y]), HOUSE_NUMBER_MARGIN);
-      return { ...labelText, rank: FIRST_RANKS.houseNumbers, alternatives: [layOutLabel] };
+      return createPointCandidate(labelText, FIRST_RANKS.houseNumbers, project([x, y]));
     });
 }
 
@@ -156,6 +192,7 @@ export function listLabelCandidates(streetTile: StreetTile, level: MapLevel): La
   return [
     ...listLocalityCandidates(streetTile, zoom, project),
     ...listNamedLines(streetTile, zoom).flatMap((entry) => listLineCandidates(entry, project)),
+    ...listLandmarkCandidates(streetTile, zoom, project),
     ...listHouseNumberCandidates(streetTile, zoom, project),
   ].sort((first, second) => first.rank - second.rank);
 }

@@ -2,6 +2,7 @@
 import { mergeBoundingBoxes } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { computeCrossProduct, computePlanarDistance } from '@/domain/geometry/planar';
+import { interpolatePosition } from '@/domain/geometry/segment-projection';
 import { measureTextWidth, type LabelFont } from './label-fonts';
 import type { LabelKind } from './street-style';
 
@@ -36,7 +37,10 @@ const LINE_HEIGHT_EM = 1.15;
 const MAX_LINE_CHARACTER_COUNT = 16;
 /** Text is straight where the line stays this close to its chord. */
 const MAX_STRAIGHT_OFFSET = 1.5;
-const MAX_LETTER_TURN_RAD = 0.28;
+/** The distance between the positions of a line that a curved baseline follows. */
+const CURVE_STEP = 14;
+const CURVED_LETTER_SPACING = 0.15;
+const MAX_LETTER_TURN_RAD = 0.22;
 const MAX_TOTAL_TURN_RAD = 1.3;
 
 function createBox([x, y]: Position, halfWidth: number, halfHeight: number): BoundingBox {
@@ -84,10 +88,9 @@ export function measureLine(line: Position[]): MeasuredLine {
       while (index < line.length - 1 && distances[index] < distance) {
         index++;
       }
-      const [from, to] = [line[index - 1], line[index]];
       const fraction =
         (distance - distances[index - 1]) / (distances[index] - distances[index - 1]);
-      return [from[0] + (to[0] - from[0]) * fraction, from[1] + (to[1] - from[1]) * fraction];
+      return interpolatePosition(line[index - 1], line[index], fraction);
     },
   };
 }
@@ -96,27 +99,35 @@ function computeAngleRad(from: Position, to: Position): number {
   return Math.atan2(to[1] - from[1], to[0] - from[0]);
 }
 
-/** Returns null where the baseline bends too sharply to be read. */
-function layOutLetters(
-  { text, font }: LabelText,
-  getBaselinePosition: (offset: number) => Position,
-): TextRun[] | null {
-  const letters = [...text].map((letter) => ({ letter, width: measureTextWidth(letter, font) }));
+/** Chaikin's corner cutting. The ends stay where they are. */
+function roundCorners(line: Position[]): Position[] {
+  const cuts = line
+    .slice(1)
+    .flatMap((to, index) =>
+      [0.25, 0.75].map((fraction) => interpolatePosition(line[index], to, fraction)),
+    );
+  return [line[0], ...cuts, line[line.length - 1]];
+}
+
+/** Returns null where `baseline` bends too sharply to be read. */
+function layOutLetters({ text, font }: LabelText, baseline: MeasuredLine): TextRun[] | null {
+  const letters = [...text].map((letter) => ({
+    letter,
+    width: measureTextWidth(letter, font) + CURVED_LETTER_SPACING,
+  }));
   const runs: TextRun[] = [];
-  let offset = -letters.reduce((sum, { width }) => sum + width, 0) / 2;
+  let distance = (baseline.length - letters.reduce((sum, { width }) => sum + width, 0)) / 2;
   let totalTurnRad = 0;
   for (const { letter, width } of letters) {
-    // A chord around the letter rounds off the line's vertices.
-    const from = getBaselinePosition(offset + width / 2 - font.size);
-    const to = getBaselinePosition(offset + width / 2 + font.size);
+    const [from, to] = [baseline.getPositionAt(distance), baseline.getPositionAt(distance + width)];
     const angleRad = computeAngleRad(from, to);
     const turnRad = Math.abs(angleRad - (runs.at(-1)?.angleRad ?? angleRad));
     totalTurnRad += turnRad;
     if (turnRad > MAX_LETTER_TURN_RAD || totalTurnRad > MAX_TOTAL_TURN_RAD) {
       return null;
     }
-    runs.push({ text: letter, center: getBaselinePosition(offset + width / 2), angleRad });
-    offset += width;
+    runs.push({ text: letter, center: interpolatePosition(from, to, 0.5), angleRad });
+    distance += width;
   }
   return runs;
 }
@@ -136,13 +147,16 @@ export function layOutLineLabel(
     line.getPositionAt(distance + halfWidth)[0] < line.getPositionAt(distance - halfWidth)[0];
   const getBaselinePosition = (offset: number): Position =>
     line.getPositionAt(isReversed ? distance - offset : distance + offset);
+  function sampleBaseline(maxStep: number): Position[] {
+    const stepCount = Math.ceil((2 * halfWidth) / maxStep) + 1;
+    return Array.from({ length: stepCount + 1 }, (_value, step) =>
+      getBaselinePosition(halfWidth * ((2 * step) / stepCount - 1)),
+    );
+  }
 
   const halfHeight = font.size / 2 + PADDING;
-  const stepCount = Math.ceil((2 * halfWidth) / halfHeight);
-  const samples = Array.from({ length: stepCount + 1 }, (_value, step) =>
-    getBaselinePosition(halfWidth * ((2 * step) / stepCount - 1)),
-  );
-  const [start, end] = [samples[0], samples[stepCount]];
+  const samples = sampleBaseline(halfHeight);
+  const [start, end] = [samples[0], samples[samples.length - 1]];
   const chordLength = computePlanarDistance(start, end);
   const isStraight =
     chordLength > 2 * halfWidth - MAX_STRAIGHT_OFFSET &&
@@ -153,7 +167,7 @@ export function layOutLineLabel(
   const anchor = getBaselinePosition(0);
   const runs = isStraight
     ? [{ text, center: anchor, angleRad: computeAngleRad(start, end) }]
-    : layOutLetters(labelText, getBaselinePosition);
+    : layOutLetters(labelText, measureLine(roundCorners(roundCorners(sampleBaseline(CURVE_STEP)))));
   const collisionBoxes = samples
     .slice(1, -1)
     .map((sample) => createBox(sample, halfHeight, halfHeight));

@@ -28,7 +28,7 @@ const MIN_NUMBER_REPEAT_DISTANCE = 30;
 const MAX_CACHED_LABEL_COUNT = 60_000;
 
 function doLabelsConflict(first: Label, second: Label): boolean {
-  if (first.text === second.text) {
+  if (first.text === second.text && first.kind === second.kind) {
     const minDistance =
       first.kind === 'houseNumber' ? MIN_NUMBER_REPEAT_DISTANCE : MIN_NAME_REPEAT_DISTANCE;
     if (computePlanarDistance(first.anchor, second.anchor) < minDistance) {

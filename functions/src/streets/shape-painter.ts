@@ -61,10 +61,12 @@ export function createShapePainter(
     strokeLines(lines, color, lineWidth) {
       const widthPx = lineWidth * pixelRatio;
       const paths = widthPx > 0 ? lines.flatMap((line) => listVisiblePaths(line, widthPx)) : [];
-      if (paths.length > 0) {
-        context.strokeStyle = color;
-        context.lineWidth = widthPx;
-        tracePaths(paths);
+      context.strokeStyle = color;
+      context.lineWidth = widthPx;
+      // Many short paths are faster to stroke than one long path, but translucent ones would overlap.
+      const batches = context.globalAlpha < 1 ? [paths] : paths.map((path) => [path]);
+      for (const batch of batches) {
+        tracePaths(batch);
         context.stroke();
       }
     },

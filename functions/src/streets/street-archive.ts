@@ -22,10 +22,8 @@ export type VectorTileReader = (tile: Tile) => Promise<Uint8Array>;
 export const STREET_SERVICE: UpstreamSource = {
   id: 'streets',
   defaultUrl: 'https://data.source.coop/protomaps/openstreetmap/v4.pmtiles',
-  maxConcurrency: 32,
+  hostLimits: { maxConcurrency: 32 },
   retryCount: 1,
-  // Tiles and directories have their own caches, and a replaced file's header must expire soon.
-  cacheTtlMs: 1000,
 };
 
 const decompress: DecompressFunc = async (buffer, compression) => {
@@ -52,8 +50,10 @@ function createHttpReader(client: UpstreamClient): Source['getBytes'] {
   return async (offset, length, _signal, expectedEtag) => {
     const response = await client.sendRequest(
       STREET_SERVICE,
-      { query: { offset }, headers: { range: `bytes=${offset}-${offset + length - 1}` } },
-      (bytes) => ({ data: new Uint8Array(bytes).buffer, etag: undefined }),
+      { byteRange: { offset, length } },
+      (bytes, _status, etag) => ({ data: new Uint8Array(bytes).buffer, etag }),
+      // Tiles and directories have their own caches, and a replaced file's header must be read again.
+      () => false,
     );
     if (expectedEtag !== undefined && response.etag !== expectedEtag) {
       throw new EtagMismatch(`etag=${response.etag} differs from expectedEtag=${expectedEtag}`);

@@ -14,6 +14,7 @@ export const ROAD_KINDS = [
 ] as const;
 export type RoadKind = (typeof ROAD_KINDS)[number];
 export type LocalityKind = 'country' | 'city' | 'town' | 'village' | 'district';
+export type LandmarkKind = 'park' | 'station' | 'institution';
 export type LandCoverKind = 'built-up' | 'farmland' | 'grass' | 'wood' | 'sand' | 'grounds';
 
 export interface StreetAttributes {
@@ -26,6 +27,7 @@ export interface StreetAttributes {
   waterways: { isRiver: boolean; name?: string };
   /** A lower `rank` is more important. `minZoom` is the first zoom of the data that should label it. */
   localities: { kind: LocalityKind; name: string; rank: number; minZoom: number };
+  landmarks: { kind: LandmarkKind; name: string; minZoom: number };
   landCover: { kind: LandCoverKind };
   borders: { isNational: boolean };
 }

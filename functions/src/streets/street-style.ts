@@ -1,8 +1,9 @@
 // Lengths are in points. A ramp gives a value at several zooms, and nothing below its first.
-import type { LandCoverKind, LocalityKind, RoadKind } from './street-source';
+import type { LandCoverKind, LandmarkKind, LocalityKind, RoadKind } from './street-source';
 
 export type Ramp = [zoom: number, value: number][];
-export type LabelKind = LocalityKind | 'majorRoad' | 'road' | 'path' | 'water' | 'houseNumber';
+export type LabelKind =
+  LocalityKind | LandmarkKind | 'majorRoad' | 'road' | 'path' | 'water' | 'houseNumber';
 
 export interface LinePaint {
   color: string;
@@ -94,6 +95,9 @@ export const MAP_STYLE: StreetStyle = {
       town: '#33384C',
       village: '#41465A',
       district: '#62677A',
+      park: '#3F7040',
+      station: '#3F5B96',
+      institution: '#766A57',
       majorRoad: '#3D4254',
       road: '#4E5364',
       path: '#62675C',
@@ -138,6 +142,9 @@ export const HYBRID_STYLE: StreetStyle = {
       town: '#FFFFFF',
       village: '#FFFFFF',
       district: '#E9EDF5',
+      park: '#C9F2BC',
+      station: '#CFE0FF',
+      institution: '#E9EDF5',
       majorRoad: '#FFF1CC',
       road: '#FFFFFF',
       path: '#E9EDF5',

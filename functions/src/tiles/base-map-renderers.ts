@@ -14,7 +14,12 @@ import {
 import type { StreetPainter } from '../streets/street-painter';
 import { HYBRID_STYLE, MAP_STYLE, OVERVIEW_STYLE, type StreetStyle } from '../streets/street-style';
 import { createPixelPainter } from './pixel-filters';
-import { settleTile, stackTiles, type RenderedTile, type TileRenderer } from './tile-rendering';
+import {
+  catchSourceFailure,
+  stackTiles,
+  type RenderedTile,
+  type TileRenderer,
+} from './tile-rendering';
 import type { TileRequest } from './tile-source';
 
 interface BaseMapInputs {
@@ -54,7 +59,7 @@ export function createBaseMapRenderers({
     { tile, scale = DEFAULT_STREET_TILE_SCALE }: TileRequest & { scale?: number },
     style: StreetStyle,
   ): Promise<RenderedTile> {
-    return settleTile(paintStreets({ tile, style, scale, sizePx: STREET_TILE_SIZE_PX }));
+    return catchSourceFailure(paintStreets({ tile, style, scale, sizePx: STREET_TILE_SIZE_PX }));
   }
 
   return {
@@ -71,7 +76,7 @@ export function createBaseMapRenderers({
         scale: 1,
         sizePx: TILE_SIZE_PX,
       });
-      return stackTiles([await settleTile(overview), imagery]);
+      return stackTiles([await catchSourceFailure(overview), imagery]);
     },
     streets: (request) =>
       renderStreets(

@@ -3,9 +3,9 @@ import { createElevationSource, ELEVATION_SERVICES } from '../land/elevation-sou
 import type { ServerContext } from '../server-context';
 import { createStreetPainter } from '../streets/street-painter';
 import type { StreetSource } from '../streets/street-source';
-import { createUpstreamClient } from '../upstream/upstream-client';
+import { createUpstreamClient, type UpstreamContext } from '../upstream/upstream-client';
 import { createBaseMapRenderers } from './base-map-renderers';
-import { createImageryRenderer } from './imagery-renderer';
+import { createImageryRenderer, createOrthophotoLookup } from './imagery-renderer';
 import { createOutlineDrawer } from './outline-drawer';
 import { createOutlineRenderer } from './outline-renderer';
 import { createOverlayRenderer } from './overlay-renderer';
@@ -15,11 +15,12 @@ import { createRenderingTileSource } from './tile-rendering';
 import type { TileSource } from './tile-source';
 
 export function createTileSource(
-  context: Pick<ServerContext, 'environment' | 'logger' | 'clock' | 'assetDirectory'>,
-  cadastre: Pick<Cadastre, 'findParcelsInBox'>,
+  context: UpstreamContext & Pick<ServerContext, 'readGridFile' | 'assetDirectory'>,
+  cadastre: Pick<Cadastre, 'findLinesInBox'>,
   streetSource: Pick<StreetSource, 'loadTile'>,
 ): TileSource {
   const client = createUpstreamClient(context);
+  const listOrthophotos = createOrthophotoLookup(context.environment);
   const elevationSources = ELEVATION_SERVICES.map((service) =>
     createElevationSource(client, service),
   );
@@ -28,7 +29,7 @@ export function createTileSource(
       paintStreets: createStreetPainter(streetSource, context.assetDirectory),
       renderImagery: createImageryRenderer(context, client),
       renderOutlines: createOutlineRenderer(context, client, createOutlineDrawer(cadastre)),
-      hasOrthophoto: () => false,
+      hasOrthophoto: (request) => listOrthophotos(request).length > 0,
     }),
     forests: createOverlayRenderer(client, OVERLAY_SERVICES.forests),
     water: createOverlayRenderer(client, OVERLAY_SERVICES.water),

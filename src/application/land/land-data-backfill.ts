@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { hasErrorCode } from '@/domain/errors/app-error';
 import { isLandDataComplete, mergeLandData } from '@/domain/land/land-data';
 import type { ParcelReference } from '@/domain/parcel/parcel';
@@ -8,20 +9,29 @@ import type { PendingItemSet } from '../core/pending-item-set';
 import { reportUntypedError } from '../core/report-untyped-error';
 import type { ProjectServices } from '../project/project-services';
 import { createLandDataQuery } from './land-data-query';
+import type { UpgradeMarker } from './upgrade-marker';
 
 export type BackfillContext = TaskContext &
   Pick<CoreServices, 'api' | 'queryClient'> &
   Pick<ProjectServices, 'savedParcels' | 'subscribeToProjectChanges'>;
 
+interface BackfillStorage {
+  pendingItems: PendingItemSet;
+  upgradeMarker: UpgradeMarker;
+}
+
 export interface LandDataBackfill {
   /** Tries each pending parcel once. Never rejects. */
   retryPending(): Promise<void>;
-  /** Includes a saved parcel that is not pending, such as one from another device. Never rejects. */
+  /** Completes a saved parcel without waiting for the next run. Never rejects. */
   includeParcel(reference: ParcelReference): Promise<void>;
 }
 
 /** A run reads snapshots outside the visible map, which must not compete with start-up. */
 const START_DELAY_MS = 30_000;
+/** The server answers 120 requests a minute, and the open parcel must still get its own. */
+const MAX_RUN_ITEM_COUNT = 60;
+const NEXT_RUN_DELAY_MS = 60_000;
 
 /** Resolves to true when a later attempt could add more. */
 async function completeSnapshot(context: BackfillContext, itemId: string): Promise<boolean> {
@@ -44,13 +54,18 @@ async function completeSnapshot(context: BackfillContext, itemId: string): Promi
 /** Adds land data to each parcel that is saved on this device, until every section has loaded. */
 export function startLandDataBackfill(
   context: BackfillContext,
-  pendingItems: PendingItemSet,
+  { pendingItems, upgradeMarker }: BackfillStorage,
   startDelayMs: number = START_DELAY_MS,
 ): LandDataBackfill {
   const { savedParcels, network, session, shutdownSignal } = context;
   const getUid = (): string | undefined => session.getState().account?.uid;
 
+  const runSerially = pLimit(1);
+
   async function processParcel(uid: string, itemId: string): Promise<void> {
+    if (shutdownSignal.aborted || !network.getState().isOnline || uid !== getUid()) {
+      return;
+    }
     const isStillPending = await completeSnapshot(context, itemId).catch((error: unknown) => {
       reportUntypedError(context, error);
       return !hasErrorCode(error, 'land-area-too-large');
@@ -60,16 +75,38 @@ export function startLandDataBackfill(
     }
   }
 
+  /** A snapshot that an earlier release completed is no longer pending, but lacks newer sections. */
+  async function enqueueEarlierParcels(uid: string): Promise<void> {
+    if (await upgradeMarker.isSet(uid)) {
+      return;
+    }
+    const summaries = await savedParcels.listSummaries();
+    if (uid === getUid()) {
+      for (const { itemId } of summaries) {
+        await pendingItems.addItem(uid, itemId);
+      }
+      await upgradeMarker.setMarker(uid);
+    }
+  }
+
+  /** The items that the current pass has tried. A long pass takes several runs. */
+  const triedItemIds = new Set<string>();
+
   async function runOnce(): Promise<void> {
     const uid = getUid();
     if (uid === undefined) {
       return;
     }
-    for (const itemId of await pendingItems.listItemIds(uid)) {
-      if (shutdownSignal.aborted || !network.getState().isOnline || uid !== getUid()) {
-        return;
-      }
-      await processParcel(uid, itemId);
+    await enqueueEarlierParcels(uid);
+    const itemIds = (await pendingItems.listItemIds(uid)).filter((id) => !triedItemIds.has(id));
+    for (const itemId of itemIds.slice(0, MAX_RUN_ITEM_COUNT)) {
+      triedItemIds.add(itemId);
+      await runSerially(processParcel, uid, itemId);
+    }
+    if (itemIds.length > MAX_RUN_ITEM_COUNT) {
+      task.scheduleRun(NEXT_RUN_DELAY_MS);
+    } else {
+      triedItemIds.clear();
     }
   }
 
@@ -79,14 +116,21 @@ export function startLandDataBackfill(
     const uid = getUid();
     if (uid && item && !isLandDataComplete(item.snapshot.landData)) {
       await pendingItems.addItem(uid, item.id);
-      await task.runNow();
+      await runSerially(processParcel, uid, item.id);
     }
   }
 
   context.subscribeToProjectChanges((changes) => {
     for (const { id, type, origin, isDeleted } of changes) {
-      if (type === 'parcel' && origin === 'local' && !isDeleted) {
-        runInBackground(context, savedParcels.getParcel(id).then(enqueueParcel));
+      const uid = getUid();
+      if (uid !== undefined && type === 'parcel' && !isDeleted) {
+        // A pulled parcel waits for the next run, by which its own device has usually completed it.
+        runInBackground(
+          context,
+          origin === 'local'
+            ? savedParcels.getParcel(id).then(enqueueParcel)
+            : pendingItems.addItem(uid, id),
+        );
       }
     }
   });

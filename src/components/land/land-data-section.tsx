@@ -3,48 +3,52 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useLandData } from '@/application/land/use-land-data';
-import { describeLandData, getLandDataAttribution } from '@/domain/land/describe-land-data';
+import {
+  describeFloodZones,
+  describeLandCharacter,
+  getLandDataAttribution,
+} from '@/domain/land/describe-land-data';
 import { isLandDataComplete, type LandData } from '@/domain/land/land-data';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { LinkButton } from '@/ui/button';
 import { DetailRow } from '@/ui/detail-row';
 import { Column } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { ConstraintRows } from './constraint-rows';
 import { LandDataStatus } from './land-data-status';
+import { RowGroup } from './row-group';
 
 function LandDataRows({ landData }: { landData: LandData }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const floodRows = describeFloodZones(landData, t, formatters);
   const attribution = getLandDataAttribution(landData);
   return (
     <>
-      {describeLandData(landData, t, formatters).map(({ key, label, value }) => (
-        <DetailRow key={key} label={label} value={value} />
-      ))}
-      {Array.isArray(landData.floodZones) && (
-        <Text variant="metadata" color="textHint">
-          {t('land.floodCaveat')}
-        </Text>
+      {floodRows.length > 0 && (
+        <RowGroup footnote={Array.isArray(landData.floodZones) ? t('land.floodCaveat') : null}>
+          {floodRows.map(({ key, label, value }) => (
+            <DetailRow key={key} label={label} value={value} />
+          ))}
+        </RowGroup>
       )}
-      {attribution !== null && (
-        <Text variant="metadata" color="textHint">
-          {attribution}
-        </Text>
-      )}
+      <ConstraintRows landData={landData} />
+      <RowGroup title={t('land.title')} footnote={attribution}>
+        {describeLandCharacter(landData, t, formatters).map(({ key, label, value }) => (
+          <DetailRow key={key} label={label} value={value} />
+        ))}
+      </RowGroup>
     </>
   );
 }
 
+/** Flood zones, planning constraints and the other land data, in that order. */
 export function LandDataSection({ parcel }: { parcel: Parcel }): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const state = useLandData(parcel);
   const { landData, isLoading, retryRequest } = state;
   return (
-    <Column gap="sm">
-      <Text role="heading" variant="label" color="textSecondary">
-        {t('land.title')}
-      </Text>
+    <Column gap="lg">
       {landData ? (
         <LandDataRows landData={landData} />
       ) : (

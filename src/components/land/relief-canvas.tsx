@@ -3,6 +3,7 @@ import Svg, { G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { PATH_SCALE, type ReliefFrame } from '@/domain/land/relief-frame';
 import { SHADE_COUNT } from '@/domain/land/relief-model';
 import type { Size } from '@/domain/map/viewport';
+import { RELIEF_WALL_COLORS } from '@/domain/tokens';
 import { getFontStyle } from '@/ui/fonts';
 import { useTheme } from '@/ui/theme';
 import { MAP_COLORS } from '@/ui/tokens';
@@ -17,7 +18,6 @@ const SHADE_COLORS = Array.from({ length: SHADE_COUNT }, (_value, shade) => {
     meshLine: `hsl(${hue}, 32%, ${lightness - 4}%)`,
   };
 });
-const WALL_COLORS = { northSouth: '#7A6248', eastWest: '#5E4A36' };
 const LABEL_HEIGHT = 18;
 const LABEL_FONT_SIZE = 11;
 const DIGIT_WIDTH = 7;
@@ -66,7 +66,9 @@ export function ReliefCanvas({ frame, size }: { frame: ReliefFrame; size: Size }
           <Path
             key={facingDeg}
             d={path}
-            fill={facingDeg % 180 === 0 ? WALL_COLORS.northSouth : WALL_COLORS.eastWest}
+            fill={
+              facingDeg % 180 === 0 ? RELIEF_WALL_COLORS.northSouth : RELIEF_WALL_COLORS.eastWest
+            }
           />
         ))}
         <Path

@@ -1,23 +1,19 @@
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../format/formatters';
+import { getCompassPoint } from '../geometry/compass-point';
 import { formatCredits } from '../tiles/layer-attribution';
 import { MAP_SOURCE_IDS, MAP_SOURCES } from '../tiles/map-sources';
+import { STREET_CREDIT } from '../tiles/street-credit';
+import { describeConstraints } from './describe-constraints';
 import {
+  getNearestStreetName,
   UNAVAILABLE,
-  ZONE_SECTIONS,
   type LandData,
+  type LandDataRow,
   type LandPrice,
   type ZoneSection,
 } from './land-data';
 
-export interface LandDataRow {
-  /** Unique among the rows of one parcel. */
-  key: string;
-  label: string;
-  value: string;
-}
-
-const COMPASS_POINTS = ['n', 'ne', 'e', 'se', 's', 'sw', 'w', 'nw'] as const;
 /** Heights and slopes from data at least this coarse are marked as approximate. */
 const APPROXIMATE_RESOLUTION_M = 20;
 
@@ -43,11 +39,7 @@ function describeZones(
 }
 
 function describeAspect(aspectDeg: number | null, t: TFunction): string {
-  if (aspectDeg === null) {
-    return t('land.aspects.none');
-  }
-  const pointIndex = Math.round((aspectDeg / 360) * COMPASS_POINTS.length) % COMPASS_POINTS.length;
-  return t(`land.aspects.${COMPASS_POINTS[pointIndex]}`);
+  return t(`land.aspects.${aspectDeg === null ? 'none' : getCompassPoint(aspectDeg)}`);
 }
 
 function describeTerrain(
@@ -116,23 +108,46 @@ function describeValuation(
     : priceRows;
 }
 
-/** The rows of the Parcel Panel and of reports. A section without a source has no row. */
+export function describeFloodZones(
+  landData: LandData,
+  t: TFunction,
+  formatters: Formatters,
+): LandDataRow[] {
+  return describeZones('floodZones', landData, t, formatters);
+}
+
+/** Nature sites, woodland, terrain and land values. */
+export function describeLandCharacter(
+  landData: LandData,
+  t: TFunction,
+  formatters: Formatters,
+): LandDataRow[] {
+  return [
+    ...describeZones('protectedAreas', landData, t, formatters),
+    ...describeZones('woodland', landData, t, formatters),
+    ...describeTerrain(landData, t, formatters),
+    ...describeValuation(landData, t, formatters),
+  ];
+}
+
+/** Every row, in the order of the Parcel Panel. A section without a source has no row. */
 export function describeLandData(
   landData: LandData,
   t: TFunction,
   formatters: Formatters,
 ): LandDataRow[] {
   return [
-    ...ZONE_SECTIONS.flatMap((section) => describeZones(section, landData, t, formatters)),
-    ...describeTerrain(landData, t, formatters),
-    ...describeValuation(landData, t, formatters),
+    ...describeFloodZones(landData, t, formatters),
+    ...describeConstraints(landData, t),
+    ...describeLandCharacter(landData, t, formatters),
   ];
 }
 
-/** The credit line that must accompany the rows. Null when no source answered. */
-export function getLandDataAttribution({ sourceIds }: LandData): string | null {
-  const sources = MAP_SOURCE_IDS.filter((id) => sourceIds.includes(id)).map(
-    (id) => MAP_SOURCES[id],
-  );
-  return sources.length > 0 ? formatCredits(sources) : null;
+/** The credit line that must accompany the rows and the street name. Null when no source answered. */
+export function getLandDataAttribution(landData: LandData): string | null {
+  const credits = [
+    ...MAP_SOURCE_IDS.filter((id) => landData.sourceIds.includes(id)).map((id) => MAP_SOURCES[id]),
+    ...(getNearestStreetName(landData) === null ? [] : [STREET_CREDIT]),
+  ];
+  return credits.length > 0 ? formatCredits(credits) : null;
 }

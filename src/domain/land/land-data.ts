@@ -1,5 +1,10 @@
 import { z } from 'zod';
 import { boundingBoxSchema } from '../geometry/geometry-types';
+import {
+  CONSTRAINT_KINDS,
+  constraintResultSchema,
+  mergeConstraintResults,
+} from './planning-constraints';
 
 /** The value of a section whose source failed. A section that has no source is absent instead. */
 export const UNAVAILABLE = 'unavailable';
@@ -11,7 +16,6 @@ export const ZONE_KINDS = {
   woodland: ['woodland'],
 } as const;
 export type ZoneSection = keyof typeof ZONE_KINDS;
-export const ZONE_SECTIONS = Object.keys(ZONE_KINDS) as ZoneSection[];
 
 /** Bounds the memory that validating an untrusted snapshot can allocate. */
 const MAX_LIST_LENGTH = 1000;
@@ -81,24 +85,73 @@ export const landDataSchema = z.object({
   woodland: zoneSectionSchema,
   terrain: terrainSchema.or(unavailableSchema),
   valuation: valuationSchema.or(unavailableSchema).optional(),
+  /** Empty where no source covers the parcel, and absent in a snapshot older than this field. */
+  constraints: z
+    .array(constraintResultSchema)
+    .max(CONSTRAINT_KINDS.length)
+    .or(unavailableSchema)
+    .optional(),
+  /** Null where no street is near. */
+  nearestStreet: z.object({ name: z.string() }).nullable().or(unavailableSchema).optional(),
   /** Keys of `MAP_SOURCES`, for attribution. */
   sourceIds: z.array(z.string()).max(MAX_LIST_LENGTH),
 });
 export type LandData = z.infer<typeof landDataSchema>;
 
-export function isLandDataComplete(landData: LandData | undefined): boolean {
-  return landData !== undefined && !Object.values(landData).includes(UNAVAILABLE);
+export const landSectionSchema = landDataSchema.keyof().exclude(['sourceIds']);
+export type LandSection = z.infer<typeof landSectionSchema>;
+
+export interface LandDataRow {
+  /** Unique among the rows of one parcel. */
+  key: string;
+  label: string;
+  value: string;
 }
 
-/** Fills the unavailable sections of `saved` from `loaded`, and keeps its other sections. */
+function isSectionComplete(landData: LandData, section: LandSection): boolean {
+  const { constraints, nearestStreet } = landData;
+  switch (section) {
+    case 'constraints':
+      return (
+        Array.isArray(constraints) && constraints.every(({ status }) => status !== UNAVAILABLE)
+      );
+    case 'nearestStreet':
+      return nearestStreet !== undefined && nearestStreet !== UNAVAILABLE;
+    default:
+      return landData[section] !== UNAVAILABLE;
+  }
+}
+
+export function listIncompleteSections(landData: LandData | undefined): LandSection[] {
+  return landSectionSchema.options.filter(
+    (section) => !landData || !isSectionComplete(landData, section),
+  );
+}
+
+export function isLandDataComplete(landData: LandData | undefined): boolean {
+  return listIncompleteSections(landData).length === 0;
+}
+
+export function getNearestStreetName(landData: LandData | undefined): string | null {
+  const street = landData?.nearestStreet;
+  return street && street !== UNAVAILABLE ? street.name : null;
+}
+
+/** Fills the unavailable and absent sections of `saved` from `loaded`, and keeps its other sections. */
 export function mergeLandData(saved: LandData | undefined, loaded: LandData): LandData {
   if (!saved) {
     return loaded;
   }
-  const savedSections = Object.entries(saved).filter(([, section]) => section !== UNAVAILABLE);
+  const savedSections = Object.entries(saved).filter(
+    ([, section]) => section !== UNAVAILABLE && section !== undefined,
+  );
   return {
     ...loaded,
     ...Object.fromEntries(savedSections),
+    ...(Array.isArray(saved.constraints) &&
+      Array.isArray(loaded.constraints) && {
+        constraints: mergeConstraintResults(saved.constraints, loaded.constraints),
+      }),
     sourceIds: [...new Set([...saved.sourceIds, ...loaded.sourceIds])],
   };
 }

@@ -44,6 +44,7 @@ export function listCreditGroups(t: TFunction, timeMs: number): CreditGroup[] {
     { title: t('licences.imagery'), credits: listTopicCredits('imagery', t) },
     { title: t('licences.streets'), credits: [STREET_CREDIT] },
     ...overlayGroups,
+    { title: t('land.planning'), credits: listTopicCredits('planning', t) },
     { title: t('land.elevation'), credits: listTopicCredits('elevation', t) },
     { title: t('land.landValues'), credits: listTopicCredits('land-values', t) },
     { title: t('licences.places'), credits: LOCALITY_CREDITS },

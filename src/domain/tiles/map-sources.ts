@@ -3,7 +3,14 @@ import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL, type Credit } from '../licences';
 import { hasCommonRegion, type Region } from './regions';
 
 export type MapTopic =
-  'imagery' | 'forests' | 'water' | 'flood-zones' | 'protected-areas' | 'elevation' | 'land-values';
+  | 'imagery'
+  | 'forests'
+  | 'water'
+  | 'flood-zones'
+  | 'protected-areas'
+  | 'elevation'
+  | 'land-values'
+  | 'planning';
 
 export interface MapSource extends Credit {
   topic: MapTopic;
@@ -128,6 +135,20 @@ export const MAP_SOURCES = {
     DL_DE_BY,
   ),
   'it-omi-zones': defineSource('land-values', ['IT'], 'Agenzia delle Entrate – OMI', CC_BY),
+
+  'gb-eng-planning': defineSource('planning', ['GB-ENG'], 'planning.data.gov.uk', OGL),
+  'gb-wls-planning': defineSource('planning', ['GB-WLS'], 'DataMapWales', OGL, {
+    notice: 'Cadw, Natural Resources Wales, Welsh Government',
+  }),
+  'gb-sct-heritage': defineSource('planning', ['GB-SCT'], 'Historic Environment Scotland', OGL, {
+    notice: 'Contains OS data © Crown copyright and database right.',
+  }),
+  'gb-sct-parks': defineSource('planning', ['GB-SCT'], 'Scottish Government', null),
+  'fr-zoning': defineSource('planning', ['FR'], "Géoportail de l'urbanisme", null),
+  'fr-crops': defineSource('planning', ['FR'], 'IGN, ASP (RPG)', 'Licence Ouverte 2.0'),
+  'es-sigpac': defineSource('planning', ['ES'], 'Fondo Español de Garantía Agraria O.A.', CC_BY, {
+    notice: 'Fuente de los datos: FONDO ESPAÑOL DE GARANTÍA AGRARIA O.A.',
+  }),
 };
 export type MapSourceId = keyof typeof MAP_SOURCES;
 export const MAP_SOURCE_IDS = Object.keys(MAP_SOURCES) as MapSourceId[];

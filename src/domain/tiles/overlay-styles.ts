@@ -1,3 +1,4 @@
+import { OVERLAY_COLORS } from '../tokens';
 import type { OverlayLayer } from './tile-layers';
 
 export interface OverlayStyle {
@@ -8,15 +9,15 @@ export interface OverlayStyle {
 
 /** The functions paint every overlay in these styles, so the legend holds for every source. */
 export const OVERLAY_STYLES = {
-  woodland: { color: '#12C26A', opacity: 0.5 },
-  protectedArea: { color: '#E85BD0', opacity: 0.42 },
-  higherFloodRisk: { color: '#4338F2', opacity: 0.58 },
-  lowerFloodRisk: { color: '#A5B4FF', opacity: 0.55 },
-  water: { color: '#14A9F5', opacity: 0.85 },
-  minorContour: { color: '#FFD9A8', opacity: 0.9 },
-  majorContour: { color: '#FF9838', opacity: 1 },
-  litSlope: { color: '#FFF8E1', opacity: 0.45 },
-  shadedSlope: { color: '#0B1026', opacity: 0.65 },
+  woodland: { color: OVERLAY_COLORS.woodland, opacity: 0.5 },
+  protectedArea: { color: OVERLAY_COLORS.protectedArea, opacity: 0.42 },
+  higherFloodRisk: { color: OVERLAY_COLORS.higherFloodRisk, opacity: 0.58 },
+  lowerFloodRisk: { color: OVERLAY_COLORS.lowerFloodRisk, opacity: 0.55 },
+  water: { color: OVERLAY_COLORS.water, opacity: 0.85 },
+  minorContour: { color: OVERLAY_COLORS.minorContour, opacity: 0.9 },
+  majorContour: { color: OVERLAY_COLORS.majorContour, opacity: 1 },
+  litSlope: { color: OVERLAY_COLORS.litSlope, opacity: 0.45 },
+  shadedSlope: { color: OVERLAY_COLORS.shadedSlope, opacity: 0.65 },
 } as const satisfies Record<string, OverlayStyle>;
 export type OverlayStyleId = keyof typeof OVERLAY_STYLES;
 

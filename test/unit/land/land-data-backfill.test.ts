@@ -2,6 +2,7 @@ import { QueryClient } from '@tanstack/react-query';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { yieldToEventLoop } from '@/application/core/yield-to-event-loop';
 import { startLandDataBackfill } from '@/application/land/land-data-backfill';
+import { createLandDataUpgradeMarker } from '@/database/land-data-upgrade-marker';
 import { createPendingItemSet } from '@/database/pending-item-set';
 import { AppError } from '@/domain/errors/app-error';
 import { createStore } from 'zustand/vanilla';
@@ -12,6 +13,13 @@ import { createTestParcel } from '../../support/test-parcels';
 const LAND_DATA = createTestLandData();
 const PARTIAL_LAND_DATA = createTestLandData({ floodZones: 'unavailable' });
 const POLL_OPTIONS = { timeout: 30_000 };
+
+function createStorage({ keyValueStore }) {
+  return {
+    pendingItems: createPendingItemSet(keyValueStore, 'land-data'),
+    upgradeMarker: createLandDataUpgradeMarker(keyValueStore),
+  };
+}
 
 /** Saves a parcel on a device whose backfill is running. */
 async function saveParcel({
@@ -33,7 +41,7 @@ async function saveParcel({
         queryClient: new QueryClient(),
         shutdownSignal: shutdown.signal,
       },
-      createPendingItemSet(device.keyValueStore, 'land-data'),
+      createStorage(device),
       firstRetryDelayMs,
     );
   }
@@ -105,28 +113,58 @@ test('does not retry a pending parcel during start-up', async () => {
   expect(callEndpoint).not.toHaveBeenCalled();
 });
 
-test('completes a saved parcel that was never marked as pending once it is included', async () => {
+/** Starts a backfill on a device that already holds `parcels`, none of them pending. */
+async function startAfterSaving(parcels, callEndpoint = async () => LAND_DATA) {
   const device = await startProjectDevice();
-  onTestFinished(() => device.stop());
-  const parcel = await createTestParcel();
-  await device.savedParcels.addParcel(
-    (await device.projects.createProject('Farm North')).id,
-    parcel,
-  );
+  const shutdown = new AbortController();
+  onTestFinished(() => {
+    shutdown.abort();
+    return device.stop();
+  });
+  const project = await device.projects.createProject('Farm North');
+  for (const parcel of parcels) {
+    await device.savedParcels.addParcel(project.id, parcel);
+  }
   const backfill = startLandDataBackfill(
     {
       ...device,
       network: createStore(() => ({ isOnline: true })),
-      api: { callEndpoint: async () => LAND_DATA },
+      api: { callEndpoint },
       queryClient: new QueryClient(),
-      shutdownSignal: new AbortController().signal,
+      shutdownSignal: shutdown.signal,
     },
-    createPendingItemSet(device.keyValueStore, 'land-data'),
+    createStorage(device),
   );
+  return {
+    backfill,
+    readLandData: async (parcel) =>
+      (await device.savedParcels.findByReference(parcel)).snapshot.landData,
+  };
+}
+
+test('completes a saved parcel that was never marked as pending once it is included', async () => {
+  const parcel = await createTestParcel();
+  const { backfill, readLandData } = await startAfterSaving([parcel]);
 
   await backfill.includeParcel(parcel);
 
-  expect((await device.savedParcels.findByReference(parcel)).snapshot.landData).toEqual(LAND_DATA);
+  expect(await readLandData(parcel)).toEqual(LAND_DATA);
+});
+
+test('adds constraints and the street to a snapshot from an earlier release, keeping its other sections', async () => {
+  const earlierLandData = createTestLandData({ constraints: undefined, nearestStreet: undefined });
+  const newSections = {
+    constraints: [{ kind: 'green-belt', status: 'present', names: ['London'] }],
+    nearestStreet: { name: 'Church Lane' },
+  };
+  const parcel = await createTestParcel({ landData: earlierLandData });
+  const { backfill, readLandData } = await startAfterSaving([parcel], async () =>
+    createTestLandData({ ...newSections, floodZones: [] }),
+  );
+
+  await backfill.retryPending();
+
+  expect(await readLandData(parcel)).toEqual({ ...earlierLandData, ...newSections });
 });
 
 test('stops retrying a parcel that is too large', async () => {
@@ -149,7 +187,7 @@ test.each([0, 1, 2, 3])(
     await expect.poll(countPending, POLL_OPTIONS).toBe(1);
     device.disk.failAfterWrites(writeCount);
     network.setState({ isOnline: true });
-    await backfill.retryPending();
+    await Promise.allSettled([backfill.retryPending()]);
 
     await restartOnline();
 

@@ -15,7 +15,7 @@ test('marks only the section whose source takes more than 15 s as unavailable', 
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
 
-  const landData = composeLandDataSource(providers, { warn: vi.fn() }).getLandData(parcel);
+  const landData = composeLandDataSource(() => providers, { warn: vi.fn() }).getLandData(parcel);
   await vi.advanceTimersByTimeAsync(15_000);
 
   expect(await landData).toMatchObject({
