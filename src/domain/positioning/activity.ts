@@ -1,6 +1,6 @@
 import { computeDirectionDeg, computeTurnDeg } from './angles';
-import type { FixTrend } from './fix-window';
-import { measureOffsetM, type Offset } from './local-plane';
+import type { FixStep, FixTrend } from './fix-window';
+import { addOffsets, measureOffsetM, type Offset } from './local-plane';
 import type { Motion } from './motion-detector';
 import type { Fix } from './sensor-samples';
 
@@ -42,6 +42,26 @@ export function isUserMoving(
     isAlongTrend(computeDirectionDeg(residual)) &&
     (facingDeg === null || isAlongTrend(facingDeg))
   );
+}
+
+/**
+ * The length of a short move that ended one fix ago, or 0. The fixes were at rest, advanced at
+ * walking speed and are at rest again, whereas drift starts and ends gradually.
+ */
+export function measureShortMoveM(steps: FixStep[]): number {
+  const isAtRest = ({ speedMps }: FixStep): boolean => speedMps < MIN_TREND_SPEED_MPS;
+  const startIndex = steps.findIndex((step) => !isAtRest(step));
+  const moveSteps = steps.slice(startIndex, -1);
+  const isShortMove =
+    startIndex > 0 &&
+    startIndex >= moveSteps.length &&
+    isAtRest(steps[steps.length - 1]) &&
+    moveSteps.every(({ speedMps }) => speedMps >= MIN_WALKING_SPEED_MPS);
+  return isShortMove
+    ? measureOffsetM(
+        moveSteps.map(({ offset }) => offset).reduce((sum, offset) => addOffsets(sum, offset)),
+      )
+    : 0;
 }
 
 /** True when `fix` has a velocity that the accelerometer does not contradict. */

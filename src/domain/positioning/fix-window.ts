@@ -17,6 +17,12 @@ export interface FixTrend {
   isStraight: boolean;
 }
 
+/** The movement from one fix to the next. */
+export interface FixStep {
+  offset: Offset;
+  speedMps: number;
+}
+
 interface Entry {
   timestampMs: number;
   position: Offset;
@@ -68,5 +74,22 @@ export class FixWindow {
     return recentEntries.length > 0
       ? fitTrend(this.entries)
       : { speedMps: 0, directionDeg: 0, scatterM: 0, isStraight: false };
+  }
+
+  /** Keeps a movement that the estimate has already followed from counting as a trend too. */
+  dropEarlierFixes(): void {
+    this.entries = this.entries.slice(-1);
+  }
+
+  /** Oldest first. */
+  listSteps(): FixStep[] {
+    return this.entries.slice(1).map(({ timestampMs, position }, index) => {
+      const previous = this.entries[index];
+      const offset = subtractOffsets(position, previous.position);
+      return {
+        offset,
+        speedMps: (1000 * measureOffsetM(offset)) / (timestampMs - previous.timestampMs),
+      };
+    });
   }
 }

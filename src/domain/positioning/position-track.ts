@@ -1,5 +1,5 @@
 import type { LatLon } from '../geometry/geometry-types';
-import { hasWalkingVelocity, isUserMoving, type Activity } from './activity';
+import { hasWalkingVelocity, isUserMoving, measureShortMoveM, type Activity } from './activity';
 import { createOffset } from './angles';
 import { FixWindow, type FixTrend } from './fix-window';
 import {
@@ -80,15 +80,20 @@ export class PositionTrack {
   correct(fix: Fix, activity: Activity): void {
     const residual = this.computeResidual(fix);
     const trend = this.window.addFix(fix.timestampMs, this.plane.projectPoint(fix));
-    const shouldFollow =
+    const isFixTrusted =
       this.isWarmingUp(fix.timestampMs) ||
       measureOffsetM(residual) > MAX_DRIFT_RADII * fix.accuracyM ||
-      hasWalkingVelocity(fix, activity.motion) ||
-      isUserMoving(trend, residual, activity);
+      hasWalkingVelocity(fix, activity.motion);
+    const shortMoveM = measureShortMoveM(this.window.listSteps());
     const isFrozen = fix.lat === this.lastFix.lat && fix.lon === this.lastFix.lon;
 
-    if (shouldFollow) {
-      this.followFix(fix);
+    if (isFixTrusted) {
+      this.followFix(fix, Infinity);
+    } else if (shortMoveM > 0) {
+      this.moveTowardsFix(fix, 1, shortMoveM);
+      this.window.dropEarlierFixes();
+    } else if (isUserMoving(trend, residual, activity)) {
+      this.followFix(fix, this.computeMaxStepM(fix, trend));
     } else if (!isFrozen) {
       this.averageFix(fix, trend);
     }
@@ -103,11 +108,33 @@ export class PositionTrack {
     return timestampMs < this.firstFix.timestampMs + WARM_UP_MS;
   }
 
-  private followFix(fix: Fix): void {
+  /**
+   * Most of a residual is drift from the preceding stop. The estimate therefore advances only as far
+   * as the fix did, and makes up for the late detection of the movement at the movement's own speed.
+   */
+  private computeMaxStepM(fix: Fix, trend: FixTrend): number {
+    const fixStep = subtractOffsets(
+      this.plane.projectPoint(fix),
+      this.plane.projectPoint(this.lastFix),
+    );
+    return (
+      measureOffsetM(fixStep) +
+      (trend.speedMps * (fix.timestampMs - this.lastFix.timestampMs)) / 1000
+    );
+  }
+
+  private followFix(fix: Fix, maxStepM: number): void {
     const elapsedMs = fix.timestampMs - this.lastFix.timestampMs;
     const varianceRatio = (fix.accuracyM / this.lastFix.accuracyM) ** 2;
     const gain = computeSmoothingGain(elapsedMs, FOLLOW_TIME_CONSTANT_MS * varianceRatio);
-    this.position = addOffsets(this.position, this.computeResidual(fix), gain);
+    this.moveTowardsFix(fix, gain, maxStepM);
+  }
+
+  private moveTowardsFix(fix: Fix, gain: number, maxStepM: number): void {
+    const residual = this.computeResidual(fix);
+    const residualM = measureOffsetM(residual);
+    const limitedGain = gain * residualM > maxStepM ? maxStepM / residualM : gain;
+    this.position = addOffsets(this.position, residual, limitedGain);
     this.averageWeight = computeWeight(fix, STOP_WEIGHT_MS);
   }
 

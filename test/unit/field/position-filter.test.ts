@@ -74,7 +74,10 @@ describe('standing still (synthetic)', () => {
   test('counts a frozen fix once', () => {
     const walk = startStanding();
     const changeFix = ({ eastM }) => ({ eastM, northM: 2 });
-    walk.advanceTime({ durationS: 1, changeFix });
+    walk.advanceTime({
+      durationS: 20,
+      changeFix: ({ eastM }, second) => ({ eastM, northM: second / 10 }),
+    });
     const expectedOffset = walk.getOffset();
 
     walk.advanceTime({ durationS: 80, changeFix });
@@ -98,6 +101,63 @@ describe('standing still (synthetic)', () => {
 
     expect(walk.getOffset().northM).toBeCloseTo(0.1, 1);
   });
+});
+
+describe('after a minute in which the fixes crept 1.5 m ahead (synthetic)', () => {
+  const CREEP_M = 1.5;
+
+  function startStandingWithResidual() {
+    const walk = startStanding();
+    walk.advanceTime({
+      durationS: 60,
+      changeFix: ({ eastM }, second) => ({ eastM: eastM + (CREEP_M * second) / 60 }),
+    });
+    return walk;
+  }
+
+  test.each([
+    ['held still', 0.01],
+    ['handled', 0.07],
+  ])(
+    'moves little farther than a 1 m drift while the phone is %s',
+    (_description, stepAmplitudeG) => {
+      const walk = startStandingWithResidual();
+      const startOffset = walk.getOffset();
+
+      walk.advanceTime({
+        durationS: 10,
+        stepAmplitudeG,
+        changeFix: ({ eastM }, second) => ({ eastM: eastM + CREEP_M + 0.2 * Math.min(second, 5) }),
+      });
+
+      expect(measureOffsetM(subtractOffsets(walk.getOffset(), startOffset))).toBeLessThan(1.1);
+    },
+  );
+
+  test('moves little farther than a step of 0.8 m', () => {
+    const walk = startStandingWithResidual();
+    const startOffset = walk.getOffset();
+
+    walk.advanceTime({
+      durationS: 10,
+      changeFix: ({ eastM }) => ({ eastM: eastM + CREEP_M + 0.8 }),
+    });
+
+    expect(measureOffsetM(subtractOffsets(walk.getOffset(), startOffset))).toBeLessThan(0.9);
+  });
+});
+
+test.each([
+  ['sideways in 1 s', { durationS: 1, speedMps: 0.8, courseDeg: 0 }],
+  ['backwards in 2 s', { durationS: 2, speedMps: 0.4, courseDeg: 270 }],
+  ['ahead in 4 s', { durationS: 4, speedMps: 0.2 }],
+])('follows a move of 0.8 m %s without detected steps (synthetic)', (_description, move) => {
+  const walk = startStanding();
+
+  walk.advanceTime({ ...move, stepAmplitudeG: 0.01, changeFix: omitVelocity });
+  walk.advanceTime({ durationS: 2 });
+
+  expect(walk.getErrorM()).toBeLessThan(0.2);
 });
 
 describe('walking (synthetic)', () => {
