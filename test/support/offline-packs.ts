@@ -15,8 +15,12 @@ export function createPackDevice() {
     accountErasureHandlers: new Set(),
     requestedPaths: [],
     respond: async (_path) => TILE_BYTES,
+    getHeaders: (_path) => ({}),
+    // Progress is saved only when a test advances this clock.
+    clock: { timeMs: Date.now(), now: () => device.clock.timeMs },
     api: {
-      getBytes(path) {
+      getBytes(path, _access, { onHeaders }) {
+        onHeaders(device.getHeaders(path));
         device.requestedPaths.push(path);
         return device.respond(path);
       },

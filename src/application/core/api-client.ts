@@ -10,6 +10,8 @@ export interface RequestOptions {
    * request is not sent and rejects with `unauthenticated`.
    */
   uid?: string;
+  /** Receives the headers of a successful response, with lower-case names. */
+  onHeaders?: (headers: Record<string, unknown>) => void;
 }
 
 /** The app's only route to the functions. Every failure rejects with an `AppError`. */

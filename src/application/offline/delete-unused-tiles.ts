@@ -1,10 +1,10 @@
-import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import type { OfflinePack } from '@/domain/offline/offline-pack';
 import { PACK_ZOOMS } from '@/domain/offline/plan-offline-pack';
 import { containsIndex, listTileRanges, type TileRange } from '@/domain/offline/tile-ranges';
 import { PACK_LAYERS } from '@/domain/tiles/tile-layers';
 import type { FileStore } from '../core/file-store';
 import { yieldToEventLoop } from '../core/yield-to-event-loop';
-import { getTileDirectory } from './pack-paths';
+import { getPlainMarkerDirectory, getTileDirectory } from './pack-paths';
 
 async function pruneColumn(
   files: FileStore,
@@ -22,12 +22,16 @@ async function pruneColumn(
   }
 }
 
-/** Deletes every stored tile of the account that is outside `usedRegions`. */
+/** Deletes every stored tile of the account that none of `packs` needs. */
 export async function deleteUnusedTiles(
   files: FileStore,
   uid: string,
-  usedRegions: BoundingBox[],
+  packs: OfflinePack[],
 ): Promise<void> {
+  const usedRegions = packs.flatMap((pack) => [
+    ...pack.regions,
+    ...(pack.contentBeforeUpdate?.regions ?? []),
+  ]);
   for (const zoom of PACK_ZOOMS) {
     const usedRanges = listTileRanges(usedRegions, zoom);
     for (const layer of PACK_LAYERS) {
@@ -41,5 +45,8 @@ export async function deleteUnusedTiles(
         await yieldToEventLoop();
       }
     }
+  }
+  if (packs.length === 0) {
+    await files.deleteDirectory(getPlainMarkerDirectory(uid));
   }
 }

@@ -1,76 +1,57 @@
-import pRetry from 'p-retry';
-import { AppError, hasErrorCode } from '@/domain/errors/app-error';
-import { isCompleteImage } from '@/domain/offline/is-complete-image';
+import { AppError } from '@/domain/errors/app-error';
 import type { PackTile } from '@/domain/offline/pack-tiles';
-import { getPackTilePath } from '@/domain/tiles/tile-layers';
-import type { CoreServices } from '../core/core-services';
 import { yieldToEventLoop } from '../core/yield-to-event-loop';
-import { getTileFilePath } from './pack-paths';
+import type { Services } from '../services';
+import { getPlainMarkerDirectory, getPlainMarkerName, getTileFilePath } from './pack-paths';
+import { isSingleTileFailure, requestTile } from './request-tile';
 
 export interface TileProgress {
   storedTileCount: number;
   bytes: number;
+  hasPlainImagery: boolean;
 }
 
 interface TileDownload {
   uid: string;
   tiles: IterableIterator<PackTile>;
-  /** Downloads a tile even when it is stored, to bring it to the current pack version. */
-  replacesStoredTiles: boolean;
   signal: AbortSignal;
-  onProgress(progress: TileProgress): void;
+  onProgress(progress: TileProgress): Promise<void> | void;
 }
 
-type DownloadServices = Pick<CoreServices, 'api' | 'documentFiles'>;
+export type DownloadServices = Pick<Services, 'api' | 'documentFiles' | 'streetTileScale'>;
 
 const WORKER_COUNT = 8;
-const RETRY_DELAY_MS = 500;
 /** Above this count the source is down, and further requests would only use the battery. */
 const MAX_FAILED_TILE_COUNT = 24;
 const TILES_PER_YIELD = 20;
 
-/** True when the other tiles can still succeed. */
-function isSingleTileFailure(error: unknown): boolean {
-  return hasErrorCode(error, 'source-unavailable', 'pack-incomplete', 'internal');
-}
-
-async function requestTile(
-  { api }: DownloadServices,
-  { uid, signal }: TileDownload,
-  tile: PackTile,
-): Promise<Uint8Array> {
-  const bytes = await api.getBytes(getPackTilePath(tile.layer, tile), 'account', { uid, signal });
-  if (!isCompleteImage(bytes)) {
-    throw new AppError(
-      'pack-incomplete',
-      `tile with sizeBytes=${bytes.length} is not a complete JPEG or PNG`,
-    );
-  }
-  return bytes;
-}
-
-/** Resolves to the size of the stored file. */
+/** Downloads a tile that is missing, or that `plainMarkerNames` lists. */
 async function storeTile(
   services: DownloadServices,
-  download: TileDownload,
+  { uid, signal }: TileDownload,
   tile: PackTile,
-): Promise<number> {
-  const path = getTileFilePath(download.uid, tile.layer, tile);
-  const storedBytes = download.replacesStoredTiles
-    ? null
-    : await services.documentFiles.getFileSize(path);
+  plainMarkerNames: Set<string>,
+): Promise<{ sizeBytes: number; isPlain: boolean }> {
+  const { api, streetTileScale, documentFiles } = services;
+  const path = getTileFilePath(uid, tile.layer, tile);
+  const markerName = getPlainMarkerName(tile.layer, tile);
+  const wasPlain = plainMarkerNames.has(markerName);
+  const storedBytes = wasPlain ? null : await documentFiles.getFileSize(path);
   if (storedBytes !== null) {
-    return storedBytes;
+    return { sizeBytes: storedBytes, isPlain: false };
   }
-  const bytes = await pRetry(() => requestTile(services, download, tile), {
-    retries: 1,
-    minTimeout: RETRY_DELAY_MS,
-    shouldRetry: (error) =>
-      !download.signal.aborted &&
-      (isSingleTileFailure(error) || hasErrorCode(error, 'network-unavailable', 'request-timeout')),
-  });
-  await services.documentFiles.writeFile(path, bytes);
-  return bytes.length;
+
+  const { bytes, isPlain } = await requestTile({ api, streetTileScale, uid, signal }, tile);
+  // The marker exists whenever the stored tile may be plain, also after an interruption.
+  const markerPath = `${getPlainMarkerDirectory(uid)}/${markerName}`;
+  if (isPlain) {
+    await documentFiles.writeFile(markerPath, '');
+  }
+  await documentFiles.writeFile(path, bytes);
+  if (wasPlain && !isPlain) {
+    await documentFiles.deleteFile(markerPath);
+  }
+  return { sizeBytes: bytes.length, isPlain };
 }
 
 /**
@@ -80,8 +61,11 @@ async function storeTile(
 export async function downloadTiles(
   services: DownloadServices,
   download: TileDownload,
-): Promise<void> {
-  const progress: TileProgress = { storedTileCount: 0, bytes: 0 };
+): Promise<TileProgress> {
+  const progress: TileProgress = { storedTileCount: 0, bytes: 0, hasPlainImagery: false };
+  const plainMarkerNames = new Set(
+    await services.documentFiles.listDirectory(getPlainMarkerDirectory(download.uid)),
+  );
   const fatalErrors: unknown[] = [];
   let failedTileCount = 0;
 
@@ -97,10 +81,11 @@ export async function downloadTiles(
         return;
       }
       try {
-        const sizeBytes = await storeTile(services, download, tile);
+        const { sizeBytes, isPlain } = await storeTile(services, download, tile, plainMarkerNames);
         progress.storedTileCount += 1;
         progress.bytes += sizeBytes;
-        download.onProgress(progress);
+        progress.hasPlainImagery ||= isPlain;
+        await download.onProgress(progress);
       } catch (error) {
         failedTileCount += 1;
         if (!isSingleTileFailure(error)) {
@@ -121,4 +106,5 @@ export async function downloadTiles(
       new AppError('pack-incomplete', `failedTileCount=${failedTileCount} tiles were not stored`)
     );
   }
+  return progress;
 }

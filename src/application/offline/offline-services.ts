@@ -17,6 +17,8 @@ export interface OfflinePacks extends ReadonlyStore<{ packs: OfflinePack[] }> {
   queuePack(request: PackRequest): Promise<void>;
   pausePack(packId: string): Promise<void>;
   resumePack(packId: string): Promise<void>;
+  /** Deletes an unfinished pack, or returns one that is being updated to its previous content. */
+  cancelDownload(packId: string): Promise<void>;
   deletePack(packId: string): Promise<void>;
   /** Resolves to null when no pack has stored the tile. */
   readTile(layer: PackLayer, tile: Tile): Promise<Uint8Array | null>;

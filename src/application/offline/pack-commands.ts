@@ -1,19 +1,29 @@
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import { LIMITS } from '@/domain/limits';
-import { findPack, PACK_VERSION, type OfflinePack } from '@/domain/offline/offline-pack';
-import { estimatePackSize } from '@/domain/offline/pack-tiles';
+import {
+  findPack,
+  PACK_VERSION,
+  packContentSchema,
+  type OfflinePack,
+} from '@/domain/offline/offline-pack';
+import { countReusedTiles, estimatePackSize } from '@/domain/offline/pack-tiles';
 import { planOfflinePack } from '@/domain/offline/plan-offline-pack';
 import { parcelSummarySchema } from '@/domain/parcel/parcel';
 import type { CoreServices } from '../core/core-services';
+import { deleteUnusedTiles } from './delete-unused-tiles';
 import type { OfflinePacks, PackRequest } from './offline-services';
 import type { ChangeQueue } from './pack-queue';
 import type { PackRepository } from './pack-repository';
 import type { PackStore } from './pack-store';
 
-type PackCommands = Pick<OfflinePacks, 'queuePack' | 'pausePack' | 'resumePack' | 'deletePack'>;
+type PackCommands = Pick<
+  OfflinePacks,
+  'queuePack' | 'pausePack' | 'resumePack' | 'cancelDownload' | 'deletePack'
+>;
+type CommandContext = Pick<CoreServices, 'clock' | 'createUuid' | 'documentFiles'>;
 
 function createQueuedPack(
-  { clock, createUuid }: CoreServices,
+  { clock, createUuid }: CommandContext,
   { name, subject, boundingBoxes }: PackRequest,
   previousPack: OfflinePack | undefined,
 ): OfflinePack {
@@ -33,8 +43,12 @@ function createQueuedPack(
     regions,
     version: previousPack?.version ?? PACK_VERSION,
     tileCount: estimatePackSize(regions).tileCount,
-    storedTileCount: 0,
-    bytes: 0,
+    storedTileCount: previousPack ? countReusedTiles(previousPack, regions) : 0,
+    bytes: previousPack?.bytes ?? 0,
+    contentBeforeUpdate:
+      previousPack?.state === 'ready'
+        ? packContentSchema.parse(previousPack)
+        : previousPack?.contentBeforeUpdate,
     state: 'queued',
     errorCode: null,
     updatedAt: clock.now(),
@@ -42,7 +56,7 @@ function createQueuedPack(
 }
 
 export function createPackCommands(
-  services: CoreServices,
+  services: CommandContext,
   store: PackStore,
   repository: PackRepository,
   changeQueue: ChangeQueue,
@@ -58,6 +72,37 @@ export function createPackCommands(
         await change(uid, pack);
       }
     });
+  }
+
+  async function markDeleted(uid: string, pack: OfflinePack): Promise<void> {
+    const deletedPack: OfflinePack = { ...pack, state: 'deleting' };
+    try {
+      await store.savePack(uid, deletedPack);
+    } catch (error) {
+      if (!hasErrorCode(error, 'storage-full')) {
+        throw error;
+      }
+      // Deleting a pack is how the user frees a full disk, so it must not need a write.
+      await repository.removePack(uid, pack.id);
+      store.publishPack(uid, deletedPack);
+    }
+  }
+
+  async function cancelDownload(
+    uid: string,
+    { contentBeforeUpdate, ...pack }: OfflinePack,
+  ): Promise<void> {
+    if (contentBeforeUpdate) {
+      await store.savePack(uid, {
+        ...pack,
+        ...contentBeforeUpdate,
+        state: 'ready',
+        errorCode: null,
+      });
+      await deleteUnusedTiles(services.documentFiles, uid, store.getState().packs);
+    } else if (pack.state !== 'ready') {
+      await markDeleted(uid, pack);
+    }
   }
 
   return {
@@ -83,19 +128,7 @@ export function createPackCommands(
       changePack(packId, (uid, pack) =>
         store.savePack(uid, { ...pack, state: 'queued', errorCode: null }),
       ),
-    deletePack: (packId) =>
-      changePack(packId, async (uid, pack) => {
-        const deletedPack: OfflinePack = { ...pack, state: 'deleting' };
-        try {
-          await store.savePack(uid, deletedPack);
-        } catch (error) {
-          if (!hasErrorCode(error, 'storage-full')) {
-            throw error;
-          }
-          // Deleting a pack is how the user frees a full disk, so it must not need a write.
-          await repository.removePack(uid, packId);
-          store.publishPack(uid, deletedPack);
-        }
-      }),
+    cancelDownload: (packId) => changePack(packId, cancelDownload),
+    deletePack: (packId) => changePack(packId, markDeleted),
   };
 }

@@ -15,7 +15,7 @@ type PackLookups = Pick<
 >;
 
 export function createPackLookups(
-  { documentFiles, crashReporter }: CoreAdapters,
+  { documentFiles, crashReporter }: Pick<CoreAdapters, 'documentFiles' | 'crashReporter'>,
   store: PackStore,
   repository: PackRepository,
 ): PackLookups {

@@ -10,3 +10,12 @@ export function getTileDirectory(uid: string, layer: PackLayer): string {
 export function getTileFilePath(uid: string, layer: PackLayer, { x, y, z }: Tile): string {
   return `${getTileDirectory(uid, layer)}/${z}/${x}/${y}`;
 }
+
+/** Holds an empty file for each stored imagery tile that lacks its LIDAR shading. */
+export function getPlainMarkerDirectory(uid: string): string {
+  return `${getAccountDirectory(uid)}/offline/plain-tiles`;
+}
+
+export function getPlainMarkerName(layer: PackLayer, { x, y, z }: Tile): string {
+  return `${layer}-${z}-${x}-${y}`;
+}

@@ -1,13 +1,16 @@
 import pLimit from 'p-limit';
-import type { CoreServices } from '../core/core-services';
+import type { TaskContext } from '../core/background-task';
 import type { PackStore } from './pack-store';
-import { processPacks } from './process-packs';
+import { processPacks, type PackContext } from './process-packs';
 
 /** Stops the running download, applies `change`, and starts processing the packs again. */
 export type ChangeQueue = (change: () => Promise<void> | void) => Promise<void>;
 
 /** No change overlaps a download or another change, so neither has to guard against the other. */
-export function createPackQueue(services: CoreServices, store: PackStore): ChangeQueue {
+export function createPackQueue(
+  services: PackContext & TaskContext,
+  store: PackStore,
+): ChangeQueue {
   const runSerially = pLimit(1);
   let controller = new AbortController();
   let processing = Promise.resolve();

@@ -14,7 +14,7 @@ export interface PackStore extends ReadonlyStore<PackState> {
   /** Hides the previous account's packs at once. */
   clearPacks(): void;
   loadPacks(uid: string): Promise<void>;
-  /** Updates memory only, for progress that a restart recomputes. */
+  /** Updates memory only, for a state that a restart discards. */
   publishPack(uid: string, pack: OfflinePack): void;
   savePack(uid: string, pack: OfflinePack): Promise<void>;
   removePack(uid: string, packId: string): Promise<void>;
@@ -22,6 +22,10 @@ export interface PackStore extends ReadonlyStore<PackState> {
 
 function sortPacks(packs: OfflinePack[]): OfflinePack[] {
   return packs.sort((first, second) => first.updatedAt - second.updatedAt);
+}
+
+function requeueInterruptedPack(pack: OfflinePack): OfflinePack {
+  return pack.state === 'downloading' ? { ...pack, state: 'queued' } : pack;
 }
 
 export function createPackStore(repository: PackRepository): PackStore {
@@ -40,7 +44,10 @@ export function createPackStore(repository: PackRepository): PackStore {
     ...store,
     publishPack,
     clearPacks: () => setState({ uid: null, packs: [] }),
-    loadPacks: async (uid) => setState({ uid, packs: sortPacks(await repository.loadPacks(uid)) }),
+    async loadPacks(uid) {
+      const packs = await repository.loadPacks(uid);
+      setState({ uid, packs: sortPacks(packs.map(requeueInterruptedPack)) });
+    },
     async savePack(uid, pack) {
       await repository.savePack(uid, pack);
       publishPack(uid, pack);

@@ -3,67 +3,70 @@ import { PACK_VERSION, type OfflinePack } from '@/domain/offline/offline-pack';
 import { iteratePackTiles } from '@/domain/offline/pack-tiles';
 import type { CoreServices } from '../core/core-services';
 import { deleteUnusedTiles } from './delete-unused-tiles';
-import { downloadTiles } from './download-tiles';
+import { downloadTiles, type DownloadServices, type TileProgress } from './download-tiles';
 import type { PackStore } from './pack-store';
 
-const PROGRESS_INTERVAL_MS = 250;
+export type PackContext = DownloadServices & Pick<CoreServices, 'clock' | 'network'>;
+
+const PROGRESS_INTERVAL_MS = 500;
 
 async function erasePack(
-  { documentFiles }: CoreServices,
+  { documentFiles }: PackContext,
   store: PackStore,
   uid: string,
   packId: string,
 ): Promise<void> {
   const otherPacks = store.getState().packs.filter(({ id }) => id !== packId);
-  await deleteUnusedTiles(
-    documentFiles,
-    uid,
-    otherPacks.flatMap(({ regions }) => regions),
-  );
+  await deleteUnusedTiles(documentFiles, uid, otherPacks);
   await store.removePack(uid, packId);
 }
 
 async function downloadPack(
-  services: CoreServices,
+  services: PackContext,
   store: PackStore,
   uid: string,
   queuedPack: OfflinePack,
   signal: AbortSignal,
 ): Promise<void> {
   let pack = queuedPack;
-  let publishedAt = services.clock.now();
+  let savedAt = services.clock.now();
+
+  /** Only saved progress is shown, so a restart never shows less. */
+  async function saveProgress({ storedTileCount, bytes }: TileProgress): Promise<void> {
+    const now = services.clock.now();
+    // A resumed download first counts the stored tiles again.
+    if (storedTileCount > pack.storedTileCount && now - savedAt >= PROGRESS_INTERVAL_MS) {
+      savedAt = now;
+      pack = { ...pack, storedTileCount, bytes: Math.max(bytes, pack.bytes) };
+      await store.savePack(uid, { ...pack, state: 'downloading' });
+    }
+  }
+
   store.publishPack(uid, { ...pack, state: 'downloading' });
   try {
-    await downloadTiles(services, {
+    const tiles = iteratePackTiles(pack.regions);
+    const progress = await downloadTiles(services, {
       uid,
       signal,
-      tiles: iteratePackTiles(pack.regions),
-      replacesStoredTiles: pack.version !== PACK_VERSION,
-      onProgress: (progress) => {
-        // A resumed download first counts the stored tiles again; the display does not go back.
-        if (progress.storedTileCount >= pack.storedTileCount) {
-          pack = { ...pack, ...progress };
-        }
-        if (services.clock.now() - publishedAt >= PROGRESS_INTERVAL_MS) {
-          publishedAt = services.clock.now();
-          store.publishPack(uid, { ...pack, state: 'downloading' });
-        }
-      },
+      tiles,
+      onProgress: saveProgress,
     });
     if (signal.aborted) {
       store.publishPack(uid, pack);
     } else {
-      await store.savePack(uid, { ...pack, state: 'ready', version: PACK_VERSION });
+      const { contentBeforeUpdate, ...fields } = pack;
+      await store.savePack(uid, { ...fields, ...progress, state: 'ready', version: PACK_VERSION });
     }
   } catch (error) {
-    // The stored record stays `queued`, so the next launch tries again, even after a full disk.
-    store.publishPack(uid, { ...pack, state: 'failed', errorCode: getErrorCode(error) });
+    // The failure is not stored, so the next launch tries again, even after a full disk.
+    const failedPack: OfflinePack = { ...pack, state: 'failed', errorCode: getErrorCode(error) };
+    store.publishPack(uid, services.network.getState().isOnline ? failedPack : pack);
   }
 }
 
 /** Erases the deleted packs and then downloads the queued ones, until none is left or `signal` aborts. */
 export async function processPacks(
-  services: CoreServices,
+  services: PackContext,
   store: PackStore,
   signal: AbortSignal,
 ): Promise<void> {

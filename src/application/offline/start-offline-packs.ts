@@ -1,18 +1,19 @@
-import type { AccountServices } from '../account/account-services';
-import type { CoreServices } from '../core/core-services';
+import { startBackgroundTask, type TaskContext } from '../core/background-task';
+import type { Services } from '../services';
 import type { OfflinePacks } from './offline-services';
 import { createPackCommands } from './pack-commands';
 import { createPackLookups } from './pack-lookups';
 import { createPackQueue } from './pack-queue';
 import type { PackRepository } from './pack-repository';
 import { createPackStore } from './pack-store';
+import type { PackContext } from './process-packs';
 
 /** Loads the account's packs, and continues their downloads at start-up, on reconnection and on foreground. */
 export async function startOfflinePacks(
-  services: CoreServices & Pick<AccountServices, 'session' | 'accountErasureHandlers'>,
+  services: PackContext & TaskContext & Pick<Services, 'createUuid' | 'accountErasureHandlers'>,
   repository: PackRepository,
 ): Promise<OfflinePacks> {
-  const { session, network, appState, crashReporter } = services;
+  const { session, crashReporter } = services;
   const store = createPackStore(repository);
   const changeQueue = createPackQueue(services, store);
 
@@ -35,25 +36,24 @@ export async function startOfflinePacks(
     }
   }
 
-  const unsubscribers = [
-    session.subscribe(({ account }, previous) => {
-      if (account?.uid !== previous.account?.uid) {
-        store.clearPacks();
-        void changeQueue(loadAccountPacks);
-      }
-    }),
-    network.subscribe(
-      ({ isOnline }, previous) => isOnline !== previous.isOnline && changeQueue(requeueFailedPacks),
-    ),
-    appState.subscribe(({ isForeground }) => isForeground && changeQueue(requeueFailedPacks)),
-  ];
-  services.shutdownSignal.addEventListener('abort', () =>
-    unsubscribers.forEach((unsubscribe) => unsubscribe()),
-  );
+  const unsubscribe = session.subscribe(({ account }, previous) => {
+    if (account?.uid !== previous.account?.uid) {
+      store.clearPacks();
+      void changeQueue(loadAccountPacks);
+    }
+  });
+  services.shutdownSignal.addEventListener('abort', unsubscribe);
   // Waits for the download to stop, so that no tile is written after the directory is removed.
   services.accountErasureHandlers.add(() => changeQueue(() => undefined));
 
   await changeQueue(loadAccountPacks);
+  startBackgroundTask(services, {
+    async runOnce() {
+      if (store.getState().packs.some(({ state }) => state === 'queued' || state === 'failed')) {
+        await changeQueue(requeueFailedPacks);
+      }
+    },
+  });
   return {
     getState: store.getState,
     getInitialState: store.getInitialState,

@@ -19,6 +19,7 @@ export function usePackDetails(pack: OfflinePack): {
   name: string;
   status: PackStatus;
   hasProject: boolean;
+  isProjectDeleted: boolean;
 } {
   const { projects } = useServices();
   const { projectId } = pack;
@@ -34,5 +35,6 @@ export function usePackDetails(pack: OfflinePack): {
     name: data?.project?.name ?? pack.name,
     status: getPackStatus(pack, data?.boundingBoxes ?? []),
     hasProject: Boolean(data?.project),
+    isProjectDeleted: data?.project === null,
   };
 }

@@ -13,11 +13,15 @@ import type { PackRequest } from '@/application/offline/offline-services';
 import { useAvailableBytes } from '@/application/offline/use-available-bytes';
 import { useOfflinePack } from '@/application/offline/use-offline-packs';
 import { usePackRequest } from '@/application/offline/use-pack-request';
+import { findCountryAtPoint } from '@/domain/country/find-country';
+import { getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
+import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { LIMITS } from '@/domain/limits';
 import { getPackStatus } from '@/domain/offline/pack-status';
 import { estimatePackSize } from '@/domain/offline/pack-tiles';
 import { planOfflinePack, type PackPlan } from '@/domain/offline/plan-offline-pack';
-import { Button } from '@/ui/button';
+import { hasPackOutlines } from '@/domain/tiles/pack-tile-response';
+import { Button, LinkButton } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
@@ -31,6 +35,11 @@ import { QueryRoute } from '../shell/query-route';
 import { PackBadge } from './offline-badge';
 import { PackAreaMap } from './pack-area-map';
 import { PackProgress } from './pack-card';
+
+function hasOutlinesAt(boundingBox: BoundingBox): boolean {
+  const countryCode = findCountryAtPoint(getBoundingBoxCenter(boundingBox));
+  return countryCode !== null && hasPackOutlines(countryCode);
+}
 
 function SizeEstimate({
   plan,
@@ -69,6 +78,9 @@ function DownloadForm({ request }: { request: PackRequest }): ReactElement {
         await offlinePacks.queuePack(request);
       }
     },
+  });
+  const { mutate: cancelDownload } = useMutation({
+    mutationFn: (packId: string) => offlinePacks.cancelDownload(packId),
   });
 
   const header = {
@@ -125,7 +137,15 @@ function DownloadForm({ request }: { request: PackRequest }): ReactElement {
           <Row>
             <PackBadge pack={pack} />
           </Row>
-          {status !== 'ready' && <PackProgress pack={pack} />}
+          {status !== 'ready' && (
+            <>
+              <PackProgress pack={pack} />
+              <LinkButton
+                label={t('offline.cancelDownload')}
+                onPress={() => cancelDownload(pack.id)}
+              />
+            </>
+          )}
         </Card>
       ) : (
         <SizeEstimate plan={plan} storedBytes={pack?.bytes ?? 0} />
@@ -135,7 +155,13 @@ function DownloadForm({ request }: { request: PackRequest }): ReactElement {
         <Notice message={t('offline.startsWhenOnline')} />
       )}
       {(isOnline || pack?.state === 'ready') && <PackAreaMap regions={plan.regions} />}
-      <Text color="textSecondary">{t('offline.downloadDescription')}</Text>
+      <Text color="textSecondary">
+        {t(
+          request.boundingBoxes.every(hasOutlinesAt)
+            ? 'offline.downloadDescription'
+            : 'offline.downloadDescriptionWithoutOutlines',
+        )}
+      </Text>
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import { usePackDetails } from '@/application/offline/use-offline-packs';
 import type { OfflinePack } from '@/domain/offline/offline-pack';
+import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -101,7 +102,7 @@ export function PackCard({ pack }: { pack: OfflinePack }): ReactElement {
   const { t } = useTranslation();
   const { offlinePacks } = useServices();
   const { formatFileSize, formatDate } = useFormatters();
-  const { name } = usePackDetails(pack);
+  const { name, isProjectDeleted } = usePackDetails(pack);
   const deleteSheet = useSheet();
   const deletion = useMutation({ mutationFn: () => offlinePacks.deletePack(pack.id) });
   return (
@@ -119,8 +120,9 @@ export function PackCard({ pack }: { pack: OfflinePack }): ReactElement {
           onPress={deleteSheet.open}
         />
       </Row>
-      <Row>
+      <Row canWrap>
         <PackBadge pack={pack} />
+        {isProjectDeleted && <Badge tone="neutral" label={t('offline.projectDeleted')} />}
       </Row>
       {pack.state === 'ready' ? <PackLinks pack={pack} /> : <PackProgress pack={pack} />}
       <ConfirmSheet

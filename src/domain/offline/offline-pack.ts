@@ -3,16 +3,10 @@ import { ERROR_CODES } from '../errors/error-codes';
 import { boundingBoxSchema } from '../geometry/geometry-types';
 import { getParcelKey, parcelSummarySchema, type ParcelReference } from '../parcel/parcel';
 
-/** Increment when the content of pack tiles changes. Older packs become stale and stay usable. */
-export const PACK_VERSION = 1;
+/** Increment when packs gain a layer. Older packs become stale and stay usable. */
+export const PACK_VERSION = 2;
 
-export const offlinePackSchema = z.object({
-  id: z.uuid(),
-  /** The project's name or the parcel's identifier when the download started. */
-  name: z.string(),
-  projectId: z.uuid().nullable(),
-  /** Set for a pack of one parcel, whose snapshot is stored with the pack. */
-  parcel: parcelSummarySchema.nullable(),
+export const packContentSchema = z.object({
   /** The buffered bounding boxes whose tiles the pack contains. */
   regions: z.array(boundingBoxSchema),
   /** The `PACK_VERSION` of the stored tiles. */
@@ -21,9 +15,22 @@ export const offlinePackSchema = z.object({
   tileCount: z.int(),
   storedTileCount: z.int(),
   bytes: z.int(),
+  /** True when some imagery lacks its LIDAR shading, which an update adds. */
+  hasPlainImagery: z.boolean().optional(),
+  updatedAt: z.int(),
+});
+
+export const offlinePackSchema = packContentSchema.extend({
+  id: z.uuid(),
+  /** The project's name or the parcel's identifier when the download started. */
+  name: z.string(),
+  projectId: z.uuid().nullable(),
+  /** Set for a pack of one parcel, whose snapshot is stored with the pack. */
+  parcel: parcelSummarySchema.nullable(),
   state: z.enum(['queued', 'downloading', 'paused', 'ready', 'failed', 'deleting']),
   errorCode: z.enum(ERROR_CODES).nullable().catch('internal'),
-  updatedAt: z.int(),
+  /** Set while a ready pack is being updated, so that cancelling returns to it. */
+  contentBeforeUpdate: packContentSchema.optional(),
 });
 export type OfflinePack = z.infer<typeof offlinePackSchema>;
 

@@ -4,9 +4,9 @@ import { addBuffer, countTiles } from './plan-offline-pack';
 
 export type PackStatus = OfflinePack['state'] | 'stale';
 
-/** A ready pack is stale when its version is old or an item in `boundingBoxes` needs further tiles. */
+/** A ready pack is stale when an update for the items in `boundingBoxes` would add anything. */
 export function getPackStatus(
-  { state, version, regions }: OfflinePack,
+  { state, version, regions, hasPlainImagery }: OfflinePack,
   boundingBoxes: readonly BoundingBox[],
 ): PackStatus {
   if (state !== 'ready') {
@@ -14,5 +14,5 @@ export function getPackStatus(
   }
   const isMissingTiles =
     countTiles([...regions, ...boundingBoxes.map(addBuffer)]) > countTiles(regions);
-  return isMissingTiles || version !== PACK_VERSION ? 'stale' : 'ready';
+  return isMissingTiles || hasPlainImagery || version !== PACK_VERSION ? 'stale' : 'ready';
 }

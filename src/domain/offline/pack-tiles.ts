@@ -9,7 +9,7 @@ export interface PackTile extends Tile {
 }
 
 /** Assumed for the size that is shown before a download. */
-const ESTIMATED_TILE_BYTES: Record<PackLayer, number> = { imagery: 22_000, outlines: 4000 };
+const ESTIMATED_TILE_BYTES = { imagery: 22_000, streets: 9000, outlines: 4000 };
 
 /** A layer's tiles below its minimum zoom are transparent, so a pack omits them. */
 function listLayerZooms(layer: PackLayer): number[] {
@@ -61,4 +61,12 @@ export function estimateStoredBytes(packs: readonly OfflinePack[]): number {
   return storedTileCount > distinctTileCount
     ? (totalBytes * distinctTileCount) / storedTileCount
     : totalBytes;
+}
+
+/** The tiles of `pack` that a download of `regions` will find on the device. */
+export function countReusedTiles(pack: OfflinePack, regions: readonly BoundingBox[]): number {
+  const countPackTiles = (boxes: readonly BoundingBox[]): number =>
+    estimatePackSize(boxes).tileCount;
+  const droppedTileCount = countPackTiles([...pack.regions, ...regions]) - countPackTiles(regions);
+  return Math.max(pack.storedTileCount - droppedTileCount, 0);
 }

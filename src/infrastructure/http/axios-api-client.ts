@@ -50,7 +50,7 @@ export function createAxiosApiClient({
     config: AxiosRequestConfig,
     access: EndpointAccess,
     readBody: (response: AxiosResponse) => Body,
-    { signal, uid, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
+    { signal, uid, onHeaders, timeoutMs = DEFAULT_TIMEOUT_MS }: RequestOptions = {},
   ): Promise<Body> {
     const credentials =
       access === 'public' ? null : await getCredentialsWithTimeout(getCredentials, timeoutMs);
@@ -59,7 +59,9 @@ export function createAxiosApiClient({
     }
     const headers = credentials ? { Authorization: `Bearer ${credentials.idToken}` } : {};
     try {
-      return readBody(await http.request({ ...config, headers, signal, timeout: timeoutMs }));
+      const response = await http.request({ ...config, headers, signal, timeout: timeoutMs });
+      onHeaders?.(response.headers);
+      return readBody(response);
     } catch (cause) {
       const error = convertToAppError(cause);
       if (error.code === 'invalid-response') {

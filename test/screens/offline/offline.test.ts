@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { findReadyMap, getMapContent, tapMap } from '../../support/screens/map-actions';
 import { renderApp } from '../../support/screens/render-app';
 import { signInTestUser } from '../../support/screens/sign-in';
@@ -20,12 +20,17 @@ function answerTilesLocally(device) {
     request.url.includes('/pack-tiles/') ? new Response(SMALLEST_JPEG) : send();
 }
 
-async function openProjectDownload({ plan = 'pro', availableBytes } = {}) {
+async function openProjectDownload({ plan = 'pro', availableBytes, parcelOptions } = {}) {
+  let content;
   const app = await renderApp({
     url: '/offline',
-    prepare: (services) => signInTestUser(services, { plan }),
+    prepare: async (services) => {
+      await signInTestUser(services, { plan });
+      content = await createTestProject(services, {
+        parcels: [await createTestParcel(parcelOptions)],
+      });
+    },
   });
-  const content = await createTestProject(app.services, { parcels: [await createTestParcel()] });
   app.device.disk.availableBytes = availableBytes ?? app.device.disk.availableBytes;
   app.openUrl(`/download?projectId=${content.project.id}`);
   return { ...app, content };
@@ -57,7 +62,7 @@ test('acceptance 6: shows the map, outline and distance of a downloaded project 
   await findReadyMap();
   const { tileLayers, polylines } = getMapContent();
   expect(polylines[0].coordinates).toHaveLength(5);
-  expect(tileLayers.map(({ offlineMode }) => offlineMode)).toEqual([true, true]);
+  expect(tileLayers.map(({ offlineMode }) => offlineMode)).toEqual([true, true, true]);
   const imageryDirectory = device.documentFiles.getPath(`file://${tileLayers[0].tileCachePath}`);
   expect(await device.documentFiles.listDirectory(imageryDirectory)).toEqual(
     expect.arrayContaining(['12', '19']),
@@ -81,12 +86,38 @@ test('warns before a download that exceeds the free storage', async () => {
 test('marks the pack out of date when its project grows', async () => {
   const { services, content } = await downloadProjectLocally();
 
-  await services.savedParcels.addParcel(
-    content.project.id,
-    await createTestParcel({ inspireId: '10000002', ring: createRectangle(531_000, 180_000, 100) }),
-  );
+  const parcel = await createTestParcel({
+    inspireId: '10000002',
+    ring: createRectangle(531_000, 180_000, 100),
+  });
+  await act(() => services.savedParcels.addParcel(content.project.id, parcel));
 
   expect(await screen.findByText('Map out of date')).toBeOnTheScreen();
+});
+
+test('labels the pack of a deleted project', async () => {
+  const { services, content } = await downloadProjectLocally();
+
+  await act(() => services.records.deleteRecord(content.project.id));
+
+  expect(await screen.findByText('Project deleted')).toBeOnTheScreen();
+});
+
+test('cancels a download', async () => {
+  const { device } = await openProjectDownload();
+  await act(async () => device.network.setOnline(false));
+  await pressButton('Download');
+
+  await pressButton('Cancel download');
+
+  expect(await screen.findByRole('button', { name: 'Download' })).toBeOnTheScreen();
+});
+
+test('promises no outlines in Spain', async () => {
+  const ring = createRectangle(440_000, 4_470_000, 100);
+  await openProjectDownload({ parcelOptions: { countryCode: 'ES', sourceEpsgCode: 25830, ring } });
+
+  expect(await screen.findByText(/only your own parcels are outlined/)).toBeOnTheScreen();
 });
 
 test('reads the pack from the moved document directory after an update', async () => {
