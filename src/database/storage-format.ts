@@ -1,26 +1,25 @@
 import { z } from 'zod';
-import type { CoreAdapters } from '@/application/core/core-services';
 import { AppError } from '@/domain/errors/app-error';
+import { migrateToVersion2 } from './migrations/migrate-to-version-2';
+import type { StorageContext } from './records/storage-context';
 import { parseStoredJson } from './stored-json';
-
-type StorageAdapters = Pick<CoreAdapters, 'keyValueStore' | 'documentFiles'>;
 
 export interface Migration {
   /** The format that the migration produces. */
   version: number;
   /** Runs again from its start after an interruption, so it must be idempotent. */
-  migrate(adapters: StorageAdapters): Promise<void>;
+  migrate(adapters: StorageContext): Promise<void>;
 }
 
 export const FORMAT_VERSION_KEY = 'device/format-version';
 const FIRST_VERSION = 1;
 
 /** In ascending order of `version`. */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [{ version: 2, migrate: migrateToVersion2 }];
 
 /** Rejects with `storage-version-unsupported`, and writes nothing, when the stored format is newer. */
 export async function upgradeStorageFormat(
-  adapters: StorageAdapters,
+  adapters: StorageContext,
   migrations: readonly Migration[] = MIGRATIONS,
 ): Promise<void> {
   const { keyValueStore } = adapters;

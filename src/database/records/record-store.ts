@@ -26,6 +26,8 @@ export class RecordStore {
   readonly keyPrefix: string;
   readonly files: RecordFiles;
   readonly corruptIds = new Set<string>();
+  /** Grows with every stored change, so that a cache of records can tell when it is outdated. */
+  changeCount = 0;
   private readonly runSerially = pLimit(1);
   private readonly unreportedChanges: RecordChange[] = [];
   private readonly tables = new Map<RecordType, RecordTable>();
@@ -158,6 +160,7 @@ export class RecordStore {
     await this.prepareWrite({ type, id, projectId });
     await this.getTable(type).removeEntry(id);
     this.corruptIds.delete(id);
+    this.changeCount++;
     this.unreportedChanges.push({ type, id, projectId, isDeleted: true, origin: 'sync' });
   }
 
@@ -173,6 +176,7 @@ export class RecordStore {
     const { type, id, projectId } = entry.record;
     this.getTable(type).setEntry(entry);
     this.corruptIds.delete(id);
+    this.changeCount++;
     this.unreportedChanges.push({
       type,
       id,

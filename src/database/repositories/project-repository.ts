@@ -1,4 +1,5 @@
 import type { ProjectRepository } from '@/application/project/repositories';
+import { correctScottishContent } from '@/domain/migration/correct-scottish-records';
 import { createProjectListing } from '@/domain/records/project-listing';
 import { assembleProjectContent } from '@/domain/records/assemble-project-content';
 import { convertToProject } from '@/domain/records/record-conversion';
@@ -68,7 +69,10 @@ export function createProjectRepository(
     importProject: (content, getAttachmentUri) =>
       runWrite(getStore, async (store) => {
         await assertProjectLimit(store, getProjectLimit());
-        return convertToProject(await insertProjectContent(store, content, getAttachmentUri));
+        const currentContent = await correctScottishContent(content, store.context.readGridFile);
+        return convertToProject(
+          await insertProjectContent(store, currentContent, getAttachmentUri),
+        );
       }),
 
     renameProject: (projectId, name) =>

@@ -103,7 +103,9 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
     },
 
     async listAtPoint(point) {
-      const candidates = await listInBoundingBox([point.lon, point.lat, point.lon, point.lat]);
+      const store = await getStore();
+      const records = await listParcelsNearPosition(store, [point.lon, point.lat]);
+      const candidates = await store.files.loadParcels(selectNewestOfEachParcel(records));
       return candidates
         .filter(({ snapshot }) => isPointInOutline(point, snapshot))
         .sort((first, second) => first.snapshot.areaM2 - second.snapshot.areaM2);

@@ -4,12 +4,12 @@ import type { SyncRepository } from '@/application/sync/sync-repository';
 import type { RefusalReason } from '@/domain/records/record-entry';
 import type { PulledChange, PushedChange, SyncResponse } from '@/domain/sync/sync-protocol';
 import { hasGeometry, type SyncRecord } from '@/domain/records/records';
-import { reattachCornerRecords } from '../records/reattach-corner-records';
 import { runWrite } from '../records/record-edits';
 import { hasFile } from '../records/record-files';
 import { deleteOrphanFiles, quarantineCorruptRecords } from '../records/record-maintenance';
 import { listPendingEntries } from '../records/record-queries';
 import type { GetRecordStore, RecordStore } from '../records/record-store';
+import { repairParcels } from '../records/repair-parcels';
 import { queueRemoteDeletion } from './transfer-repository';
 
 /** A missing or corrupt cursor only causes a full pull. */
@@ -90,13 +90,8 @@ async function applyPushOutcome(
   }
 }
 
-async function repairPulledRecords(store: RecordStore, records: SyncRecord[]): Promise<void> {
-  const projectIds = records
-    .filter(({ type }) => type === 'parcel' || type === 'corner-record')
-    .map(({ projectId }) => projectId);
-  for (const projectId of new Set(projectIds)) {
-    await reattachCornerRecords(store, projectId);
-  }
+function getItemId({ id, record }: PulledChange): string {
+  return record?.type === 'corner-record' ? record.itemId : id;
 }
 
 async function applyResponse(
@@ -115,8 +110,7 @@ async function applyResponse(
   for (const record of pushedRecords) {
     await applyPushOutcome(store, record, reasonById.get(record.id));
   }
-  const pulledRecords = changes.flatMap(({ record }) => record ?? []);
-  await repairPulledRecords(store, pulledRecords);
+  await repairParcels(store, changes.map(getItemId));
   await saveCursor(store, cursor);
 }
 

@@ -20,17 +20,17 @@ function createRenameMigration(version, oldKey, newKey) {
 const MIGRATIONS = [createRenameMigration(2, 'a', 'b'), createRenameMigration(3, 'b', 'c')];
 
 describe('upgradeStorageFormat', () => {
-  it('marks a new installation as version 1', async () => {
+  it('marks a new installation as version 2', async () => {
     const adapters = createTestCoreAdapters();
 
     await upgradeStorageFormat(adapters);
 
-    expect(await adapters.keyValueStore.getItem(FORMAT_VERSION_KEY)).toBe('1');
+    expect(await adapters.keyValueStore.getItem(FORMAT_VERSION_KEY)).toBe('2');
   });
 
   it('refuses a newer format without writing', async () => {
     const adapters = createTestCoreAdapters();
-    adapters.keyValueStore.items.set(FORMAT_VERSION_KEY, '2');
+    adapters.keyValueStore.items.set(FORMAT_VERSION_KEY, '3');
 
     await expect(upgradeStorageFormat(adapters)).rejects.toMatchObject({
       code: 'storage-version-unsupported',
@@ -42,7 +42,7 @@ describe('upgradeStorageFormat', () => {
     interruptAtEveryWrite({
       async setUp() {
         const device = await startProjectDevice();
-        await upgradeStorageFormat(device);
+        await upgradeStorageFormat(device, []);
         await device.keyValueStore.setItem('a', 'fieldwork');
         return { device };
       },

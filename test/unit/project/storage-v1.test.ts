@@ -1,10 +1,12 @@
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { createServices } from '@/composition/create-services';
+import { getPackStatus } from '@/domain/offline/pack-status';
 import expectedContent from '../../fixtures/storage-v1/expected-content.json';
 import files from '../../fixtures/storage-v1/files.json';
 import keyValues from '../../fixtures/storage-v1/key-values.json';
 import { createTestCoreAdapters } from '../../support/adapters/core-adapters';
 import { createTestProjectAdapters } from '../../support/adapters/project-adapters';
+import { installStoredFixture } from '../../support/stored-fixture';
 
 // The fixture is what release 1.0 wrote to a phone. Never edit it: when a test here fails, the change
 // would lose users' data and needs a migration.
@@ -20,12 +22,7 @@ beforeEach(async () => {
   const core = createTestCoreAdapters();
   core.network.setState({ isOnline: false });
   core.clock.offsetMs = expectedContent.project.createdAt - Date.now();
-  for (const [key, value] of Object.entries(keyValues)) {
-    await core.keyValueStore.setItem(key, value);
-  }
-  for (const [path, base64] of Object.entries(files)) {
-    await core.documentFiles.writeFile(path, new Uint8Array(Buffer.from(base64, 'base64')));
-  }
+  await installStoredFixture(core, keyValues, files);
   shutdown = new AbortController();
   services = await createServices({ ...core, ...createTestProjectAdapters(core) }, shutdown.signal);
 });
@@ -94,6 +91,10 @@ describe('a store of format version 1', () => {
     expect(await services.offlinePacks.findParcel(expectedContent.parcels[0])).toMatchObject({
       areaM2: 9600,
     });
+  });
+
+  it('shows an offline pack as out of date, because it has no streets', () => {
+    expect(getPackStatus(services.offlinePacks.getState().packs[0], [])).toBe('stale');
   });
 
   it('reads a tile of an offline pack', async () => {
