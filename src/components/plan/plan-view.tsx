@@ -32,6 +32,8 @@ interface PlanViewProps {
   height?: number;
   /** Makes the plan a square of `height` without scale bar and north arrow, for a list row. */
   isThumbnail?: boolean;
+  /** Omits the scale bar and north arrow and narrows the margin, for a small plan with labels. */
+  isCompact?: boolean;
   /** Shows the number, or the name, of each corner whose label fits. */
   hasCornerLabels?: boolean;
   /** Drawn thick and green. Takes a `Side`. */
@@ -47,6 +49,7 @@ const DEFAULT_HEIGHT = 220;
 /** The width that is drawn until the first layout. */
 const INITIAL_WIDTH = 350;
 const MARGIN = 30;
+const COMPACT_MARGIN = 16;
 const THUMBNAIL_MARGIN = 6;
 const FONT_SIZE = 11;
 
@@ -70,6 +73,7 @@ export function PlanView({
   drawings,
   height = DEFAULT_HEIGHT,
   isThumbnail = false,
+  isCompact = false,
   hasCornerLabels,
   highlightedSide,
   errorSides = [],
@@ -88,7 +92,7 @@ export function PlanView({
   ];
   const size = isThumbnail
     ? { width: height, height, margin: THUMBNAIL_MARGIN }
-    : { width: measuredWidth, height, margin: MARGIN };
+    : { width: measuredWidth, height, margin: isCompact ? COMPACT_MARGIN : MARGIN };
   const plan =
     shapes.length > 0 &&
     drawPlan({
@@ -100,7 +104,7 @@ export function PlanView({
         ...(highlightedSide ? [{ ...highlightedSide, color: colors.success }] : []),
         ...errorSides.map((side) => ({ ...side, color: colors.danger })),
       ],
-      marginalia: isThumbnail ? undefined : { lengthUnit, formatLength },
+      marginalia: isThumbnail || isCompact ? undefined : { lengthUnit, formatLength },
       style: {
         fontSize: FONT_SIZE,
         backgroundColor: colors.surfaceSunken,

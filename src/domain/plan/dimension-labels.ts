@@ -176,5 +176,3 @@ export function layOutSideLabels(
       return label ? [{ label, endPositions: listPositions(shape, [from, to]) }] : [];
     });
 }
-
-export { computeUprightRotationDeg };

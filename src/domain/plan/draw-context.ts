@@ -1,38 +1,38 @@
 import { smoothMatrix, toSVG } from 'transformation-matrix';
+import { PLAN_CONTEXT_COLORS } from '../tokens';
 import { CONTEXT_LAYERS, type ContextLayer } from './context-tile';
 import type { VisibleTile } from './load-plan-context';
 import { roundUnits } from './path-data';
 import type { Paint, PlanElement } from './plan';
 import type { PlanFrame } from './plan-frame';
 
-interface LayerStyle {
-  color: string;
-  /** Absent for an area. `minWidth` and `dashes` are in plan units. */
-  line?: { widthM: number; minWidth: number; dashes?: number[] };
+/** `minWidth` and `dashes` are in plan units. */
+interface LineStyle {
+  widthM: number;
+  minWidth: number;
+  dashes?: number[];
 }
 
-/** Only parcel lines are thin, solid and grey, so that nothing else is taken for a boundary. */
-export const CONTEXT_STYLES: Record<ContextLayer, LayerStyle> = {
-  waterAreas: { color: '#C9E2F5' },
-  waterways: { color: '#A9CFEE', line: { widthM: 2, minWidth: 0.8 } },
-  tracks: { color: '#CDBB94', line: { widthM: 0, minWidth: 0.7, dashes: [2, 2.5] } },
-  serviceRoads: { color: '#F4EDD9', line: { widthM: 3, minWidth: 0.5 } },
-  minorRoads: { color: '#F0E5C6', line: { widthM: 5.5, minWidth: 1 } },
-  majorRoads: { color: '#F3D596', line: { widthM: 9, minWidth: 1.6 } },
-  railways: { color: '#A9A4B8', line: { widthM: 0, minWidth: 0.8, dashes: [6, 3] } },
-  buildings: { color: '#DDD8D3' },
-  parcelLines: { color: '#777777', line: { widthM: 0, minWidth: 0.45 } },
+/** Null for an area. Only parcel lines are thin and solid, so that nothing else is taken for a boundary. */
+const LINE_STYLES: Record<ContextLayer, LineStyle | null> = {
+  waterAreas: null,
+  waterways: { widthM: 2, minWidth: 0.8 },
+  tracks: { widthM: 0, minWidth: 0.7, dashes: [2, 2.5] },
+  serviceRoads: { widthM: 3, minWidth: 0.5 },
+  minorRoads: { widthM: 5.5, minWidth: 0.8 },
+  majorRoads: { widthM: 9, minWidth: 1.6 },
+  railways: { widthM: 0, minWidth: 0.8, dashes: [6, 3] },
+  buildings: null,
+  parcelLines: { widthM: 0, minWidth: 0.45 },
 };
 
 /** Lets the imagery show through buildings, water and roads. */
 const IMAGERY_OPACITY = 0.65;
 
 /** The paint applies before the tile's transform, so its lengths are divided by `tileScale`. */
-function createPaint(
-  { color, line }: LayerStyle,
-  { metresPerUnit }: PlanFrame,
-  tileScale: number,
-): Paint {
+function createPaint(layer: ContextLayer, { metresPerUnit }: PlanFrame, tileScale: number): Paint {
+  const color = PLAN_CONTEXT_COLORS[layer];
+  const line = LINE_STYLES[layer];
   if (!line) {
     return { fill: color, fillRule: 'nonzero' };
   }
@@ -57,11 +57,7 @@ export function drawContext(
       if (d === '') {
         return [];
       }
-      const paint = createPaint(
-        CONTEXT_STYLES[layer],
-        frame,
-        Math.hypot(tileToPlan.a, tileToPlan.b),
-      );
+      const paint = createPaint(layer, frame, Math.hypot(tileToPlan.a, tileToPlan.b));
       const opacity = hasImagery && layer !== 'parcelLines' ? IMAGERY_OPACITY : undefined;
       const attributes = {
         ...paint,

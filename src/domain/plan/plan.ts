@@ -1,3 +1,5 @@
+import { LIGHT_COLORS, PLAN_EDGE_COLOR } from '../tokens';
+
 /** The drawing of a plan, as SVG elements whose properties are SVG attributes in camel case. */
 export interface Plan extends PlanSize {
   elements: PlanElement[];
@@ -74,11 +76,11 @@ export interface PlanStyle {
 /** Documents are dark on white in both themes of the app. */
 export const DOCUMENT_PLAN_STYLE: PlanStyle = {
   fontSize: 10,
-  backgroundColor: '#FFFFFF',
-  textColor: '#171A2B',
-  secondaryTextColor: '#465064',
-  parcelColor: '#D92D20',
-  drawingColor: '#1257DE',
-  highlightColor: '#076E39',
-  warningColor: '#9E3E06',
+  backgroundColor: LIGHT_COLORS.surface,
+  textColor: LIGHT_COLORS.text,
+  secondaryTextColor: LIGHT_COLORS.textSecondary,
+  parcelColor: PLAN_EDGE_COLOR,
+  drawingColor: LIGHT_COLORS.info,
+  highlightColor: LIGHT_COLORS.success,
+  warningColor: LIGHT_COLORS.warning,
 };

@@ -11,8 +11,11 @@ const CONTENT_TOP = 66;
 
 export const BLOCK_GAP = 9;
 export const COLUMN_GAP = 18;
-export const PLAN_SIZE = { width: CONTENT_WIDTH, height: 321, minHeight: 180, margin: 33 };
-export const LARGE_PLAN_SIZE = { ...PLAN_SIZE, height: 531 };
+export const PLAN_SIZE = { width: CONTENT_WIDTH, height: 321, margin: 24 };
+export const SITE_PLAN_SIZE = { width: CONTENT_WIDTH, height: 420, margin: 30 };
+export const LARGE_PLAN_SIZE = { ...SITE_PLAN_SIZE, height: 531 };
+/** Two site plans of this height share a page. */
+export const MIN_PLAN_HEIGHT = 210;
 export const READOUT_HEIGHT = 39;
 export const PHOTO_HEIGHT = 180;
 export const PHOTOS_PER_ROW = 2;
@@ -20,6 +23,12 @@ export const CAPTION_GAP = 3;
 export const CELL_PADDING = { horizontal: 3, vertical: 0.75 };
 /** One CSS pixel, the thinnest border that a WebView lays out. */
 export const RULE_WIDTH = 0.75;
+
+/** Brings the street of a house into its plan. */
+export const FIGURE_PADDING_M = 8;
+
+/** The scale of a location plan. At a larger one a site's plan would show too little around it. */
+export const SITE_SCALE = 1250;
 
 export interface TextStyle {
   fontSize: number;
@@ -60,7 +69,7 @@ export const PRINT_STYLESHEET = markup`${REPORT_STYLESHEET}
 }
 .page-header { top: 30pt; padding-bottom: 4.5pt; border-bottom: 1.5pt solid ${DOCUMENT_COLORS.brand}; }
 .page-footer { bottom: 24pt; padding-top: 4.5pt; border-top: 1px solid ${DOCUMENT_COLORS.border}; }
-.page-header, .page-footer, .plan figcaption { display: flex; justify-content: space-between; align-items: baseline; }
+.page-header, .page-footer { display: flex; justify-content: space-between; align-items: baseline; }
 span + span { padding-left: ${COLUMN_GAP}pt; white-space: nowrap; }
 .page-header span + span { overflow: hidden; text-overflow: ellipsis; }
 .brand { flex: none; font-size: 11pt; }
