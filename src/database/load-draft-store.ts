@@ -3,40 +3,50 @@ import { createStore } from 'zustand/vanilla';
 import type { AccountServices } from '@/application/account/account-services';
 import type { CoreAdapters } from '@/application/core/core-services';
 import type { PersistedStoreDefinition } from '@/application/core/persisted-store';
-import type { DraftStore, PointDraft } from '@/application/drawing/draft-store';
+import {
+  findDraftEntry,
+  type DraftEntry,
+  type DraftStore,
+  type PointDraft,
+} from '@/application/drawing/draft-store';
 import { loadPersistedStore } from './load-persisted-store';
 
-type DraftStoreServices = Pick<CoreAdapters, 'keyValueStore' | 'crashReporter'> &
+type DraftStoreServices = Pick<CoreAdapters, 'keyValueStore' | 'crashReporter' | 'createUuid'> &
   Pick<AccountServices, 'session' | 'accountErasureHandlers'>;
 
-interface DraftEntry<Draft> {
+interface StoredEntry<Draft> extends DraftEntry<Draft> {
   /** Null for the guest. */
   uid: string | null;
-  draft: Draft;
 }
 
 /**
- * Keeps the drafts of all users under `key`, oldest first, so that a change of owner is one write.
- * `defaultState` is the state of a user without a draft.
+ * Keeps the drafts of all users under `key`, so that a change of owner is one write. A new draft
+ * starts as `defaultState`.
  */
 export async function loadDraftStore<Draft extends PointDraft>(
   services: DraftStoreServices,
   { key, schema, defaultState }: PersistedStoreDefinition<Draft>,
 ): Promise<DraftStore<Draft>> {
-  const { session, accountErasureHandlers, crashReporter } = services;
-  const entryStore = await loadPersistedStore<DraftEntry<Draft>[]>(services, {
+  const { session, accountErasureHandlers, crashReporter, createUuid } = services;
+  // The first release stored neither `id` nor `projectId`.
+  const entrySchema = z.object({
+    id: z.string().default(createUuid),
+    uid: z.string().nullable(),
+    projectId: z.string().nullable().default(null),
+    draft: schema,
+  });
+  const entryStore = await loadPersistedStore<StoredEntry<Draft>[]>(services, {
     key,
-    schema: z.array(z.object({ uid: z.string().nullable(), draft: schema })),
+    schema: z.array(entrySchema),
     defaultState: [],
   });
   const getUid = (): string | null => session.getState().account?.uid ?? null;
-  const findCurrentEntry = (): DraftEntry<Draft> | undefined =>
-    entryStore.getState().findLast(({ uid }) => uid === null || uid === getUid());
-  const getCurrentDraft = (): Draft => findCurrentEntry()?.draft ?? defaultState;
+  const listVisibleEntries = (): StoredEntry<Draft>[] =>
+    entryStore.getState().filter(({ uid }) => uid === null || uid === getUid());
 
   /** Also drops drafts without points, which would hide an earlier draft. */
   async function assignGuestDraft(uid: string): Promise<void> {
-    const hasPoints = ({ draft }: DraftEntry<Draft>): boolean => draft.points.length > 0;
+    const hasPoints = ({ draft }: StoredEntry<Draft>): boolean => draft.points.length > 0;
     await entryStore
       .updateState((entries) =>
         entries.every((entry) => entry.uid !== null && hasPoints(entry))
@@ -50,10 +60,10 @@ export async function loadDraftStore<Draft extends PointDraft>(
   if (initialUid !== null) {
     await assignGuestDraft(initialUid);
   }
-  const { setState, ...store } = createStore(getCurrentDraft);
-  entryStore.subscribe(() => setState(getCurrentDraft(), true));
+  const { setState, ...store } = createStore(listVisibleEntries);
+  entryStore.subscribe(() => setState(listVisibleEntries(), true));
   session.subscribe(({ account }, { account: previousAccount }) => {
-    setState(getCurrentDraft(), true);
+    setState(listVisibleEntries(), true);
     if (account && account.uid !== previousAccount?.uid) {
       void assignGuestDraft(account.uid);
     }
@@ -64,12 +74,17 @@ export async function loadDraftStore<Draft extends PointDraft>(
 
   return {
     ...store,
-    updateState: (computeNextDraft) =>
-      entryStore.updateState((entries) => [
-        ...entries.filter((entry) => entry !== findCurrentEntry()),
-        { uid: getUid(), draft: computeNextDraft(getCurrentDraft()) },
-      ]),
-    removeDraft: ({ points }) =>
-      entryStore.updateState((entries) => entries.filter(({ draft }) => draft.points !== points)),
+    updateDraft: (projectId, computeNextDraft) =>
+      entryStore.updateState((entries) => {
+        const current = findDraftEntry(listVisibleEntries(), projectId);
+        const id = current?.id ?? createUuid();
+        const draft = computeNextDraft(current?.draft ?? defaultState);
+        return [
+          ...entries.filter((entry) => entry.id !== id),
+          { id, uid: getUid(), projectId, draft },
+        ];
+      }),
+    removeDraft: (draftId) =>
+      entryStore.updateState((entries) => entries.filter(({ id }) => id !== draftId)),
   };
 }

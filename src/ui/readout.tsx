@@ -8,17 +8,19 @@ interface ReadoutProps {
   label: string;
   value: string;
   detail?: string;
+  /** For a value that cannot be relied on. */
+  isDimmed?: boolean;
 }
 
 /** A label-over-value tile. Tiles share the width of a wrapping `Row`. */
-export function Readout({ label, value, detail }: ReadoutProps): ReactElement {
+export function Readout({ label, value, detail, isDimmed }: ReadoutProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View accessible style={[styles.tile, { backgroundColor: colors.surfaceSunken }]}>
       <Text variant="label" color="textSecondary">
         {label}
       </Text>
-      <Text variant="readout" isNumeric>
+      <Text variant="readout" color={isDimmed ? 'textHint' : 'text'} isNumeric>
         {value}
       </Text>
       {detail !== undefined && (

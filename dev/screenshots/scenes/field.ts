@@ -31,9 +31,9 @@ export const scenes: Scenes = {
     await captureScreen('navigator');
 
     await runScenario(tools, 'Weak signal');
-    await pressControl(t('guidance.satelliteMap'), 'switch');
+    await pressControl(t('tabs.map'), 'switch');
     await captureScreen('navigator-sketch');
-    await pressControl(t('guidance.satelliteMap'), 'switch');
+    await pressControl(t('tabs.map'), 'switch');
 
     await runScenario(tools, 'Stand near corner 1');
     await captureScreen('navigator-close-range');

@@ -1,8 +1,15 @@
 import { createDrawingDraft, type DrawingInput } from '@/domain/drawing/create-drawing-draft';
+import { isSamePoint } from '@/domain/drawing/measure-drawing';
 import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
 import type { Services } from '../services';
 import type { DraftStore, PointDraft } from './draft-store';
+
+interface FinishedDraft {
+  draftId: string;
+  projectId: string;
+  input: DrawingInput;
+}
 
 function isSameDrawing(first: ItemDraft<Drawing>, second: ItemDraft<Drawing>): boolean {
   return (
@@ -10,9 +17,7 @@ function isSameDrawing(first: ItemDraft<Drawing>, second: ItemDraft<Drawing>): b
     first.name === second.name &&
     first.closed === second.closed &&
     first.points.length === second.points.length &&
-    first.points.every(
-      ({ lat, lon }, index) => lat === second.points[index].lat && lon === second.points[index].lon,
-    )
+    first.points.every((point, index) => isSamePoint(point, second.points[index]))
   );
 }
 
@@ -23,8 +28,7 @@ function isSameDrawing(first: ItemDraft<Drawing>, second: ItemDraft<Drawing>): b
 export async function saveDraft(
   { drawings, readGridFile }: Pick<Services, 'drawings' | 'readGridFile'>,
   draftStore: Pick<DraftStore<PointDraft>, 'removeDraft'>,
-  projectId: string,
-  input: DrawingInput,
+  { draftId, projectId, input }: FinishedDraft,
 ): Promise<Drawing> {
   const draft = await createDrawingDraft(input, readGridFile);
   const nearbyDrawings = await drawings.listInBoundingBox(computePointsBoundingBox(draft.points));
@@ -32,6 +36,6 @@ export async function saveDraft(
     (drawing) => drawing.projectId === projectId && isSameDrawing(drawing, draft),
   );
   const drawing = existingDrawing ?? (await drawings.addDrawing(projectId, draft));
-  await draftStore.removeDraft(input);
+  await draftStore.removeDraft(draftId);
   return drawing;
 }

@@ -1,25 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
-import { revertLastDraftStep, type MeasureDraft } from '@/domain/drawing/measure-draft';
+import {
+  createEmptyDraft,
+  revertLastDraftStep,
+  type MeasureDraft,
+} from '@/domain/drawing/measure-draft';
 import { useServices } from '../core/use-services';
+import { findDraftEntry } from './draft-store';
 
-type DraftEdit = (draft: MeasureDraft) => MeasureDraft;
+export type DraftEdit = (draft: MeasureDraft) => MeasureDraft;
 
 export interface MeasureDraftEditor {
   draft: MeasureDraft;
   canUndo: boolean;
-  editDraft(applyEdit: DraftEdit): void;
+  /** `onSuccess` is called once `draft` shows the edit. */
+  editDraft(applyEdit: DraftEdit, options?: { onSuccess: () => void }): void;
   undoEdit(): void;
 }
 
-/** Stores each edit before showing it, so the draft persists across navigation and restarts. */
-export function useMeasureDraft(): MeasureDraftEditor {
+const EMPTY_DRAFT = createEmptyDraft();
+
+/** Edits the new drawing of a project. Each edit is stored before it shows, so it survives a restart. */
+export function useMeasureDraft(projectId: string | null): MeasureDraftEditor {
   const { measureDraft } = useServices();
-  const draft = useStore(measureDraft);
+  const draft = findDraftEntry(useStore(measureDraft), projectId)?.draft ?? EMPTY_DRAFT;
   const [previousDrafts] = useState(() => new WeakMap<MeasureDraft, MeasureDraft>());
   const { mutate: updateDraft } = useMutation({
-    mutationFn: (applyEdit: DraftEdit) => measureDraft.updateState(applyEdit),
+    mutationFn: (applyEdit: DraftEdit) => measureDraft.updateDraft(projectId, applyEdit),
   });
 
   return {

@@ -1,4 +1,4 @@
-import { appendCorner, averageFixes, MARK_DURATION_MS } from '@/domain/navigation/walk';
+import { averageFixes, MARK_DURATION_MS, type MarkedPoint } from '@/domain/navigation/walk';
 import type { Fix } from '@/domain/positioning/sensor-samples';
 import type { Services } from '../services';
 import type { PositionTracker } from './position-tracker';
@@ -6,16 +6,15 @@ import type { PositionTracker } from './position-tracker';
 const PROGRESS_PERIOD_MS = 100;
 
 /**
- * Averages the fixes of the next 5 s and stores them as the walk's next corner. `onProgress`
- * receives the elapsed fraction. Rejects with `no-recent-fix`, `walk-full` or a storage error.
- * After `signal` aborts it stores nothing, because the average would be incomplete.
+ * Averages the fixes of the next 5 s. `onProgress` receives the elapsed fraction. Rejects with
+ * `no-recent-fix`. Resolves to null after `signal` aborts, because the average would be incomplete.
  */
 export async function markCorner(
-  { clock, walk }: Pick<Services, 'clock' | 'walk'>,
+  { clock }: Pick<Services, 'clock'>,
   tracker: Pick<PositionTracker, 'subscribeToFixes'>,
   onProgress: (fraction: number) => void,
   signal: AbortSignal,
-): Promise<void> {
+): Promise<MarkedPoint | null> {
   const startedAtMs = clock.now();
   const fixes: Fix[] = [];
   const unsubscribe = tracker.subscribeToFixes((fix) => fixes.push(fix));
@@ -24,10 +23,5 @@ export async function markCorner(
     await new Promise((resolve) => setTimeout(resolve, PROGRESS_PERIOD_MS));
   }
   unsubscribe();
-  if (signal.aborted) {
-    return;
-  }
-
-  const point = averageFixes(fixes, startedAtMs);
-  await walk.updateState((state) => appendCorner(state, point));
+  return signal.aborted ? null : averageFixes(fixes, startedAtMs);
 }

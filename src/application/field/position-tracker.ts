@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
+import { normalizeAngleDeg } from '@/domain/geometry/planar';
 import { HeadingSmoother } from '@/domain/positioning/heading-smoother';
 import { PositionFilter } from '@/domain/positioning/position-filter';
 import type { Fix } from '@/domain/positioning/sensor-samples';
@@ -96,7 +97,7 @@ export function createPositionTracker(ports: TrackerPorts): PositionTracker {
     const smoother = new HeadingSmoother();
     const timer = setInterval(() => {
       const smoothedDeg = smoother.getHeadingDeg(clock.now());
-      const headingDeg = smoothedDeg === null ? null : Math.round(smoothedDeg) % 360;
+      const headingDeg = smoothedDeg === null ? null : normalizeAngleDeg(Math.round(smoothedDeg));
       if (headingDeg !== store.getState().headingDeg) {
         setState({ headingDeg });
       }

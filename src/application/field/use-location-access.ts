@@ -12,7 +12,7 @@ const POLL_INTERVAL_MS = 5000;
 export async function requestLocationAccess({
   location,
   queryClient,
-}: Services): Promise<LocationAccess> {
+}: Pick<Services, 'location' | 'queryClient'>): Promise<LocationAccess> {
   const access = await location.requestAccess();
   queryClient.setQueryData(QUERY_KEY, access);
   return access;

@@ -3,38 +3,47 @@ import { useStore } from 'zustand';
 import type { Walk } from '@/domain/navigation/walk';
 import type { Drawing } from '@/domain/project/entities';
 import { useServices } from '../core/use-services';
+import { findDraftEntry, findUnfinishedEntry, type DraftEntry } from '../drawing/draft-store';
 import { saveDraft } from '../drawing/save-draft';
-import { useChooseProject } from '../project/use-choose-project';
+import type { SaveTarget } from '../project/use-save-target';
 
-export function useWalk(): Walk {
-  return useStore(useServices().walk);
+export type WalkEntry = DraftEntry<Walk>;
+type WalkEdit = (walk: Walk) => Walk;
+
+export function useWalkEntry(projectId: string | null): WalkEntry | undefined {
+  return findDraftEntry(useStore(useServices().walk), projectId);
 }
 
-export function useUpdateWalk(): (computeNextWalk: (walk: Walk) => Walk) => void {
+export function useUnfinishedWalk(): WalkEntry | undefined {
+  return findUnfinishedEntry(useStore(useServices().walk));
+}
+
+export function useUpdateWalk(projectId: string | null): (applyEdit: WalkEdit) => void {
   const { walk } = useServices();
-  return useMutation({ mutationFn: walk.updateState }).mutate;
+  return useMutation({
+    mutationFn: (applyEdit: WalkEdit) => walk.updateDraft(projectId, applyEdit),
+  }).mutate;
 }
 
-export function useDiscardWalk(): UseMutationResult<void, Error, Walk> {
+export function useDiscardWalk(draftId: string): UseMutationResult<void, Error, void> {
   const { walk } = useServices();
-  return useMutation({ mutationFn: (discardedWalk: Walk) => walk.removeDraft(discardedWalk) });
+  return useMutation({ mutationFn: () => walk.removeDraft(draftId) });
 }
 
-/**
- * Saves a walk to the project `projectId`, or to one that the user chooses when that is missing.
- * The result is null when the user cancels, which keeps the walk.
- */
-export function useSaveWalk(projectId?: string): UseMutationResult<Drawing | null, Error, Walk> {
+/** The result is null when the user cancels, which keeps the walk. */
+export function useSaveWalk(
+  draftId: string,
+  target: SaveTarget,
+): UseMutationResult<Drawing | null, Error, Walk> {
   const services = useServices();
-  const chooseProject = useChooseProject();
   return useMutation({
     mutationFn: async (walk) => {
-      const project = projectId ? await services.projects.getProject(projectId) : null;
-      const targetProjectId = project?.id ?? (await chooseProject());
-      if (targetProjectId === null) {
+      const projectId = await target.resolveProjectId();
+      if (projectId === null) {
         return null;
       }
-      return saveDraft(services, services.walk, targetProjectId, { ...walk, kind: 'walk' });
+      const input = { ...walk, kind: 'walk' } as const;
+      return saveDraft(services, services.walk, { draftId, projectId, input });
     },
   });
 }

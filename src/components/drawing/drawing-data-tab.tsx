@@ -1,13 +1,18 @@
+import PenTool from 'lucide-react-native/icons/pen-tool';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import { isDrawingClosed } from '@/domain/drawing/measure-drawing';
 import type { DrawingShape } from '@/domain/shape/shape';
 import { computeAreaUncertaintyM2 } from '@/domain/positioning/area-uncertainty';
 import { formatAreaUncertainty } from '@/domain/positioning/format-uncertainty';
 import { DetailRow } from '@/ui/detail-row';
 import { Column, Row } from '@/ui/layout';
+import { ListGroup } from '@/ui/list-group';
+import { ListRow } from '@/ui/list-row';
 import { SPACING } from '@/ui/tokens';
+import { ComparisonRow } from '../comparison/comparison-row';
 import { CornerProgress } from '../field/corner-progress';
 import { MeasureReadouts } from './measure-readouts';
 import { BoundaryDetails } from '../shape/boundary-details';
@@ -28,7 +33,7 @@ export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): 
       <Column gap="sm">
         {drawing.connected && (
           <MeasureReadouts
-            isClosed={drawing.closed}
+            isClosed={isDrawingClosed(drawing)}
             lengthM={lengthM}
             areaM2={areaM2}
             areaDetail={
@@ -46,6 +51,14 @@ export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): 
           onNavigate={(cornerNumber) => onNavigate(getNavigatorHref(shape, cornerNumber))}
         />
       </Column>
+      <ListGroup>
+        <ListRow
+          glyph={PenTool}
+          title={t('measure.edit')}
+          onPress={() => onNavigate({ pathname: '/measure', params: { drawingId: drawing.id } })}
+        />
+        <ComparisonRow drawingId={drawing.id} />
+      </ListGroup>
       <Column style={styles.details}>
         <DetailRow label={t('common.source')} value={t(`shape.drawingKinds.${drawing.kind}`)} />
         <DetailRow label={t('shape.created')} value={formatters.formatDate(drawing.createdAt)} />

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/application/core/use-services';
-import type { DrawingShape } from '@/domain/shape/shape';
+import type { DrawingShape, Shape } from '@/domain/shape/shape';
 import type { Viewport } from '@/domain/map/viewport';
 import { IconButton } from '@/ui/icon-button';
 import type { Option } from '@/ui/option';
@@ -19,6 +19,7 @@ import type { Highlight } from '../shape/highlight';
 import { MapCanvas } from '../map/map-canvas';
 import { createShapeFeatures, mergeFeatures } from '../map/shape-features';
 import { useBoundaryMarkers } from '../map/use-boundary-markers';
+import { PointDetail } from '../point/point-detail';
 import { CornersTab } from '../shape/corners-tab';
 import { SidesTab } from '../shape/sides-tab';
 import { NotFoundScreen } from '../shell/not-found-screen';
@@ -34,8 +35,12 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
   const { drawings } = useServices();
   const { boundary, boundingBox, drawing } = shape;
   const nameSheet = useSheet();
+  const params = useLocalSearchParams();
+  const initialCorner = boundary.corners.find(({ number }) => String(number) === params.corner);
   const [tab, setTab] = useState<DrawingTab>('data');
-  const [highlight, setHighlight] = useState<Highlight | null>(null);
+  const [highlight, setHighlight] = useState<Highlight | null>(
+    initialCorner ? { kind: 'corner', number: initialCorner.number } : null,
+  );
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const { mutate: renameDrawing } = useMutation({
     mutationFn: (name: string) => drawings.updateDrawing(drawing.id, { name }),
@@ -91,16 +96,21 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
   );
 }
 
+function renderDetail(shape: Shape): ReactElement {
+  if (!shape.drawing) {
+    return <NotFoundScreen />;
+  }
+  return shape.drawing.kind === 'point' ? (
+    <PointDetail shape={shape} />
+  ) : (
+    <DrawingDetail shape={shape} />
+  );
+}
+
+/** The route parameter `corner` selects that corner. */
 export function DrawingScreen(): ReactElement {
   const { t } = useTranslation();
-  return (
-    <ShapeRoute
-      title={t('common.drawings')}
-      renderScreen={(shape) =>
-        shape.drawing ? <DrawingDetail shape={shape} /> : <NotFoundScreen />
-      }
-    />
-  );
+  return <ShapeRoute title={t('common.drawings')} renderScreen={renderDetail} />;
 }
 
 const styles = StyleSheet.create({ map: { flex: 4 }, details: { flex: 5 } });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import { Row } from '@/ui/layout';
@@ -13,6 +13,8 @@ interface MeasureReadoutsProps {
   /** Null for a closed drawing means that its sides cross. */
   areaM2: number | null;
   areaDetail?: string;
+  /** An action in the notice about sides that cross. */
+  children?: ReactNode;
 }
 
 export function MeasureReadouts({
@@ -20,6 +22,7 @@ export function MeasureReadouts({
   lengthM,
   areaM2,
   areaDetail,
+  children,
 }: MeasureReadoutsProps): ReactElement {
   const { t } = useTranslation();
   const { formatArea, formatLength } = useFormatters();
@@ -30,7 +33,9 @@ export function MeasureReadouts({
           tone="warning"
           title={t('measure.sidesCross')}
           message={t('measure.sidesCrossHint')}
-        />
+        >
+          {children}
+        </Notice>
       )}
       <Row canWrap>
         <Readout

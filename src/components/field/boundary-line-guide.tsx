@@ -6,18 +6,19 @@ import { useStore } from 'zustand';
 import { useFieldTracker } from '@/application/field/use-position-tracker';
 import { useProximityCues } from '@/application/field/use-proximity-cues';
 import type { Side } from '@/domain/geometry/boundary';
-import type { Shape } from '@/domain/shape/shape';
+import { getShapeName, type Shape } from '@/domain/shape/shape';
 import type { LineGuide } from '@/domain/navigation/boundary-line-guidance';
 import { findNext, findPrevious } from '@/domain/navigation/corner-selection';
 import { Button } from '@/ui/button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { GuideButton } from '../guide/guide-button';
-import { CueToggles } from './cue-toggles';
 import { FieldIconButton } from './field-icon-button';
 import { FieldMap } from './field-map';
+import { CueToggles } from './field-toggles';
 import { LineReadout } from './line-readout';
 import { ReadoutPanel } from './readout-panel';
+import { SimplifiedOutlineNote } from './simplified-outline-note';
 
 interface BoundaryLineGuideProps {
   shape: Shape;
@@ -45,7 +46,7 @@ export function BoundaryLineGuide({
   return (
     <Screen
       title={t('boundaryLine.title')}
-      subtitle={shape.title}
+      subtitle={getShapeName(shape)}
       isScrollable={false}
       headerActions={<GuideButton article="survey-tools" />}
       footer={
@@ -58,7 +59,6 @@ export function BoundaryLineGuide({
           <Button
             isLarge
             isFlexible
-            variant="navigation"
             label={t(chosenSide ? 'boundaryLine.nearest' : 'boundaryLine.keep')}
             isDisabled={!side}
             onPress={() => onChooseSide(chosenSide ? null : (side ?? null))}
@@ -73,6 +73,7 @@ export function BoundaryLineGuide({
     >
       <ReadoutPanel>
         <LineReadout tracker={tracker} side={side} position={position} guidance={guidance} />
+        <SimplifiedOutlineNote parcel={shape.parcel} />
       </ReadoutPanel>
       <FieldMap
         tracker={tracker}

@@ -3,7 +3,7 @@ import Fence from 'lucide-react-native/icons/fence';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import type { Shape } from '@/domain/shape/shape';
+import { getShapeName, type Shape } from '@/domain/shape/shape';
 import { createLineGuide } from '@/domain/navigation/boundary-line-guidance';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -19,7 +19,7 @@ const paramsSchema = z.object({ side: z.coerce.number().int().positive().optiona
 function PointListScreen({ shape }: { shape: Shape }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={t('boundaryLine.title')} subtitle={shape.title}>
+    <Screen title={t('boundaryLine.title')} subtitle={getShapeName(shape)}>
       <EmptyState
         glyph={Fence}
         title={t('boundaryLine.noSidesTitle')}

@@ -14,7 +14,7 @@ import {
 import { fitBoundingBox, getMetresPerPixel, type Size, type Viewport } from '@/domain/map/viewport';
 import { ARRIVAL_RADIUS_M, CLOSE_RANGE_M } from '@/domain/navigation/corner-guidance';
 import { useTheme } from '@/ui/theme';
-import { RADII, SIZES, SPACING } from '@/ui/tokens';
+import { RADII, SPACING } from '@/ui/tokens';
 import { SketchLayer } from './sketch-layer';
 import { PositionMark, SidesMark } from './sketch-marks';
 import { SvgLabel } from './svg-label';
@@ -81,7 +81,7 @@ export function CloseRangeView({
   const position = useStore(tracker, (state) => state.estimate);
   const headingDeg = useStore(tracker, (state) => state.headingDeg ?? 0);
 
-  const diameter = Math.min(size.height - SPACING.sm, size.width - SIZES.fieldButton);
+  const diameter = Math.min(size.height, size.width) - SPACING.sm;
   const boundingBox = expandBoundingBox(computePointsBoundingBox([corner]), VIEW_RADIUS_M);
   const viewport = fitBoundingBox(boundingBox, { width: diameter, height: diameter });
   const visibleSides = sides.filter(({ from, to }) =>
@@ -102,6 +102,5 @@ export function CloseRangeView({
 }
 
 const styles = StyleSheet.create({
-  // The margin keeps the disc clear of the map controls.
-  disc: { marginRight: SIZES.touchTarget, borderRadius: RADII.full, overflow: 'hidden' },
+  disc: { borderRadius: RADII.full, overflow: 'hidden' },
 });

@@ -8,11 +8,10 @@ import { useBoundaryInspection } from '@/application/field/use-boundary-inspecti
 import { useFieldTracker } from '@/application/field/use-position-tracker';
 import type { Corner } from '@/domain/geometry/boundary';
 import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
-import type { Shape } from '@/domain/shape/shape';
+import { getShapeName, type Shape } from '@/domain/shape/shape';
 import { computeCornerGuidance } from '@/domain/navigation/corner-guidance';
 import { findNearestCorner, findNext, findPrevious } from '@/domain/navigation/corner-selection';
 import { Button } from '@/ui/button';
-import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { SIZES } from '@/ui/tokens';
@@ -20,11 +19,12 @@ import { GuideButton } from '../guide/guide-button';
 import { CloseRangeView } from './close-range-view';
 import { CornerProgress } from './corner-progress';
 import { CornerReadout } from './corner-readout';
-import { CueToggles } from './cue-toggles';
 import { FieldIconButton } from './field-icon-button';
 import { FieldMap } from './field-map';
+import { CueToggles, FieldToggle } from './field-toggles';
 import { NearestCornerButton } from './nearest-corner-button';
 import { ReadoutPanel } from './readout-panel';
+import { SimplifiedOutlineNote } from './simplified-outline-note';
 import { useRecordCorner } from './use-record-corner';
 
 interface CornerNavigatorProps {
@@ -52,6 +52,8 @@ export function CornerNavigator({
   const { corners, sides } = shape.boundary;
   const majorCorners = corners.filter(({ isMajor }) => isMajor);
   const selectableCorners = isMajorOnly ? majorCorners : corners;
+  const isPoint = shape.drawing?.kind === 'point';
+  const cornerLabels = [t('common.cornerNumber', { number: corner.number }), corner.name];
 
   function selectNearestCorner(): void {
     const { estimate } = tracker.getState();
@@ -62,46 +64,37 @@ export function CornerNavigator({
 
   return (
     <Screen
-      title={t('navigator.title')}
-      subtitle={shape.title}
+      title={t(isPoint ? 'point.navigate' : 'navigator.title')}
+      subtitle={isPoint ? undefined : getShapeName(shape)}
       isScrollable={false}
-      headerActions={
-        <>
-          {majorCorners.length < corners.length && (
-            <IconButton
-              label={t('navigator.mainCornersOnly')}
-              glyph={Funnel}
-              isChecked={isMajorOnly}
-              onPress={() => setIsMajorOnly(!isMajorOnly)}
-            />
-          )}
-          <GuideButton article="finding-a-corner" />
-        </>
-      }
+      headerActions={<GuideButton article="finding-a-corner" />}
       footer={
-        <Row>
-          <FieldIconButton
-            label={t('navigator.previous')}
-            glyph={ChevronLeft}
-            onPress={() => onSelectCorner(findPrevious(selectableCorners, corner.number).number)}
-          />
-          <Button
-            isLarge
-            isFlexible
-            label={t('navigator.record')}
-            onPress={() => recordCorner(corner)}
-          />
-          <FieldIconButton
-            label={t('navigator.next')}
-            glyph={ChevronRight}
-            onPress={() => onSelectCorner(findNext(selectableCorners, corner.number).number)}
-          />
-        </Row>
+        !isPoint && (
+          <Row>
+            <FieldIconButton
+              label={t('navigator.previous')}
+              glyph={ChevronLeft}
+              onPress={() => onSelectCorner(findPrevious(selectableCorners, corner.number).number)}
+            />
+            <Button
+              isLarge
+              isFlexible
+              label={t('navigator.record')}
+              onPress={() => recordCorner(corner)}
+            />
+            <FieldIconButton
+              label={t('navigator.next')}
+              glyph={ChevronRight}
+              onPress={() => onSelectCorner(findNext(selectableCorners, corner.number).number)}
+            />
+          </Row>
+        )
       }
     >
       <ReadoutPanel>
         <CornerReadout
           tracker={tracker}
+          title={isPoint ? getShapeName(shape) : cornerLabels.filter(Boolean).join(' · ')}
           corner={corner}
           record={recordsByCorner.get(corner.number)}
         />
@@ -110,6 +103,7 @@ export function CornerNavigator({
           currentCornerNumber={corner.number}
           onNavigate={onSelectCorner}
         />
+        <SimplifiedOutlineNote parcel={shape.parcel} />
       </ReadoutPanel>
       <FieldMap
         tracker={tracker}
@@ -124,11 +118,19 @@ export function CornerNavigator({
           isCloseRange ? (
             <CloseRangeView tracker={tracker} size={size} corner={corner} sides={sides} />
           ) : (
-            hasPosition && <NearestCornerButton onPress={selectNearestCorner} />
+            hasPosition && !isPoint && <NearestCornerButton onPress={selectNearestCorner} />
           )
         }
       >
         <CueToggles />
+        {majorCorners.length < corners.length && (
+          <FieldToggle
+            label={t('shape.mainCorners')}
+            glyph={Funnel}
+            isChecked={isMajorOnly}
+            onPress={() => setIsMajorOnly(!isMajorOnly)}
+          />
+        )}
       </FieldMap>
     </Screen>
   );

@@ -15,6 +15,7 @@ import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { CornerStatusBadge } from './corner-status-badge';
 import { describeDirection } from './direction-dial';
+import { SignalAdvice } from './signal-advice';
 import { TargetReadout } from './target-readout';
 
 interface DirectionTextProps {
@@ -28,9 +29,11 @@ function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps):
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const headingDeg = useStore(tracker, (state) => state.headingDeg);
+  const isSignalGood = useStore(tracker, (state) => state.estimate?.signal === 'good');
+  const color = isSignalGood ? 'text' : 'textHint';
   if (headingDeg !== null && !guidance.isCloseRange) {
     return (
-      <Text variant="readout" isCentered isNumeric>
+      <Text variant="readout" color={color} isCentered isNumeric>
         {describeDirection(t, guidance.bearingDeg, headingDeg)}
       </Text>
     );
@@ -40,12 +43,12 @@ function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps):
   return (
     <Column gap="none">
       <Row canWrap justify="space-evenly" style={styles.wrappingRow}>
-        <Text variant="readout" isNumeric>
+        <Text variant="readout" color={color} isNumeric>
           {t(eastM < 0 ? 'guidance.west' : 'guidance.east', {
             distance: formatLength(Math.abs(eastM), decimalCount),
           })}
         </Text>
-        <Text variant="readout" isNumeric>
+        <Text variant="readout" color={color} isNumeric>
           {t(northM < 0 ? 'guidance.south' : 'guidance.north', {
             distance: formatLength(Math.abs(northM), decimalCount),
           })}
@@ -62,12 +65,18 @@ function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps):
 
 interface CornerReadoutProps {
   tracker: PositionTracker;
+  title: string;
   corner: Corner;
   record: CornerRecord | undefined;
 }
 
 /** The live guidance to `corner`: arrow, distance, accuracy, sound and vibration. */
-export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): ReactElement {
+export function CornerReadout({
+  tracker,
+  title,
+  corner,
+  record,
+}: CornerReadoutProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const position = useStore(tracker, (state) => state.estimate);
@@ -75,8 +84,6 @@ export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): 
   const decimalCount = countDistanceDecimals(position);
   useProximityCues(guidance?.distanceM, position?.signal);
 
-  const numberLabel = t('common.cornerNumber', { number: corner.number });
-  const title = corner.name ? `${numberLabel} · ${corner.name}` : numberLabel;
   return (
     <Column gap="sm">
       <TargetReadout
@@ -89,15 +96,12 @@ export function CornerReadout({ tracker, corner, record }: CornerReadoutProps): 
       >
         {record && <CornerStatusBadge status={record.status} />}
       </TargetReadout>
-      <View style={[styles.instruction, { backgroundColor: colors.surfaceSunken }]}>
-        {guidance ? (
+      <SignalAdvice tracker={tracker} />
+      {guidance && (
+        <View style={[styles.instruction, { backgroundColor: colors.surfaceSunken }]}>
           <DirectionText tracker={tracker} guidance={guidance} decimalCount={decimalCount} />
-        ) : (
-          <Text color="textSecondary" isCentered>
-            {t('gpsSignal.advice')}
-          </Text>
-        )}
-      </View>
+        </View>
+      )}
     </Column>
   );
 }

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { useStore } from 'zustand';
 import type { PositionTracker } from '@/application/field/position-tracker';
+import { normalizeAngleDeg } from '@/domain/geometry/planar';
 import { computeTurnDeg } from '@/domain/positioning/angles';
 import { useTheme } from '@/ui/theme';
 import { SvgLabel } from './svg-label';
@@ -29,7 +30,7 @@ export function describeDirection(
   headingDeg: number | null,
 ): string {
   if (headingDeg === null) {
-    return t('guidance.bearing', { angle: Math.round(bearingDeg) % 360 });
+    return t('guidance.bearing', { angle: normalizeAngleDeg(Math.round(bearingDeg)) });
   }
   const turnDeg = computeTurnDeg(headingDeg, bearingDeg);
   const angle = Math.round(Math.abs(turnDeg));
@@ -49,8 +50,8 @@ export function DirectionDial({
   const { colors } = useTheme();
   const size = Math.min(useWindowDimensions().width - READOUT_WIDTH, MAX_SIZE);
   const headingDeg = useStore(tracker, (state) => state.headingDeg);
-  const isStale = useStore(tracker, (state) => state.estimate?.signal === 'stale');
-  const arrowColor = isStale ? colors.controlBorder : colors.info;
+  const isSignalGood = useStore(tracker, (state) => state.estimate?.signal === 'good');
+  const arrowColor = isSignalGood ? colors.info : colors.controlBorder;
   return (
     <View
       accessible

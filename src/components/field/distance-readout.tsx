@@ -35,7 +35,7 @@ export function DistanceReadout({
       ? NO_DISTANCE
       : formatDistanceParts(distanceM, { lengthUnit, maxDecimalCount, formatters });
   const currentColor = successLabel ? 'success' : 'text';
-  const color = position && position.signal !== 'stale' ? currentColor : 'textHint';
+  const color = position?.signal === 'good' ? currentColor : 'textHint';
   const unitText = ` ${symbol}`;
   return (
     <Column gap="none">

@@ -13,7 +13,7 @@ interface FieldIconButtonProps {
   isDisabled?: boolean;
 }
 
-/** A 64-point square button beside the main action of a field screen. */
+/** A 64-point Previous, Next or Undo button beside the main action of a field screen. */
 export function FieldIconButton({
   label,
   glyph,
@@ -25,6 +25,7 @@ export function FieldIconButton({
     <Touchable
       aria-label={label}
       disabled={isDisabled}
+      isRepeatable
       onPress={onPress}
       style={[styles.button, { borderColor: isDisabled ? colors.border : colors.controlBorder }]}
     >

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import type { Corner } from '@/domain/geometry/boundary';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import type { MeasuredPoint } from '@/domain/positioning/sensor-samples';
-import { SIZES } from '@/ui/tokens';
 import { MapCanvas } from '../map/map-canvas';
 import type { MapLine, MapMarker } from '../map/map-features';
+import { createCrossingLines } from './crossing-lines';
 import type { FieldTarget } from './outline-sketch';
 
 export interface FieldMapContent extends FieldTarget {
@@ -29,6 +29,7 @@ export function FieldMapCanvas({
   boundary,
   selectedCorner,
   selectedSide,
+  crossingSides = [],
   topInset = 0,
   isDrawing,
   onCornerPress,
@@ -62,10 +63,10 @@ export function FieldMapCanvas({
     <MapCanvas
       camera={{
         boundingBox: frame,
-        padding: { top: topInset, right: SIZES.touchTarget },
+        padding: { top: topInset },
         revision: height,
       }}
-      lines={[...ringLines, ...sideLines]}
+      lines={[...ringLines, ...sideLines, ...createCrossingLines(crossingSides)]}
       markers={[...(selectedCorner ? [selectedCorner] : []), ...otherCorners].map(createMarker)}
       position={position}
       onReady={onReady}

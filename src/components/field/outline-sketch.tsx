@@ -6,20 +6,21 @@ import { computePointsBoundingBox, mergeBoundingBoxes } from '@/domain/geometry/
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { frameCameraTarget, type Size } from '@/domain/map/viewport';
 import type { MeasuredPoint } from '@/domain/positioning/sensor-samples';
-import { SIZES, SPACING } from '@/ui/tokens';
+import { useTheme } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
 import { SketchLayer } from './sketch-layer';
 import { CORNER_MARK_RADIUS, CornerMark, PositionMark, SidesMark } from './sketch-marks';
 
 /** More numbers than this would cover the outline. */
 const MAX_NUMBERED_CORNER_COUNT = 16;
 const MARGIN = CORNER_MARK_RADIUS + SPACING.sm;
-/** The right edge has the map controls. */
-const PADDING = { bottom: MARGIN, left: MARGIN, right: MARGIN + SIZES.fieldButton };
+const PADDING = { bottom: MARGIN, left: MARGIN, right: MARGIN };
 
 export interface FieldTarget {
   boundary: Boundary;
   selectedCorner?: Corner;
   selectedSide?: Side;
+  crossingSides?: readonly Side[];
   /** The height of a control over the top edge, of which the framed content stays clear. */
   topInset?: number;
 }
@@ -39,9 +40,11 @@ export function OutlineSketch({
   boundary: { corners, sides },
   selectedCorner,
   selectedSide,
+  crossingSides = [],
   topInset = 0,
 }: OutlineSketchProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const boundingBox =
     corners.length > 0 ? mergeBoundingBoxes([frame, computePointsBoundingBox(corners)]) : frame;
   const viewport = frameCameraTarget({ boundingBox }, size, { ...PADDING, top: MARGIN + topInset });
@@ -51,7 +54,12 @@ export function OutlineSketch({
     <SketchLayer label={t('guidance.sketch')}>
       <Svg width={size.width} height={size.height}>
         {sides.length > 0 && <SidesMark viewport={viewport} sides={sides} />}
-        {selectedSide && <SidesMark viewport={viewport} sides={[selectedSide]} isSelected />}
+        {selectedSide && (
+          <SidesMark viewport={viewport} sides={[selectedSide]} highlightColor={colors.info} />
+        )}
+        {crossingSides.length > 0 && (
+          <SidesMark viewport={viewport} sides={crossingSides} highlightColor={colors.danger} />
+        )}
         {numberedCorners.map((corner) => (
           <CornerMark key={corner.number} viewport={viewport} corner={corner} />
         ))}

@@ -16,7 +16,6 @@ export const CORNER_MARK_RADIUS = 13;
 
 interface MarkProps {
   viewport: Viewport;
-  isSelected?: boolean;
 }
 
 function formatPoint({ x, y }: ScreenPoint): string {
@@ -26,9 +25,8 @@ function formatPoint({ x, y }: ScreenPoint): string {
 export function SidesMark({
   viewport,
   sides,
-  isSelected,
-}: MarkProps & { sides: readonly Side[] }): ReactElement {
-  const { colors } = useTheme();
+  highlightColor,
+}: MarkProps & { sides: readonly Side[]; highlightColor?: string }): ReactElement {
   const projectPoint = createScreenProjection(viewport);
   const commands = sides.map(
     ({ from, to }) => `M${formatPoint(projectPoint(from))}L${formatPoint(projectPoint(to))}`,
@@ -37,8 +35,8 @@ export function SidesMark({
     <Path
       d={commands.join('')}
       fill="none"
-      stroke={isSelected ? colors.info : PLAN_EDGE_COLOR}
-      strokeWidth={isSelected ? 5 : 2.5}
+      stroke={highlightColor ?? PLAN_EDGE_COLOR}
+      strokeWidth={highlightColor ? 6 : 2.5}
       strokeLinecap="round"
     />
   );
@@ -48,7 +46,7 @@ export function CornerMark({
   viewport,
   corner,
   isSelected,
-}: MarkProps & { corner: Corner }): ReactElement {
+}: MarkProps & { corner: Corner; isSelected?: boolean }): ReactElement {
   const { colors } = useTheme();
   const { x, y } = createScreenProjection(viewport)(corner);
   return (
@@ -75,7 +73,7 @@ export function CornerMark({
 export function PositionMark({
   viewport,
   position,
-}: Pick<MarkProps, 'viewport'> & { position: MeasuredPoint }): ReactElement {
+}: MarkProps & { position: MeasuredPoint }): ReactElement {
   const { colors } = useTheme();
   const { x, y } = createScreenProjection(viewport)(position);
   const accuracyRadius = position.accuracyM / getMetresPerPixel(viewport);

@@ -3,28 +3,23 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CornerMarker } from '@/application/field/use-mark-corner';
-import { useUpdateWalk } from '@/application/field/use-walk';
-import { removeLastCorner } from '@/domain/navigation/walk';
 import { Button } from '@/ui/button';
-import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { Column, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/progress-bar';
 import { Text } from '@/ui/text';
 import { SIZES } from '@/ui/tokens';
-import { useSheet } from '@/ui/use-sheet';
 import { FieldIconButton } from './field-icon-button';
 
 interface WalkControlsProps {
   marker: CornerMarker;
-  cornerCount: number;
+  canUndo: boolean;
+  onUndo: () => void;
+  onMark: () => void;
 }
 
 /** Undo and "Mark corner", which the progress of the 5 s average replaces. */
-export function WalkControls({ marker, cornerCount }: WalkControlsProps): ReactElement {
+export function WalkControls({ marker, canUndo, onUndo, onMark }: WalkControlsProps): ReactElement {
   const { t } = useTranslation();
-  const updateWalk = useUpdateWalk();
-  const undoSheet = useSheet();
-
   if (marker.isMarking) {
     return (
       <Column gap="sm" justify="center" style={{ minHeight: SIZES.fieldButton }}>
@@ -40,24 +35,10 @@ export function WalkControls({ marker, cornerCount }: WalkControlsProps): ReactE
       <FieldIconButton
         label={t('common.undo')}
         glyph={Undo2}
-        isDisabled={cornerCount === 0}
-        onPress={undoSheet.open}
+        isDisabled={!canUndo}
+        onPress={onUndo}
       />
-      <Button
-        isLarge
-        isFlexible
-        label={t('walk.mark')}
-        glyph={MapPinPlus}
-        onPress={marker.startMarking}
-      />
-      <ConfirmSheet
-        sheet={undoSheet}
-        title={t('walk.undoTitle', { number: cornerCount })}
-        message={t('walk.undoMessage')}
-        confirmLabel={t('common.delete')}
-        isDestructive
-        onConfirm={() => updateWalk(removeLastCorner)}
-      />
+      <Button isLarge isFlexible label={t('walk.mark')} glyph={MapPinPlus} onPress={onMark} />
     </Row>
   );
 }

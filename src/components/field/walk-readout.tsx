@@ -22,7 +22,7 @@ export function WalkReadout({ tracker, points }: WalkReadoutProps): ReactElement
   if (!lastPoint) {
     return (
       <Column isFlexible gap="xs">
-        <Text variant="section">{t(position ? 'walk.firstCorner' : 'gpsSignal.advice')}</Text>
+        <Text variant="section">{t('walk.firstCorner')}</Text>
         <SignalStatus position={position} />
       </Column>
     );

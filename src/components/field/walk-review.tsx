@@ -5,11 +5,16 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDiscardWalk, useSaveWalk, useUpdateWalk } from '@/application/field/use-walk';
+import {
+  useDiscardWalk,
+  useSaveWalk,
+  useUpdateWalk,
+  type WalkEntry,
+} from '@/application/field/use-walk';
+import type { SaveTarget } from '@/application/project/use-save-target';
 import { useDrawingMeasurement } from '@/application/drawing/use-drawing-measurement';
-import { MIN_CLOSED_POINT_COUNT } from '@/domain/drawing/measure-drawing';
+import { isDrawingClosed } from '@/domain/drawing/measure-drawing';
 import { LIMITS } from '@/domain/limits';
-import type { Walk } from '@/domain/navigation/walk';
 import { drawingSchema } from '@/domain/project/entities';
 import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
@@ -22,21 +27,23 @@ import { closeScreen } from '@/ui/screen-header';
 import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
 import { PlanView } from '../plan/plan-view';
+import { SaveTargetLabel } from '../shell/save-target-label';
 import { WalkTotals } from './walk-totals';
 
 const detailsSchema = drawingSchema.pick({ name: true, closed: true });
 
 interface WalkReviewProps {
-  walk: Walk;
-  projectId: string | undefined;
+  entry: WalkEntry;
+  target: SaveTarget;
   onResume: () => void;
 }
 
-export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): ReactElement {
+export function WalkReview({ entry, target, onResume }: WalkReviewProps): ReactElement {
+  const { id, projectId, draft: walk } = entry;
   const { t } = useTranslation();
-  const updateWalk = useUpdateWalk();
-  const { mutate: discardWalk, isSuccess: isDiscarded } = useDiscardWalk();
-  const { mutate: saveWalk, data: drawing, isPending } = useSaveWalk(projectId);
+  const updateWalk = useUpdateWalk(projectId);
+  const { mutate: discardWalk, isSuccess: isDiscarded } = useDiscardWalk(id);
+  const { mutate: saveWalk, data: drawing, isPending } = useSaveWalk(id, target);
   const discardSheet = useSheet();
   const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(detailsSchema),
@@ -73,12 +80,15 @@ export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): Reac
       title={t('walk.reviewTitle')}
       onBack={onResume}
       footer={
-        <Button
-          isLarge
-          label={t('walk.save')}
-          isBusy={isPending}
-          onPress={handleSubmit((details) => saveWalk({ ...details, points }))}
-        />
+        <>
+          <SaveTargetLabel target={target} />{' '}
+          <Button
+            isLarge
+            label={t('walk.save')}
+            isBusy={isPending}
+            onPress={handleSubmit((details) => saveWalk({ ...details, points }))}
+          />
+        </>
       }
     >
       <FormTextField
@@ -92,9 +102,13 @@ export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): Reac
       {measurement.hasCrossingSides && (
         <Notice tone="warning" message={t('walk.sidesCrossMessage')} />
       )}
-      <PlanView drawings={[{ points, closed: closed.value }]} hasCornerLabels />
+      <PlanView
+        drawings={[{ points, closed: closed.value }]}
+        errorSides={measurement.crossingSides}
+        hasCornerLabels
+      />
       <ListGroup>
-        {points.length >= MIN_CLOSED_POINT_COUNT && (
+        {isDrawingClosed({ points, closed: true }) && (
           <SwitchRow
             title={t('walk.closeShape')}
             isChecked={closed.value}
@@ -114,7 +128,7 @@ export function WalkReview({ walk, projectId, onResume }: WalkReviewProps): Reac
         message={t('walk.discardMessage')}
         confirmLabel={t('common.discard')}
         isDestructive
-        onConfirm={() => discardWalk(walk)}
+        onConfirm={discardWalk}
       />
     </Screen>
   );

@@ -3,8 +3,9 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useWalk } from '@/application/field/use-walk';
-import type { Walk } from '@/domain/navigation/walk';
+import { useUnfinishedWalk, useWalkEntry, type WalkEntry } from '@/application/field/use-walk';
+import { useProjectSaveTarget } from '@/application/project/use-save-target';
+import { EMPTY_WALK, type Walk } from '@/domain/navigation/walk';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
@@ -16,11 +17,17 @@ import { WalkReview } from './walk-review';
 
 const paramsSchema = z.object({ projectId: z.uuid().optional() });
 
-function WalkIntro({ onStart }: { onStart: () => void }): ReactElement {
+interface WalkIntroProps {
+  projectName: string | undefined;
+  onStart: () => void;
+}
+
+function WalkIntro({ projectName, onStart }: WalkIntroProps): ReactElement {
   const { t } = useTranslation();
   return (
     <Screen
       title={t('walk.title')}
+      subtitle={projectName}
       headerActions={<GuideButton article="measuring" />}
       footer={<Button isLarge label={t('walk.start')} onPress={onStart} />}
     >
@@ -33,26 +40,33 @@ function WalkIntro({ onStart }: { onStart: () => void }): ReactElement {
   );
 }
 
-/** Starts a walk, or resumes the stored one. */
+/** Starts or resumes the walk of `projectId`. Without one, it resumes the last walk of any project. */
 export function WalkScreen(): ReactElement {
   const { t } = useTranslation();
   const params = paramsSchema.safeParse(useLocalSearchParams());
-  const walk = useWalk();
-  const hasCorners = walk.points.length > 0;
+  const unfinishedWalk = useUnfinishedWalk();
+  const [projectId] = useState(params.data?.projectId ?? unfinishedWalk?.projectId ?? null);
+  const entry = useWalkEntry(projectId);
+  const target = useProjectSaveTarget(projectId);
+  const { points } = entry?.draft ?? EMPTY_WALK;
+  const hasCorners = points.length > 0;
   const [hasStarted, setHasStarted] = useState(hasCorners);
-  // A copy, because saving empties the stored walk while the review is still on screen.
-  const [finishedWalk, setFinishedWalk] = useState<Walk | null>(null);
-  const finishWalk = (): void => setFinishedWalk(walk);
+  // A copy, because saving removes the stored walk while the review is still on screen.
+  const [finishedEntry, setFinishedEntry] = useState<WalkEntry>();
+
+  function finishWalk(changes?: Partial<Walk>): void {
+    setFinishedEntry(entry && { ...entry, draft: { ...entry.draft, ...changes } });
+  }
 
   if (!params.success) {
     return <NotFoundScreen />;
   }
-  if (finishedWalk) {
+  if (finishedEntry) {
     return (
       <WalkReview
-        walk={finishedWalk}
-        projectId={params.data.projectId}
-        onResume={() => setFinishedWalk(null)}
+        entry={finishedEntry}
+        target={target}
+        onResume={() => setFinishedEntry(undefined)}
       />
     );
   }
@@ -66,9 +80,15 @@ export function WalkScreen(): ReactElement {
       }
     >
       {hasStarted ? (
-        <WalkRecorder onFinish={finishWalk} />
+        <WalkRecorder
+          projectId={projectId}
+          projectName={target.projectName}
+          points={points}
+          onFinish={finishWalk}
+          onCloseOutline={() => finishWalk({ closed: true })}
+        />
       ) : (
-        <WalkIntro onStart={() => setHasStarted(true)} />
+        <WalkIntro projectName={target.projectName} onStart={() => setHasStarted(true)} />
       )}
     </LocationGate>
   );

@@ -2,24 +2,26 @@ import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useServices } from '@/application/core/use-services';
-import { ListRow } from '@/ui/list-row';
+import { useUnfinishedWalk } from '@/application/field/use-walk';
+import { useProjectSaveTarget } from '@/application/project/use-save-target';
 import { FloatingCard } from '@/ui/floating-card';
+import { ListRow } from '@/ui/list-row';
 
 /** Shown while Walk Measure has corners that are not saved to a project. */
 export function ResumeWalkCard(): ReactElement | null {
   const { t } = useTranslation();
-  const cornerCount = useStore(useServices().walk, ({ points }) => points.length);
-  if (cornerCount === 0) {
+  const entry = useUnfinishedWalk();
+  const { projectName } = useProjectSaveTarget(entry?.projectId ?? null);
+  if (!entry) {
     return null;
   }
+  const details = [t('common.cornerCount', { count: entry.draft.points.length }), projectName];
   return (
     <FloatingCard>
       <ListRow
         glyph={Footprints}
         title={t('map.resumeWalk')}
-        description={t('common.cornerCount', { count: cornerCount })}
+        description={details.filter(Boolean).join(' · ')}
         onPress={() => router.push('/walk')}
       />
     </FloatingCard>

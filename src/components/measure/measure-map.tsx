@@ -3,46 +3,70 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { MeasureDraftEditor } from '@/application/drawing/use-measure-draft';
 import { useCurrentPosition } from '@/application/field/use-current-position';
 import type { MapCamera } from '@/application/map/map-camera';
-import type { MeasureDraftEditor } from '@/application/drawing/use-measure-draft';
 import { useSavedShapes } from '@/application/map/use-saved-shapes';
-import type { Boundary } from '@/domain/geometry/boundary';
+import {
+  addDraftPoint,
+  canCloseDraft,
+  closeDraft,
+  moveDraftPoint,
+} from '@/domain/drawing/measure-draft';
+import type { DrawingMeasurement } from '@/domain/drawing/measure-drawing';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { toLonLatPosition } from '@/domain/geometry/positions';
-import { addDraftPoint, moveDraftPoint } from '@/domain/drawing/measure-draft';
-import type { Shape } from '@/domain/shape/shape';
 import { listSnapTargets, snapPoint } from '@/domain/map/snap-point';
 import type { Viewport } from '@/domain/map/viewport';
+import type { Drawing } from '@/domain/project/entities';
+import type { Shape } from '@/domain/shape/shape';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { SPACING } from '@/ui/tokens';
+import { createCrossingLines } from '../field/crossing-lines';
 import { MapCanvas } from '../map/map-canvas';
-import type { MapMarker } from '../map/map-features';
 import {
   createDrawingFeatures,
   createSavedFeatures,
   createShapeFeatures,
   mergeFeatures,
 } from '../map/shape-features';
-import { useBoundaryMarkers } from '../map/use-boundary-markers';
+import { useDraftMarkers } from './use-draft-markers';
 
-interface MeasureMapProps {
+export interface MeasureSubject {
   camera: MapCamera;
   editor: MeasureDraftEditor;
-  boundary: Boundary;
   /** The parcel that is open on the Map tab. */
-  openShape: Shape | null;
+  openShape?: Shape | null;
+  /** The drawing of which `editor` changes a copy. */
+  savedDrawing?: Drawing;
 }
 
-export function MeasureMap({ camera, editor, boundary, openShape }: MeasureMapProps): ReactElement {
+interface MeasureMapProps extends MeasureSubject {
+  measurement: DrawingMeasurement;
+  selectedIndex: number | null;
+  onSelect: (cornerIndex: number | null) => void;
+}
+
+export function MeasureMap({
+  camera,
+  editor,
+  openShape,
+  savedDrawing,
+  measurement: { boundary, crossingSides },
+  selectedIndex,
+  onSelect,
+}: MeasureMapProps): ReactElement {
   const { t } = useTranslation();
   const { draft, editDraft } = editor;
   const { position } = useCurrentPosition();
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const [isSnapping, setIsSnapping] = useState(true);
   const savedShapes = useSavedShapes(viewport);
+  const otherDrawings = savedShapes.drawings.filter(({ id }) => id !== savedDrawing?.id);
+  const isPoint = savedDrawing?.kind === 'point';
+  const movableIndex = isPoint ? 0 : selectedIndex;
 
   function snapToCorner(point: LatLon, draftPoints: LatLon[]): LatLon {
     if (!viewport || !isSnapping) {
@@ -52,45 +76,72 @@ export function MeasureMap({ camera, editor, boundary, openShape }: MeasureMapPr
       openShape?.outline ?? [],
       savedShapes.parcels.map(({ snapshot }) => snapshot),
     ];
-    const targets = listSnapTargets(outlines.flat(), savedShapes.drawings);
+    const targets = listSnapTargets(outlines.flat(), otherDrawings);
     return snapPoint(point, [...draftPoints.map(toLonLatPosition), ...targets], viewport);
   }
 
-  function addPoint(point: LatLon): void {
-    editDraft((current) => addDraftPoint(current, snapToCorner(point, current.points.slice(0, 1))));
+  function moveCorner(cornerIndex: number, point: LatLon): void {
+    editDraft((current) => moveDraftPoint(current, cornerIndex, snapToCorner(point, [])));
+    onSelect(null);
   }
 
-  const vertexMarkers = draft.points.map((point, index): MapMarker => ({
-    id: `vertex-${index}`,
-    kind: 'vertex',
-    point,
-    text: String(index + 1),
-    accessibilityLabel: t('common.cornerNumber', { number: index + 1 }),
-    onPress: () => editDraft((current) => addDraftPoint(current, point)),
-    onDragEnd: (target) =>
-      editDraft((current) => moveDraftPoint(current, index, snapToCorner(target, []))),
-  }));
-  const sideMarkers = useBoundaryMarkers({ boundary, viewport }).filter(
-    ({ kind }) => kind === 'label',
-  );
+  function handleMapPress(point: LatLon): void {
+    if (movableIndex === null) {
+      editDraft((current) =>
+        addDraftPoint(current, snapToCorner(point, current.points.slice(0, 1))),
+      );
+    } else {
+      moveCorner(movableIndex, point);
+    }
+  }
+
+  function handleCornerPress(cornerIndex: number): void {
+    if (!savedDrawing && cornerIndex === 0 && canCloseDraft(draft)) {
+      editDraft(closeDraft);
+    } else if (!isPoint) {
+      onSelect(cornerIndex === selectedIndex ? null : cornerIndex);
+    }
+  }
+
+  function undoEdit(): void {
+    editor.undoEdit();
+    onSelect(null);
+  }
+
+  function describeNextStep(): string {
+    if (isPoint) {
+      return t('point.moveHint');
+    }
+    return selectedIndex === null
+      ? t(draft.closed || savedDrawing ? 'measure.dragHint' : 'measure.tapHint')
+      : t('measure.moveHint', { number: selectedIndex + 1 });
+  }
+
+  const markers = useDraftMarkers({
+    boundary,
+    viewport,
+    selectedIndex: movableIndex,
+    onPress: handleCornerPress,
+    onDragEnd: moveCorner,
+  });
   const features = mergeFeatures([
-    createSavedFeatures(savedShapes),
+    createSavedFeatures({ ...savedShapes, drawings: otherDrawings }),
     openShape ? createShapeFeatures(openShape) : {},
     createDrawingFeatures({ id: 'draft', ...draft }),
+    { lines: createCrossingLines(crossingSides) },
   ]);
 
   return (
     <MapCanvas
       {...features}
       camera={camera}
-      // The newest vertices have priority when there are more than the map can label.
-      markers={[...[...vertexMarkers].reverse(), ...sideMarkers]}
+      markers={markers}
       position={position}
-      onPress={addPoint}
+      onPress={handleMapPress}
       onViewportChange={setViewport}
     >
       <Row justify="center" style={styles.hint}>
-        <Badge tone="info" label={t(draft.closed ? 'measure.dragHint' : 'measure.tapHint')} />
+        <Badge tone="info" label={describeNextStep()} />
       </Row>
       <Column gap="sm" style={styles.controls}>
         <IconButton
@@ -104,8 +155,9 @@ export function MeasureMap({ camera, editor, boundary, openShape }: MeasureMapPr
           variant="floating"
           label={t('common.undo')}
           glyph={Undo2}
+          isRepeatable
           isDisabled={!editor.canUndo}
-          onPress={editor.undoEdit}
+          onPress={undoEdit}
         />
       </Column>
     </MapCanvas>

@@ -4,6 +4,7 @@ import type { MapCamera } from '@/application/map/map-camera';
 import { useMapOrigin } from '@/application/map/use-map-origin';
 import { useProjectQuery } from '@/application/project/use-project-query';
 import { computePointsBoundingBox, mergeBoundingBoxes } from '@/domain/geometry/bounding-box';
+import type { LatLon } from '@/domain/geometry/geometry-types';
 import { SPACING } from '@/ui/tokens';
 import { CONTROL_COLUMN_WIDTH } from '../map/map-canvas';
 
@@ -13,20 +14,22 @@ const PADDING = { top: SPACING.lg, right: CONTROL_COLUMN_WIDTH };
 
 interface MeasureCamera {
   camera: MapCamera;
-  /** Moves from a resumed draft to where a new one would have started. */
-  leaveResumedDraft(): void;
+  /** Moves to where a new drawing would have started. */
+  leaveInitialPoints(): void;
 }
 
-/** Shows the first of these that exists: a resumed draft, the project, the Map tab's view. */
-export function useMeasureCamera(projectId: string | undefined): MeasureCamera {
-  const { measureDraft, savedParcels } = useServices();
+/** Shows the first of these that exists: `initialPoints`, the project, the Map tab's view. */
+export function useMeasureCamera(
+  projectId: string | null,
+  initialPoints: readonly LatLon[],
+): MeasureCamera {
+  const { savedParcels } = useServices();
   const origin = useMapOrigin();
-  const [draftBox, setDraftBox] = useState(() => {
-    const { points } = measureDraft.getState();
-    return points.length > 0 ? computePointsBoundingBox(points) : null;
-  });
+  const [draftBox, setDraftBox] = useState(() =>
+    initialPoints.length > 0 ? computePointsBoundingBox(initialPoints) : null,
+  );
   const { data: projectBox } = useProjectQuery(['project-bounding-box', projectId], async () => {
-    const parcels = projectId === undefined ? [] : await savedParcels.listSummaries(projectId);
+    const parcels = projectId === null ? [] : await savedParcels.listSummaries(projectId);
     return parcels.length > 0
       ? mergeBoundingBoxes(parcels.map((parcel) => parcel.boundingBox))
       : null;
@@ -34,6 +37,6 @@ export function useMeasureCamera(projectId: string | undefined): MeasureCamera {
   const boundingBox = draftBox ?? projectBox;
   return {
     camera: boundingBox ? { boundingBox, maxZoom: MAX_FIT_ZOOM, padding: PADDING } : origin.camera,
-    leaveResumedDraft: () => setDraftBox(null),
+    leaveInitialPoints: () => setDraftBox(null),
   };
 }

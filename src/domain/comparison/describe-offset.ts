@@ -1,9 +1,11 @@
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../format/formatters';
-import type { PointOffset } from './compare-with-boundary';
+import { AREA_UNITS } from '../format/units';
+import type { AreaBetween, PointOffset } from './compare-with-boundary';
 
 /** A smaller offset is displayed as 0.00 m, which has no side. */
 const MIN_VISIBLE_OFFSET_M = 0.005;
+const MIN_WHOLE_AREA_M2 = 1000;
 
 /** For example "2.00 m inside". An offset within the point's accuracy names no side. */
 export function describeOffset(
@@ -18,4 +20,12 @@ export function describeOffset(
   return offsetM < MIN_VISIBLE_OFFSET_M
     ? t('boundaryLine.onLine')
     : t(`comparison.${placement}`, { distance });
+}
+
+/** In square metres whatever the area unit, because a strip is a tiny fraction of a hectare. */
+export function formatAreaBetween(
+  { areaM2 }: AreaBetween,
+  { formatNumber }: Pick<Formatters, 'formatNumber'>,
+): string {
+  return `${formatNumber(areaM2, areaM2 < MIN_WHOLE_AREA_M2 ? 1 : 0)} ${AREA_UNITS.m2.symbol}`;
 }

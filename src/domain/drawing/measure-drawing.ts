@@ -1,10 +1,9 @@
 import { convertWithinGrid, type GridConverter } from '../geodesy/grid-converter';
-import { createBoundary, type Boundary } from '../geometry/boundary';
-import { hasCrossingSides } from '../geometry/crossing-sides';
-import type { MultiPolygon, Position } from '../geometry/geometry-types';
+import { createBoundary, type Boundary, type Side } from '../geometry/boundary';
+import { listCrossings } from '../geometry/crossing-sides';
+import type { LatLon, MultiPolygon, Outline, Position } from '../geometry/geometry-types';
 import { measureOutline } from '../geometry/measure-outline';
 import { closeRing, toLonLatPosition } from '../geometry/positions';
-import type { Outline } from '../geometry/geometry-types';
 import type { Drawing } from '../project/entities';
 
 /** A saved drawing, or one in progress. By default it is connected and has no holes. */
@@ -17,6 +16,8 @@ export interface DrawingMeasurement {
   /** The sum of all sides. */
   lengthM: number;
   hasCrossingSides: boolean;
+  /** The sides of the first 20 crossings. */
+  crossingSides: Side[];
   /** Null when the drawing is open or its sides cross. */
   areaM2: number | null;
   /** Null when `areaM2` is null. */
@@ -24,10 +25,22 @@ export interface DrawingMeasurement {
 }
 
 export const MIN_CLOSED_POINT_COUNT = 3;
+const MAX_CROSSING_COUNT = 20;
+/** The corners of a narrower outline are in a straight line, so its sides overlap. */
+const MIN_MEAN_WIDTH_M = 0.001;
 
-/** A point list, or a drawing of fewer than three points, is open whatever `closed` says. */
+export function isSamePoint(first: LatLon, second: LatLon): boolean {
+  return first.lat === second.lat && first.lon === second.lon;
+}
+
+function hasThreeDistinctPoints(points: readonly LatLon[]): boolean {
+  const otherPoints = points.filter((point) => !isSamePoint(point, points[0]));
+  return otherPoints.some((point) => !isSamePoint(point, otherPoints[0]));
+}
+
+/** A point list, or a drawing of fewer than three distinct points, is open whatever `closed` says. */
 export function isDrawingClosed({ points, closed, connected = true }: DrawingGeometry): boolean {
-  return closed && connected && points.length >= MIN_CLOSED_POINT_COUNT;
+  return closed && connected && hasThreeDistinctPoints(points);
 }
 
 function createPolygon(rings: Position[][]): MultiPolygon {
@@ -67,21 +80,30 @@ export function measureDrawing(
   });
   const boundary = connected ? joinedBoundary : removeSides(joinedBoundary);
 
-  const isCrossing = isClosed && hasCrossingSides(gridRings ?? rings);
-  const outline =
-    isClosed && !isCrossing
-      ? {
-          geometry: createPolygon(rings),
-          nationalGeometry: gridRings && createPolygon(gridRings),
-          epsgCode,
-        }
-      : null;
-
-  return {
+  const lengthM = boundary.sides.reduce((totalM, side) => totalM + side.lengthM, 0);
+  const measureWithoutArea = (crossingSides: Side[]): DrawingMeasurement => ({
     boundary,
-    lengthM: boundary.sides.reduce((totalM, side) => totalM + side.lengthM, 0),
-    hasCrossingSides: isCrossing,
-    areaM2: outline && Math.max(0, measureOutline(outline).areaM2),
-    outline,
+    lengthM,
+    hasCrossingSides: crossingSides.length > 0,
+    crossingSides,
+    areaM2: null,
+    outline: null,
+  });
+  if (!isClosed) {
+    return measureWithoutArea([]);
+  }
+  const sideIndexes = new Set(listCrossings(gridRings ?? rings, MAX_CROSSING_COUNT).flat());
+  if (sideIndexes.size > 0) {
+    return measureWithoutArea([...sideIndexes].map((index) => boundary.sides[index]));
+  }
+
+  const outline = {
+    geometry: createPolygon(rings),
+    nationalGeometry: gridRings && createPolygon(gridRings),
+    epsgCode,
   };
+  const { areaM2 } = measureOutline(outline);
+  return areaM2 < (MIN_MEAN_WIDTH_M * lengthM) / 2
+    ? measureWithoutArea(boundary.sides.slice(0, MAX_CROSSING_COUNT))
+    : { ...measureWithoutArea([]), areaM2, outline };
 }

@@ -1,4 +1,5 @@
 import type { Boundary, Corner } from '../geometry/boundary';
+import type { LatLon } from '../geometry/geometry-types';
 import type { MeasuredPoint } from '../positioning/sensor-samples';
 import type { CornerRecord } from '../project/entities';
 import { computeHaversineDistanceM } from './corner-guidance';
@@ -8,6 +9,7 @@ import { findNearestCorner } from './corner-selection';
 const SAME_CORNER_TOLERANCE_M = 0.05;
 /** Farther away, the user is writing the record up and the position says nothing about the marker. */
 const MAX_MEASURED_OFFSET_M = 100;
+const MARKED_STATUSES: readonly CornerRecord['status'][] = ['found', 'marker-set'];
 
 export interface InspectionEntry {
   record: CornerRecord;
@@ -20,6 +22,7 @@ export interface BoundaryInspection {
   entries: InspectionEntry[];
   /** The newest record by current corner number, which can differ from `record.cornerNumber`. */
   recordsByCorner: ReadonlyMap<number, CornerRecord>;
+  /** The corners whose marker was found or has been set. */
   foundCount: number;
   /** The major corners, and the other corners that have a record. */
   totalCount: number;
@@ -28,16 +31,31 @@ export interface BoundaryInspection {
 }
 
 /** A refreshed snapshot or an edited drawing can renumber corners, so records match by position. */
-function findRecordedCorner(corners: readonly Corner[], record: CornerRecord): Corner | null {
-  const isRecorded = (corner: Corner): boolean =>
-    computeHaversineDistanceM(corner, record.cornerPosition) <= SAME_CORNER_TOLERANCE_M;
+function isRecordAt(record: CornerRecord, position: LatLon): boolean {
+  return computeHaversineDistanceM(position, record.cornerPosition) <= SAME_CORNER_TOLERANCE_M;
+}
 
+/** Null when the outline no longer has the corner. */
+export function findRecordedCorner(
+  corners: readonly Corner[],
+  record: CornerRecord,
+): Corner | null {
   const sameNumberCorner = corners.at(record.cornerNumber - 1);
-  if (sameNumberCorner && isRecorded(sameNumberCorner)) {
+  if (sameNumberCorner && isRecordAt(record, sameNumberCorner)) {
     return sameNumberCorner;
   }
   const nearestCorner = findNearestCorner(corners, record.cornerPosition);
-  return isRecorded(nearestCorner) ? nearestCorner : null;
+  return isRecordAt(record, nearestCorner) ? nearestCorner : null;
+}
+
+/** The records of the corner at `position`, newest first. */
+export function listCornerVisits(
+  records: readonly CornerRecord[],
+  position: LatLon,
+): CornerRecord[] {
+  return records
+    .filter((record) => isRecordAt(record, position))
+    .sort((first, second) => second.recordedAt - first.recordedAt);
 }
 
 /** `records` are those of the parcel or drawing that `boundary` describes. */
@@ -65,7 +83,8 @@ export function summarizeInspection(
   return {
     entries: [...currentEntries, ...formerEntries],
     recordsByCorner,
-    foundCount: currentEntries.filter(({ record }) => record.status === 'found').length,
+    foundCount: currentEntries.filter(({ record }) => MARKED_STATUSES.includes(record.status))
+      .length,
     totalCount: currentEntries.length + unvisitedCorners.length,
     unvisitedCorners,
   };

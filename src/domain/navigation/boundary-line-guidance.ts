@@ -1,10 +1,10 @@
 import { createLocalConverter } from '../geometry/local-converter';
 import type { Boundary, Side } from '../geometry/boundary';
-import type { LatLon, Position } from '../geometry/geometry-types';
-import { computePlanarBearing, computePlanarDistance } from '../geometry/planar';
+import type { LatLon, Outline, Position } from '../geometry/geometry-types';
+import { computePlanarBearing } from '../geometry/planar';
 import { isPointInOutline } from '../geometry/point-in-outline';
 import { toGridPosition } from '../geometry/positions';
-import type { Outline } from '../geometry/geometry-types';
+import { projectOntoSegment, type SegmentProjection } from '../geometry/segment-projection';
 import type { PositionEstimate } from '../positioning/signal-quality';
 
 const ON_LINE_DISTANCE_M = 0.3;
@@ -15,10 +15,13 @@ export interface LineGuidance {
   distanceM: number;
   /** To that point, clockwise from true north. */
   bearingDeg: number;
-  /** From `side.from` to that point, in the same metres as `side.lengthM`. */
+  /** From `side.from` along the side: below 0 or above `side.lengthM` past one of its ends. */
   alongM: number;
-  /** Null for a shape that encloses no area. */
-  placement: 'inside' | 'outside' | null;
+  /**
+   * `uncertain` when the signal is lost or the boundary passes through the accuracy circle. Null for
+   * a shape that encloses no area.
+   */
+  placement: 'inside' | 'outside' | 'uncertain' | null;
   /** Never true for a weak or stale signal. */
   isOnLine: boolean;
 }
@@ -26,24 +29,15 @@ export interface LineGuidance {
 /** Guides to `chosenSide`, or to the nearest side when that is null. */
 export type LineGuide = (position: PositionEstimate, chosenSide: Side | null) => LineGuidance;
 
-interface SidePoint {
-  side: Side;
-  fraction: number;
-  point: Position;
-  distanceM: number;
-}
-
-/** `vertices[number - 1]` is the corner `number` in the plane of `origin`. */
-function findNearestSidePoint(side: Side, vertices: Position[], origin: Position): SidePoint {
-  const from = vertices[side.from.number - 1];
-  const to = vertices[side.to.number - 1];
-  const deltaX = to[0] - from[0];
-  const deltaY = to[1] - from[1];
-  const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  const dotProduct = (origin[0] - from[0]) * deltaX + (origin[1] - from[1]) * deltaY;
-  const fraction = squaredLength === 0 ? 0 : Math.min(Math.max(dotProduct / squaredLength, 0), 1);
-  const point: Position = [from[0] + fraction * deltaX, from[1] + fraction * deltaY];
-  return { side, fraction, point, distanceM: computePlanarDistance(origin, point) };
+function findPlacement(
+  position: PositionEstimate,
+  outline: Outline,
+  boundaryDistanceM: number,
+): LineGuidance['placement'] {
+  if (position.signal === 'stale' || boundaryDistanceM < position.accuracyM) {
+    return 'uncertain';
+  }
+  return isPointInOutline(position, outline) ? 'inside' : 'outside';
 }
 
 /** Projects the corners once. `boundary` must have at least one side. */
@@ -54,16 +48,20 @@ export function createLineGuide(boundary: Boundary, outline: Outline | null): Li
 
   return (position, chosenSide) => {
     const origin = projectPoint(position);
-    const { side, fraction, point, distanceM } = (chosenSide ? [chosenSide] : boundary.sides)
-      .map((candidate) => findNearestSidePoint(candidate, vertices, origin))
-      .reduce((nearest, other) => (other.distanceM < nearest.distanceM ? other : nearest));
+    const projectOntoSide = (side: Side): SegmentProjection =>
+      projectOntoSegment(origin, vertices[side.from.number - 1], vertices[side.to.number - 1]);
+    const nearest = boundary.sides
+      .map((candidate) => ({ side: candidate, distanceM: projectOntoSide(candidate).distance }))
+      .reduce((first, second) => (second.distanceM < first.distanceM ? second : first));
+    const side = chosenSide ?? nearest.side;
+    const { fraction, nearestPosition, distance } = projectOntoSide(side);
     return {
       side,
-      distanceM,
-      bearingDeg: computePlanarBearing(origin, point),
+      distanceM: distance,
+      bearingDeg: computePlanarBearing(origin, nearestPosition),
       alongM: fraction * side.lengthM,
-      placement: outline && (isPointInOutline(position, outline) ? 'inside' : 'outside'),
-      isOnLine: distanceM <= ON_LINE_DISTANCE_M && position.signal === 'good',
+      placement: outline && findPlacement(position, outline, nearest.distanceM),
+      isOnLine: distance <= ON_LINE_DISTANCE_M && position.signal === 'good',
     };
   };
 }

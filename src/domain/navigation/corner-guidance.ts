@@ -1,8 +1,8 @@
 import { bearing } from '@turf/bearing';
 import { distance } from '@turf/distance';
 import type { LatLon } from '../geometry/geometry-types';
+import { normalizeAngleDeg } from '../geometry/planar';
 import { toLonLatPosition } from '../geometry/positions';
-import { normalizeAngleDeg } from '../positioning/angles';
 import { computeOffset, type Offset } from '../positioning/local-plane';
 import type { PositionEstimate } from '../positioning/signal-quality';
 

@@ -1,10 +1,17 @@
 import { z } from 'zod';
+import { clamp } from '../clamp';
 import { AppError } from '../errors/app-error';
 import { LIMITS } from '../limits';
-import type { Fix } from '../positioning/sensor-samples';
+import type { Fix, MeasuredPoint } from '../positioning/sensor-samples';
 import { drawingPointSchema, type DrawingPoint } from '../project/entities';
+import { computeHaversineDistanceM } from './corner-guidance';
 
 export const MARK_DURATION_MS = 5000;
+/** Nobody stands on exactly the same spot twice, however accurate the receiver. */
+const MIN_REPEAT_RADIUS_M = 0.5;
+const MAX_REPEAT_RADIUS_M = 10;
+
+export type MarkedPoint = DrawingPoint & MeasuredPoint;
 
 /** An unsaved Walk Measure. */
 export const walkSchema = z.object({
@@ -27,8 +34,37 @@ export function appendCorner(walk: Walk, point: DrawingPoint): Walk {
   return { ...walk, points: [...walk.points, point] };
 }
 
-export function removeLastCorner(walk: Walk): Walk {
-  return { ...walk, points: walk.points.slice(0, -1) };
+export function replaceCorner(walk: Walk, cornerIndex: number, point: DrawingPoint): Walk {
+  const points = walk.points.map((current, index) => (index === cornerIndex ? point : current));
+  return { ...walk, points };
+}
+
+export function removeCorner(walk: Walk, cornerIndex: number): Walk {
+  return { ...walk, points: walk.points.filter((_point, index) => index !== cornerIndex) };
+}
+
+export interface RepeatedCorner {
+  cornerIndex: number;
+  distanceM: number;
+}
+
+/** The nearer of the first and last corners, if it and `mark` are within their joint accuracy. */
+export function findRepeatedCorner(
+  points: readonly DrawingPoint[],
+  mark: MarkedPoint,
+): RepeatedCorner | undefined {
+  const endIndexes = points.length > 0 ? [points.length - 1, 0] : [];
+  return endIndexes
+    .map((cornerIndex) => ({
+      cornerIndex,
+      distanceM: computeHaversineDistanceM(points[cornerIndex], mark),
+    }))
+    .filter(({ cornerIndex, distanceM }) => {
+      const jointAccuracyM = Math.hypot(points[cornerIndex].accuracyM ?? 0, mark.accuracyM);
+      return distanceM <= clamp(jointAccuracyM, MIN_REPEAT_RADIUS_M, MAX_REPEAT_RADIUS_M);
+    })
+    .sort((first, second) => first.distanceM - second.distanceM)
+    .at(0);
 }
 
 /**
@@ -37,7 +73,7 @@ export function removeLastCorner(walk: Walk): Walk {
  * Its accuracy is their mean accuracy: their errors are correlated, so averaging does not reduce it.
  * Throws `no-recent-fix` when there is no such fix.
  */
-export function averageFixes(fixes: readonly Fix[], startedAtMs: number): DrawingPoint {
+export function averageFixes(fixes: readonly Fix[], startedAtMs: number): MarkedPoint {
   const receiver = fixes.at(-1)?.receiver;
   const usableFixes = fixes.filter(
     (fix) =>

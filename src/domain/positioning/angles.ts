@@ -1,10 +1,6 @@
 import { degreesToRadians, radiansToDegrees } from '@turf/helpers';
+import { normalizeAngleDeg } from '../geometry/planar';
 import type { Offset } from './local-plane';
-
-/** The equivalent angle from 0 up to, but not including, 360. */
-export function normalizeAngleDeg(angleDeg: number): number {
-  return ((angleDeg % 360) + 360) % 360;
-}
 
 /** The shortest turn from `fromDeg` to `toDeg`: -180 to 180, positive to the right. */
 export function computeTurnDeg(fromDeg: number, toDeg: number): number {

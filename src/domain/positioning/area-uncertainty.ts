@@ -7,12 +7,14 @@ import { computeOffset, measureOffsetM } from './local-plane';
  * Moving a corner by `accuracyM` changes the area by up to `accuracyM` times half the distance
  * between its two neighbours. These terms add in quadrature. Nearby corners share their error, so
  * the result is at least half the terms' sum, and marking more corners does not reduce it.
+ * Nor does moving a corner by hand: it then counts as the least accurate walked corner.
  */
 export function computeAreaUncertaintyM2(points: readonly DrawingPoint[]): number | null {
   if (points.length < 3 || points.every((point) => point.accuracyM === undefined)) {
     return null;
   }
-  const termsM2 = points.map(({ accuracyM = 0 }, index) => {
+  const worstAccuracyM = points.reduce((worst, { accuracyM = 0 }) => Math.max(worst, accuracyM), 0);
+  const termsM2 = points.map(({ accuracyM = worstAccuracyM }, index) => {
     const previousPoint = points[(index + points.length - 1) % points.length];
     const nextPoint = points[(index + 1) % points.length];
     const spanM = measureOffsetM(computeOffset(previousPoint, nextPoint));

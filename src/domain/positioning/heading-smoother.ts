@@ -1,4 +1,5 @@
-import { computeTurnDeg, normalizeAngleDeg } from './angles';
+import { normalizeAngleDeg } from '../geometry/planar';
+import { computeTurnDeg } from './angles';
 import type { HeadingSample } from './sensor-samples';
 import { computeSmoothingGain } from './smoothing-gain';
 

@@ -11,9 +11,20 @@ export interface PositionEstimate extends MeasuredPoint {
   signal: SignalQuality;
 }
 
+export function isWeakAccuracy(accuracyM: number): boolean {
+  return accuracyM > WEAK_SIGNAL_ACCURACY_M;
+}
+
 export function classifySignal(accuracyM: number, fixAgeMs: number): SignalQuality {
   if (fixAgeMs > MAX_FIX_AGE_MS) {
     return 'stale';
   }
-  return accuracyM > WEAK_SIGNAL_ACCURACY_M ? 'weak' : 'good';
+  return isWeakAccuracy(accuracyM) ? 'weak' : 'good';
+}
+
+/** Where the user is now; null without a fix or after the signal was lost. */
+export function getCurrentPoint(estimate: PositionEstimate | null): MeasuredPoint | null {
+  return estimate && estimate.signal !== 'stale'
+    ? { lat: estimate.lat, lon: estimate.lon, accuracyM: estimate.accuracyM }
+    : null;
 }

@@ -29,7 +29,8 @@ export function createNetworkStore(): CoreAdapters['network'] {
 export function createAppStateStore(): CoreAdapters['appState'] {
   const store = createStore(() => ({ isForeground: AppState.currentState !== 'background' }));
   AppState.addEventListener('change', (status) => {
-    const isForeground = status === 'active';
+    // iOS reports `inactive` under Control Centre or a system prompt, while the app keeps running.
+    const isForeground = status !== 'background';
     if (isForeground !== store.getState().isForeground) {
       store.setState({ isForeground });
     }

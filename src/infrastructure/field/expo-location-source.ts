@@ -15,6 +15,7 @@ import type {
 } from '@/application/field/field-ports';
 import type { Clock } from '@/domain/clock';
 import { applyEpochShift } from '@/domain/geodesy/epoch-shift';
+import { createRtkDetector } from '@/domain/positioning/rtk-detector';
 import type { Fix, Receiver } from '@/domain/positioning/sensor-samples';
 import { adoptSubscription } from './pending-subscription';
 
@@ -44,6 +45,10 @@ function readKnownValue(value: number | null): number | null {
   return value !== null && value > 0 ? value : null;
 }
 
+function readAccuracyM({ coords }: LocationObject): number {
+  return readKnownValue(coords.accuracy) ?? UNKNOWN_ACCURACY_M;
+}
+
 /** On Android an external receiver delivers its fixes as a mock location provider. */
 function identifyReceiver(
   { mocked }: LocationObject,
@@ -56,12 +61,12 @@ function identifyReceiver(
 }
 
 function createFix(location: LocationObject, receiver: Receiver, timestampMs: number): Fix {
-  const { latitude, longitude, accuracy, speed, heading } = location.coords;
+  const { latitude, longitude, speed, heading } = location.coords;
   const point = { lat: latitude, lon: longitude };
   return {
     ...(receiver === 'phone' ? applyEpochShift(point, location.timestamp) : point),
     timestampMs,
-    accuracyM: readKnownValue(accuracy) ?? UNKNOWN_ACCURACY_M,
+    accuracyM: readAccuracyM(location),
     speedMps: readKnownValue(speed),
     courseDeg: readKnownValue(heading),
     receiver,
@@ -69,6 +74,8 @@ function createFix(location: LocationObject, receiver: Receiver, timestampMs: nu
 }
 
 export function createExpoLocationSource(clock: Clock): LocationSource {
+  // Shared by all subscriptions, so that opening another screen does not change the receiver.
+  const isRtkFix = createRtkDetector();
   return {
     getAccess: async () => resolveAccess(await getForegroundPermissionsAsync()),
     requestAccess: async () => resolveAccess(await requestForegroundPermissionsAsync()),
@@ -84,7 +91,10 @@ export function createExpoLocationSource(clock: Clock): LocationSource {
         const timestampMs =
           previousTimestampMs === null ? Math.min(location.timestamp, clock.now()) : clock.now();
         previousTimestampMs = location.timestamp;
-        onFix(createFix(location, identifyReceiver(location, receiverMode), timestampMs));
+        const receiver = isRtkFix(readAccuracyM(location), timestampMs)
+          ? 'external'
+          : identifyReceiver(location, receiverMode);
+        onFix(createFix(location, receiver, timestampMs));
       }
 
       return adoptSubscription(

@@ -2,7 +2,7 @@ import { watchHeadingAsync } from 'expo-location';
 import { Accelerometer as ExpoAccelerometer } from 'expo-sensors';
 import type { Accelerometer, Compass } from '@/application/field/field-ports';
 import type { Clock } from '@/domain/clock';
-import { normalizeAngleDeg } from '@/domain/positioning/angles';
+import { normalizeAngleDeg } from '@/domain/geometry/planar';
 import { adoptSubscription } from './pending-subscription';
 
 /** Other negative values are valid: Android does not normalise a western declination. */

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { LIGHT_COLORS } from '@/ui/tokens';
 import { advanceTime, openSquareOffline } from '../../support/field/field-screens';
 import { findReadyMap, getMapContent } from '../../support/screens/map-actions';
 import { pressButton, pressControl } from '../../support/screens/user-actions';
@@ -104,6 +105,16 @@ describe('Corner Navigator', () => {
     expect(screen.queryByLabelText(SKETCH_LABEL)).not.toBeOnTheScreen();
   });
 
+  test('shows a label on each of its four toggles', async () => {
+    await openSquareOffline('/navigator', { ring: densifyRing(SQUARE_S, 2) });
+
+    const toggles = await screen.findAllByRole('switch');
+
+    for (const [index, label] of ['Map', 'Sound', 'Vibration', 'Main corners'].entries()) {
+      expect(toggles[index]).toHaveTextContent(label);
+    }
+  });
+
   test('is silent with sound and vibration switched off', async () => {
     const { device } = await openNavigator({ northM: -3 });
 
@@ -126,7 +137,7 @@ describe('Corner Navigator', () => {
     await openSquareOffline('/navigator', { ring: densifyRing(SQUARE_S, 100) });
 
     await pressButton('Next corner');
-    await pressControl('switch', 'Main corners only');
+    await pressControl('switch', 'Main corners');
     await pressButton('Previous corner');
 
     expect(await screen.findByRole('heading', { name: 'Corner 100' })).toBeOnTheScreen();
@@ -192,7 +203,7 @@ describe('boundary line', () => {
   async function standInsideSouthSide(pathname) {
     const [point] = await convertGridPositions([[530_040, 180_003]]);
     const { device } = await openSquareOffline(pathname);
-    device.location.setPosition(point);
+    device.location.setPosition({ ...point, accuracyM: 2 });
     return device;
   }
 
@@ -206,6 +217,40 @@ describe('boundary line', () => {
     }
     const { beepCount, pulseCount } = await countCuesDuring(device, 1000);
     expect(Math.min(beepCount, pulseCount)).toBeGreaterThan(0);
+  });
+
+  test('says that the side is uncertain 1.8 m from the line at ±22 m', async () => {
+    const [point] = await convertGridPositions([[530_040, 180_001.8]]);
+    const { device } = await openSquareOffline('/boundary-line');
+
+    device.location.setPosition({ ...point, accuracyM: 22 });
+
+    expect(await screen.findByText('Inside or outside is uncertain')).toBeOnTheScreen();
+  });
+
+  test('dims every figure and shows the advice once the signal is lost', async () => {
+    const device = await standInsideSouthSide('/boundary-line');
+    await screen.findByText('Inside');
+
+    device.location.setPosition(null);
+    await advanceTime(11_000);
+
+    expect(screen.getByText('Move away from trees and buildings.')).toBeOnTheScreen();
+    for (const figure of ['3.00 m', '40.00 m', '60.00 m']) {
+      expect(screen.getByText(figure)).toHaveStyle({ color: LIGHT_COLORS.textHint });
+    }
+  });
+
+  test('shows how far the user is past the end of a side', async () => {
+    const [point] = await convertGridPositions([[530_165, 180_000]]);
+    const device = await standInsideSouthSide('/boundary-line');
+    await screen.findByText('Side 3–4');
+    await pressButton('Keep this side');
+
+    device.location.setPosition({ ...point, accuracyM: 0.02, receiver: 'external' });
+
+    expect(await screen.findByText('Past corner 3')).toBeOnTheScreen();
+    expect(screen.getByText('65.00 m')).toBeOnTheScreen();
   });
 
   test('measures to a side that the user chooses', async () => {

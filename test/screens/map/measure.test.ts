@@ -121,12 +121,33 @@ describe('Measure', () => {
     await tapMap({ lat: lat + 0.00002, lon });
 
     await screen.findByText('1 corner');
-    expect(services.measureDraft.getState().points).toEqual([{ lat, lon }]);
+    expect(services.measureDraft.getState()[0].draft.points).toEqual([{ lat, lon }]);
+  });
+
+  test('asks before clearing the drawing', async () => {
+    await drawSquare();
+
+    await pressButton('Clear drawing');
+
+    await screen.findByText('All the corners of this drawing will be deleted.');
+    expect(screen.getByText('4 corners')).toBeOnTheScreen();
+  });
+
+  test("does not resume one project's drawing in another", async () => {
+    const { services, content, openUrl } = await renderAppWithProject();
+    const draft = { points: await convertGridPositions(SQUARE_S), closed: true };
+    await act(() => services.measureDraft.updateDraft(services.createUuid(), () => draft));
+
+    await openUrl(`/measure?projectId=${content.project.id}`);
+
+    await screen.findByText('Project: Farm North');
+    expect(screen.getByText('0 corners')).toBeOnTheScreen();
   });
 
   test('restores a cleared drawing with Undo', async () => {
     await drawSquare();
     await pressButton('Clear drawing');
+    await pressButton('Delete');
     await screen.findByText('0 corners');
 
     await pressButton('Undo');

@@ -6,6 +6,7 @@ import {
   convertGridPositions,
   createRectangle,
   createTestParcel,
+  SQUARE_S,
 } from '../../support/test-parcels';
 
 /** Positions in these tests are metres east and north of the south-west corner of square S. */
@@ -30,18 +31,8 @@ function expectAreas({ areas }, expectedInsideM2, expectedOutsideM2, digitCount 
 }
 
 /** S, and a copy of it that starts 10 m east of it. */
-async function createTwoPartParcel() {
-  const west = await createTestParcel();
-  const east = await createTestParcel({ ring: createRectangle(530_110, 180_000, 100) });
-  const joinParts = (key) => ({
-    type: 'MultiPolygon',
-    coordinates: [...west[key].coordinates, ...east[key].coordinates],
-  });
-  return {
-    ...west,
-    geometry: joinParts('geometry'),
-    nationalGeometry: joinParts('nationalGeometry'),
-  };
+function createTwoPartParcel() {
+  return createTestParcel({ parts: [[SQUARE_S], [createRectangle(530_110, 180_000, 100)]] });
 }
 
 describe('offsets', () => {

@@ -1,11 +1,16 @@
 import { expect, test } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { findDraftEntry } from '@/application/drawing/draft-store';
 import { loadDraftStore } from '@/database/load-draft-store';
 import { EMPTY_WALK, walkSchema } from '@/domain/navigation/walk';
 import { createTestCoreAdapters } from '../../support/adapters/core-adapters';
 
 const GUEST_DRAFT = { ...EMPTY_WALK, points: [{ lat: 51, lon: 0 }] };
 const ACCOUNT_DRAFT = { ...EMPTY_WALK, points: [{ lat: 48, lon: 2 }] };
+
+function getDraft(store, projectId = null) {
+  return findDraftEntry(store.getState(), projectId)?.draft;
+}
 
 /** Stores each `[uid, draft]` in order, and leaves the last uid signed in. */
 async function startDevice(...draftsByUid) {
@@ -18,12 +23,12 @@ async function startDevice(...draftsByUid) {
   async function switchAccount(uid) {
     session.setState({ account: uid && { uid } });
     // Writes are serial, so this one completes after any that the switch started.
-    await store.removeDraft({ points: [] });
+    await store.removeDraft('missing');
   }
 
   for (const [uid, draft] of draftsByUid) {
     await switchAccount(uid);
-    await store.updateState(() => draft);
+    await store.updateDraft(null, () => draft);
   }
   const [eraseAccount] = services.accountErasureHandlers;
   return { store, loadStore, switchAccount, eraseAccount };
@@ -34,7 +39,7 @@ test("keeps a guest's draft through sign-in", async () => {
 
   await switchAccount('first');
 
-  expect(store.getState()).toEqual(GUEST_DRAFT);
+  expect(getDraft(store)).toEqual(GUEST_DRAFT);
 });
 
 test("hides a guest's draft once the account that took it over signs out", async () => {
@@ -43,24 +48,25 @@ test("hides a guest's draft once the account that took it over signs out", async
   await switchAccount('first');
   await switchAccount(null);
 
-  expect(store.getState()).toEqual(EMPTY_WALK);
+  expect(getDraft(store)).toBeUndefined();
 });
 
 test("returns to an account's own draft after the guest's is removed, even twice", async () => {
   const { store, switchAccount } = await startDevice(['first', ACCOUNT_DRAFT], [null, GUEST_DRAFT]);
   await switchAccount('first');
+  const { id } = findDraftEntry(store.getState(), null);
 
-  await Promise.all([store.removeDraft(GUEST_DRAFT), store.removeDraft(GUEST_DRAFT)]);
+  await Promise.all([store.removeDraft(id), store.removeDraft(id)]);
 
-  expect(store.getState()).toEqual(ACCOUNT_DRAFT);
+  expect(getDraft(store)).toEqual(ACCOUNT_DRAFT);
 });
 
 test("returns to an account's own draft at a restart after the guest's was emptied", async () => {
   const device = await startDevice(['first', ACCOUNT_DRAFT], [null, GUEST_DRAFT]);
   await device.switchAccount('first');
-  await device.store.updateState(() => EMPTY_WALK);
+  await device.store.updateDraft(null, () => EMPTY_WALK);
 
-  expect((await device.loadStore()).getState()).toEqual(ACCOUNT_DRAFT);
+  expect(getDraft(await device.loadStore())).toEqual(ACCOUNT_DRAFT);
 });
 
 test.each([null, 'second'])("hides an account's draft from uid %s", async (uid) => {
@@ -68,7 +74,7 @@ test.each([null, 'second'])("hides an account's draft from uid %s", async (uid) 
 
   await switchAccount(uid);
 
-  expect(store.getState()).toEqual(EMPTY_WALK);
+  expect(getDraft(store)).toBeUndefined();
 });
 
 test("restores an account's draft after another account has drawn", async () => {
@@ -76,7 +82,7 @@ test("restores an account's draft after another account has drawn", async () => 
 
   await device.switchAccount('first');
 
-  expect(device.store.getState()).toEqual(ACCOUNT_DRAFT);
+  expect(getDraft(device.store)).toEqual(ACCOUNT_DRAFT);
 });
 
 test("erases a deleted account's draft", async () => {
@@ -84,7 +90,7 @@ test("erases a deleted account's draft", async () => {
 
   await eraseAccount('first');
 
-  expect((await loadStore()).getState()).toEqual(EMPTY_WALK);
+  expect(getDraft(await loadStore())).toBeUndefined();
 });
 
 test('keeps the draft when another account is deleted', async () => {
@@ -92,5 +98,23 @@ test('keeps the draft when another account is deleted', async () => {
 
   await eraseAccount('second');
 
-  expect(store.getState()).toEqual(ACCOUNT_DRAFT);
+  expect(getDraft(store)).toEqual(ACCOUNT_DRAFT);
+});
+
+test('keeps a separate draft for each project through a restart', async () => {
+  const { store, loadStore } = await startDevice(['first', EMPTY_WALK]);
+  await store.updateDraft('north', () => ACCOUNT_DRAFT);
+  await store.updateDraft('south', () => GUEST_DRAFT);
+
+  expect(getDraft(await loadStore(), 'north')).toEqual(ACCOUNT_DRAFT);
+});
+
+test('removes a draft by its id after its points have changed', async () => {
+  const { store } = await startDevice([null, GUEST_DRAFT]);
+  const [{ id }] = store.getState();
+  await store.updateDraft(null, () => ACCOUNT_DRAFT);
+
+  await store.removeDraft(id);
+
+  expect(store.getState()).toEqual([]);
 });

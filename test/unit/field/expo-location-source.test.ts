@@ -12,10 +12,13 @@ vi.mock('expo-location', () => ({
 }));
 
 const NOW_MS = Date.UTC(2027, 0);
-const source = createExpoLocationSource({ now: () => NOW_MS });
 const subscription = { remove: vi.fn() };
+let elapsedMs;
+let source;
 
 beforeEach(() => {
+  elapsedMs = 0;
+  source = createExpoLocationSource({ now: () => NOW_MS + elapsedMs });
   vi.resetAllMocks();
   Location.hasServicesEnabledAsync.mockResolvedValue(true);
   Location.watchPositionAsync.mockResolvedValue(subscription);
@@ -122,6 +125,57 @@ describe('fixes', () => {
     emitLocation({ timestamp: NOW_MS - 60_000 });
 
     expect(fixes[1].timestampMs).toBe(NOW_MS);
+  });
+});
+
+describe('an RTK receiver that the platform does not identify', () => {
+  /** Delivers each `[seconds, accuracy]` to a new subscription, and returns the last fix's shift. */
+  function measureLastShiftM(readings, receiverMode) {
+    const fixes = readings.flatMap(([seconds, accuracy]) => {
+      elapsedMs = seconds * 1000;
+      const watcher = startWatching(receiverMode);
+      watcher.emitLocation({ timestamp: NOW_MS + elapsedMs, accuracy });
+      return watcher.fixes;
+    });
+    return measureOffsetM(computeOffset(ORIGIN, fixes.at(-1)));
+  }
+
+  test.each(['automatic', 'phone'])('is not shifted in mode %s', (receiverMode) => {
+    expect(measureLastShiftM([[0, 0.014]], receiverMode)).toBe(0);
+  });
+
+  test('is not shifted while its accuracy briefly degrades', () => {
+    expect(
+      measureLastShiftM([
+        [0, 0.014],
+        [60, 3.5],
+      ]),
+    ).toBe(0);
+  });
+
+  test('is not shifted during a long float solution', () => {
+    expect(
+      measureLastShiftM([
+        [0, 0.014],
+        [100, 0.6],
+        [200, 0.6],
+        [300, 0.6],
+      ]),
+    ).toBe(0);
+  });
+
+  test("gives way to the phone's receiver after two minutes", () => {
+    expect(
+      measureLastShiftM([
+        [0, 0.014],
+        [60, 4],
+        [121, 4],
+      ]),
+    ).toBeCloseTo(0.9, 1);
+  });
+
+  test('is not assumed for a phone that reports 0.76 m', () => {
+    expect(measureLastShiftM([[0, 0.76]])).toBeCloseTo(0.9, 1);
   });
 });
 

@@ -20,13 +20,18 @@ async function startDevice() {
 }
 
 function saveWalk(device, projectId) {
-  return saveDraft(device, device.walk, projectId, { ...device.walk.getState(), kind: 'walk' });
+  const [{ id, draft }] = device.walk.getState();
+  return saveDraft(device, device.walk, {
+    draftId: id,
+    projectId,
+    input: { ...draft, kind: 'walk' },
+  });
 }
 
 async function interruptWalkSave(writeCount) {
   const { device, projectId } = await startDevice();
   const walk = { ...EMPTY_WALK, points: await convertGridPositions(SQUARE_S) };
-  await device.walk.updateState(() => walk);
+  await device.walk.updateDraft(projectId, () => walk);
 
   device.disk.failAfterWrites(writeCount);
   await Promise.allSettled([saveWalk(device, projectId)]);
@@ -39,7 +44,7 @@ test.each(WRITE_COUNTS)('a walk survives a save that stops after %i writes', asy
   const { device, projectId } = await interruptWalkSave(writeCount);
 
   const { drawings } = await device.projects.loadProjectContent(projectId);
-  expect((drawings[0] ?? device.walk.getState()).points).toHaveLength(4);
+  expect((drawings[0] ?? device.walk.getState()[0].draft).points).toHaveLength(4);
 });
 
 test.each(WRITE_COUNTS)(
@@ -47,7 +52,7 @@ test.each(WRITE_COUNTS)(
   async (writeCount) => {
     const { device, projectId } = await interruptWalkSave(writeCount);
 
-    if (device.walk.getState().points.length > 0) {
+    if (device.walk.getState().length > 0) {
       await saveWalk(device, projectId);
     }
 
@@ -60,9 +65,9 @@ async function interruptRecordSave(writeCount) {
   const { device, projectId } = await startDevice();
   const item = await device.savedParcels.addParcel(projectId, await createTestParcel());
   const visit = { item, corner: computeBoundary(item.snapshot).corners[0], measurement: null };
-  const photoUri = createPickedPhoto(device.cacheFiles);
+  const photo = { uri: createPickedPhoto(device.cacheFiles) };
   const saveFinding = createCornerRecordSaver(device, visit);
-  const saveRecord = () => saveFinding({ status: 'found', markerType: null, note: '', photoUri });
+  const saveRecord = () => saveFinding({ status: 'found', markerType: null, note: '', photo });
 
   device.disk.failAfterWrites(writeCount);
   const [{ status }] = await Promise.allSettled([saveRecord()]);

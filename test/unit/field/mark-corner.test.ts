@@ -5,13 +5,12 @@ import { systemClock } from '@/domain/clock';
 beforeEach(() => vi.useFakeTimers());
 afterEach(() => vi.useRealTimers());
 
-/** Delivers one fix after a second, runs `interrupt`, and resolves to the number of writes. */
-async function countMarkWrites(interrupt) {
-  const walk = { updateState: vi.fn() };
+/** Delivers one fix after a second, runs `interrupt`, and resolves to the marked point. */
+async function runMark(interrupt) {
   const subscribeToFixes = vi.fn(() => () => undefined);
   const controller = new AbortController();
   const marking = markCorner(
-    { clock: systemClock, walk },
+    { clock: systemClock },
     { subscribeToFixes },
     () => undefined,
     controller.signal,
@@ -21,14 +20,13 @@ async function countMarkWrites(interrupt) {
   deliverFix({ lat: 51.5, lon: -1.5, accuracyM: 3, receiver: 'phone', timestampMs: Date.now() });
   interrupt?.(controller);
   await vi.runAllTimersAsync();
-  await marking;
-  return walk.updateState.mock.calls.length;
+  return marking;
 }
 
-test('stores a corner after the full averaging period', async () => {
-  expect(await countMarkWrites()).toBe(1);
+test('gives a point after the full averaging period', async () => {
+  expect(await runMark()).toMatchObject({ accuracyM: 3, receiver: 'phone' });
 });
 
-test('stores no corner when the user leaves during the averaging period', async () => {
-  expect(await countMarkWrites((controller) => controller.abort())).toBe(0);
+test('gives no point when the user leaves during the averaging period', async () => {
+  expect(await runMark((controller) => controller.abort())).toBeNull();
 });

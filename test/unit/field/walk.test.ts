@@ -1,6 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { LIMITS } from '@/domain/limits';
-import { appendCorner, averageFixes, EMPTY_WALK } from '@/domain/navigation/walk';
+import {
+  appendCorner,
+  averageFixes,
+  EMPTY_WALK,
+  findRepeatedCorner,
+} from '@/domain/navigation/walk';
 import { computeAreaUncertaintyM2 } from '@/domain/positioning/area-uncertainty';
 import { computeOffset } from '@/domain/positioning/local-plane';
 import { createTestFix, ORIGIN } from '../../support/field/synthetic-walk';
@@ -80,4 +85,33 @@ describe('computeAreaUncertaintyM2', () => {
   test('is null for a drawing that was not walked', async () => {
     expect(computeAreaUncertaintyM2(await convertGridPositions(SQUARE_S))).toBeNull();
   });
+});
+
+describe('findRepeatedCorner', () => {
+  const corners = [0, 50, 100].map((northM) => createTestFix({ northM, accuracyM: 3 }));
+
+  test.each([
+    ['the first corner', 1.4, 0],
+    ['the last corner', 99, 2],
+    ['no corner beyond their joint accuracy', 105, undefined],
+  ])('finds %s', (_name, northM, expectedIndex) => {
+    const mark = createTestFix({ northM, accuracyM: 3 });
+
+    expect(findRepeatedCorner(corners, mark)?.cornerIndex).toBe(expectedIndex);
+  });
+
+  test('tells apart two RTK marks 1 m from each other', () => {
+    const [corner, mark] = [0, 1].map((northM) => createTestFix({ northM, accuracyM: 0.02 }));
+
+    expect(findRepeatedCorner([corner], mark)).toBeUndefined();
+  });
+});
+
+test('moving a walked corner by hand does not reduce the uncertainty of the area', async () => {
+  const points = await convertGridPositions(SQUARE_S);
+  const walkedPoints = points.map((point) => ({ ...point, accuracyM: 5 }));
+
+  const uncertaintyM2 = computeAreaUncertaintyM2([points[0], ...walkedPoints.slice(1)]);
+
+  expect(uncertaintyM2).toBe(computeAreaUncertaintyM2(walkedPoints));
 });

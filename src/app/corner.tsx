@@ -1,0 +1,1 @@
+export { CornerScreen as default } from '@/components/field/corner-screen';

@@ -1,0 +1,1 @@
+export { PointFormScreen as default } from '@/components/point/point-form-screen';

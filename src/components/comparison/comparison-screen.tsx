@@ -1,0 +1,147 @@
+import { FlashList } from '@shopify/flash-list';
+import LandPlot from 'lucide-react-native/icons/land-plot';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import {
+  isComparisonReported,
+  useComparison,
+  useSetComparisonReported,
+  type ParcelComparison,
+} from '@/application/comparison/use-comparison';
+import { useFormatters } from '@/application/core/use-preferences';
+import { startAddingParcels } from '@/application/map/map-link';
+import type { PointOffset } from '@/domain/comparison/compare-with-boundary';
+import { describeOffset } from '@/domain/comparison/describe-offset';
+import { formatAccuracy } from '@/domain/positioning/format-uncertainty';
+import type { Drawing } from '@/domain/project/entities';
+import { getParcelTitle, type DrawingShape } from '@/domain/shape/shape';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
+import { ErrorState } from '@/ui/error-state';
+import { Column } from '@/ui/layout';
+import { Divider, ListGroup } from '@/ui/list-group';
+import { ListRow, SwitchRow } from '@/ui/list-row';
+import { LoadingState } from '@/ui/loading-state';
+import { NumberBadge } from '@/ui/number-badge';
+import { Screen } from '@/ui/screen';
+import { SelectRow } from '@/ui/select-row';
+import { SPACING } from '@/ui/tokens';
+import { GuideButton } from '../guide/guide-button';
+import { NotFoundScreen } from '../shell/not-found-screen';
+import { ShapeRoute } from '../shell/shape-route';
+import { ComparisonSummary } from './comparison-summary';
+
+function OffsetRow({ offset }: { offset: PointOffset }): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const { cornerNumber, name, accuracyM } = offset;
+  const accuracy = accuracyM === undefined ? undefined : formatAccuracy(accuracyM, formatters);
+  const details = [name, accuracy].filter(Boolean);
+  return (
+    <ListRow
+      leading={<NumberBadge value={cornerNumber} />}
+      title={describeOffset(offset, t, formatters)}
+      description={details.length > 0 ? details.join(' · ') : undefined}
+    />
+  );
+}
+
+interface ComparisonResultProps extends ParcelComparison {
+  drawing: Drawing;
+  onSelectParcel: (itemId: string) => void;
+}
+
+function ComparisonResult({
+  drawing,
+  parcels,
+  item,
+  comparison,
+  onSelectParcel,
+}: ComparisonResultProps): ReactElement {
+  const { t } = useTranslation();
+  const setReported = useSetComparisonReported(drawing, item);
+  const options = parcels.map((parcel) => ({
+    value: parcel.itemId,
+    label: [parcel.name, getParcelTitle(parcel)].filter(Boolean).join(' · '),
+  }));
+
+  function handleReportChange(isReported: boolean): void {
+    // The default parcel depends on this switch, so the one on screen becomes the user's choice.
+    onSelectParcel(item.id);
+    setReported(isReported);
+  }
+
+  return (
+    <FlashList
+      data={comparison.offsets}
+      keyExtractor={({ cornerNumber }) => String(cornerNumber)}
+      renderItem={({ item: offset }) => <OffsetRow offset={offset} />}
+      ItemSeparatorComponent={Divider}
+      ListHeaderComponent={
+        <Column style={styles.header}>
+          <ComparisonSummary drawing={drawing} parcel={item.snapshot} comparison={comparison} />
+          <ListGroup>
+            <SelectRow
+              glyph={LandPlot}
+              title={t('common.parcel')}
+              options={options}
+              value={item.id}
+              onChange={onSelectParcel}
+            />
+            <SwitchRow
+              title={t('comparison.includeInReport')}
+              isChecked={isComparisonReported(drawing, item)}
+              onChange={handleReportChange}
+            />
+          </ListGroup>
+        </Column>
+      }
+    />
+  );
+}
+
+function LoadedScreen({ shape: { drawing, title } }: { shape: DrawingShape }): ReactElement {
+  const { t } = useTranslation();
+  const [parcelItemId, setParcelItemId] = useState<string | null>(null);
+  const { data, error, refetch } = useComparison(drawing, parcelItemId);
+  return (
+    <Screen
+      title={t('comparison.title')}
+      subtitle={title}
+      isScrollable={!data}
+      headerActions={<GuideButton article="survey-tools" />}
+    >
+      {data === undefined &&
+        (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {data === null && (
+        <EmptyState
+          glyph={LandPlot}
+          title={t('projectDetail.emptyTitle.parcels')}
+          message={t('comparison.noParcelMessage')}
+        >
+          <Button
+            label={t('projectDetail.findParcel')}
+            onPress={() => startAddingParcels(drawing.projectId)}
+          />
+        </EmptyState>
+      )}
+      {data && <ComparisonResult {...data} drawing={drawing} onSelectParcel={setParcelItemId} />}
+    </Screen>
+  );
+}
+
+/** Compares the drawing `itemId` with a parcel of its project. */
+export function ComparisonScreen(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ShapeRoute
+      title={t('comparison.title')}
+      renderScreen={(shape) =>
+        shape.drawing ? <LoadedScreen shape={shape} /> : <NotFoundScreen />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ header: { padding: SPACING.md } });

@@ -1,0 +1,97 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import type { AreaBetween, BoundaryComparison } from '@/domain/comparison/compare-with-boundary';
+import { describeOffset, formatAreaBetween } from '@/domain/comparison/describe-offset';
+import type { Parcel } from '@/domain/parcel/parcel';
+import type { Drawing } from '@/domain/project/entities';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/notice';
+import { Readout } from '@/ui/readout';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { RADII, SPACING } from '@/ui/tokens';
+import { SimplifiedOutlineNote } from '../field/simplified-outline-note';
+import { PlanView } from '../plan/plan-view';
+
+const SHADING_COLORS = { inside: 'success', outside: 'warning' } as const;
+const AREA_LABEL_KEYS = {
+  inside: 'comparison.areaInside',
+  outside: 'comparison.areaOutside',
+} as const;
+
+/** The stripe beside the figure has the colour of the area on the plan. */
+function AreaReadout({ area, isDimmed }: { area: AreaBetween; isDimmed: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { areaUnit } = usePreferences();
+  const formatters = useFormatters();
+  return (
+    <Row isFlexible gap="xs" align="stretch">
+      <View style={[styles.stripe, { backgroundColor: colors[SHADING_COLORS[area.placement]] }]} />
+      <Readout
+        label={t(AREA_LABEL_KEYS[area.placement])}
+        value={formatAreaBetween(area, formatters)}
+        detail={areaUnit === 'm2' ? undefined : formatters.formatArea(area.areaM2)}
+        isDimmed={isDimmed}
+      />
+    </Row>
+  );
+}
+
+interface ComparisonSummaryProps {
+  drawing: Drawing;
+  parcel: Parcel;
+  comparison: BoundaryComparison;
+}
+
+export function ComparisonSummary({
+  drawing,
+  parcel,
+  comparison: { offsets, largestOffset, areas },
+}: ComparisonSummaryProps): ReactElement {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const shadedAreas = areas ? [areas.inside, areas.outside] : [];
+  const isWithinAccuracy = offsets.every((offset) => offset.isWithinAccuracy);
+  const focusPoints = [...drawing.points, ...shadedAreas.flatMap(({ rings }) => rings.flat())];
+  return (
+    <Column gap="sm">
+      <PlanView
+        parcels={[parcel]}
+        drawings={[{ ...drawing, lot: undefined, hasCornerLabels: true }]}
+        shadedAreas={shadedAreas}
+        focusPoints={areas ? focusPoints : undefined}
+      />
+      <Readout
+        label={t('comparison.largestOffset')}
+        value={describeOffset(largestOffset, t, formatters)}
+        detail={
+          offsets.length > 1
+            ? t('common.cornerNumber', { number: largestOffset.cornerNumber })
+            : undefined
+        }
+      />
+      {areas && (
+        <>
+          <Row align="stretch">
+            {shadedAreas.map((area) => (
+              <AreaReadout key={area.placement} area={area} isDimmed={isWithinAccuracy} />
+            ))}
+          </Row>
+          <Text variant="secondary" color="textSecondary">
+            {t('comparison.areaHint')}
+          </Text>
+          {isWithinAccuracy && (
+            <Notice tone="warning" message={t('comparison.allWithinAccuracy')} />
+          )}
+        </>
+      )}
+      <Notice message={t('comparison.notice')} />
+      <SimplifiedOutlineNote parcel={parcel} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ stripe: { width: SPACING.sm, borderRadius: RADII.full } });

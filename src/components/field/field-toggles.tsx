@@ -1,0 +1,107 @@
+import MapIcon from 'lucide-react-native/icons/map';
+import Vibrate from 'lucide-react-native/icons/vibrate';
+import VibrateOff from 'lucide-react-native/icons/vibrate-off';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import VolumeOff from 'lucide-react-native/icons/volume-off';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useGuidanceSetting } from '@/application/field/use-guidance-setting';
+import { Icon, type Glyph } from '@/ui/icon';
+import { Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { RADII, SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
+
+/** Four labels share one row, as in a tab bar. */
+const MAX_LABEL_FONT_SCALE = 1.3;
+
+interface FieldToggleProps {
+  label: string;
+  glyph: Glyph;
+  isChecked: boolean;
+  onPress: () => void;
+}
+
+export function FieldToggle({ label, glyph, isChecked, onPress }: FieldToggleProps): ReactElement {
+  const { colors } = useTheme();
+  const color = isChecked ? 'info' : 'textSecondary';
+  return (
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={isChecked}
+      onPress={onPress}
+      style={[
+        styles.toggle,
+        isChecked
+          ? { backgroundColor: colors.infoTint, borderColor: colors.info }
+          : { borderColor: colors.border },
+      ]}
+    >
+      <Icon glyph={glyph} color={color} size={18} />
+      <Text
+        variant="metadata"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function CueToggles(): ReactElement {
+  const { t } = useTranslation();
+  const sound = useGuidanceSetting('isSoundEnabled');
+  const vibration = useGuidanceSetting('isVibrationEnabled');
+  return (
+    <>
+      <FieldToggle
+        label={t('guidance.sound')}
+        glyph={sound.isEnabled ? Volume2 : VolumeOff}
+        isChecked={sound.isEnabled}
+        onPress={sound.toggle}
+      />
+      <FieldToggle
+        label={t('guidance.vibration')}
+        glyph={vibration.isEnabled ? Vibrate : VibrateOff}
+        isChecked={vibration.isEnabled}
+        onPress={vibration.toggle}
+      />
+    </>
+  );
+}
+
+/** The row below the map of a field screen: the map's toggle, and up to three further controls. */
+export function FieldToggleBar({ children }: { children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const map = useGuidanceSetting('isMapEnabled');
+  return (
+    <Row gap="xs" align="stretch" style={[styles.bar, { backgroundColor: colors.surface }]}>
+      <FieldToggle
+        label={t('tabs.map')}
+        glyph={MapIcon}
+        isChecked={map.isEnabled}
+        onPress={map.toggle}
+      />
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: SPACING.xs },
+  toggle: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.xs,
+    borderRadius: RADII.button,
+    borderWidth: 1,
+  },
+});

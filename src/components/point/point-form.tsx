@@ -1,0 +1,173 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useMutation } from '@tanstack/react-query';
+import Folder from 'lucide-react-native/icons/folder';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { usePreferences } from '@/application/core/use-preferences';
+import { useServices } from '@/application/core/use-services';
+import { useDrawingMeasurement } from '@/application/drawing/use-drawing-measurement';
+import {
+  createPointDetails,
+  createPointSaver,
+  getDefaultPointName,
+  pointDetailsSchema,
+  type PointDetails,
+} from '@/application/point/save-point';
+import { usePointTarget } from '@/application/point/use-point-target';
+import { useChooseProject } from '@/application/project/use-choose-project';
+import { formatCorner } from '@/domain/geodesy/format-coordinate';
+import type { LatLon } from '@/domain/geometry/geometry-types';
+import { LIMITS } from '@/domain/limits';
+import { isWeakAccuracy } from '@/domain/positioning/signal-quality';
+import type { Drawing, DrawingPoint } from '@/domain/project/entities';
+import { Button, LinkButton } from '@/ui/button';
+import { FormTextField } from '@/ui/form-text-field';
+import { Column } from '@/ui/layout';
+import { Screen } from '@/ui/screen';
+import { closeScreen } from '@/ui/screen-header';
+import { Text } from '@/ui/text';
+import { showToast } from '@/ui/toast';
+import { useSheet } from '@/ui/use-sheet';
+import { PhotoField } from '../field/photo-field';
+import { WeakSignalSheet } from '../field/weak-signal-sheet';
+import { DiscardGuard } from '../shell/discard-guard';
+import { SaveTargetLabel } from '../shell/save-target-label';
+import { PointTypePicker } from './point-type-picker';
+
+function Coordinates({ position }: { position: LatLon }): ReactElement {
+  const { coordDisplay } = usePreferences();
+  const { boundary } = useDrawingMeasurement({ points: [position], closed: false });
+  return (
+    <Text variant="section" isNumeric>
+      {formatCorner(boundary.corners[0], coordDisplay, boundary.epsgCode)}
+    </Text>
+  );
+}
+
+interface PointFormProps {
+  /** Undefined lets `usePointTarget` choose. */
+  projectId: string | undefined;
+  /** Null disables Save. */
+  position: DrawingPoint | null;
+  /** The point to edit. */
+  savedPoint?: Drawing;
+  /** Called at each input, and before the camera opens. */
+  onInput?: () => void;
+  /** Shown below the coordinates. */
+  children?: ReactNode;
+}
+
+export function PointForm({
+  projectId,
+  position,
+  savedPoint,
+  onInput,
+  children,
+}: PointFormProps): ReactElement {
+  const { t } = useTranslation();
+  const services = useServices();
+  const { mutate: changeProject } = useMutation({ mutationFn: useChooseProject() });
+  const [chosenProjectId, setChosenProjectId] = useState(projectId);
+  const target = usePointTarget(chosenProjectId, position);
+  const weakSheet = useSheet();
+  const { control, handleSubmit, formState, subscribe } = useForm({
+    resolver: zodResolver(pointDetailsSchema),
+    defaultValues: createPointDetails(savedPoint, t),
+  });
+  const { field: pointType } = useController({ control, name: 'pointType' });
+  const { field: photo } = useController({ control, name: 'photo' });
+  const [savePoint] = useState(() => createPointSaver(services, savedPoint));
+  const {
+    mutate,
+    isPending,
+    data: isSaved = false,
+  } = useMutation({
+    mutationFn: async ({ details, point }: { details: PointDetails; point: DrawingPoint }) => {
+      const targetProjectId = await target.resolveProjectId();
+      if (targetProjectId === null) {
+        return false;
+      }
+      await savePoint(targetProjectId, point, details);
+      showToast('success', t('point.saved'));
+      return true;
+    },
+  });
+  const submitForm = handleSubmit((details) => position && mutate({ details, point: position }));
+
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: () => onInput?.() }),
+    [subscribe, onInput],
+  );
+  useEffect(() => {
+    if (isSaved) {
+      closeScreen();
+    }
+  }, [isSaved]);
+
+  function handleSavePress(): void {
+    onInput?.();
+    if (!savedPoint && isWeakAccuracy(position?.accuracyM ?? 0)) {
+      weakSheet.open();
+    } else {
+      void submitForm();
+    }
+  }
+
+  return (
+    <Screen
+      title={t(savedPoint ? 'point.edit' : 'point.add')}
+      footer={
+        <>
+          <SaveTargetLabel target={target} />
+          <Button
+            isLarge
+            label={t('common.save')}
+            isDisabled={!position}
+            isBusy={isPending || isSaved}
+            onPress={handleSavePress}
+          />
+        </>
+      }
+    >
+      <PointTypePicker value={pointType.value} onChange={pointType.onChange} />
+      <Column gap="none">
+        {position && <Coordinates position={position} />}
+        {children}
+      </Column>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('common.name')}
+        placeholder={getDefaultPointName(pointType.value, t)}
+        invalidMessage={t('shape.nameTooLong', { limit: LIMITS.projectNameLength })}
+        returnKeyType="done"
+      />
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('cornerRecord.note')}
+        invalidMessage={t('cornerRecord.noteTooLong', { limit: LIMITS.noteLength })}
+        multiline
+      />
+      <PhotoField photo={photo.value} onChange={photo.onChange} onPickStart={onInput} />
+      {projectId === undefined && target.projectName !== undefined && (
+        <LinkButton
+          label={t('projects.choose')}
+          glyph={Folder}
+          onPress={() =>
+            changeProject(undefined, {
+              onSuccess: (id) => setChosenProjectId(id ?? chosenProjectId),
+            })
+          }
+        />
+      )}
+      <WeakSignalSheet sheet={weakSheet} accuracyM={position?.accuracyM} onKeep={submitForm} />
+      <DiscardGuard
+        hasUnsavedChanges={formState.isDirty && !isSaved}
+        title={t('unsavedChanges.title')}
+        message={t('unsavedChanges.message')}
+      />
+    </Screen>
+  );
+}

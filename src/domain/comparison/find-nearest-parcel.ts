@@ -1,0 +1,60 @@
+import { clamp } from '../clamp';
+import type { BoundingBox, LatLon, Position } from '../geometry/geometry-types';
+import { mapRings, toLatLon } from '../geometry/positions';
+import { computeOffset, createLocalPlane, measureOffsetM } from '../positioning/local-plane';
+import type { ProjectParcel } from '../project/entities';
+import { createBoundaryLocator } from './boundary-locator';
+
+const MAX_SAMPLE_COUNT = 50;
+/** Of two parcels that share the nearest side, the one that contains more of the points wins. */
+const OUTSIDE_PENALTY_M = 0.01;
+
+function sumDistancesToBoxM(points: LatLon[], [west, south, east, north]: BoundingBox): number {
+  return points.reduce((sumM, point) => {
+    const nearest = { lat: clamp(point.lat, south, north), lon: clamp(point.lon, west, east) };
+    return sumM + measureOffsetM(computeOffset(point, nearest));
+  }, 0);
+}
+
+function sumDistancesToBoundaryM(points: LatLon[], { snapshot }: ProjectParcel): number {
+  const plane = createLocalPlane(points[0]);
+  const projectPoint = (point: LatLon): Position => {
+    const { eastM, northM } = plane.projectPoint(point);
+    return [eastM, northM];
+  };
+  const { coordinates } = mapRings(snapshot.geometry, (ring) =>
+    ring.map(toLatLon).map(projectPoint),
+  );
+  return points
+    .map(projectPoint)
+    .map(createBoundaryLocator(coordinates))
+    .reduce(
+      (sumM, { distance, isInside }) => sumM + distance + (isInside ? 0 : OUTSIDE_PENALTY_M),
+      0,
+    );
+}
+
+/** The parcel whose boundary `points` follow most closely. It loads only those that could be. */
+export async function findNearestParcel<Summary extends { boundingBox: BoundingBox }>(
+  points: readonly LatLon[],
+  summaries: readonly Summary[],
+  loadParcel: (summary: Summary) => Promise<ProjectParcel | null>,
+): Promise<ProjectParcel | null> {
+  const step = Math.ceil(points.length / MAX_SAMPLE_COUNT);
+  const samples = points.filter((_point, index) => index % step === 0);
+  const candidates = summaries
+    .map((summary) => ({ summary, lowerBoundM: sumDistancesToBoxM(samples, summary.boundingBox) }))
+    .sort((first, second) => first.lowerBoundM - second.lowerBoundM);
+
+  let nearestParcel: ProjectParcel | null = null;
+  let nearestSumM = Infinity;
+  for (const { summary, lowerBoundM } of candidates) {
+    const parcel = lowerBoundM < nearestSumM ? await loadParcel(summary) : null;
+    const sumM = parcel ? sumDistancesToBoundaryM(samples, parcel) : Infinity;
+    if (sumM < nearestSumM) {
+      nearestParcel = parcel;
+      nearestSumM = sumM;
+    }
+  }
+  return nearestParcel;
+}
