@@ -5,6 +5,10 @@ import { createLandDataSource } from './land/create-land-data-source';
 import type { LandDataSource } from './land/land-data-source';
 import type { Mailer } from './mail/mailer';
 import { createSmtpMailer } from './mail/smtp-mailer';
+import {
+  createPlanContextSource,
+  type PlanContextSource,
+} from './plan-context/plan-context-source';
 import { createLocalitySource } from './search/create-locality-source';
 import type { LocalitySource } from './search/locality-source';
 import type { ServerContext } from './server-context';
@@ -23,7 +27,8 @@ export interface ServerAdapters {
   purchaseVerifier: PurchaseVerifier;
 }
 
-export type Dependencies = ServerContext & ServerAdapters;
+export type Dependencies = ServerContext &
+  ServerAdapters & { planContextSource: PlanContextSource };
 
 /** Constructs the real adapter for each port that `overrides` does not supply. */
 export function createDependencies(
@@ -39,6 +44,7 @@ export function createDependencies(
     localitySource: overrides.localitySource ?? createLocalitySource(context),
     tileSource: overrides.tileSource ?? createTileSource(context, cadastre, streetSource),
     landDataSource: overrides.landDataSource ?? createLandDataSource(context, streetSource),
+    planContextSource: createPlanContextSource({ ...context, cadastre, streetSource }),
     mailer: overrides.mailer ?? createSmtpMailer(context),
     purchaseVerifier: overrides.purchaseVerifier ?? refusingPurchaseVerifier,
   };

@@ -2,19 +2,7 @@ import { cp } from 'node:fs/promises';
 import path from 'node:path';
 import { build } from 'esbuild';
 import { buildGazetteer } from '../gazetteer/build-gazetteer';
-
-/** Cloud Functions has no fonts, and street tiles and the emailed plan image have text. */
-const FONT_WEIGHTS = ['500Medium', '600SemiBold'];
-
-export async function copyFonts(assetDirectory: string): Promise<void> {
-  for (const weight of FONT_WEIGHTS) {
-    const fileName = `Archivo_${weight}.ttf`;
-    await cp(
-      path.join('node_modules/@expo-google-fonts/archivo', weight, fileName),
-      path.join(assetDirectory, 'fonts', fileName),
-    );
-  }
-}
+import { copyFonts } from './copy-fonts';
 
 /** Writes `index.js`, its source map and the `assets` directory that the functions read. */
 export async function bundleFunctions(entryPath: string, outputDirectory: string): Promise<void> {

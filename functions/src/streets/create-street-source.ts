@@ -42,8 +42,8 @@ export function composeStreetSource(readTile: VectorTileReader, logger: Logger):
 
   return {
     loadTile,
-    findFeatures: (layer, box, zoom = MAX_STREET_DATA_ZOOM) =>
-      findFeaturesInBox(loadTile, layer, box, zoom),
+    findFeatures: (layer, box, zoom = MAX_STREET_DATA_ZOOM, isIncluded = () => true) =>
+      findFeaturesInBox(loadTile, { layer, box, zoom, isIncluded }),
   };
 }
 

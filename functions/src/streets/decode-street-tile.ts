@@ -59,7 +59,6 @@ const LOCALITY_KIND_INDEX = indexKinds<LocalityKind>({
 });
 const LANDMARK_KIND_INDEX = indexKinds<LandmarkKind>({
   park: ['park', 'cemetery', 'forest', 'wood', 'nature_reserve', 'golf_course'],
-  station: ['station', 'aerodrome'],
   institution: ['hospital', 'university', 'college', 'school', 'place_of_worship', 'townhall'],
 });
 // prettier-ignore

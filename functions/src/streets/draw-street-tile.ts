@@ -2,7 +2,7 @@ import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import type { Pixels } from '../raster/tile-pixels';
 import { formatFont } from './label-fonts';
-import type { Label } from './place-labels';
+import type { Label } from './label-layout';
 import { createShapePainter, type ShapePainter } from './shape-painter';
 import { ROAD_KINDS, type StreetTile } from './street-source';
 import { evaluateRamp, ROAD_WIDTHS, WATERWAY_WIDTHS, type StreetStyle } from './street-style';
@@ -101,7 +101,8 @@ function drawLabels({ context, tile, style, scale, sizePx }: Scene, labels: Labe
   context.textAlign = 'center';
   context.strokeStyle = style.labels.haloColor;
   context.lineWidth = 2 * HALO_WIDTH;
-  for (const { kind, font, runs } of labels) {
+  for (const { content, runs } of labels) {
+    const { kind, font } = content;
     context.font = formatFont(font);
     context.fillStyle = style.labels.colors[kind];
     // On a curve, the halo of one letter must not cover the letter before it.
@@ -117,12 +118,12 @@ function drawLabels({ context, tile, style, scale, sizePx }: Scene, labels: Labe
   }
 }
 
-/** `streetTile` contains the tile of `drawing`. */
+/** `streetTile` contains the tile of `drawing`. Returns null for a transparent tile. */
 export function drawStreetTile(
   drawing: StreetDrawing,
   streetTile: StreetTile,
   labels: Label[],
-): Pixels {
+): Pixels | null {
   const { tile, style, scale, sizePx } = drawing;
   const context = createCanvas(sizePx, sizePx).getContext('2d');
   context.lineCap = 'round';
@@ -143,6 +144,13 @@ export function drawStreetTile(
   drawBuildings(scene);
   drawBorders(scene);
   drawLabels(scene, labels);
+  if (style.landColor) {
+    // Opaque pixels need no unpremultiplying. The copy outlives the canvas.
+    return Buffer.from(context.canvas.data());
+  }
+  if (!scene.hasPainted() && labels.length === 0) {
+    return null;
+  }
   const { data } = context.getImageData(0, 0, sizePx, sizePx);
   return Buffer.from(data.buffer, data.byteOffset, data.byteLength);
 }

@@ -10,9 +10,23 @@ import {
   unprojectFromWorld,
 } from '@/domain/geometry/web-mercator';
 import { listCoveringTiles } from './plane-boxes';
-import type { StreetFeature, StreetLayer, StreetSource, StreetTile } from './street-source';
+import type {
+  StreetAttributes,
+  StreetFeature,
+  StreetLayer,
+  StreetSource,
+  StreetTile,
+} from './street-source';
 
-const MAX_TILE_COUNT = 150;
+interface FeatureQuery<Layer extends StreetLayer> {
+  layer: Layer;
+  box: BoundingBox;
+  zoom: number;
+  isIncluded(attributes: StreetAttributes[Layer]): boolean;
+}
+
+/** A street search of 6 × 6 km in northern Norway. */
+const MAX_TILE_COUNT = 300;
 
 function projectBox([west, south, east, north]: BoundingBox): BoundingBox {
   const northWest = projectToWorld({ lat: north, lon: west });
@@ -29,14 +43,16 @@ function unprojectPath(path: Position[]): Position[] {
 /** The paths of the result are in Web Mercator metres, with y downwards. */
 function listTileFeatures<Layer extends StreetLayer>(
   { tile, listFeatures }: StreetTile,
-  layer: Layer,
+  { layer, isIncluded }: FeatureQuery<Layer>,
   worldBox: BoundingBox,
 ): StreetFeature<Layer>[] {
   const [left, top, right, bottom] = worldBox.map((coordinate) => coordinate * 2 ** tile.z);
   const searchBox: BoundingBox = [left - tile.x, top - tile.y, right - tile.x, bottom - tile.y];
   const widthM = EQUATOR_LENGTH_M / 2 ** tile.z;
   return listFeatures(layer)
-    .filter(({ box }) => doBoundingBoxesIntersect(box, searchBox))
+    .filter(
+      ({ attributes, box }) => doBoundingBoxesIntersect(box, searchBox) && isIncluded(attributes),
+    )
     .map(({ attributes, decodePaths }) => ({
       ...attributes,
       paths: decodePaths()
@@ -80,10 +96,9 @@ function joinBuildingPieces<Piece extends { id?: number; paths: Ring[] }>(
 
 export async function findFeaturesInBox<Layer extends StreetLayer>(
   loadTile: StreetSource['loadTile'],
-  layer: Layer,
-  box: BoundingBox,
-  zoom: number,
+  query: FeatureQuery<Layer>,
 ): Promise<StreetFeature<Layer>[]> {
+  const { layer, box, zoom } = query;
   const worldBox = projectBox(box);
   const [left, top, right, bottom] = worldBox.map((value) => Math.floor(value * 2 ** zoom));
   const tileCount = (right - left + 1) * (bottom - top + 1);
@@ -94,7 +109,7 @@ export async function findFeaturesInBox<Layer extends StreetLayer>(
     );
   }
   const tiles = await Promise.all(listCoveringTiles(worldBox, 2 ** -zoom, zoom).map(loadTile));
-  const pieces = tiles.flatMap((tile) => listTileFeatures(tile, layer, worldBox));
+  const pieces = tiles.flatMap((tile) => listTileFeatures(tile, query, worldBox));
   const features = layer === 'buildings' ? joinBuildingPieces(pieces) : pieces;
   return features.map((feature) => ({ ...feature, paths: feature.paths.map(unprojectPath) }));
 }

@@ -1,15 +1,18 @@
 // Lengths are in points, with y downwards.
-import { mergeBoundingBoxes } from '@/domain/geometry/bounding-box';
+import { computeBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { computeCrossProduct, computePlanarDistance } from '@/domain/geometry/planar';
 import { interpolatePosition } from '@/domain/geometry/segment-projection';
 import { measureTextWidth, type LabelFont } from './label-fonts';
+import { padBox } from './plane-boxes';
 import type { LabelKind } from './street-style';
 
-export interface LabelText {
+export interface LabelContent {
   kind: LabelKind;
   text: string;
   font: LabelFont;
+  /** Of two labels that conflict, the one with the lower rank stays. */
+  rank: number;
 }
 
 /** Text on one straight baseline: a whole label, one of its lines, or one letter on a curve. */
@@ -19,7 +22,8 @@ export interface TextRun {
   angleRad: number;
 }
 
-export interface LabelShape {
+export interface Label {
+  content: LabelContent;
   anchor: Position;
   runs: TextRun[];
   /** Together they cover the text and its halo. */
@@ -33,6 +37,7 @@ export interface MeasuredLine {
 }
 
 const PADDING = 2;
+const NAME_MARGIN = 5;
 const LINE_HEIGHT_EM = 1.15;
 const MAX_LINE_CHARACTER_COUNT = 16;
 /** Text is straight where the line stays this close to its chord. */
@@ -48,6 +53,9 @@ function createBox([x, y]: Position, halfWidth: number, halfHeight: number): Bou
 }
 
 function wrapText(text: string): string[] {
+  if (text.length <= MAX_LINE_CHARACTER_COUNT) {
+    return [text];
+  }
   const lines = [''];
   for (const word of text.split(/(?<=[ /-])/)) {
     const line = lines[lines.length - 1];
@@ -60,20 +68,18 @@ function wrapText(text: string): string[] {
   return lines.map((line) => line.trim());
 }
 
-/** Horizontal text centred on `anchor`, which keeps other labels `margin` away. */
-export function layOutPointLabel(
-  { text, font }: LabelText,
-  anchor: Position,
-  margin: number,
-): LabelShape {
+/** Horizontal text centred on `anchor`. */
+export function layOutPointLabel(content: LabelContent, anchor: Position): Label {
+  const { kind, text, font } = content;
+  const margin = kind === 'houseNumber' ? 0 : NAME_MARGIN;
   const runs = wrapText(text).map((line, index, lines): TextRun => {
     const offsetY = (index - (lines.length - 1) / 2) * font.size * LINE_HEIGHT_EM;
     return { text: line, center: [anchor[0], anchor[1] + offsetY], angleRad: 0 };
   });
-  const collisionBoxes = runs.map((run) =>
-    createBox(run.center, measureTextWidth(run.text, font) / 2 + margin, font.size / 2 + margin),
-  );
-  return { anchor, runs, collisionBoxes, box: mergeBoundingBoxes(collisionBoxes) };
+  const width = Math.max(...runs.map((run) => measureTextWidth(run.text, font)));
+  const height = font.size * (1 + (runs.length - 1) * LINE_HEIGHT_EM);
+  const box = createBox(anchor, width / 2 + PADDING + margin, height / 2 + margin);
+  return { content, anchor, runs, collisionBoxes: [box], box };
 }
 
 export function measureLine(line: Position[]): MeasuredLine {
@@ -101,16 +107,16 @@ function computeAngleRad(from: Position, to: Position): number {
 
 /** Chaikin's corner cutting. The ends stay where they are. */
 function roundCorners(line: Position[]): Position[] {
-  const cuts = line
-    .slice(1)
-    .flatMap((to, index) =>
-      [0.25, 0.75].map((fraction) => interpolatePosition(line[index], to, fraction)),
-    );
+  const cuts: Position[] = [];
+  for (let index = 1; index < line.length; index++) {
+    const [from, to] = [line[index - 1], line[index]];
+    cuts.push(interpolatePosition(from, to, 0.25), interpolatePosition(from, to, 0.75));
+  }
   return [line[0], ...cuts, line[line.length - 1]];
 }
 
 /** Returns null where `baseline` bends too sharply to be read. */
-function layOutLetters({ text, font }: LabelText, baseline: MeasuredLine): TextRun[] | null {
+function layOutLetters({ text, font }: LabelContent, baseline: MeasuredLine): TextRun[] | null {
   const letters = [...text].map((letter) => ({
     letter,
     width: measureTextWidth(letter, font) + CURVED_LETTER_SPACING,
@@ -134,11 +140,11 @@ function layOutLetters({ text, font }: LabelText, baseline: MeasuredLine): TextR
 
 /** Upright text along `line`, centred `distance` from its start. Null where it does not fit. */
 export function layOutLineLabel(
-  labelText: LabelText,
+  content: LabelContent,
   line: MeasuredLine,
   distance: number,
-): LabelShape | null {
-  const { text, font } = labelText;
+): Label | null {
+  const { text, font } = content;
   const halfWidth = measureTextWidth(text, font) / 2 + PADDING;
   if (distance < halfWidth || distance + halfWidth > line.length) {
     return null;
@@ -167,9 +173,10 @@ export function layOutLineLabel(
   const anchor = getBaselinePosition(0);
   const runs = isStraight
     ? [{ text, center: anchor, angleRad: computeAngleRad(start, end) }]
-    : layOutLetters(labelText, measureLine(roundCorners(roundCorners(sampleBaseline(CURVE_STEP)))));
+    : layOutLetters(content, measureLine(roundCorners(roundCorners(sampleBaseline(CURVE_STEP)))));
   const collisionBoxes = samples
     .slice(1, -1)
     .map((sample) => createBox(sample, halfHeight, halfHeight));
-  return runs && { anchor, runs, collisionBoxes, box: mergeBoundingBoxes(collisionBoxes) };
+  const box = padBox(computeBoundingBox(samples), halfHeight);
+  return runs && { content, anchor, runs, collisionBoxes, box };
 }

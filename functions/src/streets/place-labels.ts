@@ -1,89 +1,52 @@
 // Every map tile must decide alike about a label that crosses its edge. So labels are placed once
-// for each data tile, and a placed label is then hidden only by a placed label of another data tile.
+// for each block of 2 × 2 map tiles, and a placed label is hidden only by one of another block.
 import { millisecondsInDay } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
-import { doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
-import type { BoundingBox } from '@/domain/geometry/geometry-types';
-import { computePlanarDistance } from '@/domain/geometry/planar';
+import { doBoundingBoxesIntersect, isInBoundingBox } from '@/domain/geometry/bounding-box';
 import type { Tile } from '@/domain/tiles/tile-layers';
-import { getTileKey } from '../raster/tile-math';
-import { listLabelCandidates, type LabelCandidate, type MapLevel } from './label-candidates';
-import type { LabelShape, LabelText } from './label-layout';
-import { listCoveringTiles, padBox } from './plane-boxes';
-import type { StreetSource, StreetTile } from './street-source';
+import { getAncestorTile, getTileKey } from '../raster/tile-math';
+import { listLabelCandidates, type LabelBlock } from './label-candidates';
+import { createLabelIndex } from './label-index';
+import type { Label } from './label-layout';
+import { getTileBox, listCoveringTiles, padBox } from './plane-boxes';
+import { MAX_STREET_DATA_ZOOM, type StreetSource, type StreetTile } from './street-source';
 
-export interface Label extends LabelText, LabelShape {
-  rank: number;
-}
-
-/** Resolves to the labels that reach into `tile`, in the plane of its `MapLevel`. */
-export type LabelFinder = (tile: Tile, dataZoom: number, tileWidth: number) => Promise<Label[]>;
+/**
+ * Resolves to the labels that reach into `tile`, which is `tileWidth` points wide. Their positions
+ * are in points from the north-west corner of the world.
+ */
+export type LabelFinder = (tile: Tile, tileWidth: number) => Promise<Label[]>;
 
 /** The farthest that a label may extend from its anchor along each axis, in points. */
 const MAX_LABEL_REACH = 120;
-/** Labels whose anchors are farther apart along an axis cannot conflict. */
-const MAX_CONFLICT_DISTANCE = 2 * MAX_LABEL_REACH;
-const MIN_NAME_REPEAT_DISTANCE = 190;
-const MIN_NUMBER_REPEAT_DISTANCE = 30;
+/** A label this far from a tile can still conflict with one that reaches into the tile. */
+const SEARCH_MARGIN = 3 * MAX_LABEL_REACH;
 const MAX_CACHED_LABEL_COUNT = 60_000;
 
-function doLabelsConflict(first: Label, second: Label): boolean {
-  if (first.text === second.text && first.kind === second.kind) {
-    const minDistance =
-      first.kind === 'houseNumber' ? MIN_NUMBER_REPEAT_DISTANCE : MIN_NAME_REPEAT_DISTANCE;
-    if (computePlanarDistance(first.anchor, second.anchor) < minDistance) {
-      return true;
-    }
-  }
-  return (
-    doBoundingBoxesIntersect(first.box, second.box) &&
-    first.collisionBoxes.some((box) =>
-      second.collisionBoxes.some((otherBox) => doBoundingBoxesIntersect(box, otherBox)),
-    )
-  );
+/** A data tile has the detail for 512 points, which is the width of two map tiles. */
+export function getDataTile(tile: Tile): Tile {
+  return getAncestorTile(tile, Math.min(getBlockZoom(tile), MAX_STREET_DATA_ZOOM));
 }
 
-function isWithinReach({ anchor: [x, y], box: [left, top, right, bottom] }: LabelShape): boolean {
+function getBlockZoom({ z }: Tile): number {
+  return Math.max(0, z - 1);
+}
+
+function isWithinReach({ anchor: [x, y], box: [left, top, right, bottom] }: Label): boolean {
   return Math.max(x - left, right - x, y - top, bottom - y) <= MAX_LABEL_REACH;
 }
 
-/** Places the labels whose anchors lie in `streetTile`, greedily in order of rank. */
-function placeTileLabels(streetTile: StreetTile, level: MapLevel): Label[] {
-  const { tile } = streetTile;
-  const width = level.tileWidth * 2 ** (level.zoom - tile.z);
+/** Places the labels whose anchors lie in `block`, greedily in order of rank. */
+function placeBlockLabels(streetTile: StreetTile, block: LabelBlock): Label[] {
   const labels: Label[] = [];
-  /** Each row lists the labels that could conflict with one anchored in it. */
-  const labelsByRow = new Map<number, Label[]>();
-  const getRow = ({ anchor }: Label): number => Math.floor(anchor[1] / MAX_CONFLICT_DISTANCE);
-
-  function canPlaceLabel(label: Label): boolean {
-    return (
-      Math.floor(label.anchor[0] / width) === tile.x &&
-      Math.floor(label.anchor[1] / width) === tile.y &&
-      isWithinReach(label) &&
-      !labelsByRow.get(getRow(label))?.some((other) => doLabelsConflict(label, other))
-    );
-  }
-
-  function findPlacement({ kind, text, font, rank, alternatives }: LabelCandidate): Label | null {
+  const index = createLabelIndex();
+  for (const { alternatives } of listLabelCandidates(streetTile, block)) {
     for (const layOutLabel of alternatives) {
-      const shape = layOutLabel();
-      const label = shape && { kind, text, font, rank, ...shape };
-      if (label && canPlaceLabel(label)) {
-        return label;
-      }
-    }
-    return null;
-  }
-
-  for (const candidate of listLabelCandidates(streetTile, level)) {
-    const label = findPlacement(candidate);
-    if (label) {
-      labels.push(label);
-      for (const row of [-1, 0, 1].map((offset) => getRow(label) + offset)) {
-        const rowLabels = labelsByRow.get(row) ?? [];
-        rowLabels.push(label);
-        labelsByRow.set(row, rowLabels);
+      const label = layOutLabel();
+      if (label && isWithinReach(label) && !index.hasConflict(label)) {
+        labels.push(label);
+        index.addLabel(label);
+        break;
       }
     }
   }
@@ -91,35 +54,43 @@ function placeTileLabels(streetTile: StreetTile, level: MapLevel): Label[] {
 }
 
 export function createLabelFinder(streetSource: Pick<StreetSource, 'loadTile'>): LabelFinder {
-  const cache = new LRUCache<string, Label[], { dataTile: Tile; level: MapLevel }>({
+  const cache = new LRUCache<string, Label[], { dataTile: Tile; block: LabelBlock }>({
     maxSize: MAX_CACHED_LABEL_COUNT,
     sizeCalculation: (labels) => labels.length + 1,
     ttl: millisecondsInDay,
     ignoreFetchAbort: true,
-    fetchMethod: async (_key, _staleLabels, { context: { dataTile, level } }) =>
-      placeTileLabels(await streetSource.loadTile(dataTile), level),
+    fetchMethod: async (_key, _staleLabels, { context: { dataTile, block } }) =>
+      placeBlockLabels(await streetSource.loadTile(dataTile), block),
   });
 
-  return async ({ x, y, z: zoom }, dataZoom, tileWidth) => {
-    const [left, top] = [x * tileWidth, y * tileWidth];
-    const tileBox: BoundingBox = [left, top, left + tileWidth, top + tileWidth];
-    const searchBox = padBox(tileBox, MAX_LABEL_REACH + MAX_CONFLICT_DISTANCE);
-    const dataTiles = listCoveringTiles(searchBox, tileWidth * 2 ** (zoom - dataZoom), dataZoom);
+  return async (tile, tileWidth) => {
+    const zoom = tile.z;
+    const tileBox = getTileBox(tile, tileWidth);
+    const searchBox = padBox(tileBox, SEARCH_MARGIN);
+    const blockWidth = tileWidth * 2 ** (zoom - getBlockZoom(tile));
     const labelLists = await Promise.all(
-      dataTiles.map((dataTile) =>
-        cache.forceFetch(`${getTileKey(dataTile)}/${zoom}/${tileWidth}`, {
-          context: { dataTile, level: { zoom, tileWidth } },
+      listCoveringTiles(searchBox, blockWidth, getBlockZoom(tile)).map((blockTile) =>
+        cache.forceFetch(`${getTileKey(blockTile)}/${zoom}/${tileWidth}`, {
+          context: {
+            dataTile: getAncestorTile(blockTile, MAX_STREET_DATA_ZOOM),
+            block: { zoom, tileWidth, box: getTileBox(blockTile, blockWidth) },
+          },
         }),
       ),
     );
-    // The sort is stable, so equal ranks keep the order of their data tiles in every map tile.
+    // The sort is stable, so equal ranks keep the order of their blocks in every map tile.
     const nearbyLabels = labelLists
-      .flatMap((labels) => labels.filter(({ box }) => doBoundingBoxesIntersect(box, searchBox)))
-      .sort((first, second) => first.rank - second.rank);
-    return nearbyLabels.filter(
-      (label, index) =>
-        doBoundingBoxesIntersect(label.box, tileBox) &&
-        !nearbyLabels.slice(0, index).some((other) => doLabelsConflict(label, other)),
-    );
+      .flatMap((labels) => labels.filter(({ anchor }) => isInBoundingBox(anchor, searchBox)))
+      .sort((first, second) => first.content.rank - second.content.rank);
+    const visibleLabels: Label[] = [];
+    const index = createLabelIndex();
+    for (const label of nearbyLabels) {
+      if (doBoundingBoxesIntersect(label.box, tileBox) && !index.hasConflict(label)) {
+        visibleLabels.push(label);
+      }
+      // Also when hidden, because whether it is hidden may depend on labels beyond the margin.
+      index.addLabel(label);
+    }
+    return visibleLabels;
   };
 }

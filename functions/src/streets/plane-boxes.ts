@@ -20,3 +20,7 @@ export function listCoveringTiles(box: BoundingBox, tileWidth: number, z: number
   }
   return tiles;
 }
+
+export function getTileBox({ x, y }: Tile, tileWidth: number): BoundingBox {
+  return [x * tileWidth, y * tileWidth, (x + 1) * tileWidth, (y + 1) * tileWidth];
+}

@@ -11,6 +11,24 @@ import type { AreaPaint } from './street-style';
 export interface ShapePainter {
   fillAreas(areas: TileShape[], paint: AreaPaint): void;
   strokeLines(lines: TileShape[], color: string, width: number): void;
+  hasPainted(): boolean;
+}
+
+/** The runs of `line` whose sides come near `box`. Stroking is slow also outside the canvas. */
+function listVisibleRuns(line: Position[], box: BoundingBox): Position[][] {
+  const runs: Position[][] = [];
+  let wasVisible = false;
+  for (let index = 1; index < line.length; index++) {
+    const side = [line[index - 1], line[index]];
+    const isVisible = doBoundingBoxesIntersect(computeBoundingBox(side), box);
+    if (isVisible && wasVisible) {
+      runs[runs.length - 1].push(line[index]);
+    } else if (isVisible) {
+      runs.push(side);
+    }
+    wasVisible = isVisible;
+  }
+  return runs;
 }
 
 export function createShapePainter(
@@ -22,17 +40,10 @@ export function createShapePainter(
   const { left, top, width } = locateInAncestor(tile, dataTile);
   const tileBox: BoundingBox = [left, top, left + width, top + width];
   const scale = context.canvas.width / width;
-
-  function listVisiblePaths(shape: TileShape, strokeWidthPx: number): Position[][] {
-    const visibleBox = padBox(tileBox, strokeWidthPx / scale);
-    return doBoundingBoxesIntersect(shape.box, visibleBox)
-      ? shape
-          .decodePaths()
-          .filter((path) => doBoundingBoxesIntersect(computeBoundingBox(path), visibleBox))
-      : [];
-  }
+  let tracedPathCount = 0;
 
   function tracePaths(paths: Position[][]): void {
+    tracedPathCount += paths.length;
     context.beginPath();
     for (const path of paths) {
       context.moveTo((path[0][0] - left) * scale, (path[0][1] - top) * scale);
@@ -43,12 +54,16 @@ export function createShapePainter(
   }
 
   return {
+    hasPainted: () => tracedPathCount > 0,
     fillAreas(areas, { color, outlineColor }) {
       context.fillStyle = color;
       context.strokeStyle = outlineColor ?? color;
       context.lineWidth = 1;
-      for (const area of areas) {
-        const rings = listVisiblePaths(area, 1);
+      const visibleBox = padBox(tileBox, 1 / scale);
+      for (const area of areas.filter(({ box }) => doBoundingBoxesIntersect(box, visibleBox))) {
+        const rings = area
+          .decodePaths()
+          .filter((ring) => doBoundingBoxesIntersect(computeBoundingBox(ring), visibleBox));
         if (rings.length > 0) {
           tracePaths(rings);
           context.fill('evenodd');
@@ -60,7 +75,11 @@ export function createShapePainter(
     },
     strokeLines(lines, color, lineWidth) {
       const widthPx = lineWidth * pixelRatio;
-      const paths = widthPx > 0 ? lines.flatMap((line) => listVisiblePaths(line, widthPx)) : [];
+      const visibleBox = padBox(tileBox, widthPx / scale);
+      const paths = lines
+        .filter(({ box }) => widthPx > 0 && doBoundingBoxesIntersect(box, visibleBox))
+        .flatMap((line) => line.decodePaths())
+        .flatMap((path) => listVisibleRuns(path, visibleBox));
       context.strokeStyle = color;
       context.lineWidth = widthPx;
       // Many short paths are faster to stroke than one long path, but translucent ones would overlap.

@@ -14,7 +14,7 @@ export const ROAD_KINDS = [
 ] as const;
 export type RoadKind = (typeof ROAD_KINDS)[number];
 export type LocalityKind = 'country' | 'city' | 'town' | 'village' | 'district';
-export type LandmarkKind = 'park' | 'station' | 'institution';
+export type LandmarkKind = 'park' | 'institution';
 export type LandCoverKind = 'built-up' | 'farmland' | 'grass' | 'wood' | 'sand' | 'grounds';
 
 export interface StreetAttributes {
@@ -70,5 +70,6 @@ export interface StreetSource {
     layer: Layer,
     box: BoundingBox,
     zoom?: number,
+    isIncluded?: (attributes: StreetAttributes[Layer]) => boolean,
   ): Promise<StreetFeature<Layer>[]>;
 }

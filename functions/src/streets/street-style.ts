@@ -96,7 +96,6 @@ export const MAP_STYLE: StreetStyle = {
       village: '#41465A',
       district: '#62677A',
       park: '#3F7040',
-      station: '#3F5B96',
       institution: '#766A57',
       majorRoad: '#3D4254',
       road: '#4E5364',
@@ -113,8 +112,8 @@ export const HYBRID_STYLE: StreetStyle = {
   // The Sentinel-2 composite covers only the land and a strip of sea.
   sea: { color: '#16334F', maxZoom: 11 },
   buildings: {
-    color: 'rgba(205, 218, 240, 0.3)',
-    outlineColor: 'rgba(170, 205, 255, 0.75)',
+    color: 'rgba(184, 216, 248, 0.28)',
+    outlineColor: 'rgba(184, 216, 248, 0.75)',
     minZoom: 16,
   },
   roads: {
@@ -143,7 +142,6 @@ export const HYBRID_STYLE: StreetStyle = {
       village: '#FFFFFF',
       district: '#E9EDF5',
       park: '#C9F2BC',
-      station: '#CFE0FF',
       institution: '#E9EDF5',
       majorRoad: '#FFF1CC',
       road: '#FFFFFF',

@@ -11,6 +11,7 @@ import {
   MAX_LEVEL,
   type Pixels,
 } from '../raster/tile-pixels';
+import { encodeOpaqueStreets, encodeTransparentStreets } from '../streets/encode-street-tile';
 import type { StreetPainter } from '../streets/street-painter';
 import { HYBRID_STYLE, MAP_STYLE, OVERVIEW_STYLE, type StreetStyle } from '../streets/street-style';
 import { createPixelPainter } from './pixel-filters';
@@ -55,11 +56,15 @@ export function createBaseMapRenderers({
   renderOutlines,
   hasOrthophoto,
 }: BaseMapInputs): Record<BaseMapLayer, TileRenderer> {
-  function renderStreets(
-    { tile, scale = DEFAULT_STREET_TILE_SCALE }: TileRequest & { scale?: number },
+  async function renderStreets(
+    { tile, scale = DEFAULT_STREET_TILE_SCALE }: TileRequest,
     style: StreetStyle,
   ): Promise<RenderedTile> {
-    return catchSourceFailure(paintStreets({ tile, style, scale, sizePx: STREET_TILE_SIZE_PX }));
+    const painting = paintStreets({ tile, style, scale, sizePx: STREET_TILE_SIZE_PX });
+    return {
+      ...(await catchSourceFailure(painting)),
+      encodePixels: style.landColor ? encodeOpaqueStreets : encodeTransparentStreets,
+    };
   }
 
   return {

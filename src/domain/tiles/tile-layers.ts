@@ -48,7 +48,7 @@ export const tileLayerSchema = z.enum([
 ]);
 export type TileLayer = z.infer<typeof tileLayerSchema>;
 
-export const PACK_LAYERS = ['imagery', 'outlines'] as const;
+export const PACK_LAYERS = ['imagery', 'streets', 'outlines'] as const;
 export const packLayerSchema = z.enum(PACK_LAYERS);
 export type PackLayer = z.infer<typeof packLayerSchema>;
 
