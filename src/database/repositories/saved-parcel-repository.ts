@@ -7,6 +7,7 @@ import { decodeSnapshot } from '@/domain/records/geometry-codec';
 import { convertToParcel } from '@/domain/records/record-conversion';
 import type { RecordOf } from '@/domain/records/records';
 import { encodeParcel } from '../records/encode-shapes';
+import { listParcelsNearPosition } from '../records/parcel-locator';
 import { reattachCornerRecords } from '../records/reattach-corner-records';
 import {
   editEntryInBackground,
