@@ -17,7 +17,7 @@ function listDemoEntries(countryCode: CountryCode): GazetteerEntry[] {
   );
 }
 
-/** The bundled gazetteer with the demo villages added. Postcodes need the live directory. */
+/** The bundled gazetteer with the demo villages added. */
 export function createDemoLocalitySource({ assetDirectory }: ServerContext): LocalitySource {
   return createGazetteer(async (countryCode) => [
     ...(await readGazetteerEntries(assetDirectory, countryCode)),

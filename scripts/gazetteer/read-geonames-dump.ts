@@ -67,8 +67,10 @@ export async function readGeonamesDump(dumpPath: string): Promise<Settlement[]> 
     }
   }
 
-  return settlements.map(({ countryCode, entry, admin1Key, admin2Key }) => ({
-    countryCode,
-    entry: { ...entry, region: regionNames.get(admin2Key) ?? regionNames.get(admin1Key) },
-  }));
+  return settlements.map(({ countryCode, entry, admin1Key, admin2Key }) => {
+    const [region, parentRegion] = [admin2Key, admin1Key].flatMap(
+      (key) => regionNames.get(key) ?? [],
+    );
+    return { countryCode, entry: { ...entry, region, parentRegion } };
+  });
 }

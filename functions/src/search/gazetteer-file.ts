@@ -8,6 +8,8 @@ export interface GazetteerEntry extends LatLon {
   alternateNames: string[];
   population: number;
   region?: string;
+  /** The state or nation that contains `region`. */
+  parentRegion?: string;
 }
 
 export function getGazetteerPath(assetDirectory: string, countryCode: CountryCode): string {

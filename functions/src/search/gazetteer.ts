@@ -2,18 +2,19 @@ import { readFile } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import type { Locality } from '@/domain/api/locality-endpoints';
 import { COUNTRY_CODES, type CountryCode } from '@/domain/country/country-code';
+import { findEntries } from './find-entries';
 import { getGazetteerPath, type GazetteerEntry } from './gazetteer-file';
 import type { LocalitySource } from './locality-source';
-import { createNameIndex } from './name-index';
+import { createNameIndex, type NameIndex } from './name-index';
 import { createProximityIndex } from './proximity-index';
 
 interface CountryIndexes {
-  findByName: ReturnType<typeof createNameIndex>;
+  nameIndex: NameIndex;
   findNearestEntry: ReturnType<typeof createProximityIndex>;
   findNearestTown: ReturnType<typeof createProximityIndex>;
 }
 
-export const MAX_RESULT_COUNT = 20;
+const MAX_RESULT_COUNT = 20;
 const MIN_TOWN_POPULATION = 10_000;
 const MAX_TOWN_DISTANCE_M = 60_000;
 const MAX_LOCALITY_DISTANCE_M = 25_000;
@@ -27,7 +28,7 @@ export async function readGazetteerEntries(
 
 function createIndexes(entries: GazetteerEntry[]): CountryIndexes {
   return {
-    findByName: createNameIndex(entries),
+    nameIndex: createNameIndex(entries),
     findNearestEntry: createProximityIndex(entries),
     findNearestTown: createProximityIndex(
       entries.filter(({ population }) => population >= MIN_TOWN_POPULATION),
@@ -51,8 +52,9 @@ export function createGazetteer(
 
   return {
     async searchLocalities(text, countryCode) {
-      const { findByName, findNearestTown } = await indexes.forceFetch(countryCode);
-      const entries = findByName(text, MAX_RESULT_COUNT);
+      const { nameIndex, findNearestTown } = await indexes.forceFetch(countryCode);
+      const matches = findEntries(nameIndex, { text, countryCode }, nameIndex.findByPrefix);
+      const entries = matches.slice(0, MAX_RESULT_COUNT);
       return entries.map((entry) => {
         const hasDuplicateName = entries.some(
           (other) => other !== entry && other.name === entry.name,
@@ -63,6 +65,11 @@ export function createGazetteer(
           : undefined;
         return { ...convertToLocality(entry), nearbyTown: town?.name };
       });
+    },
+    async findLocalitiesByName(text, countryCode) {
+      const { nameIndex } = await indexes.forceFetch(countryCode);
+      const entries = findEntries(nameIndex, { text, countryCode }, nameIndex.findByName);
+      return entries.map(convertToLocality);
     },
     async findNearestLocality(point, countryCode) {
       const { findNearestEntry } = await indexes.forceFetch(countryCode);

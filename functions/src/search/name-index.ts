@@ -1,7 +1,7 @@
 import { normalizeSearchText } from '@/domain/search/normalize-search-text';
 import type { GazetteerEntry } from './gazetteer-file';
 
-export interface NameKey {
+interface NameKey {
   text: string;
   /** Lower is better. */
   tier: number;
@@ -9,6 +9,13 @@ export interface NameKey {
 
 interface IndexedKey extends NameKey {
   entry: GazetteerEntry;
+}
+
+/** Both functions list the best match first. */
+export interface NameIndex {
+  /** The entries with a name, or a later word of one, that starts with `text`. */
+  findByPrefix(text: string): GazetteerEntry[];
+  findByName(name: string): GazetteerEntry[];
 }
 
 const TIERS = { name: 0, alternateName: 1, laterWords: 4 };
@@ -22,7 +29,7 @@ function listSaintSpellings(text: string): string[] {
 }
 
 /** The normalised texts that find an entry: its names, and its name from each later word on. */
-export function listNameKeys({ name, alternateNames }: GazetteerEntry): NameKey[] {
+function listNameKeys({ name, alternateNames }: GazetteerEntry): NameKey[] {
   const normalizedName = normalizeSearchText(name);
   const words = normalizedName.split(' ');
   return [
@@ -38,11 +45,7 @@ export function listNameKeys({ name, alternateNames }: GazetteerEntry): NameKey[
 }
 
 /** Orders keys that start with `query` by tier and then by population, and returns their entries. */
-export function rankMatches(
-  matches: IndexedKey[],
-  query: string,
-  maxCount: number,
-): GazetteerEntry[] {
+function rankMatches(matches: IndexedKey[], query: string): GazetteerEntry[] {
   // An alternate name typed in full, such as "München" for Munich, counts as the name itself.
   const getRank = ({ text, tier }: IndexedKey): number =>
     text === query ? Math.max(tier, TIERS.alternateName) : tier + PREFIX_PENALTY;
@@ -50,7 +53,7 @@ export function rankMatches(
     (first, second) =>
       getRank(first) - getRank(second) || second.entry.population - first.entry.population,
   );
-  return [...new Set(sortedMatches.map(({ entry }) => entry))].slice(0, maxCount);
+  return [...new Set(sortedMatches.map(({ entry }) => entry))];
 }
 
 function findLowerBound(keys: IndexedKey[], text: string): number {
@@ -68,18 +71,28 @@ function findLowerBound(keys: IndexedKey[], text: string): number {
 }
 
 /** Builds a sorted key array, in which the matches of a prefix are one contiguous range. */
-export function createNameIndex(
-  entries: GazetteerEntry[],
-): (text: string, maxCount: number) => GazetteerEntry[] {
+export function createNameIndex(entries: GazetteerEntry[]): NameIndex {
   const keys = entries.flatMap((entry) => listNameKeys(entry).map((key) => ({ ...key, entry })));
   keys.sort((first, second) => Number(first.text > second.text) - Number(first.text < second.text));
 
-  return (text, maxCount) => {
-    const query = normalizeSearchText(text);
-    const matches =
-      query === ''
-        ? []
-        : keys.slice(findLowerBound(keys, query), findLowerBound(keys, `${query}\uffff`));
-    return rankMatches(matches, query, maxCount);
+  function listKeys(query: string, endText: string): IndexedKey[] {
+    return query === ''
+      ? []
+      : keys.slice(findLowerBound(keys, query), findLowerBound(keys, endText));
+  }
+
+  return {
+    findByPrefix(text) {
+      const query = normalizeSearchText(text);
+      return rankMatches(listKeys(query, `${query}\uffff`), query);
+    },
+    findByName(name) {
+      const query = normalizeSearchText(name);
+      const equalKeys = listKeys(query, `${query} `);
+      return rankMatches(
+        equalKeys.filter(({ tier }) => tier !== TIERS.laterWords),
+        query,
+      );
+    },
   };
 }

@@ -10,6 +10,10 @@ type FindNearestEntry = (
   isEligible?: (entry: GazetteerEntry) => boolean,
 ) => GazetteerEntry | undefined;
 
+export function computeDistanceM(from: LatLon, to: LatLon): number {
+  return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
+}
+
 /** Indexes Web Mercator coordinates, which are conformal, so nearby distances keep their order. */
 export function createProximityIndex(entries: GazetteerEntry[]): FindNearestEntry {
   if (entries.length === 0) {
@@ -27,9 +31,6 @@ export function createProximityIndex(entries: GazetteerEntry[]): FindNearestEntr
     return index
       .neighbors(x, y, 1, Infinity, (entryIndex) => isEligible(entries[entryIndex]))
       .map((entryIndex) => entries[entryIndex])
-      .find(
-        (entry) =>
-          distance([lon, lat], [entry.lon, entry.lat], { units: 'meters' }) <= maxDistanceM,
-      );
+      .find((entry) => computeDistanceM({ lat, lon }, entry) <= maxDistanceM);
   };
 }

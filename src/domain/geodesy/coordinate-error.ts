@@ -11,7 +11,11 @@ export type CoordinateErrorReason =
   | 'conflicting-directions'
   | 'grid-reference-digits'
   | 'grid-reference-letters'
-  | 'outside-grid';
+  | 'outside-grid'
+  | 'degrees-in-grid-fields'
+  | 'utm-zone'
+  | 'short-plus-code'
+  | 'link-without-position';
 
 export interface InvalidCoordinate {
   kind: 'invalid';

@@ -13,6 +13,9 @@ const SEPARATING_DASH = /([\d°'"nsew]) - (?=[a-z]|.*[nsew]$)/;
 const COMPACT_DEGREES = /^(\d\d)(\d\d)(\d\d(?:\.\d+)?n) (0\d\d)(\d\d)(\d\d(?:\.\d+)?[ew])$/;
 /** The letter in `X (Easting)`, after its brackets are removed. */
 const REDUNDANT_AXIS_LETTER = /\b[xy] (?=easting|northing)/g;
+/** A last value of at most four integer digits, with an optional label and unit. */
+const TRAILING_HEIGHT =
+  /[,; ]+(?:(?:[hz]|height|alt[a-z]*|elev[a-z]*)\.? ?[:=]? ?)?[+-]?\d{1,4}(?:[.,]\d+)? ?(?:m|ft)?$/;
 /**
  * O is west in "Ouest" and "Oeste", and east in "Ost" and "Oost". In English it is neither, so it
  * stays unreadable.
@@ -50,9 +53,13 @@ export function listTextPairs(text: string): TextPair[] {
   });
 }
 
+export function removeTrailingHeight(text: string): string {
+  return text.replace(TRAILING_HEIGHT, '');
+}
+
 /** Reads `25,300` in English, and `25.300` elsewhere, as a whole number. */
 export function removeThousandsSeparator(valueText: string, countryCode: CountryCode): string {
   const separator = countryCode === 'GB' || countryCode === 'IE' ? ',' : '.';
-  const isGrouped = /^\D*[1-9]\d{1,2}[.,]\d{3}\D*$/.test(valueText);
+  const isGrouped = /^\D*[1-9]\d{0,2}[.,]\d{3}\D*$/.test(valueText);
   return isGrouped ? valueText.replace(separator, '') : valueText;
 }

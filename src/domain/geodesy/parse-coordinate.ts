@@ -5,28 +5,33 @@ import { LIMITS } from '../limits';
 import { rejectCoordinate, type InvalidCoordinate } from './coordinate-error';
 import { getGridAxes } from './grid-axes';
 import { listGrids } from './grids';
+import { isLink } from './map-link';
 import {
   extractPairText,
   listTextPairs,
   removeThousandsSeparator,
+  removeTrailingHeight,
   type TextPair,
 } from './pair-text';
 import { findAngleRangeError, parseAngle } from './parse-angle';
 import { parseGridReference } from './parse-grid-reference';
 import { parseGridValue } from './parse-grid-value';
+import { parseIrishGridReference } from './parse-irish-grid-reference';
+import { parsePlusCode } from './parse-plus-code';
+import { parseUtm } from './parse-utm';
 import {
   arePlausibleGridValues,
   listGridsWithDistinctAxes,
   matchGridPoint,
 } from './written-grid-values';
 
-export type ParsedCoordinate =
+export type ValidCoordinate =
   | ({ kind: 'wgs84' } & LatLon)
   /** `epsgCodes` are the country's grids whose bounds contain the point. */
-  | ({ kind: 'grid'; epsgCodes: number[] } & GridPoint)
-  | InvalidCoordinate;
+  | ({ kind: 'grid'; epsgCodes: number[] } & GridPoint);
+export type ParsedCoordinate = ValidCoordinate | InvalidCoordinate;
 
-const MAX_LINK_LENGTH = 2000;
+export const MAX_LINK_LENGTH = 2000;
 /** Text that could be divided into two angles, but usually means something else. */
 const MISLEADING_PATTERNS = [
   // One number with a decimal comma.
@@ -35,9 +40,17 @@ const MISLEADING_PATTERNS = [
   /^\d{1,3}\/\d{1,3}$/,
   // A London postcode sector.
   /^[new]\d\d? \d$/,
+  // An Irish grid reference, outside Ireland.
+  /^[nsew] ?0*\d{1,3},? 0*\d{1,3}$/,
   // A dash that may be a separator or a minus sign.
   /[^,;:=] - /,
 ];
+/** After whole degrees or minutes, a further number could be a part of the angle. */
+const END_OF_VALUE = /(?:[.,]\d+|\d{3}|\D)$/;
+const GRID_REFERENCE_PARSERS: Partial<Record<CountryCode, typeof parseGridReference>> = {
+  GB: parseGridReference,
+  IE: parseIrishGridReference,
+};
 
 function isUnrecognised(result: { kind: string; reason?: string }): boolean {
   return result.reason === 'unrecognised';
@@ -97,10 +110,14 @@ function parseGridPair(pair: TextPair, countryCode: CountryCode): ParsedCoordina
   return resolveGridPoint({ easting, northing }, countryCode);
 }
 
-/** Reads a pair in which both values have a thousands separator, such as `135,400 25,300`. */
-function parseGroupedGridPair(pair: TextPair, countryCode: CountryCode): ParsedCoordinate {
+/** Reads a pair in which `groupedCount` values have a thousands separator, as in `135,400 25,300`. */
+function parseGroupedGridPair(
+  pair: TextPair,
+  countryCode: CountryCode,
+  groupedCount: number,
+): ParsedCoordinate {
   const [first, second] = pair.map((text) => removeThousandsSeparator(text, countryCode));
-  return first !== pair[0] && second !== pair[1]
+  return Number(first !== pair[0]) + Number(second !== pair[1]) === groupedCount
     ? parseGridPair([first, second], countryCode)
     : rejectCoordinate('unrecognised');
 }
@@ -112,27 +129,8 @@ function selectValidReading(readings: ParsedCoordinate[]): ParsedCoordinate | nu
   return distinctCount > 1 ? rejectCoordinate('unrecognised') : (validReadings[0] ?? null);
 }
 
-/**
- * Reads a coordinate as people type or paste it: degrees in any notation, a British grid reference
- * or a grid pair. An unlabelled pair is latitude first, or in the country's axis order.
- */
-export function parseCoordinate(text: string, countryCode: CountryCode): ParsedCoordinate {
-  if (text.trim() === '') {
-    return rejectCoordinate('empty');
-  }
-  const pairText = text.length <= MAX_LINK_LENGTH ? extractPairText(text, countryCode) : text;
-  if (
-    pairText.length > LIMITS.searchTextLength ||
-    MISLEADING_PATTERNS.some((pattern) => pattern.test(pairText))
-  ) {
-    return rejectCoordinate('unrecognised');
-  }
-  const gridReference = countryCode === 'GB' ? parseGridReference(pairText) : null;
-  if (gridReference) {
-    return 'reason' in gridReference ? gridReference : resolveGridPoint(gridReference, countryCode);
-  }
-
-  const pairs = listTextPairs(pairText);
+/** Reads two values as degrees or as a grid point. `pairs` are alternative divisions of one text. */
+export function parseValuePairs(pairs: TextPair[], countryCode: CountryCode): ParsedCoordinate {
   const angleReadings = pairs.map(parseAnglePair);
   const angleReading = selectValidReading(angleReadings);
   if (angleReading?.kind === 'wgs84' && isInEurope(angleReading)) {
@@ -140,10 +138,67 @@ export function parseCoordinate(text: string, countryCode: CountryCode): ParsedC
   }
   const gridReadings = pairs.map((pair) => parseGridPair(pair, countryCode));
   return (
-    selectValidReading(pairs.map((pair) => parseGroupedGridPair(pair, countryCode))) ??
+    selectValidReading(pairs.map((pair) => parseGroupedGridPair(pair, countryCode, 2))) ??
     angleReading ??
     selectValidReading(gridReadings) ??
+    selectValidReading(pairs.map((pair) => parseGroupedGridPair(pair, countryCode, 1))) ??
     [...gridReadings, ...angleReadings].find((reading) => !isUnrecognised(reading)) ??
     rejectCoordinate('unrecognised')
   );
+}
+
+function convertToReading(result: LatLon | InvalidCoordinate): ParsedCoordinate {
+  return 'reason' in result ? result : { kind: 'wgs84', ...result };
+}
+
+function parsePairText(pairText: string, countryCode: CountryCode): ParsedCoordinate {
+  const gridReference = GRID_REFERENCE_PARSERS[countryCode]?.(pairText);
+  if (gridReference) {
+    return 'reason' in gridReference ? gridReference : resolveGridPoint(gridReference, countryCode);
+  }
+  const utmPoint = parseUtm(pairText);
+  if (utmPoint) {
+    return convertToReading(utmPoint);
+  }
+  return MISLEADING_PATTERNS.some((pattern) => pattern.test(pairText))
+    ? rejectCoordinate('unrecognised')
+    : parseValuePairs(listTextPairs(pairText), countryCode);
+}
+
+function parseWithOptionalHeight(pairText: string, countryCode: CountryCode): ParsedCoordinate {
+  const reading = parsePairText(pairText, countryCode);
+  // The last value of `TQ 3000 80` is an incomplete northing.
+  if (reading.kind !== 'invalid' || reading.reason === 'grid-reference-digits') {
+    return reading;
+  }
+  const planeText = removeTrailingHeight(pairText);
+  const planeReading = parsePairText(planeText, countryCode);
+  return planeReading.kind !== 'invalid' && END_OF_VALUE.test(planeText) ? planeReading : reading;
+}
+
+/**
+ * Reads a coordinate as people type or paste it: degrees in any notation, a map link, a Plus Code,
+ * UTM, a grid reference or a grid pair. An unlabelled pair is latitude first, or in the country's
+ * axis order. A trailing height is ignored.
+ */
+export function parseCoordinate(text: string, countryCode: CountryCode): ParsedCoordinate {
+  if (text.trim() === '') {
+    return rejectCoordinate('empty');
+  }
+  if (text.length > MAX_LINK_LENGTH) {
+    return rejectCoordinate('unrecognised');
+  }
+  const pairText = extractPairText(text, countryCode);
+  const reading =
+    pairText.length > LIMITS.searchTextLength
+      ? rejectCoordinate('unrecognised')
+      : parseWithOptionalHeight(pairText, countryCode);
+  if (reading.kind !== 'invalid') {
+    return reading;
+  }
+  const plusCodePoint = parsePlusCode(text);
+  if (plusCodePoint) {
+    return convertToReading(plusCodePoint);
+  }
+  return isLink(text) ? rejectCoordinate('link-without-position') : reading;
 }

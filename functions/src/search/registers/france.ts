@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { defineAddressSource, listPlainWords, REQUESTED_MATCH_COUNT } from '../address-source';
+
+const MIN_QUERY_LENGTH = 3;
+
+const featureSchema = z.object({
+  geometry: z.object({ coordinates: z.tuple([z.number(), z.number()]) }),
+  properties: z.object({
+    label: z.string(),
+    context: z.string().default(''),
+    housenumber: z.string().optional(),
+    street: z.string().optional(),
+    locality: z.string().optional(),
+    oldcity: z.string().default(''),
+    district: z.string().default(''),
+  }),
+});
+
+/** Returns null for text that the geocoder would answer with HTTP 400. */
+export function formatFrenchQuery(text: string): string | null {
+  const query = listPlainWords(text).join(' ');
+  return query.length < MIN_QUERY_LENGTH ? null : query;
+}
+
+export const frenchAddresses = defineAddressSource({
+  id: 'fr-addresses',
+  countryCode: 'FR',
+  defaultUrl: 'https://data.geopf.fr/geocodage/search',
+  createRequests(text, { lat, lon }) {
+    const q = formatFrenchQuery(text);
+    // The position only biases the ranking, so the service learns it to about 10 km.
+    const bias = { lat: lat.toFixed(1), lon: lon.toFixed(1) };
+    return q === null ? [] : [{ query: { q, limit: REQUESTED_MATCH_COUNT, ...bias } }];
+  },
+  responseSchema: z.object({ features: z.array(featureSchema) }),
+  readMatches: ({ features }) =>
+    features.map(({ geometry, properties }) => ({
+      label: properties.label,
+      street: properties.street ?? properties.locality,
+      houseNumber: properties.housenumber,
+      areas: [properties.context, properties.oldcity, properties.district],
+      lat: geometry.coordinates[1],
+      lon: geometry.coordinates[0],
+    })),
+});

@@ -1,0 +1,154 @@
+import type { CountryCode } from '../country/country-code';
+
+/** A parcel as a deed names it. */
+export interface DeedReference {
+  /** As written: a name, or the code that the cadastre gives it. */
+  municipality?: string;
+  /** Other place names in the text, which tell same-named municipalities apart. */
+  regions: string[];
+  /** In upper case. It is the polígono in Spain; Poland and Czechia have none. */
+  section?: string;
+  /** A Czech building plot starts with `st. `. */
+  number: string;
+}
+
+export interface DeedMatch {
+  reference: DeedReference;
+  /** The text has no word such as "section", so it could also be an address. */
+  isShortForm: boolean;
+}
+
+/** The parcel's own fields, and the text around them. */
+type DeedParts = Pick<DeedReference, 'section' | 'number'> & { remainder: string };
+
+// The patterns read the result of `separateWords`, in which a space surrounds every word and comma.
+// They hold the words of all countries, so that a wording is also recognised where it has no search.
+
+/** "No." and the words that accompany it. */
+const NUMBER_SIGN = String.raw`(?:n°|n[or]?|n[uú]m(?:[ée]ro|m?er|erze)?|[čc](?:[íi]slo)?|št|br|ew(?:id(?:encyjn\w+)?)?)\.? (?:° )?`;
+const NUMBER_SIGNS = `(?:${NUMBER_SIGN})*`;
+const SECTION_WORD = String.raw`(?:se[ck]tion|sect\.|sectie|secc?ç[ãa]o|pol(?:[ií]gono?|[ií]g)?\.?|flur|foglio|fg\.?|gnr\.?|gårdsnummer|tarla(?:ua)?)`;
+const PARCEL_WORD = [
+  String.raw`parc(?:ell?[aeu]?s?|el·la|eln[íiée]|\.)`,
+  // Without a point or a number sign, "parc" and "p" are parts of addresses.
+  String.raw`(?:parc|p\.?(?: p\.?)?)(?= [čcš])|k\.? ?č\.?`,
+  'perceel(?:nummer)?|parzelle|particella|mappale|artigo|folio|cadastral',
+  String.raw`dz(?:ia[łl]k[aieę]|\.)?|flurst(?:[üu]e?ck)?\.?|flst\.?|bnr\.?|bruksnummer`,
+].join('|');
+const NUMBER = String.raw`\d{1,6}[a-z]?(?:/\w{1,4})?`;
+const LETTERS = String.raw`(?:0?[a-z]|[a-z]{2})(?=[ \d-])`;
+
+/** Captures: section, and the number if it follows. A French section may have a 3-digit prefix. */
+const SECTION_PHRASE = new RegExp(
+  String.raw` (?:section \d{3}(?= (?!n[or]? |de )${LETTERS})|${SECTION_WORD}) (?:${NUMBER_SIGN})??(${LETTERS}|\d{1,4}(?= ))` +
+    String.raw`(?:[ -]?(?:, )?(?:(?:${PARCEL_WORD}|par[ct]?\.?) )?${NUMBER_SIGNS}(${NUMBER}))?(?= )`,
+  'i',
+);
+/** Captures: number. */
+const NUMBER_PHRASE = new RegExp(
+  String.raw` (?:st(?:avební)?\.? )?${NUMBER_SIGNS}(?:(?:${PARCEL_WORD}) ${NUMBER_SIGNS})+(?:st\.? )?(${NUMBER})(?= )`,
+  'i',
+);
+const BUILDING_PLOT_MARK = / st(?:avební)?\.? ?[\dp]/i;
+
+/** Captures: section (empty where a country has none), number. */
+const SHORT_FORMS: Partial<Record<CountryCode, string>> = {
+  CZ: String.raw`()(?:st\.? ?)?(\d{1,5}(?:/\d{1,4})?)`,
+  ES: String.raw`(\d{1,3})[ /-](\d{1,5})`,
+  FR: String.raw`(?:\d{3} )?(${LETTERS})[ -]?${NUMBER_SIGNS}(\d{1,4})`,
+  NL: String.raw`([a-z]{1,2})[ -]?${NUMBER_SIGNS}(\d{1,5})`,
+  PL: String.raw`()(\d{1,5}(?:/\d{1,4})?)`,
+};
+
+const CADASTRAL_UNIT_LABEL =
+  / (?:obr(?:[ęe]b(?:ie|u)?|\.)(?: (?:ewidencyjn|geodezyjn)\w+)?|k\.? ?[úu]\.?|k\. o\.|kat(?:astr[áa]ln\S+|\.) [úu]z(?:em\S+|\.)|kadastrale gemeente|gemarkung|commune|t[ée]rmino(?: municipal)?|municipio)(?= )/i;
+const REGION_LABEL =
+  / (?:gemeente|gemeinde|comune|gm(?:in(?:a|ie|y)|\.)|ob(?:ec|ci)|powiat|okres|provincia|d[ée]partement)(?= )/gi;
+const FIELD_NAME_PHRASE = / (?:lieu-?dit|paraje) [^,]*/gi;
+/** Lower case only, except for words that begin no place name: "De Bilt" and "A Coruña" are names. */
+const CONNECTIVES =
+  /^(?:(?:[àavw]|de|del|di|du|des|en|et|in|te|sur|la(?= *$)|el(?= *$))(?: |$)|d['’])+|(?: (?:[àavw]|de|del|en|la|el|sur|te))+$/g;
+const DEED_WORDS = new RegExp(
+  String.raw` (?:(?:la |une |het )?(?:${PARCEL_WORD})|cadastr[ée]e?s?|cadastrale|sise?|situ[ée]e?|kadastraal(?: bekend)?(?: als)?|finca|r[úu]stica|sita|pozemek|po[łl]o[żz]ona|kommune)(?= )`,
+  'gi',
+);
+
+function separateWords(text: string): string {
+  return ` ${text.normalize('NFC')} `
+    .replace(/[,;()]| [-–] |\.\s*$/g, ' , ')
+    .replace(/\.?[°º]/g, '° ')
+    .replace(/\./g, '. ')
+    .replace(/(\d) ?\/ ?(\d)/g, '$1/$2')
+    .replace(/[\s:"„“”«»]+/g, ' ')
+    .replace(/(?: ,)+ $/, ' ');
+}
+
+function formatNumber(number: string, phrase: string): string {
+  return BUILDING_PLOT_MARK.test(phrase) ? `st. ${number}` : number;
+}
+
+function findWordedParts(words: string): DeedParts | null {
+  const [sectionPhrase, section, numberAfterSection] = SECTION_PHRASE.exec(words) ?? [];
+  const remainder = sectionPhrase ? words.replace(sectionPhrase, ' ,') : words;
+  const [numberPhrase, number] = NUMBER_PHRASE.exec(remainder) ?? [];
+  if (numberPhrase) {
+    return {
+      section,
+      number: formatNumber(number, numberPhrase),
+      remainder: remainder.replace(numberPhrase, ' ,'),
+    };
+  }
+  return numberAfterSection ? { section, number: numberAfterSection, remainder } : null;
+}
+
+/** A short form is at the end or the start of a text that has no other number. */
+function findShortParts(words: string, countryCode: CountryCode): DeedParts | null {
+  const form = SHORT_FORMS[countryCode];
+  const text = words.replace(DEED_WORDS, '');
+  const match =
+    form && (new RegExp(` ${form} $`, 'i').exec(text) ?? new RegExp(`^ ${form} `, 'i').exec(text));
+  if (!match) {
+    return null;
+  }
+  const [phrase, section, number] = match;
+  const remainder = text.replace(phrase, ' , ');
+  return /\d/.test(remainder)
+    ? null
+    : {
+        section: section === '' ? undefined : section,
+        number: formatNumber(number, phrase),
+        remainder,
+      };
+}
+
+/** A code counts only when it stands alone, because beside a name it can be a postcode. */
+function extractPlaceName(phrase: string): string {
+  const words = phrase.replace(DEED_WORDS, '').trim().replace(CONNECTIVES, '').split(' ');
+  const nameWords = words.filter((word) => !/\d/.test(word));
+  return (nameWords.length > 0 ? nameWords : words).join(' ');
+}
+
+/** Starts with the name that is labelled as the cadastral unit, or else with the first one. */
+function listPlaceNames(remainder: string): string[] {
+  const [beforeLabel, ...afterLabel] = remainder.split(CADASTRAL_UNIT_LABEL);
+  return [...afterLabel, beforeLabel]
+    .flatMap((text) =>
+      `${text} `.replace(REGION_LABEL, ' ,').replace(FIELD_NAME_PHRASE, ' ').split(','),
+    )
+    .map(extractPlaceName)
+    .filter((name) => name !== '');
+}
+
+/** Reads a deed's wording, such as `Baeza polígono 12 parcela 45`, or its short form. */
+export function parseDeedReference(text: string, countryCode: CountryCode): DeedMatch | null {
+  const words = separateWords(text);
+  const wordedParts = findWordedParts(words);
+  const parts = wordedParts ?? findShortParts(words, countryCode);
+  if (!parts) {
+    return null;
+  }
+  const [municipality, ...regions] = listPlaceNames(parts.remainder);
+  const section = parts.section?.toUpperCase().replace(/^0+(?=.)/, '');
+  const number = parts.number.replace(/\b0+(?=\d)/g, '');
+  return { reference: { municipality, regions, section, number }, isShortForm: !wordedParts };
+}
