@@ -7,6 +7,7 @@ import type { LandServices } from './land/land-services';
 import type { LayerServices } from './layer/layer-services';
 import type { MapAdapters, MapServices } from './map/map-services';
 import type { OfflineServices } from './offline/offline-services';
+import type { PlanServices } from './plan/plan-services';
 import type { ProjectAdapters, ProjectServices } from './project/project-services';
 import type { SyncServices } from './sync/sync-service';
 
@@ -39,6 +40,7 @@ export type Services = MergeDisjoint<
     SyncServices,
     OfflineServices,
     LandServices,
+    PlanServices,
     LayerServices,
     MapServices,
     FieldServices,

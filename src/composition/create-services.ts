@@ -9,6 +9,7 @@ import { createLandServices } from './create-land-services';
 import { createLayerServices } from './create-layer-services';
 import { createMapServices } from './create-map-services';
 import { createOfflineServices } from './create-offline-services';
+import { createPlanServices } from './create-plan-services';
 import { createProjectServices } from './create-project-services';
 
 /** Builds each feature's services on those before it. It reads local storage and awaits no request. */
@@ -33,6 +34,7 @@ export async function createServices(
     ...fieldServices,
     ...createChatServices(withAccount),
     ...createLandServices(withProjects),
+    ...createPlanServices(withProjects),
   };
   // A resumed account deletion needs the erasure handlers of every feature.
   startAccountTasks(services);

@@ -9,7 +9,11 @@ export interface PackTile extends Tile {
 }
 
 /** Assumed for the size that is shown before a download. */
-const ESTIMATED_TILE_BYTES = { imagery: 22_000, streets: 9000, outlines: 4000 };
+const ESTIMATED_TILE_BYTES: Record<PackLayer, number> = {
+  imagery: 22_000,
+  streets: 12_000,
+  outlines: 4000,
+};
 
 /** A layer's tiles below its minimum zoom are transparent, so a pack omits them. */
 function listLayerZooms(layer: PackLayer): number[] {

@@ -81,8 +81,8 @@ describe('a store of format version 1', () => {
     ['guidanceSettings', { isSoundEnabled: false }],
     ['layerSettings', { overlays: ['forests'] }],
     ['lastCamera', { zoom: 17 }],
-    ['measureDraft', { points: [{}, {}] }],
-    ['walk', { name: 'Orchard', points: [{ accuracyM: 3.5 }, {}, {}] }],
+    ['measureDraft', [{ draft: { points: [{}, {}] } }]],
+    ['walk', [{ draft: { name: 'Orchard', points: [{ accuracyM: 3.5 }, {}, {}] } }]],
   ])('restores %s', (storeName, expectedState) => {
     expect(services[storeName].getState()).toMatchObject(expectedState);
   });
