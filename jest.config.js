@@ -1,3 +1,9 @@
+const { readdirSync, readFileSync } = require('node:fs');
+const path = require('node:path');
+
+const TEST_DIRECTORY = path.join(__dirname, 'test/screens');
+const ACCEPTANCE_TITLE_PREFIX = 'acceptance ';
+
 /** Packages that publish ES modules, JSX or Flow, which Jest must transform. */
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
@@ -26,12 +32,12 @@ const TRANSFORMED_PACKAGES = [
   'react-error-boundary',
 ];
 
-function createProject(platform) {
+function createProject(platform, testFiles) {
   const preset = require(`jest-expo/${platform}/jest-preset`);
   const caller = { name: 'metro', bundler: 'jest', platform };
   return {
     displayName: platform,
-    testMatch: ['<rootDir>/test/screens/**/*.test.{ts,tsx}'],
+    testMatch: testFiles.map((file) => `<rootDir>/test/screens/${file}`),
     roots: ['<rootDir>/test/screens'],
     testEnvironment: '<rootDir>/test/support/screens/environment.js',
     resolver: 'react-native-worklets/jest/resolver.js',
@@ -59,8 +65,28 @@ function createProject(platform) {
   };
 }
 
+function containsText(testFile, text) {
+  return readFileSync(path.join(TEST_DIRECTORY, testFile), 'utf8').includes(text);
+}
+
+/** The tests of the map and the shell, and those that name the platform or read `Platform`. */
+function isPlatformDependent(testFile) {
+  return /^(map|shell)\b|platform/.test(testFile) || containsText(testFile, 'Platform.');
+}
+
+const allFiles = readdirSync(TEST_DIRECTORY, { recursive: true }).filter((file) => /\.test\.tsx?$/.test(file));
+const otherAcceptanceFiles = allFiles.filter((file) => !isPlatformDependent(file) && containsText(file, ACCEPTANCE_TITLE_PREFIX));
+
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    createProject('ios', allFiles),
+    createProject('android', allFiles.filter(isPlatformDependent)),
+    {
+      ...createProject('android', otherAcceptanceFiles),
+      displayName: 'android-acceptance',
+      testEnvironmentOptions: { titlePrefix: ACCEPTANCE_TITLE_PREFIX },
+    },
+  ],
   testTimeout: 180_000,
   workerIdleMemoryLimit: '1500MB',
 };

@@ -10,6 +10,7 @@ import { StartupFailureScreen } from '@/components/shell/failure-screens';
 import type { LanguagePack } from '@/i18n/language-pack';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { createServices } from './create-services';
+import { routeContext } from './route-context';
 
 interface AppRootProps {
   loadAdapters: () => Promise<Adapters>;
@@ -23,8 +24,6 @@ type StartupState =
   | { status: 'loading' }
   | { status: 'ready'; services: Services }
   | { status: 'failed'; error: unknown; languagePack?: LanguagePack };
-
-const routeContext = require.context('../app');
 
 void preventAutoHideAsync();
 

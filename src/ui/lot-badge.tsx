@@ -6,7 +6,13 @@ import { Text } from './text';
 import { useTheme } from './theme';
 
 /** The border keeps a pale colour visible on the light theme, and a dark one on the dark theme. */
-export function LotSwatch({ lot, size = 14 }: { lot: Lot; size?: number }): ReactElement {
+export function LotSwatch({
+  lot,
+  size = 14,
+}: {
+  lot: Pick<Lot, 'colorIndex'>;
+  size?: number;
+}): ReactElement {
   const { colors } = useTheme();
   return (
     <View

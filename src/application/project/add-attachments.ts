@@ -29,7 +29,7 @@ async function storePhotos(
   return photos;
 }
 
-function assertPhotosReadable({ uris, unreadableCount }: PickedPhotos): void {
+export function assertPhotosReadable({ uris, unreadableCount }: PickedPhotos): void {
   if (unreadableCount > 0) {
     const details = { savedCount: uris.length, totalCount: uris.length + unreadableCount };
     throw new AppError(

@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import type { ShapeListing } from '@/domain/records/area-items';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import type { ProjectSummary } from '@/domain/records/project-summary';
 import { RECORD_TYPES } from '@/domain/records/records';
@@ -19,6 +20,17 @@ export function useProjectListing(projectId: string): UseQueryResult<ProjectList
   return useProjectQuery(['listing', projectId], () => projects.loadProjectListing(projectId), {
     recordTypes: RECORD_TYPES,
   });
+}
+
+/** The parcels and drawings of a project, without geometry. Empty while they load. */
+export function useShapeListing(projectId: string): ShapeListing {
+  const { projects } = useServices();
+  const { data } = useProjectQuery(
+    ['shape-listing', projectId],
+    () => projects.loadProjectListing(projectId),
+    { recordTypes: ['parcel', 'drawing'] },
+  );
+  return data ?? { project: { id: projectId }, parcels: [], drawings: [] };
 }
 
 export function useRefusedRecords(): UseQueryResult<RefusedRecord[]> {

@@ -1,13 +1,16 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import Camera from 'lucide-react-native/icons/camera';
+import FileInput from 'lucide-react-native/icons/file-input';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Images from 'lucide-react-native/icons/images';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
+import { startAddingParcels } from '@/application/map/map-link';
 import { addDocument } from '@/application/project/add-attachments';
 import type { PhotoSource } from '@/application/project/photo-picker';
 import { hasErrorCode } from '@/domain/errors/app-error';
@@ -21,21 +24,35 @@ const MAX_PHOTOS_PER_PICK = 20;
 function DrawingActions({ projectId }: { projectId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row canWrap>
-      <Button
-        isFlexible
-        glyph={Ruler}
-        label={t('projectDetail.measure')}
-        onPress={() => router.navigate({ pathname: '/measure', params: { projectId } })}
-      />
-      <Button
-        isFlexible
-        variant="secondary"
-        glyph={Footprints}
-        label={t('projectDetail.walk')}
-        onPress={() => router.navigate({ pathname: '/walk', params: { projectId } })}
-      />
-    </Row>
+    <>
+      <Row canWrap justify="space-around" gap="none">
+        <LinkButton
+          glyph={MapPinPlus}
+          label={t('point.add')}
+          onPress={() => router.navigate({ pathname: '/point', params: { projectId } })}
+        />
+        <LinkButton
+          glyph={FileInput}
+          label={t('import.title')}
+          onPress={() => router.navigate({ pathname: '/import', params: { projectId } })}
+        />
+      </Row>
+      <Row canWrap>
+        <Button
+          isFlexible
+          glyph={Ruler}
+          label={t('projectDetail.measure')}
+          onPress={() => router.navigate({ pathname: '/measure', params: { projectId } })}
+        />
+        <Button
+          isFlexible
+          variant="secondary"
+          glyph={Footprints}
+          label={t('projectDetail.walk')}
+          onPress={() => router.navigate({ pathname: '/walk', params: { projectId } })}
+        />
+      </Row>
+    </>
   );
 }
 
@@ -96,8 +113,8 @@ export function AddItemActions({ projectId, tab }: AddItemActionsProps): ReactEl
       return (
         <Button
           glyph={Plus}
-          label={t('projectDetail.findParcel')}
-          onPress={() => router.dismissTo('/')}
+          label={t('projectDetail.addParcels')}
+          onPress={() => startAddingParcels(projectId)}
         />
       );
     case 'drawings':

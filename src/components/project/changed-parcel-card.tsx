@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import type { OutlineChange } from '@/application/project/use-parcel-checks';
-import { getParcelTitle } from '@/domain/shape/shape';
 import { Badge } from '@/ui/badge';
 import { Button } from '@/ui/button';
 import { Card } from '@/ui/card';
@@ -18,10 +17,12 @@ import { PlanView } from '../plan/plan-view';
 
 interface ChangedParcelCardProps extends OutlineChange {
   itemId: string;
+  title: string;
 }
 
 export function ChangedParcelCard({
   itemId,
+  title,
   savedParcel,
   currentParcel,
 }: ChangedParcelCardProps): ReactElement {
@@ -37,7 +38,7 @@ export function ChangedParcelCard({
     <Card>
       <Row canWrap justify="space-between">
         <Text variant="strong" isNumeric>
-          {getParcelTitle(savedParcel)}
+          {title}
         </Text>
         <Badge tone="warning" label={t('parcelChanges.changed')} />
       </Row>

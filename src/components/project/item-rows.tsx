@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -17,30 +17,38 @@ import type { Glyph } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Divider } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
+import { LotBadge } from '@/ui/lot-badge';
 import { NumberBadge } from '@/ui/number-badge';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
-import { useDescribeParcel } from '../parcel/use-describe-parcel';
+import { POINT_GLYPHS } from '../shape/point-glyphs';
 import { AttachmentBadge } from './attachment-badge';
 import { getNoteTitle, RECORD_GLYPHS } from './record-titles';
 import { RefusalBadge } from './refusal-badge';
-import type { DeletionTarget } from './use-deletion-prompt';
+import type { ItemMenuTarget } from './use-item-menu';
 
 interface RowProps<Item> {
   item: Item;
-  onDelete: (target: DeletionTarget) => void;
+  onOpenMenu: (target: ItemMenuTarget) => void;
 }
 
 interface ItemRowProps extends RowProps<{ id: string }> {
   title: string;
   description: string;
+  isShape?: boolean;
   glyph?: Glyph;
   leading?: ReactNode;
   onPress?: () => void;
   children?: ReactNode;
 }
 
-function ItemRow({ item: { id }, onDelete, children, ...rowProps }: ItemRowProps): ReactElement {
+function ItemRow({
+  item: { id },
+  onOpenMenu,
+  isShape,
+  children,
+  ...rowProps
+}: ItemRowProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const name = rowProps.title;
@@ -51,9 +59,9 @@ function ItemRow({ item: { id }, onDelete, children, ...rowProps }: ItemRowProps
           {...rowProps}
           trailing={
             <IconButton
-              label={t('deletion.deleteNamed', { name })}
-              glyph={Trash2}
-              onPress={() => onDelete({ id, name })}
+              label={t('projectDetail.itemActions', { name })}
+              glyph={EllipsisVertical}
+              onPress={() => onOpenMenu({ id, name, isShape })}
             />
           }
         >
@@ -74,14 +82,17 @@ interface ParcelRowProps extends RowProps<RecordOf<'parcel'>> {
 
 export function ParcelRow({ number, isDuplicate, ...props }: ParcelRowProps): ReactElement {
   const { t } = useTranslation();
-  const describeParcel = useDescribeParcel();
-  const { id, summary } = props.item;
+  const { formatArea } = useFormatters();
+  const { id, name, summary } = props.item;
+  const reference = getParcelTitle(summary);
+  const details = [name ? reference : summary.locality, formatArea(summary.areaM2)];
   return (
     <ItemRow
       {...props}
       leading={<NumberBadge value={number} />}
-      title={getParcelTitle(summary)}
-      description={describeParcel(summary)}
+      isShape
+      title={name ? name : reference}
+      description={details.filter(Boolean).join(' · ')}
       onPress={() => router.dismissTo({ pathname: '/', params: { itemId: id } })}
     >
       {isDuplicate && <Badge tone="warning" label={t('projectDetail.duplicateParcel')} />}
@@ -89,26 +100,34 @@ export function ParcelRow({ number, isDuplicate, ...props }: ParcelRowProps): Re
   );
 }
 
-export function DrawingRow(props: RowProps<RecordOf<'drawing'>>): ReactElement {
+interface DrawingRowProps extends RowProps<RecordOf<'drawing'>> {
+  hasLotBadge?: boolean;
+}
+
+export function DrawingRow({ hasLotBadge, ...props }: DrawingRowProps): ReactElement {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const { drawings } = useServices();
-  const { id, name, kind, areaM2 } = props.item;
+  const { id, name, kind, areaM2, pointType, lot } = props.item;
   const { data: pointCount } = useProjectQuery(
     ['point-count', id],
     async () => (await drawings.getDrawing(id))?.points.length ?? null,
-    { enabled: areaM2 === null },
+    { enabled: areaM2 === null && !pointType },
   );
   const pointCountText = pointCount && t('common.pointCount', { count: pointCount });
   const size = areaM2 === null ? pointCountText : formatArea(areaM2);
+  const detail = pointType ? t(`point.types.${pointType}`) : size;
   return (
     <ItemRow
       {...props}
-      glyph={RECORD_GLYPHS.drawing}
+      isShape
+      glyph={pointType ? POINT_GLYPHS[pointType] : RECORD_GLYPHS.drawing}
       title={name || t('shape.untitledDrawing')}
-      description={[t(`projectDetail.drawingKind.${kind}`), size].filter(Boolean).join(' · ')}
+      description={[t(`projectDetail.drawingKind.${kind}`), detail].filter(Boolean).join(' · ')}
       onPress={() => router.navigate({ pathname: '/drawing', params: { itemId: id } })}
-    />
+    >
+      {hasLotBadge && lot && <LotBadge lot={lot} />}
+    </ItemRow>
   );
 }
 

@@ -2,7 +2,6 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useParcelChecks, type ParcelCheck } from '@/application/project/use-parcel-checks';
-import { getParcelTitle } from '@/domain/shape/shape';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import type { RecordOf } from '@/domain/records/records';
 import { translateError } from '@/i18n/translate-error';
@@ -16,6 +15,7 @@ import { Text } from '@/ui/text';
 import { useDescribeParcel } from '../parcel/use-describe-parcel';
 import { ChangedParcelCard } from './changed-parcel-card';
 import { ProjectRoute } from './project-route';
+import { getRecordTitle } from './record-titles';
 
 function CheckStatus({ check }: { check: ParcelCheck }): ReactElement {
   const { t } = useTranslation();
@@ -34,17 +34,18 @@ interface CheckResultProps {
   check: ParcelCheck;
 }
 
-function CheckResult({ item: { id, summary }, check }: CheckResultProps): ReactElement {
+function CheckResult({ item, check }: CheckResultProps): ReactElement {
   const { t } = useTranslation();
   const describeParcel = useDescribeParcel();
+  const title = getRecordTitle(t, item);
   if (check.data) {
-    return <ChangedParcelCard itemId={id} {...check.data} />;
+    return <ChangedParcelCard itemId={item.id} title={title} {...check.data} />;
   }
   return (
     <ListGroup>
       <ListRow
-        title={getParcelTitle(summary)}
-        description={check.isError ? translateError(t, check.error) : describeParcel(summary)}
+        title={title}
+        description={check.isError ? translateError(t, check.error) : describeParcel(item.summary)}
         trailing={<CheckStatus check={check} />}
       />
     </ListGroup>

@@ -7,6 +7,7 @@ import { useAttachmentFile } from '@/application/project/use-attachment-file';
 import type { Attachment } from '@/domain/project/entities';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -33,6 +34,11 @@ function PhotoTile({ photo, number }: { photo: Attachment; number: number }): Re
           file && <Icon glyph={ImageOff} color="textSecondary" />
         )}
       </Touchable>
+      {Boolean(photo.caption) && (
+        <Text variant="secondary" numberOfLines={2}>
+          {photo.caption}
+        </Text>
+      )}
       <Row canWrap gap="xs">
         <AttachmentBadge status={file?.status} />
         <RefusalBadge recordId={photo.id} />

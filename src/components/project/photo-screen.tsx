@@ -17,6 +17,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { AttachmentBadge } from './attachment-badge';
+import { PhotoCaption } from './photo-caption';
 import { ProjectRoute } from './project-route';
 import { useDeletionPrompt } from './use-deletion-prompt';
 import { ZoomablePhoto } from './zoomable-photo';
@@ -57,23 +58,28 @@ function PhotoViewer({ photos, index }: { photos: Attachment[]; index: number })
         </>
       }
       footer={
-        <Row justify="space-between">
-          <IconButton
-            variant="outlined"
-            label={t('attachment.previousPhoto')}
-            glyph={ChevronLeft}
-            isDisabled={index === 0}
-            onPress={() => showAdjacentPhoto(-1)}
-          />
-          <AttachmentBadge status={file?.status} />
-          <IconButton
-            variant="outlined"
-            label={t('attachment.nextPhoto')}
-            glyph={ChevronRight}
-            isDisabled={index === photos.length - 1}
-            onPress={() => showAdjacentPhoto(1)}
-          />
-        </Row>
+        <>
+          <PhotoCaption photo={photo} />
+          <Row justify="space-between">
+            <IconButton
+              variant="outlined"
+              isRepeatable
+              label={t('attachment.previousPhoto')}
+              glyph={ChevronLeft}
+              isDisabled={index === 0}
+              onPress={() => showAdjacentPhoto(-1)}
+            />
+            <AttachmentBadge status={file?.status} />
+            <IconButton
+              variant="outlined"
+              isRepeatable
+              label={t('attachment.nextPhoto')}
+              glyph={ChevronRight}
+              isDisabled={index === photos.length - 1}
+              onPress={() => showAdjacentPhoto(1)}
+            />
+          </Row>
+        </>
       }
     >
       {file?.uri ? (

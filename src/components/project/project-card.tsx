@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
+import { useProjectTotals } from '@/application/project/use-project-totals';
+import { useShapeListing } from '@/application/project/use-projects';
 import type { ProjectSummary } from '@/domain/records/project-summary';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
@@ -17,16 +19,23 @@ interface ProjectCardProps {
 export function ProjectCard({ project, onPress }: ProjectCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatArea, formatDate } = useFormatters();
-  const { id, name, parcelCount, areaM2, lastEditedAt } = project;
+  const { id, name, parcelCount, lastEditedAt } = project;
+  const listing = useShapeListing(id);
+  const total = useProjectTotals(listing).data?.total;
   const countText = t('common.parcelCount', { count: parcelCount });
   return (
     <ListGroup>
       <ListRow
         title={name}
-        description={parcelCount > 0 ? `${countText} · ${formatArea(areaM2)}` : countText}
-        leading={<ProjectThumbnail project={project} />}
+        description={total?.areaM2 ? `${countText} · ${formatArea(total.areaM2)}` : countText}
+        leading={<ProjectThumbnail parcels={listing.parcels} />}
         onPress={() => onPress(id)}
       >
+        {total?.hasOverlap && (
+          <Text variant="metadata" color="textHint">
+            {t('common.overlapNote')}
+          </Text>
+        )}
         <Text variant="metadata" color="textHint">
           {t('projects.edited', { date: formatDate(lastEditedAt) })}
         </Text>

@@ -3,6 +3,8 @@ import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useProjectTotals } from '@/application/project/use-project-totals';
+import { useSyncOnFocus } from '@/application/sync/use-sync-on-focus';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import { EmptyState } from '@/ui/empty-state';
@@ -10,6 +12,7 @@ import { IconButton } from '@/ui/icon-button';
 import { Divider } from '@/ui/list-group';
 import { Screen } from '@/ui/screen';
 import { TabStrip } from '@/ui/tab-strip';
+import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { useSheet } from '@/ui/use-sheet';
@@ -20,6 +23,7 @@ import { ProjectRoute } from './project-route';
 import { createTabRows, PROJECT_TAB_IDS, PROJECT_TABS, type ProjectTab } from './project-tabs';
 import { SyncPill } from '../sync/sync-pill';
 import { useDeletionPrompt } from './use-deletion-prompt';
+import { useItemMenu } from './use-item-menu';
 
 function EmptyTab({ tab }: { tab: ProjectTab }): ReactElement {
   const { t } = useTranslation();
@@ -39,6 +43,9 @@ function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
   const [tab, setTab] = useState<ProjectTab>('parcels');
   const menuSheet = useSheet();
   const { requestDeletion, confirmationSheet } = useDeletionPrompt();
+  const { openItemMenu, itemMenuSheet } = useItemMenu(requestDeletion);
+  const { data: totals } = useProjectTotals(listing);
+  useSyncOnFocus();
   const tabs = PROJECT_TAB_IDS.map((value) => ({ value, label: t(PROJECT_TABS[value].labelKey) }));
   return (
     <Screen
@@ -57,21 +64,29 @@ function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
       footer={<AddItemActions projectId={listing.project.id} tab={tab} />}
     >
       <FlashList
-        data={createTabRows(tab, listing, requestDeletion)}
+        data={createTabRows(tab, { listing, totals, onOpenMenu: openItemMenu })}
         keyExtractor={({ key }) => String(key)}
         renderItem={({ item }) => item}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={{ backgroundColor: colors.surface }}>
-            <ProjectOverview listing={listing} />
+            <ProjectOverview listing={listing} total={totals?.total} />
             <Divider />
             <TabStrip tabs={tabs} value={tab} onChange={setTab} />
           </View>
         }
         ListEmptyComponent={<EmptyTab tab={tab} />}
+        ListFooterComponent={
+          tab === 'parcels' && totals?.hasSimplifiedOutline ? (
+            <Text variant="secondary" color="textHint" style={styles.footnote}>
+              {t('common.simplifiedOutline')}
+            </Text>
+          ) : null
+        }
         contentContainerStyle={styles.list}
       />
       <ProjectMenu sheet={menuSheet} listing={listing} onDelete={requestDeletion} />
+      {itemMenuSheet}
       {confirmationSheet}
     </Screen>
   );
@@ -87,4 +102,7 @@ export function ProjectDetailScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ list: { paddingBottom: SPACING.lg } });
+const styles = StyleSheet.create({
+  list: { paddingBottom: SPACING.lg },
+  footnote: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

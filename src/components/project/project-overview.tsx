@@ -7,11 +7,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
+import type { TotalArea } from '@/domain/geometry/compute-total-area';
+import { groupAreaItems } from '@/domain/records/area-items';
 import type { ProjectListing } from '@/domain/records/project-listing';
-import { computeTotalAreaM2 } from '@/domain/records/project-summary';
 import { Icon } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
-import { Readout } from '@/ui/readout';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -50,27 +50,54 @@ function ProjectShortcuts({ projectId }: { projectId: string }): ReactElement {
   );
 }
 
-export function ProjectOverview({ listing }: { listing: ProjectListing }): ReactElement {
+interface ProjectOverviewProps {
+  listing: ProjectListing;
+  /** Undefined while it is computed. */
+  total?: TotalArea;
+}
+
+function ProjectTotal({ listing, total }: ProjectOverviewProps): ReactElement {
   const { t } = useTranslation();
-  const { formatArea, formatNumber } = useFormatters();
-  const { project, parcels, drawings } = listing;
-  const hasShapes = parcels.length + drawings.length > 0;
-  const totalAreaM2 = computeTotalAreaM2(parcels.map(({ summary }) => summary));
+  const { formatArea } = useFormatters();
+  return (
+    <Column accessible gap="xs" style={styles.total}>
+      <Text variant="label" color="textSecondary">
+        {t('common.totalArea')}
+      </Text>
+      <Text variant="readout" isNumeric>
+        {total ? formatArea(total.areaM2) : '…'}
+      </Text>
+      <Text variant="secondary" color="textSecondary">
+        {t('common.parcelCount', { count: listing.parcels.length })}
+      </Text>
+      {total?.hasOverlap && (
+        <Text variant="metadata" color="textSecondary">
+          {t('common.overlapNote')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function ProjectOverview({ listing, total }: ProjectOverviewProps): ReactElement {
+  const hasShapes = listing.parcels.length + listing.drawings.length > 0;
   return (
     <Column gap="sm" style={styles.overview}>
       <StorageNotices />
-      {hasShapes && <ProjectPlan listing={listing} />}
-      <Row canWrap>
-        <Readout label={t('common.totalArea')} value={formatArea(totalAreaM2)} />
-        <Readout label={t('common.parcels')} value={formatNumber(parcels.length)} />
-      </Row>
-      <ProjectShortcuts projectId={project.id} />
+      {hasShapes && (
+        <Row gap="md">
+          <ProjectPlan listing={listing} />
+          {groupAreaItems(listing).length > 0 && <ProjectTotal listing={listing} total={total} />}
+        </Row>
+      )}
+      <ProjectShortcuts projectId={listing.project.id} />
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  overview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.sm },
+  overview: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md, paddingBottom: SPACING.xs },
+  total: { width: 128 },
   shortcuts: { marginHorizontal: -SPACING.md },
   shortcut: { flexGrow: 1, alignItems: 'center', gap: SPACING.xs, paddingVertical: SPACING.xs },
 });

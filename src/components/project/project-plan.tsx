@@ -1,31 +1,46 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import Expand from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useServices } from '@/application/core/use-services';
-import { loadPlanShapes } from '@/application/project/load-plan-shapes';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { showProjectOnMap } from '@/application/map/map-link';
+import { usePlanShapes } from '@/application/project/use-plan-shapes';
+import { numberParcels } from '@/domain/records/area-items';
 import type { ProjectListing } from '@/domain/records/project-listing';
+import { Icon } from '@/ui/icon';
+import { SPACING } from '@/ui/tokens';
+import { Touchable } from '@/ui/touchable';
 import { PlanView } from '../plan/plan-view';
 
-/** Leaves the tabs visible on a small phone. */
-const HEIGHT_FRACTION = 0.22;
+/** Leaves room for four rows and their lot headings on a 390 × 844 phone. */
+const HEIGHT = 132;
 
 export function ProjectPlan({ listing }: { listing: ProjectListing }): ReactElement {
-  const services = useServices();
-  const height = Math.round(useWindowDimensions().height * HEIGHT_FRACTION);
-  // Keyed by the geometry, so that edits of other items load none.
-  const geometryIds = [...listing.parcels, ...listing.drawings].map(({ geometryId }) => geometryId);
-  const { data: shapes } = useQuery({
-    queryKey: ['project-plan', listing.project.id, geometryIds],
-    queryFn: ({ signal }) => loadPlanShapes(services, listing, height, signal),
-    staleTime: Infinity,
-    structuralSharing: false,
-    placeholderData: keepPreviousData,
-  });
+  const { t } = useTranslation();
+  const { parcels, drawings } = usePlanShapes([...listing.parcels, ...listing.drawings], HEIGHT);
+  const parcelNumbers = numberParcels(listing);
   return (
-    <PlanView
-      height={height}
-      parcels={shapes?.parcels.map((parcel) => ({ ...parcel, label: String(parcel.number) }))}
-      drawings={shapes?.drawings}
-    />
+    <Touchable
+      aria-label={t('projectDetail.showOnMap')}
+      onPress={() => showProjectOnMap(listing.project.id)}
+      style={styles.plan}
+    >
+      <PlanView
+        isCompact
+        height={HEIGHT}
+        parcels={parcels.map((parcel) => ({
+          ...parcel,
+          label: parcelNumbers[parcel.id]?.toString(),
+        }))}
+        drawings={drawings}
+      />
+      <View style={styles.hint}>
+        <Icon glyph={Expand} color="info" size={16} />
+      </View>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  plan: { flex: 1 },
+  hint: { position: 'absolute', top: SPACING.sm, right: SPACING.sm },
+});

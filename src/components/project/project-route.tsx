@@ -1,5 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useProjectListing } from '@/application/project/use-projects';
 import type { ProjectListing } from '@/domain/records/project-listing';
@@ -18,8 +19,9 @@ function ProjectLoader({
   projectId,
   ...props
 }: ProjectRouteProps & { projectId: string }): ReactElement {
+  const { t } = useTranslation();
   const query = useProjectListing(projectId);
-  return <QueryRoute {...props} query={query} />;
+  return <QueryRoute {...props} query={query} missingMessage={t('errors.project-not-found')} />;
 }
 
 /** Loads the project that the route's `projectId` names. */

@@ -1,10 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useServices } from '@/application/core/use-services';
-import { loadThumbnailShapes } from '@/application/project/load-plan-shapes';
-import type { ProjectSummary } from '@/domain/records/project-summary';
+import { usePlanShapes } from '@/application/project/use-plan-shapes';
+import type { RecordOf } from '@/domain/records/records';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { useTheme } from '@/ui/theme';
@@ -13,17 +11,19 @@ import { PlanView } from '../plan/plan-view';
 
 const SIZE = 64;
 
-export function ProjectThumbnail({ project }: { project: ProjectSummary }): ReactElement {
+interface ProjectThumbnailProps {
+  parcels: RecordOf<'parcel'>[];
+}
+
+function ThumbnailPlan({ parcels }: ProjectThumbnailProps): ReactElement {
+  const shapes = usePlanShapes(parcels, SIZE);
+  return <PlanView isThumbnail height={SIZE} parcels={shapes.parcels} />;
+}
+
+export function ProjectThumbnail({ parcels }: ProjectThumbnailProps): ReactElement {
   const { colors } = useTheme();
-  const services = useServices();
-  // Keyed by the parcel figures, so that edits of other items load no geometry.
-  const { data: shapes } = useQuery({
-    queryKey: ['project-thumbnail', project.id, project.parcelCount, project.areaM2],
-    queryFn: ({ signal }) => loadThumbnailShapes(services, project.id, SIZE, signal),
-    staleTime: Infinity,
-  });
-  if (project.parcelCount > 0) {
-    return <PlanView isThumbnail height={SIZE} parcels={shapes?.parcels} />;
+  if (parcels.length > 0) {
+    return <ThumbnailPlan parcels={parcels} />;
   }
   return (
     <Column

@@ -1,5 +1,7 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -7,14 +9,17 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/application/account/use-account';
 import { useRequireAccount } from '@/application/account/use-require-account';
 import { useProjects } from '@/application/project/use-projects';
+import { useIsFirstSyncPending } from '@/application/sync/use-is-first-sync-pending';
+import { useSyncOnFocus } from '@/application/sync/use-sync-on-focus';
 import { LinkButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ListGroup } from '@/ui/list-group';
-import { ListRow } from '@/ui/list-row';
+import { IconButton } from '@/ui/icon-button';
+import { MenuSheet, type MenuAction } from '@/ui/menu-sheet';
 import { Screen } from '@/ui/screen';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
-import { GuideButton } from '../guide/guide-button';
+import { openGuideArticle } from '../guide/guide-button';
 import { CardList } from './card-list';
+import { FirstSyncState } from './first-sync-state';
 import { NewProjectButton } from './new-project-button';
 import { NewProjectSheet } from './new-project-sheet';
 import { ProjectCard } from './project-card';
@@ -26,25 +31,28 @@ function openProject(projectId: string): void {
   router.navigate({ pathname: '/project/[projectId]', params: { projectId } });
 }
 
-function RecoveryGroup(): ReactElement {
+function ProjectsMenu({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
-  return (
-    <ListGroup>
-      <ListRow
-        glyph={ArchiveRestore}
-        title={t('projectDetail.importArchive')}
-        onPress={() => router.navigate('/archive-import')}
-      />
-      {account && (
-        <ListRow
-          glyph={Trash2}
-          title={t('deletion.title')}
-          onPress={() => router.navigate('/recently-deleted')}
-        />
-      )}
-    </ListGroup>
-  );
+  const actions: MenuAction[] = [
+    {
+      title: t('projectDetail.importArchive'),
+      glyph: ArchiveRestore,
+      onSelect: () => router.navigate('/archive-import'),
+    },
+    {
+      title: t('deletion.title'),
+      glyph: Trash2,
+      isHidden: !account,
+      onSelect: () => router.navigate('/recently-deleted'),
+    },
+    {
+      title: t('guide.open'),
+      glyph: CircleQuestionMark,
+      onSelect: () => openGuideArticle('projects'),
+    },
+  ];
+  return <MenuSheet sheet={sheet} title={t('tabs.projects')} actions={actions} />;
 }
 
 function NoProjects({ newProjectSheet }: { newProjectSheet: Sheet }): ReactElement {
@@ -52,18 +60,14 @@ function NoProjects({ newProjectSheet }: { newProjectSheet: Sheet }): ReactEleme
   const account = useAccount();
   const requireAccount = useRequireAccount();
   return (
-    <>
-      <StorageNotices />
-      <EmptyState
-        glyph={FolderOpen}
-        title={t('projects.emptyTitle')}
-        message={t('projects.emptyMessage')}
-      >
-        <NewProjectButton label={t('projects.createFirst')} sheet={newProjectSheet} />
-        {!account && <LinkButton label={t('projects.signInHint')} onPress={requireAccount} />}
-      </EmptyState>
-      <RecoveryGroup />
-    </>
+    <EmptyState
+      glyph={FolderOpen}
+      title={t('projects.emptyTitle')}
+      message={t('projects.emptyMessage')}
+    >
+      <NewProjectButton label={t('projects.createFirst')} sheet={newProjectSheet} />
+      {!account && <LinkButton label={t('projects.signInHint')} onPress={requireAccount} />}
+    </EmptyState>
   );
 }
 
@@ -71,6 +75,9 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useProjects();
   const newProjectSheet = useSheet();
+  const menuSheet = useSheet();
+  const isFirstSyncPending = useIsFirstSyncPending();
+  useSyncOnFocus();
   const projects = query.data;
   const hasProjects = projects !== undefined && projects.length > 0;
   return (
@@ -82,25 +89,44 @@ export function ProjectsScreen(): ReactElement {
         headerActions={
           <>
             <SyncPill />
-            <GuideButton article="projects" />
+            <IconButton
+              label={t('common.moreActions')}
+              glyph={EllipsisVertical}
+              onPress={menuSheet.open}
+            />
           </>
         }
         footer={
-          hasProjects && <NewProjectButton label={t('projects.new')} sheet={newProjectSheet} />
+          (hasProjects || isFirstSyncPending) && (
+            <NewProjectButton
+              variant={hasProjects ? 'primary' : 'secondary'}
+              label={t('projects.new')}
+              sheet={newProjectSheet}
+            />
+          )
         }
       >
         {!projects && <QueryFallback query={query} />}
-        {projects?.length === 0 && <NoProjects newProjectSheet={newProjectSheet} />}
+        {projects?.length === 0 && (
+          <>
+            <StorageNotices />
+            {isFirstSyncPending ? (
+              <FirstSyncState />
+            ) : (
+              <NoProjects newProjectSheet={newProjectSheet} />
+            )}
+          </>
+        )}
         {hasProjects && (
           <CardList
             items={projects}
             getKey={({ id }) => id}
             renderCard={(project) => <ProjectCard project={project} onPress={openProject} />}
             header={<StorageNotices />}
-            footer={<RecoveryGroup />}
           />
         )}
       </Screen>
+      <ProjectsMenu sheet={menuSheet} />
       <NewProjectSheet sheet={newProjectSheet} />
     </>
   );

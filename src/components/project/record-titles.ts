@@ -41,13 +41,13 @@ export function getRecordTitle(t: TFunction, record: SyncRecord): string {
     case 'project':
       return record.name;
     case 'parcel':
-      return getParcelTitle(record.summary);
+      return record.name ? record.name : getParcelTitle(record.summary);
     case 'drawing':
       return record.name || t('shape.untitledDrawing');
     case 'note':
       return getNoteTitle(t, record.text);
     case 'attachment':
-      return record.fileName;
+      return record.caption ? record.caption : record.fileName;
     case 'corner-record':
       return t('common.cornerNumber', { number: record.cornerNumber });
   }

@@ -1,13 +1,19 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/ui/button';
+import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
 import { LoadingState } from '@/ui/loading-state';
 import { Screen } from '@/ui/screen';
-import { NotFoundScreen } from './not-found-screen';
+import { closeScreen } from '@/ui/screen-header';
 
 interface QueryRouteProps<Data> {
   /** The title of the loading and error states. */
   title: string;
+  /** Shown for null data. The default speaks of an item. */
+  missingMessage?: string;
   /** Null data means that the route's subject does not exist. */
   query: UseQueryResult<Data | null>;
   renderScreen: (data: Data) => ReactElement;
@@ -16,9 +22,11 @@ interface QueryRouteProps<Data> {
 /** Shows the loading, error and not-found states of a screen that needs `query`. */
 export function QueryRoute<Data>({
   title,
+  missingMessage,
   query: { data, error, refetch },
   renderScreen,
 }: QueryRouteProps<Data>): ReactElement {
+  const { t } = useTranslation();
   if (data === undefined) {
     return (
       <Screen title={title}>
@@ -26,5 +34,18 @@ export function QueryRoute<Data>({
       </Screen>
     );
   }
-  return data === null ? <NotFoundScreen /> : renderScreen(data);
+  if (data === null) {
+    return (
+      <Screen title={title}>
+        <EmptyState
+          glyph={SearchX}
+          tone="neutral"
+          title={missingMessage ?? t('errors.item-not-found')}
+        >
+          <Button label={t('common.close')} onPress={closeScreen} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return renderScreen(data);
 }

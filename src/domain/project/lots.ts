@@ -18,12 +18,12 @@ export interface LotGroup<Item> {
   items: Item[];
 }
 
-export function getLotColor({ colorIndex }: Lot): string {
+export function getLotColor({ colorIndex }: Pick<Lot, 'colorIndex'>): string {
   return LOT_COLORS[colorIndex];
 }
 
 /** Pads numbers, so that "Lot 2" sorts before "Lot 10". */
-function getSortKey({ name }: Lot): string {
+function getSortKey({ name }: Pick<Lot, 'name'>): string {
   return name.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(10, '0'));
 }
 
@@ -48,4 +48,30 @@ export function groupByLot<Item>(
     .sort(([first], [second]) => (first < second ? -1 : 1))
     .map(([, group]) => group);
   return itemsWithoutLot.length > 0 ? [...groups, { lot: null, items: itemsWithoutLot }] : groups;
+}
+
+export function listLots(items: { lot?: Lot }[]): Lot[] {
+  return groupByLot(items, ({ lot }) => lot).flatMap(({ lot }) => lot ?? []);
+}
+
+/** Names that differ only in letter case or leading zeros identify the same lot. */
+export function findLot(lots: Lot[], name: string): Lot | undefined {
+  return lots.find((lot) => getSortKey(lot) === getSortKey({ name }));
+}
+
+/** The first colour that the fewest of `lots` have. */
+export function selectNextColorIndex(lots: Lot[]): number {
+  const useCounts = LOT_COLORS.map(
+    (_color, index) => lots.filter(({ colorIndex }) => colorIndex === index).length,
+  );
+  return useCounts.indexOf(Math.min(...useCounts));
+}
+
+/** The name with the lowest number that no lot has. */
+export function suggestLotName(lots: Lot[], formatName: (lotNumber: number) => string): string {
+  let lotNumber = 1;
+  while (findLot(lots, formatName(lotNumber))) {
+    lotNumber += 1;
+  }
+  return formatName(lotNumber);
 }

@@ -47,6 +47,34 @@ describe('photos', () => {
     expect(await screen.findByText('Upload refused')).toBeOnTheScreen();
   });
 
+  it('keeps the readable photos of a selection', async () => {
+    const { photoPicker } = (await renderProject()).device;
+    photoPicker.queuePhoto();
+    photoPicker.queueUnreadablePhoto();
+    photoPicker.queuePhoto();
+    await pressTab('Photos');
+
+    await pressButton('Choose photos');
+
+    expect(await screen.findByText(/Photos added: 2 of 3/)).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Photo 2' })).toBeOnTheScreen();
+  });
+
+  it('shows a caption after a restart', async () => {
+    const { device, content } = await renderProject({ photoCount: 1 });
+    await pressTab('Photos');
+    await pressButton('Photo 1');
+    await pressButton('Add a caption');
+    await enterText('Caption', 'Stone by the gate');
+    await pressButton('Save');
+    await screen.findByRole('button', { name: 'Stone by the gate' });
+
+    await renderApp({ device, url: `/project/${content.project.id}` });
+    await pressTab('Photos');
+
+    expect(await screen.findByText('Stone by the gate')).toBeOnTheScreen();
+  });
+
   it('offers Settings when camera access is denied', async () => {
     const { device } = await renderProject();
     device.photoPicker.isCameraAllowed = false;

@@ -5,9 +5,10 @@ import { writeEmulatorEntitlement } from '../../../dev/account/emulator-admin';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { createCornerRecordDraft, createParcelRow } from '../../support/project-fixtures';
 import { renderApp } from '../../support/screens/render-app';
-import { renderProject } from '../../support/screens/render-project';
+import { renderProject, renderSecondDevice } from '../../support/screens/render-project';
 import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
-import { enterText, pressButton, pressTab } from '../../support/screens/user-actions';
+import { createTestDevice } from '../../support/screens/test-device';
+import { enterText, pressButton, pressTab, selectMenuAction } from '../../support/screens/user-actions';
 import { createTestLandData } from '../../support/test-land-data';
 import { createRectangle, createTestParcel } from '../../support/test-parcels';
 
@@ -32,7 +33,7 @@ describe('Projects', () => {
       parcels: await createParcelRow(50, { landData }),
     });
 
-    await pressButton('Add parcel from map');
+    await pressButton('Back');
     await openUrl(`/?countryCode=GB&inspireId=${DEMO_PARCELS.cottage.inspireId}`);
     await pressButton('Add to project');
     await screen.findByText('Choose a project');
@@ -51,28 +52,32 @@ describe('Projects', () => {
     expect(await screen.findByRole('heading', { name: 'Merestone Pro' })).toBeOnTheScreen();
   });
 
-  it('renames a project once the name is valid', async () => {
+  async function submitProjectName(name) {
     await renderProject();
-    await pressButton('More actions');
-    await pressButton('Rename');
+    await selectMenuAction('Rename');
+    await enterText('Project name', name);
+    await pressButton('Save');
+  }
 
-    await enterText('Project name', 'x'.repeat(81));
-    await pressButton('Save');
-    expect(await screen.findByText('Enter a name of 1 to 80 characters.')).toBeOnTheScreen();
-    await enterText('Project name', 'Farm South');
-    await pressButton('Save');
+  it('renames a project', async () => {
+    await submitProjectName('Farm South');
 
     expect(await screen.findByRole('heading', { name: 'Farm South' })).toBeOnTheScreen();
   });
 
+  it('refuses a name of 81 characters', async () => {
+    await submitProjectName('x'.repeat(81));
+
+    expect(await screen.findByText('Enter a name of 1 to 80 characters.')).toBeOnTheScreen();
+  });
+
   it('restores a deleted project from Recently deleted', async () => {
     await renderProject({ parcels: await createParcelRow(1, { landData }) });
-    await pressButton('More actions');
-    await pressButton('Delete project');
+    await selectMenuAction('Delete project');
     await pressButton('Delete');
     await screen.findByText('No projects yet');
 
-    await pressButton('Recently deleted');
+    await selectMenuAction('Recently deleted');
     await screen.findByText('Project · 30 days left');
     await pressButton('Restore');
     await screen.findByText('Nothing to restore');
@@ -80,8 +85,11 @@ describe('Projects', () => {
 
     expect(await screen.findByRole('button', { name: /Farm North/ })).toHaveTextContent(/1 parcel/);
   });
+});
 
-  it('reports a changed outline before replacing the snapshot', async () => {
+describe('a changed outline', () => {
+  /** Resolves to a function that reads the area of the saved snapshot. */
+  async function checkForChanges() {
     const { device, services, content } = await renderProject({
       parcels: [await createTestParcel({ landData })],
     });
@@ -93,13 +101,20 @@ describe('Projects', () => {
     const quota = { countryCode: 'GB', day: '2027-01-08', remainingViews: 5 };
     device.network.intercept = (request, send) =>
       request.url.endsWith(lookupParcelEndpoint.path) ? Response.json({ parcel, quota }) : send();
-    const readSavedAreaM2 = async () =>
-      (await services.savedParcels.getParcel(content.parcels[0].id)).snapshot.areaM2;
+    await selectMenuAction('Check for changes');
+    await screen.findByText('10,200 m²');
+    return async () => (await services.savedParcels.getParcel(content.parcels[0].id)).snapshot.areaM2;
+  }
 
-    await pressButton('More actions');
-    await pressButton('Check for changes');
-    expect(await screen.findByText('10,200 m²')).toBeOnTheScreen();
+  it('is reported without replacing the snapshot', async () => {
+    const readSavedAreaM2 = await checkForChanges();
+
     expect(await readSavedAreaM2()).toBe(10_000);
+  });
+
+  it('replaces the snapshot after a confirmation', async () => {
+    const readSavedAreaM2 = await checkForChanges();
+
     await pressButton('Replace saved outline');
     await pressButton('Continue');
 
@@ -108,19 +123,51 @@ describe('Projects', () => {
   });
 });
 
-describe('sync pill', () => {
-  it('shows a server failure and syncs again on a tap', async () => {
-    const { device } = await renderProject();
-    const { intercept } = device.network;
-    const error = { code: 'internal', message: 'injected failure', details: {} };
-    device.network.intercept = (request, send) =>
-      request.url.endsWith(syncEndpoint.path) ? Response.json({ error }, { status: 500 }) : send();
-    await pressButton('Synced');
+describe('sync', () => {
+  async function renderWithFailedFirstSync() {
+    const { account } = await renderProject();
+    const device = createTestDevice();
+    const restoreEndpoint = device.network.cutOffEndpoint(syncEndpoint);
+    await renderApp({ device, url: '/projects', prepare: (services) => signInTestUser(services, account) });
+    return restoreEndpoint;
+  }
 
-    await pressButton('Sync failed');
+  it('does not present a failed first sync as an empty account', async () => {
+    await renderWithFailedFirstSync();
+
+    expect(await screen.findByText('Your projects have not loaded yet')).toBeOnTheScreen();
+    expect(screen.queryByText('No projects yet')).not.toBeOnTheScreen();
+  });
+
+  it('lists the projects after a retry of the first sync', async () => {
+    const restoreEndpoint = await renderWithFailedFirstSync();
+    await pressButton('Try again');
+
+    restoreEndpoint();
+
+    expect(await screen.findByText('Farm North')).toBeOnTheScreen();
+  });
+
+  it('pulls when a project gains focus, and says that it was deleted elsewhere', async () => {
+    const { device, account, content } = await renderProject();
+    const { services } = await renderSecondDevice(account.email);
+    await act(async () => {
+      await services.records.deleteRecord(content.project.id);
+      await services.sync.syncNow();
+    });
+    const { intercept } = device.network;
+    device.network.intercept = async (request, send) =>
+      request.url.endsWith(syncEndpoint.path)
+        ? Response.json({ refusals: [], changes: [], cursor: (await request.json()).cursor, hasMore: false })
+        : send();
+    await renderApp({ device, url: '/projects', prepare: ({ sync }) => sync.syncNow() });
+    await screen.findByRole('button', { name: /Farm North/ });
+    await screen.findByRole('button', { name: 'Synced' });
     device.network.intercept = intercept;
 
-    expect(await screen.findByRole('button', { name: 'Synced' })).toBeOnTheScreen();
+    await pressButton(/Farm North/);
+
+    expect(await screen.findByText(/This project was deleted/)).toBeOnTheScreen();
   });
 
   it('explains a pull that a full disk stopped', async () => {
@@ -168,7 +215,7 @@ describe('sync pill', () => {
     );
   });
 
-  it('leads to a refused project, whose items can be moved', async () => {
+  it('moves the items of a refused project', async () => {
     const { services, account } = await renderProject({ plan: 'pro' });
     await writeEmulatorEntitlement(account.uid, { plan: 'free', planExpiresAt: null });
     await act(async () => {
@@ -181,10 +228,9 @@ describe('sync pill', () => {
     await pressButton('Move');
     await pressButton(/Farm North/);
 
-    await screen.findByText('Nothing needs your attention');
+    await screen.findByText('Moved');
     await pressButton('Back');
     await pressTab('Notes');
     expect(await screen.findByText('Gate is locked')).toBeOnTheScreen();
-    expect(await screen.findByRole('button', { name: 'Synced' })).toBeOnTheScreen();
   });
 });

@@ -18,7 +18,7 @@ jest.mock('expo-network', () => ({
 jest.mock('expo-audio', () => ({}));
 jest.mock('expo-sensors', () => ({}));
 // These two call `require.context`, which only Metro provides.
-jest.mock('@/composition/app-root', () => ({ AppRoot: () => null }));
+jest.mock('@/composition/route-context', () => ({}));
 jest.mock('@/infrastructure/core/bundled-assets', () => ({
   createAssetReaders: () => ({
     loadLanguagePack: jest.requireActual('../../support/language-packs').readLanguagePack,

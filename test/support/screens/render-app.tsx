@@ -47,6 +47,7 @@ export async function renderApp({
       <ExpoRoot context={getMockContext('./src/app')} location={url} />
     </AppProviders>,
   );
+  await act(async () => undefined);
 
-  return { device, services, openUrl: (href) => act(() => router.push(href)) };
+  return { device, services, openUrl: (href) => act(async () => router.push(href)) };
 }

@@ -9,14 +9,6 @@ NativeModules.RNMapsAirModule = {};
 
 configure({ asyncUtilTimeout: Number(process.env.ASYNC_TIMEOUT_MS ?? 30_000) });
 
-// Stores and queues update components from timers and responses, outside any `act` scope.
-const logError = console.error;
-console.error = (message, ...values) => {
-  if (!/not wrapped in act|not configured to support act/.test(String(message))) {
-    logError(message, ...values);
-  }
-};
-
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 const DELIBERATE_TAP_INTERVAL_MS = 2000;
 const DOUBLE_TAP_INTERVAL_MS = 150;
@@ -8,7 +8,7 @@ let lastTapTimestamp = 0;
 /** Waits for an enabled control. The last match is the topmost one when a sheet is open. */
 export async function pressControl(role, name, intervalMs = DELIBERATE_TAP_INTERVAL_MS) {
   const controls = await screen.findAllByRole(role, { name, disabled: false });
-  pressElement(controls.at(-1), intervalMs);
+  await act(async () => pressElement(controls.at(-1), intervalMs));
 }
 
 /** Every tap is at one position, `intervalMs` after the previous one on the native clock. */
@@ -35,8 +35,13 @@ export function pressTab(name) {
 
 export async function enterText(label, text) {
   const elements = await screen.findAllByLabelText(label);
-  fireEvent.changeText(
+  await fireEventAsync.changeText(
     elements.findLast((element) => element.type === 'TextInput'),
     text,
   );
+}
+
+export async function selectMenuAction(name) {
+  await pressButton('More actions');
+  await pressButton(name);
 }

@@ -1,0 +1,1 @@
+export { ItemLabelScreen as default } from '@/components/project/item-label-screen';

@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { BottomSheet } from './bottom-sheet';
+import type { Glyph } from './icon';
+import { ListGroup } from './list-group';
+import { ListRow } from './list-row';
+import type { Sheet } from './use-sheet';
+
+export interface MenuAction {
+  title: string;
+  glyph: Glyph;
+  isDestructive?: boolean;
+  isHidden?: boolean;
+  /** Called after the sheet has closed. */
+  onSelect: () => void;
+}
+
+interface MenuSheetProps {
+  sheet: Sheet;
+  title: string;
+  actions: MenuAction[];
+}
+
+export function MenuSheet({ sheet, title, actions }: MenuSheetProps): ReactElement {
+  return (
+    <BottomSheet sheet={sheet} title={title}>
+      <ListGroup>
+        {actions
+          .filter(({ isHidden }) => !isHidden)
+          .map((action) => (
+            <ListRow
+              key={action.title}
+              title={action.title}
+              glyph={action.glyph}
+              isDestructive={action.isDestructive}
+              onPress={() => sheet.close().then(() => action.onSelect())}
+            />
+          ))}
+      </ListGroup>
+    </BottomSheet>
+  );
+}
