@@ -1,9 +1,12 @@
+// Lets this file import other TypeScript modules.
+import 'tsx/cjs';
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
+import { withReleaseConfigurationCheck } from './scripts/build/release-configuration';
+import { BRAND_COLORS } from './src/domain/tokens';
 
-const BRAND_COLOR = '#15174C';
 const APPLICATION_ID = 'app.merestone';
 /** Android's default is 6 MB. */
 const ASYNC_STORAGE_SIZE_MB = '256';
@@ -43,6 +46,18 @@ const withAsyncStorageSize: ConfigPlugin = (expoConfig) =>
     };
   });
 
+/**
+ * Sentry's plugin adds only the upload of source maps. Xcode and Gradle do not read `.env`, so its
+ * values decide here, at prebuild.
+ */
+function listSentryPlugins(): NonNullable<ExpoConfig['plugins']> {
+  const organization = process.env.SENTRY_ORG;
+  const project = process.env.SENTRY_PROJECT;
+  const isUploadEnabled =
+    organization && project && process.env.SENTRY_DISABLE_AUTO_UPLOAD !== 'true';
+  return isUploadEnabled ? [['@sentry/react-native/expo', { organization, project }]] : [];
+}
+
 const config: ExpoConfig = {
   name: 'Merestone',
   slug: 'merestone',
@@ -68,7 +83,10 @@ const config: ExpoConfig = {
     package: APPLICATION_ID,
     // Auto Backup stops at 25 MB, so it would restore an outdated store. Sync restores projects.
     allowBackup: false,
-    adaptiveIcon: { foregroundImage: './assets/brand/mark.png', backgroundColor: BRAND_COLOR },
+    adaptiveIcon: {
+      foregroundImage: './assets/brand/mark.png',
+      backgroundColor: BRAND_COLORS.background,
+    },
     // Without this permission Android 12+ samples the accelerometer at about 5 Hz.
     permissions: ['android.permission.HIGH_SAMPLING_RATE_SENSORS'],
     blockedPermissions: [
@@ -80,7 +98,9 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     'expo-font',
-    '@sentry/react-native/expo',
+    // An app built with Xcode 27 crashes at launch without the UIScene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    ...listSentryPlugins(),
     [
       'expo-location',
       {
@@ -111,11 +131,15 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
-      { image: './assets/brand/mark.png', imageWidth: 240, backgroundColor: BRAND_COLOR },
+      {
+        image: './assets/brand/mark.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_COLORS.background,
+      },
     ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
   ],
   experiments: { typedRoutes: true, reactCompiler: true },
 };
 
-export default withAsyncStorageSize(config);
+export default withReleaseConfigurationCheck(withAsyncStorageSize(config));

@@ -74,8 +74,12 @@ function isPlatformDependent(testFile) {
   return /^(map|shell)\b|platform/.test(testFile) || containsText(testFile, 'Platform.');
 }
 
-const allFiles = readdirSync(TEST_DIRECTORY, { recursive: true }).filter((file) => /\.test\.tsx?$/.test(file));
-const otherAcceptanceFiles = allFiles.filter((file) => !isPlatformDependent(file) && containsText(file, ACCEPTANCE_TITLE_PREFIX));
+const allFiles = readdirSync(TEST_DIRECTORY, { recursive: true }).filter((file) =>
+  /\.test\.tsx?$/.test(file),
+);
+const otherAcceptanceFiles = allFiles.filter(
+  (file) => !isPlatformDependent(file) && containsText(file, ACCEPTANCE_TITLE_PREFIX),
+);
 
 module.exports = {
   projects: [

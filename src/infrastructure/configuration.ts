@@ -7,7 +7,8 @@ const configurationSchema = z.object({
     projectId: z.string().min(1),
     appId: z.string().min(1),
   }),
-  sentryDsn: z.url(),
+  /** Without it, crashes are not reported. */
+  sentryDsn: z.preprocess((dsn) => (dsn === '' ? undefined : dsn), z.url().optional()),
 });
 export type Configuration = z.infer<typeof configurationSchema>;
 

@@ -2,8 +2,11 @@ import { captureException, init } from '@sentry/react-native';
 import type { CoreAdapters } from '@/application/core/core-services';
 import { redactCrashEvent } from './redact-crash-event';
 
-/** Installs Sentry's handlers for unhandled errors and rejections. */
-export function startSentryCrashReporter(dsn: string): CoreAdapters['crashReporter'] {
+/** Installs Sentry's handlers for unhandled errors and rejections. Without `dsn`, errors are dropped. */
+export function startSentryCrashReporter(dsn: string | undefined): CoreAdapters['crashReporter'] {
+  if (dsn === undefined) {
+    return { reportError: () => undefined };
+  }
   init({
     dsn,
     sendDefaultPii: false,

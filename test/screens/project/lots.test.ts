@@ -2,9 +2,19 @@ import { act, screen } from '@testing-library/react-native';
 import { createParcelRow } from '../../support/project-fixtures';
 import { renderApp } from '../../support/screens/render-app';
 import { renderProject } from '../../support/screens/render-project';
-import { enterText, pressButton, pressControl, pressTab, selectMenuAction } from '../../support/screens/user-actions';
+import {
+  enterText,
+  pressButton,
+  pressControl,
+  pressTab,
+  selectMenuAction,
+} from '../../support/screens/user-actions';
 import { createTestLandData } from '../../support/test-land-data';
-import { createRectangle, createTestDrawingDraft, createTestParcel } from '../../support/test-parcels';
+import {
+  createRectangle,
+  createTestDrawingDraft,
+  createTestParcel,
+} from '../../support/test-parcels';
 
 const landData = createTestLandData();
 const LOT_1 = { name: 'Lot 1', colorIndex: 0 };
@@ -112,13 +122,19 @@ describe('a lot', () => {
 
     await act(() => services.records.updateLabels([content.drawings[0].id], { lot: LOT_1 }));
 
-    expect(await findHeading('Lot 1 2.4711 ac Overlapping land is counted once.')).toBeOnTheScreen();
+    expect(
+      await findHeading('Lot 1 2.4711 ac Overlapping land is counted once.'),
+    ).toBeOnTheScreen();
   });
 });
 
 describe('a title inside another', () => {
   async function renderPaddockWithBarn() {
-    const barn = await createTestParcel({ landData, inspireId: '30000001', ring: createRectangle(530_010, 180_010, 20) });
+    const barn = await createTestParcel({
+      landData,
+      inspireId: '30000001',
+      ring: createRectangle(530_010, 180_010, 20),
+    });
     await renderProject({ parcels: [await createTestParcel({ landData }), barn] });
   }
 
@@ -135,7 +151,9 @@ describe('a title inside another', () => {
 
     await pressButton('Back');
 
-    expect(await screen.findByRole('button', { name: /2 parcels · 2.4711 ac Overlapping land/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /2 parcels · 2.4711 ac Overlapping land/ }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -149,7 +167,16 @@ test('shows the project on the map when its plan is tapped', async () => {
 
 test('lists a point with its type', async () => {
   const outline = await createTestDrawingDraft();
-  const point = { ...outline, kind: 'point', pointType: 'gate', name: 'Lane gate', points: outline.points.slice(0, 1), closed: false, connected: false, areaM2: null };
+  const point = {
+    ...outline,
+    kind: 'point',
+    pointType: 'gate',
+    name: 'Lane gate',
+    points: outline.points.slice(0, 1),
+    closed: false,
+    connected: false,
+    areaM2: null,
+  };
   await renderProject({ drawings: [point] });
 
   await pressTab('Drawings');

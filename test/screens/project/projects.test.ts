@@ -8,7 +8,12 @@ import { renderApp } from '../../support/screens/render-app';
 import { renderProject, renderSecondDevice } from '../../support/screens/render-project';
 import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
 import { createTestDevice } from '../../support/screens/test-device';
-import { enterText, pressButton, pressTab, selectMenuAction } from '../../support/screens/user-actions';
+import {
+  enterText,
+  pressButton,
+  pressTab,
+  selectMenuAction,
+} from '../../support/screens/user-actions';
 import { createTestLandData } from '../../support/test-land-data';
 import { createRectangle, createTestParcel } from '../../support/test-parcels';
 
@@ -103,7 +108,8 @@ describe('a changed outline', () => {
       request.url.endsWith(lookupParcelEndpoint.path) ? Response.json({ parcel, quota }) : send();
     await selectMenuAction('Check for changes');
     await screen.findByText('10,200 m²');
-    return async () => (await services.savedParcels.getParcel(content.parcels[0].id)).snapshot.areaM2;
+    return async () =>
+      (await services.savedParcels.getParcel(content.parcels[0].id)).snapshot.areaM2;
   }
 
   it('is reported without replacing the snapshot', async () => {
@@ -128,7 +134,11 @@ describe('sync', () => {
     const { account } = await renderProject();
     const device = createTestDevice();
     const restoreEndpoint = device.network.cutOffEndpoint(syncEndpoint);
-    await renderApp({ device, url: '/projects', prepare: (services) => signInTestUser(services, account) });
+    await renderApp({
+      device,
+      url: '/projects',
+      prepare: (services) => signInTestUser(services, account),
+    });
     return restoreEndpoint;
   }
 
@@ -158,7 +168,12 @@ describe('sync', () => {
     const { intercept } = device.network;
     device.network.intercept = async (request, send) =>
       request.url.endsWith(syncEndpoint.path)
-        ? Response.json({ refusals: [], changes: [], cursor: (await request.json()).cursor, hasMore: false })
+        ? Response.json({
+            refusals: [],
+            changes: [],
+            cursor: (await request.json()).cursor,
+            hasMore: false,
+          })
         : send();
     await renderApp({ device, url: '/projects', prepare: ({ sync }) => sync.syncNow() });
     await screen.findByRole('button', { name: /Farm North/ });

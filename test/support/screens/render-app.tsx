@@ -49,5 +49,5 @@ export async function renderApp({
   );
   await act(async () => undefined);
 
-  return { device, services, openUrl: (href) => act(async () => router.push(href)) };
+  return { device, services, openUrl: (href) => act(() => router.push(href)) };
 }

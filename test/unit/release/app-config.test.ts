@@ -55,6 +55,10 @@ test('has a purpose text only for the iOS APIs that the app links', () => {
   ]);
 });
 
+test('adopts the UIScene life cycle', () => {
+  expect(nativeConfig.ios.infoPlist).toHaveProperty('UIApplicationSceneManifest');
+});
+
 test('declares no iOS background mode', () => {
   expect(nativeConfig.ios.infoPlist.UIBackgroundModes).toBeUndefined();
 });
