@@ -1,7 +1,8 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 import type { CoreAdapters } from '@/application/core/core-services';
-import { LAST_CAMERA_KEY, type LastCamera, type MapAdapters } from '@/application/map/map-services';
+import type { LastCamera, MapAdapters } from '@/application/map/map-services';
+import { LAST_CAMERA_KEY } from '@/database/map/last-camera-store';
 import { createNavigationUrl } from '@/infrastructure/map/navigation-url';
 import { DEMO_FARM_CENTER } from '../demo/demo-locations';
 import { SvgMapView } from './svg-map-view';

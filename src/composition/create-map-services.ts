@@ -1,13 +1,9 @@
 import type { AccountServices } from '@/application/account/account-services';
 import type { CoreServices } from '@/application/core/core-services';
-import {
-  LAST_CAMERA_KEY,
-  lastCameraSchema,
-  type MapServices,
-} from '@/application/map/map-services';
+import type { MapServices } from '@/application/map/map-services';
 import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import { loadDraftStore } from '@/database/load-draft-store';
-import { loadPersistedStore } from '@/database/load-persisted-store';
+import { loadLastCameraStore } from '@/database/map/last-camera-store';
 import { loadViewedParcelCache } from '@/database/map/viewed-parcel-cache';
 import { createEmptyDraft, measureDraftSchema } from '@/domain/drawing/measure-draft';
 
@@ -15,11 +11,7 @@ export async function createMapServices(
   base: CoreServices & AccountServices,
 ): Promise<MapServices> {
   const [lastCamera, viewedParcels, measureDraft] = await Promise.all([
-    loadPersistedStore(base, {
-      key: LAST_CAMERA_KEY,
-      schema: lastCameraSchema,
-      defaultState: null,
-    }),
+    loadLastCameraStore(base),
     loadViewedParcelCache(base),
     loadDraftStore(base, {
       key: 'device/measure-drafts',
@@ -28,14 +20,14 @@ export async function createMapServices(
     }),
   ]);
 
-  // Search lists the viewed parcels, which the next account must not see.
+  /** Neither the viewed parcels nor the camera belong to an account, and the next must not see them. */
+  async function clearViewHistory(): Promise<void> {
+    await Promise.all([lastCamera.updateState(() => null), viewedParcels.clearParcels()]);
+  }
   subscribeToSignOut(base.session, () => {
-    viewedParcels.clearParcels().catch(base.crashReporter.reportError);
+    clearViewHistory().catch(base.crashReporter.reportError);
   });
-  base.accountErasureHandlers.add(async () => {
-    await viewedParcels.clearParcels();
-    await lastCamera.updateState(() => null);
-  });
+  base.accountErasureHandlers.add(clearViewHistory);
 
   return { lastCamera, viewedParcels, measureDraft };
 }

@@ -6,6 +6,8 @@ export const deviceSettingsSchema = z.object({
   /** Selects the fixes that receive the epoch shift. `automatic` exempts Android mock providers. */
   receiverMode: z.enum(['automatic', 'phone', 'external']),
   hasCompletedOnboarding: z.boolean(),
+  /** Ends the map's hints for a new user. */
+  hasOpenedParcel: z.boolean().default(false),
 });
 export type DeviceSettings = z.infer<typeof deviceSettingsSchema>;
 
@@ -13,4 +15,5 @@ export const DEFAULT_DEVICE_SETTINGS: DeviceSettings = {
   appearance: 'system',
   receiverMode: 'automatic',
   hasCompletedOnboarding: false,
+  hasOpenedParcel: false,
 };

@@ -2,33 +2,72 @@ import { router, useLocalSearchParams, useRoute } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { z } from 'zod';
 import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
-import { parcelReferenceSchema, type ParcelSummary } from '@/domain/parcel/parcel';
+import { LIMITS } from '@/domain/limits';
+import {
+  parcelReferenceSchema,
+  type ParcelReference,
+  type ParcelSummary,
+} from '@/domain/parcel/parcel';
 import type { ParcelRequest } from '../parcel/open-parcel';
 
-const pointKindSchema = z.enum(['pin', 'postcode', 'street', 'settlement']).catch('pin');
+/** `approximate` is a street or a near-miss address, whose parcel the user must choose. */
+const pointKindSchema = z.enum(['pin', 'approximate', 'postcode', 'settlement']).catch('pin');
 type PointKind = z.infer<typeof pointKindSchema>;
 
 const POINT_ZOOMS: Record<PointKind, number> = {
   pin: 18,
+  approximate: 18,
   postcode: 18,
-  street: 18,
   settlement: 16,
 };
+
+export interface MapPin {
+  point: LatLon;
+  /** An address or a street name. */
+  label?: string;
+  /** Opens the parcel that the pin stands for; null when the pin is only near it. */
+  request: ParcelRequest | null;
+}
+
+export interface ProjectFocus {
+  projectId: string;
+  isAddingParcels: boolean;
+}
 
 /** What the Map tab's route parameters ask it to show. */
 export type MapLink =
   | { kind: 'parcel'; request: ParcelRequest }
-  | { kind: 'project'; projectId: string; isAddingParcels: boolean }
-  | { kind: 'point'; center: LatLon; zoom: number; hasPin: boolean };
+  | { kind: 'project'; focus: ProjectFocus }
+  | { kind: 'point'; center: LatLon; zoom: number; pin: MapPin | null };
 
 export const pointParamsSchema = z
   .object({ lat: z.coerce.number(), lon: z.coerce.number() })
   .pipe(latLonSchema);
+const labelSchema = z.string().max(LIMITS.searchTextLength);
 const itemParamsSchema = z.object({ itemId: z.uuid() });
 const projectParamsSchema = z.object({
   projectId: z.uuid(),
   mode: z.literal('add-parcels').optional(),
 });
+
+function createPointLink(
+  point: LatLon,
+  reference: ParcelReference | undefined,
+  params: Record<string, unknown>,
+): MapLink {
+  const pointKind = pointKindSchema.parse(params.pointKind);
+  const { data: label } = labelSchema.safeParse(params.label);
+  const request: ParcelRequest = reference
+    ? { kind: 'id', ...reference }
+    : { kind: 'point', point };
+  const pins: Record<PointKind, MapPin | null> = {
+    pin: { point, label, request },
+    approximate: { point, label, request: null },
+    postcode: null,
+    settlement: null,
+  };
+  return { kind: 'point', center: point, zoom: POINT_ZOOMS[pointKind], pin: pins[pointKind] };
+}
 
 function parseMapLink(params: Record<string, unknown>): MapLink | null {
   const { data: item } = itemParamsSchema.safeParse(params);
@@ -38,26 +77,17 @@ function parseMapLink(params: Record<string, unknown>): MapLink | null {
   const { data: project } = projectParamsSchema.safeParse(params);
   if (project) {
     const { projectId, mode } = project;
-    return { kind: 'project', projectId, isAddingParcels: mode === 'add-parcels' };
+    return { kind: 'project', focus: { projectId, isAddingParcels: mode === 'add-parcels' } };
   }
   const { data: point } = pointParamsSchema.safeParse(params);
   const { data: reference } = parcelReferenceSchema.safeParse(params);
-  if (reference) {
+  if (reference && params.pointKind === undefined) {
     return { kind: 'parcel', request: { kind: 'id', ...reference, lookupPoint: point } };
   }
-  if (!point) {
-    return null;
-  }
-  const pointKind = pointKindSchema.parse(params.pointKind);
-  return {
-    kind: 'point',
-    center: point,
-    zoom: POINT_ZOOMS[pointKind],
-    hasPin: pointKind === 'pin',
-  };
+  return point ? createPointLink(point, reference, params) : null;
 }
 
-function returnToMap(params: Record<string, string | number>): void {
+function returnToMap(params: Record<string, string | number | undefined>): void {
   const href = { pathname: '/', params } as const;
   if (router.canDismiss()) {
     router.dismissTo(href);
@@ -74,8 +104,19 @@ export function showParcelOnMap({
   returnToMap({ countryCode, inspireId, ...lookupPoint });
 }
 
-export function showPointOnMap({ lat, lon }: LatLon, pointKind: PointKind): void {
-  returnToMap({ lat, lon, pointKind });
+/** Opens a saved parcel. */
+export function showItemOnMap(itemId: string): void {
+  returnToMap({ itemId });
+}
+
+/** With `parcel`, the pin offers that parcel instead of the one at its point. */
+export function showPointOnMap(
+  { lat, lon }: LatLon,
+  pointKind: PointKind,
+  { label, parcel }: { label?: string; parcel?: ParcelReference } = {},
+): void {
+  const { countryCode, inspireId } = parcel ?? {};
+  returnToMap({ lat, lon, pointKind, label, countryCode, inspireId });
 }
 
 export function showProjectOnMap(projectId: string): void {
@@ -92,7 +133,11 @@ export function useMapLink(onLink: (link: MapLink) => void): void {
   const link = parseMapLink(useLocalSearchParams());
   // Each navigation creates a new `params` object, which then stays the same between renders.
   const { params } = useRoute();
-  const followLink = useEffectEvent(() => link && onLink(link));
+  const followLink = useEffectEvent(() => {
+    if (link) {
+      onLink(link);
+    }
+  });
   useEffect(() => {
     followLink();
   }, [params]);

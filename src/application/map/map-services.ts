@@ -2,18 +2,18 @@ import { z } from 'zod';
 import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
 import type { MeasureDraft } from '@/domain/drawing/measure-draft';
 import type { Parcel, ParcelReference, ParcelSummary } from '@/domain/parcel/parcel';
+import type { StreetTileScale } from '@/domain/tiles/tile-layers';
 import type { PersistedStore } from '../core/persisted-store';
 import type { DraftStore } from '../drawing/draft-store';
 import type { MapViewComponent } from './map-view';
 
-export const LAST_CAMERA_KEY = 'device/last-camera';
 export const lastCameraSchema = z.object({ center: latLonSchema, zoom: z.number() }).nullable();
 export type LastCamera = z.infer<typeof lastCameraSchema>;
 
 export interface MapAdapters {
   MapView: MapViewComponent;
-  /** The pixel density at which `MapView` shows a street tile at 256 points. */
-  streetTileScale: 2 | 3;
+  /** The pixels of a street tile that `MapView` shows in one point. */
+  streetTileScale: StreetTileScale;
   /** The URL that opens `destination` in the platform's navigation app. */
   createNavigationUrl(destination: LatLon): string;
 }
@@ -33,7 +33,7 @@ export interface ViewedParcelCache {
 }
 
 export interface MapServices {
-  /** The Map tab's last camera position; null on a new installation. */
+  /** The Map tab's last camera position; null on a new installation and after a sign-out. */
   lastCamera: PersistedStore<LastCamera>;
   viewedParcels: ViewedParcelCache;
   measureDraft: DraftStore<MeasureDraft>;

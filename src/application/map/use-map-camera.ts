@@ -8,7 +8,7 @@ import { useMapOrigin } from './use-map-origin';
 /** Below this zoom the centre may be in another country, which would preset Search wrongly. */
 const MIN_PERSISTED_ZOOM = 8;
 
-interface MapCameraControl {
+export interface MapCameraControl {
   camera: MapCamera;
   /** Null until the map has reported one. */
   viewport: Viewport | null;

@@ -1,13 +1,15 @@
+import { listDownloadedLayers, listOnlineLayers } from '@/domain/map/base-maps';
 import {
+  getMaxTileZoom,
+  getTileSizePx,
   getTileUrlTemplate,
   MAX_TILE_ZOOM,
-  TILE_SIZE_PX,
   type TileLayer,
 } from '@/domain/tiles/tile-layers';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';
 import { useMapLayers } from '../layer/use-map-layers';
-import { useOfflineTileDirectoryUri } from '../offline/use-offline-tile-directory-uri';
+import { usePackDirectories } from '../offline/use-pack-directories';
 import type { MapTileLayer } from './map-view';
 
 /**
@@ -15,27 +17,27 @@ import type { MapTileLayer } from './map-view';
  * weak connection delivers no tile.
  */
 export function useTileLayers(): MapTileLayer[] {
-  const { apiBaseUrl } = useServices();
+  const { apiBaseUrl, streetTileScale } = useServices();
   const isOnline = useIsOnline();
-  const { overlays } = useMapLayers();
-  const imageryDirectoryUri = useOfflineTileDirectoryUri('imagery');
-  const outlinesDirectoryUri = useOfflineTileDirectoryUri('outlines');
+  const { baseMap, overlays } = useMapLayers();
+  const packDirectories = usePackDirectories(listDownloadedLayers(baseMap));
 
   function createLayer(layer: TileLayer): MapTileLayer {
-    const urlTemplate = getTileUrlTemplate(apiBaseUrl, layer);
-    return { id: layer, urlTemplate, tileSizePx: TILE_SIZE_PX, maxNativeZoom: MAX_TILE_ZOOM };
+    return {
+      id: layer,
+      urlTemplate: getTileUrlTemplate(apiBaseUrl, layer, streetTileScale),
+      tileSizePx: getTileSizePx(layer),
+      maxNativeZoom: getMaxTileZoom(layer),
+    };
   }
 
-  function createPackLayers(layer: TileLayer, offlineDirectoryUri: string | null): MapTileLayer[] {
-    return offlineDirectoryUri === null
-      ? []
-      : [{ ...createLayer(layer), id: `offline-${layer}`, offlineDirectoryUri }];
-  }
-
-  const onlineLayers: TileLayer[] = isOnline ? ['imagery', ...overlays, 'outlines'] : [];
-  return [
-    ...createPackLayers('imagery', imageryDirectoryUri),
-    ...createPackLayers('outlines', outlinesDirectoryUri),
-    ...onlineLayers.map(createLayer),
-  ];
+  const packLayers = packDirectories.map(({ layer, directoryUri }) => ({
+    ...createLayer(layer),
+    id: `offline-${layer}`,
+    maxNativeZoom: MAX_TILE_ZOOM,
+    offlineDirectoryUri: directoryUri,
+  }));
+  return isOnline
+    ? [...packLayers, ...listOnlineLayers(baseMap, overlays).map(createLayer)]
+    : packLayers;
 }

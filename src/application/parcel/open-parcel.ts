@@ -2,26 +2,36 @@ import { lookupParcelEndpoint, type ParcelQuery } from '@/domain/api/parcel-endp
 import { AppError } from '@/domain/errors/app-error';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { Parcel, ParcelReference } from '@/domain/parcel/parcel';
+import { mayHaveSmallerOverlap } from '@/domain/parcel/related-parcels';
 import type { ProjectParcel } from '@/domain/project/entities';
+import type { RequestOptions } from '../core/api-client';
 import type { Services } from '../services';
 import { getViewQuotaKey } from './view-quota';
 
 export type ParcelRequest =
   | ParcelQuery
   | { kind: 'item'; itemId: string }
-  /** Skips local data, which may lack neighbours or a smaller title at the same point. */
+  /** Skips local data, which may lack neighbours. */
   | { kind: 'remote'; query: ParcelQuery };
 
 export interface OpenedParcel {
   parcel: Parcel;
   /** Set when `parcel` is the snapshot of this project item. */
   item: ProjectParcel | null;
-  /** Set when a tap at this point was answered from local data. */
-  localTapPoint?: LatLon;
+  /** True when the user asked for `item`. Otherwise it is one of the items that hold the parcel. */
+  isItemRequested?: boolean;
 }
 
+type AccountParcelSources = Pick<Services, 'savedParcels' | 'offlinePacks'>;
+export type LocalParcelSources = AccountParcelSources & Pick<Services, 'viewedParcels'>;
+export type ParcelSources = LocalParcelSources &
+  Pick<Services, 'api' | 'network' | 'queryClient' | 'session'>;
+
+/** With a weak signal, a snapshot that is on the device opens after this time. */
+const OVERLAP_CHECK_TIMEOUT_MS = 6000;
+
 async function findLocalParcelAtPoint(
-  { savedParcels, offlinePacks, viewedParcels }: Services,
+  { savedParcels, offlinePacks, viewedParcels }: LocalParcelSources,
   point: LatLon,
 ): Promise<OpenedParcel | null> {
   const [items, downloadedParcel, todaysParcels] = await Promise.all([
@@ -37,12 +47,12 @@ async function findLocalParcelAtPoint(
     ...items.map((item) => ({ parcel: item.snapshot, item })),
     ...unsavedParcels.map((parcel) => ({ parcel, item: null })),
   ].sort((first, second) => first.parcel.areaM2 - second.parcel.areaM2);
-  return candidates.length > 0 ? { ...candidates[0], localTapPoint: point } : null;
+  return candidates.at(0) ?? null;
 }
 
 /** Looks in the account's projects and then in its downloads. */
 export async function findAccountParcel(
-  { savedParcels, offlinePacks }: Services,
+  { savedParcels, offlinePacks }: AccountParcelSources,
   reference: ParcelReference,
 ): Promise<OpenedParcel | null> {
   const item = await savedParcels.findByReference(reference);
@@ -51,34 +61,42 @@ export async function findAccountParcel(
 }
 
 async function findLocalParcelById(
-  services: Services,
+  sources: LocalParcelSources,
   reference: ParcelReference,
 ): Promise<OpenedParcel | null> {
-  const accountParcel = await findAccountParcel(services, reference);
+  const accountParcel = await findAccountParcel(sources, reference);
   if (accountParcel) {
     return accountParcel;
   }
-  const parcel = await services.viewedParcels.findParcel(reference);
+  const parcel = await sources.viewedParcels.findParcel(reference);
   return parcel && { parcel, item: null };
 }
 
-async function loadItem({ savedParcels }: Services, itemId: string): Promise<OpenedParcel> {
+async function loadItem(
+  { savedParcels }: AccountParcelSources,
+  itemId: string,
+): Promise<OpenedParcel> {
   const item = await savedParcels.getParcel(itemId);
   if (!item) {
     throw new AppError('not-found', `itemId=${itemId} is not a saved parcel`);
   }
-  return { parcel: item.snapshot, item };
+  return { parcel: item.snapshot, item, isItemRequested: true };
 }
 
 async function fetchParcel(
-  { api, network, queryClient, session, viewedParcels }: Services,
+  { api, network, queryClient, session, viewedParcels }: ParcelSources,
   query: ParcelQuery,
+  options?: RequestOptions,
 ): Promise<OpenedParcel> {
   if (!network.getState().isOnline) {
     throw new AppError('parcel-not-on-device', `no local parcel for query kind=${query.kind}`);
   }
   const uid = session.getState().account?.uid;
-  const { parcel, quota } = await api.callEndpoint(lookupParcelEndpoint, query);
+  const { parcel, quota } = await api.callEndpoint(lookupParcelEndpoint, query, options);
+  // The next account must not find this parcel among the viewed ones.
+  if (uid !== undefined && uid !== session.getState().account?.uid) {
+    throw new AppError('unauthenticated', 'the account signed out during the lookup');
+  }
   const queryKey = getViewQuotaKey(uid, quota.countryCode);
   await queryClient.cancelQueries({ queryKey });
   queryClient.setQueryData(queryKey, quota);
@@ -86,21 +104,56 @@ async function fetchParcel(
   return { parcel, item: null };
 }
 
-/** A saved, downloaded or already viewed parcel needs no request. Any other needs exactly one. */
+/** Local data cannot know of a smaller title that was never opened, so the server is asked. */
+async function openParcelAtPoint(sources: ParcelSources, point: LatLon): Promise<OpenedParcel> {
+  const local = await findLocalParcelAtPoint(sources, point);
+  if (!local) {
+    return fetchParcel(sources, { kind: 'point', point });
+  }
+  if (!mayHaveSmallerOverlap(local.parcel)) {
+    return local;
+  }
+  try {
+    const query = { kind: 'point', point, knownId: local.parcel.inspireId } as const;
+    const remote = await fetchParcel(sources, query, { timeoutMs: OVERLAP_CHECK_TIMEOUT_MS });
+    return remote.parcel.areaM2 < local.parcel.areaM2 ? remote : local;
+  } catch (error) {
+    // This includes `parcel-unchanged`, the answer for the same title, which counts no view.
+    if (error instanceof AppError) {
+      return local;
+    }
+    throw error;
+  }
+}
+
+/** Sends at most one request, and counts no view for a saved, downloaded or viewed parcel. */
 export async function openParcel(
-  services: Services,
+  sources: ParcelSources,
   request: ParcelRequest,
 ): Promise<OpenedParcel> {
   switch (request.kind) {
     case 'item':
-      return loadItem(services, request.itemId);
+      return loadItem(sources, request.itemId);
     case 'id':
-      return (await findLocalParcelById(services, request)) ?? fetchParcel(services, request);
+      return (await findLocalParcelById(sources, request)) ?? fetchParcel(sources, request);
     case 'point':
-      return (
-        (await findLocalParcelAtPoint(services, request.point)) ?? fetchParcel(services, request)
-      );
+      return openParcelAtPoint(sources, request.point);
     case 'remote':
-      return fetchParcel(services, request.query);
+      return fetchParcel(sources, request.query);
   }
+}
+
+/** Like `openParcel`, but a saved parcel that is in the project opens as that project's item. */
+export async function openParcelInProject(
+  sources: ParcelSources,
+  request: ParcelRequest,
+  projectId: string,
+): Promise<OpenedParcel> {
+  const opened = await openParcel(sources, request);
+  if (!opened.item || opened.isItemRequested) {
+    return opened;
+  }
+  const summaries = await sources.savedParcels.listByReference(opened.parcel);
+  const summary = summaries.find((candidate) => candidate.projectId === projectId);
+  return summary ? loadItem(sources, summary.itemId) : opened;
 }

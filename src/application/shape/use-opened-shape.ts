@@ -1,12 +1,23 @@
-import { createParcelShape, type ParcelShape } from '@/domain/shape/shape';
-import { getParcelKey } from '@/domain/parcel/parcel';
+import { getParcelKey, type Parcel } from '@/domain/parcel/parcel';
+import { createLookedUpShape, createParcelShape, type ParcelShape } from '@/domain/shape/shape';
 import { useServices } from '../core/use-services';
-import { useProjectQuery } from '../project/use-project-query';
 import type { OpenedParcel } from '../parcel/open-parcel';
+import { useProjectQuery } from '../project/use-project-query';
+
+/** A saved outline changes only through "Check for changes", but a lookup's neighbours are newer. */
+function mergeRelations(snapshot: Parcel, lookedUp: Parcel): Parcel {
+  const { neighbourStatus, neighbourIds, overlappingIds } = lookedUp;
+  // A shared boundary refers to the vertices of the outline that it came with.
+  const isSameOutline = JSON.stringify(snapshot.geometry) === JSON.stringify(lookedUp.geometry);
+  const relatedParcels = isSameOutline
+    ? lookedUp.relatedParcels
+    : lookedUp.relatedParcels.map((related) => ({ ...related, sharedBoundary: undefined }));
+  return { ...snapshot, neighbourStatus, neighbourIds, overlappingIds, relatedParcels };
+}
 
 /**
  * Follows the open parcel's project item as it is saved or refreshed. A parcel that was opened from
- * a project closes when its item is deleted or its account signs out.
+ * a project closes when its item is deleted.
  */
 export function useOpenedShape(opened: OpenedParcel | null): ParcelShape | null {
   const { savedParcels } = useServices();
@@ -22,11 +33,14 @@ export function useOpenedShape(opened: OpenedParcel | null): ParcelShape | null 
   if (!opened || (opened.item && !item)) {
     return null;
   }
-  if (!item || opened.item) {
-    return createParcelShape(item?.snapshot ?? opened.parcel, item);
+  if (!item) {
+    return createLookedUpShape(opened.parcel, null);
   }
-  // A saved outline changes only through "Check for changes", but a lookup's neighbours are newer.
-  const { neighbourStatus, neighbourIds, overlappingIds, relatedParcels } = opened.parcel;
-  const relations = { neighbourStatus, neighbourIds, overlappingIds, relatedParcels };
-  return createParcelShape({ ...item.snapshot, ...relations }, item);
+  if (opened.isItemRequested) {
+    return createParcelShape(item.snapshot, item);
+  }
+  return createLookedUpShape(
+    opened.item ? item.snapshot : mergeRelations(item.snapshot, opened.parcel),
+    item,
+  );
 }

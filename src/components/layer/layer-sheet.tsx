@@ -18,13 +18,13 @@ import { getLayerNote } from '@/domain/tiles/layer-note';
 import type { OverlayLayer } from '@/domain/tiles/tile-layers';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import type { Glyph } from '@/ui/icon';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { ListGroup } from '@/ui/list-group';
 import { SwitchRow } from '@/ui/list-row';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import type { Sheet } from '@/ui/use-sheet';
-import { LayerLegend } from './layer-legend';
+import { LegendEntries } from './layer-legend';
 
 interface LayerSheetProps {
   sheet: Sheet;
@@ -63,7 +63,7 @@ function LayerRow({
       onChange={(isChecked) => setOverlayEnabled(layer, isChecked)}
     >
       <Column isFlexible gap="xs">
-        {sources.length > 0 && <LayerLegend layer={layer} />}
+        {sources.length > 0 && <Row canWrap><LegendEntries layer={layer} /></Row>}
         {note && (
           <Text variant="secondaryStrong" color="warning">
             {t(`layers.${note}`)}

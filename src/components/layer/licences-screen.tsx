@@ -87,14 +87,14 @@ function CreditSection({ group }: { group: CreditGroup }): ReactElement {
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { overlays } = useMapLayers();
+  const { visibleLayers } = useMapLayers();
   const { data: mapCenter } = pointParamsSchema.safeParse(useLocalSearchParams());
   return (
     <Screen title={t('licences.title')}>
       <Notice message={t('common.disclaimer')} />
       {mapCenter && (
         <ListGroup title={t('licences.onThisMap')}>
-          {listMapCredits(mapCenter, overlays, clock.now()).map((credit) => (
+          {listMapCredits(mapCenter, visibleLayers, clock.now()).map((credit) => (
             <CreditRow key={credit.name} credit={credit} />
           ))}
         </ListGroup>

@@ -15,7 +15,7 @@ import { Touchable } from '@/ui/touchable';
 export function MapAttribution({ center }: { center: LatLon }): ReactElement {
   const { t } = useTranslation();
   const { clock } = useServices();
-  const { overlays } = useMapLayers();
+  const { visibleLayers } = useMapLayers();
   return (
     <Touchable
       role="link"
@@ -28,7 +28,7 @@ export function MapAttribution({ center }: { center: LatLon }): ReactElement {
       <View style={styles.background}>
         <Info aria-hidden size={12} color={MAP_COLORS.label} />
         <Text variant="metadata" numberOfLines={1} style={styles.text}>
-          {formatCredits(listMapCredits(center, overlays, clock.now()))}
+          {formatCredits(listMapCredits(center, visibleLayers, clock.now()))}
         </Text>
       </View>
     </Touchable>
@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,
     borderRadius: RADII.input,
-    backgroundColor: `${MAP_COLORS.casing}B3`,
+    backgroundColor: MAP_COLORS.scrim,
   },
   text: { flexShrink: 1, color: MAP_COLORS.label, fontSize: 10 },
 });

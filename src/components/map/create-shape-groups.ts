@@ -1,50 +1,62 @@
 import type { MapShape } from '@/application/map/map-view';
 import { toLonLatPosition } from '@/domain/geometry/positions';
-import { LIGHT_COLORS, MAP_COLORS } from '@/ui/tokens';
+import { MAP_COLORS } from '@/ui/tokens';
 import type { MapLine, MapOutline, MapPosition, ShapeRole } from './map-features';
 
 interface ShapeStyle {
-  role: ShapeRole;
   color: string;
   casingColor: string;
   fillColor: string;
   width: number;
 }
 
-const { casing, label, saved, savedFill, drawing, drawingFill } = MAP_COLORS;
-const { selection, selectionFill, highlight, accuracyFill } = MAP_COLORS;
+type GetStyle = (feature: MapOutline | MapLine) => ShapeStyle;
+
+const { casing, label, saved, savedFill, drawing, drawingFill, noFill } = MAP_COLORS;
+const { selection, selectionFill, highlight, accuracyFill, invalid } = MAP_COLORS;
 
 /** From bottom to top. */
-const SHAPE_STYLES: readonly ShapeStyle[] = [
-  { role: 'saved', color: saved, casingColor: casing, fillColor: savedFill, width: 2 },
-  { role: 'selection', color: selection, casingColor: casing, fillColor: selectionFill, width: 3 },
-  { role: 'drawing', color: drawing, casingColor: casing, fillColor: drawingFill, width: 3 },
-  { role: 'highlight', color: highlight, casingColor: label, fillColor: accuracyFill, width: 4 },
-  {
-    role: 'invalid',
-    color: LIGHT_COLORS.danger,
-    casingColor: label,
-    fillColor: savedFill,
-    width: 4,
-  },
-];
+const ROLES: readonly ShapeRole[] = ['saved', 'selection', 'drawing', 'highlight', 'invalid'];
+const ROLE_STYLES: Record<ShapeRole, ShapeStyle> = {
+  saved: { color: saved, casingColor: casing, fillColor: savedFill, width: 2 },
+  selection: { color: selection, casingColor: casing, fillColor: selectionFill, width: 3 },
+  drawing: { color: drawing, casingColor: casing, fillColor: drawingFill, width: 3 },
+  highlight: { color: highlight, casingColor: label, fillColor: accuracyFill, width: 4 },
+  invalid: { color: invalid, casingColor: label, fillColor: noFill, width: 4 },
+};
 const CASING_EXTRA_WIDTH = 3;
 const DASH_PATTERN = [10, 8];
+/** The alpha channel of a `#RRGGBBAA` colour. */
+const LOT_FILL_ALPHA = '73';
 
-function createCasings(outlines: MapOutline[], lines: MapLine[], style: ShapeStyle): MapShape[] {
-  const stroke = { strokeColor: style.casingColor, strokeWidth: style.width + CASING_EXTRA_WIDTH };
+function getFeatureStyle({ role, lotColor }: MapOutline | MapLine): ShapeStyle {
+  if (lotColor === undefined) {
+    return ROLE_STYLES[role];
+  }
+  return { color: lotColor, casingColor: label, fillColor: lotColor + LOT_FILL_ALPHA, width: 3 };
+}
+
+function getCasingStroke({ casingColor, width }: ShapeStyle): Pick<MapShape, 'strokeColor' | 'strokeWidth'> {
+  return { strokeColor: casingColor, strokeWidth: width + CASING_EXTRA_WIDTH };
+}
+
+function getStroke({ color, width }: ShapeStyle): Pick<MapShape, 'strokeColor' | 'strokeWidth'> {
+  return { strokeColor: color, strokeWidth: width };
+}
+
+function createCasings(outlines: MapOutline[], lines: MapLine[], getStyle: GetStyle): MapShape[] {
   return [
-    ...outlines.flatMap(({ id, geometry }) =>
-      geometry.coordinates.map((rings, partIndex): MapShape => ({
-        ...stroke,
+    ...outlines.flatMap((outline) =>
+      outline.geometry.coordinates.map((rings, partIndex): MapShape => ({
+        ...getCasingStroke(getStyle(outline)),
         kind: 'polygon',
-        id: `${id}/${partIndex}`,
+        id: `${outline.id}/${partIndex}`,
         rings,
-        fillColor: style.fillColor,
+        fillColor: getStyle(outline).fillColor,
       })),
     ),
     ...lines.map((line): MapShape => ({
-      ...stroke,
+      ...getCasingStroke(getStyle(line)),
       kind: 'line',
       id: line.id,
       positions: line.points.map(toLonLatPosition),
@@ -52,19 +64,18 @@ function createCasings(outlines: MapOutline[], lines: MapLine[], style: ShapeSty
   ];
 }
 
-function createStrokes(outlines: MapOutline[], lines: MapLine[], style: ShapeStyle): MapShape[] {
-  const stroke = { strokeColor: style.color, strokeWidth: style.width };
+function createStrokes(outlines: MapOutline[], lines: MapLine[], getStyle: GetStyle): MapShape[] {
   return [
-    ...outlines.flatMap(({ id, geometry }) =>
-      geometry.coordinates.flat().map((ring, ringIndex): MapShape => ({
-        ...stroke,
+    ...outlines.flatMap((outline) =>
+      outline.geometry.coordinates.flat().map((ring, ringIndex): MapShape => ({
+        ...getStroke(getStyle(outline)),
         kind: 'line',
-        id: `${id}/${ringIndex}`,
+        id: `${outline.id}/${ringIndex}`,
         positions: ring,
       })),
     ),
     ...lines.map((line): MapShape => ({
-      ...stroke,
+      ...getStroke(getStyle(line)),
       kind: 'line',
       id: line.id,
       positions: line.points.map(toLonLatPosition),
@@ -75,15 +86,18 @@ function createStrokes(outlines: MapOutline[], lines: MapLine[], style: ShapeSty
 
 /** For each role, a group of fills with their casings and then a group of coloured strokes. */
 export function createShapeGroups(
-  outlines: readonly MapOutline[] = [],
-  lines: readonly MapLine[] = [],
+  outlines: readonly MapOutline[],
+  lines: readonly MapLine[],
+  { hasFills }: { hasFills: boolean },
 ): MapShape[][] {
-  return SHAPE_STYLES.flatMap((style) => {
-    const roleOutlines = outlines.filter(({ role }) => role === style.role);
-    const roleLines = lines.filter(({ role, points }) => role === style.role && points.length > 1);
+  const getStyle: GetStyle = (feature) =>
+    hasFills ? getFeatureStyle(feature) : { ...getFeatureStyle(feature), fillColor: noFill };
+  return ROLES.flatMap((role) => {
+    const roleOutlines = outlines.filter((outline) => outline.role === role);
+    const roleLines = lines.filter((line) => line.role === role && line.points.length > 1);
     return [
-      createCasings(roleOutlines, roleLines, style),
-      createStrokes(roleOutlines, roleLines, style),
+      createCasings(roleOutlines, roleLines, getStyle),
+      createStrokes(roleOutlines, roleLines, getStyle),
     ];
   });
 }

@@ -11,7 +11,7 @@ const DRAG_TARGET_SIZE = { width: SIZES.touchTarget, height: SIZES.touchTarget }
 function createViewMarker(marker: MapMarker): MapViewMarker {
   const { id, kind, text, isSelected, point, accessibilityLabel, onPress, onDragEnd } = marker;
   return {
-    id: [id, kind, text, isSelected].join('/'),
+    id: [id, kind, marker.pointType, text, isSelected].join('/'),
     point,
     ...(onDragEnd ? DRAG_TARGET_SIZE : getMarkerSize(marker)),
     content: <MarkerContent marker={marker} />,

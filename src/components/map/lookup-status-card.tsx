@@ -21,7 +21,8 @@ export function LookupStatusCard({ lookup }: { lookup: ParcelLookup }): ReactEle
   const closeButton = (
     <IconButton label={t('common.close')} glyph={X} onPress={lookup.resetLookup} />
   );
-  if (!lookup.failure) {
+  const { failure } = lookup;
+  if (!failure) {
     return (
       <FloatingCard>
         <ListRow
@@ -33,7 +34,7 @@ export function LookupStatusCard({ lookup }: { lookup: ParcelLookup }): ReactEle
     );
   }
 
-  const { error, request } = lookup.failure;
+  const { error, request } = failure;
   return (
     <FloatingCard>
       <View role="alert" aria-live="polite">
@@ -53,8 +54,13 @@ export function LookupStatusCard({ lookup }: { lookup: ParcelLookup }): ReactEle
         <View style={styles.action}>
           <Button
             label={t('map.getUnlimitedViews')}
-            onPress={() => lookup.upgradeAndRetry(request)}
+            onPress={() => lookup.unlockAndRetry(failure)}
           />
+        </View>
+      )}
+      {hasErrorCode(error, 'guest-limit-reached') && (
+        <View style={styles.action}>
+          <Button label={t('signIn.title')} onPress={() => lookup.unlockAndRetry(failure)} />
         </View>
       )}
     </FloatingCard>

@@ -13,6 +13,7 @@ import { MapAttribution } from '../layer/map-attribution';
 import { createAccuracyCircle, createShapeGroups } from './create-shape-groups';
 import { createPositionMarker, createViewMarkers } from './create-view-markers';
 import type { MapLine, MapMarker, MapOutline, MapPosition } from './map-features';
+import { ScaleBar } from './scale-bar';
 import { useMapViewport } from './use-map-viewport';
 
 /** The width that the round controls cover at the right edge of a map. */
@@ -47,9 +48,9 @@ interface MapCanvasProps {
 /** The map of every screen: imagery, parcel outlines, overlays, offline packs and attribution. */
 export function MapCanvas({
   camera,
-  outlines,
-  lines,
-  markers,
+  outlines = [],
+  lines = [],
+  markers = [],
   position,
   canTilt = false,
   bottomInset = 0,
@@ -64,7 +65,7 @@ export function MapCanvas({
   const { MapView } = useServices();
   const isFocused = useIsFocused();
   const tileLayers = useTileLayers();
-  const { isReliefEnabled } = useMapLayers();
+  const { isReliefEnabled, visibleLayers, visibleOverlays } = useMapLayers();
   const { viewport, cameraBounds, cameraKey, handleLayout, handleBoundsChange } =
     useMapViewport(camera);
 
@@ -74,14 +75,18 @@ export function MapCanvas({
     reportViewport();
   }, [viewportKey]);
 
-  const shapeGroups = createShapeGroups(outlines, lines);
-  const viewMarkers = createViewMarkers(markers ?? [], viewport);
+  // A fill would change the colours of an overlay.
+  const shapeGroups = createShapeGroups(outlines, lines, { hasFills: visibleOverlays.length === 0 });
+  const backgroundColor = visibleLayers.includes('street-map') ? MAP_COLORS.streetMapBackground : MAP_COLORS.background;
+  // A tilted map has no single scale.
+  const isTilted = canTilt && isReliefEnabled;
+  const viewMarkers = createViewMarkers(markers, viewport);
   return (
-    <View onLayout={handleLayout} style={[styles.canvas, style ?? styles.fill]}>
+    <View onLayout={handleLayout} style={[styles.canvas, { backgroundColor }, style ?? styles.fill]}>
       <MapView
         cameraBounds={cameraBounds}
         cameraKey={cameraKey}
-        isTilted={canTilt && isReliefEnabled}
+        isTilted={isTilted}
         isFocused={isFocused}
         tileLayers={tileLayers}
         shapeGroups={[...shapeGroups, position ? [createAccuracyCircle(position)] : []]}
@@ -97,6 +102,7 @@ export function MapCanvas({
       />
       <View style={[styles.attribution, { bottom: bottomInset + SPACING.xs }]}>
         <MapAttribution center={viewport.center} />
+        {!isTilted && <View style={styles.scaleBar}><ScaleBar viewport={viewport} /></View>}
       </View>
       {children}
     </View>
@@ -104,8 +110,10 @@ export function MapCanvas({
 }
 
 const styles = StyleSheet.create({
-  canvas: { overflow: 'hidden', backgroundColor: MAP_COLORS.background },
+  canvas: { overflow: 'hidden' },
   fill: { flex: 1 },
+  // In the empty upper part of the attribution's touch target.
+  scaleBar: { position: 'absolute', left: 0, bottom: SPACING.lg, pointerEvents: 'none' },
   attribution: {
     position: 'absolute',
     left: SPACING.xs,

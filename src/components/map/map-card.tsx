@@ -1,19 +1,21 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { ReactElement } from 'react';
-import type { LatLon } from '@/domain/geometry/geometry-types';
+import { useTranslation } from 'react-i18next';
+import { useDeviceSettings } from '@/application/core/use-device-settings';
+import { Button } from '@/ui/button';
+import { FloatingCard } from '@/ui/floating-card';
 import { ParcelSummaryCard } from '../parcel/parcel-summary-card';
 import { LookupStatusCard } from './lookup-status-card';
 import { PinCard } from './pin-card';
+import { ProjectFocusCard } from './project-focus-card';
 import { ResumeWalkCard } from './resume-walk-card';
-import type { ParcelSelection } from './use-parcel-selection';
+import type { MapTab } from './use-map-tab';
 
-interface MapCardProps {
-  selection: ParcelSelection;
-  pin: LatLon | null;
-  onRemovePin: () => void;
-}
-
-/** The one card at the bottom of the Map tab. */
-export function MapCard({ selection, pin, onRemovePin }: MapCardProps): ReactElement {
+/** The card at the bottom of the Map tab. */
+export function MapCard({ mapTab }: { mapTab: MapTab }): ReactElement {
+  const { t } = useTranslation();
+  const { hasOpenedParcel } = useDeviceSettings();
+  const { selection, project, pin } = mapTab;
   const { lookup, shape } = selection;
   if (lookup.pendingRequest || lookup.failure) {
     return <LookupStatusCard lookup={lookup} />;
@@ -29,14 +31,25 @@ export function MapCard({ selection, pin, onRemovePin }: MapCardProps): ReactEle
       />
     );
   }
-  if (pin) {
-    return (
-      <PinCard
-        point={pin}
-        onOpenParcel={() => lookup.requestParcel({ kind: 'point', point: pin })}
-        onRemove={onRemovePin}
-      />
-    );
+  if (pin && !project?.isAddingParcels) {
+    return <PinCard pin={pin} onRequestParcel={mapTab.requestParcel} onRemove={mapTab.removePin} />;
   }
-  return <ResumeWalkCard />;
+  if (project) {
+    return <ProjectFocusCard project={project} adder={mapTab.adder} onClose={mapTab.closeProject} />;
+  }
+  return (
+    <>
+      <ResumeWalkCard />
+      {!hasOpenedParcel && (
+        <FloatingCard>
+          <Button
+            glyph={LocateFixed}
+            label={t('map.parcelHere')}
+            isBusy={mapTab.isLocating}
+            onPress={mapTab.openParcelAtPosition}
+          />
+        </FloatingCard>
+      )}
+    </>
+  );
 }

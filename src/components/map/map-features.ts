@@ -1,4 +1,5 @@
 import type { LatLon, MultiPolygon } from '@/domain/geometry/geometry-types';
+import type { PointType } from '@/domain/project/entities';
 
 /**
  * The open parcel is yellow, a saved parcel white, a drawing cyan, a highlight blue, and an invalid
@@ -6,17 +7,20 @@ import type { LatLon, MultiPolygon } from '@/domain/geometry/geometry-types';
  */
 export type ShapeRole = 'saved' | 'drawing' | 'selection' | 'highlight' | 'invalid';
 
-export interface MapOutline {
+interface MapFeature {
   id: string;
-  /** In WGS84. */
-  geometry: MultiPolygon;
   role: ShapeRole;
+  /** `#RRGGBB`. It replaces the colour of `role`. */
+  lotColor?: string;
 }
 
-export interface MapLine {
-  id: string;
+export interface MapOutline extends MapFeature {
+  /** In WGS84. */
+  geometry: MultiPolygon;
+}
+
+export interface MapLine extends MapFeature {
   points: readonly LatLon[];
-  role: ShapeRole;
   isDashed?: boolean;
 }
 
@@ -25,9 +29,12 @@ export interface MapMarker {
   point: LatLon;
   /**
    * `corner` is a numbered yellow disc, `vertex` a numbered cyan disc, `handle` a white disc for
-   * inserting a corner, `label` a dark text pill and `pin` a dropped pin.
+   * inserting a corner, `label` a dark text pill, `point` a saved point above its name, and
+   * `pin` a dropped pin.
    */
-  kind: 'corner' | 'vertex' | 'handle' | 'label' | 'pin';
+  kind: 'corner' | 'vertex' | 'handle' | 'label' | 'point' | 'pin';
+  /** Selects the symbol of a `point`. Without it the point is a dot. */
+  pointType?: PointType;
   text?: string;
   /** Draws the marker in the highlight colour. */
   isSelected?: boolean;

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import Crosshair from 'lucide-react-native/icons/crosshair';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function MapSearchBar(): ReactElement {
         </Touchable>
         <IconButton
           label={t('coordinateJump.title')}
-          glyph={Crosshair}
+          glyph={Grid3x3}
           onPress={() => router.push('/coordinate-jump')}
         />
         <GuideButton article="finding-a-parcel" />

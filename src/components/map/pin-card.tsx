@@ -1,30 +1,58 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
+import { router } from 'expo-router';
+import MapPinGlyph from 'lucide-react-native/icons/map-pin';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatLatLon } from '@/domain/geodesy/format-coordinate';
-import type { LatLon } from '@/domain/geometry/geometry-types';
-import { IconButton } from '@/ui/icon-button';
-import { ListRow } from '@/ui/list-row';
+import type { MapPin } from '@/application/map/map-link';
+import { useCoordinateText } from '@/application/map/use-coordinate-text';
+import type { ParcelRequest } from '@/application/parcel/open-parcel';
 import { FloatingCard } from '@/ui/floating-card';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
 
 interface PinCardProps {
-  point: LatLon;
-  onOpenParcel: () => void;
+  pin: MapPin;
+  onRequestParcel: (request: ParcelRequest) => void;
   onRemove: () => void;
 }
 
-export function PinCard({ point, onOpenParcel, onRemove }: PinCardProps): ReactElement {
+export function PinCard({
+  pin: { point, label, request },
+  onRequestParcel,
+  onRemove,
+}: PinCardProps): ReactElement {
   const { t } = useTranslation();
+  const coordinateText = useCoordinateText(point);
+  const removeButton = <IconButton label={t('map.removePin')} glyph={X} onPress={onRemove} />;
   return (
     <FloatingCard>
-      <ListRow
-        glyph={MapPin}
-        title={t('map.openParcelAtPin')}
-        description={formatLatLon(point)}
-        onPress={onOpenParcel}
-        trailing={<IconButton label={t('map.removePin')} glyph={X} onPress={onRemove} />}
-      />
+      {request ? (
+        <ListRow
+          glyph={MapPinGlyph}
+          title={t('map.openParcelAtPin')}
+          description={label === undefined ? coordinateText : `${label}\n${coordinateText}`}
+          onPress={() => onRequestParcel(request)}
+          trailing={
+            <Row gap="none">
+              <IconButton
+                label={t('map.savePinAsPoint')}
+                glyph={MapPinPlus}
+                onPress={() => router.push({ pathname: '/point', params: point })}
+              />
+              {removeButton}
+            </Row>
+          }
+        />
+      ) : (
+        <ListRow
+          glyph={MapPinGlyph}
+          title={label ?? coordinateText}
+          description={t('map.approximateHint')}
+          trailing={removeButton}
+        />
+      )}
     </FloatingCard>
   );
 }

@@ -1,7 +1,9 @@
-import { closeRing, toLonLatPosition } from '@/domain/geometry/positions';
-import type { Shape } from '@/domain/shape/shape';
 import type { SavedShapes } from '@/application/map/load-saved-shapes';
+import type { MultiPolygon } from '@/domain/geometry/geometry-types';
+import { closeRing, toLonLatPosition } from '@/domain/geometry/positions';
 import type { Drawing } from '@/domain/project/entities';
+import { getLotColor } from '@/domain/project/lots';
+import type { Shape } from '@/domain/shape/shape';
 import type { MapLine, MapOutline } from './map-features';
 
 export interface ShapeFeatures {
@@ -10,7 +12,7 @@ export interface ShapeFeatures {
 }
 
 type DrawnPath = Pick<Drawing, 'id' | 'points' | 'closed'> &
-  Partial<Pick<Drawing, 'holes' | 'connected'>>;
+  Partial<Pick<Drawing, 'holes' | 'connected' | 'lot'>>;
 
 export function mergeFeatures(featureSets: readonly Partial<ShapeFeatures>[]): ShapeFeatures {
   return {
@@ -19,17 +21,20 @@ export function mergeFeatures(featureSets: readonly Partial<ShapeFeatures>[]): S
   };
 }
 
+/** The outline of a closed drawing. */
+export function getDrawingGeometry({ points, holes = [] }: DrawnPath): MultiPolygon {
+  const rings = [points, ...holes].map((ring) => closeRing(ring.map(toLonLatPosition)));
+  return { type: 'MultiPolygon', coordinates: [rings] };
+}
+
 /** A point list has no outline or line; only its markers show it. */
 export function createDrawingFeatures(drawing: DrawnPath): ShapeFeatures {
-  const { id, points, closed, holes = [], connected = true } = drawing;
+  const { id, points, closed, connected = true, lot } = drawing;
+  const feature = { id, role: 'drawing', lotColor: lot && getLotColor(lot) } as const;
   if (!closed) {
-    return { outlines: [], lines: connected ? [{ id, points, role: 'drawing' }] : [] };
+    return { outlines: [], lines: connected ? [{ ...feature, points }] : [] };
   }
-  const rings = [points, ...holes].map((ring) => closeRing(ring.map(toLonLatPosition)));
-  return {
-    outlines: [{ id, geometry: { type: 'MultiPolygon', coordinates: [rings] }, role: 'drawing' }],
-    lines: [],
-  };
+  return { outlines: [{ ...feature, geometry: getDrawingGeometry(drawing) }], lines: [] };
 }
 
 /** The `outlines` and `lines` of `MapCanvas` for the open parcel or drawing. */
@@ -43,11 +48,17 @@ export function createShapeFeatures({ parcel, drawing }: Shape): ShapeFeatures {
   };
 }
 
-export function createSavedFeatures({ parcels, drawings }: SavedShapes): ShapeFeatures {
-  const outlines = parcels.map(({ id, snapshot }): MapOutline => ({
-    id,
-    geometry: snapshot.geometry,
-    role: 'saved',
-  }));
+export function createSavedFeatures({
+  parcels,
+  drawings,
+}: Pick<SavedShapes, 'parcels' | 'drawings'>): ShapeFeatures {
+  const outlines = parcels.map(
+    ({ id, snapshot, lot }): MapOutline => ({
+      id,
+      geometry: snapshot.geometry,
+      role: 'saved',
+      lotColor: lot && getLotColor(lot),
+    }),
+  );
   return mergeFeatures([{ outlines }, ...drawings.map(createDrawingFeatures)]);
 }

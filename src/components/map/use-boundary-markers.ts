@@ -1,15 +1,23 @@
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
-import type { Boundary, Corner, Side } from '@/domain/geometry/boundary';
-import { getSideMidpoint, selectBoundaryLabels } from '@/domain/map/boundary-labels';
+import type { Boundary, Corner } from '@/domain/geometry/boundary';
+import {
+  getMajorSideMidpoint,
+  joinSides,
+  listMajorSides,
+  type MajorSide,
+} from '@/domain/geometry/major-sides';
+import { selectBoundaryLabels } from '@/domain/map/boundary-labels';
 import type { Viewport } from '@/domain/map/viewport';
-import { getHighlightedParts, type Highlight } from '../shape/highlight';
+import { getHighlightedParts, getSideHighlight, type Highlight } from '../shape/highlight';
 import type { MapMarker } from './map-features';
 
 interface BoundaryMarkerOptions {
   boundary: Boundary | undefined;
   viewport: Viewport | null;
   cornerKind?: 'corner' | 'vertex';
+  /** By default, lengths run between major corners. */
+  labelsEverySide?: boolean;
   highlight?: Highlight | null;
   onHighlight?: (highlight: Highlight) => void;
 }
@@ -19,6 +27,7 @@ export function useBoundaryMarkers({
   boundary,
   viewport,
   cornerKind = 'corner',
+  labelsEverySide = false,
   highlight = null,
   onHighlight,
 }: BoundaryMarkerOptions): MapMarker[] {
@@ -36,22 +45,30 @@ export function useBoundaryMarkers({
     accessibilityLabel: t('common.cornerNumber', { number: corner.number }),
     onPress: () => onHighlight?.({ kind: 'corner', number: corner.number }),
   });
-  const createSideMarker = (side: Side): MapMarker => ({
+  const createSideMarker = (side: MajorSide): MapMarker => ({
     id: `side-${side.number}`,
     kind: 'label',
-    point: getSideMidpoint(side),
+    point: getMajorSideMidpoint(side),
     text: formatLength(side.lengthM),
-    onPress: () => onHighlight?.({ kind: 'side', number: side.number }),
+    onPress: () => onHighlight?.(getSideHighlight(side)),
   });
 
   const { corner, side } = getHighlightedParts(boundary, highlight);
-  const { majorCorners, minorCorners, sides } = selectBoundaryLabels(boundary, viewport);
+  const { majorCorners, minorCorners, sides } = selectBoundaryLabels(
+    {
+      corners: boundary.corners,
+      sides: labelsEverySide
+        ? boundary.sides.map((singleSide) => joinSides([singleSide]))
+        : listMajorSides(boundary),
+    },
+    viewport,
+  );
   // The highlighted marker comes first, so culling drops the unhighlighted one at its point.
   return [
     ...(corner ? [{ ...createCornerMarker(corner), isSelected: true }] : []),
     ...(side ? [{ ...createSideMarker(side), isSelected: true }] : []),
     ...majorCorners.map(createCornerMarker),
-    ...minorCorners.map(createCornerMarker),
     ...sides.map(createSideMarker),
+    ...minorCorners.map(createCornerMarker),
   ];
 }

@@ -1,31 +1,22 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useServices } from '@/application/core/use-services';
 import type { MapCamera } from '@/application/map/map-camera';
 import type { OpenedParcel } from '@/application/parcel/open-parcel';
-import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import { useOpenParcel, type ParcelLookup } from '@/application/parcel/use-open-parcel';
 import { useOpenedShape } from '@/application/shape/use-opened-shape';
 import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
-import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { ParcelShape } from '@/domain/shape/shape';
 import { getParcelKey, type Parcel } from '@/domain/parcel/parcel';
 import { SIZES, SPACING } from '@/ui/tokens';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
 import { usePanelHeight } from '../parcel/use-panel-height';
 import type { Highlight } from '../shape/highlight';
-import { CONTROL_COLUMN_WIDTH } from './map-canvas';
-
-/** Includes the badges below the bar. */
-const SEARCH_BAR_HEIGHT = 88;
-/** Includes the row of a highlighted corner or side. */
-const SUMMARY_CARD_HEIGHT = 156;
+import { useControlPadding } from './use-control-padding';
 
 export interface ParcelSelection {
   lookup: ParcelLookup;
   shape: ParcelShape | null;
-  localTapPoint: LatLon | undefined;
   highlight: Highlight | null;
   setHighlight(highlight: Highlight | null): void;
   panelSheet: Sheet;
@@ -39,8 +30,8 @@ export interface ParcelSelection {
 }
 
 /** The Map tab's open parcel and its panel. */
-export function useParcelSelection(moveCamera: (camera: MapCamera) => void): ParcelSelection {
-  const { session } = useServices();
+export function useParcelSelection(moveCamera: (camera: MapCamera) => void, projectId: string | undefined): ParcelSelection {
+  const controlPadding = useControlPadding();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const panelSheet = useSheet();
@@ -63,29 +54,22 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
     if (shape) {
       moveCamera({
         boundingBox: shape.boundingBox,
-        padding: {
-          top: insets.top + SEARCH_BAR_HEIGHT,
-          right: CONTROL_COLUMN_WIDTH,
-          bottom: SUMMARY_CARD_HEIGHT,
-        },
+        padding: controlPadding,
       });
     }
   }
 
-  const lookup = useOpenParcel((openedParcel) => {
+  function handleOpened(openedParcel: OpenedParcel): void {
     setOpened(openedParcel);
     setHighlight(null);
     openPanel(openedParcel.parcel);
-  });
+  }
+  const lookup = useOpenParcel(handleOpened, projectId);
 
   function clearSelection(): void {
     lookup.resetLookup();
     setOpened(null);
   }
-
-  // Signing out clears the local data from which the parcel's actions would load it.
-  const handleSignOut = useEffectEvent(clearSelection);
-  useEffect(() => subscribeToSignOut(session, () => handleSignOut()), [session]);
 
   // The panel is a modal, so a response that arrives on another screen waits for the map's return.
   const panelKey = shape && isPanelRequested && isFocused ? getParcelKey(shape.parcel) : null;
@@ -98,7 +82,6 @@ export function useParcelSelection(moveCamera: (camera: MapCamera) => void): Par
   return {
     lookup,
     shape,
-    localTapPoint: opened?.localTapPoint,
     highlight,
     setHighlight,
     panelSheet,

@@ -1,47 +1,82 @@
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
 import type { ParcelRequest } from '@/application/parcel/open-parcel';
 import type { ParcelQuery } from '@/domain/api/parcel-endpoints';
-import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { Parcel, ParcelSummary } from '@/domain/parcel/parcel';
+import { listNeighbours } from '@/domain/shape/list-neighbours';
 import { LinkButton } from '@/ui/button';
 import { Notice } from '@/ui/notice';
+import type { ShapeTabProps } from '../shape/shape-tab-props';
+import { NeighbourRow } from './neighbour-row';
+import { PagedListGroup } from './paged-list-group';
 import { PanelScrollView } from './panel-scroll-view';
 import { ParcelSummaryList } from './parcel-summary-list';
 
-interface NeighboursTabProps {
+interface NeighboursTabProps extends Pick<ShapeTabProps, 'highlight' | 'onHighlight'> {
   parcel: Parcel;
-  localTapPoint?: LatLon;
   onRequestParcel: (request: ParcelRequest) => void;
 }
 
+function createIdQuery({ countryCode, inspireId, lookupPoint }: ParcelSummary): ParcelQuery {
+  return { kind: 'id', countryCode, inspireId, lookupPoint };
+}
+
+/** While it is mounted, the map marks the shared boundaries. */
 export function NeighboursTab({
   parcel,
-  localTapPoint,
+  highlight,
+  onHighlight,
   onRequestParcel,
 }: NeighboursTabProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { neighbourStatus, neighbourIds, overlappingIds, relatedParcels } = parcel;
-  const listRelatedParcels = (ids: string[]): ParcelSummary[] =>
-    relatedParcels.filter(({ inspireId }) => ids.includes(inspireId));
-  const openRelatedParcel = (summary: ParcelSummary): void =>
-    onRequestParcel(createIdQuery(summary));
+  const { neighbourStatus, overlappingIds, relatedParcels } = parcel;
+  const neighbours = listNeighbours(parcel);
+  const selectedId = highlight?.kind === 'neighbours' ? highlight.inspireId : undefined;
+  const requestAgain = (): void => onRequestParcel({ kind: 'remote', query: createIdQuery(parcel) });
+
+  const changeHighlight = useEffectEvent(onHighlight);
+  useEffect(() => {
+    changeHighlight({ kind: 'neighbours' });
+    return () => changeHighlight(null);
+  }, []);
 
   return (
     <PanelScrollView>
       <ParcelSummaryList
         title={t('parcelPanel.overlappingTitles')}
-        parcels={listRelatedParcels(overlappingIds)}
-        onSelect={openRelatedParcel}
+        parcels={relatedParcels.filter(({ inspireId }) => overlappingIds.includes(inspireId))}
+        onSelect={(summary) => onRequestParcel(createIdQuery(summary))}
       />
-      <ParcelSummaryList
-        title={t('parcelPanel.neighbours')}
-        parcels={listRelatedParcels(neighbourIds.filter((id) => !overlappingIds.includes(id)))}
-        onSelect={openRelatedParcel}
+      <PagedListGroup
+        title={overlappingIds.length > 0 ? t('parcelPanel.neighbours') : undefined}
+        items={neighbours}
+        renderRow={(neighbour, index) => {
+          const { inspireId } = neighbour;
+          const isSelected = inspireId === selectedId;
+          return (
+            <NeighbourRow
+              key={inspireId}
+              neighbour={neighbour}
+              number={index + 1}
+              isSelected={isSelected}
+              onToggleSelection={() =>
+                onHighlight({ kind: 'neighbours', inspireId: isSelected ? undefined : inspireId })
+              }
+              onOpen={() => onRequestParcel(createIdQuery(neighbour))}
+            />
+          );
+        }}
       />
-      {neighbourStatus === 'complete' && neighbourIds.length === 0 && (
+      {neighbours.some(({ sharedBoundary }) => !sharedBoundary) && (
+        <LinkButton
+          label={t('parcelPanel.loadSharedBoundaries')}
+          isDisabled={!isOnline}
+          onPress={requestAgain}
+        />
+      )}
+      {neighbourStatus === 'complete' && neighbours.length === 0 && (
         <Notice tone="neutral" message={t('parcelPanel.noNeighbours')} />
       )}
       {neighbourStatus === 'unsupported' && (
@@ -49,25 +84,9 @@ export function NeighboursTab({
       )}
       {neighbourStatus === 'unavailable' && (
         <Notice tone="warning" message={t('parcelPanel.neighboursUnavailable')}>
-          <LinkButton
-            label={t('common.tryAgain')}
-            isDisabled={!isOnline}
-            onPress={() => onRequestParcel({ kind: 'remote', query: createIdQuery(parcel) })}
-          />
+          <LinkButton label={t('common.tryAgain')} isDisabled={!isOnline} onPress={requestAgain} />
         </Notice>
-      )}
-      {localTapPoint && isOnline && (
-        <LinkButton
-          label={t('parcelPanel.checkOverlaps')}
-          onPress={() =>
-            onRequestParcel({ kind: 'remote', query: { kind: 'point', point: localTapPoint } })
-          }
-        />
       )}
     </PanelScrollView>
   );
-}
-
-function createIdQuery({ countryCode, inspireId, lookupPoint }: ParcelSummary): ParcelQuery {
-  return { kind: 'id', countryCode, inspireId, lookupPoint };
 }

@@ -1,34 +1,27 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useFormatters } from '@/application/core/use-preferences';
 import type { Parcel } from '@/domain/parcel/parcel';
-import { getSourceAttribution } from '@/domain/parcel/source-attributions';
+import { isOutlineSimplified } from '@/domain/parcel/simplified-outline';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 
 /** The footer never scrolls away, so at large text sizes it must leave space for the list. */
-const TEXT_PROPS = {
-  variant: 'metadata',
-  color: 'textHint',
-  isCentered: true,
-  maxFontSizeMultiplier: 1.3,
-} as const;
+const TEXT_PROPS = { variant: 'metadata', isCentered: true, maxFontSizeMultiplier: 1.3 } as const;
 
-/** The source, data date and disclaimer, which show on every tab. */
+/** The caveats that apply to the figures of every tab. */
 export function PanelFooter({ parcel }: { parcel: Parcel }): ReactElement {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
-  const sourceParts = [
-    getSourceAttribution(parcel)?.name,
-    formatDate(parcel.dataDate ?? parcel.fetchedAt),
-  ];
   return (
     <View style={styles.footer}>
-      <Text {...TEXT_PROPS} numberOfLines={1} ellipsizeMode="middle">
-        {sourceParts.filter(Boolean).join(' · ')}
+      {isOutlineSimplified(parcel) && (
+        <Text {...TEXT_PROPS} color="warning">
+          {t('common.simplifiedOutline')}
+        </Text>
+      )}
+      <Text {...TEXT_PROPS} color="textHint">
+        {t('common.disclaimer')}
       </Text>
-      <Text {...TEXT_PROPS}>{t('common.disclaimer')}</Text>
     </View>
   );
 }

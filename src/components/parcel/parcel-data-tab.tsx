@@ -2,57 +2,53 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useFormatters } from '@/application/core/use-preferences';
 import type { ParcelShape } from '@/domain/shape/shape';
 import { Button, LinkButton } from '@/ui/button';
-import { DetailRow } from '@/ui/detail-row';
 import { Column, Row } from '@/ui/layout';
+import { ListGroup } from '@/ui/list-group';
 import { Notice } from '@/ui/notice';
 import { SPACING } from '@/ui/tokens';
 import { LandDataSection } from '../land/land-data-section';
-import { BoundaryDetails } from '../shape/boundary-details';
 import { NavigateButton } from '../shape/navigate-button';
-import { ShapeActionList } from '../shape/shape-action-list';
 import type { ShapeTabProps } from '../shape/shape-tab-props';
 import { PanelScrollView } from './panel-scroll-view';
+import { ParcelActionList } from './parcel-action-list';
+import { ParcelDetails } from './parcel-details';
+import { ParcelProjectRow } from './parcel-project-row';
 import { ParcelReadouts } from './parcel-readouts';
 import { ParcelSourceNotes } from './parcel-source-notes';
+import type { PanelActions } from './use-panel-actions';
 
 interface ParcelDataTabProps extends ShapeTabProps {
   shape: ParcelShape;
-  onAddToProject: () => void;
+  actions: PanelActions;
   onShowOverlaps: () => void;
 }
 
-export function ParcelDataTab(props: ParcelDataTabProps): ReactElement {
-  const { shape, onAddToProject, onShowOverlaps } = props;
-  const { parcel } = shape;
+export function ParcelDataTab({ actions, onShowOverlaps, ...tabProps }: ParcelDataTabProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLength } = useFormatters();
-  const isPerimeterInReadouts = parcel.registeredAreaM2 === undefined;
-  const details = [
-    {
-      label: t('common.perimeter'),
-      value: isPerimeterInReadouts ? undefined : formatLength(parcel.perimeterM),
-    },
-    { label: t('common.parcelId'), value: parcel.inspireId },
-    { label: t('common.locality'), value: parcel.locality },
-    { label: t('parcelPanel.landUse'), value: parcel.landUse },
-  ];
-
+  const { shape } = tabProps;
+  const { parcel, item } = shape;
   return (
     <PanelScrollView>
       <Column gap="sm">
         <ParcelReadouts parcel={parcel} />
         <Row canWrap>
-          <Button
-            isFlexible
-            glyph={Plus}
-            label={t('parcelPanel.addToProject')}
-            onPress={onAddToProject}
-          />
-          <NavigateButton {...props} variant="secondary" />
+          {!item && (
+            <Button
+              isFlexible
+              glyph={Plus}
+              label={t('parcelPanel.addToProject')}
+              onPress={actions.addToProject}
+            />
+          )}
+          <NavigateButton {...tabProps} variant={item ? 'primary' : 'secondary'} />
         </Row>
+        {item && (
+          <ListGroup>
+            <ParcelProjectRow item={item} actions={actions} />
+          </ListGroup>
+        )}
         {parcel.overlappingIds.length > 0 && (
           <Notice message={t('parcelPanel.overlapCount', { count: parcel.overlappingIds.length })}>
             <Row>
@@ -62,16 +58,10 @@ export function ParcelDataTab(props: ParcelDataTabProps): ReactElement {
         )}
       </Column>
       <Column gap="lg" style={styles.inset}>
-        <Column>
-          {details.map(
-            ({ label, value }) =>
-              value !== undefined && <DetailRow key={label} label={label} value={value} />,
-          )}
-          <BoundaryDetails shape={shape} />
-        </Column>
         <LandDataSection parcel={parcel} />
+        <ParcelDetails shape={shape} />
       </Column>
-      <ShapeActionList {...props} />
+      <ParcelActionList shape={shape} actions={actions} />
       <Column style={styles.inset}>
         <ParcelSourceNotes shape={shape} />
       </Column>

@@ -1,29 +1,29 @@
-import { router, type Href } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLandData } from '@/application/land/use-land-data';
 import type { ParcelRequest } from '@/application/parcel/open-parcel';
-import { useAddParcelToProject } from '@/application/project/use-add-parcel-to-project';
-import type { LatLon } from '@/domain/geometry/geometry-types';
-import type { ParcelShape } from '@/domain/shape/shape';
+import { getNearestStreetName } from '@/domain/land/land-data';
+import type { Parcel } from '@/domain/parcel/parcel';
+import { getShapeName, type ParcelShape } from '@/domain/shape/shape';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
 import { TabStrip } from '@/ui/tab-strip';
-import { showToast } from '@/ui/toast';
 import type { Sheet } from '@/ui/use-sheet';
 import { ReliefView } from '../land/relief-view';
 import { CornersTab } from '../shape/corners-tab';
-import { ShapeActionList } from '../shape/shape-action-list';
 import type { ShapeTabProps } from '../shape/shape-tab-props';
 import { SidesTab } from '../shape/sides-tab';
 import { NeighboursTab } from './neighbours-tab';
 import { PanelFooter } from './panel-footer';
 import { PanelScrollView } from './panel-scroll-view';
+import { ParcelActionList } from './parcel-action-list';
 import { ParcelDataTab } from './parcel-data-tab';
-import { useDescribeParcel } from './use-describe-parcel';
+import { ChooseProjectRow } from './parcel-project-row';
+import { usePanelActions } from './use-panel-actions';
 import { PANEL_HEADER_HEIGHT, usePanelHeight } from './use-panel-height';
 
 /** `actions` has no tab: the header's button shows it. */
@@ -32,46 +32,39 @@ type PanelPage = 'data' | 'corners' | 'sides' | 'neighbours' | 'relief' | 'actio
 interface ParcelPanelProps extends Pick<ShapeTabProps, 'highlight' | 'onHighlight'> {
   sheet: Sheet;
   shape: ParcelShape;
-  localTapPoint?: LatLon;
   onRequestParcel: (request: ParcelRequest) => void;
   onClosed: () => void;
+}
+
+/** For example "Near Guernsey Grove · Herne Hill". */
+function useLocationText(parcel: Parcel): string {
+  const { t } = useTranslation();
+  const street = getNearestStreetName(useLandData(parcel).landData);
+  const locality = parcel.locality ?? t(`countries.${parcel.countryCode}`);
+  return street === null ? locality : `${t('land.nearStreet', { street })} · ${locality}`;
 }
 
 export function ParcelPanel({
   sheet,
   shape,
-  localTapPoint,
   highlight,
   onHighlight,
   onRequestParcel,
   onClosed,
 }: ParcelPanelProps): ReactElement {
   const { t } = useTranslation();
-  const describeParcel = useDescribeParcel();
-  const addParcelToProject = useAddParcelToProject();
+  const { parcel } = shape;
+  const locationText = useLocationText(parcel);
+  const actions = usePanelActions(sheet, shape, onRequestParcel);
   const contentHeight = usePanelHeight() - PANEL_HEADER_HEIGHT;
   const [page, setPage] = useState<PanelPage>('data');
-  const { parcel } = shape;
-  const tabProps = {
-    shape,
-    highlight,
-    onHighlight,
-    onNavigate: (href: Href) => sheet.close().then(() => router.push(href)),
-    isInSheet: true,
-  };
-
-  async function addToProject(): Promise<void> {
-    await sheet.close();
-    if (await addParcelToProject(parcel)) {
-      showToast('success', t('projects.parcelAdded'));
-    }
-  }
+  const tabProps = { shape, highlight, onHighlight, onNavigate: actions.openScreen, isInSheet: true };
 
   return (
     <BottomSheet
       sheet={sheet}
-      title={shape.title}
-      subtitle={describeParcel(parcel)}
+      title={getShapeName(shape)}
+      subtitle={locationText}
       headerActions={
         <IconButton
           label={t('common.moreActions')}
@@ -95,21 +88,22 @@ export function ParcelPanel({
           value={page}
           onChange={setPage}
         />
-        <Column isFlexible>
+        <Column isFlexible gap="none">
           {page === 'data' && (
-            <ParcelDataTab
-              {...tabProps}
-              onAddToProject={addToProject}
-              onShowOverlaps={() => setPage('neighbours')}
-            />
+            <ParcelDataTab {...tabProps} actions={actions} onShowOverlaps={() => setPage('neighbours')} />
+          )}
+          {/* Each project has its own corner records. */}
+          {page === 'corners' && actions.isInSeveralProjects && (
+            <ChooseProjectRow onPress={actions.chooseProject} />
           )}
           {page === 'corners' && <CornersTab {...tabProps} />}
           {page === 'sides' && <SidesTab {...tabProps} />}
           {page === 'neighbours' && (
             <NeighboursTab
               parcel={parcel}
-              localTapPoint={localTapPoint}
-              onRequestParcel={(request) => sheet.close().then(() => onRequestParcel(request))}
+              highlight={highlight}
+              onHighlight={onHighlight}
+              onRequestParcel={actions.requestParcel}
             />
           )}
           {page === 'relief' && (
@@ -119,7 +113,7 @@ export function ParcelPanel({
           )}
           {page === 'actions' && (
             <PanelScrollView>
-              <ShapeActionList {...tabProps} />
+              <ParcelActionList shape={shape} actions={actions} />
             </PanelScrollView>
           )}
         </Column>

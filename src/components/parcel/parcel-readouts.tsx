@@ -1,31 +1,37 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import { getDefaultUnits } from '@/domain/country/default-units';
 import { createFormatters } from '@/domain/format/formatters';
+import { selectSecondaryAreaUnit } from '@/domain/format/secondary-area-unit';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { Row } from '@/ui/layout';
 import { Readout } from '@/ui/readout';
 
-function AreaReadout({ label, areaM2 }: { label: string; areaM2: number }): ReactElement {
-  const preferences = usePreferences();
-  const value = useFormatters().formatArea(areaM2);
-  const metricValue = createFormatters({ ...preferences, areaUnit: 'm2' }).formatArea(areaM2);
-  return (
-    <Readout label={label} value={value} detail={metricValue === value ? undefined : metricValue} />
-  );
-}
-
 /** The computed area, beside the registered area if there is one and otherwise the perimeter. */
 export function ParcelReadouts({ parcel }: { parcel: Parcel }): ReactElement {
   const { t } = useTranslation();
-  const { formatLength } = useFormatters();
+  const preferences = usePreferences();
+  const { formatArea, formatLength } = useFormatters();
+  const { areaM2, registeredAreaM2, perimeterM, countryCode } = parcel;
+  const localUnit = getDefaultUnits(countryCode).areaUnit;
+  const areaUnit = selectSecondaryAreaUnit(areaM2, preferences.areaUnit, localUnit);
+  const secondaryFormatters = areaUnit && createFormatters({ ...preferences, areaUnit });
   return (
     <Row canWrap>
-      <AreaReadout label={t('common.area')} areaM2={parcel.areaM2} />
-      {parcel.registeredAreaM2 === undefined ? (
-        <Readout label={t('common.perimeter')} value={formatLength(parcel.perimeterM)} />
+      <Readout
+        label={t('common.area')}
+        value={formatArea(areaM2)}
+        detail={secondaryFormatters?.formatArea(areaM2)}
+      />
+      {registeredAreaM2 === undefined ? (
+        <Readout label={t('common.perimeter')} value={formatLength(perimeterM)} />
       ) : (
-        <AreaReadout label={t('common.registeredArea')} areaM2={parcel.registeredAreaM2} />
+        <Readout
+          label={t('common.registeredArea')}
+          value={formatArea(registeredAreaM2)}
+          detail={secondaryFormatters?.formatArea(registeredAreaM2)}
+        />
       )}
     </Row>
   );

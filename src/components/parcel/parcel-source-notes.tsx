@@ -8,6 +8,7 @@ import { Column } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Text } from '@/ui/text';
 import { ConversionAccuracyNotice } from '../shape/conversion-accuracy-notice';
+import { OfficialRegisterButton } from './official-register-button';
 
 export function ParcelSourceNotes({
   shape: { parcel, grid },
@@ -21,9 +22,10 @@ export function ParcelSourceNotes({
     <Column>
       {attribution && <DetailRow label={t('common.source')} value={attribution.name} />}
       {parcel.dataDate !== undefined && (
-        <DetailRow label={t('parcelPanel.dataDate')} value={formatDate(parcel.dataDate)} />
+        <DetailRow label={t('parcelPanel.recordDate')} value={formatDate(parcel.dataDate)} />
       )}
       <DetailRow label={t('parcelPanel.retrieved')} value={formatDate(parcel.fetchedAt)} />
+      <OfficialRegisterButton parcel={parcel} />
       {parcel.countryCode === 'GB' && <Notice message={t('parcelPanel.generalBoundaries')} />}
       <ConversionAccuracyNotice grid={grid} />
       {attribution?.notices.map((notice) => (

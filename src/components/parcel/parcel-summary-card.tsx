@@ -3,10 +3,13 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ParcelShape } from '@/domain/shape/shape';
+import { isOutlineSimplified } from '@/domain/parcel/simplified-outline';
+import { getShapeName, type ParcelShape } from '@/domain/shape/shape';
 import { Badge } from '@/ui/badge';
 import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
+import { LotBadge } from '@/ui/lot-badge';
+import { Text } from '@/ui/text';
 import { FloatingCard } from '@/ui/floating-card';
 import { getHighlightedParts } from '../shape/highlight';
 import { CornerRow } from '../shape/corner-row';
@@ -36,12 +39,18 @@ export function ParcelSummaryCard({
       {side && <SideRow {...rowProps} side={side} onNavigate={router.push} />}
       <ListRow
         glyph={ChevronUp}
-        title={shape.title}
+        title={getShapeName(shape)}
         description={describeParcel(shape.parcel)}
         onPress={onOpenPanel}
         trailing={<IconButton label={t('parcelPanel.closeParcel')} glyph={X} onPress={onClose} />}
       >
         {shape.item && <Badge tone="success" label={t('parcelPanel.saved')} />}
+        {shape.item?.lot && <LotBadge lot={shape.item.lot} />}
+        {isOutlineSimplified(shape.parcel) && (
+          <Text variant="metadata" color="warning">
+            {t('common.simplifiedOutline')}
+          </Text>
+        )}
       </ListRow>
     </FloatingCard>
   );

@@ -1,15 +1,10 @@
 import LandPlot from 'lucide-react-native/icons/land-plot';
-import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { getParcelTitle } from '@/domain/shape/shape';
+import type { ReactElement } from 'react';
 import { getParcelKey, type ParcelSummary } from '@/domain/parcel/parcel';
-import { LinkButton } from '@/ui/button';
-import { ListGroup } from '@/ui/list-group';
+import { getParcelTitle } from '@/domain/shape/shape';
 import { ListRow } from '@/ui/list-row';
+import { PagedListGroup } from './paged-list-group';
 import { useDescribeParcel } from './use-describe-parcel';
-
-/** A railway or an estate road can have hundreds of neighbours. */
-const PAGE_SIZE = 30;
 
 interface ParcelSummaryListProps {
   title: string;
@@ -17,20 +12,13 @@ interface ParcelSummaryListProps {
   onSelect: (parcel: ParcelSummary) => void;
 }
 
-export function ParcelSummaryList({
-  title,
-  parcels,
-  onSelect,
-}: ParcelSummaryListProps): ReactElement | null {
-  const { t } = useTranslation();
+export function ParcelSummaryList({ title, parcels, onSelect }: ParcelSummaryListProps): ReactElement {
   const describeParcel = useDescribeParcel();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
-  if (parcels.length === 0) {
-    return null;
-  }
   return (
-    <ListGroup title={title}>
-      {parcels.slice(0, rowCount).map((parcel) => (
+    <PagedListGroup
+      title={title}
+      items={parcels}
+      renderRow={(parcel) => (
         <ListRow
           key={getParcelKey(parcel)}
           glyph={LandPlot}
@@ -38,13 +26,7 @@ export function ParcelSummaryList({
           description={describeParcel(parcel)}
           onPress={() => onSelect(parcel)}
         />
-      ))}
-      {parcels.length > rowCount && (
-        <LinkButton
-          label={t('parcelPanel.showMore')}
-          onPress={() => setRowCount(rowCount + PAGE_SIZE)}
-        />
       )}
-    </ListGroup>
+    />
   );
 }

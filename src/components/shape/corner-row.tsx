@@ -36,11 +36,12 @@ export function CornerRow({
   const isSelected = highlight?.kind === 'corner' && highlight.number === number;
   const text = formatCorner(corner, coordDisplay, shape.boundary.epsgCode);
   const accuracyM = shape.drawing?.points[number - 1]?.accuracyM;
+  const details = [corner.name, accuracyM !== undefined && formatAccuracy(accuracyM, formatters)].filter(Boolean);
   return (
     <ListRow
       leading={<NumberBadge value={number} isSelected={isSelected} />}
       title={keepAxisLettersWithValues(text)}
-      description={accuracyM === undefined ? corner.name : formatAccuracy(accuracyM, formatters)}
+      description={details.length > 0 ? details.join(' · ') : undefined}
       isSelected={isSelected}
       onPress={() => onHighlight(isSelected ? null : { kind: 'corner', number })}
       trailing={

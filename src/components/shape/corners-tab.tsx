@@ -1,4 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,13 +7,13 @@ import { formatCorners } from '@/domain/geodesy/format-coordinate';
 import { Button } from '@/ui/button';
 import { Column, Row } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
-import { SwitchRow } from '@/ui/list-row';
 import { SPACING } from '@/ui/tokens';
 import { CornerProgress } from '../field/corner-progress';
 import { CornerStatusBadge } from '../field/corner-status-badge';
 import { ConversionAccuracyNotice } from './conversion-accuracy-notice';
 import { CoordinateSystemControl } from './coordinate-system-control';
 import { CornerRow } from './corner-row';
+import { MainCornersToggle } from './main-corners-toggle';
 import { getNavigatorHref } from './navigator-href';
 import { NumberedList } from './numbered-list';
 import type { ShapeTabProps } from './shape-tab-props';
@@ -51,10 +50,12 @@ export function CornersTab(props: ShapeTabProps): ReactElement {
               />
             </View>
           )}
+          {majorCorners.length < boundary.corners.length && (
+            <MainCornersToggle mainCount={majorCorners.length} totalCount={boundary.corners.length} isChecked={isMajorOnly} onChange={setIsMajorOnly} />
+          )}
           <Button
             variant="secondary"
             isFlexible
-            glyph={Copy}
             label={t('shape.copyAll')}
             onPress={copyCorners}
           />
@@ -65,24 +66,15 @@ export function CornersTab(props: ShapeTabProps): ReactElement {
           onNavigate={(cornerNumber) => onNavigate(getNavigatorHref(shape, cornerNumber))}
         />
       </Column>
-      {majorCorners.length < boundary.corners.length && (
-        <SwitchRow
-          title={t('shape.mainCorners')}
-          description={t('shape.mainCornerShare', {
-            mainCount: majorCorners.length,
-            totalCount: boundary.corners.length,
-          })}
-          isChecked={isMajorOnly}
-          onChange={setIsMajorOnly}
-        />
-      )}
       <Divider />
     </View>
   );
 
   return (
     <NumberedList
-      items={corners}
+      boundary={boundary}
+      listItems={(ring) => ring.corners.filter(({ isMajor }) => isMajor || !isMajorOnly)}
+      getKey={({ number }) => String(number)}
       header={header}
       isInSheet={isInSheet}
       renderRow={(corner) => {

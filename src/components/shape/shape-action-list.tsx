@@ -3,7 +3,7 @@ import Download from 'lucide-react-native/icons/download';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import Route from 'lucide-react-native/icons/route';
 import Scissors from 'lucide-react-native/icons/scissors';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCanUseFeature } from '@/application/account/use-can-use-feature';
 import { useOpenNavigationApp } from '@/application/map/use-open-navigation-app';
@@ -12,11 +12,20 @@ import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
 import type { ShapeTabProps } from './shape-tab-props';
 
+interface ShapeActionListProps extends Pick<ShapeTabProps, 'shape' | 'onNavigate'> {
+  /** Defaults to opening Export for `shape`. */
+  onExport?: () => void;
+  /** Further rows. */
+  children?: ReactNode;
+}
+
 /** The secondary actions of a parcel or drawing. */
 export function ShapeActionList({
   shape,
   onNavigate,
-}: Pick<ShapeTabProps, 'shape' | 'onNavigate'>): ReactElement {
+  onExport,
+  children,
+}: ShapeActionListProps): ReactElement {
   const { t } = useTranslation();
   const canDownload = useCanUseFeature('offline-maps');
   const openNavigationApp = useOpenNavigationApp();
@@ -46,7 +55,7 @@ export function ShapeActionList({
       <ListRow
         glyph={FileOutput}
         title={t('shape.export')}
-        onPress={() => onNavigate({ pathname: '/export', params })}
+        onPress={onExport ?? (() => onNavigate({ pathname: '/export', params }))}
       />
       {shape.outline && (
         <ListRow
@@ -55,6 +64,7 @@ export function ShapeActionList({
           onPress={() => onNavigate({ pathname: '/split', params })}
         />
       )}
+      {children}
     </ListGroup>
   );
 }

@@ -1,6 +1,7 @@
-import type { Boundary, Corner, Side } from '../geometry/boundary';
+import type { Corner } from '../geometry/boundary';
 import { isInBoundingBox } from '../geometry/bounding-box';
 import type { LatLon } from '../geometry/geometry-types';
+import { getMajorSideMidpoint, type MajorSide } from '../geometry/major-sides';
 import { toLonLatPosition } from '../geometry/positions';
 import { MAX_LABEL_COUNT } from './cull-labels';
 import { getMetresPerPixel, getViewportBounds, type Viewport } from './viewport';
@@ -10,15 +11,11 @@ const MIN_LABELLED_SIDE_PX = 56;
 /** More minor corners than this would hide the outline behind their numbers. */
 const MAX_MINOR_CORNER_COUNT = MAX_LABEL_COUNT / 2;
 
-export function getSideMidpoint({ from, to }: Side): LatLon {
-  return { lat: (from.lat + to.lat) / 2, lon: (from.lon + to.lon) / 2 };
-}
-
 /** The corners and sides in view that are labelled at the viewport's scale. */
 export function selectBoundaryLabels(
-  { corners, sides }: Boundary,
+  { corners, sides }: { corners: Corner[]; sides: MajorSide[] },
   viewport: Viewport,
-): { majorCorners: Corner[]; minorCorners: Corner[]; sides: Side[] } {
+): { majorCorners: Corner[]; minorCorners: Corner[]; sides: MajorSide[] } {
   const bounds = getViewportBounds(viewport);
   const isVisible = (point: LatLon): boolean => isInBoundingBox(toLonLatPosition(point), bounds);
   const minSideLengthM = MIN_LABELLED_SIDE_PX * getMetresPerPixel(viewport);
@@ -28,7 +25,7 @@ export function selectBoundaryLabels(
     majorCorners: visibleCorners.filter(({ isMajor }) => isMajor),
     minorCorners: minorCorners.length > MAX_MINOR_CORNER_COUNT ? [] : minorCorners,
     sides: sides.filter(
-      (side) => side.lengthM >= minSideLengthM && isVisible(getSideMidpoint(side)),
+      (side) => side.lengthM >= minSideLengthM && isVisible(getMajorSideMidpoint(side)),
     ),
   };
 }

@@ -23,7 +23,7 @@ export interface Viewport extends Size {
 }
 
 export type CameraTarget =
-  { boundingBox: BoundingBox; maxZoom?: number } | { center: LatLon; zoom: number };
+  { boundingBox: BoundingBox; minZoom?: number; maxZoom?: number } | { center: LatLon; zoom: number };
 
 const DEFAULT_MAX_FIT_ZOOM = 20;
 
@@ -95,7 +95,8 @@ export function frameCameraTarget(target: CameraTarget, size: Size, padding: Pad
     'boundingBox' in target
       ? fitBoundingBox(target.boundingBox, innerSize, target.maxZoom ?? DEFAULT_MAX_FIT_ZOOM)
       : target;
-  const unpaddedViewport = { ...size, center, zoom };
+  const minZoom = 'minZoom' in target ? target.minZoom : undefined;
+  const unpaddedViewport = { ...size, center, zoom: Math.max(zoom, minZoom ?? zoom) };
   return {
     ...unpaddedViewport,
     center: unprojectFromScreen(unpaddedViewport, {

@@ -70,6 +70,15 @@ export function createParcelShape(parcel: Parcel, item: ShapeItem | null): Parce
   };
 }
 
+/**
+ * A parcel that was found by its position or identifier. It can be in several projects, of which
+ * `item` is only one, so its reference names the parcel and other screens ask for the project.
+ */
+export function createLookedUpShape(parcel: Parcel, item: ShapeItem | null): ParcelShape {
+  const { countryCode, inspireId } = parcel;
+  return { ...createParcelShape(parcel, item), reference: { countryCode, inspireId } };
+}
+
 export function createDrawingShape(
   drawing: Drawing,
   converter: GridConverter | null,
@@ -78,7 +87,7 @@ export function createDrawingShape(
   const { boundary, outline, areaM2, lengthM } = measureDrawing(drawing, converter);
   return {
     reference: { itemId: drawing.id },
-    title: drawing.name || defaultTitle,
+    title: drawing.name === '' ? defaultTitle : drawing.name,
     countryCode: drawing.grid?.countryCode ?? null,
     grid: converter && boundary.epsgCode !== null ? converter.grid : null,
     boundary,

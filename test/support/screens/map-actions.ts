@@ -30,6 +30,10 @@ export async function tapMapWithoutPanning(point) {
   await sendNativeEvent(await findReadyMap(), 'onPress', { coordinate: convertToLatLng(point) });
 }
 
+export async function longPressMap(point) {
+  await sendNativeEvent(await findReadyMap(), 'onLongPress', { coordinate: convertToLatLng(point) });
+}
+
 /** Pans and zooms to `[west, south, east, north]`. */
 export async function panMap(boundingBox) {
   await sendNativeEvent(await findReadyMap(), 'onRegionChangeComplete', {

@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import Folder from 'lucide-react-native/icons/folder';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useFormatters } from '@/application/core/use-preferences';
+import type { ParcelAdder } from '@/application/parcel/use-add-parcels';
+import { Button } from '@/ui/button';
+import { FloatingCard } from '@/ui/floating-card';
+import { IconButton } from '@/ui/icon-button';
+import { Row } from '@/ui/layout';
+import { ListRow } from '@/ui/list-row';
+import { Text } from '@/ui/text';
+import { useTheme } from '@/ui/theme';
+import { SPACING } from '@/ui/tokens';
+import type { FocusedProject } from './use-project-focus';
+
+interface ProjectFocusCardProps {
+  project: FocusedProject;
+  adder: ParcelAdder;
+  onClose: () => void;
+}
+
+/** The project that the map shows or adds parcels to, with its running total. */
+export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { formatArea } = useFormatters();
+  const { projectId, isAddingParcels, total } = project;
+  const rowProps = {
+    title: total?.name ?? t('common.loading'),
+    description:
+      total &&
+      `${t('common.parcelCount', { count: total.parcelCount })} · ${formatArea(total.areaM2)}`,
+    children: total?.hasOverlap && (
+      <Text variant="metadata" color="textHint">
+        {t('common.overlapNote')}
+      </Text>
+    ),
+  };
+
+  function returnToProject(): void {
+    onClose();
+    // Back then leads to the project list, from which the user came.
+    router.navigate('/projects');
+    router.push({ pathname: '/project/[projectId]', params: { projectId } });
+  }
+
+  if (!isAddingParcels) {
+    return (
+      <FloatingCard>
+        <ListRow
+          {...rowProps}
+          glyph={Folder}
+          onPress={returnToProject}
+          trailing={<IconButton label={t('common.close')} glyph={X} onPress={onClose} />}
+        />
+      </FloatingCard>
+    );
+  }
+  return (
+    <FloatingCard>
+      <Row style={[styles.hint, { backgroundColor: colors.infoTint }]}>
+        {adder.pendingRequest && <ActivityIndicator size={16} color={colors.info} />}
+        <Text variant="secondaryStrong" color="info" style={styles.hintText}>
+          {t(adder.pendingRequest ? 'map.findingParcel' : 'map.addParcelsHint')}
+        </Text>
+      </Row>
+      <View aria-live="polite">
+        <ListRow
+          {...rowProps}
+          trailing={
+            <Row gap="xs">
+              <IconButton
+                label={t('common.undo')}
+                glyph={Undo2}
+                isRepeatable
+                isDisabled={!adder.canUndo}
+                onPress={adder.undoAddition}
+              />
+              <Button label={t('common.done')} onPress={returnToProject} />
+            </Row>
+          }
+        />
+      </View>
+    </FloatingCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
+  hintText: { flexShrink: 1 },
+});
