@@ -20,7 +20,8 @@ const SWATCH_SIZE = 14;
 /** `children` are painted over the colour of the base map, so that they look as they do on it. */
 function LegendEntry({ label, children }: { label: string; children: ReactNode }): ReactElement {
   const { baseMap } = useMapLayers();
-  const backgroundColor = baseMap === 'map' ? MAP_COLORS.streetMapBackground : MAP_COLORS.legendGround;
+  const backgroundColor =
+    baseMap === 'map' ? MAP_COLORS.streetMapBackground : MAP_COLORS.legendGround;
   return (
     <Row gap="xs" style={styles.shrinking}>
       <View style={[styles.swatch, { backgroundColor }]}>{children}</View>

@@ -63,7 +63,11 @@ function LayerRow({
       onChange={(isChecked) => setOverlayEnabled(layer, isChecked)}
     >
       <Column isFlexible gap="xs">
-        {sources.length > 0 && <Row canWrap><LegendEntries layer={layer} /></Row>}
+        {sources.length > 0 && (
+          <Row canWrap>
+            <LegendEntries layer={layer} />
+          </Row>
+        )}
         {note && (
           <Text variant="secondaryStrong" color="warning">
             {t(`layers.${note}`)}

@@ -46,7 +46,11 @@ export function MapLegend({ viewport }: { viewport: Viewport }): ReactElement | 
     return null;
   }
   return (
-    <Row canWrap gap="none" style={[styles.entries, styles.card, { backgroundColor: colors.surface }]}>
+    <Row
+      canWrap
+      gap="none"
+      style={[styles.entries, styles.card, { backgroundColor: colors.surface }]}
+    >
       {visibleOverlays.map((layer) => (
         <OverlayLegend key={layer} layer={layer} viewport={viewport} />
       ))}

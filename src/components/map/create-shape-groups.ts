@@ -36,7 +36,10 @@ function getFeatureStyle({ role, lotColor }: MapOutline | MapLine): ShapeStyle {
   return { color: lotColor, casingColor: label, fillColor: lotColor + LOT_FILL_ALPHA, width: 3 };
 }
 
-function getCasingStroke({ casingColor, width }: ShapeStyle): Pick<MapShape, 'strokeColor' | 'strokeWidth'> {
+function getCasingStroke({
+  casingColor,
+  width,
+}: ShapeStyle): Pick<MapShape, 'strokeColor' | 'strokeWidth'> {
   return { strokeColor: casingColor, strokeWidth: width + CASING_EXTRA_WIDTH };
 }
 

@@ -12,7 +12,9 @@ export function createHighlightLines(boundary: Boundary, highlight: Highlight | 
   if (!side) {
     return [];
   }
-  return [{ id: 'side', points: [side.from, ...side.sides.map(({ to }) => to)], role: 'highlight' }];
+  return [
+    { id: 'side', points: [side.from, ...side.sides.map(({ to }) => to)], role: 'highlight' },
+  ];
 }
 
 /** The middle of the longest segment of `paths`, which must not be empty. */

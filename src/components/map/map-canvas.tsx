@@ -76,13 +76,20 @@ export function MapCanvas({
   }, [viewportKey]);
 
   // A fill would change the colours of an overlay.
-  const shapeGroups = createShapeGroups(outlines, lines, { hasFills: visibleOverlays.length === 0 });
-  const backgroundColor = visibleLayers.includes('street-map') ? MAP_COLORS.streetMapBackground : MAP_COLORS.background;
+  const shapeGroups = createShapeGroups(outlines, lines, {
+    hasFills: visibleOverlays.length === 0,
+  });
+  const backgroundColor = visibleLayers.includes('street-map')
+    ? MAP_COLORS.streetMapBackground
+    : MAP_COLORS.background;
   // A tilted map has no single scale.
   const isTilted = canTilt && isReliefEnabled;
   const viewMarkers = createViewMarkers(markers, viewport);
   return (
-    <View onLayout={handleLayout} style={[styles.canvas, { backgroundColor }, style ?? styles.fill]}>
+    <View
+      onLayout={handleLayout}
+      style={[styles.canvas, { backgroundColor }, style ?? styles.fill]}
+    >
       <MapView
         cameraBounds={cameraBounds}
         cameraKey={cameraKey}
@@ -102,7 +109,11 @@ export function MapCanvas({
       />
       <View style={[styles.attribution, { bottom: bottomInset + SPACING.xs }]}>
         <MapAttribution center={viewport.center} />
-        {!isTilted && <View style={styles.scaleBar}><ScaleBar viewport={viewport} /></View>}
+        {!isTilted && (
+          <View style={styles.scaleBar}>
+            <ScaleBar viewport={viewport} />
+          </View>
+        )}
       </View>
       {children}
     </View>

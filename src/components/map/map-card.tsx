@@ -35,7 +35,9 @@ export function MapCard({ mapTab }: { mapTab: MapTab }): ReactElement {
     return <PinCard pin={pin} onRequestParcel={mapTab.requestParcel} onRemove={mapTab.removePin} />;
   }
   if (project) {
-    return <ProjectFocusCard project={project} adder={mapTab.adder} onClose={mapTab.closeProject} />;
+    return (
+      <ProjectFocusCard project={project} adder={mapTab.adder} onClose={mapTab.closeProject} />
+    );
   }
   return (
     <>

@@ -45,7 +45,9 @@ export function MapControls({
         variant="floating"
         label={t('measure.title')}
         glyph={Ruler}
-        onPress={() => router.push({ pathname: '/measure', params: { ...shapeReference, projectId } })}
+        onPress={() =>
+          router.push({ pathname: '/measure', params: { ...shapeReference, projectId } })
+        }
       />
       <IconButton
         variant="floating"

@@ -17,7 +17,13 @@ export function ScaleBar({ viewport }: { viewport: Viewport }): ReactElement {
   const { value, decimalCount, unitSymbol, widthPx } = computeScaleBar(viewport, lengthUnit);
   const distance = `${formatNumber(value, decimalCount)} ${unitSymbol}`;
   return (
-    <Row accessible role="img" aria-label={t('map.scale', { distance })} gap="xs" style={styles.background}>
+    <Row
+      accessible
+      role="img"
+      aria-label={t('map.scale', { distance })}
+      gap="xs"
+      style={styles.background}
+    >
       <View style={[styles.bar, { width: widthPx }]} />
       <Text variant="metadata" isNumeric allowFontScaling={false} style={styles.text}>
         {distance}

@@ -52,13 +52,11 @@ export function createSavedFeatures({
   parcels,
   drawings,
 }: Pick<SavedShapes, 'parcels' | 'drawings'>): ShapeFeatures {
-  const outlines = parcels.map(
-    ({ id, snapshot, lot }): MapOutline => ({
-      id,
-      geometry: snapshot.geometry,
-      role: 'saved',
-      lotColor: lot && getLotColor(lot),
-    }),
-  );
+  const outlines = parcels.map(({ id, snapshot, lot }): MapOutline => ({
+    id,
+    geometry: snapshot.geometry,
+    role: 'saved',
+    lotColor: lot && getLotColor(lot),
+  }));
   return mergeFeatures([{ outlines }, ...drawings.map(createDrawingFeatures)]);
 }

@@ -10,5 +10,9 @@ const CARD_HEIGHT = 136;
 /** The edges of the Map tab that its controls and its card cover while the panel is closed. */
 export function useControlPadding(): Partial<Padding> {
   const insets = useSafeAreaInsets();
-  return { top: insets.top + TOP_CONTROLS_HEIGHT, right: CONTROL_COLUMN_WIDTH, bottom: CARD_HEIGHT };
+  return {
+    top: insets.top + TOP_CONTROLS_HEIGHT,
+    right: CONTROL_COLUMN_WIDTH,
+    bottom: CARD_HEIGHT,
+  };
 }

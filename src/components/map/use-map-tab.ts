@@ -16,9 +16,7 @@ import { useProjectFocus, type FocusedProject } from './use-project-focus';
 const LOCATE_ZOOM = 18;
 
 export interface MapTab
-  extends
-    Omit<MapCameraControl, 'moveCamera'>,
-    Pick<CurrentPosition, 'position' | 'isLocating'> {
+  extends Omit<MapCameraControl, 'moveCamera'>, Pick<CurrentPosition, 'position' | 'isLocating'> {
   selection: ParcelSelection;
   project: FocusedProject | null;
   adder: ParcelAdder;
@@ -71,7 +69,10 @@ export function useMapTab(): MapTab {
       if (signal === 'good') {
         requestParcel({ kind: 'point', point: { lat, lon } });
       } else {
-        showToast('info', t('map.positionUncertain', { accuracy: formatAccuracy(accuracyM, formatters) }));
+        showToast(
+          'info',
+          t('map.positionUncertain', { accuracy: formatAccuracy(accuracyM, formatters) }),
+        );
       }
     });
   }

@@ -30,7 +30,10 @@ export interface ParcelSelection {
 }
 
 /** The Map tab's open parcel and its panel. */
-export function useParcelSelection(moveCamera: (camera: MapCamera) => void, projectId: string | undefined): ParcelSelection {
+export function useParcelSelection(
+  moveCamera: (camera: MapCamera) => void,
+  projectId: string | undefined,
+): ParcelSelection {
   const controlPadding = useControlPadding();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();

@@ -3,7 +3,10 @@ import { useState } from 'react';
 import { useServices } from '@/application/core/use-services';
 import type { MapCamera } from '@/application/map/map-camera';
 import type { ProjectFocus } from '@/application/map/map-link';
-import { createParcelSurroundingsCamera, loadProjectCamera } from '@/application/map/project-camera';
+import {
+  createParcelSurroundingsCamera,
+  loadProjectCamera,
+} from '@/application/map/project-camera';
 import { useProjectTotal, type ProjectTotal } from '@/application/map/use-project-total';
 import { useAddParcels, type ParcelAdder } from '@/application/parcel/use-add-parcels';
 import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';

@@ -81,7 +81,14 @@ export function useSavedMarkers({
     const text = label === '' ? getParcelTitle(snapshot) : label;
     const point = getInteriorPoint(snapshot.geometry, () => snapshot.geometry);
     return [
-      { id, kind: 'label', point, text, accessibilityLabel: text, onPress: () => onParcelPress(id) },
+      {
+        id,
+        kind: 'label',
+        point,
+        text,
+        accessibilityLabel: text,
+        onPress: () => onParcelPress(id),
+      },
     ];
   }
 

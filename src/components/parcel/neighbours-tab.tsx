@@ -34,7 +34,8 @@ export function NeighboursTab({
   const { neighbourStatus, overlappingIds, relatedParcels } = parcel;
   const neighbours = listNeighbours(parcel);
   const selectedId = highlight?.kind === 'neighbours' ? highlight.inspireId : undefined;
-  const requestAgain = (): void => onRequestParcel({ kind: 'remote', query: createIdQuery(parcel) });
+  const requestAgain = (): void =>
+    onRequestParcel({ kind: 'remote', query: createIdQuery(parcel) });
 
   const changeHighlight = useEffectEvent(onHighlight);
   useEffect(() => {

@@ -25,7 +25,11 @@ interface ParcelDataTabProps extends ShapeTabProps {
   onShowOverlaps: () => void;
 }
 
-export function ParcelDataTab({ actions, onShowOverlaps, ...tabProps }: ParcelDataTabProps): ReactElement {
+export function ParcelDataTab({
+  actions,
+  onShowOverlaps,
+  ...tabProps
+}: ParcelDataTabProps): ReactElement {
   const { t } = useTranslation();
   const { shape } = tabProps;
   const { parcel, item } = shape;

@@ -58,7 +58,13 @@ export function ParcelPanel({
   const actions = usePanelActions(sheet, shape, onRequestParcel);
   const contentHeight = usePanelHeight() - PANEL_HEADER_HEIGHT;
   const [page, setPage] = useState<PanelPage>('data');
-  const tabProps = { shape, highlight, onHighlight, onNavigate: actions.openScreen, isInSheet: true };
+  const tabProps = {
+    shape,
+    highlight,
+    onHighlight,
+    onNavigate: actions.openScreen,
+    isInSheet: true,
+  };
 
   return (
     <BottomSheet
@@ -90,7 +96,11 @@ export function ParcelPanel({
         />
         <Column isFlexible gap="none">
           {page === 'data' && (
-            <ParcelDataTab {...tabProps} actions={actions} onShowOverlaps={() => setPage('neighbours')} />
+            <ParcelDataTab
+              {...tabProps}
+              actions={actions}
+              onShowOverlaps={() => setPage('neighbours')}
+            />
           )}
           {/* Each project has its own corner records. */}
           {page === 'corners' && actions.isInSeveralProjects && (

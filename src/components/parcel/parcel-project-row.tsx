@@ -37,7 +37,9 @@ export function ParcelProjectRow({ item, actions }: ParcelProjectRowProps): Reac
     <ListRow
       glyph={Folder}
       title={actions.projectName ?? t('parcelPanel.saved')}
-      onPress={() => actions.openScreen({ pathname: '/project/[projectId]', params: { projectId } })}
+      onPress={() =>
+        actions.openScreen({ pathname: '/project/[projectId]', params: { projectId } })
+      }
       trailing={
         <IconButton
           label={t('itemLabel.title')}

@@ -12,7 +12,11 @@ interface ParcelSummaryListProps {
   onSelect: (parcel: ParcelSummary) => void;
 }
 
-export function ParcelSummaryList({ title, parcels, onSelect }: ParcelSummaryListProps): ReactElement {
+export function ParcelSummaryList({
+  title,
+  parcels,
+  onSelect,
+}: ParcelSummaryListProps): ReactElement {
   const describeParcel = useDescribeParcel();
   return (
     <PagedListGroup

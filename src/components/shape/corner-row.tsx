@@ -36,7 +36,10 @@ export function CornerRow({
   const isSelected = highlight?.kind === 'corner' && highlight.number === number;
   const text = formatCorner(corner, coordDisplay, shape.boundary.epsgCode);
   const accuracyM = shape.drawing?.points[number - 1]?.accuracyM;
-  const details = [corner.name, accuracyM !== undefined && formatAccuracy(accuracyM, formatters)].filter(Boolean);
+  const details = [
+    corner.name,
+    accuracyM !== undefined && formatAccuracy(accuracyM, formatters),
+  ].filter(Boolean);
   return (
     <ListRow
       leading={<NumberBadge value={number} isSelected={isSelected} />}

@@ -51,14 +51,14 @@ export function CornersTab(props: ShapeTabProps): ReactElement {
             </View>
           )}
           {majorCorners.length < boundary.corners.length && (
-            <MainCornersToggle mainCount={majorCorners.length} totalCount={boundary.corners.length} isChecked={isMajorOnly} onChange={setIsMajorOnly} />
+            <MainCornersToggle
+              mainCount={majorCorners.length}
+              totalCount={boundary.corners.length}
+              isChecked={isMajorOnly}
+              onChange={setIsMajorOnly}
+            />
           )}
-          <Button
-            variant="secondary"
-            isFlexible
-            label={t('shape.copyAll')}
-            onPress={copyCorners}
-          />
+          <Button variant="secondary" isFlexible label={t('shape.copyAll')} onPress={copyCorners} />
         </Row>
         <ConversionAccuracyNotice grid={grid} />
         <CornerProgress

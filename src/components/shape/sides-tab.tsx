@@ -42,7 +42,9 @@ export function SidesTab(props: ShapeTabProps): ReactElement {
         label={t('shape.expandSide', { side: formatSideNumbers(side) })}
         glyph={isExpanded ? ChevronUp : ChevronDown}
         isRepeatable
-        onPress={() => setExpandedNumbers(isExpanded ? otherNumbers : [...otherNumbers, side.number])}
+        onPress={() =>
+          setExpandedNumbers(isExpanded ? otherNumbers : [...otherNumbers, side.number])
+        }
       />
     );
   }

@@ -32,7 +32,12 @@ const entrySchema = z.object({
 type Entry = z.infer<typeof entrySchema>;
 
 /** Keeps an index under one storage key and each parcel in an evictable file. */
-export async function loadViewedParcelCache(adapters: Pick<CoreAdapters, 'cacheFiles' | 'clock' | 'crashReporter' | 'createUuid' | 'keyValueStore'>): Promise<ViewedParcelCache> {
+export async function loadViewedParcelCache(
+  adapters: Pick<
+    CoreAdapters,
+    'cacheFiles' | 'clock' | 'crashReporter' | 'createUuid' | 'keyValueStore'
+  >,
+): Promise<ViewedParcelCache> {
   const { cacheFiles, clock, crashReporter, createUuid } = adapters;
   const index = await loadPersistedStore(adapters, {
     key: 'device/viewed-parcels',

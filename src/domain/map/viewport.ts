@@ -23,7 +23,8 @@ export interface Viewport extends Size {
 }
 
 export type CameraTarget =
-  { boundingBox: BoundingBox; minZoom?: number; maxZoom?: number } | { center: LatLon; zoom: number };
+  | { boundingBox: BoundingBox; minZoom?: number; maxZoom?: number }
+  | { center: LatLon; zoom: number };
 
 const DEFAULT_MAX_FIT_ZOOM = 20;
 

@@ -10,5 +10,7 @@ export function describeSharedBoundary(
   { formatLength }: Pick<Formatters, 'formatLength'>,
 ): string {
   const length = formatLength(lengthM, 1);
-  return bearingDeg === null ? length : `${t(`land.aspects.${getCompassPoint(bearingDeg)}`)}, ${length}`;
+  return bearingDeg === null
+    ? length
+    : `${t(`land.aspects.${getCompassPoint(bearingDeg)}`)}, ${length}`;
 }

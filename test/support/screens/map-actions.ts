@@ -31,7 +31,9 @@ export async function tapMapWithoutPanning(point) {
 }
 
 export async function longPressMap(point) {
-  await sendNativeEvent(await findReadyMap(), 'onLongPress', { coordinate: convertToLatLng(point) });
+  await sendNativeEvent(await findReadyMap(), 'onLongPress', {
+    coordinate: convertToLatLng(point),
+  });
 }
 
 /** Pans and zooms to `[west, south, east, north]`. */
