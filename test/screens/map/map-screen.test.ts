@@ -1,10 +1,12 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { signOut } from '@/application/account/sign-in';
 import { expandBoundingBox } from '@/domain/geometry/bounding-box';
 import { DEMO_FARM_CENTER, DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { findReadyMap, getMapContent, panMap, tapMarker } from '../../support/screens/map-actions';
 import {
   closeParcelPanel,
+  countParcelLookups,
   findParcelPanel,
   renderAppWithProject,
   tapDemoParcel,
@@ -58,6 +60,79 @@ test('starts without a response and reads only the geometry in view', async () =
   expect(new Set(device.documentFiles.readPaths).size).toBe(1);
 });
 
+test('shows the same view after another screen has covered the map', async () => {
+  const { services } = await renderApp();
+  const { lat, lon } = DEMO_FARM_CENTER;
+  await panMap(expandBoundingBox([lon, lat, lon, lat], 200));
+
+  await pressButton('Search');
+  await pressButton('Back');
+
+  await findReadyMap();
+  // Only Android mounts a new map.
+  const latitude = {
+    android: getMapContent().map.initialRegion.latitude,
+    ios: services.lastCamera.getState().center.lat,
+  }[Platform.OS];
+  expect(latitude).toBeCloseTo(lat, 5);
+});
+
+describe('first launch', () => {
+  test('opens the parcel where the user is', async () => {
+    const { device } = await renderApp();
+    device.location.setPosition(field.point);
+
+    await pressButton('Parcel where I am');
+
+    expect(await findParcelPanel(field)).toBeOnTheScreen();
+  });
+
+  test('spends no view on an imprecise position', async () => {
+    const { device } = await renderApp();
+    device.location.setPosition({ ...field.point, accuracyM: 65 });
+
+    await pressButton('Parcel where I am');
+
+    await screen.findByText(/only known to ±65 m/);
+    expect(countParcelLookups(device)).toBe(0);
+  });
+
+  test('drops its hints for good after the first parcel', async () => {
+    const { device } = await renderApp();
+    await tapDemoParcel(field);
+    await closeParcelPanel();
+
+    await renderApp({ device });
+
+    await screen.findByText('4 free views left today');
+    expect(screen.queryAllByText(/^(Tap a parcel|Parcel where I am)$/).length).toBe(0);
+  });
+});
+
+describe('pin card', () => {
+  test.each([
+    ['national', 'E 530000.00, N 180000.00'],
+    ['wgs84', '51.503992, -0.128328'],
+  ])('follows the %s coordinate display', async (coordDisplay, expectedText) => {
+    const [{ lat, lon }] = await convertGridPositions([[530_000, 180_000]]);
+
+    await renderApp({
+      url: `/?lat=${lat}&lon=${lon}`,
+      prepare: ({ preferences }) => preferences.updateState((state) => ({ ...state, coordDisplay })),
+    });
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  });
+
+  test('offers no parcel for an approximate position', async () => {
+    await renderApp({ url: '/?lat=51.81&lon=-1.87&pointKind=approximate&label=Church%20Lane' });
+
+    await screen.findByText('Church Lane');
+
+    expect(screen.queryByText('Open the parcel here')).not.toBeOnTheScreen();
+  });
+});
+
 test('moves to the position and marks it', async () => {
   const { device, services } = await renderApp();
   device.location.setPosition(DEMO_FARM_CENTER);
@@ -107,6 +182,34 @@ describe('signing out', () => {
     expect(screen.queryByText(field.inspireId)).not.toBeOnTheScreen();
   });
 
+  test('removes the pin', async () => {
+    const { services, openUrl } = await renderApp({ prepare: (base) => signInTestUser(base) });
+    await openUrl(`/?lat=${field.point.lat}&lon=${field.point.lon}`);
+    await screen.findByText('Open the parcel here');
+
+    await act(() => signOut(services));
+
+    await findReadyMap();
+    expect(screen.queryByText('Open the parcel here')).not.toBeOnTheScreen();
+  });
+
+  test('returns the map to the whole country', async () => {
+    await viewParcelAndSignOut();
+
+    await findReadyMap();
+
+    expect(getMapContent().map.initialRegion.latitudeDelta).toBeGreaterThan(5);
+  });
+
+  test('does not start at the previous camera after a restart', async () => {
+    const { device } = await viewParcelAndSignOut();
+
+    await renderApp({ device });
+
+    await findReadyMap();
+    expect(getMapContent().map.initialRegion.latitudeDelta).toBeGreaterThan(5);
+  });
+
   test('removes the viewed parcels from offline search', async () => {
     const { device } = await viewParcelAndSignOut();
     act(() => device.network.setOnline(false));
@@ -121,7 +224,7 @@ describe('signing out', () => {
 test('unmounts the online tile layers and says so while offline', async () => {
   const { device } = await renderApp();
   await findReadyMap();
-  expect(getMapContent().tileLayers).toHaveLength(2);
+  expect(getMapContent().tileLayers).toHaveLength(3);
 
   act(() => device.network.setOnline(false));
 

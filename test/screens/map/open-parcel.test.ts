@@ -1,11 +1,12 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { lookupParcelEndpoint } from '@/domain/api/parcel-endpoints';
+import { expandBoundingBox } from '@/domain/geometry/bounding-box';
 import {
   DEMO_EMPTY_POINTS,
   DEMO_PARCELS,
   FRENCH_DEMO_PARCELS,
 } from '../../../dev/demo/demo-locations';
-import { tapMap, tapMapWithoutPanning } from '../../support/screens/map-actions';
+import { panMap, tapMap, tapMapWithoutPanning } from '../../support/screens/map-actions';
 import {
   closeParcelPanel,
   countParcelLookups,
@@ -14,11 +15,11 @@ import {
   tapDemoParcel,
 } from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
-import { signInTestUser } from '../../support/screens/sign-in';
+import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
 import { pressButton } from '../../support/screens/user-actions';
 import { convertGridPositions, createTestParcel } from '../../support/test-parcels';
 
-const { field, pondField, farmyard, orchard, meadow, cottage } = DEMO_PARCELS;
+const { field, pondField, farmyard, orchard, meadow, cottage, paddock, barn } = DEMO_PARCELS;
 
 async function spendViews({ api }, viewCount) {
   for (const { point } of [farmyard, orchard, meadow, cottage, pondField].slice(0, viewCount)) {
@@ -36,6 +37,11 @@ function interceptNextLookup({ network }, respond) {
     network.intercept = intercept;
     return respond(send);
   };
+}
+
+function failNextLookup(device, code, status) {
+  const error = { code, message: 'refused by the test', details: {} };
+  interceptNextLookup(device, async () => Response.json({ error }, { status }));
 }
 
 describe('view quota', () => {
@@ -59,6 +65,16 @@ describe('view quota', () => {
 
     expect(await screen.findAllByText(FRENCH_DEMO_PARCELS.field.inspireId)).not.toHaveLength(0);
     expect(await screen.findByText('4 free views left today')).toBeOnTheScreen();
+  });
+
+  test('asks a guest behind a busy address to sign in, and then opens the parcel', async () => {
+    const { device } = await renderApp();
+    failNextLookup(device, 'guest-limit-reached', 429);
+    await tapMap(field.point);
+
+    await completeSignIn();
+
+    expect(await findParcelPanel(field)).toBeOnTheScreen();
   });
 
   test('opens the refused parcel after a purchase', async () => {
@@ -98,7 +114,7 @@ describe('requests', () => {
   });
 
   test('opens a saved parcel without a request', async () => {
-    const parcel = await createTestParcel();
+    const parcel = await createTestParcel({ hasAllOverlaps: true });
     const [center] = await convertGridPositions([[530_050, 180_050]]);
     const { device } = await renderAppWithProject({ parcels: [parcel] });
 
@@ -135,9 +151,91 @@ describe('requests', () => {
     );
     expect(countParcelLookups(device)).toBe(0);
   });
+
+  test('zooms in to the outlines on a tap at the scale of a village', async () => {
+    const { device, services } = await renderApp();
+    const { lat, lon } = field.point;
+    await panMap(expandBoundingBox([lon, lat, lon, lat], 2000));
+
+    await tapMapWithoutPanning(field.point);
+
+    await waitFor(() => expect(services.lastCamera.getState().zoom).toBe(17));
+    expect(countParcelLookups(device)).toBe(0);
+  });
+});
+
+describe('a title inside a local parcel', () => {
+  async function viewPaddock() {
+    const app = await renderApp();
+    await tapDemoParcel(paddock);
+    await closeParcelPanel();
+    return app;
+  }
+
+  /** The snapshot comes from another installation, so this one has not viewed it today. */
+  async function savePaddock(overrides) {
+    const { services } = await renderApp();
+    const { parcel } = await act(() =>
+      services.api.callEndpoint(lookupParcelEndpoint, { kind: 'point', point: paddock.point }),
+    );
+    return renderAppWithProject({ parcels: [{ ...parcel, ...overrides }] });
+  }
+
+  test('opens the barn after the paddock has been viewed', async () => {
+    await viewPaddock();
+
+    await tapMap(barn.point);
+
+    expect(await findParcelPanel(barn)).toBeOnTheScreen();
+  });
+
+  test('opens the barn inside a saved snapshot that lists no overlaps', async () => {
+    await savePaddock({ hasAllOverlaps: undefined, overlappingIds: [] });
+
+    await tapMap(barn.point);
+
+    expect(await findParcelPanel(barn)).toBeOnTheScreen();
+  });
+
+  test('opens the saved paddock without spending a view', async () => {
+    await savePaddock();
+
+    await tapDemoParcel(paddock);
+
+    expect(await screen.findByText('5 free views left today')).toBeOnTheScreen();
+  });
+
+  test('opens the paddock when the request fails', async () => {
+    const { device } = await viewPaddock();
+    failNextLookup(device, 'source-unavailable', 503);
+
+    await tapMap(barn.point);
+
+    expect(await findParcelPanel(paddock)).toBeOnTheScreen();
+  });
+
+  test('opens the paddock while offline', async () => {
+    const { device } = await viewPaddock();
+    act(() => device.network.setOnline(false));
+
+    await tapMap(barn.point);
+
+    expect(await findParcelPanel(paddock)).toBeOnTheScreen();
+  });
 });
 
 describe('failures', () => {
+  test('removes the offline message on reconnecting', async () => {
+    const { device } = await renderApp();
+    act(() => device.network.setOnline(false));
+    await tapMap(field.point);
+    await screen.findByText(/this parcel is not saved on your phone/);
+
+    act(() => device.network.setOnline(true));
+
+    await waitFor(() => expect(screen.queryAllByText(/is not saved on your phone/).length).toBe(0));
+  });
+
   test('says that a lane has no parcel', async () => {
     await renderApp();
 
@@ -148,8 +246,7 @@ describe('failures', () => {
 
   test('offers to try again when the parcel service is unavailable', async () => {
     const { device } = await renderApp();
-    const error = { code: 'source-unavailable', message: 'timeout', details: {} };
-    interceptNextLookup(device, async () => Response.json({ error }, { status: 503 }));
+    failNextLookup(device, 'source-unavailable', 503);
     await tapMap(field.point);
     await screen.findByText('Parcel service unavailable, try again');
 
@@ -160,7 +257,7 @@ describe('failures', () => {
 
   test('reads only the local store while offline, and says so', async () => {
     const { device } = await renderApp();
-    device.network.setOnline(false);
+    act(() => device.network.setOnline(false));
 
     await tapMap(field.point);
 

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MAP_COLORS } from '@/ui/tokens';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
-import { findReadyMap, getMapContent, tapMap, tapMarker } from '../../support/screens/map-actions';
+import { findReadyMap, getMapContent, tapMarker } from '../../support/screens/map-actions';
 import {
   closeParcelPanel,
   findParcelPanel,
@@ -20,7 +20,7 @@ import {
   SQUARE_S,
 } from '../../support/test-parcels';
 
-const { field, orchard, barn, paddock, wood } = DEMO_PARCELS;
+const { field, orchard, barn, paddock, wood, cottage } = DEMO_PARCELS;
 
 async function openDemoParcel(demoParcel) {
   const app = await renderApp();
@@ -45,7 +45,39 @@ describe('Data', () => {
   test('shows the computed and the registered area, each with its label', async () => {
     await openSavedParcel({ registeredAreaM2: 10_600 });
 
-    expect(screen.root).toHaveTextContent(/Area2\.4711 ac10,000 m²Registered area2\.6193 ac/);
+    expect(screen.root).toHaveTextContent(/Area2\.4711 ac1\.0000 haRegistered area2\.6193 ac/);
+  });
+
+  test('gives square metres as the second unit of a house plot', async () => {
+    await openSavedParcel({ ring: createRectangle(530_000, 180_000, 5, 30) });
+
+    expect(screen.root).toHaveTextContent(/Area0\.0371 ac150 m²/);
+  });
+
+  test('names the nearest street first, and the source last', async () => {
+    await openDemoParcel(cottage);
+
+    await screen.findByText(/^Near Church Lane/);
+
+    expect(screen.root).toHaveTextContent(/Near Church Lane.*Area.*Flood.*Conservation area.*Source/);
+  });
+
+  test('shows the ID and the area once each', async () => {
+    await openSavedParcel();
+
+    expect(screen.getAllByText(/10000001|2\.4711 ac/).length).toBe(2);
+  });
+
+  test("labels the record's date and the retrieval date", async () => {
+    await openSavedParcel({ dataDate: '2003-01-09' });
+
+    expect(screen.root).toHaveTextContent(/Date of the record9 Jan 2003Retrieved1 Jun 2026/);
+  });
+
+  test('does not offer "Add to project" for a saved parcel', async () => {
+    await openSavedParcel();
+
+    expect(screen.queryByRole('button', { name: 'Add to project' })).not.toBeOnTheScreen();
   });
 
   test('hides a missing registered area', async () => {
@@ -116,7 +148,23 @@ test.each([
   );
 });
 
+test.each(['Data', 'Corners', 'Sides'])('labels a simplified outline on the %s tab', async (tab) => {
+  await openSavedParcel({ sourceId: 'gb-planning-data' });
+
+  await pressTab(tab);
+
+  expect(screen.getByText(/^Simplified outline/)).toBeOnTheScreen();
+});
+
 describe('Corners', () => {
+  test('heads the outer boundary and a hole', async () => {
+    await openSavedParcel({ holes: [createRectangle(530_040, 180_040, 20)] });
+
+    await pressTab('Corners');
+
+    expect(screen.root).toHaveTextContent(/Outer boundary1E.*Hole 15E/);
+  });
+
   test('acceptance 3: copy-all in WGS84 writes one line of 6 decimals per corner', async () => {
     const { device } = await openDemoParcel(field);
     await pressTab('Corners');
@@ -144,7 +192,7 @@ describe('Corners', () => {
     await openSavedParcel({ ring: densifyRing(SQUARE_S, 100) });
     await pressTab('Corners');
 
-    fireEvent(screen.getByLabelText('Main corners'), 'valueChange', true);
+    await pressControl('switch', 'Main corners');
 
     expect(listCornerRowLabels()).toEqual(
       [1, 101, 201, 301].map((number) => `Copy corner ${number}`),
@@ -163,18 +211,60 @@ describe('Corners', () => {
   });
 });
 
-test('highlights the selected side on the map', async () => {
-  await openSavedParcel();
-  await pressTab('Sides');
+function listHighlightVertexCounts() {
+  return getMapContent()
+    .polylines.filter(({ strokeColor }) => strokeColor === MAP_COLORS.highlight)
+    .map(({ coordinates }) => coordinates.length);
+}
 
-  await pressButton(/1–2/);
+describe('Sides', () => {
+  async function openDenseSquare() {
+    await openSavedParcel({ ring: densifyRing(SQUARE_S, 4) });
+    await pressTab('Sides');
+  }
 
-  const { polylines } = getMapContent();
-  const highlights = polylines.filter(({ strokeColor }) => strokeColor === MAP_COLORS.highlight);
-  expect(highlights.map(({ coordinates }) => coordinates.length)).toEqual([2]);
+  test('lists the lengths between main corners', async () => {
+    await openDenseSquare();
+
+    expect(screen.getAllByRole('button', { name: /100\.00 m/ }).length).toBe(4);
+  });
+
+  test('expands a side to its individual sides', async () => {
+    await openDenseSquare();
+
+    await pressButton('Individual sides of 1–5');
+
+    expect(screen.getAllByText('25.00 m').length).toBe(4);
+  });
+
+  test('highlights the whole selected side on the map', async () => {
+    await openDenseSquare();
+
+    await pressButton(/^1–5/);
+
+    expect(listHighlightVertexCounts()).toEqual([5]);
+  });
 });
 
 describe('Neighbours', () => {
+  test('gives the direction and the shared length', async () => {
+    await openDemoParcel(field);
+
+    await pressTab('Neighbours');
+
+    expect(screen.getByRole('button', { name: new RegExp(`${orchard.inspireId} · `) })).toHaveTextContent(/West, \d+\.\d m/);
+  });
+
+  test('marks the boundary shared with one neighbour on the map', async () => {
+    await openDemoParcel(field);
+    await pressTab('Neighbours');
+    expect(listHighlightVertexCounts().length).toBeGreaterThan(2);
+
+    await pressControl('switch', `Show the boundary with ${orchard.inspireId}`);
+
+    expect(listHighlightVertexCounts()).toHaveLength(1);
+  });
+
   test('opens a neighbour', async () => {
     await openDemoParcel(field);
     await pressTab('Neighbours');
@@ -191,18 +281,6 @@ describe('Neighbours', () => {
 
     expect(screen.getByRole('heading', { name: 'Overlapping titles' })).toBeOnTheScreen();
     expect(screen.getByText(paddock.inspireId)).toBeOnTheScreen();
-  });
-
-  test('finds a smaller title inside a parcel that was opened from local data', async () => {
-    await openDemoParcel(paddock);
-    await closeParcelPanel();
-    await tapMap(barn.point);
-    await findParcelPanel(paddock);
-    await pressTab('Neighbours');
-
-    await pressButton('Check for other titles at this point');
-
-    expect(await findParcelPanel(barn)).toBeOnTheScreen();
   });
 
   test('says when the source does not list neighbours', async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { computeBoundary } from '@/domain/geometry/boundary';
+import { listMajorSides } from '@/domain/geometry/major-sides';
 import { selectBoundaryLabels } from '@/domain/map/boundary-labels';
 import { cullLabels } from '@/domain/map/cull-labels';
 import { unprojectFromScreen } from '@/domain/map/viewport';
@@ -45,8 +46,13 @@ describe('cullLabels', () => {
 });
 
 describe('selectBoundaryLabels', () => {
+  function listCornersAndSides(parcel) {
+ const boundary = computeBoundary(parcel);
+ return { corners: boundary.corners, sides: listMajorSides(boundary) };
+}
+
   test('omits the lengths of sides that are too short on screen', async () => {
-    const boundary = computeBoundary(await createTestParcel());
+    const boundary = listCornersAndSides(await createTestParcel());
 
     const sideCounts = [18, 15].map(
       (zoom) => selectBoundaryLabels(boundary, { ...VIEWPORT, zoom }).sides.length,
@@ -56,7 +62,7 @@ describe('selectBoundaryLabels', () => {
   });
 
   test('labels only the major corners of a dense outline', async () => {
-    const boundary = computeBoundary(await createTestParcel({ ring: densifyRing(SQUARE_S, 100) }));
+    const boundary = listCornersAndSides(await createTestParcel({ ring: densifyRing(SQUARE_S, 100) }));
 
     const { majorCorners, minorCorners } = selectBoundaryLabels(boundary, VIEWPORT);
 

@@ -1,0 +1,123 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { LOT_COLORS } from '@/ui/tokens';
+import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
+import { findReadyMap, getMapContent, longPressMap, tapMap, tapMarker } from '../../support/screens/map-actions';
+import { findParcelPanel, renderAppWithProject } from '../../support/screens/parcel-actions';
+import { createTestProject } from '../../support/screens/test-projects';
+import { pressButton } from '../../support/screens/user-actions';
+import { convertGridPositions, createTestDrawingDraft, createTestParcel } from '../../support/test-parcels';
+
+const { paddock, barn, field } = DEMO_PARCELS;
+
+describe('Add parcels', () => {
+  async function startAdding() {
+    const app = await renderAppWithProject();
+    await findReadyMap();
+    await app.openUrl(`/?projectId=${app.content.project.id}&mode=add-parcels`);
+    await screen.findByText(/^0 parcels/);
+    return app;
+  }
+
+  test('adds the parcel of each tap, also while the previous one is pending', async () => {
+    await startAdding();
+
+    await tapMap(paddock.point);
+    await tapMap(field.point);
+
+    expect(await screen.findByText(/^2 parcels/)).toBeOnTheScreen();
+  });
+
+  test('counts overlapping land once in the running total', async () => {
+    await startAdding();
+    await tapMap(paddock.point);
+    await screen.findByText(/^1 parcel/);
+
+    await tapMap(barn.point);
+
+    expect(await screen.findByText('2 parcels · 4.5343 ac')).toBeOnTheScreen();
+  });
+
+  test('undoes the last addition', async () => {
+    await startAdding();
+    await tapMap(paddock.point);
+    await screen.findByText(/^1 parcel/);
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText(/^0 parcels/)).toBeOnTheScreen();
+  });
+
+  test('returns to the project with Done', async () => {
+    await startAdding();
+
+    await pressButton('Done');
+
+    expect(await screen.findByRole('heading', { name: 'Farm North' })).toBeOnTheScreen();
+  });
+});
+
+describe('a project on the map', () => {
+  async function showProject(projectOptions, label) {
+    const app = await renderAppWithProject(projectOptions);
+    const { project, parcels } = app.content;
+    if (label) {
+      await act(() => app.services.records.updateLabels([parcels[0].id], label));
+    }
+    await findReadyMap();
+    await app.openUrl(`/?projectId=${project.id}`);
+    return app;
+  }
+
+  async function showNamedParcel() {
+    const label = { name: 'Long Acre', lot: { name: 'Lot 2', colorIndex: 1 } };
+    return showProject({ parcels: [await createTestParcel()] }, label);
+  }
+
+  test("draws a parcel in its lot's colour", async () => {
+    await showNamedParcel();
+
+    await waitFor(() =>
+      expect(getMapContent().polylines.map(({ strokeColor }) => strokeColor)).toEqual([LOT_COLORS[1]]),
+    );
+  });
+
+  test('opens a parcel under its name from its label', async () => {
+    await showNamedParcel();
+
+    await tapMarker('Long Acre · Lot 2');
+
+    expect(await screen.findByRole('heading', { name: 'Long Acre' })).toBeOnTheScreen();
+  });
+
+  test('draws each point of an imported list', async () => {
+    const draft = await createTestDrawingDraft({ kind: 'import', closed: false, connected: false });
+
+    await showProject({ drawings: [draft] });
+
+    await waitFor(() =>
+      expect(getMapContent().markers.map(({ accessibilityLabel }) => accessibilityLabel)).toEqual(['1', '2', '3', '4']),
+    );
+  });
+});
+
+test('asks for the project of a parcel that is saved twice', async () => {
+  const parcel = await createTestParcel({ hasAllOverlaps: true });
+  const [center] = await convertGridPositions([[530_050, 180_050]]);
+  const { services } = await renderAppWithProject({ parcels: [parcel] });
+  await act(() => createTestProject(services, { name: 'Farm South', parcels: [parcel] }));
+  await tapMap(center);
+
+  await pressButton(/Choose a project/);
+  await pressButton(/Farm North/);
+
+  await findParcelPanel(parcel);
+  expect(await screen.findByRole('button', { name: 'Farm North' })).toBeOnTheScreen();
+});
+
+test('starts a point with a long press', async () => {
+  await renderAppWithProject();
+
+  await longPressMap(field.point);
+
+  expect(await screen.findByRole('heading', { name: 'Add point' })).toBeOnTheScreen();
+});
