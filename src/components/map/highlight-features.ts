@@ -51,7 +51,7 @@ export function createNeighbourFeatures(
     paths.forEach((points, pathIndex) =>
       lines.push({ id: `${id}/${pathIndex}`, points, role: 'highlight' }),
     );
-    markers.push({ id, kind: 'handle', point: findMarkerPoint(paths), text: String(index + 1) });
+    markers.push({ id, kind: 'neighbour', point: findMarkerPoint(paths), text: String(index + 1) });
   });
   return { lines, markers };
 }

@@ -28,11 +28,10 @@ export interface MapMarker {
   id: string;
   point: LatLon;
   /**
-   * `corner` is a numbered yellow disc, `vertex` a numbered cyan disc, `handle` a white disc for
-   * inserting a corner, `label` a dark text pill, `point` a saved point above its name, and
-   * `pin` a dropped pin.
+   * `corner`, `vertex` and `neighbour` are numbered discs in yellow, cyan and white. `label` is a
+   * dark text pill, `point` a saved point above its name, and `pin` a dropped pin.
    */
-  kind: 'corner' | 'vertex' | 'handle' | 'label' | 'point' | 'pin';
+  kind: 'corner' | 'vertex' | 'neighbour' | 'label' | 'point' | 'pin';
   /** Selects the symbol of a `point`. Without it the point is a dot. */
   pointType?: PointType;
   text?: string;

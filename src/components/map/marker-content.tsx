@@ -22,7 +22,7 @@ const TEXT_PADDING = 12;
 const PILL_COLORS = {
   corner: { fill: MAP_COLORS.selection, border: MAP_COLORS.casing, text: MAP_COLORS.casing },
   vertex: { fill: MAP_COLORS.drawing, border: MAP_COLORS.casing, text: MAP_COLORS.casing },
-  handle: { fill: MAP_COLORS.label, border: MAP_COLORS.casing, text: MAP_COLORS.casing },
+  neighbour: { fill: MAP_COLORS.label, border: MAP_COLORS.casing, text: MAP_COLORS.casing },
   label: { fill: MAP_COLORS.casing, border: MAP_COLORS.casing, text: MAP_COLORS.label },
   selected: { fill: MAP_COLORS.highlight, border: MAP_COLORS.label, text: MAP_COLORS.label },
 };

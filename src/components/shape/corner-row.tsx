@@ -1,6 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import { formatCorner } from '@/domain/geodesy/format-coordinate';
@@ -16,8 +16,6 @@ import { useCopyText } from './use-copy-text';
 
 interface CornerRowProps extends ShapeTabProps {
   corner: Corner;
-  /** Badges below the coordinates. */
-  children?: ReactNode;
 }
 
 export function CornerRow({
@@ -26,7 +24,6 @@ export function CornerRow({
   highlight,
   onHighlight,
   onNavigate,
-  children,
 }: CornerRowProps): ReactElement {
   const { t } = useTranslation();
   const { coordDisplay } = usePreferences();
@@ -64,9 +61,7 @@ export function CornerRow({
           />
         </Row>
       }
-    >
-      {children}
-    </ListRow>
+    />
   );
 }
 

@@ -9,7 +9,7 @@ import { Column, Row } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
 import { SPACING } from '@/ui/tokens';
 import { CornerProgress } from '../field/corner-progress';
-import { CornerStatusBadge } from '../field/corner-status-badge';
+import { CornerRecordRow, FormerCornerRecords } from '../field/corner-record-row';
 import { ConversionAccuracyNotice } from './conversion-accuracy-notice';
 import { CoordinateSystemControl } from './coordinate-system-control';
 import { CornerRow } from './corner-row';
@@ -66,6 +66,7 @@ export function CornersTab(props: ShapeTabProps): ReactElement {
           onNavigate={(cornerNumber) => onNavigate(getNavigatorHref(shape, cornerNumber))}
         />
       </Column>
+      <FormerCornerRecords shape={shape} onNavigate={onNavigate} />
       <Divider />
     </View>
   );
@@ -80,9 +81,10 @@ export function CornersTab(props: ShapeTabProps): ReactElement {
       renderRow={(corner) => {
         const record = recordsByCorner.get(corner.number);
         return (
-          <CornerRow {...props} corner={corner}>
-            {record && <CornerStatusBadge status={record.status} />}
-          </CornerRow>
+          <>
+<CornerRow {...props} corner={corner} />
+{record && <CornerRecordRow shape={shape} record={record} onNavigate={onNavigate} />}
+</>
         );
       }}
     />

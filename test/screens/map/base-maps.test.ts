@@ -7,7 +7,9 @@ import { renderApp } from '../../support/screens/render-app';
 import { pressControl } from '../../support/screens/user-actions';
 
 function listLayerIds() {
-  return getMapContent().tileLayers.map(({ urlTemplate }) => urlTemplate.match(/tiles\/(.+?)\//)[1]);
+  return getMapContent().tileLayers.map(
+    ({ urlTemplate }) => urlTemplate.match(/tiles\/(.+?)\//)[1],
+  );
 }
 
 function renderWithFloodZones() {

@@ -118,7 +118,8 @@ describe('pin card', () => {
 
     await renderApp({
       url: `/?lat=${lat}&lon=${lon}`,
-      prepare: ({ preferences }) => preferences.updateState((state) => ({ ...state, coordDisplay })),
+      prepare: ({ preferences }) =>
+        preferences.updateState((state) => ({ ...state, coordDisplay })),
     });
 
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();

@@ -59,7 +59,9 @@ describe('Data', () => {
 
     await screen.findByText(/^Near Church Lane/);
 
-    expect(screen.root).toHaveTextContent(/Near Church Lane.*Area.*Flood.*Conservation area.*Source/);
+    expect(screen.root).toHaveTextContent(
+      /Near Church Lane.*Area.*Flood.*Conservation area.*Source/,
+    );
   });
 
   test('shows the ID and the area once each', async () => {
@@ -148,13 +150,16 @@ test.each([
   );
 });
 
-test.each(['Data', 'Corners', 'Sides'])('labels a simplified outline on the %s tab', async (tab) => {
-  await openSavedParcel({ sourceId: 'gb-planning-data' });
+test.each(['Data', 'Corners', 'Sides'])(
+  'labels a simplified outline on the %s tab',
+  async (tab) => {
+    await openSavedParcel({ sourceId: 'gb-planning-data' });
 
-  await pressTab(tab);
+    await pressTab(tab);
 
-  expect(screen.getByText(/^Simplified outline/)).toBeOnTheScreen();
-});
+    expect(screen.getByText(/^Simplified outline/)).toBeOnTheScreen();
+  },
+);
 
 describe('Corners', () => {
   test('heads the outer boundary and a hole', async () => {
@@ -252,7 +257,9 @@ describe('Neighbours', () => {
 
     await pressTab('Neighbours');
 
-    expect(screen.getByRole('button', { name: new RegExp(`${orchard.inspireId} · `) })).toHaveTextContent(/West, \d+\.\d m/);
+    expect(
+      screen.getByRole('button', { name: new RegExp(`${orchard.inspireId} · `) }),
+    ).toHaveTextContent(/West, \d+\.\d m/);
   });
 
   test('marks the boundary shared with one neighbour on the map', async () => {

@@ -1,11 +1,21 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { LOT_COLORS } from '@/ui/tokens';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
-import { findReadyMap, getMapContent, longPressMap, tapMap, tapMarker } from '../../support/screens/map-actions';
+import {
+  findReadyMap,
+  getMapContent,
+  longPressMap,
+  tapMap,
+  tapMarker,
+} from '../../support/screens/map-actions';
 import { findParcelPanel, renderAppWithProject } from '../../support/screens/parcel-actions';
 import { createTestProject } from '../../support/screens/test-projects';
 import { pressButton } from '../../support/screens/user-actions';
-import { convertGridPositions, createTestDrawingDraft, createTestParcel } from '../../support/test-parcels';
+import {
+  convertGridPositions,
+  createTestDrawingDraft,
+  createTestParcel,
+} from '../../support/test-parcels';
 
 const { paddock, barn, field } = DEMO_PARCELS;
 
@@ -77,7 +87,9 @@ describe('a project on the map', () => {
     await showNamedParcel();
 
     await waitFor(() =>
-      expect(getMapContent().polylines.map(({ strokeColor }) => strokeColor)).toEqual([LOT_COLORS[1]]),
+      expect(getMapContent().polylines.map(({ strokeColor }) => strokeColor)).toEqual([
+        LOT_COLORS[1],
+      ]),
     );
   });
 
@@ -95,7 +107,12 @@ describe('a project on the map', () => {
     await showProject({ drawings: [draft] });
 
     await waitFor(() =>
-      expect(getMapContent().markers.map(({ accessibilityLabel }) => accessibilityLabel)).toEqual(['1', '2', '3', '4']),
+      expect(getMapContent().markers.map(({ accessibilityLabel }) => accessibilityLabel)).toEqual([
+        '1',
+        '2',
+        '3',
+        '4',
+      ]),
     );
   });
 });

@@ -31,7 +31,12 @@ describe('listMajorSides', () => {
 
     const sides = await listSidesOf({ ring });
 
-    expect(sides.map(({ from, to }) => `${from.number}-${to.number}`)).toEqual(['2-3', '3-4', '4-5', '5-2']);
+    expect(sides.map(({ from, to }) => `${from.number}-${to.number}`)).toEqual([
+      '2-3',
+      '3-4',
+      '4-5',
+      '5-2',
+    ]);
   });
 
   test('gives a smooth ring one side without a bearing', async () => {

@@ -47,9 +47,9 @@ describe('cullLabels', () => {
 
 describe('selectBoundaryLabels', () => {
   function listCornersAndSides(parcel) {
- const boundary = computeBoundary(parcel);
- return { corners: boundary.corners, sides: listMajorSides(boundary) };
-}
+    const boundary = computeBoundary(parcel);
+    return { corners: boundary.corners, sides: listMajorSides(boundary) };
+  }
 
   test('omits the lengths of sides that are too short on screen', async () => {
     const boundary = listCornersAndSides(await createTestParcel());
@@ -62,7 +62,9 @@ describe('selectBoundaryLabels', () => {
   });
 
   test('labels only the major corners of a dense outline', async () => {
-    const boundary = listCornersAndSides(await createTestParcel({ ring: densifyRing(SQUARE_S, 100) }));
+    const boundary = listCornersAndSides(
+      await createTestParcel({ ring: densifyRing(SQUARE_S, 100) }),
+    );
 
     const { majorCorners, minorCorners } = selectBoundaryLabels(boundary, VIEWPORT);
 

@@ -26,9 +26,12 @@ test.each([
   [20_000, 'm2', 'm2', 'ha'],
   [175, 'ac', 'ac', 'm2'],
   [175, 'm2', 'ac', null],
-])('%i m² in %s, where the local unit is %s, has the second unit %s', (areaM2, unit, localUnit, expectedUnit) => {
-  expect(selectSecondaryAreaUnit(areaM2, unit, localUnit)).toBe(expectedUnit);
-});
+])(
+  '%i m² in %s, where the local unit is %s, has the second unit %s',
+  (areaM2, unit, localUnit, expectedUnit) => {
+    expect(selectSecondaryAreaUnit(areaM2, unit, localUnit)).toBe(expectedUnit);
+  },
+);
 
 test('layer settings without a base map keep their overlays and use Hybrid', () => {
   expect(layerSettingsSchema.parse({ overlays: ['water'] })).toEqual({
