@@ -82,9 +82,9 @@ export function CornersTab(props: ShapeTabProps): ReactElement {
         const record = recordsByCorner.get(corner.number);
         return (
           <>
-<CornerRow {...props} corner={corner} />
-{record && <CornerRecordRow shape={shape} record={record} onNavigate={onNavigate} />}
-</>
+            <CornerRow {...props} corner={corner} />
+            {record && <CornerRecordRow shape={shape} record={record} onNavigate={onNavigate} />}
+          </>
         );
       }}
     />
