@@ -1,8 +1,10 @@
 import Folder from 'lucide-react-native/icons/folder';
 import Folders from 'lucide-react-native/icons/folders';
+import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ShapeItem } from '@/domain/shape/shape';
+import { IconButton } from '@/ui/icon-button';
 import { ListRow } from '@/ui/list-row';
 import { LotBadge } from '@/ui/lot-badge';
 import type { PanelActions } from './use-panel-actions';
@@ -27,7 +29,7 @@ interface ParcelProjectRowProps {
 /** The project and lot of a saved parcel. */
 export function ParcelProjectRow({ item, actions }: ParcelProjectRowProps): ReactElement {
   const { t } = useTranslation();
-  const { projectId, lot } = item;
+  const { id: itemId, projectId, lot } = item;
   if (actions.isInSeveralProjects) {
     return <ChooseProjectRow onPress={actions.chooseProject} />;
   }
@@ -37,6 +39,13 @@ export function ParcelProjectRow({ item, actions }: ParcelProjectRowProps): Reac
       title={actions.projectName ?? t('parcelPanel.saved')}
       onPress={() =>
         actions.openScreen({ pathname: '/project/[projectId]', params: { projectId } })
+      }
+      trailing={
+        <IconButton
+          label={t('itemLabel.title')}
+          glyph={Pencil}
+          onPress={() => actions.openScreen({ pathname: '/item-label', params: { itemId } })}
+        />
       }
     >
       {lot && <LotBadge lot={lot} />}
