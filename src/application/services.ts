@@ -9,6 +9,7 @@ import type { MapAdapters, MapServices } from './map/map-services';
 import type { OfflineServices } from './offline/offline-services';
 import type { PlanServices } from './plan/plan-services';
 import type { ProjectAdapters, ProjectServices } from './project/project-services';
+import type { SearchServices } from './search/search-services';
 import type { SyncServices } from './sync/sync-service';
 
 /** The intersection of `Groups`. If two share a member name, it has no members but that name. */
@@ -41,6 +42,7 @@ export type Services = MergeDisjoint<
     OfflineServices,
     LandServices,
     PlanServices,
+    SearchServices,
     LayerServices,
     MapServices,
     FieldServices,

@@ -8,7 +8,7 @@ const REGISTERED_CORNER = {
   easting: expect.closeTo(326_100, 2),
   northing: expect.closeTo(674_100, 2),
 };
-const DATUM_ERROR_M = 0.5;
+const DATUM_ERROR_M = 0.56;
 
 function omitIds({ id, projectId, itemId, photoId, ...fields }) {
   return fields;

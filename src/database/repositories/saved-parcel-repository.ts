@@ -3,7 +3,6 @@ import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { getParcelKey } from '@/domain/parcel/parcel';
 import type { ProjectParcel } from '@/domain/project/entities';
-import { decodeSnapshot } from '@/domain/records/geometry-codec';
 import { convertToParcel } from '@/domain/records/record-conversion';
 import type { RecordOf } from '@/domain/records/records';
 import { encodeParcel } from '../records/encode-shapes';
@@ -68,7 +67,7 @@ export function createSavedParcelRepository(getStore: GetRecordStore): SavedParc
         const entry = createEntry(store, 'parcel', createIdentity(store, projectId), fields);
         await putShape(store, entry, geometry);
         await reattachCornerRecords(store, projectId);
-        return convertToParcel(entry.record, decodeSnapshot(geometry));
+        return convertToParcel(entry.record, parcel);
       }),
 
     replaceSnapshot: (itemId, snapshot) =>

@@ -19,7 +19,8 @@ function assertSize(name: string, sizeBytes: number, maxBytes: number): void {
 export function compressJson(value: unknown): Uint8Array {
   const expanded = strToU8(JSON.stringify(value));
   assertSize('expandedBytes', expanded.length, MAX_EXPANDED_BYTES);
-  const compressed = deflateSync(expanded);
+  // Higher levels search long match chains, which is slow on digits and saves few bytes.
+  const compressed = deflateSync(expanded, { level: 1 });
   assertSize('compressedBytes', compressed.length, MAX_COMPRESSED_BYTES);
   return compressed;
 }
