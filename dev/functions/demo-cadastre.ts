@@ -46,7 +46,8 @@ function createMemoryProvider(
     ...origin,
     findAtPoint: loadParcels,
     findById: loadParcels,
-    findInBox: loadParcels,
+    findLinesInBox: async () =>
+      (await loadParcels()).flatMap(({ geometry }) => geometry.coordinates.flat()),
     findAround: loadParcels,
   };
 }

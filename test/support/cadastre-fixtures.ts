@@ -1,4 +1,22 @@
 import { createBoxPolygon } from '@/domain/formats/polygon-geometry';
+import { computeBoundingBox } from '@/domain/geometry/bounding-box';
+import { createLocalConverter } from '@/domain/geometry/local-converter';
+import { toGridPoint, toLonLatPosition } from '@/domain/geometry/positions';
+
+export const TEST_PLANE = createLocalConverter({ lat: 60, lon: 10 });
+
+/** A parcel without a national grid, from rings in the metres of `TEST_PLANE`. */
+export function createPlaneParcel(inspireId, ringsInMetres) {
+  const rings = ringsInMetres.map((ring) =>
+    ring.map((position) => toLonLatPosition(TEST_PLANE.convertToWgs84(toGridPoint(position)))),
+  );
+  return {
+    inspireId,
+    boundingBox: computeBoundingBox(rings[0]),
+    geometry: { type: 'MultiPolygon', coordinates: [rings] },
+    nationalGeometry: null,
+  };
+}
 
 export function createSquareRing([x, y], size) {
   return createBoxPolygon([x, y, x + size, y + size]).coordinates[0];
@@ -54,3 +72,15 @@ export function createGml(features) {
   });
   return `<wfs:FeatureCollection numberReturned="0">${members.join('')}</wfs:FeatureCollection>`;
 }
+
+/** A square near Inverness, and its degrees by the Helmert transformation, computed with PROJ. */
+export const SCOTTISH_SQUARE = {
+  gridRing: createSquareRing([266_000, 845_000], 100),
+  serviceRing: [
+    [-4.23623221, 57.47539073],
+    [-4.23456606, 57.47542027],
+    [-4.23462088, 57.47631784],
+    [-4.23628707, 57.4762883],
+    [-4.23623221, 57.47539073],
+  ],
+};

@@ -44,15 +44,9 @@ export interface Cadastre {
     requester?: Requester,
   ): Promise<CadastreParcel[]>;
   /**
-   * Every parcel whose bounding box intersects `box` (degrees, at most about 1 km across).
-   * Resolves to an empty list where no source has a box query.
+   * Every line whose bounding box intersects `box` (degrees, at most about 1 km across), unclipped.
+   * There are none where no source has a box query.
    */
-  findParcelsInBox(
-    countryCode: CountryCode,
-    box: BoundingBox,
-    requester?: Requester,
-  ): Promise<CadastreParcel[]>;
-  /** Like `findParcelsInBox`, for the unclipped boundaries only, which can be far cheaper. */
   findLinesInBox(
     countryCode: CountryCode,
     box: BoundingBox,

@@ -5,23 +5,18 @@ import {
   computePointsBoundingBox,
   doBoundingBoxesIntersect,
 } from '@/domain/geometry/bounding-box';
-import type { BoundingBox, LatLon, Position } from '@/domain/geometry/geometry-types';
+import type { BoundingBox, LatLon } from '@/domain/geometry/geometry-types';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
-import { normalizeParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
+import {
+  matchesParcelIdentifier,
+  normalizeParcelIdentifier,
+} from '@/domain/parcel/parcel-identifiers';
 import { isUnsentRequestError } from '../upstream/host-queue';
 import type { Requester } from '../upstream/requester';
-import type { Cadastre, CadastreParcel } from './cadastre';
+import type { BoundaryLines, Cadastre, CadastreParcel } from './cadastre';
 import { isInCoverageGap } from './coverage-gaps';
 import { findFirstMatch } from './find-first-match';
 import type { ParcelProvider } from './parcel-provider';
-
-type ProviderQuery<Match> = (provider: ParcelProvider) => Promise<Match[]>;
-
-function hasIdentifier(parcel: CadastreParcel, identifier: string): boolean {
-  return [parcel.inspireId, parcel.nationalReference ?? ''].some(
-    (text) => normalizeParcelIdentifier(text, parcel.countryCode) === identifier,
-  );
-}
 
 async function findAtPoint(
   provider: ParcelProvider,
@@ -45,26 +40,23 @@ function groupProviders(providers: ParcelProvider[]): ParcelProvider[][] {
   ];
 }
 
-async function findLines(
-  provider: ParcelProvider,
+/** Coverage boxes overlap widely, so a source's failure counts only if no other has a line. */
+async function findInBox(
+  group: ParcelProvider[],
   box: BoundingBox,
   requester?: Requester,
-): Promise<Position[][]> {
-  const lines = provider.findLinesInBox
-    ? await provider.findLinesInBox(box)
-    : (await provider.findInBox(box, requester)).flatMap(({ geometry }) =>
-        geometry.coordinates.flat(),
-      );
-  return lines.filter((line) => doBoundingBoxesIntersect(computeBoundingBox(line), box));
-}
-
-/** Coverage boxes overlap widely, so a source's failure counts only if no other has a match. */
-async function findInGroup<Match>(
-  group: ParcelProvider[],
-  findMatches: ProviderQuery<Match>,
-): Promise<Match[]> {
-  const results = await Promise.allSettled(group.map(findMatches));
-  const matches = results.flatMap((result) => (result.status === 'fulfilled' ? result.value : []));
+): Promise<BoundaryLines[]> {
+  const results = await Promise.allSettled(
+    group.map(async (provider) => ({
+      sourceIds: [provider.sourceId],
+      lines: (await provider.findLinesInBox(box, requester)).filter((line) =>
+        doBoundingBoxesIntersect(computeBoundingBox(line), box),
+      ),
+    })),
+  );
+  const matches = results
+    .flatMap((result) => (result.status === 'fulfilled' ? result.value : []))
+    .filter(({ lines }) => lines.length > 0);
   const errors = results.flatMap((result) => (result.status === 'rejected' ? result.reason : []));
   const error = matches.length === 0 ? errors[0] : errors.find(isUnsentRequestError);
   if (error) {
@@ -88,18 +80,6 @@ export function combineProviders(providers: readonly ParcelProvider[]): Cadastre
     );
   }
 
-  function findInBox<Match>(
-    countryCode: CountryCode,
-    box: BoundingBox,
-    findMatches: ProviderQuery<Match>,
-  ): Promise<Match[]> {
-    return findFirstMatch(
-      groupProviders(listCoveringProviders(countryCode, box)),
-      (group) => findInGroup(group, findMatches),
-      'region-not-covered',
-    );
-  }
-
   return {
     findParcelsAtPoint: (countryCode, point, requester) =>
       findFirstMatch(
@@ -117,26 +97,23 @@ export function combineProviders(providers: readonly ParcelProvider[]): Cadastre
         listProviders(countryCode),
         async (provider) => {
           const candidates = await provider.findById(identifier, requester);
-          return candidates && candidates.filter((parcel) => hasIdentifier(parcel, identifier));
+          return (
+            candidates && candidates.filter((parcel) => matchesParcelIdentifier(parcel, identifier))
+          );
         },
         'id-search-unsupported',
       );
     },
 
-    findParcelsInBox: (countryCode, box, requester) =>
-      findInBox(countryCode, box, async (provider) => {
-        const parcels = await provider.findInBox(box, requester);
-        return parcels.filter(({ boundingBox }) => doBoundingBoxesIntersect(boundingBox, box));
-      }),
-
     async findLinesInBox(countryCode, box, requester) {
-      const matches = await findInBox(countryCode, box, async (provider) => {
-        const lines = await findLines(provider, box, requester);
-        return lines.length > 0 ? [{ lines, sourceId: provider.sourceId }] : [];
-      });
+      const matches = await findFirstMatch(
+        groupProviders(listCoveringProviders(countryCode, box)),
+        (group) => findInBox(group, box, requester),
+        'region-not-covered',
+      );
       return {
         lines: matches.flatMap(({ lines }) => lines),
-        sourceIds: matches.map(({ sourceId }) => sourceId),
+        sourceIds: matches.flatMap(({ sourceIds }) => sourceIds),
       };
     },
 

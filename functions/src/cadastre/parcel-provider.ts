@@ -15,9 +15,8 @@ export interface ParcelProvider {
   findAtPoint(point: LatLon, requester?: Requester): Promise<CadastreParcel[]>;
   /** `identifier` is in canonical form. Resolves to null if the source cannot search for it. */
   findById(identifier: string, requester?: Requester): Promise<CadastreParcel[] | null>;
-  findInBox(box: BoundingBox, requester?: Requester): Promise<CadastreParcel[]>;
-  /** A cheaper query for only the boundaries of `findInBox`, in degrees. */
-  findLinesInBox?(box: BoundingBox): Promise<Position[][]>;
+  /** Boundary lines in degrees. */
+  findLinesInBox(box: BoundingBox, requester?: Requester): Promise<Position[][]>;
   /** The parcels that may touch or overlap `parcel`, or null if the source has no such query. */
   findAround(parcel: CadastreParcel, requester?: Requester): Promise<CadastreParcel[] | null>;
 }

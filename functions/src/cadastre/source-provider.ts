@@ -108,9 +108,11 @@ export function createSourceProvider(
     findAtPoint: (point, requester) => findAtPoint(createConnection(requester), point),
     findById: (identifier, requester) => findById(createConnection(requester), identifier),
     findAround: (parcel, requester) => findAround(createConnection(requester), parcel),
-    async findInBox(box, requester) {
+    async findLinesInBox(box, requester) {
       const connection = createConnection(requester);
-      return convertParcels(connection, (await queryBoxes(connection, [box])).parcels);
+      const list = await queryBoxes(connection, [box]);
+      const parcels = await convertParcels(connection, list.parcels);
+      return parcels.flatMap(({ geometry }) => geometry.coordinates.flat());
     },
   };
 }

@@ -13,7 +13,7 @@ import type { TileRequest } from './tile-source';
 /** Resolves to null for a tile without outlines. */
 export type OutlineDrawer = (
   countryCode: CountryCode,
-  request: TileRequest | TileRequest['tile'],
+  request: TileRequest,
 ) => Promise<Pixels | null>;
 
 type LineQuery = TileRequest & { countryCode: CountryCode };
@@ -45,11 +45,7 @@ export function createOutlineDrawer(cadastre: Pick<Cadastre, 'findLinesInBox'>):
     fetchMethod: (_key, _staleLines, { context }) => findLines(context),
   });
 
-  return async (countryCode, target) => {
-    const request: TileRequest =
-      'tile' in target
-        ? target
-        : { tile: target, layer: 'outlines', purpose: 'screen', clientKey: '' };
+  return async (countryCode, request) => {
     const tile = getAncestorTile(request.tile, QUERY_ZOOMS[countryCode] ?? MIN_TILE_ZOOMS.outlines);
     const lines = await cache.forceFetch(`${countryCode}/${getTileKey(tile)}`, {
       context: { ...request, countryCode, tile },

@@ -41,7 +41,6 @@ export async function catchSourceFailure(loading: Promise<Pixels | null>): Promi
     return { pixels: null, isFinal: false, retryAfterSeconds };
   }
 }
-export const settleTile = catchSourceFailure;
 
 /** Composites `tiles`, lowest first. */
 export async function stackTiles(tiles: RenderedTile[]): Promise<RenderedTile> {

@@ -66,8 +66,7 @@ function buildRequestUrl(sourceUrl: string, request: UpstreamRequest): URL {
 }
 
 /** Create one client for each adapter: its sources share one cache. */
-export function createUpstreamClient(partialContext: Partial<UpstreamContext>): UpstreamClient {
-  const context = { clock: Date, hostQueues: new Map(), ...partialContext } as UpstreamContext;
+export function createUpstreamClient(context: UpstreamContext): UpstreamClient {
   const { environment, logger } = context;
   const timeoutMs = getSourceTimeoutMs(environment);
   const coalesce = createCoalescer<Download>();

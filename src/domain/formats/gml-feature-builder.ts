@@ -100,6 +100,9 @@ export class GmlFeatureBuilder {
   }
 
   private addPositions(text: string, dimensionCount: number): void {
+    if (text === '') {
+      return;
+    }
     const values = text.split(/\s+/).map(Number);
     if (
       dimensionCount < 2 ||

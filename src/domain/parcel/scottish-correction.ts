@@ -1,6 +1,6 @@
 // Registers of Scotland derives its degrees from the National Grid with a Helmert transformation.
 // They are therefore 0.5 to 3.4 m from ETRS89, and only its inverse gives the registered corners.
-import { createHelmertProjection } from '../geodesy/british-helmert';
+import proj4, { type Converter } from 'proj4';
 import { createOutline } from '../geodesy/create-outline';
 import {
   convertWithinGrid,
@@ -8,6 +8,7 @@ import {
   type GridConverter,
   type ReadGridFile,
 } from '../geodesy/grid-converter';
+import { getGrid } from '../geodesy/grids';
 import type { LatLon, MultiPolygon, Position } from '../geometry/geometry-types';
 import { findInteriorPoint } from '../geometry/interior-point';
 import { measureOutline } from '../geometry/measure-outline';
@@ -18,10 +19,16 @@ import type { CadastreSourceId } from './source-attributions';
 
 const SOURCE_ID: CadastreSourceId = 'gb-ros';
 const EPSG_CODE = 27700;
+/** EPSG:1314. Inverting it recovers the registered coordinates to about 3 mm. */
+const HELMERT_PARAMETERS = '446.448,-125.157,542.06,0.15,0.247,0.842,-20.489';
 /** The service's 8 decimals of a degree resolve about 1 mm. */
 const GRID_DECIMAL_COUNT = 3;
 /** Half of the last of the 9 stored decimals, with an allowance for floating-point error. */
 const ROUNDING_TOLERANCE_DEG = 0.6e-9;
+
+function createHelmertProjection(): Converter {
+  return proj4(`${getGrid('GB', EPSG_CODE).definition} +towgs84=${HELMERT_PARAMETERS}`);
+}
 
 function loadConverter(readGridFile: ReadGridFile): Promise<GridConverter> {
   return loadGridConverter('GB', EPSG_CODE, readGridFile);
@@ -32,13 +39,13 @@ export function recoverScottishGrid(geometry: MultiPolygon): {
   geometry: MultiPolygon;
   epsgCode: number;
 } {
-  const { projectPosition } = createHelmertProjection();
-  const roundPosition = ([easting, northing]: Position): Position => [
-    roundDecimal(easting, GRID_DECIMAL_COUNT),
-    roundDecimal(northing, GRID_DECIMAL_COUNT),
-  ];
+  const projection = createHelmertProjection();
+  function recoverPosition(position: Position): Position {
+    const [easting, northing] = projection.forward(position);
+    return [roundDecimal(easting, GRID_DECIMAL_COUNT), roundDecimal(northing, GRID_DECIMAL_COUNT)];
+  }
   return {
-    geometry: mapRings(geometry, (ring) => ring.map(projectPosition).map(roundPosition)),
+    geometry: mapRings(geometry, (ring) => ring.map(recoverPosition)),
     epsgCode: EPSG_CODE,
   };
 }
@@ -48,7 +55,7 @@ export async function correctScottishPoint(
   point: LatLon,
   readGridFile: ReadGridFile,
 ): Promise<LatLon> {
-  const gridPosition = createHelmertProjection().projectPosition(toLonLatPosition(point));
+  const gridPosition = createHelmertProjection().forward(toLonLatPosition(point));
   return toLatLon((await loadConverter(readGridFile)).unprojectPosition(gridPosition));
 }
 
@@ -59,7 +66,7 @@ export async function convertToScottishDegrees(
 ): Promise<LatLon> {
   const { projectPosition } = await loadConverter(readGridFile);
   const gridPosition = convertWithinGrid(() => projectPosition(toLonLatPosition(point)));
-  return gridPosition ? toLatLon(createHelmertProjection().unprojectPosition(gridPosition)) : point;
+  return gridPosition ? toLatLon(createHelmertProjection().inverse(gridPosition)) : point;
 }
 
 /**

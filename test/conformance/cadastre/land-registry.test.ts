@@ -1,7 +1,11 @@
+import { spawn } from 'node:child_process';
 import { createReadStream, readFileSync } from 'node:fs';
+import { Readable } from 'node:stream';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { computeBoundary } from '@/domain/geometry/boundary';
+import { getCompassPoint } from '@/domain/geometry/compass-point';
 import { importTitles } from '../../../functions/src/cadastre/land-registry/import-titles';
+import { readTitleFile } from '../../../functions/src/cadastre/land-registry/read-title-file';
 import {
   requestParcelAtPoint,
   requestParcelById,
@@ -63,8 +67,35 @@ describe('Brockwell Park', () => {
     expect(await requestTitle(parcels[0].inspireId)).toMatchObject(EXPECTED_TITLE);
   });
 
+  it('has 37376235 north-east of 37375732, along 31.8 m', async () => {
+    const { relatedParcels } = await requestTitle('37375732');
+
+    const { sharedBoundary } = relatedParcels.find(({ inspireId }) => inspireId === '37376235');
+    expect(getCompassPoint(sharedBoundary.bearingDeg)).toBe('ne');
+    expect(sharedBoundary.lengthM).toBeCloseTo(31.8, 1);
+  });
+
   it('gives title 37380962 seven corners', async () => {
     expect(computeBoundary(await requestTitle('37380962')).corners).toHaveLength(7);
+  });
+});
+
+describe('two overlapping titles of Lambeth', () => {
+  const INSPIRE_IDS = ['37312383', '37312381'];
+
+  beforeAll(async () => {
+    const { stdout } = spawn('xz', [
+      '-dc',
+      getReferencePath('cadastre/GB/hmlr-lambeth-full.gml.xz'),
+    ]);
+    const titles = await Readable.from(readTitleFile(stdout.setEncoding('utf8')))
+      .filter(({ inspireId }) => INSPIRE_IDS.includes(inspireId))
+      .toArray();
+    await importTitleFile(server, formatTitleFile(titles), { authorityId: 'overlapping-titles' });
+  });
+
+  it.each([INSPIRE_IDS, INSPIRE_IDS.toReversed()])('%s lists %s', async (inspireId, otherId) => {
+    expect((await requestTitle(inspireId)).overlappingIds).toContain(otherId);
   });
 });
 

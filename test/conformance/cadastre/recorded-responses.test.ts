@@ -92,6 +92,30 @@ it.each([
 });
 
 it.each([
+  ['GB/ros-getfeatureinfo-edinburgh.geojson', [325_902.3, 674_005.05]],
+  ['GB/ros-getfeatureinfo-inverness.geojson', [266_681.79, 845_253.83]],
+])('%s starts at its registered grid position', async (filePath, expectedPosition) => {
+  const { nationalGeometry } = await createFirstOutline(filePath, 'gb-ros');
+
+  expect(nationalGeometry.coordinates[0][0][0]).toEqual(
+    expectedPosition.map((value) => expect.closeTo(value, 2)),
+  );
+});
+
+// These cadastres record whole centimetres, which another datum transformation would not recover.
+it.each([
+  ['FR/apicarto-chaumont.geojson', 'fr-ign'],
+  ['FR/apicarto-point-reunion.geojson', 'fr-ign'],
+])('the degrees of %s convert back to whole centimetres', async (filePath, sourceId) => {
+  const values = (await createFirstOutline(filePath, sourceId)).nationalGeometry.coordinates.flat(
+    3,
+  );
+
+  const errorsM = values.map((value) => Math.abs(value - Math.round(value * 100) / 100));
+  expect(Math.max(...errorsM)).toBeLessThan(0.0015);
+});
+
+it.each([
   ['CH 9599 8377 9505', 'ch-swisstopo', 'CH/geoadmin-find-egrid.json'],
   ['645834 844/7', 'cz-cuzk', 'CZ/wfs-getparcel.gml'],
   ['053441-21-139', 'de-nw', 'DE/nrw-wfs-bbox-essen.gml'],

@@ -198,6 +198,13 @@ describe('a lookup among imported titles', () => {
     expect((await requestTitle(estate)).parcel.neighbourIds).toEqual([first.inspireId]);
   });
 
+  it('lists an overlapping title that is far from the boundary of a large one', async () => {
+    const estate = createTitle(10_000_009, createSquareRing([529_000, 179_000], 2000));
+    await importFile([first, estate]);
+
+    expect((await requestTitle(estate)).parcel.overlappingIds).toEqual([first.inspireId]);
+  });
+
   it('returns a title with the greatest allowed number of vertices', async () => {
     const title = createTitle(10_000_009, createCircleRing([530_000, 180_000], 1000, 40_000));
     await importFile([title]);

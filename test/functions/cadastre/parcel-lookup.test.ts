@@ -11,6 +11,7 @@ import {
   requestParcelAtPoint,
   requestParcelById,
   requestParcelSearch,
+  requestRemainingViews,
 } from '../../support/functions/parcel-requests';
 import { startTestServer } from '../../support/functions/test-server';
 
@@ -61,6 +62,7 @@ describe('lookup by point', () => {
       'inspireId',
       'locality',
       'areaM2',
+      'sharedBoundary',
     ]);
   });
 
@@ -92,7 +94,39 @@ describe('lookup by point', () => {
   });
 });
 
+describe('lookup by point with the ID of a local snapshot', () => {
+  async function requestWithKnownId(client, { point }, knownId) {
+    return (await client.callEndpoint(lookupParcelEndpoint, { kind: 'point', point, knownId }))
+      .body;
+  }
+
+  it('counts no view when the title is the same', async () => {
+    const client = server.createClient();
+
+    const { error } = await requestWithKnownId(client, paddock, paddock.inspireId);
+
+    expect(error.code).toBe('parcel-unchanged');
+    expect(await requestRemainingViews(client, 'GB')).toBe(5);
+  });
+
+  it('opens a smaller title inside it', async () => {
+    const { parcel } = await requestWithKnownId(server.createClient(), barn, paddock.inspireId);
+
+    expect(parcel.inspireId).toBe(barn.inspireId);
+  });
+});
+
 describe('lookup by ID', () => {
+  it.each([
+    [barn, paddock],
+    [paddock, barn],
+  ])('lists the title that overlaps $inspireId', async (title, overlappingTitle) => {
+    expect((await requestParcelById(server.createClient(), title)).parcel).toMatchObject({
+      overlappingIds: [overlappingTitle.inspireId],
+      hasAllOverlaps: true,
+    });
+  });
+
   it('returns the same parcel as a tap', async () => {
     const client = server.createClient();
     const { parcel: tappedParcel } = await requestParcelAtPoint(client, field.point);

@@ -8,7 +8,6 @@ import {
 } from '@/domain/tiles/tile-layers';
 import { DEMO_FARM_CENTER } from '../../../dev/demo/demo-locations';
 import { createDemoCadastre } from '../../../dev/functions/demo-cadastre';
-import { createTileSource } from '../../../functions/src/tiles/create-tile-source';
 import { getTileAtPoint } from '../../../functions/src/raster/tile-math';
 import { PACK_TILE_LIMIT, SCREEN_TILE_LIMIT } from '../../../functions/src/tiles/tile-router';
 import { createFakeTileSource } from '../../fakes/fake-tile-source';
@@ -16,6 +15,7 @@ import { grantTestPlan } from '../../support/functions/grant-test-plan';
 import { startSourceServer } from '../../support/functions/source-server';
 import { startTestServer } from '../../support/functions/test-server';
 import { createPhotoImage } from '../../support/functions/tile-images';
+import { createTestTileSource } from '../../support/functions/tile-sources';
 
 const TILE = getTileAtPoint(DEMO_FARM_CENTER, 17);
 
@@ -82,7 +82,7 @@ describe('on-screen tiles', () => {
     const proxyServer = await startTestServer({
       environment: sourceServer.environment,
       createAdapters: (context) => ({
-        tileSource: createTileSource(context, createDemoCadastre(context)),
+        tileSource: createTestTileSource(context, createDemoCadastre(context)),
       }),
     });
     onTestFinished(() => Promise.all([sourceServer.stop(), proxyServer.stop()]));
@@ -151,6 +151,27 @@ describe('pack tiles', () => {
 
     expect((await client.sendRequest(path)).status).toBe(429);
     expect((await (await createPaidClient()).sendRequest(path)).status).toBe(200);
+  });
+
+  test('reads Firestore only for the first tile of a download', async () => {
+    const client = await createPaidClient();
+    await client.sendRequest(path);
+    const getAll = vi.spyOn(server.firestore, 'getAll');
+
+    await client.sendRequest(path);
+
+    expect(getAll).not.toHaveBeenCalled();
+  });
+
+  test('refuses a download within a minute of its plan lapsing', async ({ onTestFinished }) => {
+    const client = await createPaidClient();
+    await client.sendRequest(path);
+    await grantTestPlan(server, client.account.uid, { dayCount: -30 });
+
+    server.clock.offsetMs = 60_000;
+    onTestFinished(() => void (server.clock.offsetMs = 0));
+
+    expect((await client.sendRequest(path)).status).toBe(402);
   });
 
   test('answers source-unavailable in place of a substitute', async () => {

@@ -1,49 +1,65 @@
 import { describe, expect, it } from 'vitest';
 import { AppError } from '@/domain/errors/app-error';
 import { combineProviders } from '../../../functions/src/cadastre/combine-providers';
+import { RequestDroppedError } from '../../../functions/src/upstream/requester';
 
-describe('findParcelsInBox', () => {
+describe('findLinesInBox', () => {
   const BOX = [8, 52, 8.01, 52.01];
   const FAILING_PROVIDER = {
     countryCode: 'DE',
     coverage: [BOX],
-    findInBox: () => Promise.reject(new AppError('source-unavailable', 'test failure')),
+    findLinesInBox: () => Promise.reject(new AppError('source-unavailable', 'test failure')),
   };
 
-  function createProvider(inspireIds, coverage) {
-    const parcels = inspireIds.map((inspireId) => ({ inspireId, boundingBox: BOX }));
-    return { countryCode: 'DE', coverage, findInBox: async () => parcels };
+  /** Has one line in `BOX` if it has a `sourceId`. */
+  function createProvider(sourceId, coverage) {
+    const lines = sourceId ? [[BOX.slice(0, 2), BOX.slice(2)]] : [];
+    return { sourceId, countryCode: 'DE', coverage, findLinesInBox: async () => lines };
   }
 
-  async function findIds(providers) {
-    const parcels = await combineProviders(providers).findParcelsInBox('DE', BOX);
-    return parcels.map(({ inspireId }) => inspireId);
+  async function findSourceIds(providers) {
+    return (await combineProviders(providers).findLinesInBox('DE', BOX)).sourceIds;
   }
 
-  it('joins the parcels of both regions for a box across their border', async () => {
-    const providers = [createProvider(['west'], [BOX]), createProvider(['east'], [BOX])];
+  it('joins the lines of both regions for a box across their border', async () => {
+    const providers = [createProvider('west', [BOX]), createProvider('east', [BOX])];
 
-    expect(await findIds(providers)).toEqual(['west', 'east']);
+    expect(await findSourceIds(providers)).toEqual(['west', 'east']);
   });
 
-  it('uses only the first nationwide provider that has parcels', async () => {
-    const providers = [createProvider([]), createProvider(['first']), createProvider(['second'])];
+  it('uses only the first nationwide provider that has lines', async () => {
+    const providers = [createProvider(null), createProvider('first'), createProvider('second')];
 
-    expect(await findIds(providers)).toEqual(['first']);
+    expect(await findSourceIds(providers)).toEqual(['first']);
   });
 
-  it('returns the parcels of one region while an adjacent region is failing', async () => {
-    expect(await findIds([FAILING_PROVIDER, createProvider(['east'], [BOX])])).toEqual(['east']);
+  it('returns the lines of one region while an adjacent region is failing', async () => {
+    expect(await findSourceIds([FAILING_PROVIDER, createProvider('east', [BOX])])).toEqual([
+      'east',
+    ]);
   });
 
-  it('rejects when one region is failing and the others have no parcels', async () => {
-    await expect(findIds([FAILING_PROVIDER, createProvider([], [BOX])])).rejects.toMatchObject({
+  it('rejects when one region is failing and the others have no lines', async () => {
+    await expect(
+      findSourceIds([FAILING_PROVIDER, createProvider(null, [BOX])]),
+    ).rejects.toMatchObject({
       code: 'source-unavailable',
     });
   });
 
+  it('rejects when the request for one of two regions was dropped', async () => {
+    const droppedProvider = {
+      ...FAILING_PROVIDER,
+      findLinesInBox: () => Promise.reject(new RequestDroppedError()),
+    };
+
+    await expect(findSourceIds([droppedProvider, createProvider('east', [BOX])])).rejects.toThrow(
+      RequestDroppedError,
+    );
+  });
+
   it('is empty where no provider covers the box', async () => {
-    expect(await findIds([])).toEqual([]);
+    expect(await findSourceIds([])).toEqual([]);
   });
 });
 

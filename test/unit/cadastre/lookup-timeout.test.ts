@@ -6,6 +6,7 @@ import { createTestParcel } from '../../support/test-parcels';
 
 const PARCEL = await createTestParcel({ locality: 'London' });
 const QUERY = { kind: 'id', countryCode: 'GB', inspireId: PARCEL.inspireId };
+const REQUESTER = { clientKey: 'client' };
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
@@ -24,7 +25,7 @@ async function getOutcomeAfterTimeout(request) {
 test('reports a lookup as unavailable when its sources take more than 17 s', async () => {
   const cadastre = { findParcelsById: createPendingPromise };
 
-  const outcome = await getOutcomeAfterTimeout(lookUpParcel({ cadastre }, QUERY, 'client'));
+  const outcome = await getOutcomeAfterTimeout(lookUpParcel({ cadastre }, QUERY, REQUESTER));
 
   expect(outcome).toMatchObject({ code: 'source-unavailable' });
 });
@@ -33,7 +34,7 @@ test('reports a search as unavailable when its sources take more than 17 s', asy
   const cadastre = { findParcelsById: createPendingPromise };
 
   const outcome = await getOutcomeAfterTimeout(
-    searchParcels({ cadastre }, { countryCode: 'DE', text: '1' }, 'client'),
+    searchParcels({ cadastre }, { countryCode: 'DE', text: '1' }, REQUESTER),
   );
 
   expect(outcome).toMatchObject({ code: 'source-unavailable' });
@@ -43,11 +44,11 @@ test('returns the parcel without neighbours when both queries together take more
   const parcel = { ...PARCEL, boundingBox: computeGeometryBoundingBox(PARCEL.geometry) };
   const cadastre = {
     findParcelsById: () => new Promise((resolve) => setTimeout(resolve, 9000, [parcel])),
-    findNeighbours: createPendingPromise,
+    findParcelsAround: createPendingPromise,
   };
 
   const outcome = await getOutcomeAfterTimeout(
-    lookUpParcel({ cadastre, clock: systemClock }, QUERY, 'client'),
+    lookUpParcel({ cadastre, clock: systemClock }, QUERY, REQUESTER),
   );
 
   expect(outcome).toMatchObject({ inspireId: PARCEL.inspireId, neighbourStatus: 'unavailable' });

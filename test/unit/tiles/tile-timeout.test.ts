@@ -1,11 +1,11 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { settleTile } from '../../../functions/src/tiles/tile-rendering';
+import { catchSourceFailure } from '../../../functions/src/tiles/tile-rendering';
 
 test('substitutes an image whose source takes more than 17 s', async () => {
   vi.useFakeTimers();
   onTestFinished(() => void vi.useRealTimers());
 
-  const tile = settleTile(new Promise(() => undefined));
+  const tile = catchSourceFailure(new Promise(() => undefined));
   await vi.advanceTimersByTimeAsync(17_000);
 
   expect(await tile).toEqual({ pixels: null, isFinal: false });

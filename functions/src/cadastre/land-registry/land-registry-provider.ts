@@ -74,11 +74,6 @@ export function createLandRegistryProvider({
 
     findById: async (identifier) => (/^\d+$/.test(identifier) ? readTitles([identifier]) : null),
 
-    async findInBox(box) {
-      const gridBox = await projectBox(box, NATIONAL_GRID, readGridFile);
-      return gridBox ? findInGridBox(gridBox) : [];
-    },
-
     findLinesInBox: createImportedLineFinder({ firestore, readGridFile }),
 
     async findAround({ nationalGeometry }) {
