@@ -2,8 +2,10 @@
 import pLimit from 'p-limit';
 import { systemClock } from '@/domain/clock';
 import { listCadastreSourceChecks } from '../functions/src/cadastre/cadastre-source-checks';
+import { deedSourceChecks } from '../functions/src/deeds/deed-source-checks';
 import { createGridFileReader } from '../functions/src/grid-file-reader';
 import { listLandSourceChecks } from '../functions/src/land/land-source-checks';
+import { listAddressSourceChecks } from '../functions/src/search/address-source-checks';
 import { postcodeSourceCheck } from '../functions/src/search/british-postcodes';
 import { defineStreetSourceCheck } from '../functions/src/streets/street-source-check';
 import { listTileSourceChecks } from '../functions/src/tiles/tile-source-checks';
@@ -33,6 +35,8 @@ function listChecks(idPrefixes: string[]): SourceCheck[] {
     ...listTileSourceChecks(process.env),
     ...listLandSourceChecks(readGridFile),
     defineStreetSourceCheck({ environment: process.env, logger: SILENT_LOGGER }),
+    ...listAddressSourceChecks(readGridFile),
+    ...deedSourceChecks,
     postcodeSourceCheck,
   ];
   return checks.filter(

@@ -3,7 +3,7 @@ import type { ServerContext } from '../../functions/src/server-context';
 import { createStreetSource } from '../../functions/src/streets/create-street-source';
 import { createDemoCadastre } from './demo-cadastre';
 import { createDemoLandDataSource } from './demo-land-data-source';
-import { createDemoLocalitySource } from './demo-locality-source';
+import { createDemoSearchAdapters } from './demo-search-adapters';
 import { createDemoStreetSource } from './demo-street-source';
 import { createDemoTileSource } from './demo-tile-source';
 
@@ -16,7 +16,7 @@ export async function createDemoAdapters(context: ServerContext): Promise<Partia
   return {
     cadastre,
     streetSource,
-    localitySource: createDemoLocalitySource(context),
+    ...createDemoSearchAdapters(context, cadastre),
     tileSource: await createDemoTileSource(context, cadastre, streetSource),
     landDataSource: await createDemoLandDataSource(context, streetSource),
   };

@@ -5,6 +5,7 @@ import {
   getBoundingBoxCenter,
 } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, LatLon, MultiPolygon } from '@/domain/geometry/geometry-types';
+import { normalizeAngleDeg } from '@/domain/geometry/planar';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { toLatLon } from '@/domain/geometry/positions';
 import { ELEVATION_GRID_SIZE, type Terrain } from '@/domain/land/land-data';
@@ -69,7 +70,7 @@ function computeAspectDeg(gradients: Offset[]): number | null {
     return null;
   }
   const uphillDeg = radiansToDegrees(Math.atan2(meanGradient.eastM, meanGradient.northM));
-  return Math.round(uphillDeg + 180) % 360;
+  return normalizeAngleDeg(Math.round(uphillDeg + 180));
 }
 
 export async function computeTerrain(

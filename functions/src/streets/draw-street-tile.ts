@@ -1,4 +1,5 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
+import { LRUCache } from 'lru-cache';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import type { Pixels } from '../raster/tile-pixels';
 import { formatFont } from './label-fonts';
@@ -29,6 +30,12 @@ const MAX_BORDER_ZOOM = 15;
 const MIN_BUILDING_OUTLINE_ZOOM = 17;
 /** From the middle of a capital letter down to the baseline. */
 const BASELINE_OFFSET_EM = 0.33;
+
+/** Drawing is synchronous, so all tiles of one size share a canvas. */
+const contextsBySize = new LRUCache<number, SKRSContext2D>({
+  max: 2,
+  memoMethod: (sizePx) => createCanvas(sizePx, sizePx).getContext('2d'),
+});
 
 function drawLandCover({ style, listFeatures, fillAreas }: Scene): void {
   for (const [kind, color] of Object.entries(style.landCoverColors ?? {})) {
@@ -125,8 +132,8 @@ export function drawStreetTile(
   labels: Label[],
 ): Pixels | null {
   const { tile, style, scale, sizePx } = drawing;
-  const context = createCanvas(sizePx, sizePx).getContext('2d');
-  context.lineCap = 'round';
+  const context = contextsBySize.memo(sizePx);
+  context.reset();
   context.lineJoin = 'round';
   const scene: Scene = {
     ...drawing,
@@ -145,7 +152,7 @@ export function drawStreetTile(
   drawBorders(scene);
   drawLabels(scene, labels);
   if (style.landColor) {
-    // Opaque pixels need no unpremultiplying. The copy outlives the canvas.
+    // Opaque pixels need no unpremultiplying. `data` is a view of the canvas, so it is copied.
     return Buffer.from(context.canvas.data());
   }
   if (!scene.hasPainted() && labels.length === 0) {

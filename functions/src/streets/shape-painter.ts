@@ -59,6 +59,7 @@ export function createShapePainter(
       context.fillStyle = color;
       context.strokeStyle = outlineColor ?? color;
       context.lineWidth = 1;
+      context.lineCap = 'butt';
       const visibleBox = padBox(tileBox, 1 / scale);
       for (const area of areas.filter(({ box }) => doBoundingBoxesIntersect(box, visibleBox))) {
         const rings = area
@@ -82,6 +83,7 @@ export function createShapePainter(
         .flatMap((path) => listVisibleRuns(path, visibleBox));
       context.strokeStyle = color;
       context.lineWidth = widthPx;
+      context.lineCap = 'round';
       // Many short paths are faster to stroke than one long path, but translucent ones would overlap.
       const batches = context.globalAlpha < 1 ? [paths] : paths.map((path) => [path]);
       for (const batch of batches) {

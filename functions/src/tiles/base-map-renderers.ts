@@ -9,6 +9,7 @@ import {
   CHANNEL_COUNT,
   isOpaque,
   MAX_LEVEL,
+  openPixels,
   type Pixels,
 } from '../raster/tile-pixels';
 import { encodeOpaqueStreets, encodeTransparentStreets } from '../streets/encode-street-tile';
@@ -88,7 +89,18 @@ export function createBaseMapRenderers({
         request,
         hasOrthophoto(request) ? { ...HYBRID_STYLE, buildings: undefined } : HYBRID_STYLE,
       ),
-    'street-map': (request) => renderStreets(request, MAP_STYLE),
+    async 'street-map'(request) {
+      const streetMap = await renderStreets(request, MAP_STYLE);
+      if (streetMap.isFinal) {
+        return streetMap;
+      }
+      // No layer lies beneath this one, so imagery stands in for it.
+      const { pixels } = await renderImagery(request);
+      return {
+        pixels: pixels && (await openPixels(pixels).resize(STREET_TILE_SIZE_PX).raw().toBuffer()),
+        isFinal: false,
+      };
+    },
     outlines: renderOutlines,
     async 'map-outlines'(request) {
       const outlines = await renderOutlines(request);

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import { COUNTRY_CODES } from '../country/country-code';
 import { listSourceAttributions } from '../parcel/source-attributions';
+import { ADDRESS_CREDITS } from '../search/address-credits';
 import { GRID_CREDITS, LOCALITY_CREDITS } from './bundled-data-credits';
 import { createCadastreCredit, deduplicateCredits } from './layer-attribution';
 import type { Credit } from '../licences';
@@ -48,6 +49,7 @@ export function listCreditGroups(t: TFunction, timeMs: number): CreditGroup[] {
     { title: t('land.elevation'), credits: listTopicCredits('elevation', t) },
     { title: t('land.landValues'), credits: listTopicCredits('land-values', t) },
     { title: t('licences.places'), credits: LOCALITY_CREDITS },
+    { title: t('search.addresses'), credits: ADDRESS_CREDITS },
     { title: t('licences.grids'), footnote: t('licences.gridNotice'), credits: GRID_CREDITS },
   ];
 }

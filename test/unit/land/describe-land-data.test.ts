@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createFormatters } from '@/domain/format/formatters';
 import { describeLandData, getLandDataAttribution } from '@/domain/land/describe-land-data';
-import { mergeLandData } from '@/domain/land/land-data';
+import { listIncompleteSections, mergeLandData } from '@/domain/land/land-data';
 import { createTranslator } from '@/i18n/create-translator';
 import { createTestLandData } from '../../support/test-land-data';
 
@@ -67,4 +67,42 @@ test('fills a missing section without losing a saved one', () => {
   const loaded = createTestLandData({ terrain: 'unavailable' });
 
   expect(mergeLandData(saved, loaded)).toEqual(createTestLandData());
+});
+
+test.each([
+  [{ status: 'present', names: ['Brixton', 'Herne Hill'] }, 'Brixton; Herne Hill'],
+  [{ status: 'present', names: ['Brixton'], omittedNameCount: 3 }, 'Brixton; +3'],
+  [{ status: 'present', names: [] }, 'Present'],
+  [{ status: 'none', names: [] }, 'None mapped'],
+  [{ status: 'none-in-partial-data', names: [] }, 'None mapped (incomplete data)'],
+  [{ status: 'unavailable', names: [] }, 'Unavailable'],
+])('shows the constraint %j as "%s"', (result, expectedValue) => {
+  const constraints = [{ kind: 'conservation-area', ...result }];
+
+  expect(getValuesByLabel({ constraints })['Conservation area']).toBe(expectedValue);
+});
+
+test('credits OpenStreetMap for the nearest street', () => {
+  const landData = createTestLandData({ nearestStreet: { name: 'Church Lane' } });
+
+  expect(getLandDataAttribution(landData)).toContain('OpenStreetMap contributors');
+});
+
+test('lists only the newer sections as missing from an earlier snapshot', () => {
+  const landData = createTestLandData({ constraints: undefined, nearestStreet: undefined });
+
+  expect(listIncompleteSections(landData)).toEqual(['constraints', 'nearestStreet']);
+});
+
+test('fills an unavailable constraint without losing a saved one', () => {
+  const zoning = { kind: 'zoning', status: 'present', names: ['A'] };
+  const crop = { kind: 'declared-crop', status: 'none', names: [] };
+  const markUnavailable = ({ kind }) => ({ kind, status: 'unavailable', names: [] });
+
+  const { constraints } = mergeLandData(
+    createTestLandData({ constraints: [zoning, markUnavailable(crop)] }),
+    createTestLandData({ constraints: [markUnavailable(zoning), crop] }),
+  );
+
+  expect(constraints).toEqual([zoning, crop]);
 });

@@ -5,6 +5,7 @@ import { createLandDataSource } from '../../../functions/src/land/create-land-da
 import { getTileWidthM, projectIntoTile } from '../../../functions/src/raster/tile-math';
 import { createSourceContext } from '../../support/functions/source-context';
 import { SOURCE_FAULTS, startSourceServer } from '../../support/functions/source-server';
+import { createTestStreetSource } from '../../support/functions/street-fixtures';
 import { createTerrariumImage } from '../../support/functions/tile-images';
 import { createBoxGeometry } from '../../support/test-land-data';
 
@@ -26,7 +27,10 @@ async function getLandData({ countryCode, inspireId = '1', lat, lon }, replies =
     const reply = { mapterhorn: FLAT_GROUND, ...replies }[request.sourceId] ?? createReply([]);
     return typeof reply === 'function' ? reply(request) : reply;
   });
-  const source = createLandDataSource(createSourceContext(sourceServer, environment));
+  const source = createLandDataSource(
+    createSourceContext(sourceServer, environment),
+    createTestStreetSource(),
+  );
   const geometry = createBoxGeometry(expandBoundingBox([lon, lat, lon, lat], 50));
   return landDataSchema.parse(await source.getLandData({ countryCode, inspireId, geometry }));
 }

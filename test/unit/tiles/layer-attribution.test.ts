@@ -18,7 +18,22 @@ test.each([
   ['Bavaria', { lat: 48.14, lon: 11.58 }, '© Bayerische Vermessungsverwaltung · ESA WorldCover'],
   ['Egypt', CAIRO, '© ESA WorldCover'],
 ])('credits the base map of %s', (_name, point, expectedAttribution) => {
-  expect(formatCredits(listMapCredits(point, [], TIME_MS))).toBe(expectedAttribution);
+  expect(formatCredits(listMapCredits(point, [], TIME_MS))).toBe(
+    `${expectedAttribution} · OpenStreetMap contributors`,
+  );
+});
+
+test('credits OpenStreetMap first when streets are drawn over imagery', () => {
+  expect(listMapCredits(CAIRO, ['streets'], TIME_MS).map(({ name }) => name)).toEqual([
+    'OpenStreetMap contributors',
+    'ESA WorldCover',
+  ]);
+});
+
+test('credits no imagery on the street map', () => {
+  expect(formatCredits(listMapCredits(CAIRO, ['street-map'], TIME_MS))).toBe(
+    '© OpenStreetMap contributors',
+  );
 });
 
 test('credits an enabled overlay', () => {
