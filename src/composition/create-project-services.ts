@@ -1,4 +1,5 @@
 import type { AccountServices } from '@/application/account/account-services';
+import { GUEST_UID } from '@/application/core/account-namespace';
 import type { CoreServices } from '@/application/core/core-services';
 import { addPhotos, recoverPhotos } from '@/application/project/add-attachments';
 import { eraseAttachmentCopies } from '@/application/project/erase-attachment-copies';
@@ -12,6 +13,7 @@ import type {
 import { refetchProjectQueries } from '@/application/project/project-queries';
 import { createSyncWorkers } from '@/application/sync/create-sync-workers';
 import type { SyncServices } from '@/application/sync/sync-service';
+import { createPhotoTarget } from '@/database/photo-target';
 import type { RecordStore } from '@/database/records/record-store';
 import { createRecordStoreRegistry } from '@/database/records/record-store-registry';
 import { createRepositories } from '@/database/repositories/create-repositories';
@@ -24,9 +26,6 @@ import { RECORD_TYPES } from '@/domain/records/records';
 type BaseServices = CoreServices &
   ProjectAdapters &
   Pick<AccountServices, 'session' | 'accountErasureHandlers'>;
-
-/** The namespace that a guest reads. It stays empty, because a guest's project limit is 0. */
-const GUEST_UID = 'guest';
 
 function getProjectLimit({ session, clock }: BaseServices): number {
   const { account, entitlement } = session.getState();
@@ -90,7 +89,11 @@ export async function createProjectServices(
     await eraseAttachmentCopies(base, await getTransferRepository(uid).listRemoteKeys());
   });
 
-  const attachmentContext = { ...base, ...repositories };
+  const attachmentContext = {
+    ...base,
+    ...repositories,
+    photoTarget: createPhotoTarget(base.keyValueStore),
+  };
   recoverPhotos(attachmentContext).catch(crashReporter.reportError);
 
   return {

@@ -3,16 +3,14 @@ import { AppError } from '@/domain/errors/app-error';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
 import type { Attachment } from '@/domain/project/entities';
 import type { CoreServices } from '../core/core-services';
-import type { PhotoPicker, PhotoSource, PickedPhotos } from './photo-picker';
+import type { PhotoPicker, PhotoSource, PhotoTarget, PickedPhotos } from './photo-picker';
 import type { AttachmentRepository } from './repositories';
 
-interface AttachmentContext extends Pick<CoreServices, 'keyValueStore' | 'clock' | 'filePicker'> {
+interface AttachmentContext extends Pick<CoreServices, 'clock' | 'filePicker'> {
   photoPicker: PhotoPicker;
+  photoTarget: PhotoTarget;
   attachments: AttachmentRepository;
 }
-
-/** Holds the target project while the picker is open, during which Android may end the app. */
-const PHOTO_TARGET_KEY = 'device/photo-target';
 
 async function storePhotos(
   { attachments, clock }: AttachmentContext,
@@ -47,31 +45,31 @@ export async function addPhotos(
   source: PhotoSource,
   maxCount = 1,
 ): Promise<Attachment[]> {
-  const { keyValueStore, photoPicker } = context;
-  await keyValueStore.setItem(PHOTO_TARGET_KEY, projectId);
+  const { photoTarget, photoPicker } = context;
+  await photoTarget.saveProjectId(projectId);
   try {
     const pickedPhotos = await photoPicker.pickPhotos(source, maxCount);
     const photos = await storePhotos(context, projectId, pickedPhotos.uris);
     assertPhotosReadable(pickedPhotos);
     return photos;
   } finally {
-    await keyValueStore.removeItems([PHOTO_TARGET_KEY]);
+    await photoTarget.clearProjectId();
   }
 }
 
 /** Stores the photos of a pick that the end of the app's activity interrupted. */
 export async function recoverPhotos(context: AttachmentContext): Promise<void> {
-  const { keyValueStore, photoPicker } = context;
-  const projectId = await keyValueStore.getItem(PHOTO_TARGET_KEY);
+  const { photoTarget, photoPicker } = context;
+  const projectId = await photoTarget.readProjectId();
   if (projectId !== null) {
-    await keyValueStore.removeItems([PHOTO_TARGET_KEY]);
+    await photoTarget.clearProjectId();
     await storePhotos(context, projectId, await photoPicker.recoverPhotos());
   }
 }
 
 /** Resolves to null when the user cancels. Rejects with `document-too-large`. */
 export async function addDocument(
-  { filePicker, attachments }: AttachmentContext,
+  { filePicker, attachments }: Pick<AttachmentContext, 'filePicker' | 'attachments'>,
   projectId: string,
 ): Promise<Attachment | null> {
   const file = await filePicker.pickFile();

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { mergeBoundingBoxes } from '../geometry/bounding-box';
 import { boundingBoxSchema } from '../geometry/geometry-types';
-import { getParcelKey, type ParcelSummary } from '../parcel/parcel';
+import { getParcelKey } from '../parcel/parcel';
 import { isPending, type RecordEntry } from './record-entry';
 import { hasGeometry, isActive, type SyncRecord } from './records';
 
@@ -9,8 +9,6 @@ const projectSummarySchema = z.object({
   id: z.string(),
   name: z.string(),
   parcelCount: z.number(),
-  /** The total area of the parcels. */
-  areaM2: z.number(),
   /** Encloses the parcels and drawings; null when there are none. */
   boundingBox: boundingBoxSchema.nullable(),
   /** The last change to the project or an item, in epoch milliseconds. */
@@ -28,12 +26,6 @@ export const projectIndexRowSchema = z.object({
 });
 export type ProjectIndexRow = z.infer<typeof projectIndexRowSchema>;
 
-/** A parcel that two devices added to the same project counts once. */
-export function computeTotalAreaM2(parcels: ParcelSummary[]): number {
-  const areaByKey = new Map(parcels.map((parcel) => [getParcelKey(parcel), parcel.areaM2]));
-  return [...areaByKey.values()].reduce((sum, areaM2) => sum + areaM2, 0);
-}
-
 function summarizeProject(records: SyncRecord[]): ProjectSummary | null {
   const activeRecords = records.filter(isActive);
   const project = activeRecords.find((record) => record.type === 'project');
@@ -46,7 +38,6 @@ function summarizeProject(records: SyncRecord[]): ProjectSummary | null {
     id: project.id,
     name: project.name,
     parcelCount: parcels.length,
-    areaM2: computeTotalAreaM2(parcels.map(({ summary }) => summary)),
     boundingBox:
       shapes.length > 0 ? mergeBoundingBoxes(shapes.map(({ boundingBox }) => boundingBox)) : null,
     lastEditedAt: records.reduce((latest, { updatedAt }) => Math.max(latest, updatedAt), 0),

@@ -27,9 +27,7 @@ describe('projects', () => {
 
     await device.records.deleteRecord(parcels[0].id);
 
-    expect(await device.projects.listProjects()).toMatchObject([
-      { parcelCount: 2, areaM2: 20_000 },
-    ]);
+    expect(await device.projects.listProjects()).toMatchObject([{ parcelCount: 2 }]);
   });
 
   it('lists the project with the most recently edited item first', async () => {

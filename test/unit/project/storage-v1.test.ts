@@ -38,7 +38,7 @@ describe('a store of format version 1', () => {
 
   it('lists its projects', async () => {
     expect(await services.projects.listProjects()).toMatchObject([
-      { name: 'Farm North', parcelCount: 1, areaM2: 9600 },
+      { name: 'Farm North', parcelCount: 1 },
       { name: 'Farm South', parcelCount: 0 },
     ]);
   });
