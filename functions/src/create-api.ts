@@ -7,6 +7,7 @@ import { createParcelRouter } from './cadastre/parcel-router';
 import { createChatRouter } from './chat/chat-router';
 import { createLandDataRouter } from './land/land-data-router';
 import { createLinkRouter } from './links/link-router';
+import { createPlanContextRouter } from './plan-context/plan-context-router';
 import { createReportRouter } from './reports/report-router';
 import { createSearchRouter } from './search/search-router';
 import { createSyncRouter } from './sync/sync-router';
@@ -21,6 +22,7 @@ const ROUTER_FACTORIES = [
   createChatRouter,
   createLandDataRouter,
   createLinkRouter,
+  createPlanContextRouter,
   createReportRouter,
   createSearchRouter,
   createSyncRouter,

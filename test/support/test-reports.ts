@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { loadShapes } from '@/domain/shape/load-shapes';
+import { loadReport } from '@/domain/report/load-report';
 import { createReportContext } from '@/domain/report/report';
 import { createTranslator } from '@/i18n/create-translator';
 import { readGridFile } from './grid-files';
@@ -18,16 +19,21 @@ export const OFFSHORE_POINTS = [
   { lat: 45, lon: -20.001 },
 ];
 
-export function createTestReportContext(overrides = {}) {
+export function createTestReportContext({ readContextTile = async () => null, ...overrides } = {}) {
   const settings = { ...REPORT_SETTINGS, ...overrides };
-  return createReportContext(settings, createTranslator(settings.language));
+  return { ...createReportContext(settings, createTranslator(settings.language)), readContextTile };
 }
 
-/** Gives parcels and drawing drafts the fields of project items. */
+/** Gives parcels and drawing drafts the fields of project items. A parcel may have `name` and `lot`. */
 export function createShapeSources({ parcels = [], drawings = [] }) {
   const createItem = () => ({ id: randomUUID(), projectId: randomUUID(), createdAt: REPORT_DATE });
   return {
-    parcels: parcels.map((snapshot) => ({ ...createItem(), snapshot })),
+    parcels: parcels.map(({ name, lot, ...snapshot }) => ({
+      ...createItem(),
+      name,
+      lot,
+      snapshot,
+    })),
     drawings: drawings.map((draft) => ({ ...createItem(), ...draft })),
   };
 }
@@ -36,21 +42,30 @@ export function loadTestShapes(items) {
   return loadShapes(createShapeSources(items), createTranslator('en'), readGridFile);
 }
 
-export function createTestReport(shapes, overrides = {}) {
+/** `createCornerRecords` receives the shapes. */
+export async function createTestContent({ parcels, drawings, createCornerRecords, ...overrides }) {
+  const sources = createShapeSources({ parcels, drawings });
+  const shapes = await loadShapes(sources, createTranslator('en'), readGridFile);
+  const cornerRecords = createCornerRecords?.(shapes) ?? [];
   return {
     title: 'Farm North',
     createdAt: REPORT_DATE,
-    shapes,
+    ...sources,
+    cornerRecords,
     notes: [],
-    cornerRecords: [],
     photos: [],
     ...overrides,
   };
 }
 
+export async function loadTestReport(options) {
+  return loadReport(await createTestContent(options), createTestReportContext(), readGridFile);
+}
+
 export function createTestCornerRecord({ item, boundary }, cornerNumber, overrides = {}) {
   const { lat, lon } = boundary.corners[cornerNumber - 1];
   return {
+    id: randomUUID(),
     itemId: item.id,
     cornerNumber,
     cornerPosition: { lat, lon },

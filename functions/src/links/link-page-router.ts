@@ -1,28 +1,32 @@
+import { promisify } from 'node:util';
+import { gunzip } from 'node:zlib';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { Router, type Request, type Response } from 'express';
 import { contentSecurityPolicy } from 'helmet';
 import { z } from 'zod';
 import { linkIdSchema } from '@/domain/api/sharing-endpoints';
-import { loadShapes } from '@/domain/shape/load-shapes';
 import {
   DEFAULT_LANGUAGE,
   findSupportedLanguage,
   languageSchema,
   type Language,
 } from '@/domain/language';
-import { createReportContext } from '@/domain/report/report';
-import { createTranslator } from '@/i18n/create-translator';
+import type { Dependencies } from '../dependencies';
 import { getIpKey } from '../http/caller';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import type { ServerContext } from '../server-context';
-import { readLinkSnapshot } from './link-snapshot';
+import { REPORT_FILE_FORMATS } from '../reports/report-files';
+import {
+  createLinkResourceLoader,
+  type LinkResource,
+  type ResourceRequest,
+} from './link-resource-cache';
 import {
   getLinkCollection,
   getPhotoCollection,
   readActiveLink,
   type LinkReference,
 } from './link-store';
-import { renderLinkPage, renderUnavailablePage } from './render-link-page';
+import { renderUnavailablePage } from './render-link-page';
 
 export const LINK_PAGE_PATH = '/l';
 export const PAGE_LIMIT: RateLimit = {
@@ -62,31 +66,29 @@ function sendUnavailablePage(request: Request, response: Response): void {
     .send(renderUnavailablePage(findRequestedLanguage(request) ?? DEFAULT_LANGUAGE));
 }
 
-async function renderRequestedPage(
-  { readGridFile }: ServerContext,
-  link: LinkReference,
+function parseResourceRequest(link: LinkReference, request: Request): ResourceRequest {
+  return {
+    link,
+    language: findRequestedLanguage(request),
+    shapeNumber: z.coerce.number().int().positive().safeParse(request.query.item).data,
+    download: REPORT_FILE_FORMATS.find((format) => format === request.query.download),
+  };
+}
+
+async function sendResource(
+  { gzipBytes, contentType, filename }: LinkResource,
   request: Request,
-): Promise<string | null> {
-  const published = await readLinkSnapshot(link);
-  if (!published) {
-    return null;
+  response: Response,
+): Promise<void> {
+  if (filename !== undefined) {
+    response.attachment(filename);
   }
-  const { snapshot, createdAt } = published;
-  const language = findRequestedLanguage(request) ?? snapshot.settings.language;
-  const context = createReportContext(
-    { ...snapshot.settings, language },
-    createTranslator(language),
-  );
-  const shapes = await loadShapes(snapshot, context.t, readGridFile);
-  const photos = snapshot.photos
-    .filter((photo) => published.photoIds.includes(photo.id))
-    .map((photo) => ({ ...photo, url: `${link.id}/photos/${photo.id}` }));
-  const shapeIndex = shapes.findIndex((_shape, index) => String(index + 1) === request.query.item);
-  return renderLinkPage(
-    { ...snapshot, createdAt, shapes, photos },
-    context,
-    shapeIndex < 0 ? null : shapeIndex,
-  );
+  response.type(contentType).vary('Accept-Encoding');
+  if (request.acceptsEncodings('gzip')) {
+    response.set('Content-Encoding', 'gzip').send(gzipBytes);
+  } else {
+    response.send(await promisify(gunzip)(gzipBytes));
+  }
 }
 
 async function readPublishedPhoto(
@@ -100,7 +102,8 @@ async function readPublishedPhoto(
 }
 
 /** The public pages and photos. Every request reads the link, so a revocation applies at once. */
-export function createLinkPageRouter(context: ServerContext): Router {
+export function createLinkPageRouter(context: Dependencies): Router {
+  const loadResource = createLinkResourceLoader(context);
   const router = Router({ strict: true });
   const countPage = createMemoryRateLimiter(context.clock, PAGE_LIMIT);
   const countPhoto = createMemoryRateLimiter(context.clock, PHOTO_LIMIT);
@@ -117,8 +120,8 @@ export function createLinkPageRouter(context: ServerContext): Router {
   router.get(`${LINK_PAGE_PATH}/:linkId`, async (request, response, next) => {
     countPage(getIpKey(request));
     const link = getLink(request.params.linkId);
-    const html = link && (await renderRequestedPage(context, link, request));
-    return html ? response.send(html) : next();
+    const resource = link && (await loadResource(parseResourceRequest(link, request)));
+    return resource ? sendResource(resource, request, response) : next();
   });
 
   router.get(`${LINK_PAGE_PATH}/:linkId/photos/:photoId`, async (request, response, next) => {

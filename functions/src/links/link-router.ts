@@ -10,9 +10,9 @@ import {
   type PublicLink,
 } from '@/domain/api/sharing-endpoints';
 import { assertFeatureAllowed } from '../billing/entitlements';
+import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
-import type { ServerContext } from '../server-context';
 import { createLinkPageRouter, LINK_PAGE_PATH } from './link-page-router';
 import { eraseLink, isLinkActive, queryProjectLinks, type StoredLink } from './link-store';
 import { createLinkDraft, findOwnLink, publishLink, storeLinkPhoto } from './manage-links';
@@ -23,7 +23,7 @@ const environmentSchema = z.object({
   PUBLIC_BASE_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
 });
 
-export function createLinkRouter(context: ServerContext): Router {
+export function createLinkRouter(context: Dependencies): Router {
   const { PUBLIC_BASE_URL } = environmentSchema.parse(context.environment);
   const countDraft = createMemoryRateLimiter(context.clock, DRAFT_LIMIT);
   const router = Router().use(createLinkPageRouter(context));

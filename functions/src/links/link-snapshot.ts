@@ -1,11 +1,7 @@
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
-import type { LinkDraft } from '@/domain/api/sharing-endpoints';
-import { AppError } from '@/domain/errors/app-error';
-import type { ShapeSources } from '@/domain/shape/load-shapes';
-import type { ProjectContent } from '@/domain/project/entities';
-import type { Report, ReportPhoto, ReportSettings } from '@/domain/report/report';
-import { omitNotes } from '@/domain/report/report-notes';
+import type { ReportSettings } from '@/domain/report/report';
+import type { SyncedContent } from '../reports/read-report-content';
 import {
   getChunkCollection,
   readActiveLink,
@@ -15,35 +11,12 @@ import {
 } from './link-store';
 
 /** The immutable copy of a project behind a link. What the owner left out is not in it. */
-export interface LinkSnapshot
-  extends ShapeSources, Pick<Report, 'title' | 'notes' | 'cornerRecords'> {
+export interface LinkSnapshot extends SyncedContent {
   settings: ReportSettings;
-  photos: Omit<ReportPhoto, 'url'>[];
 }
 
 /** A Firestore document holds at most 1 MiB. */
 const CHUNK_BYTES = 900_000;
-
-export function createLinkSnapshot(content: ProjectContent, draft: LinkDraft): LinkSnapshot {
-  const { project, parcels, drawings, notes, cornerRecords, attachments } = content;
-  const photos = attachments
-    .filter(({ id, type }) => type === 'photo' && draft.photoIds.includes(id))
-    .map(({ id, createdAt }) => ({ id, createdAt }));
-  if (photos.length !== draft.photoIds.length) {
-    throw new AppError('not-found', `photoIds must be distinct photos of projectId=${project.id}`);
-  }
-  const { settings } = draft;
-  const snapshot = {
-    title: project.name,
-    settings,
-    parcels,
-    drawings,
-    notes,
-    cornerRecords,
-    photos,
-  };
-  return draft.includesNotes ? snapshot : omitNotes(snapshot);
-}
 
 export async function writeLinkSnapshot(
   link: LinkReference,

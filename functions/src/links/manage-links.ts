@@ -3,7 +3,7 @@ import type { LinkDraft } from '@/domain/api/sharing-endpoints';
 import { AppError } from '@/domain/errors/app-error';
 import { readReportContent } from '../reports/read-report-content';
 import type { ServerContext } from '../server-context';
-import { createLinkSnapshot, writeLinkSnapshot } from './link-snapshot';
+import { writeLinkSnapshot } from './link-snapshot';
 import {
   eraseLink,
   getLinkCollection,
@@ -39,7 +39,7 @@ export async function createLinkDraft(
   draft: LinkDraft,
 ): Promise<string> {
   const { firestore, clock } = context;
-  const { projectId, includesNotes, photoIds } = draft;
+  const { projectId, selection, settings, photoIds } = draft;
   const createdAt = clock.now();
   const { docs } = await queryProjectLinks(firestore, uid, projectId).get();
   const inactiveLinks = docs.filter((document) => !isLinkActive(document.data()));
@@ -55,12 +55,12 @@ export async function createLinkDraft(
     createdAt,
     publishedAt: null,
     revokedAt: null,
-    includesNotes,
+    includesNotes: Object.keys(selection.texts).length > 0,
     photoIds,
   });
   try {
-    const content = await readReportContent(context, uid, projectId);
-    await writeLinkSnapshot(link, createLinkSnapshot(content, draft));
+    const content = await readReportContent(context, uid, draft);
+    await writeLinkSnapshot(link, { ...content, settings });
   } catch (error) {
     await eraseLink(link, clock.now());
     throw error;

@@ -1,20 +1,30 @@
-import { countCorners } from '@/domain/shape/load-shapes';
+import { EXPORT_FORMATS } from '@/domain/export/export-format';
 import { markup, type Markup } from '@/domain/format/markup';
+import { findInteriorPoint } from '@/domain/geometry/interior-point';
 import { LANGUAGE_NAMES, LANGUAGES, type Language } from '@/domain/language';
 import { listImageryTiles } from '@/domain/plan/frame-tiles';
-import { computePlanExtent, createFittedFrame } from '@/domain/plan/plan-frame';
+import { createFittedFrame } from '@/domain/plan/plan-frame';
 import { renderPlanSvg } from '@/domain/plan/render-plan-svg';
-import { describeCorners } from '@/domain/report/describe-corners';
-import { drawFigure, formatImageryCredits } from '@/domain/report/draw-figure';
+import { describeCorners, hasLongCornerTable } from '@/domain/report/describe-corners';
+import { computeFigureExtent, drawFigure } from '@/domain/report/draw-figure';
 import { renderPlanFigure, renderSection } from '@/domain/report/render-blocks';
-import type { PlanFigure, Report, ReportContext, ReportSection } from '@/domain/report/report';
+import type {
+  DocumentContext,
+  PlanFigure,
+  Report,
+  ReportBlock,
+  ReportContext,
+  ReportSection,
+} from '@/domain/report/report';
 import {
   createShapeSection,
   createSourcesSection,
   generateReportSections,
 } from '@/domain/report/report-sections';
+import type { Shape } from '@/domain/shape/shape';
 import { getTilePath } from '@/domain/tiles/tile-layers';
 import { createTranslator } from '@/i18n/create-translator';
+import { REPORT_FILE_FORMATS } from '../reports/report-files';
 import {
   renderNotice,
   renderWebDocument,
@@ -22,11 +32,7 @@ import {
   WEB_PLAN_SIZE,
 } from '../reports/web-document';
 
-// Every URL is relative to `/l/{linkId}`, so the page works under the function's path prefix.
-
-/** In a report of more corners, the tables of each large shape move to a page of their own. */
-const MAX_PAGE_CORNER_COUNT = 500;
-const MAX_INLINE_CORNER_COUNT = 60;
+// Every URL of ours is relative to `/l/{linkId}`, so the page works under the function's path prefix.
 
 function createPageUrl(language: Language, shapeIndex: number | null): string {
   return shapeIndex === null ? `?lang=${language}` : `?lang=${language}&item=${shapeIndex + 1}`;
@@ -45,31 +51,46 @@ function renderLanguageSwitcher(
   </nav>`;
 }
 
-function renderFigureOverImagery(figure: PlanFigure, context: ReportContext): Markup {
-  const frame = createFittedFrame(
-    computePlanExtent(figure.shapes.flatMap((shape) => shape.boundary.corners)),
-    WEB_PLAN_SIZE,
-  );
-  const images = listImageryTiles(frame).map((placedTile) => ({
-    ...placedTile,
-    href: `..${getTilePath('imagery', placedTile.tile)}`,
+/** A page without scripts cannot tell the platform. This URL opens a maps app, or else a web map. */
+function createMapsUrl({ outline, boundary }: Shape): string {
+  const { lat, lon } = outline ? findInteriorPoint(outline.geometry) : boundary.corners[0];
+  return `https://www.google.com/maps/search/?api=1&query=${lat.toFixed(6)}%2C${lon.toFixed(6)}`;
+}
+
+function renderActions(actions: { text: string; url: string }[]): Markup {
+  const links = actions.map(({ text, url }) => markup`<a href="${url}">${text}</a>`);
+  return markup`<p class="block actions">${links}</p>`;
+}
+
+async function renderFigureOverImagery(
+  figure: PlanFigure,
+  context: DocumentContext,
+): Promise<Markup> {
+  const frame = createFittedFrame(computeFigureExtent(figure, 'true'), WEB_PLAN_SIZE);
+  const images = listImageryTiles(frame).map((rectangle) => ({
+    ...rectangle,
+    href: `..${getTilePath('imagery', rectangle.tile)}`,
   }));
-  const plan = drawFigure(figure, frame, context, { fontSize: WEB_PLAN_FONT_SIZE, images });
-  return renderPlanFigure(renderPlanSvg(plan, figure.description), [
-    formatImageryCredits(figure, context),
-  ]);
+  const { plan, notes } = await drawFigure(figure, frame, context, {
+    fontSize: WEB_PLAN_FONT_SIZE,
+    images,
+  });
+  const mapsAction = {
+    text: context.t('linkPage.openInMaps'),
+    url: createMapsUrl(figure.subjects[0]),
+  };
+  return markup`${renderPlanFigure(renderPlanSvg(plan, figure.description), notes)}${renderActions([mapsAction])}`;
 }
 
 function listReportSections(report: Report, context: ReportContext): ReportSection[] {
-  const isLarge = countCorners(report.shapes) > MAX_PAGE_CORNER_COUNT;
-  const sections = generateReportSections(report, context, (shape) => {
-    if (!isLarge || shape.boundary.corners.length <= MAX_INLINE_CORNER_COUNT) {
-      return describeCorners(shape, context);
-    }
+  function describeShapeCorners(shape: Shape): ReportBlock[] {
+    const tables = describeCorners(shape, context);
     const url = createPageUrl(context.language, report.shapes.indexOf(shape));
-    return [{ type: 'link', text: context.t('linkPage.showCorners'), url }];
-  });
-  return [...sections];
+    return hasLongCornerTable(shape)
+      ? [...tables, { type: 'link', text: context.t('linkPage.showCorners'), url }]
+      : tables;
+  }
+  return [...generateReportSections(report, context, { describeShapeCorners })];
 }
 
 function listShapePageSections(
@@ -84,24 +105,32 @@ function listShapePageSections(
       heading: report.title,
       blocks: [{ type: 'link', text: context.t('linkPage.showReport'), url }],
     },
-    createShapeSection(report, shapeIndex, context),
+    createShapeSection(report, shapeIndex, context, { listsAllCorners: true }),
     createSourcesSection(report, context),
   ];
 }
 
 /** The whole report, or only the shape at `shapeIndex` with all its corners. */
-export function renderLinkPage(
+export async function renderLinkPage(
   report: Report,
-  context: ReportContext,
+  context: DocumentContext,
   shapeIndex: number | null,
-): string {
+): Promise<string> {
   const { t, formatters } = context;
   const sections =
     shapeIndex === null
       ? listReportSections(report, context)
       : listShapePageSections(report, shapeIndex, context);
-  const cards = sections.map((section) =>
-    renderSection(section, (figure) => renderFigureOverImagery(figure, context)),
+  const cards = await Promise.all(
+    sections.map((section) =>
+      renderSection(section, (figure) => renderFigureOverImagery(figure, context)),
+    ),
+  );
+  const downloads = renderActions(
+    REPORT_FILE_FORMATS.map((format) => ({
+      text: t('linkPage.download', { format: EXPORT_FORMATS[format].name }),
+      url: `${createPageUrl(context.language, null)}&download=${format}`,
+    })),
   );
   const notice = renderNotice([
     t('linkPage.snapshotNotice', { date: formatters.formatDate(report.createdAt) }),
@@ -110,7 +139,7 @@ export function renderLinkPage(
   return renderWebDocument(
     context,
     report.title,
-    markup`${notice}${cards}`,
+    markup`${notice}${downloads}${cards}`,
     renderLanguageSwitcher(context, shapeIndex),
   );
 }

@@ -1,31 +1,25 @@
+import pLimit from 'p-limit';
 import type { Account } from '@/domain/account/account';
 import type { EmailReportRequest } from '@/domain/api/sharing-endpoints';
-import { createCsvEncoder } from '@/domain/export/csv-encoder';
 import { EXPORT_FORMATS } from '@/domain/export/export-format';
-import { encodeFile } from '@/domain/export/file-encoder';
-import { createFileName } from '@/domain/export/file-name';
-import { createKmlEncoder } from '@/domain/export/kml-encoder';
-import { countCorners, loadShapes } from '@/domain/shape/load-shapes';
 import { markup, type Markup } from '@/domain/format/markup';
 import { loadImagery } from '@/domain/plan/load-imagery';
-import { computePlanExtent, createFittedFrame } from '@/domain/plan/plan-frame';
+import { createFittedFrame } from '@/domain/plan/plan-frame';
 import { describeCorners } from '@/domain/report/describe-corners';
-import { describeShapeTotals } from '@/domain/report/describe-summary';
-import { drawFigure, formatImageryCredits } from '@/domain/report/draw-figure';
+import { describeTotals, listAreaNotes } from '@/domain/report/describe-summary';
+import { computeFigureExtent, drawFigure } from '@/domain/report/draw-figure';
+import { loadReport } from '@/domain/report/load-report';
 import { formatFacts } from '@/domain/report/plan-image';
 import { renderPlanFigure, renderSection } from '@/domain/report/render-blocks';
-import {
-  createReportContext,
-  type PlanFigure,
-  type Report,
-  type ReportContext,
-} from '@/domain/report/report';
+import type { DocumentContext, PlanFigure, Report } from '@/domain/report/report';
 import { generateReportSections } from '@/domain/report/report-sections';
-import { createTranslator } from '@/i18n/create-translator';
+import { countCorners } from '@/domain/shape/load-shapes';
 import type { Dependencies } from '../dependencies';
 import type { MailAttachment, MailMessage } from '../mail/mailer';
+import { createDocumentContext } from './create-document-context';
 import { rasterizePlan } from './rasterize-plan';
 import { readReportContent } from './read-report-content';
+import { createReportFile, REPORT_FILE_FORMATS } from './report-files';
 import { renderNotice, renderWebDocument, WEB_PLAN_FONT_SIZE, WEB_PLAN_SIZE } from './web-document';
 
 interface InlineFigure {
@@ -37,118 +31,116 @@ interface InlineFigure {
 /** Mail clients clip long messages, so a larger project leaves these details to its attachments. */
 const MAX_TABULATED_CORNER_COUNT = 300;
 const MAX_DETAILED_PLAN_COUNT = 10;
+const MAX_PLAN_COUNT = 50;
+const FIGURE_CONCURRENCY = 4;
 
-/** Only the overview has imagery, which would make each further plan about 1 MB. */
+/** Only the first plan has imagery, which would make each further plan about 1 MB. */
 async function createInlineFigure(
   { tileSource, assetDirectory }: Dependencies,
-  { figure, cid, clientKey }: { figure: PlanFigure; cid: string; clientKey: string },
-  context: ReportContext,
+  { figure, index, clientKey }: { figure: PlanFigure; index: number; clientKey: string },
+  context: DocumentContext,
 ): Promise<InlineFigure> {
-  const frame = createFittedFrame(
-    computePlanExtent(figure.shapes.flatMap((shape) => shape.boundary.corners)),
-    WEB_PLAN_SIZE,
-  );
-  const images = figure.isDetailed
-    ? []
-    : await loadImagery(frame, async (tile) => {
-        const { bytes } = await tileSource.getTile({
-          layer: 'imagery',
-          tile,
-          purpose: 'screen',
-          clientKey,
+  const cid = `plan-${index}`;
+  const frame = createFittedFrame(computeFigureExtent(figure, 'true'), WEB_PLAN_SIZE);
+  const images =
+    index > 0
+      ? []
+      : await loadImagery(frame, async (tile) => {
+          const { bytes } = await tileSource.getTile({
+            layer: 'imagery',
+            tile,
+            purpose: 'screen',
+            clientKey,
+          });
+          return bytes;
         });
-        return bytes;
-      });
-  const plan = drawFigure(figure, frame, context, { fontSize: WEB_PLAN_FONT_SIZE, images });
+  const { plan, notes } = await drawFigure(figure, frame, context, {
+    fontSize: WEB_PLAN_FONT_SIZE,
+    images,
+  });
   const content = await rasterizePlan(plan, assetDirectory);
   return {
     figure,
     html: renderPlanFigure(
       markup`<img src="cid:${cid}" width="${plan.width}" alt="${figure.description}">`,
-      images.length > 0 ? [formatImageryCredits(figure, context)] : [],
+      notes,
     ),
     attachment: { cid, filename: `${cid}.png`, contentType: EXPORT_FORMATS.png.mime, content },
   };
 }
 
-function createDataAttachments(
-  { title, shapes }: Report,
-  context: ReportContext,
-): MailAttachment[] {
-  const coordinateSystem = shapes.every((shape) => shape.grid) ? context.coordDisplay : 'wgs84';
-  const encoders = {
-    csv: createCsvEncoder({ coordinateSystem, hasDecimalComma: false }),
-    kml: createKmlEncoder(title),
-  };
-  return (['csv', 'kml'] as const).map((format) => ({
-    filename: createFileName(title, format),
-    contentType: EXPORT_FORMATS[format].mime,
-    content: encodeFile(encoders[format], shapes),
-  }));
-}
-
-async function loadReport(
+async function renderCards(
   dependencies: Dependencies,
-  uid: string,
-  projectId: string,
-  { t }: ReportContext,
-): Promise<Report> {
-  const content = await readReportContent(dependencies, uid, projectId);
-  const shapes = await loadShapes(content, t, dependencies.readGridFile);
-  const { project, notes, cornerRecords } = content;
-  const createdAt = dependencies.clock.now();
-  return { title: project.name, createdAt, shapes, notes, cornerRecords, photos: [] };
+  clientKey: string,
+  report: Report,
+  context: DocumentContext,
+): Promise<{ cards: Markup[]; images: MailAttachment[] }> {
+  const hasCornerTables = countCorners(report.shapes) <= MAX_TABULATED_CORNER_COUNT;
+  const sections = [
+    ...generateReportSections(report, context, {
+      describeShapeCorners: (shape) => (hasCornerTables ? describeCorners(shape, context) : []),
+    }),
+  ];
+  const allFigures = sections.flatMap((section) =>
+    section.blocks.flatMap((block) => (block.type === 'plan' ? block.figure : [])),
+  );
+  const hasDetailedPlans =
+    allFigures.filter((figure) => figure.isDetailed).length <= MAX_DETAILED_PLAN_COUNT;
+  const figures = allFigures
+    .filter((figure) => hasDetailedPlans || !figure.isDetailed)
+    .slice(0, MAX_PLAN_COUNT);
+  const inlineFigures = await pLimit(FIGURE_CONCURRENCY).map(figures, (figure, index) =>
+    createInlineFigure(dependencies, { figure, index, clientKey }, context),
+  );
+  const renderFigure = async (figure: PlanFigure): Promise<Markup | null> =>
+    inlineFigures.find((inlineFigure) => inlineFigure.figure === figure)?.html ?? null;
+  return {
+    cards: await Promise.all(sections.map((section) => renderSection(section, renderFigure))),
+    images: inlineFigures.map(({ attachment }) => attachment),
+  };
 }
 
-/** Builds the whole message from the synced project of `account`. */
+/** Builds the whole message from the selected records of a synced project of `account`. */
 export async function composeReportEmail(
   dependencies: Dependencies,
   account: Account,
-  { projectId, recipient, settings }: EmailReportRequest,
+  request: EmailReportRequest,
 ): Promise<MailMessage> {
-  const t = createTranslator(settings.language);
-  const context = createReportContext(settings, t);
-  const report = await loadReport(dependencies, account.uid, projectId, context);
-
-  const hasCornerTables = countCorners(report.shapes) <= MAX_TABULATED_CORNER_COUNT;
-  const sections = [
-    ...generateReportSections(report, context, hasCornerTables ? describeCorners : () => []),
-  ];
-  const figures = sections
-    .flatMap((section) =>
-      section.blocks.flatMap((block) => (block.type === 'plan' ? block.figure : [])),
-    )
-    .filter((figure) => !figure.isDetailed || report.shapes.length <= MAX_DETAILED_PLAN_COUNT);
-  const inlineFigures = await Promise.all(
-    figures.map((figure, index) =>
-      createInlineFigure(
-        dependencies,
-        { figure, cid: `plan-${index}`, clientKey: account.uid },
-        context,
-      ),
-    ),
+  const { clock, planContextSource, readGridFile } = dependencies;
+  const content = await readReportContent(dependencies, account.uid, request);
+  const context = createDocumentContext(
+    request.settings,
+    content,
+    planContextSource.createDocumentReader(account.uid),
   );
-  const renderFigure = (figure: PlanFigure): Markup | null =>
-    inlineFigures.find((inlineFigure) => inlineFigure.figure === figure)?.html ?? null;
+  const report = await loadReport(
+    { ...content, photos: [], createdAt: clock.now() },
+    context,
+    readGridFile,
+  );
+  const { cards, images } = await renderCards(dependencies, account.uid, report, context);
+  const files = await Promise.all(
+    REPORT_FILE_FORMATS.map((format) => createReportFile(format, report, context, readGridFile)),
+  );
 
+  const { t } = context;
   const subject = t('emailReport.subject', { name: report.title });
   const introduction = [
     t('emailReport.introduction', { email: account.email }),
     t('emailReport.attachments'),
     t('common.disclaimer'),
   ];
-  const cards = sections.map((section) => renderSection(section, renderFigure));
   return {
-    to: recipient,
+    to: request.recipient,
     replyTo: account.email,
     subject,
-    text: [subject, formatFacts(describeShapeTotals(report.shapes, context)), ...introduction].join(
-      '\n\n',
-    ),
+    text: [
+      subject,
+      formatFacts(describeTotals(report, context)),
+      ...listAreaNotes(report, context),
+      ...introduction,
+    ].join('\n\n'),
     html: renderWebDocument(context, subject, markup`${renderNotice(introduction)}${cards}`),
-    attachments: [
-      ...inlineFigures.map((inlineFigure) => inlineFigure.attachment),
-      ...createDataAttachments(report, context),
-    ],
+    attachments: [...images, ...files],
   };
 }

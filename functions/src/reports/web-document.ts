@@ -4,8 +4,8 @@ import type { ReportContext } from '@/domain/report/report';
 import { DOCUMENT_COLORS, REPORT_STYLESHEET } from '@/domain/report/report-stylesheet';
 
 /** Labels stay legible when this plan is scaled down to a phone's width. */
-export const WEB_PLAN_SIZE = { width: 440, height: 340, margin: 42 };
-export const WEB_PLAN_FONT_SIZE = 12;
+export const WEB_PLAN_SIZE = { width: 440, height: 380, margin: 36 };
+export const WEB_PLAN_FONT_SIZE = 11;
 
 /** Mail clients that ignore `flex` stack the readouts and tables instead. */
 const WEB_STYLESHEET = markup`${REPORT_STYLESHEET}
@@ -23,7 +23,7 @@ dd { font-size: 19px; }
   padding: 20px 16px 4px;
   border: 1px solid ${DOCUMENT_COLORS.border};
   border-radius: 16px;
-  background: #FFFFFF;
+  background: ${DOCUMENT_COLORS.surface};
 }
 .block { margin-bottom: 16px; }
 .notice {
@@ -46,13 +46,15 @@ th, td { padding: 6px 4px; font-size: 14px; overflow-wrap: anywhere; }
 thead th:first-child { white-space: nowrap; }
 summary { padding: 13px 4px; color: ${DOCUMENT_COLORS.link}; font-weight: 700; text-align: right; cursor: pointer; }
 details a { display: inline-block; min-width: 128px; padding: 12px 4px; }
+.actions { display: flex; flex-wrap: wrap; gap: 8px; }
+.actions a { padding: 12px 16px; border: 1px solid ${DOCUMENT_COLORS.border}; border-radius: 12px; background: ${DOCUMENT_COLORS.surface}; font-weight: 700; text-decoration: none; }
 @media (max-width: 480px) {
   .card { padding: 16px 12px 0; }
   th, td { font-size: 13px; }
 }
 @media print {
   body { background: none; }
-  nav { display: none; }
+  nav, .actions { display: none; }
   .card { padding: 0; border: 0; }
   .card + .card:has(.plan) { break-before: page; }
   figure, tr { break-inside: avoid; }

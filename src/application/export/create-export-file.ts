@@ -1,18 +1,16 @@
-import { createCsvEncoder } from '@/domain/export/csv-encoder';
-import { createDxfEncoder } from '@/domain/export/dxf-encoder';
-import { EXPORT_FORMATS, type ExportFormat } from '@/domain/export/export-format';
-import type { FileEncoder } from '@/domain/export/file-encoder';
+import { EXPORT_FORMATS } from '@/domain/export/export-format';
 import { createFileName } from '@/domain/export/file-name';
-import { createGeoJsonEncoder } from '@/domain/export/geojson-encoder';
-import { createKmlEncoder } from '@/domain/export/kml-encoder';
+import { encodeScheduleCsv } from '@/domain/report/describe-schedule';
+import { loadReport } from '@/domain/report/load-report';
+import { renderPlanSheets } from '@/domain/report/render-plan-sheets';
+import type { DocumentContext, Report, ReportContent } from '@/domain/report/report';
 import { loadShapes, type ReportProgress } from '@/domain/shape/load-shapes';
-import type { Shape } from '@/domain/shape/shape';
-import type { ReportContext } from '@/domain/report/report';
-import type { Adapters } from '../services';
-import type { SvgView } from './export-services';
-import type { ExportSubject } from './export-subject';
 import { scaleProgress } from '../core/progress';
-import { listEpsgCodes, writeDataFile, writeDxfArchive } from './write-data-file';
+import type { Adapters } from '../services';
+import type { ExportOptions } from './export-options';
+import type { SvgView } from './export-services';
+import type { LocalPhoto } from './export-subject';
+import { writeDataExport } from './write-data-export';
 import { writePdfReport } from './write-pdf-report';
 
 export type ExportPorts = Pick<
@@ -20,13 +18,12 @@ export type ExportPorts = Pick<
   'clock' | 'cacheFiles' | 'readGridFile' | 'printPdf' | 'captureSvg' | 'readReducedPhoto'
 >;
 
-export interface ExportRequest {
-  format: ExportFormat;
+export interface ExportRequest extends Partial<Omit<ExportOptions, 'coordinateSystem'>> {
+  format: ExportOptions['format'];
   /** Holds only the items that the user selected. */
-  subject: Omit<ExportSubject, 'projectId' | 'missingPhotoCount'>;
+  subject: ReportContent<LocalPhoto>;
   /** Its `coordDisplay` is the selected coordinate system. */
-  context: ReportContext;
-  hasDecimalComma?: boolean;
+  context: DocumentContext;
   /** The preview that becomes the PNG. */
   imageView?: SvgView | null;
   /** In `cacheFiles`. */
@@ -38,25 +35,14 @@ interface ExportedFile {
   mime: string;
 }
 
-const ZIP_MIME = 'application/zip';
 /** The progress at which the shapes are loaded and writing starts. */
 const LOADED_FRACTION = 0.2;
 
-function createEncoder(
-  format: Exclude<ExportFormat, 'pdf' | 'png'>,
-  shapes: readonly Shape[],
-  { subject, context, hasDecimalComma = false }: ExportRequest,
-): FileEncoder {
-  switch (format) {
-    case 'dxf':
-      return createDxfEncoder(shapes);
-    case 'kml':
-      return createKmlEncoder(subject.title);
-    case 'geojson':
-      return createGeoJsonEncoder(subject.title);
-    case 'csv':
-      return createCsvEncoder({ coordinateSystem: context.coordDisplay, hasDecimalComma });
-  }
+/** The plan and the schedule would otherwise have the file names of the report and the corner list. */
+function getFileTitle({ format, subject, context }: ExportRequest): string {
+  return format === 'plan' || format === 'schedule'
+    ? `${context.t(`export.documents.${format}`)} - ${subject.title}`
+    : subject.title;
 }
 
 /** Needs no network. A failure leaves no partial file. */
@@ -65,35 +51,73 @@ export async function createExportFile(
   request: ExportRequest,
   reportProgress: ReportProgress,
 ): Promise<ExportedFile> {
-  const { format, subject, context, imageView = null, outputDirectory } = request;
-  const { cacheFiles, readGridFile } = ports;
-  const getPath = (extension: string): string =>
-    `${outputDirectory}/${createFileName(subject.title, extension)}`;
-  const file = { path: getPath(format), mime: EXPORT_FORMATS[format].mime };
-
-  if (format === 'png') {
-    await cacheFiles.writeFile(file.path, await ports.captureSvg(imageView));
-    return file;
-  }
-
+  const {
+    format,
+    subject,
+    context,
+    outputDirectory,
+    imageView = null,
+    hasDecimalComma = false,
+    listsAllCorners,
+  } = request;
+  const { cacheFiles, clock, readGridFile } = ports;
   const reportLoading = scaleProgress(reportProgress, 0, LOADED_FRACTION);
   const reportWriting = scaleProgress(reportProgress, LOADED_FRACTION, 1);
-  const shapes = await loadShapes(subject, context.t, readGridFile, reportLoading);
-  if (format === 'pdf') {
-    await writePdfReport(ports, file.path, { ...subject, shapes }, context, reportWriting);
-    return file;
-  }
-  if (format === 'dxf' && listEpsgCodes(shapes).length > 1) {
-    const archive = { path: getPath('zip'), mime: ZIP_MIME };
-    await writeDxfArchive(
-      cacheFiles.openWriter(archive.path),
-      subject.title,
-      shapes,
-      reportWriting,
+
+  function loadSubjectReport(): Promise<Report> {
+    return loadReport(
+      { ...subject, photos: [], createdAt: clock.now() },
+      context,
+      readGridFile,
+      reportLoading,
     );
-    return archive;
   }
-  const encoder = createEncoder(format, shapes, request);
-  await writeDataFile(cacheFiles.openWriter(file.path), encoder, shapes, reportWriting);
-  return file;
+
+  async function writeFile(
+    extension: string,
+    writeContent: (path: string) => Promise<void>,
+  ): Promise<ExportedFile> {
+    const path = `${outputDirectory}/${createFileName(getFileTitle(request), extension)}`;
+    await writeContent(path);
+    return { path, mime: EXPORT_FORMATS[format].mime };
+  }
+
+  switch (format) {
+    case 'png': {
+      const bytes = await ports.captureSvg(imageView);
+      return writeFile('png', (path) => cacheFiles.writeFile(path, bytes));
+    }
+    case 'plan': {
+      const { html, pageSize } = await renderPlanSheets(
+        await loadSubjectReport(),
+        context,
+        request,
+        reportWriting,
+      );
+      return writeFile('pdf', (path) => ports.printPdf(html, path, pageSize));
+    }
+    case 'pdf': {
+      const report = { ...(await loadSubjectReport()), photos: subject.photos };
+      return writeFile('pdf', (path) =>
+        writePdfReport(ports, { path, report, listsAllCorners }, context, reportWriting),
+      );
+    }
+    case 'schedule': {
+      const text = encodeScheduleCsv(
+        (await loadSubjectReport()).schedule,
+        context,
+        hasDecimalComma,
+      );
+      return writeFile('csv', (path) => cacheFiles.writeFile(path, text));
+    }
+    default: {
+      const shapes = await loadShapes(subject, context.t, readGridFile, reportLoading);
+      const coordinateSystem = context.coordDisplay;
+      return writeDataExport(
+        ports,
+        { ...subject, format, shapes, coordinateSystem, hasDecimalComma, outputDirectory },
+        reportWriting,
+      );
+    }
+  }
 }

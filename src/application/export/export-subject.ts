@@ -1,22 +1,22 @@
 import { z } from 'zod';
-import type { ShapeSources } from '@/domain/shape/load-shapes';
-import { shapeReferenceSchema, type ShapeReference } from '@/domain/shape/shape';
-import type { Attachment, CornerRecord, Note } from '@/domain/project/entities';
+import { mergeDuplicateParcels } from '@/domain/report/merge-duplicate-parcels';
+import type { PhotoReference, ReportContent } from '@/domain/report/report';
+import { getShapeName, shapeReferenceSchema, type ShapeReference } from '@/domain/shape/shape';
+import type { Attachment } from '@/domain/project/entities';
 import { loadShape } from '../shape/load-shape';
 import type { Services } from '../services';
 
-export interface LocalPhoto extends Pick<Attachment, 'id' | 'createdAt'> {
+type SubjectServices = Parameters<typeof loadShape>[0] &
+  Pick<Services, 'attachments' | 'cornerRecords' | 'documentFiles' | 'projects'>;
+
+export interface LocalPhoto extends PhotoReference {
   uri: string;
 }
 
 /** A project, or one parcel or drawing, with everything that an export of it can contain. */
-export interface ExportSubject extends ShapeSources {
-  title: string;
+export interface ExportSubject extends ReportContent<LocalPhoto> {
   /** Null for a single parcel or drawing. */
   projectId: string | null;
-  notes: Note[];
-  cornerRecords: CornerRecord[];
-  photos: LocalPhoto[];
   /** Photos that were added on another device and have no file on this one. */
   missingPhotoCount: number;
 }
@@ -27,48 +27,48 @@ export const subjectReferenceSchema = z.union([
 ]);
 
 async function locatePhotos(
-  { attachments, documentFiles }: Services,
+  { attachments, documentFiles }: SubjectServices,
   photos: Attachment[],
 ): Promise<Pick<ExportSubject, 'photos' | 'missingPhotoCount'>> {
   const paths = await Promise.all(photos.map((photo) => attachments.getLocalPath(photo.id)));
-  const localPhotos = photos.flatMap(({ id, createdAt }, index) => {
+  const localPhotos = photos.flatMap(({ id, createdAt, caption }, index) => {
     const path = paths[index];
-    return path ? [{ id, createdAt, uri: documentFiles.getUri(path) }] : [];
+    return path ? [{ id, createdAt, caption, uri: documentFiles.getUri(path) }] : [];
   });
   return { photos: localPhotos, missingPhotoCount: photos.length - localPhotos.length };
 }
 
 async function loadProjectSubject(
-  services: Services,
+  services: SubjectServices,
   projectId: string,
 ): Promise<ExportSubject | null> {
   const content = await services.projects.loadProjectContent(projectId);
   if (!content) {
     return null;
   }
-  const { project, attachments, ...items } = content;
+  const { project, attachments, ...items } = mergeDuplicateParcels(content);
   const photos = attachments.filter((attachment) => attachment.type === 'photo');
   return { ...items, ...(await locatePhotos(services, photos)), title: project.name, projectId };
 }
 
 async function loadShapeSubject(
-  services: Services,
+  services: SubjectServices,
   reference: ShapeReference,
 ): Promise<ExportSubject | null> {
   const shape = await loadShape(services, reference);
   if (!shape) {
     return null;
   }
-  const { title, item, parcel, drawing } = shape;
+  const { item, parcel, drawing } = shape;
   const cornerRecords = item ? await services.cornerRecords.listCornerRecords(item.id) : [];
-  const cornerPhotos = await Promise.all(
-    cornerRecords.flatMap(({ photoId }) =>
+  const attachedPhotos = await Promise.all(
+    [drawing?.photoId, ...cornerRecords.map(({ photoId }) => photoId)].flatMap((photoId) =>
       photoId ? services.attachments.getAttachment(photoId) : [],
     ),
   );
-  const photos = cornerPhotos.filter((photo) => photo !== null);
+  const photos = attachedPhotos.filter((photo) => photo !== null);
   return {
-    title,
+    title: getShapeName(shape),
     projectId: null,
     parcels: parcel ? [{ ...item, snapshot: parcel }] : [],
     drawings: drawing ? [drawing] : [],
@@ -80,7 +80,7 @@ async function loadShapeSubject(
 
 /** Reads local data only. Resolves to null when the subject is not on this device. */
 export function loadExportSubject(
-  services: Services,
+  services: SubjectServices,
   reference: z.infer<typeof subjectReferenceSchema>,
 ): Promise<ExportSubject | null> {
   return 'projectId' in reference

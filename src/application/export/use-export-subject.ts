@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { RECORD_TYPES } from '@/domain/records/records';
 import { useServices } from '../core/use-services';
 import { useProjectQuery } from '../project/use-project-query';
 import { loadExportSubject, subjectReferenceSchema, type ExportSubject } from './export-subject';
@@ -10,5 +11,6 @@ export function useExportSubject(routeParams: unknown): UseQueryResult<ExportSub
   return useProjectQuery(
     ['export-subject', reference],
     async () => reference && loadExportSubject(services, reference),
+    { recordTypes: RECORD_TYPES },
   );
 }

@@ -12,33 +12,46 @@ import {
   publishLinkEndpoint,
   revokeLinkEndpoint,
   uploadLinkPhotoEndpoint,
-  type LinkDraft,
   type PublicLink,
 } from '@/domain/api/sharing-endpoints';
+import type { Language } from '@/domain/language';
+import { createSelection } from '@/domain/report/content-selection';
 import { useAccount } from '../account/use-account';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';
 import type { Services } from '../services';
-import type { LocalPhoto } from '../export/export-subject';
+import type { ExportSubject } from '../export/export-subject';
+import { createReportSettings } from './create-report-settings';
 
-type LinkRequest = Pick<LinkDraft, 'settings' | 'includesNotes'> & { photos: LocalPhoto[] };
+interface LinkRequest {
+  /** What the preview shows. Whatever sync adds afterwards stays private. */
+  content: ExportSubject;
+  language: Language;
+}
 
 const PHOTO_EDGE_PX = 1400;
 const UPLOAD_TIMEOUT_MS = 60_000;
 
 async function createPublicLink(
-  { api, sync, readReducedPhoto }: Services,
+  {
+    api,
+    sync,
+    preferences,
+    readReducedPhoto,
+  }: Pick<Services, 'api' | 'sync' | 'preferences' | 'readReducedPhoto'>,
   projectId: string,
-  { photos, ...options }: LinkRequest,
+  { content, language }: LinkRequest,
   onProgress: (fraction: number) => void,
 ): Promise<PublicLink> {
+  const { photos } = content;
   const requestCount = photos.length + 2;
   onProgress(0);
   await sync.syncProject(projectId);
   const photoIds = photos.map((photo) => photo.id);
   const { linkId } = await api.callEndpoint(createLinkDraftEndpoint, {
-    ...options,
     projectId,
+    settings: createReportSettings(preferences.getState(), language),
+    selection: createSelection(content),
     photoIds,
   });
   for (const [photoIndex, { id: photoId, uri }] of photos.entries()) {

@@ -7,23 +7,28 @@ import { useCanUseFeature } from '@/application/account/use-can-use-feature';
 import { useRequireFeature } from '@/application/account/use-require-feature';
 import { usePreferences } from '@/application/core/use-preferences';
 import {
+  applyChoice,
+  chooseEverything,
+  type ContentChoice,
+} from '@/application/export/content-choice';
+import {
   createDefaultExportOptions,
-  selectItems,
   type ExportOptions,
 } from '@/application/export/export-options';
 import type { ExportSubject } from '@/application/export/export-subject';
 import { useExportSubject } from '@/application/export/use-export-subject';
 import { useExport } from '@/application/export/use-export';
 import { usePlanImage } from '@/application/export/use-plan-image';
+import { usePreparerName } from '@/application/plan/use-preparer-name';
 import { EXPORT_FORMATS, type ExportFormat } from '@/domain/export/export-format';
 import { hasShapes } from '@/domain/shape/load-shapes';
-import { createReportContext } from '@/domain/report/report';
 import { Button } from '@/ui/button';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { GuideButton } from '../guide/guide-button';
 import { QueryRoute } from '../shell/query-route';
-import { ExportContents } from './export-contents';
+import { ContentSelector } from './content-selector';
+import { FormatOptions } from './format-options';
 import { FormatPicker } from './format-picker';
 import { ImagePreview } from './image-preview';
 import { NoShapesState } from './no-shapes-state';
@@ -35,17 +40,29 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
   const canExportDxf = useCanUseFeature('dxf-export');
   const requireFeature = useRequireFeature();
   const exportTask = useExport();
-  const [options, setOptions] = useState(createDefaultExportOptions(preferences.coordDisplay));
+  const preparedBy = usePreparerName();
+  const [editedOptions, setOptions] = useState(
+    createDefaultExportOptions(preferences.coordDisplay),
+  );
+  const [choice, setChoice] = useState(() => chooseEverything(subject));
   const svgRef = useRef<Svg>(null);
 
-  const { format, coordinateSystem, hasDecimalComma } = options;
-  const selection = selectItems(subject, options);
+  const options = { preparedBy, ...editedOptions };
+  const { format, hasImagery } = options;
+  const isReport = format === 'pdf';
+  const selection = applyChoice(subject, choice);
   const hasPreview = format === 'png' && hasShapes(selection);
-  const planQuery = usePlanImage(selection, hasPreview);
+  const planQuery = usePlanImage(selection, { isEnabled: hasPreview, hasImagery });
 
   function changeOptions(changes: Partial<ExportOptions>): void {
     exportTask.cancel();
     setOptions((current) => ({ ...current, ...changes }));
+  }
+
+  function changeChoice(nextChoice: ContentChoice): void {
+    // Other items may not fit at the chosen scale.
+    changeOptions({ scaleDenominator: undefined });
+    setChoice(nextChoice);
   }
 
   async function requireFormat(requiredFormat: ExportFormat): Promise<boolean> {
@@ -61,14 +78,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
   async function exportSelection(): Promise<void> {
     // The plan can lapse while the screen is open.
     if (await requireFormat(format)) {
-      const context = createReportContext({ ...preferences, coordDisplay: coordinateSystem }, t);
-      exportTask.start({
-        format,
-        subject: selection,
-        context,
-        hasDecimalComma,
-        imageView: svgRef.current,
-      });
+      exportTask.start({ ...options, subject: selection, imageView: svgRef.current });
     }
   }
 
@@ -94,8 +104,18 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
       footer={footer}
     >
       <FormatPicker value={format} isDxfLocked={!canExportDxf} onSelect={selectFormat} />
-      {hasPreview && <ImagePreview planQuery={planQuery} svgRef={svgRef} />}
-      <ExportContents subject={subject} options={options} onChange={changeOptions} />
+      {hasPreview && (
+        <ImagePreview planQuery={planQuery} expectsImagery={hasImagery} svgRef={svgRef} />
+      )}
+      <FormatOptions selection={selection} options={options} onChange={changeOptions} />
+      <ContentSelector
+        title={t('export.contents')}
+        subject={subject}
+        choice={choice}
+        onChange={changeChoice}
+        offersNotes={isReport}
+        maxPhotoCount={isReport ? Infinity : 0}
+      />
     </Screen>
   );
 }

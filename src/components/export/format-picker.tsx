@@ -3,7 +3,10 @@ import DraftingCompass from 'lucide-react-native/icons/drafting-compass';
 import Earth from 'lucide-react-native/icons/earth';
 import FileText from 'lucide-react-native/icons/file-text';
 import Image from 'lucide-react-native/icons/image';
+import Layers from 'lucide-react-native/icons/layers';
 import Lock from 'lucide-react-native/icons/lock';
+import MapGlyph from 'lucide-react-native/icons/map';
+import Sigma from 'lucide-react-native/icons/sigma';
 import Table from 'lucide-react-native/icons/table';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,9 +24,12 @@ import { RADII, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 const FORMAT_GLYPHS: Record<ExportFormat, Glyph> = {
+  plan: MapGlyph,
   pdf: FileText,
   png: Image,
+  schedule: Sigma,
   dxf: DraftingCompass,
+  shapefile: Layers,
   kml: Earth,
   geojson: Braces,
   csv: Table,
@@ -43,6 +49,9 @@ function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): 
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const { name } = EXPORT_FORMATS[format];
+  const description = t(`export.formats.${format}`);
+  const isDocument = format === 'plan' || format === 'pdf' || format === 'schedule';
   return (
     <Touchable
       role="radio"
@@ -63,7 +72,7 @@ function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): 
           size={20}
         />
         <Text variant="strong" color={isChecked ? 'info' : 'text'}>
-          {EXPORT_FORMATS[format].name}
+          {isDocument ? t(`export.documents.${format}`) : name}
         </Text>
         {isLocked && (
           <Text variant="label" color="info">
@@ -72,7 +81,7 @@ function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): 
         )}
       </Row>
       <Text variant="secondary" color="textSecondary">
-        {t(`export.formats.${format}`)}
+        {isDocument ? `${name} · ${description}` : description}
       </Text>
     </Touchable>
   );
@@ -110,8 +119,9 @@ const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.xs },
   tile: {
     flexGrow: 1,
-    gap: SPACING.xs,
-    padding: SPACING.md,
+    gap: 2,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
     borderWidth: 1,
   },

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/application/account/use-account';
 import { useIsOnline } from '@/application/core/use-is-online';
 import { usePreferences } from '@/application/core/use-preferences';
+import { applyChoice, SHAPES_ONLY_CHOICE } from '@/application/export/content-choice';
 import { useSendEmailReport } from '@/application/share/use-send-email-report';
 import { sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import { hasShapes } from '@/domain/shape/load-shapes';
@@ -20,6 +21,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
 import { SelectRow } from '@/ui/select-row';
+import { ContentSelector } from '../export/content-selector';
 import { NoShapesState } from '../export/no-shapes-state';
 import { GuideButton } from '../guide/guide-button';
 import { LANGUAGE_OPTIONS } from '../region/region-rows';
@@ -34,6 +36,8 @@ function EmailReportForm({ projectId, subject }: ProjectSubjectProps): ReactElem
   const isOnline = useIsOnline();
   const preferences = usePreferences();
   const [language, setLanguage] = useState(preferences.language);
+  const [choice, setChoice] = useState(SHAPES_ONLY_CHOICE);
+  const content = applyChoice(subject, choice);
   const sending = useSendEmailReport(projectId);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(formSchema),
@@ -64,13 +68,16 @@ function EmailReportForm({ projectId, subject }: ProjectSubjectProps): ReactElem
       headerActions={<GuideButton article="sharing" />}
       footer={
         <>
+          {!hasShapes(content) && <Notice message={t('export.nothingSelected')} />}
           {sending.isError && <Notice tone="danger" message={translateError(t, sending.error)} />}
           <Button
             glyph={Send}
             label={t('emailReport.send')}
             isBusy={sending.isPending}
-            isDisabled={!isOnline}
-            onPress={handleSubmit(({ recipient }) => sending.mutate({ recipient, language }))}
+            isDisabled={!isOnline || !hasShapes(content)}
+            onPress={handleSubmit(({ recipient }) =>
+              sending.mutate({ recipient, language, content }),
+            )}
           />
         </>
       }
@@ -95,9 +102,15 @@ function EmailReportForm({ projectId, subject }: ProjectSubjectProps): ReactElem
           onChange={setLanguage}
         />
       </ListGroup>
-      <ListGroup title={t('export.contents')} footnote={t('emailReport.contentsHint')}>
-        <SubjectSummary subject={subject} />
-      </ListGroup>
+      <ContentSelector
+        title={t('emailReport.preview')}
+        footnote={t('emailReport.contentsHint')}
+        subject={subject}
+        choice={choice}
+        onChange={setChoice}
+        maxPhotoCount={0}
+        preview={<SubjectSummary subject={content} />}
+      />
     </Screen>
   );
 }

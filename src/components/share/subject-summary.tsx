@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { usePreferences } from '@/application/core/use-preferences';
 import type { ExportSubject } from '@/application/export/export-subject';
-import { describeTotals } from '@/domain/report/describe-summary';
-import { createReportContext } from '@/domain/report/report';
+import { useReportQuery } from '@/application/export/use-report-query';
+import { describeTotals, listAreaNotes } from '@/domain/report/describe-summary';
 import { Column, Row } from '@/ui/layout';
 import { Readout } from '@/ui/readout';
+import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
 import { PlanView } from '../plan/plan-view';
 
@@ -14,17 +13,27 @@ const PLAN_HEIGHT = 170;
 
 /** The plan and the totals with which a report opens. */
 export function SubjectSummary({ subject }: { subject: ExportSubject }): ReactElement {
-  const { t } = useTranslation();
-  const context = createReportContext(usePreferences(), t);
-  const parcels = subject.parcels.map(({ snapshot }) => snapshot);
+  const { data } = useReportQuery(['report-totals'], subject, (report, context) => ({
+    totals: describeTotals(report, context),
+    notes: listAreaNotes(report, context),
+  }));
   return (
     <Column gap="sm" style={styles.summary}>
-      <PlanView parcels={parcels} drawings={subject.drawings} height={PLAN_HEIGHT} />
+      <PlanView
+        parcels={subject.parcels.map(({ snapshot, lot }) => ({ ...snapshot, lot }))}
+        drawings={subject.drawings}
+        height={PLAN_HEIGHT}
+      />
       <Row canWrap>
-        {describeTotals(parcels, subject.drawings.length, context).map(({ label, value }) => (
+        {data?.totals.map(({ label, value }) => (
           <Readout key={label} label={label} value={value} />
         ))}
       </Row>
+      {data?.notes.map((note) => (
+        <Text key={note} variant="secondary" color="textSecondary">
+          {note}
+        </Text>
+      ))}
     </Column>
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema } from '../account/account';
 import { BYTES_PER_MB, LIMITS } from '../limits';
+import { selectionSchema } from '../report/content-selection';
 import { reportSettingsSchema } from '../report/report';
 import { defineEndpoint } from './endpoint';
 
@@ -20,21 +21,25 @@ export type PublicLink = z.infer<typeof publicLinkSchema>;
 const linkReferenceSchema = z.object({ linkId: linkIdSchema });
 const emptySchema = z.object({});
 
+/** A selection repeats the text of each selected note. */
+const MAX_SELECTION_BODY_BYTES = 2 * BYTES_PER_MB;
+
 const linkDraftSchema = z.object({
   projectId: z.uuid(),
   /** `language` is used when the recipient's browser asks for no supported one. */
   settings: reportSettingsSchema,
-  includesNotes: z.boolean(),
+  selection: selectionSchema,
   photoIds: z.array(z.uuid()).max(LIMITS.linkPhotoCount),
 });
 export type LinkDraft = z.infer<typeof linkDraftSchema>;
 
-/** Step 1 of 3: stores a snapshot of the synced project. Nothing is public yet. */
+/** Step 1 of 3: stores a snapshot of the selected records. Nothing is public yet. */
 export const createLinkDraftEndpoint = defineEndpoint({
   path: '/links/draft',
   access: 'account',
   requestSchema: linkDraftSchema,
   responseSchema: linkReferenceSchema,
+  maxBodyBytes: MAX_SELECTION_BODY_BYTES,
 });
 
 /** Step 2 of 3, once for each of the draft's `photoIds`. */
@@ -76,6 +81,7 @@ const emailReportRequestSchema = z.strictObject({
   projectId: z.uuid(),
   recipient: emailSchema,
   settings: reportSettingsSchema,
+  selection: selectionSchema,
 });
 export type EmailReportRequest = z.infer<typeof emailReportRequestSchema>;
 
@@ -84,4 +90,5 @@ export const sendEmailReportEndpoint = defineEndpoint({
   access: 'account',
   requestSchema: emailReportRequestSchema,
   responseSchema: emptySchema,
+  maxBodyBytes: MAX_SELECTION_BODY_BYTES,
 });

@@ -6,6 +6,7 @@ export const EXPORT_ERROR_STATUSES = {
   'export-photo-unreadable': 400,
   'report-empty': 400,
   'link-limit-reached': 409,
+  'selection-changed': 409,
   'link-incomplete': 409,
   'email-report-limit-reached': 429,
   'email-report-unconfirmed': 409,

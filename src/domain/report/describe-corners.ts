@@ -1,12 +1,21 @@
-import { DEGREE_DECIMAL_COUNT } from '../export/file-encoder';
 import { formatDecimal } from '../geodesy/format-coordinate';
 import { getAxisValue } from '../geodesy/grid-axes';
-import type { Corner, Side } from '../geometry/boundary';
+import type { BoundaryRing, Corner } from '../geometry/boundary';
+import { listRingMajorSides, type MajorSide } from '../geometry/major-sides';
+import { normalizeAngleDeg } from '../geometry/planar';
+import { listRingTitles } from '../shape/ring-titles';
 import type { Shape } from '../shape/shape';
 import { formatAccuracy } from '../positioning/format-uncertainty';
 import { roundDecimal } from '../round-decimal';
-import type { ReportBlock, ReportContext } from './report';
+import type { ReportBlock, ReportContext, Table, TableRow } from './report';
 import { createTable, type ColumnDefinition } from './table';
+
+type ListedSide = Omit<MajorSide, 'sides'>;
+
+/** A shape with more corners lists only the major ones, unless all are requested. */
+export const MAX_LISTED_CORNER_COUNT = 60;
+/** About 1 mm. */
+const DEGREE_DECIMAL_COUNT = 8;
 
 function listCoordinateColumns(
   { grid }: Shape,
@@ -55,7 +64,7 @@ function listCornerColumns(shape: Shape, context: ReportContext): ColumnDefiniti
   ];
 }
 
-function listSideColumns({ t, formatters }: ReportContext): ColumnDefinition<Side>[] {
+function listSideColumns({ t, formatters }: ReportContext): ColumnDefinition<ListedSide>[] {
   return [
     {
       label: t('common.corners'),
@@ -73,12 +82,17 @@ function listSideColumns({ t, formatters }: ReportContext): ColumnDefinition<Sid
       weight: 3,
       isNumeric: true,
       formatCell: ({ bearingDeg }) =>
-        `${formatters.formatNumber(roundDecimal(bearingDeg, 1) % 360, 1)}°`,
+        bearingDeg === null
+          ? '–'
+          : `${formatters.formatNumber(normalizeAngleDeg(roundDecimal(bearingDeg, 1)), 1)}°`,
     },
   ];
 }
 
-function describeCoordinateSystem({ grid }: Shape, { t, formatters }: ReportContext): string[] {
+export function describeCoordinateSystem(
+  { grid }: Shape,
+  { t, formatters }: ReportContext,
+): string[] {
   if (!grid) {
     return [t('report.geodesicNote')];
   }
@@ -90,21 +104,62 @@ function describeCoordinateSystem({ grid }: Shape, { t, formatters }: ReportCont
   return [gridNote, t('report.conversionNote', { distance })];
 }
 
-/** Lists every corner and side, including those whose labels the plan omits. */
-export function describeCorners(shape: Shape, context: ReportContext): ReportBlock[] {
+/** Each hole and further part has a heading. */
+function createRingTable<Item>(
+  title: string,
+  columns: ColumnDefinition<Item>[],
+  rings: { title: string | null; items: readonly Item[] }[],
+): Table {
+  const rows = rings.flatMap((ring): TableRow[] => {
+    const itemRows = createTable(title, columns, ring.items).rows;
+    return ring.title ? [{ kind: 'heading', cells: [ring.title] }, ...itemRows] : itemRows;
+  });
+  return { title, hasColumnLabels: true, columns, rows };
+}
+
+export function hasLongCornerTable({ boundary }: Shape): boolean {
+  return boundary.corners.length > MAX_LISTED_CORNER_COUNT;
+}
+
+/** A smooth ring has no major corner, so its one major side starts at its first corner. */
+function listMajorCorners({ corners }: BoundaryRing): Corner[] {
+  const majorCorners = corners.filter((corner) => corner.isMajor);
+  return majorCorners.length > 0 ? majorCorners : corners.slice(0, 1);
+}
+
+export function describeCorners(
+  shape: Shape,
+  context: ReportContext,
+  listsAllCorners = false,
+): ReportBlock[] {
   const { t } = context;
-  const { corners, sides } = shape.boundary;
+  const { boundary } = shape;
+  const isAbridged = !listsAllCorners && hasLongCornerTable(shape);
   const isNational = shape.grid !== null && context.coordDisplay === 'national';
-  const cornerTitle = isNational ? t('common.corners') : t('report.cornersInWgs84');
+  const ringTitles = listRingTitles(boundary, t);
+  const cornerRings = boundary.rings.map((ring, index) => ({
+    title: ringTitles[index],
+    items: isAbridged ? listMajorCorners(ring) : ring.corners,
+  }));
+  const sideRings = boundary.rings.map((ring, index) => ({
+    title: ringTitles[index],
+    items: isAbridged ? listRingMajorSides(ring) : ring.sides,
+  }));
+  const counts = {
+    mainCount: cornerRings.flatMap(({ items }) => items).length,
+    totalCount: boundary.corners.length,
+  };
+  const notes = [
+    ...(isAbridged ? [t('report.mainCornersNote', counts)] : []),
+    ...describeCoordinateSystem(shape, context),
+  ];
   const tables = [
-    createTable(cornerTitle, listCornerColumns(shape, context), corners),
-    createTable(t('common.sides'), listSideColumns(context), sides),
+    createRingTable(
+      isNational ? t('common.corners') : t('report.cornersInWgs84'),
+      listCornerColumns(shape, context),
+      cornerRings,
+    ),
+    createRingTable(t('common.sides'), listSideColumns(context), sideRings),
   ];
-  return [
-    {
-      type: 'tables',
-      tables: tables.filter((table) => table.rows.length > 0),
-      footnote: describeCoordinateSystem(shape, context).join(' '),
-    },
-  ];
+  return [{ type: 'tables', tables, footnote: notes.join(' ') }];
 }

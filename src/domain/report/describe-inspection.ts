@@ -1,4 +1,6 @@
-import { formatLatLon } from '../geodesy/format-coordinate';
+import { formatCorner } from '../geodesy/format-coordinate';
+import { convertWithinGrid } from '../geodesy/grid-converter';
+import type { LatLon } from '../geometry/geometry-types';
 import { getLocale } from '../language';
 import type { Shape } from '../shape/shape';
 import {
@@ -7,11 +9,13 @@ import {
   type InspectionEntry,
 } from '../navigation/boundary-inspection';
 import { formatAccuracy } from '../positioning/format-uncertainty';
-import type { CornerRecord } from '../project/entities';
-import type { ReportBlock, ReportContext } from './report';
-import { createTable, type ColumnDefinition } from './table';
+import { cornerRecordSchema, type CornerRecord } from '../project/entities';
+import type { Report, ReportBlock, ReportContext } from './report';
+import { createTable, joinParts, type ColumnDefinition } from './table';
 
-/** Names the zone, because a phone formats in local time and the server in UTC. */
+type FormatPosition = (point: LatLon) => string;
+
+/** Names the zone, which may not be the reader's. */
 const RECORD_TIME_FORMAT = {
   day: 'numeric',
   month: 'short',
@@ -21,31 +25,79 @@ const RECORD_TIME_FORMAT = {
   timeZoneName: 'short',
 } as const;
 
-export function inspectShape(shape: Shape, records: readonly CornerRecord[]): BoundaryInspection {
-  return summarizeInspection(
-    shape.boundary,
-    records.filter((record) => record.itemId === shape.item?.id),
-  );
+function createPositionFormatter(
+  { converters }: Report,
+  { grid, boundary }: Shape,
+  { coordDisplay }: ReportContext,
+): FormatPosition {
+  const converter = converters.get(grid);
+  return (point) => {
+    const gridPoint = converter ? convertWithinGrid(() => converter.convertToGrid(point)) : null;
+    return formatCorner({ ...point, gridPoint }, coordDisplay, boundary.epsgCode);
+  };
 }
 
 /** A corner that the outline no longer has is identified by its position. */
-export function formatInspectedCorner(
+function formatInspectedCorner(
   { corner, record }: InspectionEntry,
+  formatPosition: FormatPosition,
   { t }: ReportContext,
 ): string {
   return corner
     ? t('common.cornerNumber', { number: corner.number })
-    : t('report.formerCorner', { position: formatLatLon(record.cornerPosition) });
+    : t('report.formerCorner', { position: formatPosition(record.cornerPosition) });
 }
 
-function listInspectionColumns(context: ReportContext): ColumnDefinition<InspectionEntry>[] {
-  const { t, formatters, language } = context;
-  const timeFormat = new Intl.DateTimeFormat(getLocale(language), RECORD_TIME_FORMAT);
+function listShapeRecords({ cornerRecords }: Report, { item }: Shape): CornerRecord[] {
+  return cornerRecords.filter((record) => record.itemId === item?.id);
+}
+
+/** Every record of a shape, including earlier visits, with the name of its corner. */
+export function listVisits(
+  report: Report,
+  shape: Shape,
+  context: ReportContext,
+): { record: CornerRecord; cornerName: string }[] {
+  const formatPosition = createPositionFormatter(report, shape, context);
+  return listShapeRecords(report, shape).map((record) => {
+    const [entry] = summarizeInspection(shape.boundary, [record]).entries;
+    return { record, cornerName: formatInspectedCorner(entry, formatPosition, context) };
+  });
+}
+
+/** Every corner is in exactly one count, so they add up to the number of corners. */
+function formatFindingCounts(
+  { recordsByCorner }: BoundaryInspection,
+  { boundary }: Shape,
+  { t, formatters }: ReportContext,
+): string {
+  const records = [...recordsByCorner.values()];
+  const statusCounts = cornerRecordSchema.shape.status.options.flatMap((status) => {
+    const count = records.filter((record) => record.status === status).length;
+    const isAlwaysShown = status === 'found' || status === 'not-found';
+    return count > 0 || isAlwaysShown ? [{ label: t(`cornerRecord.status.${status}`), count }] : [];
+  });
+  const counts = [
+    ...statusCounts,
+    { label: t('report.notVisited'), count: boundary.corners.length - records.length },
+  ];
+  return joinParts(counts.map(({ label, count }) => `${label}: ${formatters.formatNumber(count)}`));
+}
+
+function listInspectionColumns(
+  formatPosition: FormatPosition,
+  context: ReportContext,
+): ColumnDefinition<InspectionEntry>[] {
+  const { t, formatters, language, timeZone } = context;
+  const timeFormat = new Intl.DateTimeFormat(getLocale(language), {
+    ...RECORD_TIME_FORMAT,
+    timeZone,
+  });
   return [
     {
       label: t('common.corner'),
       weight: 3,
-      formatCell: (entry) => formatInspectedCorner(entry, context),
+      formatCell: (entry) => formatInspectedCorner(entry, formatPosition, context),
     },
     {
       label: t('report.result'),
@@ -60,8 +112,9 @@ function listInspectionColumns(context: ReportContext): ColumnDefinition<Inspect
     },
     {
       label: t('report.measuredPosition'),
-      weight: 4.5,
-      formatCell: ({ record: { measurement } }) => (measurement ? formatLatLon(measurement) : '–'),
+      weight: 6,
+      formatCell: ({ record: { measurement } }) =>
+        measurement ? formatPosition(measurement) : '–',
     },
     {
       label: t('cornerRecord.offset'),
@@ -81,24 +134,27 @@ function listInspectionColumns(context: ReportContext): ColumnDefinition<Inspect
 
 /** The boundary inspection table of a shape, followed by the notes taken at its corners. */
 export function describeInspection(
+  report: Report,
   shape: Shape,
-  records: readonly CornerRecord[],
   context: ReportContext,
 ): ReportBlock[] {
-  const { entries, foundCount, totalCount } = inspectShape(shape, records);
-  if (entries.length === 0) {
+  const { t, formatters } = context;
+  const records = listShapeRecords(report, shape);
+  if (records.length === 0) {
     return [];
   }
-  const title = context.t('report.inspection', { found: foundCount, total: totalCount });
-  const notes = entries
+  const inspection = summarizeInspection(shape.boundary, records);
+  const title = joinParts([
+    t('report.inspectionTitle'),
+    formatFindingCounts(inspection, shape, context),
+  ]);
+  const columns = listInspectionColumns(createPositionFormatter(report, shape, context), context);
+  const notes = listVisits(report, shape, context)
     .filter(({ record }) => record.note.trim() !== '')
-    .map((entry): ReportBlock => ({
+    .map(({ record, cornerName }): ReportBlock => ({
       type: 'text',
-      title: formatInspectedCorner(entry, context),
-      text: entry.record.note.trim(),
+      title: joinParts([cornerName, formatters.formatDate(record.recordedAt)]),
+      text: record.note.trim(),
     }));
-  return [
-    { type: 'tables', tables: [createTable(title, listInspectionColumns(context), entries)] },
-    ...notes,
-  ];
+  return [{ type: 'tables', tables: [createTable(title, columns, inspection.entries)] }, ...notes];
 }

@@ -1,11 +1,15 @@
-import { describeLandData } from '../land/describe-land-data';
+import { describeConstraints, getConstraintCaveat } from '../land/describe-constraints';
+import { describeFloodZones, describeLandCharacter } from '../land/describe-land-data';
+import { getNearestStreetName } from '../land/land-data';
 import type { Shape } from '../shape/shape';
 import type { Parcel } from '../parcel/parcel';
 import { getSourceAttribution } from '../parcel/source-attributions';
-import { createPlanShape } from '../shape/plan-shape';
+import { isOutlineSimplified } from '../parcel/simplified-outline';
 import { computeAreaUncertaintyM2 } from '../positioning/area-uncertainty';
 import { formatAreaUncertainty } from '../positioning/format-uncertainty';
-import type { Fact, ReportBlock, ReportContext, Table } from './report';
+import { createFigure } from './create-figures';
+import type { Fact, Report, ReportBlock, ReportContext, Table } from './report';
+import { joinParts } from './table';
 
 type OptionalFact = [label: string, value: string | false | null | undefined];
 
@@ -57,36 +61,67 @@ export function describeMeasurements(shape: Shape, context: ReportContext): Fact
   ]);
 }
 
-function describeParcel(parcel: Parcel, { t, formatters }: ReportContext): ReportBlock {
-  const details = listPresentFacts([
-    [t('common.parcelId'), parcel.inspireId],
-    [t('common.locality'), parcel.locality],
+function describeDetails(parcel: Parcel, { t, formatters }: ReportContext): Fact[] {
+  const street = getNearestStreetName(parcel.landData);
+  return listPresentFacts([
+    [t('common.parcelId'), joinParts([parcel.nationalReference, parcel.inspireId])],
+    [
+      t('common.locality'),
+      joinParts([street && t('land.nearStreet', { street }), parcel.locality]),
+    ],
     [t('common.country'), t(`countries.${parcel.countryCode}`)],
     [t('report.landUse'), parcel.landUse],
-  ]);
-  const origin = listPresentFacts([
     [t('common.source'), getSourceAttribution(parcel)?.name ?? parcel.sourceId],
     [t('report.dataDate'), parcel.dataDate && formatters.formatDate(parcel.dataDate)],
     [t('report.retrieved'), formatters.formatDate(parcel.fetchedAt)],
   ]);
-  const landData = parcel.landData ? describeLandData(parcel.landData, t, formatters) : [];
-  const tables =
-    landData.length > 0
-      ? [
-          createFactTable(t('common.parcel'), [...details, ...origin]),
-          createFactTable(t('land.title'), landData),
-        ]
-      : [createFactTable(t('common.parcel'), details), createFactTable(t('common.source'), origin)];
-  return { type: 'tables', tables };
+}
+
+function describeParcel(parcel: Parcel, context: ReportContext): ReportBlock {
+  const { t, formatters } = context;
+  const { landData } = parcel;
+  const landFacts = landData
+    ? [
+        ...describeFloodZones(landData, t, formatters),
+        ...describeLandCharacter(landData, t, formatters),
+      ]
+    : [{ label: t('land.title'), value: t('common.unavailable') }];
+  const caveats = [
+    isOutlineSimplified(parcel) && t('common.simplifiedOutline'),
+    Array.isArray(landData?.floodZones) && t('land.floodCaveat'),
+  ];
+  return {
+    type: 'tables',
+    tables: [
+      createFactTable(t('common.parcel'), describeDetails(parcel, context)),
+      createFactTable(t('land.title'), landFacts),
+    ],
+    footnote: caveats.filter(Boolean).join(' '),
+  };
+}
+
+/** Empty in a country that has no source of constraints. */
+export function describePlanningConstraints(
+  { landData }: Parcel,
+  { t }: ReportContext,
+): ReportBlock[] {
+  const title = t('land.planning');
+  if (!landData) {
+    return [{ type: 'text', title, text: t('common.unavailable') }];
+  }
+  const facts = describeConstraints(landData, t);
+  const footnote = getConstraintCaveat(landData, t) ?? undefined;
+  return facts.length > 0
+    ? [{ type: 'tables', tables: [createFactTable(title, facts)], footnote }]
+    : [];
 }
 
 /** The measurements, the plan and the origin of one parcel or drawing. */
-export function describeShape(shape: Shape, context: ReportContext): ReportBlock[] {
+export function describeShape(report: Report, shape: Shape, context: ReportContext): ReportBlock[] {
   const { t, formatters } = context;
-  const description = t('report.planOf', { name: shape.title });
   return [
     { type: 'readouts', facts: describeMeasurements(shape, context) },
-    { type: 'plan', figure: { shapes: [createPlanShape(shape)], isDetailed: true, description } },
+    { type: 'plan', figure: createFigure(report, [shape], context) },
     shape.parcel
       ? describeParcel(shape.parcel, context)
       : {

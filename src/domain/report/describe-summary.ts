@@ -1,99 +1,105 @@
-import type { Shape } from '../shape/shape';
-import type { Parcel } from '../parcel/parcel';
-import { createPlanShape } from '../shape/plan-shape';
+import { isOutlineSimplified } from '../parcel/simplified-outline';
+import { getGeometryType } from '../shape/plan-shape';
+import { createSiteFigures } from './create-figures';
+import { createScheduleTable } from './describe-schedule';
 import { formatShapeArea } from './describe-shape';
 import type { Fact, Report, ReportBlock, ReportContext, ReportSection, Table } from './report';
+import { createTable, joinParts } from './table';
 
-function listParcels(shapes: readonly Shape[]): Parcel[] {
-  return shapes.flatMap((shape) => shape.parcel ?? []);
-}
+const LEGEND_OPTIONS = { listsItems: false, maxEntryCount: 18 };
 
-/** The total area covers the parcels only, because drawings usually lie on them. */
 export function describeTotals(
-  parcels: readonly Parcel[],
-  drawingCount: number,
+  { shapes, schedule }: Pick<Report, 'shapes' | 'schedule'>,
   { t, formatters }: ReportContext,
 ): Fact[] {
+  const parcelCount = shapes.filter((shape) => shape.parcel).length;
   const totals: Fact[] = [];
-  if (parcels.length > 0) {
-    const totalAreaM2 = parcels.reduce((sum, parcel) => sum + parcel.areaM2, 0);
-    totals.push(
-      { label: t('common.parcels'), value: formatters.formatNumber(parcels.length) },
-      { label: t('common.totalArea'), value: formatters.formatArea(totalAreaM2) },
-    );
+  if (parcelCount > 0) {
+    totals.push({ label: t('common.parcels'), value: formatters.formatNumber(parcelCount) });
   }
-  if (drawingCount > 0) {
-    totals.push({ label: t('common.drawings'), value: formatters.formatNumber(drawingCount) });
+  if (schedule.groups.length > 0) {
+    totals.push({
+      label: t('common.totalArea'),
+      value: formatters.formatArea(schedule.total.areaM2),
+    });
+  }
+  if (shapes.length > parcelCount) {
+    totals.push({
+      label: t('common.drawings'),
+      value: formatters.formatNumber(shapes.length - parcelCount),
+    });
   }
   return totals;
 }
 
-export function describeShapeTotals(shapes: readonly Shape[], context: ReportContext): Fact[] {
-  const parcels = listParcels(shapes);
-  return describeTotals(parcels, shapes.length - parcels.length, context);
+/** What must be said wherever the areas of a report are shown. */
+export function listAreaNotes(
+  { shapes, schedule }: Pick<Report, 'shapes' | 'schedule'>,
+  { t }: ReportContext,
+): string[] {
+  const isSimplified = shapes.some(({ parcel }) => parcel && isOutlineSimplified(parcel));
+  return [
+    ...(schedule.total.hasOverlap ? [t('common.overlapNote')] : []),
+    ...(isSimplified ? [t('common.simplifiedOutline')] : []),
+  ];
 }
 
-function createSchedule(
-  shapes: readonly Shape[],
-  isOfParcels: boolean,
-  context: ReportContext,
-): Table {
+/** The lines and outlines that the schedule does not list. */
+function createDrawingTable({ shapes, schedule }: Report, context: ReportContext): Table {
   const { t, formatters } = context;
-  return {
-    title: t(isOfParcels ? 'common.parcels' : 'common.drawings'),
-    hasColumnLabels: true,
-    columns: [
-      { label: t('report.number'), weight: 1 },
-      { label: t(isOfParcels ? 'common.parcel' : 'common.name'), weight: 5 },
-      { label: t('common.area'), weight: 3.5, isNumeric: true },
+  const scheduledShapes = new Set(
+    schedule.groups.flatMap(({ items }) => items.map(({ shape }) => shape)),
+  );
+  const rows = shapes
+    .map((shape, index) => ({ shape, number: index + 1 }))
+    .filter(({ shape }) => !scheduledShapes.has(shape) && getGeometryType(shape) !== 'points');
+  return createTable(
+    t('common.drawings'),
+    [
+      { label: t('report.number'), weight: 1, formatCell: ({ number }) => String(number) },
       {
-        label: t(isOfParcels ? 'common.perimeter' : 'common.length'),
+        label: t('common.name'),
+        weight: 7,
+        formatCell: ({ shape }) => joinParts([shape.title, shape.item?.lot?.name]),
+      },
+      {
+        label: t('common.area'),
+        weight: 4,
+        isNumeric: true,
+        formatCell: ({ shape }) => formatShapeArea(shape, context) ?? '–',
+      },
+      {
+        label: t('common.length'),
         weight: 2.5,
         isNumeric: true,
+        formatCell: ({ shape }) => formatters.formatLength(shape.lengthM),
       },
     ],
-    rows: shapes
-      .map((shape, index) => ({ shape, number: index + 1 }))
-      .filter(({ shape }) => (shape.parcel !== null) === isOfParcels)
-      .map(({ shape, number }) => [
-        String(number),
-        [shape.title, shape.parcel?.locality].filter(Boolean).join(' · '),
-        formatShapeArea(shape, context) ?? '–',
-        shape.lengthM > 0 ? formatters.formatLength(shape.lengthM) : '–',
-      ]),
-  };
-}
-
-function describeOverlaps(shapes: readonly Shape[], { t }: ReportContext): ReportBlock[] {
-  const parcels = listParcels(shapes);
-  const parcelIds = new Set(parcels.map((parcel) => parcel.inspireId));
-  const hasOverlap = parcels.some((parcel) =>
-    parcel.overlappingIds.some((id) => parcelIds.has(id)),
+    rows,
   );
-  return hasOverlap ? [{ type: 'footnote', text: t('report.overlapNote') }] : [];
 }
 
-/** The overview plan, whose numbers refer to the schedules below it, and the totals. */
+/** The totals and the schedule, then a plan of each site. A single shape has only its own plan. */
 export function describeSummary(report: Report, context: ReportContext): ReportSection {
   const { t, formatters } = context;
-  const { shapes } = report;
-  const figure = {
-    shapes: shapes.map((shape, index) => createPlanShape(shape, String(index + 1))),
-    isDetailed: false,
-    description: t('report.overviewPlan'),
-  };
-  const schedules = [createSchedule(shapes, true, context), createSchedule(shapes, false, context)]
-    .filter((table) => table.rows.length > 0)
-    .map((table): ReportBlock => ({ type: 'tables', tables: [table] }));
+  const { shapes, schedule } = report;
+  const blocks: ReportBlock[] = [{ type: 'readouts', facts: describeTotals(report, context) }];
+  if (schedule.groups.length > 0) {
+    blocks.push({
+      type: 'tables',
+      tables: [createScheduleTable(schedule, context)],
+      footnote: listAreaNotes(report, context).join(' '),
+    });
+  }
+  const drawingTable = createDrawingTable(report, context);
+  if (drawingTable.rows.length > 0) {
+    blocks.push({ type: 'tables', tables: [drawingTable] });
+  }
+  const figures = shapes.length > 1 ? createSiteFigures(report, LEGEND_OPTIONS, context) : [];
   return {
     isSummary: true,
     overline: t('report.datedTitle', { date: formatters.formatDate(report.createdAt) }),
     heading: report.title,
-    blocks: [
-      { type: 'readouts', facts: describeShapeTotals(shapes, context) },
-      ...describeOverlaps(shapes, context),
-      { type: 'plan', figure },
-      ...schedules,
-    ],
+    blocks: [...blocks, ...figures.map((figure): ReportBlock => ({ type: 'plan', figure }))],
   };
 }

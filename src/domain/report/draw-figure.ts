@@ -1,30 +1,139 @@
+import { doBoundingBoxesIntersect, mergeBoundingBoxes } from '../geometry/bounding-box';
 import { drawPlan } from '../plan/draw-plan';
+import { getFrameBoundingBox } from '../plan/frame-tiles';
+import { loadPlanContext, type PlanContext } from '../plan/load-plan-context';
+import { createLocationFrame, drawLocationMap } from '../plan/location-map';
 import { DOCUMENT_PLAN_STYLE, type ImageAttributes, type Plan } from '../plan/plan';
-import type { PlanFrame } from '../plan/plan-frame';
+import { computePlanExtent, type PlanExtent, type PlanFrame } from '../plan/plan-frame';
+import { appendLegend } from '../plan/plan-legend';
+import { createPlanShape, listShapeCorners, type PlanShape } from '../shape/plan-shape';
+import { getShapeName } from '../shape/shape';
+import { listAttributionNotices } from '../shape/source-notices';
 import { findRegionsAtPoint, formatCredits, listLayerSources } from '../tiles/layer-attribution';
-import type { PlanFigure, ReportContext } from './report';
+import { STREET_CREDIT } from '../tiles/street-credit';
+import { FIGURE_PADDING_M } from './print-layout';
+import type { DocumentContext, PlanFigure, ReportContext } from './report';
 
-/** Draws a plan of a document, with its north arrow and scale bar. */
-export function drawFigure(
-  { shapes, isDetailed }: PlanFigure,
-  frame: PlanFrame,
-  { lengthUnit, formatters: { formatLength } }: ReportContext,
-  { fontSize, images }: { fontSize: number; images?: readonly ImageAttributes[] },
-): Plan {
-  return drawPlan({
-    frame,
-    shapes,
-    images,
-    style: { ...DOCUMENT_PLAN_STYLE, fontSize },
-    hasCornerLabels: isDetailed,
-    formatSideLength: isDetailed ? formatLength : undefined,
-    marginalia: { lengthUnit, formatLength },
+export interface DrawnFigure {
+  plan: Plan;
+  /** What the plan lacks, and the credits of its imagery and context. They must be shown with it. */
+  notes: string[];
+}
+
+export function computeFigureExtent(
+  { subjects, converter }: PlanFigure,
+  north: PlanExtent['north'],
+): PlanExtent {
+  return computePlanExtent(listShapeCorners(subjects), {
+    converter,
+    north,
+    paddingM: FIGURE_PADDING_M,
   });
 }
 
-/** The credit line of the imagery below a figure. */
-export function formatImageryCredits({ shapes }: PlanFigure, { t }: ReportContext): string {
-  const regions = new Set(shapes.flatMap((shape) => findRegionsAtPoint(shape.boundary.corners[0])));
-  const credits = formatCredits(listLayerSources('imagery', [...regions]));
-  return t('report.imageryCredits', { credits });
+/** Beside corner numbers, a bare shape number would be ambiguous. */
+function listPlanShapes(
+  { subjects, shapes, isDetailed }: PlanFigure,
+  frame: PlanFrame,
+  { t }: ReportContext,
+): PlanShape[] {
+  const frameBox = getFrameBoundingBox(frame);
+  const subjectSet = new Set(subjects);
+  const numberPrefix = isDetailed ? `${t('report.number')} ` : '';
+  return shapes.flatMap((shape, index) => {
+    const isBackground = !subjectSet.has(shape);
+    if (isBackground && !doBoundingBoxesIntersect(shape.boundingBox, frameBox)) {
+      return [];
+    }
+    const name = getShapeName(shape);
+    const isNumbered = shapes.length > 1;
+    return {
+      ...createPlanShape(shape, isNumbered && !isDetailed ? `${index + 1} · ${name}` : name),
+      shortLabel: isNumbered ? `${numberPrefix}${index + 1}` : undefined,
+      hasCornerLabels: isDetailed && shape.boundary.corners.length > 1,
+      isBackground,
+    };
+  });
+}
+
+function formatImageryCredits({ subjects }: PlanFigure, { t }: ReportContext): string {
+  const regions = new Set(
+    subjects.flatMap((shape) => findRegionsAtPoint(shape.boundary.corners[0])),
+  );
+  return t('report.imageryCredits', {
+    credits: formatCredits(listLayerSources('imagery', [...regions])),
+  });
+}
+
+function describeMissingContext(
+  { tiles, isComplete }: PlanContext,
+  { t }: ReportContext,
+): string[] {
+  if (!isComplete) {
+    return [t('report.surroundingsMissing')];
+  }
+  return tiles.some(({ sourceIds }) => sourceIds.length > 0)
+    ? []
+    : [t('report.parcelLinesMissing')];
+}
+
+/** Every document already credits the sources of its own parcels. */
+function listLineCredits({ tiles }: PlanContext, { shapes }: PlanFigure): string[] {
+  const sources = tiles.flatMap(({ sourceIds, fetchedAt }) =>
+    sourceIds.map((sourceId) => ({ sourceId, fetchedAt })),
+  );
+  return listAttributionNotices(
+    sources.filter(({ sourceId }) => !shapes.some(({ parcel }) => parcel?.sourceId === sourceId)),
+  );
+}
+
+async function loadLocationMap(
+  { subjects }: PlanFigure,
+  { readContextTile }: DocumentContext,
+): Promise<Plan | null> {
+  const siteBox = mergeBoundingBoxes(subjects.map((shape) => shape.boundingBox));
+  const frame = createLocationFrame(siteBox);
+  const { tiles } = await loadPlanContext(frame, readContextTile);
+  return tiles.some(({ cells }) => cells.length > 0)
+    ? drawLocationMap(siteBox, frame, tiles, DOCUMENT_PLAN_STYLE)
+    : null;
+}
+
+/** Draws a plan of any document, with its context, north arrow, scale bar and legend. */
+export async function drawFigure(
+  figure: PlanFigure,
+  frame: PlanFrame,
+  context: DocumentContext,
+  { fontSize, images = [] }: { fontSize: number; images?: readonly ImageAttributes[] },
+): Promise<DrawnFigure> {
+  const {
+    lengthUnit,
+    formatters: { formatLength },
+  } = context;
+  const [planContext, locationMap] = await Promise.all([
+    loadPlanContext(frame, context.readContextTile),
+    figure.hasLocationMap ? loadLocationMap(figure, context) : null,
+  ]);
+  const style = { ...DOCUMENT_PLAN_STYLE, fontSize };
+  const plan = drawPlan({
+    frame,
+    shapes: listPlanShapes(figure, frame, context),
+    shadedAreas: figure.shadedAreas,
+    images,
+    contextTiles: planContext.tiles,
+    style,
+    formatSideLength: figure.isDetailed ? formatLength : undefined,
+    marginalia: { lengthUnit, formatLength },
+  });
+  return {
+    plan: appendLegend(plan, locationMap, figure.legend, style),
+    notes: [
+      ...describeMissingContext(planContext, context),
+      ...(planContext.tiles.length > 0 || locationMap
+        ? [`© ${STREET_CREDIT.name} · ${STREET_CREDIT.licenceUrl}`]
+        : []),
+      ...listLineCredits(planContext, figure),
+      ...(images.length > 0 ? [formatImageryCredits(figure, context)] : []),
+    ],
+  };
 }

@@ -19,8 +19,8 @@ import { renderScaledFigure } from './render-scaled-figure';
 import type {
   CaptionedPhoto,
   ContentBlock,
-  ReportBlock,
-  ReportContext,
+  DocumentContext,
+  PlanFigure,
   ReportSection,
   Table,
 } from './report';
@@ -70,8 +70,11 @@ function measureTables(tables: Table[], footnote?: string): MeasuredBlock {
       headHeight,
       titleHeight + (table.hasColumnLabels ? measureRow(labels) : 0),
     );
-    table.rows.forEach((cells, index) => {
-      rowHeights[index] = Math.max(rowHeights[index] ?? 0, measureRow(cells));
+    table.rows.forEach((row, index) => {
+      const rowHeight = Array.isArray(row)
+        ? measureRow(row)
+        : CELL_BORDER_HEIGHT + measureText(row.cells[0], TEXT_STYLES.cell, width / 2);
+      rowHeights[index] = Math.max(rowHeights[index] ?? 0, rowHeight);
     });
   }
   const footnoteHeight = footnote
@@ -133,14 +136,22 @@ function measureUnbreakable(html: Markup, height: number): MeasuredBlock {
   return { fixedHeight: BLOCK_GAP, rowHeights: [height], renderRows: () => html };
 }
 
+export async function measureFigure(
+  figure: PlanFigure,
+  context: DocumentContext,
+): Promise<MeasuredBlock> {
+  const { html, height, captions } = await renderScaledFigure(figure, context);
+  const totalHeight = captions.reduce(
+    (sum, caption) => sum + measureText(caption, TEXT_STYLES.small, CONTENT_WIDTH),
+    height + CAPTION_GAP,
+  );
+  return measureUnbreakable(html, totalHeight);
+}
+
 /** Text heights are upper estimates, so a page may end early but does not overflow. */
-export function measureBlock(block: ReportBlock, context: ReportContext): MeasuredBlock {
+export function measureBlock(block: ContentBlock): MeasuredBlock {
   const { body, small } = TEXT_STYLES;
   switch (block.type) {
-    case 'plan': {
-      const { html, height } = renderScaledFigure(block.figure, context);
-      return measureUnbreakable(html, height + CAPTION_GAP + small.lineHeight);
-    }
     case 'readouts':
       return measureUnbreakable(renderBlock(block), READOUT_HEIGHT);
     case 'tables':

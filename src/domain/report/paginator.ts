@@ -1,8 +1,8 @@
 import type { Markup } from '../format/markup';
-import { measureBlock, measureHeading, type MeasuredBlock } from './measure-blocks';
+import { measureHeading, type MeasuredBlock } from './measure-blocks';
 import { CONTENT_HEIGHT } from './print-layout';
 import { renderHeading } from './render-blocks';
-import type { ReportContext, ReportSection } from './report';
+import type { ReportSection } from './report';
 
 export interface Page {
   /** The heading of the section at the top of the page. */
@@ -27,14 +27,13 @@ export class Paginator {
   readonly pages: Page[] = [];
   private remainingHeight = 0;
 
-  constructor(private readonly context: ReportContext) {}
-
-  /** A section with a plan starts a page. */
-  addSection(section: ReportSection): void {
-    const blocks = section.blocks.map((block) => measureBlock(block, this.context));
+  /** `blocks` are those of `section`, measured. */
+  addSection(section: ReportSection, blocks: MeasuredBlock[]): void {
     const headingHeight = measureHeading(section);
-    const hasPlan = section.blocks.some((block) => block.type === 'plan');
-    if (hasPlan || headingHeight + measureLeadingRows(blocks[0]) > this.remainingHeight) {
+    if (
+      section.startsPage ||
+      headingHeight + measureLeadingRows(blocks[0]) > this.remainingHeight
+    ) {
       this.startPage(section);
     }
     this.addContent(renderHeading(section), headingHeight);

@@ -3,6 +3,7 @@ import type { Language } from '../language';
 import type {
   CaptionedPhoto,
   ContentBlock,
+  EmphasizedRow,
   Fact,
   PlanFigure,
   ReportSection,
@@ -11,10 +12,10 @@ import type {
 import { listColumnFractions } from './table';
 
 /** An SVG over imagery on the link page, and a PNG in an email. */
-type RenderFigure = (figure: PlanFigure) => Markup | null;
+type RenderFigure = (figure: PlanFigure) => Promise<Markup | null>;
 
 /** On a phone, each row of a table with more columns is shown as a list of labelled values. */
-const MAX_NARROW_COLUMN_COUNT = 4;
+const MAX_NARROW_COLUMN_COUNT = 5;
 const NUMERIC_CLASS = markup` class="numeric"`;
 
 function renderReadout({ label, value }: Fact): Markup {
@@ -23,6 +24,16 @@ function renderReadout({ label, value }: Fact): Markup {
 
 function isWideTable({ columns }: Table): boolean {
   return columns.length > MAX_NARROW_COLUMN_COUNT;
+}
+
+/** The first cell spans the columns that the others, which are numbers, leave. */
+function renderEmphasizedRow(
+  { kind, cells: [label, ...values], swatchColor }: EmphasizedRow,
+  columnCount: number,
+): Markup {
+  const swatch = swatchColor && markup`<i class="swatch" style="background: ${swatchColor}"></i>`;
+  const valueCells = values.map((value) => markup`<td${NUMERIC_CLASS}>${value}</td>`);
+  return markup`<tr class="${kind}"><th scope="${kind === 'heading' ? 'rowgroup' : 'row'}" colspan="${columnCount - values.length}">${swatch}${label}</th>${valueCells}</tr>`;
 }
 
 function renderRows(table: Table): Markup[] {
@@ -34,7 +45,11 @@ function renderRows(table: Table): Markup[] {
     index === 0
       ? markup`<th scope="row">${cell}</th>`
       : markup`<td${attributes[index]}>${cell}</td>`;
-  return table.rows.map((cells) => markup`<tr>${cells.map(renderCell)}</tr>`);
+  return table.rows.map((row) =>
+    Array.isArray(row)
+      ? markup`<tr>${row.map(renderCell)}</tr>`
+      : renderEmphasizedRow(row, table.columns.length),
+  );
 }
 
 function renderTable(table: Table): Markup {
@@ -57,8 +72,8 @@ function renderPhoto({ url, caption }: CaptionedPhoto): Markup {
 }
 
 export function renderPlanFigure(picture: Markup, captions: readonly string[]): Markup {
-  const spans = captions.map((caption) => markup`<span>${caption}</span>`);
-  return markup`<figure class="block plan"><div class="picture">${picture}</div><figcaption>${spans}</figcaption></figure>`;
+  const lines = captions.map((caption) => markup`<p>${caption}</p>`);
+  return markup`<figure class="block plan"><div class="picture">${picture}</div><figcaption>${lines}</figcaption></figure>`;
 }
 
 export function renderBlock(block: ContentBlock): Markup {
@@ -89,9 +104,14 @@ export function renderHeading({ isSummary, overline, heading }: ReportSection): 
 }
 
 /** A section of a document that scrolls. */
-export function renderSection(section: ReportSection, renderFigure: RenderFigure): Markup {
-  const blocks = section.blocks.map((block) =>
-    block.type === 'plan' ? renderFigure(block.figure) : renderBlock(block),
+export async function renderSection(
+  section: ReportSection,
+  renderFigure: RenderFigure,
+): Promise<Markup> {
+  const blocks = await Promise.all(
+    section.blocks.map((block) =>
+      block.type === 'plan' ? renderFigure(block.figure) : renderBlock(block),
+    ),
   );
   return markup`<div class="card">${renderHeading(section)}${blocks}</div>`;
 }

@@ -1,9 +1,11 @@
 import type { ReportProgress } from '../shape/load-shapes';
 import { markup, type Markup } from '../format/markup';
+import { getShapeName } from '../shape/shape';
+import { measureBlock, measureFigure, type MeasuredBlock } from './measure-blocks';
 import { Paginator, type Page } from './paginator';
 import { PRINT_STYLESHEET } from './print-layout';
 import { renderDocument } from './render-blocks';
-import type { Report, ReportContext } from './report';
+import type { DocumentContext, Report, ReportContext } from './report';
 import { generateReportSections } from './report-sections';
 
 function renderPages(pages: Page[], report: Report, { t, formatters }: ReportContext): Markup[] {
@@ -24,19 +26,28 @@ function renderPages(pages: Page[], report: Report, { t, formatters }: ReportCon
 /** The static A4 HTML that becomes the PDF. */
 export async function renderPrintReport(
   report: Report,
-  context: ReportContext,
-  reportProgress?: ReportProgress,
+  context: DocumentContext,
+  {
+    listsAllCorners,
+    reportProgress,
+  }: { listsAllCorners?: boolean; reportProgress?: ReportProgress } = {},
 ): Promise<string> {
   const { title, shapes } = report;
   // The summary of a single exported parcel or drawing would only repeat its own page.
-  const hasSummary = shapes.length > 1 || title !== shapes[0].title;
-  const paginator = new Paginator(context);
+  const hasSummary = shapes.length > 1 || title !== getShapeName(shapes[0]);
+  const paginator = new Paginator();
   let sectionIndex = 0;
-  for (const section of generateReportSections(report, context)) {
+  for (const section of generateReportSections(report, context, { listsAllCorners })) {
     if (hasSummary || !section.isSummary) {
-      paginator.addSection(section);
+      const blocks: MeasuredBlock[] = [];
+      for (const block of section.blocks) {
+        blocks.push(
+          block.type === 'plan' ? await measureFigure(block.figure, context) : measureBlock(block),
+        );
+        await reportProgress?.(Math.min(sectionIndex / shapes.length, 1));
+      }
+      paginator.addSection(section, blocks);
     }
-    await reportProgress?.(Math.min(sectionIndex / shapes.length, 1));
     sectionIndex += 1;
   }
   const body = renderPages(paginator.pages, report, context);

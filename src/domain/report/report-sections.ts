@@ -1,30 +1,44 @@
 import { listSourceNotices } from '../shape/source-notices';
 import { getLandDataAttribution } from '../land/describe-land-data';
-import type { Shape } from '../shape/shape';
+import { getShapeName, type Shape } from '../shape/shape';
+import { createComparisonSection } from './describe-comparison';
 import { describeCorners } from './describe-corners';
-import { describeInspection, formatInspectedCorner, inspectShape } from './describe-inspection';
-import { describeShape } from './describe-shape';
+import { describeInspection, listVisits } from './describe-inspection';
+import { describeNeighbours } from './describe-neighbours';
+import { describePoints, isPointShape } from './describe-points';
+import { describePlanningConstraints, describeShape } from './describe-shape';
 import { describeSummary } from './describe-summary';
 import type { Report, ReportBlock, ReportContext, ReportSection } from './report';
+import { joinParts } from './table';
 
-/** Lets the link page and the email replace corner tables that are too long for them. */
-type DescribeCorners = (shape: Shape, context: ReportContext) => ReportBlock[];
+export interface SectionOptions {
+  /** Also lists the minor corners of a shape with a long table. */
+  listsAllCorners?: boolean;
+  /** Lets the link page add to the corner tables, and the email omit them. */
+  describeShapeCorners?: (shape: Shape) => ReportBlock[];
+}
 
 export function createShapeSection(
   report: Report,
   shapeIndex: number,
   context: ReportContext,
-  describeShapeCorners: DescribeCorners = describeCorners,
+  { listsAllCorners, describeShapeCorners }: SectionOptions,
 ): ReportSection {
   const shape = report.shapes[shapeIndex];
   const overlineKey = shape.parcel ? 'report.parcelNumber' : 'report.drawingNumber';
   return {
-    overline: context.t(overlineKey, { number: shapeIndex + 1 }),
-    heading: shape.title,
+    startsPage: report.shapes.length > 1,
+    overline: joinParts([
+      context.t(overlineKey, { number: shapeIndex + 1 }),
+      shape.item?.lot?.name,
+    ]),
+    heading: getShapeName(shape),
     blocks: [
-      ...describeShape(shape, context),
-      ...describeShapeCorners(shape, context),
-      ...describeInspection(shape, report.cornerRecords, context),
+      ...describeShape(report, shape, context),
+      ...(describeShapeCorners?.(shape) ?? describeCorners(shape, context, listsAllCorners)),
+      ...(shape.parcel ? describePlanningConstraints(shape.parcel, context) : []),
+      ...(shape.parcel ? describeNeighbours(shape.parcel, report.shapes, context) : []),
+      ...describeInspection(report, shape, context),
     ],
   };
 }
@@ -39,26 +53,26 @@ function describeNotes({ notes }: Report, { formatters }: ReportContext): Report
     }));
 }
 
-/** The caption of a photo that was taken for a corner record names that corner. */
+/** The caption of a photo that was taken for a point or a corner record names it. */
 function describePhotos(report: Report, context: ReportContext): ReportBlock[] {
   if (report.photos.length === 0) {
     return [];
   }
-  const subjectsByPhotoId = new Map(
-    report.shapes.flatMap((shape) =>
-      inspectShape(shape, report.cornerRecords).entries.map((entry) => [
-        entry.record.photoId,
-        [shape.title, formatInspectedCorner(entry, context)],
-      ]),
-    ),
-  );
-  const photos = report.photos.map(({ id, url, createdAt }, index) => ({
+  const subjectsByPhotoId = new Map<string | null | undefined, string>();
+  for (const shape of report.shapes) {
+    subjectsByPhotoId.set(shape.drawing?.photoId, getShapeName(shape));
+    for (const { record, cornerName } of listVisits(report, shape, context)) {
+      subjectsByPhotoId.set(record.photoId, joinParts([getShapeName(shape), cornerName]));
+    }
+  }
+  const photos = report.photos.map(({ id, url, caption, createdAt }, index) => ({
     url,
-    caption: [
+    caption: joinParts([
       context.t('report.photoNumber', { number: index + 1 }),
-      ...(subjectsByPhotoId.get(id) ?? []),
+      caption,
+      subjectsByPhotoId.get(id),
       context.formatters.formatDate(createdAt),
-    ].join(' · '),
+    ]),
   }));
   return [{ type: 'photos', photos }];
 }
@@ -77,14 +91,20 @@ export function createSourcesSection({ shapes }: Report, { t }: ReportContext): 
 export function* generateReportSections(
   report: Report,
   context: ReportContext,
-  describeShapeCorners?: DescribeCorners,
+  options: SectionOptions = {},
 ): Generator<ReportSection> {
   const { t } = context;
   yield describeSummary(report, context);
-  for (let shapeIndex = 0; shapeIndex < report.shapes.length; shapeIndex++) {
-    yield createShapeSection(report, shapeIndex, context, describeShapeCorners);
+  for (const [shapeIndex, shape] of report.shapes.entries()) {
+    if (!isPointShape(shape)) {
+      yield createShapeSection(report, shapeIndex, context, options);
+    }
+  }
+  for (const comparison of report.comparisons) {
+    yield createComparisonSection(report, comparison, context, options.listsAllCorners);
   }
   yield* [
+    { heading: t('report.points'), blocks: describePoints(report, context) },
     { heading: t('common.notes'), blocks: describeNotes(report, context) },
     { heading: t('common.photos'), blocks: describePhotos(report, context) },
     createSourcesSection(report, context),

@@ -1,14 +1,17 @@
 import { markup } from '../format/markup';
+import { LOT_FILL_OPACITY } from '../plan/plan';
+import { LIGHT_COLORS } from '../tokens';
 
 /** The app's light theme. Mail clients do not support CSS variables, so the values are inserted. */
 export const DOCUMENT_COLORS = {
-  canvas: '#F7F9FC',
-  tile: '#EEF2F7',
-  border: '#D9E0EA',
-  text: '#171A2B',
-  secondaryText: '#465064',
-  brand: '#15174C',
-  link: '#1257DE',
+  canvas: LIGHT_COLORS.canvas,
+  surface: LIGHT_COLORS.surface,
+  tile: LIGHT_COLORS.surfaceSunken,
+  border: LIGHT_COLORS.border,
+  text: LIGHT_COLORS.text,
+  secondaryText: LIGHT_COLORS.textSecondary,
+  brand: LIGHT_COLORS.primary,
+  link: LIGHT_COLORS.info,
 };
 
 /** The rules that the PDF, the link page and the email share. Each adds its own sizes. */
@@ -38,6 +41,9 @@ th, td {
 }
 caption { border-bottom: 1px solid ${DOCUMENT_COLORS.brand}; }
 thead th { background: ${DOCUMENT_COLORS.tile}; font-weight: 700; }
+.heading th, .total th, .total td { color: ${DOCUMENT_COLORS.text}; font-weight: 700; }
+.total:last-child th, .total:last-child td { background: ${DOCUMENT_COLORS.tile}; }
+.swatch { display: inline-block; width: 1.4em; height: 0.75em; margin-right: 0.5em; opacity: ${LOT_FILL_OPACITY}; }
 .numeric { text-align: right; }
 td.numeric { white-space: nowrap; }
 .tables + .footnote { padding-top: 8px; }

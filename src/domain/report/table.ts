@@ -18,3 +18,8 @@ export function listColumnFractions({ columns }: Table): number[] {
   const totalWeight = columns.reduce((sum, column) => sum + column.weight, 0);
   return columns.map((column) => column.weight / totalWeight);
 }
+
+/** Joins the parts that are present. */
+export function joinParts(parts: readonly (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,10 +1,13 @@
-import type { Shape } from './shape';
+import type { Parcel } from '../parcel/parcel';
 import { getSourceAttribution } from '../parcel/source-attributions';
+import type { Shape } from './shape';
 
-/** The credits and mandatory notices of the cadastres that supplied `shapes`, each once. */
-export function listSourceNotices(shapes: readonly Shape[]): string[] {
-  const notices = shapes.flatMap(({ parcel }) => {
-    const attribution = parcel && getSourceAttribution(parcel);
+/** The credits and mandatory notices of cadastre sources, each once. */
+export function listAttributionNotices(
+  sources: readonly Pick<Parcel, 'sourceId' | 'fetchedAt'>[],
+): string[] {
+  const notices = sources.flatMap((source) => {
+    const attribution = getSourceAttribution(source);
     if (!attribution) {
       return [];
     }
@@ -12,4 +15,9 @@ export function listSourceNotices(shapes: readonly Shape[]): string[] {
     return [[`© ${name}`, licence, licenceUrl].filter(Boolean).join(' · '), ...attribution.notices];
   });
   return [...new Set(notices)];
+}
+
+/** The notices of the cadastres that supplied `shapes`. */
+export function listSourceNotices(shapes: readonly Shape[]): string[] {
+  return listAttributionNotices(shapes.flatMap(({ parcel }) => parcel ?? []));
 }

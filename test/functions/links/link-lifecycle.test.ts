@@ -147,7 +147,9 @@ describe('photos', () => {
   test('refuses a photo that is not in the project', async () => {
     const owner = await createLinkOwner(server);
 
-    expect(await getErrorCode(owner.createDraft({ photoIds: [randomUUID()] }))).toBe('not-found');
+    expect(await getErrorCode(owner.createDraft({ photoIds: [randomUUID()] }))).toBe(
+      'selection-changed',
+    );
   });
 
   test('refuses to replace a photo after publishing', async () => {
@@ -163,6 +165,8 @@ describe('photos', () => {
     const owner = await createLinkOwner(server, { photoCount: 2 });
     const [deletedId, keptId] = owner.photoIds;
     const link = await owner.createLink({ photoIds: owner.photoIds });
+
+    await visitLink(server, link.id);
 
     await deleteAndSync(owner, deletedId);
 
@@ -189,6 +193,7 @@ describe('closing a link', () => {
     const owner = await createLinkOwner(server, { photoCount: 1 });
     const link = await owner.createLink({ photoIds: owner.photoIds });
     const { status, html } = await visitLink(server, 'A'.repeat(22));
+    await visitLink(server, link.id);
 
     await closeLink(owner, link);
 
@@ -198,6 +203,7 @@ describe('closing a link', () => {
       status,
       html,
     });
+    expect((await visitLink(server, link.id, '?download=kml')).status).toBe(status);
     expect(await countLinkDocuments(server, link.id)).toBe(0);
   });
 

@@ -7,6 +7,7 @@ import { sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import { LIMITS } from '@/domain/limits';
 import { createFakeTileSource } from '../../fakes/fake-tile-source';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';
+import { selectEverything } from '../../support/functions/test-links';
 import { syncTestProject } from '../../support/functions/test-projects';
 import { startTestServer } from '../../support/functions/test-server';
 import { createTestParcel, densifyRing, SQUARE_S } from '../../support/test-parcels';
@@ -38,10 +39,12 @@ function refuseRecipient(responseCode) {
 
 async function createSender(projectOptions = {}, testServer = server) {
   const client = await testServer.createSignedInClient();
-  const { project } = await syncTestProject(client, {
+  const content = await syncTestProject(client, {
     parcels: [await createTestParcel()],
     ...projectOptions,
   });
+  const { project } = content;
+  const selection = selectEverything(content);
   /** Resolves to `sent` or the error code. */
   async function sendReport(overrides) {
     const request = {
@@ -49,6 +52,7 @@ async function createSender(projectOptions = {}, testServer = server) {
       projectId: project.id,
       recipient: RECIPIENT,
       settings: REPORT_SETTINGS,
+      selection,
     };
     const { body } = await client.callEndpoint(sendEmailReportEndpoint, {
       ...request,
@@ -63,7 +67,7 @@ async function createSender(projectOptions = {}, testServer = server) {
     }
     return results;
   }
-  return { ...client.account, projectId: project.id, sendReport, sendReports };
+  return { ...client.account, projectId: project.id, selection, sendReport, sendReports };
 }
 
 async function createSenderWithSmtpFault(smtpOptions) {
@@ -90,18 +94,27 @@ test('sends the report to one recipient, with replies going to the sender', asyn
   ]);
 });
 
+test('sends only the notes that are selected', async () => {
+  const { selection, sendReport } = await createSender({
+    notes: ['Hedge replanted', 'Asking price'],
+  });
+  const texts = Object.fromEntries(
+    Object.entries(selection.texts).filter(([, text]) => text === 'Hedge replanted'),
+  );
+
+  await sendReport({ selection: { ...selection, texts } });
+
+  expect(server.sentMessages[0].html).toContain('Hedge replanted');
+  expect(server.sentMessages[0].html).not.toContain('Asking price');
+});
+
 test('attaches the plan images, the CSV and the KML', async () => {
   await (await createSender()).sendReport();
 
   const files = Object.fromEntries(
     server.sentMessages[0].attachments.map(({ filename, content }) => [filename, content]),
   );
-  expect(Object.keys(files)).toEqual([
-    'plan-0.png',
-    'plan-1.png',
-    'Farm North.csv',
-    'Farm North.kml',
-  ]);
+  expect(Object.keys(files)).toEqual(['plan-0.png', 'Farm North.csv', 'Farm North.kml']);
   expect(await sharp(files['plan-0.png']).metadata()).toMatchObject({ format: 'png', width: 1100 });
   expect(parse(files['Farm North.csv'], { bom: true, columns: true })).toHaveLength(4);
 });

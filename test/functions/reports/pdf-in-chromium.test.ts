@@ -1,17 +1,17 @@
 import { extractText, getDocumentProxy, getResolvedPDFJS } from 'unpdf';
 import { afterAll, describe, expect, test } from 'vitest';
+import { renderPlanSheets } from '@/domain/report/render-plan-sheets';
 import { renderPrintReport } from '@/domain/report/render-print-report';
 import { createFieldRing } from '../../../bench/support/field-ring';
 import { printHtml } from '../../../bench/support/print-html';
 import { launchChromium } from '../../../scripts/launch-chromium';
 import { TEST_PHOTO_BYTES } from '../../support/adapters/project-adapters';
 import { createTestLandData } from '../../support/test-land-data';
-import { createTestParcel } from '../../support/test-parcels';
+import { createRectangle, createTestParcel } from '../../support/test-parcels';
 import {
   createTestCornerRecord,
-  createTestReport,
   createTestReportContext,
-  loadTestShapes,
+  loadTestReport,
   REPORT_DATE,
 } from '../../support/test-reports';
 
@@ -52,15 +52,50 @@ async function measureRedPathMm(page) {
 }
 
 test('prints a 100 m square on A4 at 1:1250 with sides of 80.0 mm', async () => {
-  const report = createTestReport(await loadTestShapes({ parcels: [await createTestParcel()] }));
+  const report = await loadTestReport({ parcels: [await createTestParcel()] });
 
   const pdf = await printHtml(browser, await renderPrintReport(report, createTestReportContext()));
 
   const document = await getDocumentProxy(pdf);
-  const page = await document.getPage(2);
+  const page = await document.getPage(1);
   expect(page.view.map(Math.round)).toEqual([0, 0, 595, 842]);
-  expect((await extractText(document)).text[1]).toContain('Scale 1:1250');
+  expect((await extractText(document)).text[0]).toContain('Scale 1:1250');
   expect(await measureRedPathMm(page)).toEqual([expect.closeTo(80, 1), expect.closeTo(80, 1)]);
+});
+
+describe.each([
+  ['portrait', 100, [0, 0, 595, 842]],
+  ['landscape', 250, [0, 0, 842, 595]],
+])('a %s plan of a parcel %i m wide', async (_orientation, widthM, expectedView) => {
+  const parcels = [await createTestParcel({ ring: createRectangle(530_000, 180_000, widthM, 50) })];
+  const report = await loadTestReport({ parcels, title: 'Woodland '.repeat(9).trim() });
+  const options = {
+    preparedBy: 'Marsh & Wood Solicitors, '.repeat(2),
+    reference: 'MW/2026/'.repeat(7),
+  };
+  const { html } = await renderPlanSheets(report, createTestReportContext(), options);
+
+  test('is one A4 page at a true 1:1250', async () => {
+    const document = await getDocumentProxy(await printHtml(browser, html));
+
+    const page = await document.getPage(1);
+    expect(document.numPages).toBe(1);
+    expect(page.view.map(Math.round)).toEqual(expectedView);
+    expect(await measureRedPathMm(page)).toEqual([
+      expect.closeTo(0.8 * widthM, 1),
+      expect.closeTo(40, 1),
+    ]);
+  });
+
+  test('keeps its credits inside the printable area', async () => {
+    const page = await browser.newPage();
+    await page.setContent(html);
+
+    const [sheet, credits] = await Promise.all(
+      ['.page', '.credits'].map((selector) => page.locator(selector).boundingBox()),
+    );
+    expect(sheet.height - credits.y - credits.height).toBeGreaterThan(20);
+  });
 });
 
 describe('a report with crowded plans and long texts', async () => {
@@ -75,20 +110,25 @@ describe('a report with crowded plans and long texts', async () => {
       }),
     ),
   );
-  const shapes = await loadTestShapes({ parcels });
   const photoUrl = `data:image/jpeg;base64,${Buffer.from(TEST_PHOTO_BYTES).toString('base64')}`;
-  const report = createTestReport(shapes, {
+  const report = await loadTestReport({
+    parcels: parcels.map((parcel, colorIndex) => ({
+      ...parcel,
+      name: 'W'.repeat(80),
+      lot: { name: `${colorIndex}`.padEnd(80, 'W'), colorIndex },
+    })),
     title: 'W'.repeat(80),
     notes: [longText.repeat(110), 'm'.repeat(5000), 'Line\n'.repeat(90)].map((text) => ({
       text,
       updatedAt: REPORT_DATE,
     })),
-    cornerRecords: shapes[1].boundary.corners.map(({ number }) =>
-      createTestCornerRecord(shapes[1], number),
-    ),
+    createCornerRecords: (shapes) =>
+      shapes[1].boundary.corners.map(({ number }) => createTestCornerRecord(shapes[1], number)),
     photos: Array(9).fill({ id: 'photo', url: photoUrl, createdAt: REPORT_DATE }),
   });
-  const html = await renderPrintReport(report, createTestReportContext());
+  const html = await renderPrintReport(report, createTestReportContext(), {
+    listsAllCorners: true,
+  });
 
   async function evaluateReport(evaluate) {
     const page = await browser.newPage();

@@ -1,9 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { publishLinkEndpoint, sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import { readMailbox } from '../../../dev/read-mailbox';
 import { createTestEmail } from '../../support/screens/sign-in';
-import { enterText, pressButton } from '../../support/screens/user-actions';
+import { enterText, pressButton, pressControl } from '../../support/screens/user-actions';
 import { openProjectAction } from './open-project-action';
 
 /** The next request to `endpoint` reaches the server, but its response is lost. */
@@ -24,6 +24,13 @@ async function copyLink({ clipboard }) {
   return clipboard.text;
 }
 
+async function selectNote(text) {
+  await pressButton('0 of 1 selected');
+  await pressControl('checkbox', text);
+  await pressButton('Close');
+  await waitFor(() => expect(screen.queryAllByRole('checkbox').length).toBe(0));
+}
+
 async function fetchPage(url) {
   return (await fetch(url)).text();
 }
@@ -32,7 +39,7 @@ test('acceptance 9: the page of a revoked link reports that it is no longer avai
   const { device } = await openProjectAction('Share link', 'pro');
   await pressButton('Create link');
   const url = await copyLink(device);
-  expect(await fetchPage(url)).toContain('Hedge replanted');
+  expect(await fetchPage(url)).toContain('10000002');
 
   await pressButton('Revoke link');
   await screen.findByText('Revoke this link?');
@@ -42,9 +49,8 @@ test('acceptance 9: the page of a revoked link reports that it is no longer avai
   expect(await fetchPage(url)).toContain('Link no longer available');
 });
 
-test('publishes photos without notes when the owner chooses so', async () => {
+test('publishes the chosen photos, and no note until it is selected', async () => {
   const { device } = await openProjectAction('Share link', 'pro');
-  fireEvent(await screen.findByLabelText('Include notes'), 'valueChange', false);
   fireEvent(await screen.findByLabelText('Include photos'), 'valueChange', true);
 
   await pressButton('Create link');
@@ -113,4 +119,21 @@ test('sends one email when the user retries after a lost response', async () => 
 
   expect(await screen.findByText(`Report sent to ${recipient}`)).toBeOnTheScreen();
   expect(await readMailbox(recipient)).toMatchObject([{ subject: 'Land report: Farm North' }]);
+});
+
+test('publishes a selected note', async () => {
+  const { device } = await openProjectAction('Share link', 'pro');
+  await selectNote('Hedge replanted');
+
+  await pressButton('Create link');
+
+  expect(await fetchPage(await copyLink(device))).toContain('Hedge replanted');
+});
+
+test('selects no note for an email by default', async () => {
+  await openProjectAction('Email report', 'free');
+
+  await pressButton('0 of 1 selected');
+
+  expect(await screen.findByRole('checkbox', { name: 'Hedge replanted' })).not.toBeChecked();
 });

@@ -4,11 +4,18 @@ import {
   publishLinkEndpoint,
   uploadLinkPhotoEndpoint,
 } from '@/domain/api/sharing-endpoints';
+import { createSelection } from '@/domain/report/content-selection';
+import { mergeDuplicateParcels } from '@/domain/report/merge-duplicate-parcels';
 import { TEST_PHOTO_BYTES } from '../adapters/project-adapters';
 import { createTestParcel } from '../test-parcels';
 import { REPORT_SETTINGS } from '../test-reports';
 import { grantTestPlan } from './grant-test-plan';
 import { syncTestProject } from './test-projects';
+
+/** What the app sends for a `ProjectContent` when the owner selects every record and note. */
+export function selectEverything(content) {
+  return createSelection({ photos: [], ...mergeDuplicateParcels(content) });
+}
 
 /** A paid account with a synced project, and each step of creating a link to it. */
 export async function createLinkOwner(server, projectOptions = {}) {
@@ -20,11 +27,13 @@ export async function createLinkOwner(server, projectOptions = {}) {
   });
   const projectId = content.project.id;
 
-  const createDraft = (options) =>
+  const loadSelection = async () =>
+    selectEverything(await content.device.projects.loadProjectContent(projectId));
+  const createDraft = async (options) =>
     client.callEndpoint(createLinkDraftEndpoint, {
       projectId,
       settings: REPORT_SETTINGS,
-      includesNotes: true,
+      selection: await loadSelection(),
       photoIds: [],
       ...options,
     });
@@ -52,6 +61,7 @@ export async function createLinkOwner(server, projectOptions = {}) {
     client,
     projectId,
     photoIds,
+    loadSelection,
     createDraft,
     uploadPhoto,
     publishLink,

@@ -53,6 +53,7 @@ export async function createValidRequests(server) {
   const parcel = await createTestParcel();
   const { countryCode, inspireId, point } = DEMO_PARCELS.field;
   const tile = { layer: 'outlines', ...getTileAtPoint(DEMO_FARM_CENTER, 17) };
+  const selection = await owner.loadSelection().then(({ records }) => ({ records, texts: {} }));
   const settings = REPORT_SETTINGS;
   const jpegBase64 = Buffer.from(TEST_PHOTO_BYTES).toString('base64');
   const changes = [
@@ -66,14 +67,16 @@ export async function createValidRequests(server) {
     '/account/deletion-status': { uid },
     '/account/request-code': { email, language: 'en' },
     '/account/verify-code': { email: `other-${email}`, code: '123456' },
+    '/addresses/search': { countryCode: 'FR', text: '1 rue de la Borne', mapCenter: point },
     '/billing/verify-purchase': { purchaseToken },
     '/chat/list': { cursor: 0 },
     '/chat/send': { id: randomUUID(), body: 'Hello', language: 'en' },
+    '/deed-references/search': { countryCode: 'FR', municipality: 'Bornéville', regions: ['41'], section: 'ZA', number: '16', mapCenter: point },
     '/l/:linkId': { linkId, lang: 'en', item: 1 },
     '/l/:linkId/': { linkId },
     '/l/:linkId/photos/:photoId': { linkId, photoId: photoIds[0] },
     '/land-data': { countryCode, inspireId, geometry: parcel.geometry },
-    '/links/draft': { projectId, settings, includesNotes: true, photoIds },
+    '/links/draft': { projectId, settings, selection, photoIds },
     '/links/list': { projectId },
     '/links/photo': { ...draft, photoId: photoIds[0], jpegBase64 },
     '/links/publish': draft,
@@ -83,12 +86,15 @@ export async function createValidRequests(server) {
     '/parcels/lookup': { kind: 'id', countryCode, inspireId, lookupPoint: point },
     '/parcels/quota': { countryCode },
     '/parcels/search': { countryCode, text: inspireId },
+    '/plan-context': { tile: getTileAtPoint(DEMO_FARM_CENTER, 15), isBackground: false },
     '/reports/email': {
       requestId: randomUUID(),
       projectId,
       recipient: 'client@example.test',
       settings,
+      selection,
     },
+    '/streets/search': { countryCode, text: 'Church Lane, Merebrook', mapCenter: point },
     '/sync': { formatVersion: SYNC_FORMAT_VERSION, cursor: 0, changes },
     '/tiles/:layer/:z/:x/:y': tile,
   };

@@ -1,14 +1,18 @@
 import { pointToTileFraction } from '@mapbox/tilebelt';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computePlanarDistance } from '@/domain/geometry/planar';
+import { computeCrossProduct, computePlanarDistance } from '@/domain/geometry/planar';
 import { drawPlan } from '@/domain/plan/draw-plan';
 import { DOCUMENT_PLAN_STYLE } from '@/domain/plan/plan';
-import { createFittedFrame, createScaledFrame } from '@/domain/plan/plan-frame';
-import { createPlanShape } from '@/domain/shape/plan-shape';
+import { listImageryTiles } from '@/domain/plan/frame-tiles';
+import { listGridTicks } from '@/domain/plan/grid-ticks';
+import { loadGridConverter } from '@/domain/geodesy/grid-converter';
+import { computePlanExtent, createFittedFrame, findStandardScale } from '@/domain/plan/plan-frame';
+import { createPlanShape, listShapeCorners } from '@/domain/shape/plan-shape';
 import { renderPlanSvg } from '@/domain/plan/render-plan-svg';
 import { estimateTextWidth, wrapText } from '@/domain/plan/text-metrics';
 import { PLAN_SIZE } from '@/domain/report/print-layout';
+import { readGridFile } from '../../support/grid-files';
 import {
   convertGridPositions,
   createRectangle,
@@ -27,8 +31,12 @@ async function loadRingShapes(ring) {
   return loadPlanShapes({ parcels: [await createTestParcel({ ring })] });
 }
 
+function fitFrame(shapes, options) {
+  return createFittedFrame(computePlanExtent(listShapeCorners(shapes), options), PLAN_SIZE);
+}
+
 function listLabels(shapes, options) {
-  const frame = createScaledFrame(shapes, PLAN_SIZE);
+  const frame = fitFrame(shapes);
   const { elements } = drawPlan({ frame, shapes, style: DOCUMENT_PLAN_STYLE, ...options });
   return elements
     .filter(({ type, attributes }) => type === 'text' && !attributes.stroke)
@@ -44,7 +52,9 @@ test.each([
 ])('draws a square of %i m at 1:%i', async (sizeM, expectedDenominator) => {
   const shapes = await loadRingShapes(createRectangle(530_000, 180_000, sizeM));
 
-  expect(createScaledFrame(shapes, PLAN_SIZE).scaleDenominator).toBe(expectedDenominator);
+  expect(findStandardScale(computePlanExtent(listShapeCorners(shapes)), PLAN_SIZE)).toBe(
+    expectedDenominator,
+  );
 });
 
 test('keeps a true scale on both axes without a national grid', async () => {
@@ -52,7 +62,7 @@ test('keeps a true scale on both axes without a national grid', async () => {
     drawings: [await createTestDrawingDraft({ points: OFFSHORE_POINTS })],
   });
 
-  const { projectPoint, metresPerUnit } = createScaledFrame(shapes, PLAN_SIZE);
+  const { projectPoint, metresPerUnit } = fitFrame(shapes);
 
   for (const { from, to, lengthM } of shapes[0].boundary.sides) {
     expect(computePlanarDistance(projectPoint(from), projectPoint(to)) * metresPerUnit).toBeCloseTo(
@@ -65,14 +75,15 @@ test('keeps a true scale on both axes without a national grid', async () => {
 test('aligns the imagery with the corners', async () => {
   const shapes = await loadRingShapes(SQUARE_S);
 
-  const { tiles, projectPoint } = createFittedFrame(shapes, PLAN_SIZE);
+  const frame = fitFrame(shapes);
+  const tiles = listImageryTiles(frame);
 
   for (const corner of shapes[0].boundary.corners) {
     const [tileX, tileY] = pointToTileFraction(corner.lon, corner.lat, tiles[0].tile.z);
     const { x, y, width, height } = tiles.find(
       ({ tile }) => tile.x === Math.floor(tileX) && tile.y === Math.floor(tileY),
     );
-    expect(projectPoint(corner)).toEqual([
+    expect(frame.projectPoint(corner)).toEqual([
       expect.closeTo(x + (tileX % 1) * width),
       expect.closeTo(y + (tileY % 1) * height),
     ]);
@@ -130,6 +141,34 @@ test('abbreviates a name that is too long for a label', async () => {
   expect(listLabels([{ ...shape, label: 'W'.repeat(80) }])).toEqual([`${'W'.repeat(29)}…`]);
 });
 
+test('measures between the major corners of a densely surveyed boundary', async () => {
+  const shapes = await loadRingShapes(densifyRing(SQUARE_S, 100));
+
+  expect(listLabels(shapes, { formatSideLength: (lengthM) => `${lengthM} m` })).toEqual(
+    Array(4).fill('100 m'),
+  );
+});
+
+test.each(['grid', 'true'])(
+  'puts each grid tick on its coordinate with %s north up',
+  async (north) => {
+    const converter = await loadGridConverter('GB', 27700, readGridFile);
+    const frame = fitFrame(await loadRingShapes(SQUARE_S), { converter, north });
+
+    const { line } = listGridTicks(frame, 6).find(({ label }) => label?.text === '530050');
+
+    const gridLine = (
+      await convertGridPositions([
+        [530_050, 180_000],
+        [530_050, 180_100],
+      ])
+    ).map(frame.projectPoint);
+    expect(
+      computeCrossProduct(...gridLine, line[0]) / computePlanarDistance(...gridLine),
+    ).toBeCloseTo(0, 1);
+  },
+);
+
 test('omits the length of a side that is shorter than its text', async () => {
   const shapes = await loadRingShapes(createRectangle(530_000, 180_000, 100, 4));
 
@@ -155,7 +194,7 @@ test('draws finite coordinates and few tiles for points anywhere in one hemisphe
           drawings: [await createTestDrawingDraft({ points, closed, grid: null })],
         });
         const shapes = [createPlanShape(shape, 'Label')];
-        const frame = createFittedFrame(shapes, PLAN_SIZE);
+        const frame = fitFrame(shapes);
 
         const plan = drawPlan({
           frame,
@@ -166,7 +205,7 @@ test('draws finite coordinates and few tiles for points anywhere in one hemisphe
         });
 
         expect(renderPlanSvg(plan, 'Plan').source).not.toMatch(/NaN|Infinity/);
-        expect(frame.tiles.length).toBeLessThanOrEqual(30);
+        expect(listImageryTiles(frame).length).toBeLessThanOrEqual(30);
       },
     ),
   );

@@ -5,7 +5,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, StyleSheet, View } from 'react-native';
 import type { LocalPhoto } from '@/application/export/export-subject';
-import { LIMITS } from '@/domain/limits';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
@@ -17,20 +16,26 @@ import { Touchable } from '@/ui/touchable';
 interface PhotoSelectorProps {
   photos: LocalPhoto[];
   selectedIds: string[];
+  maxCount: number;
   onChange: (selectedIds: string[]) => void;
 }
 
 const THUMBNAIL_SIZE = 84;
 
-export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorProps): ReactElement {
+export function PhotoSelector({
+  photos,
+  selectedIds,
+  maxCount,
+  onChange,
+}: PhotoSelectorProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const limitMessage = t('publicLink.photoLimit', { limit: LIMITS.linkPhotoCount });
+  const limitMessage = t('publicLink.photoLimit', { limit: maxCount });
 
   function togglePhoto(photoId: string): void {
     if (selectedIds.includes(photoId)) {
       onChange(selectedIds.filter((id) => id !== photoId));
-    } else if (selectedIds.length < LIMITS.linkPhotoCount) {
+    } else if (selectedIds.length < maxCount) {
       onChange([...selectedIds, photoId]);
     } else {
       showToast('info', limitMessage);
@@ -60,7 +65,7 @@ export function PhotoSelector({ photos, selectedIds, onChange }: PhotoSelectorPr
           )}
         />
       </View>
-      {photos.length > LIMITS.linkPhotoCount && (
+      {photos.length > maxCount && (
         <Text variant="secondary" color="textSecondary">
           {limitMessage}
         </Text>
