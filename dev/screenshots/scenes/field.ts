@@ -5,19 +5,23 @@ const FIELD_QUERY = `countryCode=GB&inspireId=${DEMO_PARCELS.field.inspireId}`;
 /** Covers loading tiles, a toast, and the three fixes after which the filter accepts a jump. */
 const SETTLE_MS = 3500;
 
-async function openFieldTool(
-  { openUrl, runDevAction, page, t }: SceneTools,
-  routePath: string,
-): Promise<void> {
+/** Signs in, creates the sample project and resolves to its route. */
+export async function openSampleProject({ openUrl, runDevAction, page }: SceneTools): Promise<string> {
   await openUrl('/');
   await runDevAction('Sign in as new free user');
   await runDevAction('Open sample project');
-  await page.getByText(DEMO_PARCELS.field.inspireId).last().waitFor();
+  await page.waitForURL(/\/project\//);
+  return new URL(page.url()).pathname;
+}
+
+async function openFieldTool(tools: SceneTools, routePath: string): Promise<void> {
+  const { openUrl, page, t } = tools;
+  await openSampleProject(tools);
   await openUrl(`${routePath}?${FIELD_QUERY}`);
   await page.getByRole('switch', { name: t('guidance.sound') }).waitFor();
 }
 
-async function runScenario({ runDevAction, page }: SceneTools, scenario: string): Promise<void> {
+export async function runScenario({ runDevAction, page }: SceneTools, scenario: string): Promise<void> {
   await runDevAction(scenario);
   await page.waitForTimeout(SETTLE_MS);
 }
@@ -49,6 +53,18 @@ export const scenes: Scenes = {
     await page.getByText(t('navigator.arrived')).waitFor();
     await page.waitForTimeout(SETTLE_MS);
     await captureScreen('navigator-arrived');
+
+    await pressControl(t('navigator.record'));
+    await pressControl(t('cornerRecord.status.marker-set'), 'radio');
+    await page.getByLabel(t('cornerRecord.note')).last().fill('New peg beside the old stone');
+    await pressControl(t('common.save'));
+    await page.getByText(t('navigator.arrived')).waitFor();
+    await tools.openUrl(`/?${FIELD_QUERY}`);
+    await pressControl(t('common.corners'), 'tab');
+    await captureScreen('corner-list');
+    await pressControl(t('cornerRecord.status.marker-set'));
+    await page.getByText(t('cornerRecord.edit')).waitFor();
+    await captureScreen('corner');
   },
 
   'boundary-line': async (tools) => {
@@ -68,20 +84,11 @@ export const scenes: Scenes = {
     await captureScreen('walk-start');
 
     await pressControl(t('walk.start'));
-    for (const number of [1, 2, 3, 4]) {
-      await runScenario(tools, 'Stand at the next corner');
-      await pressControl(t('walk.mark'));
-      if (number === 1) {
-        await captureScreen('walk-marking');
-      }
-      await page.getByText(t('guidance.fromCorner', { number })).waitFor();
-    }
-    await captureScreen('walk');
+    await runScenario(tools, 'Stand at corner 1');
+    await pressControl(t('walk.mark'));
+    await captureScreen('walk-marking');
+    await page.getByText(t('guidance.fromCorner', { number: 1 })).waitFor();
 
-    await pressControl(t('walk.finish'));
-    await captureScreen('walk-review');
-
-    await pressControl(t('common.back'));
     await runDevAction('Deny location access');
     await page.getByText(t('locationAccess.deniedTitle')).waitFor();
     await captureScreen('location-denied');

@@ -110,7 +110,7 @@ function LoadedScreen({ shape: { drawing, title } }: { shape: DrawingShape }): R
       title={t('comparison.title')}
       subtitle={title}
       isScrollable={!data}
-      headerActions={<GuideButton article="survey-tools" />}
+      headerActions={<GuideButton article="measuring" />}
     >
       {data === undefined &&
         (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
