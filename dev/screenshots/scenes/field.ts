@@ -6,7 +6,11 @@ const FIELD_QUERY = `countryCode=GB&inspireId=${DEMO_PARCELS.field.inspireId}`;
 const SETTLE_MS = 3500;
 
 /** Signs in, creates the sample project and resolves to its route. */
-export async function openSampleProject({ openUrl, runDevAction, page }: SceneTools): Promise<string> {
+export async function openSampleProject({
+  openUrl,
+  runDevAction,
+  page,
+}: SceneTools): Promise<string> {
   await openUrl('/');
   await runDevAction('Sign in as new free user');
   await runDevAction('Open sample project');
@@ -21,7 +25,10 @@ async function openFieldTool(tools: SceneTools, routePath: string): Promise<void
   await page.getByRole('switch', { name: t('guidance.sound') }).waitFor();
 }
 
-export async function runScenario({ runDevAction, page }: SceneTools, scenario: string): Promise<void> {
+export async function runScenario(
+  { runDevAction, page }: SceneTools,
+  scenario: string,
+): Promise<void> {
   await runDevAction(scenario);
   await page.waitForTimeout(SETTLE_MS);
 }

@@ -72,7 +72,10 @@ export const scenes: Scenes = {
     await pressControl(t('measure.edit'));
     await page.getByText(t('measure.dragHint')).waitFor();
     await captureMap(tools, 'drawing-edit');
-    await page.getByLabel(t('common.cornerNumber', { number: 2 })).last().click();
+    await page
+      .getByLabel(t('common.cornerNumber', { number: 2 }))
+      .last()
+      .click();
     await page.getByText(t('measure.insertCorner')).waitFor();
     await captureMap(tools, 'drawing-edit-corner');
   },

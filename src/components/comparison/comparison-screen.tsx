@@ -121,7 +121,7 @@ function LoadedScreen({ shape: { drawing, title } }: { shape: DrawingShape }): R
           message={t('comparison.noParcelMessage')}
         >
           <Button
-            label={t('projectDetail.findParcel')}
+            label={t('projectDetail.addParcels')}
             onPress={() => startAddingParcels(drawing.projectId)}
           />
         </EmptyState>

@@ -16,18 +16,21 @@ import { ComparisonRow } from '../comparison/comparison-row';
 import { CornerProgress } from '../field/corner-progress';
 import { MeasureReadouts } from './measure-readouts';
 import { BoundaryDetails } from '../shape/boundary-details';
+import { CornerRow } from '../shape/corner-row';
+import { getHighlightedParts } from '../shape/highlight';
 import { NavigateButton } from '../shape/navigate-button';
 import { getNavigatorHref } from '../shape/navigator-href';
 import { ShapeActionList } from '../shape/shape-action-list';
 import type { ShapeTabProps } from '../shape/shape-tab-props';
 
 export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): ReactElement {
-  const { shape, onNavigate } = props;
+  const { shape, highlight, onNavigate } = props;
   const { drawing, lengthM, areaM2 } = shape;
   const { t } = useTranslation();
   const { areaUnit } = usePreferences();
   const formatters = useFormatters();
   const uncertaintyM2 = areaM2 === null ? null : computeAreaUncertaintyM2(drawing.points);
+  const { corner } = getHighlightedParts(shape.boundary, highlight);
   return (
     <ScrollView contentContainerStyle={styles.content}>
       <Column gap="sm">
@@ -43,8 +46,9 @@ export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): 
             }
           />
         )}
+        {!drawing.connected && corner && <CornerRow {...props} corner={corner} />}
         <Row>
-          <NavigateButton {...props} variant="navigation" />
+          <NavigateButton {...props} />
         </Row>
         <CornerProgress
           shape={shape}

@@ -1,10 +1,9 @@
-import { useMutation } from '@tanstack/react-query';
 import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useServices } from '@/application/core/use-services';
+import { useProjectSaveTarget } from '@/application/project/use-save-target';
 import type { DrawingShape, Shape } from '@/domain/shape/shape';
 import type { Viewport } from '@/domain/map/viewport';
 import { IconButton } from '@/ui/icon-button';
@@ -12,7 +11,6 @@ import type { Option } from '@/ui/option';
 import { Screen } from '@/ui/screen';
 import { TabStrip } from '@/ui/tab-strip';
 import { useTheme } from '@/ui/theme';
-import { useSheet } from '@/ui/use-sheet';
 import { GuideButton } from '../guide/guide-button';
 import { createHighlightLines } from '../map/highlight-features';
 import type { Highlight } from '../shape/highlight';
@@ -25,16 +23,14 @@ import { SidesTab } from '../shape/sides-tab';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { ShapeRoute } from '../shell/shape-route';
 import { DrawingDataTab } from './drawing-data-tab';
-import { DrawingNameSheet } from './drawing-name-sheet';
 
 type DrawingTab = 'data' | 'corners' | 'sides';
 
 function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { drawings } = useServices();
   const { boundary, boundingBox, drawing } = shape;
-  const nameSheet = useSheet();
+  const { projectName } = useProjectSaveTarget(drawing.projectId);
   const params = useLocalSearchParams();
   const initialCorner = boundary.corners.find(({ number }) => String(number) === params.corner);
   const [tab, setTab] = useState<DrawingTab>('data');
@@ -42,9 +38,6 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
     initialCorner ? { kind: 'corner', number: initialCorner.number } : null,
   );
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const { mutate: renameDrawing } = useMutation({
-    mutationFn: (name: string) => drawings.updateDrawing(drawing.id, { name }),
-  });
 
   const tabProps = { shape, highlight, onHighlight: setHighlight, onNavigate: router.push };
   const markers = useBoundaryMarkers({ ...tabProps, boundary, viewport, cornerKind: 'vertex' });
@@ -61,10 +54,15 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
   return (
     <Screen
       title={shape.title}
+      subtitle={[projectName, drawing.lot?.name].filter(Boolean).join(' · ')}
       isScrollable={false}
       headerActions={
         <>
-          <IconButton label={t('common.rename')} glyph={Pencil} onPress={nameSheet.open} />
+          <IconButton
+            label={t('itemLabel.title')}
+            glyph={Pencil}
+            onPress={() => router.push({ pathname: '/item-label', params: { itemId: drawing.id } })}
+          />
           <GuideButton article="measuring" />
         </>
       }
@@ -86,12 +84,6 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
         {tab === 'corners' && <CornersTab {...tabProps} />}
         {tab === 'sides' && <SidesTab {...tabProps} />}
       </View>
-      <DrawingNameSheet
-        sheet={nameSheet}
-        title={t('common.rename')}
-        name={drawing.name}
-        onSubmit={renameDrawing}
-      />
     </Screen>
   );
 }

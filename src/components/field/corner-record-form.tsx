@@ -113,14 +113,14 @@ export function CornerRecordForm({
         control={control}
         name="note"
         label={t('cornerRecord.note')}
-        invalidMessage={t('cornerRecord.noteTooLong', { limit: LIMITS.noteLength })}
+        invalidMessage={t('common.maxLength', { limit: LIMITS.noteLength })}
         multiline
       />
       <PhotoField photo={photo.value} onChange={photo.onChange} />
       <DiscardGuard
         hasUnsavedChanges={formState.isDirty && !isSuccess}
         title={t('unsavedChanges.title')}
-        message={t('unsavedChanges.message')}
+        message={t('common.unsavedChanges')}
       />
     </Screen>
   );

@@ -95,7 +95,7 @@ export function WalkReview({ entry, target, onResume }: WalkReviewProps): ReactE
         control={control}
         name="name"
         label={t('common.name')}
-        invalidMessage={t('walk.nameTooLong', { limit: LIMITS.projectNameLength })}
+        invalidMessage={t('common.maxLength', { limit: LIMITS.projectNameLength })}
         returnKeyType="done"
       />
       <WalkTotals points={points} measurement={measurement} />

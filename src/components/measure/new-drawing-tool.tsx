@@ -13,7 +13,7 @@ import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { IconButton } from '@/ui/icon-button';
 import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
-import { DrawingNameSheet } from '../drawing/drawing-name-sheet';
+import { DrawingNameSheet } from './drawing-name-sheet';
 import { MeasureTool } from './measure-tool';
 import { useMeasureCamera } from './use-measure-camera';
 
@@ -68,7 +68,6 @@ export function NewDrawingTool({ projectId }: { projectId: string | null }): Rea
     >
       <DrawingNameSheet
         sheet={nameSheet}
-        title={t('measure.save')}
         onSubmit={(name) => saveDraft.mutate(name, { onSuccess: showSavedDrawing })}
       />
       <ConfirmSheet

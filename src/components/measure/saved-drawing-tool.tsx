@@ -47,7 +47,7 @@ function LoadedTool({ shape: { drawing, title } }: { shape: DrawingShape }): Rea
       <DiscardGuard
         hasUnsavedChanges={editor.canUndo && !isSuccess}
         title={t('unsavedChanges.title')}
-        message={t('unsavedChanges.message')}
+        message={t('common.unsavedChanges')}
       />
     </MeasureTool>
   );

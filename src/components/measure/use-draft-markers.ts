@@ -24,7 +24,7 @@ export function useDraftMarkers({
   onDragEnd,
 }: DraftMarkerOptions): MapMarker[] {
   const { t } = useTranslation();
-  const boundaryMarkers = useBoundaryMarkers({ boundary, viewport });
+  const boundaryMarkers = useBoundaryMarkers({ boundary, viewport, labelsEverySide: true });
   const candidates = boundary.corners
     .map((corner, index) => ({
       id: `vertex-${index}`,

@@ -63,7 +63,16 @@ export function PointDetail({ shape }: { shape: DrawingShape }): ReactElement {
     >
       <MapCanvas
         camera={{ center: { lat, lon }, zoom: POINT_ZOOM }}
-        markers={[{ id, kind: 'pin', point: { lat, lon }, accessibilityLabel: title }]}
+        markers={[
+          {
+            id,
+            kind: 'point',
+            pointType,
+            text: title,
+            point: { lat, lon },
+            accessibilityLabel: title,
+          },
+        ]}
         style={styles.map}
       />
       <ScrollView contentContainerStyle={styles.content}>
@@ -87,8 +96,7 @@ export function PointDetail({ shape }: { shape: DrawingShape }): ReactElement {
         </ListGroup>
         {Boolean(note) && <Text selectable>{note}</Text>}
         {photoId && <RecordPhoto photoId={photoId} />}
-        <ShapeActionList shape={shape} onNavigate={router.push} />
-        <ListGroup>
+        <ShapeActionList shape={shape} onNavigate={router.push}>
           <ComparisonRow drawingId={id} />
           <ListRow
             glyph={Move}
@@ -101,7 +109,7 @@ export function PointDetail({ shape }: { shape: DrawingShape }): ReactElement {
             isDestructive
             onPress={() => requestDeletion({ id, name: title, closesScreen: true })}
           />
-        </ListGroup>
+        </ShapeActionList>
       </ScrollView>
       {confirmationSheet}
     </Screen>

@@ -140,14 +140,14 @@ export function PointForm({
         name="name"
         label={t('common.name')}
         placeholder={getDefaultPointName(pointType.value, t)}
-        invalidMessage={t('shape.nameTooLong', { limit: LIMITS.projectNameLength })}
+        invalidMessage={t('common.maxLength', { limit: LIMITS.projectNameLength })}
         returnKeyType="done"
       />
       <FormTextField
         control={control}
         name="note"
         label={t('cornerRecord.note')}
-        invalidMessage={t('cornerRecord.noteTooLong', { limit: LIMITS.noteLength })}
+        invalidMessage={t('common.maxLength', { limit: LIMITS.noteLength })}
         multiline
       />
       <PhotoField photo={photo.value} onChange={photo.onChange} onPickStart={onInput} />
@@ -166,7 +166,7 @@ export function PointForm({
       <DiscardGuard
         hasUnsavedChanges={formState.isDirty && !isSaved}
         title={t('unsavedChanges.title')}
-        message={t('unsavedChanges.message')}
+        message={t('common.unsavedChanges')}
       />
     </Screen>
   );

@@ -231,7 +231,7 @@ describe('Drawing', () => {
 
   test('renames the drawing', async () => {
     await openDrawing();
-    await pressButton('Rename');
+    await pressButton('Name and lot');
 
     await enterText('Name', 'Lower paddock');
     await pressButton('Save');

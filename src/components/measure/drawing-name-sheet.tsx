@@ -13,33 +13,26 @@ const nameFormSchema = drawingSchema.pick({ name: true });
 
 interface DrawingNameSheetProps {
   sheet: Sheet;
-  title: string;
-  name?: string;
   /** Called after the sheet has closed. The name may be empty. */
   onSubmit: (name: string) => void;
 }
 
 /** The typed name is kept while the sheet is closed. */
-export function DrawingNameSheet({
-  sheet,
-  title,
-  name = '',
-  onSubmit,
-}: DrawingNameSheetProps): ReactElement {
+export function DrawingNameSheet({ sheet, onSubmit }: DrawingNameSheetProps): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(nameFormSchema),
-    values: { name },
+    defaultValues: { name: '' },
   });
   const submitForm = handleSubmit((values) => sheet.close().then(() => onSubmit(values.name)));
   return (
-    <BottomSheet sheet={sheet} title={title} hasInput>
+    <BottomSheet sheet={sheet} title={t('measure.save')} hasInput>
       <FormTextField
         control={control}
         name="name"
         label={t('common.name')}
         placeholder={t('shape.untitledDrawing')}
-        invalidMessage={t('shape.nameTooLong', { limit: LIMITS.projectNameLength })}
+        invalidMessage={t('common.maxLength', { limit: LIMITS.projectNameLength })}
         autoFocus
         returnKeyType="done"
         onSubmitEditing={() => submitForm()}
