@@ -12,6 +12,8 @@ export const scenes: Scenes = {
     await captureMap(tools, 'layer-sheet');
     await pressControl(t('common.close'));
     await captureMap(tools, 'map-overlays');
+    await pressControl(t('layers.baseMaps.map'), 'radio');
+    await captureMap(tools, 'street-map-overlays');
   },
 
   land: async (tools) => {

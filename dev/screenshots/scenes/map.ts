@@ -42,7 +42,7 @@ export const scenes: Scenes = {
     await pressControl(/^2\s?E/);
     await captureMap(tools, 'parcel-corners');
     await pressControl(t('common.sides'), 'tab');
-    await pressControl(/^1–2/);
+    await page.getByRole('button', { name: /^\d+–\d+/ }).first().click();
     await captureMap(tools, 'parcel-sides');
     await pressControl(t('parcelPanel.neighbours'), 'tab');
     await captureMap(tools, 'parcel-neighbours');
@@ -65,27 +65,10 @@ export const scenes: Scenes = {
     await captureMap(tools, 'parcel-registered-area');
   },
 
-  search: async (tools) => {
-    const { page, t, openUrl, runDevAction, pressControl, captureScreen } = tools;
-    await openUrl('/');
-    await pressControl(t('search.title'));
-    await captureScreen('search');
-    await page.getByLabel(t('search.label')).fill('Mere');
-    await page.getByText('Merebrook').first().waitFor();
-    await captureScreen('search-results');
-    await page.getByLabel(t('search.label')).fill('Qqqqzzzz');
-    await page.getByText(t('search.noResults')).waitFor();
-    await captureScreen('search-empty');
-    await pressControl(t('common.back'));
-    await pressControl(t('coordinateJump.title'));
-    await page.getByRole('textbox').first().fill('409000');
-    await page.getByRole('textbox').last().fill('21255000');
-    await page.getByText(t('coordinateErrors.outside-grid')).waitFor();
-    await captureScreen('coordinate-jump');
-    await pressControl(t('common.wgs84'), 'radio');
-    await page.getByRole('textbox').first().fill(String(DEMO_EMPTY_POINTS.lane.lat));
-    await page.getByRole('textbox').last().fill(String(DEMO_EMPTY_POINTS.lane.lon));
-    await page.getByRole('textbox').last().press('Enter');
+  pin: async (tools) => {
+    const { page, t, openUrl, runDevAction, pressControl } = tools;
+    const { lat, lon } = DEMO_EMPTY_POINTS.lane;
+    await openUrl(`/?lat=${lat}&lon=${lon}`);
     await page.getByText(t('map.openParcelAtPin')).waitFor();
     await captureMap(tools, 'map-pin');
     await pressControl(t('map.openParcelAtPin'));
@@ -95,6 +78,30 @@ export const scenes: Scenes = {
     await tapMap(tools, [0.3, 0.4]);
     await page.getByText(t('errors.parcel-not-on-device')).waitFor();
     await captureMap(tools, 'map-offline');
+  },
+
+  project: async (tools) => {
+    const { page, t, openUrl, runDevAction, pressControl } = tools;
+    await openUrl('/');
+    await runDevAction('Sign in as new paid user');
+    await runDevAction('Open sample project');
+    await page.waitForURL(/project\//);
+    const projectId = new URL(page.url()).pathname.split('/').at(-1);
+    await pressControl(t('projectDetail.addParcels'));
+    await page.getByText(t('map.addParcelsHint')).waitFor();
+    await captureMap(tools, 'map-add-parcels');
+    await tapMap(tools, [0.7, 0.62]);
+    await page.getByRole('button', { name: t('common.undo'), disabled: false }).waitFor();
+    await captureMap(tools, 'map-parcel-added');
+    await pressControl(t('common.done'));
+    await page.waitForURL(/project\//);
+    await openUrl(`/?projectId=${projectId}`);
+    await captureMap(tools, 'map-project');
+    await runDevAction('Open demo parcel');
+    await pressControl(t('shape.data'), 'tab');
+    await captureMap(tools, 'parcel-saved');
+    await pressControl(t('common.corners'), 'tab');
+    await captureMap(tools, 'parcel-saved-corners');
   },
 
   measure: async (tools) => {

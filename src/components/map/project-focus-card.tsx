@@ -7,6 +7,9 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
 import type { ParcelAdder } from '@/application/parcel/use-add-parcels';
+import { useProjectTotals } from '@/application/project/use-project-totals';
+import { useShapeListing } from '@/application/project/use-projects';
+import { getParcelKey } from '@/domain/parcel/parcel';
 import { Button } from '@/ui/button';
 import { FloatingCard } from '@/ui/floating-card';
 import { IconButton } from '@/ui/icon-button';
@@ -28,15 +31,24 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatArea } = useFormatters();
-  const { projectId, isAddingParcels, total } = project;
+  const { projectId, isAddingParcels, name } = project;
+  const listing = useShapeListing(projectId);
+  const { data: totals, isPlaceholderData } = useProjectTotals(listing);
+  const parcelCount = new Set(listing.parcels.map(({ summary }) => getParcelKey(summary))).size;
+  const figures = [
+    t('common.parcelCount', { count: parcelCount }),
+    totals && !isPlaceholderData && formatArea(totals.total.areaM2),
+  ];
+  const notes = [
+    totals?.total.hasOverlap && t('common.overlapNote'),
+    totals?.hasSimplifiedOutline && t('common.simplifiedOutline'),
+  ].filter(Boolean);
   const rowProps = {
-    title: total?.name ?? t('common.loading'),
-    description:
-      total &&
-      `${t('common.parcelCount', { count: total.parcelCount })} · ${formatArea(total.areaM2)}`,
-    children: total?.hasOverlap && (
+    title: name ?? t('common.loading'),
+    description: figures.filter(Boolean).join(' · '),
+    children: notes.length > 0 && (
       <Text variant="metadata" color="textHint">
-        {t('common.overlapNote')}
+        {notes.join(' ')}
       </Text>
     ),
   };

@@ -7,14 +7,14 @@ import {
   createParcelSurroundingsCamera,
   loadProjectCamera,
 } from '@/application/map/project-camera';
-import { useProjectTotal, type ProjectTotal } from '@/application/map/use-project-total';
 import { useAddParcels, type ParcelAdder } from '@/application/parcel/use-add-parcels';
+import { useProjectQuery } from '@/application/project/use-project-query';
 import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
 import { useControlPadding } from './use-control-padding';
 
 export interface FocusedProject extends ProjectFocus {
   /** Undefined while loading. */
-  total: ProjectTotal | undefined;
+  name: string | undefined;
 }
 
 interface ProjectFocusControl {
@@ -30,7 +30,11 @@ export function useProjectFocus(moveCamera: (camera: MapCamera) => void): Projec
   const services = useServices();
   const padding = useControlPadding();
   const [focus, setFocus] = useState<ProjectFocus | null>(null);
-  const total = useProjectTotal(focus?.projectId);
+  const { data: project } = useProjectQuery(
+    ['focused-project', focus?.projectId],
+    async () => focus && services.projects.getProject(focus.projectId),
+    { recordTypes: ['project'] },
+  );
 
   // A tapped parcel is already in view, and the map must stay still for the next tap.
   const adder = useAddParcels(({ snapshot: { geometry, areaM2 } }, request) => {
@@ -49,7 +53,7 @@ export function useProjectFocus(moveCamera: (camera: MapCamera) => void): Projec
   });
 
   return {
-    project: focus && total !== null ? { ...focus, total } : null,
+    project: focus && project !== null ? { ...focus, name: project?.name } : null,
     adder,
     focusProject(nextFocus) {
       setFocus(nextFocus);

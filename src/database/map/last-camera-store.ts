@@ -1,4 +1,4 @@
-import { createStore } from 'zustand';
+import { createStore } from 'zustand/vanilla';
 import type { CoreAdapters } from '@/application/core/core-services';
 import { lastCameraSchema, type MapServices } from '@/application/map/map-services';
 import { loadPersistedStore } from '../load-persisted-store';
