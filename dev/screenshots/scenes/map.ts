@@ -42,7 +42,10 @@ export const scenes: Scenes = {
     await pressControl(/^2\s?E/);
     await captureMap(tools, 'parcel-corners');
     await pressControl(t('common.sides'), 'tab');
-    await page.getByRole('button', { name: /^\d+–\d+/ }).first().click();
+    await page
+      .getByRole('button', { name: /^\d+–\d+/ })
+      .first()
+      .click();
     await captureMap(tools, 'parcel-sides');
     await pressControl(t('parcelPanel.neighbours'), 'tab');
     await captureMap(tools, 'parcel-neighbours');

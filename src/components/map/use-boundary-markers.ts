@@ -7,7 +7,7 @@ import {
   listMajorSides,
   type MajorSide,
 } from '@/domain/geometry/major-sides';
-import { selectBoundaryLabels } from '@/domain/map/boundary-labels';
+import { getCornerLabel, selectBoundaryLabels } from '@/domain/map/boundary-labels';
 import type { Viewport } from '@/domain/map/viewport';
 import { getHighlightedParts, getSideHighlight, type Highlight } from '../shape/highlight';
 import type { MapMarker } from './map-features';
@@ -41,8 +41,8 @@ export function useBoundaryMarkers({
     id: `corner-${corner.number}`,
     kind: cornerKind,
     point: corner,
-    text: String(corner.number),
-    accessibilityLabel: t('common.cornerNumber', { number: corner.number }),
+    text: getCornerLabel(corner),
+    accessibilityLabel: t('common.cornerNumber', { number: getCornerLabel(corner) }),
     onPress: () => onHighlight?.({ kind: 'corner', number: corner.number }),
   });
   const createSideMarker = (side: MajorSide): MapMarker => ({

@@ -9,6 +9,7 @@ const PAGE_SIZE = 30;
 interface PagedListGroupProps<Item> {
   title?: string;
   items: readonly Item[];
+  firstPageSize?: number;
   /** Must give the row a key. */
   renderRow: (item: Item, index: number) => ReactElement;
 }
@@ -17,10 +18,11 @@ interface PagedListGroupProps<Item> {
 export function PagedListGroup<Item>({
   title,
   items,
+  firstPageSize = PAGE_SIZE,
   renderRow,
 }: PagedListGroupProps<Item>): ReactElement | null {
   const { t } = useTranslation();
-  const [rowCount, setRowCount] = useState(PAGE_SIZE);
+  const [rowCount, setRowCount] = useState(firstPageSize);
   if (items.length === 0) {
     return null;
   }
