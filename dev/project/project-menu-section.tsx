@@ -7,6 +7,7 @@ import { ChoiceRow, ListRow } from '@/ui/list-row';
 import type { Sheet } from '@/ui/use-sheet';
 import { devMediaStore } from './create-dev-project-adapters';
 import { createSampleProject } from './create-sample-project';
+import { createSampleSale } from './create-sample-sale';
 import type { MediaStoreMode } from './memory-media-store';
 
 const MEDIA_STORE_MODES: { mode: MediaStoreMode; title: string }[] = [
@@ -17,9 +18,9 @@ const MEDIA_STORE_MODES: { mode: MediaStoreMode; title: string }[] = [
 
 export function ProjectMenuSection({ sheet }: { sheet: Sheet }): ReactElement {
   const services = useServices();
-  const { mutate: openSampleProject } = useMutation({
-    mutationFn: async () => {
-      const projectId = await createSampleProject(services);
+  const { mutate: openSample } = useMutation({
+    mutationFn: async (createSample: typeof createSampleProject) => {
+      const projectId = await createSample(services);
       await sheet.close();
       router.push({ pathname: '/project/[projectId]', params: { projectId } });
     },
@@ -35,7 +36,12 @@ export function ProjectMenuSection({ sheet }: { sheet: Sheet }): ReactElement {
       <ListRow
         title="Open sample project"
         description="Sign in first"
-        onPress={openSampleProject}
+        onPress={() => openSample(createSampleProject)}
+      />
+      <ListRow
+        title="Open sample sale in lots"
+        description="Sign in as a paid user first"
+        onPress={() => openSample(createSampleSale)}
       />
       {MEDIA_STORE_MODES.map(({ mode, title }) => (
         <ChoiceRow

@@ -78,6 +78,35 @@ export const scenes: Scenes = {
     await captureScreen('project-parcel-changes');
   },
 
+  lots: async ({ page, t, openUrl, pressControl, runDevAction, captureScreen }) => {
+    await openUrl('/projects');
+    await runDevAction('Sign in as new paid user');
+    await runDevAction('Open sample sale in lots');
+    await page.getByText(t('common.overlapNote')).last().waitFor();
+    await captureScreen('project-lots');
+    await pressControl(t('projectDetail.itemActions', { name: 'Orchard' }));
+    await captureScreen('project-item-menu');
+    await pressControl(t('itemLabel.title'));
+    await pressControl(t('lot.new'), 'radio');
+    await captureScreen('project-item-label');
+    await pressControl(t('common.save'));
+    await pressControl(t('lot.edit', { name: 'Lot 1' }));
+    await captureScreen('project-lot');
+    await pressControl(t('common.close'));
+    await pressControl(t('common.back'));
+    await captureScreen('projects-with-lots');
+    await pressControl(t('common.moreActions'));
+    await captureScreen('projects-menu');
+  },
+
+  'first-sync': async ({ page, t, openUrl, runDevAction, captureScreen }) => {
+    await openUrl('/projects');
+    await page.route(`**${syncEndpoint.path}`, (route) => route.abort());
+    await runDevAction('Sign in as new paid user');
+    await page.getByText(t('projects.notLoaded')).waitFor();
+    await captureScreen('projects-first-sync');
+  },
+
   list: async ({ page, t, openUrl, pressControl, runDevAction, captureScreen }) => {
     await openUrl('/projects');
     await captureScreen('projects-empty');
@@ -95,7 +124,7 @@ export const scenes: Scenes = {
     await runDevAction('Let the subscription lapse');
     await page.unrouteAll();
 
-    await openUrl('/not-synced');
+    await openUrl('/sync');
     await pressControl(t('sync.move'));
     await captureScreen('projects-choose');
     await pressControl(t('common.close'));

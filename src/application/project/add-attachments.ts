@@ -27,7 +27,7 @@ async function storePhotos(
   return photos;
 }
 
-export function assertPhotosReadable({ uris, unreadableCount }: PickedPhotos): void {
+function assertPhotosReadable({ uris, unreadableCount }: PickedPhotos): void {
   if (unreadableCount > 0) {
     const details = { savedCount: uris.length, totalCount: uris.length + unreadableCount };
     throw new AppError(

@@ -4,6 +4,7 @@ import { computeTotalArea, type TotalArea } from '@/domain/geometry/compute-tota
 import type { Outline } from '@/domain/geometry/geometry-types';
 import { isOutlineSimplified } from '@/domain/parcel/simplified-outline';
 import type { LotGroup } from '@/domain/project/lots';
+import { getItemAreaM2 } from '@/domain/records/area-items';
 import type { GeometryRecord } from '@/domain/records/records';
 import { createProgressReporter } from '../core/progress';
 import { yieldToEventLoop } from '../core/yield-to-event-loop';
@@ -36,6 +37,10 @@ async function loadOutline(
   return outline && { ...outline, isSimplified: false };
 }
 
+function sumAreasM2(items: GeometryRecord[]): number {
+  return items.reduce((sumM2, item) => sumM2 + (getItemAreaM2(item) ?? 0), 0);
+}
+
 /** Each figure is the area of a union. Touches are handled between two unions. */
 export async function loadProjectTotals(
   context: TotalsContext,
@@ -43,26 +48,35 @@ export async function loadProjectTotals(
   signal: AbortSignal,
 ): Promise<ProjectTotals> {
   const reportProgress = createProgressReporter(context.clock, signal);
-  const subtotals: ProjectTotals['subtotals'] = new Map();
-  const projectOutlines: ItemOutline[] = [];
-  for (const [groupIndex, { lot, items }] of groups.entries()) {
-    const outlines: ItemOutline[] = [];
-    for (const item of items) {
-      await reportProgress(groupIndex / groups.length);
-      const outline = await loadOutline(context, item);
-      if (outline) {
-        outlines.push(outline);
-      }
-    }
-    await yieldToEventLoop();
-    subtotals.set(lot?.name, computeTotalArea(outlines));
-    projectOutlines.push(...outlines);
+  const allItems = groups.flatMap(({ items }) => items);
+  const outlinesById = new Map<string, ItemOutline | null>();
+  for (const item of allItems) {
+    await reportProgress(outlinesById.size / allItems.length);
+    outlinesById.set(item.id, await loadOutline(context, item));
   }
-  await yieldToEventLoop();
-  const [firstSubtotal] = subtotals.values();
+  const listOutlines = (items: GeometryRecord[]): ItemOutline[] =>
+    items.flatMap(({ id }) => outlinesById.get(id) ?? []);
+
+  async function measureUnion(items: GeometryRecord[]): Promise<TotalArea> {
+    await yieldToEventLoop();
+    return computeTotalArea(listOutlines(items));
+  }
+
+  const total = await measureUnion(allItems);
+  const subtotals: ProjectTotals['subtotals'] = new Map();
+  for (const { lot, items } of groups) {
+    if (groups.length === 1) {
+      subtotals.set(lot?.name, total);
+    } else if (total.hasOverlap) {
+      subtotals.set(lot?.name, await measureUnion(items));
+    } else {
+      // No two items of the project overlap, so the union of a lot equals its sum.
+      subtotals.set(lot?.name, { areaM2: sumAreasM2(items), hasOverlap: false });
+    }
+  }
   return {
-    total: subtotals.size === 1 ? firstSubtotal : computeTotalArea(projectOutlines),
+    total,
     subtotals,
-    hasSimplifiedOutline: projectOutlines.some(({ isSimplified }) => isSimplified),
+    hasSimplifiedOutline: listOutlines(allItems).some(({ isSimplified }) => isSimplified),
   };
 }

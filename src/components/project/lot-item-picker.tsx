@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import { findLot, type Lot } from '@/domain/project/lots';
+import { getItemAreaM2 } from '@/domain/records/area-items';
 import type { GeometryRecord } from '@/domain/records/records';
 import { ListGroup } from '@/ui/list-group';
 import { ChoiceRow } from '@/ui/list-row';
@@ -29,7 +30,7 @@ export function LotItemPicker({
   const { formatArea } = useFormatters();
 
   function renderItem(item: GeometryRecord): ReactElement {
-    const areaM2 = item.type === 'parcel' ? item.summary.areaM2 : item.areaM2;
+    const areaM2 = getItemAreaM2(item);
     const isChecked = value.includes(item.id);
     const otherLot = item.lot && findLot(otherLots, item.lot.name);
     return (

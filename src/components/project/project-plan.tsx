@@ -13,11 +13,13 @@ import { PlanView } from '../plan/plan-view';
 
 /** Leaves room for four rows and their lot headings on a 390 × 844 phone. */
 const HEIGHT = 132;
+/** More numbers than this would cover so small a plan. The map labels every parcel. */
+const MAX_LABEL_COUNT = 15;
 
 export function ProjectPlan({ listing }: { listing: ProjectListing }): ReactElement {
   const { t } = useTranslation();
   const { parcels, drawings } = usePlanShapes([...listing.parcels, ...listing.drawings], HEIGHT);
-  const parcelNumbers = numberParcels(listing);
+  const parcelNumbers = parcels.length <= MAX_LABEL_COUNT ? numberParcels(listing) : {};
   return (
     <Touchable
       aria-label={t('projectDetail.showOnMap')}

@@ -6,6 +6,11 @@ export interface ShapeListing extends Pick<ProjectListing, 'parcels' | 'drawings
   project: { id: string };
 }
 
+/** Null for a drawing that encloses no area. */
+export function getItemAreaM2(item: GeometryRecord): number | null {
+  return item.type === 'parcel' ? item.summary.areaM2 : item.areaM2;
+}
+
 /** The items that make up a project's total: its parcels, and the closed drawings that are in a lot. */
 export function groupAreaItems({ parcels, drawings }: ShapeListing): LotGroup<GeometryRecord>[] {
   const lotDrawings = drawings.filter(({ lot, areaM2 }) => lot && areaM2 !== null);

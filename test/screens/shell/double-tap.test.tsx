@@ -1,4 +1,5 @@
 import { render, screen, waitFor } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { Button } from '@/ui/button';
 import { renderProject } from '../../support/screens/render-project';
 import {
@@ -19,7 +20,7 @@ test('acts once on a double tap', async () => {
 
 test('ignores a second tap on the control that replaced the first', async () => {
   const onUndo = jest.fn();
-  render(<Button key="start" label="Start" onPress={jest.fn()} />);
+  render(<Button key="start" label="Start" onPress={jest.fn()} />, { wrapper: View });
   await pressButton('Start');
   screen.rerender(<Button key="undo" label="Undo" isRepeatable onPress={onUndo} />);
 

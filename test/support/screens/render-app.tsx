@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { getMockContext } from 'expo-router/testing-library';
 import { act, render } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
@@ -24,6 +25,8 @@ export async function renderApp({
   stopRunningApp();
   device.network.activate();
   const shutdown = new AbortController();
+  // Node warns above 10 listeners, and every background task adds some.
+  setMaxListeners(Infinity, shutdown.signal);
   let view = null;
   stopRunningApp = () => {
     view?.unmount();

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { act } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
 import { API_BASE_URL, MAILBOX_URL } from '../../../dev/backend-addresses';
 
@@ -29,7 +30,9 @@ export function createTestNetwork() {
     apiPaths: [],
     /** Replace to delay, fail or answer a request. `send()` forwards it to the emulators. */
     intercept: (_request, send) => send(),
-    setOnline: (isOnline) => store.setState({ isOnline }),
+    setOnline: (isOnline) => {
+      act(() => store.setState({ isOnline }));
+    },
     /** Fails the requests to `endpoint` until the returned function is called. */
     cutOffEndpoint(endpoint) {
       const { intercept } = network;
