@@ -46,7 +46,7 @@ describe('sync summary', () => {
     });
     await pressButton('Offline');
 
-    await pressButton(/Farm North 1 file/);
+    await pressButton(/1 file/);
 
     expect(await screen.findByRole('heading', { name: /archive/i })).toBeOnTheScreen();
   });

@@ -22,7 +22,7 @@ async function startWithProject(projectOptions, deviceOptions) {
 }
 
 describe('projects', () => {
-  it('lists the count and total area of the parcels that are not deleted', async () => {
+  it('counts the parcels that are not deleted', async () => {
     const { device, parcels } = await startWithProject({ parcels: await createParcelRow(3) });
 
     await device.records.deleteRecord(parcels[0].id);
