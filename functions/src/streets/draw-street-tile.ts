@@ -1,5 +1,4 @@
 import { createCanvas, type SKRSContext2D } from '@napi-rs/canvas';
-import { LRUCache } from 'lru-cache';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import type { Pixels } from '../raster/tile-pixels';
 import { formatFont } from './label-fonts';
@@ -30,12 +29,6 @@ const MAX_BORDER_ZOOM = 15;
 const MIN_BUILDING_OUTLINE_ZOOM = 17;
 /** From the middle of a capital letter down to the baseline. */
 const BASELINE_OFFSET_EM = 0.33;
-
-/** Drawing is synchronous, so all tiles of one size share a canvas. */
-const contextsBySize = new LRUCache<number, SKRSContext2D>({
-  max: 2,
-  memoMethod: (sizePx) => createCanvas(sizePx, sizePx).getContext('2d'),
-});
 
 function drawLandCover({ style, listFeatures, fillAreas }: Scene): void {
   for (const [kind, color] of Object.entries(style.landCoverColors ?? {})) {
@@ -132,8 +125,8 @@ export function drawStreetTile(
   labels: Label[],
 ): Pixels | null {
   const { tile, style, scale, sizePx } = drawing;
-  const context = contextsBySize.memo(sizePx);
-  context.reset();
+  // A canvas cannot be reused, because its `reset` keeps the transform of the last label.
+  const context = createCanvas(sizePx, sizePx).getContext('2d');
   context.lineJoin = 'round';
   const scene: Scene = {
     ...drawing,

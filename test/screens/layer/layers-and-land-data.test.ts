@@ -71,6 +71,37 @@ describe('Layers', () => {
 });
 
 describe('Land data', () => {
+  test('names the listed building of a parcel', async () => {
+    await renderApp();
+
+    await tapDemoParcel(DEMO_PARCELS.farmyard);
+
+    expect(await screen.findByText('Merebrook Farmhouse (Grade II)')).toBeOnTheScreen();
+  });
+
+  test('does not show the empty result of a partial data set as clear', async () => {
+    await renderApp();
+
+    await tapDemoParcel(DEMO_PARCELS.field);
+
+    expect(await screen.findAllByText('None mapped (incomplete data)')).toHaveLength(5);
+    expect(screen.getByText(/^An empty result does not prove/)).toBeOnTheScreen();
+  });
+
+  test("opens HM Land Registry's search with the INSPIRE ID on the clipboard", async () => {
+    const { services } = await renderApp();
+    await tapDemoParcel(DEMO_PARCELS.field);
+
+    await pressButton('Official register');
+
+    await waitFor(() =>
+      expect(services.linking.openedUrls).toEqual([
+        expect.stringContaining('search-property-information.service.gov.uk'),
+      ]),
+    );
+    expect(services.clipboard.text).toBe(DEMO_PARCELS.field.inspireId);
+  });
+
   test('shows a failed source as unavailable until a retry succeeds', async () => {
     const { device } = await renderApp();
     device.network.intercept = (request, send) =>
@@ -99,6 +130,7 @@ describe('Land data', () => {
     await findParcelPanel(parcel);
 
     expect(screen.getByText('Mean slope')).toBeOnTheScreen();
+    expect(screen.getByText('Conservation area')).toBeOnTheScreen();
     await pressTab('3D');
     expect(screen.getByText(/^Vertical exaggeration ×\d/)).toBeOnTheScreen();
   });

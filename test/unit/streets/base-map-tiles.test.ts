@@ -64,14 +64,20 @@ test('Hybrid draws no buildings over an orthophoto', async () => {
   expect(alpha.max).toBe(0);
 });
 
-test('a Hybrid tile keeps nothing of the Map tile that was drawn before it', async () => {
-  const getTile = createTileGetter(createTestStreetSource(BUILDING_LAYERS));
-  await getTile('street-map', getOriginTile(18));
+test.each(['streets', 'street-map'])(
+  'a %s tile does not depend on the tiles drawn before it',
+  async (layer) => {
+    const town = createTestStreetSource(createTownLayers(160));
+    const drawBuilding = () =>
+      createTileGetter(createTestStreetSource(BUILDING_LAYERS))(layer, getOriginTile(18));
+    const firstTile = await drawBuilding();
+    await createTileGetter(town)(layer, getOriginTile(17));
 
-  const { alpha } = await readChannels(await getTile('streets', getOriginTile(18)));
+    const secondTile = await drawBuilding();
 
-  expect(alpha.min).toBe(0);
-});
+    expect(secondTile.bytes.equals(firstTile.bytes)).toBe(true);
+  },
+);
 
 test('text has half as many pixels again at scale 3 as at scale 2', async () => {
   const address = createPoint([45, -45], { kind: 'address', addr_housenumber: '100-108' });
