@@ -36,7 +36,8 @@ function* iterateZoomTiles(
 
 /** Yields each tile of each layer once, without holding the list in memory. */
 export function* iteratePackTiles(regions: readonly BoundingBox[]): Generator<PackTile> {
-  for (const layer of PACK_LAYERS) {
+  // Streets come last, so that imagery and outlines are stored although the street data fails.
+  for (const layer of [...PACK_LAYERS.filter((name) => name !== 'streets'), 'streets' as const]) {
     for (const zoom of listLayerZooms(layer)) {
       yield* iterateZoomTiles(regions, layer, zoom);
     }

@@ -46,6 +46,14 @@ test('includes the street layer', async () => {
   expect(device.listTilePaths()).toContainEqual(expect.stringContaining('/streets/19/'));
 });
 
+test('stores the outlines although the street data fails', async () => {
+  device.respond = async (path) => (path.includes('/streets/') ? new Uint8Array() : TILE_BYTES);
+
+  await queueUntil('failed');
+
+  expect(device.listTilePaths()).toContainEqual(expect.stringContaining('/outlines/19/'));
+});
+
 test('waits as long as the server asks, however often', async () => {
   device.respond = async () => {
     if (device.requestedPaths.length <= 100) {
