@@ -23,6 +23,10 @@ export const scenes: Scenes = {
     await captureScreen('export-selection');
     await pressControl(t('common.close'));
 
+    await pressControl(t('export.formats.plan'), 'radio');
+    await page.getByRole('textbox', { name: t('planSheet.reference') }).fill('HF/2026/17');
+    await captureScreen('export-plan');
+
     await pressControl('PNG', 'radio');
     await page.getByText(t('export.imagePreview')).waitFor();
     await page.getByRole('img').last().scrollIntoViewIfNeeded();
@@ -52,6 +56,10 @@ export const scenes: Scenes = {
     await pressControl(t('export.includePhotos'), 'switch');
     await page.getByText(t('publicLink.languageHint')).scrollIntoViewIfNeeded();
     await captureScreen('share-photos');
+
+    await pressControl(t('common.notes'));
+    await captureScreen('share-notes');
+    await pressControl(t('common.close'));
 
     await pressControl(t('publicLink.create'));
     const url = await page.getByText(/^http/).innerText();

@@ -47,10 +47,11 @@ thead th:first-child { white-space: nowrap; }
 summary { padding: 13px 4px; color: ${DOCUMENT_COLORS.link}; font-weight: 700; text-align: right; cursor: pointer; }
 details a { display: inline-block; min-width: 128px; padding: 12px 4px; }
 .actions { display: flex; flex-wrap: wrap; gap: 8px; }
-.actions a { padding: 12px 16px; border: 1px solid ${DOCUMENT_COLORS.border}; border-radius: 12px; background: ${DOCUMENT_COLORS.surface}; font-weight: 700; text-decoration: none; }
+.actions a { flex: 1 1 auto; max-width: 220px; padding: 12px 8px; text-align: center; border: 1px solid ${DOCUMENT_COLORS.border}; border-radius: 12px; background: ${DOCUMENT_COLORS.surface}; font-weight: 700; text-decoration: none; }
 @media (max-width: 480px) {
   .card { padding: 16px 12px 0; }
-  th, td { font-size: 13px; }
+  th, td { padding: 6px 2px; font-size: 12px; }
+  figcaption { font-size: 11px; }
 }
 @media print {
   body { background: none; }

@@ -23,7 +23,7 @@ const LINE_STYLES: Record<ContextLayer, LineStyle | null> = {
   majorRoads: { widthM: 9, minWidth: 1.6 },
   railways: { widthM: 0, minWidth: 0.8, dashes: [6, 3] },
   buildings: null,
-  parcelLines: { widthM: 0, minWidth: 0.45 },
+  parcelLines: { widthM: 0, minWidth: 0.55 },
 };
 
 /** Lets the imagery show through buildings, water and roads. */

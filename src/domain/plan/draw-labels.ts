@@ -5,7 +5,7 @@ import { getShapeColor, MARKER_RADIUS } from './draw-shapes';
 import { listGridTicks } from './grid-ticks';
 import { drawLabel, type LabelStyle } from './label-elements';
 import { LabelSpace } from './label-space';
-import type { VisibleTile } from './load-plan-context';
+import type { PlanContext } from './load-plan-context';
 import { createCircleData, createLineData } from './path-data';
 import { drawPath, type ImageAttributes, type PlanElement, type PlanStyle } from './plan';
 import type { PlanFrame } from './plan-frame';
@@ -17,7 +17,7 @@ export interface LabelOptions {
   style: PlanStyle;
   /** Imagery below the plan context. */
   images?: readonly ImageAttributes[];
-  contextTiles?: readonly VisibleTile[];
+  context?: PlanContext;
   hasCornerLabels?: boolean;
   /** Present to write the length along each major side. */
   formatSideLength?: (lengthM: number) => string;
@@ -55,11 +55,11 @@ function drawGridTicks(space: LabelSpace, options: LabelOptions): PlanElement[] 
 }
 
 function drawContextLabels(space: LabelSpace, options: LabelOptions): PlanElement[] {
-  const { frame, style, contextTiles = [] } = options;
+  const { frame, style, context } = options;
   const fontSize = style.fontSize + FONT_SIZE_OFFSETS.context;
   return [
-    ...layOutRoadLabels(contextTiles, frame, space, fontSize),
-    ...layOutLocalityLabels(contextTiles, frame, space, style.fontSize),
+    ...layOutRoadLabels(context?.roads ?? [], space, fontSize),
+    ...layOutLocalityLabels(context?.tiles ?? [], frame, space, style.fontSize),
   ].flatMap((label) => drawLabel(label, getContextLabelStyle(options)));
 }
 

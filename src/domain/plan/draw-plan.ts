@@ -31,12 +31,7 @@ function drawImage({ x, y, width, height, href }: ImageAttributes): PlanElement 
   };
 }
 
-function drawBackground({
-  frame,
-  style,
-  images = [],
-  contextTiles = [],
-}: PlanOptions): PlanElement[] {
+function drawBackground({ frame, style, images = [], context }: PlanOptions): PlanElement[] {
   const rectangle = {
     d: createRectangleData(0, 0, frame.width, frame.height),
     fill: style.backgroundColor,
@@ -46,7 +41,7 @@ function drawBackground({
     drawPath(rectangle),
     ...images.map(drawImage),
     ...(hasImagery ? [drawPath({ ...rectangle, fillOpacity: IMAGERY_OVERLAY_OPACITY })] : []),
-    ...drawContext(contextTiles, frame, hasImagery),
+    ...drawContext(context?.tiles ?? [], frame, hasImagery),
   ];
 }
 

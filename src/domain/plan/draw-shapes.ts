@@ -1,6 +1,8 @@
+import { isInBoundingBox } from '../geometry/bounding-box';
 import type { LatLon } from '../geometry/geometry-types';
 import { getLotColor } from '../project/lots';
 import type { PlanShape } from '../shape/plan-shape';
+import { listBoxCorners } from './frame-tiles';
 import { createCircleData, createLineData } from './path-data';
 import { LOT_FILL_OPACITY, type Paint, type PathAttributes, type PlanStyle } from './plan';
 import type { PlanFrame } from './plan-frame';
@@ -52,10 +54,10 @@ function getFill(shape: ProjectedShape, color: string): Paint {
   if (shape.isHighlighted) {
     return { fill: color, fillOpacity: 0.25 };
   }
-  const emphasis = shape.isBackground ? 0.3 : 1;
+  const emphasis = shape.isBackground ? 0.2 : 1;
   return shape.lot
     ? { fill: getLotColor(shape.lot), fillOpacity: emphasis * LOT_FILL_OPACITY }
-    : { fill: color, fillOpacity: emphasis * 0.1 };
+    : { fill: color, fillOpacity: emphasis * 0.14 };
 }
 
 function createShapePath(shape: ProjectedShape, style: PlanStyle): PathAttributes {
@@ -78,6 +80,25 @@ function createShapePath(shape: ProjectedShape, style: PlanStyle): PathAttribute
   };
 }
 
+/** Keeps the colour of a lot from mixing with that of another lot around it. */
+function listUnderlays(
+  shape: ProjectedShape,
+  shapes: readonly ProjectedShape[],
+  style: PlanStyle,
+): PathAttributes[] {
+  const isInOtherLot =
+    shape.lot !== undefined &&
+    shapes.some(
+      ({ lot, box }) =>
+        lot &&
+        lot.colorIndex !== shape.lot?.colorIndex &&
+        listBoxCorners(shape.box).every((corner) => isInBoundingBox(corner, box)),
+    );
+  return shape.area > 0 && isInOtherLot
+    ? [{ d: createShapePath(shape, style).d, fill: style.backgroundColor, fillOpacity: 0.85 }]
+    : [];
+}
+
 /** Larger shapes are drawn first, so that their fill hides no smaller one. */
 export function listShapePaths(
   shapes: readonly ProjectedShape[],
@@ -92,7 +113,7 @@ export function listShapePaths(
     })),
     ...[...shapes]
       .sort((first, second) => second.area - first.area)
-      .map((shape) => createShapePath(shape, style)),
+      .flatMap((shape) => [...listUnderlays(shape, shapes, style), createShapePath(shape, style)]),
     ...markedSides.map(({ from, to, color }) => ({
       d: createPathData([from, to]),
       fill: 'none',

@@ -6,7 +6,7 @@ import { estimateTextWidth, truncateText } from './text-metrics';
 export interface LegendEntry {
   text: string;
   /** Right-aligned. */
-  value: string;
+  value?: string;
   swatch?: Paint;
   isBold?: boolean;
 }
@@ -56,7 +56,7 @@ export function layOutLegend(
 }
 
 function drawEntry(
-  { text, value, swatch, isBold }: LegendEntry,
+  { text, value = '', swatch, isBold }: LegendEntry,
   { left, right, baseline }: Record<'left' | 'right' | 'baseline', number>,
   { fontSize, textColor }: PlanStyle,
 ): PlanElement[] {

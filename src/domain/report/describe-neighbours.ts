@@ -1,5 +1,6 @@
 import type { Parcel, RelatedParcel } from '../parcel/parcel';
 import { describeSharedBoundary } from '../shape/describe-neighbour';
+import { listNeighbours } from '../shape/list-neighbours';
 import { getParcelTitle, type Shape } from '../shape/shape';
 import type { ReportBlock, ReportContext } from './report';
 import { createTable, joinParts } from './table';
@@ -47,7 +48,10 @@ export function describeNeighbours(
         formatCell: ({ areaM2 }) => formatters.formatArea(areaM2),
       },
     ],
-    relatedParcels,
+    [
+      ...listNeighbours(parcel),
+      ...relatedParcels.filter(({ inspireId }) => overlappingIds.includes(inspireId)),
+    ],
   );
   return [{ type: 'tables', tables: [table], footnote: emptyText && `${title}: ${emptyText}` }];
 }

@@ -36,7 +36,7 @@ function createPointTable(
     }));
   });
   return createTable(
-    t('report.points'),
+    t('common.pointCount', { count: rows.length }),
     [
       { label: t('report.number'), weight: 1.4, formatCell: (row) => row.number },
       { label: t('common.name'), weight: 5, formatCell: (row) => row.name },

@@ -1,6 +1,6 @@
 import { isOutlineSimplified } from '../parcel/simplified-outline';
 import { getGeometryType } from '../shape/plan-shape';
-import { createSiteFigures } from './create-figures';
+import { createEnlargements, createSiteFigures } from './create-figures';
 import { createScheduleTable } from './describe-schedule';
 import { formatShapeArea } from './describe-shape';
 import type { Fact, Report, ReportBlock, ReportContext, ReportSection, Table } from './report';
@@ -95,7 +95,11 @@ export function describeSummary(report: Report, context: ReportContext): ReportS
   if (drawingTable.rows.length > 0) {
     blocks.push({ type: 'tables', tables: [drawingTable] });
   }
-  const figures = shapes.length > 1 ? createSiteFigures(report, LEGEND_OPTIONS, context) : [];
+  const siteFigures = shapes.length > 1 ? createSiteFigures(report, LEGEND_OPTIONS, context) : [];
+  const figures = siteFigures.flatMap((figure) => [
+    figure,
+    ...createEnlargements(report, figure, context),
+  ]);
   return {
     isSummary: true,
     overline: t('report.datedTitle', { date: formatters.formatDate(report.createdAt) }),

@@ -5,20 +5,24 @@ import { loadPlanContext, type PlanContext } from '../plan/load-plan-context';
 import { createLocationFrame, drawLocationMap } from '../plan/location-map';
 import { DOCUMENT_PLAN_STYLE, type ImageAttributes, type Plan } from '../plan/plan';
 import { computePlanExtent, type PlanExtent, type PlanFrame } from '../plan/plan-frame';
-import { appendLegend } from '../plan/plan-legend';
+import { appendLegend, layOutLegend, type LegendEntry } from '../plan/plan-legend';
 import { createPlanShape, listShapeCorners, type PlanShape } from '../shape/plan-shape';
 import { getShapeName } from '../shape/shape';
-import { listAttributionNotices } from '../shape/source-notices';
+import { listAttributionNotices, listSourceNotices } from '../shape/source-notices';
 import { findRegionsAtPoint, formatCredits, listLayerSources } from '../tiles/layer-attribution';
 import { STREET_CREDIT } from '../tiles/street-credit';
+import { PLAN_CONTEXT_COLORS } from '../tokens';
 import { FIGURE_PADDING_M } from './print-layout';
 import type { DocumentContext, PlanFigure, ReportContext } from './report';
 
 export interface DrawnFigure {
   plan: Plan;
-  /** What the plan lacks, and the credits of its imagery and context. They must be shown with it. */
+  /** Its nearest roads, what it lacks, and its credits. They must be shown with the plan. */
   notes: string[];
 }
+
+const LISTED_ROAD_COUNT = 3;
+const KEY_LAYERS = ['buildings', 'minorRoads', 'waterAreas'] as const;
 
 export function computeFigureExtent(
   { subjects, converter }: PlanFigure,
@@ -65,6 +69,12 @@ function formatImageryCredits({ subjects }: PlanFigure, { t }: ReportContext): s
   });
 }
 
+/** Some PDF readers cannot search the rotated names on the plan itself. */
+function describeRoads({ roads }: PlanContext, { t }: ReportContext): string[] {
+  const names = roads.slice(0, LISTED_ROAD_COUNT).map(({ name }) => name);
+  return names.length > 0 ? [`${t('plan.layers.minorRoads')}: ${names.join(', ')}`] : [];
+}
+
 function describeMissingContext(
   { tiles, isComplete }: PlanContext,
   { t }: ReportContext,
@@ -82,9 +92,11 @@ function listLineCredits({ tiles }: PlanContext, { shapes }: PlanFigure): string
   const sources = tiles.flatMap(({ sourceIds, fetchedAt }) =>
     sourceIds.map((sourceId) => ({ sourceId, fetchedAt })),
   );
-  return listAttributionNotices(
+  const notices = listAttributionNotices(
     sources.filter(({ sourceId }) => !shapes.some(({ parcel }) => parcel?.sourceId === sourceId)),
   );
+  const documentNotices = notices.length > 0 ? listSourceNotices(shapes) : [];
+  return notices.filter((notice) => !documentNotices.includes(notice));
 }
 
 async function loadLocationMap(
@@ -97,6 +109,26 @@ async function loadLocationMap(
   return tiles.some(({ cells }) => cells.length > 0)
     ? drawLocationMap(siteBox, frame, tiles, DOCUMENT_PLAN_STYLE)
     : null;
+}
+
+/** Explains the colours of the context, where the legend has rows to spare beside the location map. */
+function addContextKey(
+  { legend }: PlanFigure,
+  { width }: PlanFrame,
+  fontSize: number,
+  { t }: ReportContext,
+): LegendEntry[] {
+  const entries = [
+    ...legend,
+    ...KEY_LAYERS.map((layer) => ({
+      text: t(`plan.layers.${layer}`),
+      swatch: { fill: PLAN_CONTEXT_COLORS[layer] },
+    })),
+  ];
+  return layOutLegend(entries.length, width, fontSize).height >
+    layOutLegend(0, width, fontSize).height
+    ? legend
+    : entries;
 }
 
 /** Draws a plan of any document, with its context, north arrow, scale bar and legend. */
@@ -120,14 +152,16 @@ export async function drawFigure(
     shapes: listPlanShapes(figure, frame, context),
     shadedAreas: figure.shadedAreas,
     images,
-    contextTiles: planContext.tiles,
+    context: planContext,
     style,
     formatSideLength: figure.isDetailed ? formatLength : undefined,
     marginalia: { lengthUnit, formatLength },
   });
+  const legend = locationMap ? addContextKey(figure, frame, fontSize, context) : figure.legend;
   return {
-    plan: appendLegend(plan, locationMap, figure.legend, style),
+    plan: appendLegend(plan, locationMap, legend, style),
     notes: [
+      ...describeRoads(planContext, context),
       ...describeMissingContext(planContext, context),
       ...(planContext.tiles.length > 0 || locationMap
         ? [`© ${STREET_CREDIT.name} · ${STREET_CREDIT.licenceUrl}`]

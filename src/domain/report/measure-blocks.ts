@@ -168,7 +168,8 @@ export function measureBlock(block: ContentBlock): MeasuredBlock {
 
 export function measureHeading({ isSummary, overline, heading }: ReportSection): number {
   const { title, heading: headingStyle, small } = TEXT_STYLES;
-  const overlineHeight = overline === undefined ? 0 : small.lineHeight;
+  const overlineHeight =
+    overline === undefined ? 0 : measureText(overline.toUpperCase(), small, CONTENT_WIDTH);
   const headingHeight = measureText(heading, isSummary ? title : headingStyle, CONTENT_WIDTH);
   return overlineHeight + headingHeight + BLOCK_GAP;
 }

@@ -11,9 +11,8 @@ const CONTENT_TOP = 66;
 
 export const BLOCK_GAP = 9;
 export const COLUMN_GAP = 18;
-export const PLAN_SIZE = { width: CONTENT_WIDTH, height: 321, margin: 24 };
-export const SITE_PLAN_SIZE = { width: CONTENT_WIDTH, height: 420, margin: 30 };
-export const LARGE_PLAN_SIZE = { ...SITE_PLAN_SIZE, height: 531 };
+export const PLAN_SIZE = { width: CONTENT_WIDTH, height: 420, margin: 30 };
+export const LARGE_PLAN_SIZE = { ...PLAN_SIZE, height: 531 };
 /** Two site plans of this height share a page. */
 export const MIN_PLAN_HEIGHT = 210;
 export const READOUT_HEIGHT = 39;

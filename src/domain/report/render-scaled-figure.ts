@@ -13,7 +13,6 @@ import {
   LARGE_PLAN_SIZE,
   MIN_PLAN_HEIGHT,
   PLAN_SIZE,
-  SITE_PLAN_SIZE,
   SITE_SCALE,
   TEXT_STYLES,
 } from './print-layout';
@@ -21,14 +20,14 @@ import { renderPlanFigure } from './render-blocks';
 import type { DocumentContext, PlanFigure } from './report';
 import { joinParts } from './table';
 
-/** A longer table continues on a second page anyway, so its plan can fill the first. */
-const MAX_SINGLE_PAGE_ROW_COUNT = 22;
+/** With more corners or shapes to label, a plan can fill its page. */
+const MAX_SPARSE_LABEL_COUNT = 22;
+/** Leaves room for leader labels above and below the shapes. */
+const CROPPED_MARGIN = 54;
+
 function getPlanSize({ subjects, isDetailed }: PlanFigure): FrameSize {
-  const rowCount = isDetailed ? subjects[0].boundary.corners.length : subjects.length;
-  if (rowCount > MAX_SINGLE_PAGE_ROW_COUNT) {
-    return LARGE_PLAN_SIZE;
-  }
-  return isDetailed ? PLAN_SIZE : SITE_PLAN_SIZE;
+  const labelCount = isDetailed ? subjects[0].boundary.corners.length : subjects.length;
+  return labelCount > MAX_SPARSE_LABEL_COUNT ? LARGE_PLAN_SIZE : PLAN_SIZE;
 }
 
 /** A printed plan at a standard scale. `height` is in points and excludes the two captions. */
@@ -41,10 +40,8 @@ export async function renderScaledFigure(
   const size = getPlanSize(figure);
   const extent = computeFigureExtent(figure, 'grid');
   const denominator = Math.max(findStandardScale(extent, size), isDetailed ? 0 : SITE_SCALE);
-  const croppedHeight = measurePrintedHeight(extent, denominator) + 2 * size.margin;
-  const height = roundUpPrintedHeight(
-    clamp(croppedHeight, isDetailed ? PLAN_SIZE.height : MIN_PLAN_HEIGHT, size.height),
-  );
+  const croppedHeight = measurePrintedHeight(extent, denominator) + 2 * CROPPED_MARGIN;
+  const height = roundUpPrintedHeight(clamp(croppedHeight, MIN_PLAN_HEIGHT, size.height));
   const frame = createScaledFrame(extent, { ...size, height }, denominator);
   const { plan, notes } = await drawFigure(figure, frame, context, TEXT_STYLES.small);
   const captions = [

@@ -35,9 +35,9 @@ export function createShapeSection(
     heading: getShapeName(shape),
     blocks: [
       ...describeShape(report, shape, context),
-      ...(describeShapeCorners?.(shape) ?? describeCorners(shape, context, listsAllCorners)),
       ...(shape.parcel ? describePlanningConstraints(shape.parcel, context) : []),
       ...(shape.parcel ? describeNeighbours(shape.parcel, report.shapes, context) : []),
+      ...(describeShapeCorners?.(shape) ?? describeCorners(shape, context, listsAllCorners)),
       ...describeInspection(report, shape, context),
     ],
   };

@@ -6,7 +6,14 @@ import type { Shape } from './shape';
 export function listAttributionNotices(
   sources: readonly Pick<Parcel, 'sourceId' | 'fetchedAt'>[],
 ): string[] {
-  const notices = sources.flatMap((source) => {
+  // A notice depends only on the source and the year.
+  const sourcesByKey = new Map(
+    sources.map((source) => [
+      `${source.sourceId}/${new Date(source.fetchedAt).getUTCFullYear()}`,
+      source,
+    ]),
+  );
+  const notices = [...sourcesByKey.values()].flatMap((source) => {
     const attribution = getSourceAttribution(source);
     if (!attribution) {
       return [];

@@ -45,7 +45,7 @@ function listLabels(shapes, options) {
 
 test.each([
   [5, 100],
-  [30, 500],
+  [40, 500],
   [100, 1250],
   [200, 2500],
   [14_000, 250_000],

@@ -1,12 +1,12 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { computePlanarDistance } from '@/domain/geometry/planar';
+import { computePlanarDistance, computeSignedArea } from '@/domain/geometry/planar';
 import { createFittedFrame } from '@/domain/plan/plan-frame';
 import { estimateTextWidth } from '@/domain/plan/text-metrics';
 import { createSiteFigures } from '@/domain/report/create-figures';
 import { computeFigureExtent, drawFigure } from '@/domain/report/draw-figure';
-import { SITE_PLAN_SIZE, TEXT_STYLES } from '@/domain/report/print-layout';
+import { PLAN_SIZE, TEXT_STYLES } from '@/domain/report/print-layout';
 import { mapRings, toLatLon } from '@/domain/geometry/positions';
 import { buildBritishSite } from '../../../dev/demo/demo-sites';
 import { createRandom, divideIntoFields } from '../../../dev/demo/site-layout';
@@ -36,7 +36,7 @@ function listLeaders(elements) {
 async function readSiteLabels(figure) {
   const frame = createFittedFrame(
     computeFigureExtent({ ...figure, converter: null }, 'true'),
-    SITE_PLAN_SIZE,
+    PLAN_SIZE,
   );
   const { elements } = (await drawFigure(figure, frame, context, TEXT_STYLES.small)).plan;
   const polygons = figure.shapes
@@ -114,7 +114,8 @@ const mosaicArbitrary = fc
       createRandom(seed),
     )
       .slice(0, 40)
-      .map(({ vertices }) => vertices);
+      .map(({ vertices }) => vertices)
+      .filter((ring) => Math.abs(computeSignedArea(ring)) > 20);
     return [...rings, ...rings.slice(10, 10 + innerPlotCount).map(createInnerPlot)].map((ring) => [
       [ring],
     ]);

@@ -24,7 +24,7 @@ test('shows labels, the scale bar, the north arrow and the attributions over ima
       '10000001',
       '1',
       '100.00 m',
-      '20 m',
+      '50 m',
       'N',
       expect.stringContaining('HM Land Registry'),
       expect.stringContaining('Imagery: ©'),
