@@ -3,9 +3,10 @@ import { BYTES_PER_MB } from '@/domain/limits';
 import type { Tile } from '@/domain/tiles/tile-layers';
 import type { Requester } from '../upstream/requester';
 import type { UpstreamClient } from '../upstream/upstream-client';
+import { cropToTile } from './crop-to-tile';
 import { parseTileResponse, type RasterService } from './raster-service';
 import { getAncestorTile } from './tile-math';
-import { cropToTile, type Pixels } from './tile-pixels';
+import type { Pixels } from './tile-pixels';
 
 /** Resolves to null where the service has no image. */
 export type RasterLoader<Service = RasterService> = (

@@ -1,6 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
-import { TILE_SIZE_PX, type Tile } from '@/domain/tiles/tile-layers';
-import { locateInAncestor } from './tile-math';
+import { TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
 
 export interface EncodedImage {
   bytes: Buffer;
@@ -18,8 +17,6 @@ const MAX_SOURCE_PIXEL_COUNT = 2048 ** 2;
 const SOURCE_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 86;
 const LINE_ART_COLOR_COUNT = 16;
-/** The reach of cubic interpolation. Without this margin, enlarged tiles show seams. */
-const INTERPOLATION_MARGIN_PX = 2;
 
 export function getSizePx(pixels: Pixels): number {
   return Math.sqrt(pixels.length / CHANNEL_COUNT);
@@ -42,42 +39,6 @@ export async function decodePixels(bytes: Buffer): Promise<Pixels> {
     throw new Error(`expected a square raster, got format=${format} size=${width}x${height}`);
   }
   return image.toColourspace('srgb').ensureAlpha().raw().toBuffer();
-}
-
-/** Cuts `tile` out of the image of `sourceTile`, which contains it, and scales it to tile size. */
-export async function cropToTile(pixels: Pixels, sourceTile: Tile, tile: Tile): Promise<Pixels> {
-  const sizePx = getSizePx(pixels);
-  const { left, top, width } = locateInAncestor(tile, sourceTile);
-  const scale = TILE_SIZE_PX / (width * sizePx);
-  if (width === 1 && scale === 1) {
-    return pixels;
-  }
-  const [columns, rows] = [left, top].map((start) => {
-    const startPx = Math.max(0, Math.floor(start * sizePx) - INTERPOLATION_MARGIN_PX);
-    const endPx = Math.min(sizePx, Math.ceil((start + width) * sizePx) + INTERPOLATION_MARGIN_PX);
-    return {
-      startPx,
-      lengthPx: endPx - startPx,
-      scaledLengthPx: Math.ceil((endPx - startPx) * scale),
-      scaledMarginPx: Math.floor((start * sizePx - startPx) * scale),
-    };
-  });
-  return openPixels(pixels)
-    .extract({
-      left: columns.startPx,
-      top: rows.startPx,
-      width: columns.lengthPx,
-      height: rows.lengthPx,
-    })
-    .resize(columns.scaledLengthPx, rows.scaledLengthPx, { fit: 'fill', kernel: 'cubic' })
-    .extract({
-      left: columns.scaledMarginPx,
-      top: rows.scaledMarginPx,
-      width: TILE_SIZE_PX,
-      height: TILE_SIZE_PX,
-    })
-    .raw()
-    .toBuffer();
 }
 
 export function isOpaque(pixels: Pixels): boolean {

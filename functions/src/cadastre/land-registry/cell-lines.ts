@@ -1,6 +1,8 @@
 // Outline tiles need the boundaries of thousands of titles. Each cell therefore stores a copy of
 // the lines that cross it, which `updateCells` removes whenever one of its titles changes.
-import { GrpcStatus, type Firestore } from 'firebase-admin/firestore';
+import DataLoader from 'dataloader';
+import { GrpcStatus, type DocumentSnapshot, type Firestore } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 import { computeBoundingBox, doBoundingBoxesIntersect } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position, Ring } from '@/domain/geometry/geometry-types';
 import { getCellCollection } from './cell-documents';
@@ -9,6 +11,10 @@ import { decodeTitle, deflateJson, inflateJson, readTitleDocuments } from './tit
 
 /** Leaves room for the cell's index within Firestore's limit of 1 MiB a document. */
 const MAX_LINE_BYTES = 500_000;
+const CELLS_PER_READ = 50;
+/** Leaves the connection to Firestore free for lookups. */
+const MAX_CONCURRENT_READ_COUNT = 2;
+const BATCH_DELAY_MS = 5;
 
 /** The sides of `rings` that may cross `gridBox`, joined into lines. A shared side appears once. */
 function listDistinctLines(rings: Ring[], gridBox: BoundingBox): Position[][] {
@@ -52,14 +58,32 @@ async function rebuildCellLines(firestore: Firestore, cellId: string): Promise<P
   return lines;
 }
 
-/** The boundary lines of a cell, in the National Grid. Missing ones are rebuilt and stored. */
-export async function loadCellLines(firestore: Firestore, cellId: string): Promise<Position[][]> {
-  const [cell] = await firestore.getAll(getCellCollection(firestore).doc(cellId), {
-    fieldMask: ['lines'],
-  });
-  if (!cell.exists) {
-    return [];
+/**
+ * Returns a function that loads the boundary lines of a cell, in the National Grid. Concurrent
+ * calls share a request. Lines that are missing are rebuilt and stored.
+ */
+export function createCellLineLoader(
+  firestore: Firestore,
+): (cellId: string) => Promise<Position[][]> {
+  const limit = pLimit(MAX_CONCURRENT_READ_COUNT);
+
+  function readCells(cellIds: readonly string[]): Promise<DocumentSnapshot[]> {
+    const references = cellIds.map((cellId) => getCellCollection(firestore).doc(cellId));
+    return limit(() => firestore.getAll(...references, { fieldMask: ['lines'] }));
   }
-  const bytes: Buffer | undefined = cell.get('lines');
-  return bytes ? inflateJson(bytes) : rebuildCellLines(firestore, cellId);
+
+  const cellLoader = new DataLoader(readCells, {
+    cache: false,
+    maxBatchSize: CELLS_PER_READ,
+    batchScheduleFn: (readBatch) => setTimeout(readBatch, BATCH_DELAY_MS),
+  });
+
+  return async (cellId) => {
+    const cell = await cellLoader.load(cellId);
+    if (!cell.exists) {
+      return [];
+    }
+    const bytes: Buffer | undefined = cell.get('lines');
+    return bytes ? inflateJson(bytes) : limit(() => rebuildCellLines(firestore, cellId));
+  };
 }

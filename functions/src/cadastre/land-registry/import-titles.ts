@@ -5,7 +5,7 @@ import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
 import { countVertices } from '@/domain/geometry/positions';
 import { countAuthorityTitles, findMatchingAuthority, removeWithdrawnTitles } from './authorities';
 import { updateCells, type TitleChange } from './cell-documents';
-import { loadCellLines } from './cell-lines';
+import { createCellLineLoader } from './cell-lines';
 import { readTitleFile, type TitleRecord } from './read-title-file';
 import { listTitleCellIds } from './title-cells';
 import {
@@ -141,8 +141,9 @@ export async function importTitles(
     report.withdrawnCount = await removeWithdrawnTitles(firestore, report.authorityId, inspireIds);
   }
   // Loading a cell's lines stores them if they are missing.
+  const loadCellLines = createCellLineLoader(firestore);
   await pLimit(CONCURRENT_CELL_COUNT).map(cellIds, async (cellId) => {
-    await loadCellLines(firestore, cellId);
+    await loadCellLines(cellId);
   });
   return report;
 }

@@ -4,7 +4,7 @@ import { loadGridConverter } from '@/domain/geodesy/grid-converter';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import type { ServerContext } from '../../server-context';
 import { projectBox } from '../planar-box';
-import { loadCellLines } from './cell-lines';
+import { createCellLineLoader } from './cell-lines';
 import { NATIONAL_GRID } from './read-title-file';
 import { listQueryCellIds } from './title-cells';
 
@@ -16,6 +16,7 @@ export function createImportedLineFinder({
   readGridFile,
 }: Pick<ServerContext, 'firestore' | 'readGridFile'>): (box: BoundingBox) => Promise<Position[][]> {
   const { countryCode, epsgCode } = NATIONAL_GRID;
+  const loadCellLines = createCellLineLoader(firestore);
   // The tiles of one view have most of their cells in common.
   const cache = new LRUCache<string, Position[][]>({
     max: 5000,
@@ -25,7 +26,7 @@ export function createImportedLineFinder({
     ignoreFetchAbort: true,
     async fetchMethod(cellId) {
       const { unprojectPosition } = await loadGridConverter(countryCode, epsgCode, readGridFile);
-      return (await loadCellLines(firestore, cellId)).map((line) => line.map(unprojectPosition));
+      return (await loadCellLines(cellId)).map((line) => line.map(unprojectPosition));
     },
   });
 
