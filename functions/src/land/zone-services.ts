@@ -1,7 +1,7 @@
+import { expandBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import type { ZoneKind, ZoneSection } from '@/domain/land/land-data';
 import type { MapSourceId } from '@/domain/tiles/map-sources';
-import { WGS84_EPSG_CODE } from '@/domain/formats/crs-name';
 import type { FeatureProperties } from '@/domain/formats/feature';
 import { defineArcgisLayer } from '../protocols/arcgis';
 import type { FeatureRequest } from '../protocols/feature-query';
@@ -23,8 +23,13 @@ export interface ZoneService extends UpstreamSource {
   queries: ZoneQuery[];
 }
 
+/** GeoServer and ArcGIS compute British degrees without OSTN15 by default, up to 5 m out. */
+export const BRITISH_GRID_EPSG_CODE = 27700;
+/** They displace a query box in degrees by as much. */
+const BRITISH_BOX_MARGIN_M = 5;
 /** About 0.2 m. Without generalisation one large site can exceed the response size limit. */
-const GENERALIZATION_DEG = 0.000002;
+const DEGREE_GENERALIZATION = { maxAllowableOffset: 0.000002, geometryPrecision: 7 };
+const GRID_GENERALIZATION = { maxAllowableOffset: 0.2, geometryPrecision: 2 };
 const WALES_URL = 'https://datamap.gov.wales/geoserver/ows';
 const EEA_SITES_URL = 'https://bio.discomap.eea.europa.eu/arcgis/rest/services/ProtectedSites';
 export const DEFRA_URL = 'https://environment.data.gov.uk/spatialdata';
@@ -46,20 +51,35 @@ function defineDefraRequest(collection: string): BoxRequestBuilder {
   });
 }
 
-function defineGeoserverRequest(typeName: string): BoxRequestBuilder {
-  return defineWfsLayer({ typeName, dialect: 'geoserver', outputEpsgCode: WGS84_EPSG_CODE })
-    .createBoxRequest;
+function defineBritishWfsRequest(typeName: string): BoxRequestBuilder {
+  const layer = defineWfsLayer({
+    typeName,
+    dialect: 'geoserver',
+    outputEpsgCode: BRITISH_GRID_EPSG_CODE,
+  });
+  return (box) => layer.createBoxRequest(expandBoundingBox(box, BRITISH_BOX_MARGIN_M));
 }
 
-function defineArcgisRequest(layerId: number): BoxRequestBuilder {
+function defineArcgisRequest(
+  layerId: number,
+  outputQuery: FeatureRequest['query'] = DEGREE_GENERALIZATION,
+): BoxRequestBuilder {
   return (box) => {
     const request = defineArcgisLayer().createBoxRequest(box);
     return {
       ...request,
       path: `/${layerId}${request.path}`,
-      query: { ...request.query, maxAllowableOffset: GENERALIZATION_DEG, geometryPrecision: 7 },
+      query: { ...request.query, ...outputQuery },
     };
   };
+}
+
+function defineBritishArcgisRequest(layerId: number): BoxRequestBuilder {
+  const createRequest = defineArcgisRequest(layerId, {
+    ...GRID_GENERALIZATION,
+    outSR: BRITISH_GRID_EPSG_CODE,
+  });
+  return (box) => createRequest(expandBoundingBox(box, BRITISH_BOX_MARGIN_M));
 }
 
 function getZoneKind(kindsByCode: Partial<Record<string, ZoneKind>>, code = ''): ZoneKind {
@@ -96,7 +116,7 @@ export const WELSH_FLOOD_SERVICE: ZoneService = {
   defaultUrl: WALES_URL,
   queries: [
     {
-      createRequest: defineGeoserverRequest('inspire-nrw:NRW_FLOODZONE_RIVERS_SEAS_MERGED'),
+      createRequest: defineBritishWfsRequest('inspire-nrw:NRW_FLOODZONE_RIVERS_SEAS_MERGED'),
       classifyFeature: ({ risk }) => ({
         kind: getZoneKind({ 'Flood Zone 2': 'flood-zone-2', 'Flood Zone 3': 'flood-zone-3' }, risk),
       }),
@@ -110,7 +130,7 @@ export const SCOTTISH_FLOOD_SERVICE: ZoneService = {
   defaultUrl: 'https://map.sepa.org.uk/server/rest/services/Open/Flood_Maps/MapServer',
   queries: (['flood-high', 'flood-medium', 'flood-low'] as const).flatMap((kind) =>
     SEPA_LAYER_IDS[kind].map((layerId) => ({
-      createRequest: defineArcgisRequest(layerId),
+      createRequest: defineBritishArcgisRequest(layerId),
       classifyFeature: () => ({ kind }),
     })),
   ),
@@ -123,7 +143,7 @@ export const BRITISH_WOODLAND_SERVICE: ZoneService = {
     'https://services2.arcgis.com/mHXjwgl3OARRqqD4/ArcGIS/rest/services/National_Forest_Inventory_GB_2024/FeatureServer',
   queries: [
     {
-      createRequest: defineArcgisRequest(0),
+      createRequest: defineBritishArcgisRequest(0),
       // The inventory also maps the clearings and lakes inside woods.
       classifyFeature: ({ CATEGORY }) =>
         CATEGORY === 'Non woodland' ? null : { kind: 'woodland' },
@@ -149,7 +169,7 @@ export const WELSH_SSSI_SERVICE: ZoneService = {
   defaultUrl: WALES_URL,
   queries: [
     {
-      createRequest: defineGeoserverRequest('inspire-nrw:NRW_SSSI'),
+      createRequest: defineBritishWfsRequest('inspire-nrw:NRW_SSSI'),
       classifyFeature: classifySssi,
     },
   ],
@@ -160,7 +180,10 @@ export const SCOTTISH_SSSI_SERVICE: ZoneService = {
   section: 'protectedAreas',
   defaultUrl: 'https://ogc.nature.scot/geoserver/protectedareas/wfs',
   queries: [
-    { createRequest: defineGeoserverRequest('protectedareas:sssi'), classifyFeature: classifySssi },
+    {
+      createRequest: defineBritishWfsRequest('protectedareas:sssi'),
+      classifyFeature: classifySssi,
+    },
   ],
 };
 

@@ -1,5 +1,6 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
+import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
 import { countVertices } from '@/domain/geometry/positions';
 import { isSourceInRegions } from '@/domain/tiles/map-sources';
 import { OVERLAY_STYLES } from '@/domain/tiles/overlay-styles';
@@ -24,6 +25,7 @@ const CACHED_VERTEX_COUNT = 400_000;
 export function createOverlayRenderer(
   client: UpstreamClient,
   { rasterServices, zoneServices }: OverlayServices,
+  readGridFile: ReadGridFile,
 ): TileRenderer {
   const loadRasterTile = createRasterLoader<RasterOverlayService>(
     client,
@@ -37,7 +39,12 @@ export function createOverlayRenderer(
     ttl: millisecondsInHour,
     ignoreFetchAbort: true,
     fetchMethod: (_key, _staleZones, { context: { service, tile, ...requester } }) =>
-      findServiceZones(bindRequester(client, requester), service, getTileBoundingBox(tile)),
+      findServiceZones(
+        bindRequester(client, requester),
+        service,
+        getTileBoundingBox(tile),
+        readGridFile,
+      ),
   });
 
   async function drawServiceZones(
