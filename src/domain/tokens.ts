@@ -111,3 +111,90 @@ export const PLAN_CONTEXT_COLORS = {
   buildings: '#DDD8D3',
   parcelLines: '#777777',
 } as const;
+
+/** The "Map" base map. */
+export const STREET_MAP_COLORS = {
+  /** In paint order. */
+  landCover: {
+    'built-up': '#ECEAE6',
+    farmland: '#F0F2E5',
+    grounds: '#F0EBDF',
+    sand: '#F4EDD8',
+    grass: '#DFECD3',
+    wood: '#CFE3C5',
+  },
+  water: '#B3D6EC',
+  buildings: { color: '#E2DFD9', outlineColor: '#CFCBC3' },
+  roads: {
+    motorway: { color: '#F7D594', casingColor: '#DDB469' },
+    primary: { color: '#FCEBB8', casingColor: '#E0C88E' },
+    secondary: { color: '#FFFFFF', casingColor: '#CECAC1' },
+    minor: { color: '#FFFFFF', casingColor: '#D8D5CD' },
+    service: { color: '#FFFFFF', casingColor: '#DEDBD4' },
+    track: { color: '#C9BBA3' },
+    path: { color: '#C3C7B8' },
+    rail: { color: '#B4B6BE' },
+  },
+  border: '#9A94AC',
+  labels: {
+    country: '#5F5A75',
+    city: '#23273A',
+    town: '#33384C',
+    village: '#41465A',
+    district: '#62677A',
+    park: '#3F7040',
+    institution: '#766A57',
+    majorRoad: '#3D4254',
+    road: '#4E5364',
+    path: '#62675C',
+    water: '#2F6690',
+    houseNumber: '#5F5B54',
+  },
+  halo: 'rgba(255, 255, 255, 0.92)',
+  parcelOutline: '#B93A0B',
+} as const;
+
+/** The streets and names of the "Hybrid" base map. */
+export const HYBRID_COLORS = {
+  buildings: { color: 'rgba(184, 216, 248, 0.28)', outlineColor: 'rgba(184, 216, 248, 0.75)' },
+  roads: {
+    motorway: { color: '#FFCB7A' },
+    primary: { color: '#FFE6A8' },
+    secondary: { color: '#FFFFFF' },
+    minor: { color: '#FFFFFF' },
+    service: { color: '#FFFFFF' },
+    track: { color: '#F3E3C8' },
+    path: { color: '#D5DCCF' },
+    rail: { color: '#B8BECC' },
+  },
+  border: 'rgba(255, 255, 255, 0.8)',
+  labels: {
+    country: '#FFFFFF',
+    city: '#FFFFFF',
+    town: '#FFFFFF',
+    village: '#FFFFFF',
+    district: '#E9EDF5',
+    park: '#C9F2BC',
+    institution: '#E9EDF5',
+    majorRoad: '#FFF1CC',
+    road: '#FFFFFF',
+    path: '#E9EDF5',
+    water: '#BFE3FF',
+    houseNumber: '#FFFFFF',
+  },
+  halo: 'rgba(14, 17, 32, 0.85)',
+} as const;
+
+/** The land and sea that are drawn where imagery has no tiles. */
+export const OVERVIEW_COLORS = {
+  land: '#56683F',
+  /** In paint order. */
+  landCover: {
+    farmland: '#687347',
+    grass: '#546A3D',
+    sand: '#9C8F6C',
+    wood: '#364E31',
+    'built-up': '#74756C',
+  },
+  water: '#16334F',
+} as const;

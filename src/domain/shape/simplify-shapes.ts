@@ -3,7 +3,7 @@ import { getLongitudeScale } from '../geometry/bounding-box';
 import { listDecimatedIndexes } from '../geometry/decimate-path';
 import type { BoundingBox, MultiPolygon, Outline } from '../geometry/geometry-types';
 import { toLonLatPosition } from '../geometry/positions';
-import type { Drawing, DrawingPoint } from '../project/entities';
+import type { DrawingPoint } from '../project/entities';
 
 // Simplified shapes are for small plans only: their corners and measurements are not the saved ones.
 
@@ -36,7 +36,7 @@ export function simplifyOutline(
 }
 
 export function simplifyDrawing(
-  { points, holes, closed, connected }: Drawing,
+  { points, holes, closed, connected }: Required<DrawingGeometry>,
   toleranceDeg: number,
 ): DrawingGeometry {
   const simplifyPath = (path: DrawingPoint[]): DrawingPoint[] =>

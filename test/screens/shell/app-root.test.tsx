@@ -1,3 +1,5 @@
+// First, because it installs the mocks of the native modules that the routes import.
+import 'expo-router/testing-library';
 import { render, screen } from '@testing-library/react-native';
 import { AppRoot } from '@/composition/app-root';
 import { createTestAccountAdapters } from '../../support/adapters/account-adapters';
