@@ -54,6 +54,8 @@ function createDemoAddressRegister({ readGridFile }: ServerContext): AddressRegi
           label: `${number} ${street} ${FRENCH_POSTCODE} ${FRENCH_VILLAGE.name}`,
           street,
           houseNumber: String(number),
+          postcode: FRENCH_POSTCODE,
+          towns: [FRENCH_VILLAGE.name],
           ...point,
         }));
     },

@@ -1,6 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { z } from 'zod';
-import { spanishAddresses, spanishCandidatesSchema } from '../search/registers/spain';
+import {
+  listMunicipalityNames,
+  spanishAddresses,
+  spanishCandidatesSchema,
+} from '../search/registers/spain';
 import type { UpstreamClient } from '../upstream/upstream-client';
 import type { UpstreamSource } from '../upstream/upstream-source';
 import { fetchJson, isSameName, type DeedResolver, type Municipality } from './deed-resolver';
@@ -94,8 +98,9 @@ export const spanishDeeds: DeedResolver = {
       spanishCandidatesSchema,
     );
     const ineCodes = candidates
-      // A bilingual name has the form "Alacant/Alicante".
-      .filter(({ muni }) => muni?.split('/').some((spelling) => isSameName(spelling, name)))
+      .filter((candidate) =>
+        listMunicipalityNames(candidate).some((spelling) => isSameName(spelling, name)),
+      )
       .flatMap(({ muniCode }) => muniCode ?? []);
     const municipalityLists = await Promise.all(
       [...new Set(ineCodes)].map((ineCode) =>

@@ -12,10 +12,11 @@ export interface AddressFields {
   street?: string;
   /** With its letter or other suffix. */
   houseNumber?: string;
-  /** Set only where a postcode and a house number identify an address. */
-  streetPostcode?: string;
-  /** Codes and names of the areas around the address that `label` omits. */
-  areas?: string[];
+  postcode?: string | null;
+  /** The names that can stand for the town: post town, municipality, former municipality. */
+  towns: (string | null | undefined)[];
+  /** Larger areas, which a text may name as well as the town but not instead of it. */
+  regions?: string | null;
   /** The address's parcel. */
   inspireId?: string;
 }

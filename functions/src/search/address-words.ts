@@ -4,7 +4,8 @@ import { normalizeSearchText } from '@/domain/search/normalize-search-text';
 // prettier-ignore
 const IGNORED_WORDS = new Set([
   'de', 'del', 'della', 'des', 'di', 'du', 'el', 'la', 'le', 'les', 'los', 'the',
-  'n', 'no', 'nr', 'cedex', 'talu', 'tanav', 'tn', 'ul', 'ulica', 'ulice',
+  'n', 'no', 'nr', 'cedex', 'ul', 'ulica', 'ulice',
+  'alevik', 'kula', 'linn', 'talu', 'tanav', 'tn', 'vald',
 ]);
 
 /** Each word of a group is read as the group's first word. */

@@ -7,32 +7,49 @@ const KIND_ORDER: Address['kind'][] = ['address', 'street', 'near-miss'];
 const MAX_NEAR_MISS_COUNT = 4;
 /** A shorter text without a number is usually a town, for which every street would be a near miss. */
 const MIN_STREET_WORD_COUNT = 3;
+/** A Dutch postcode belongs to one street, and so can replace it. */
+const STREET_POSTCODE = /^\d{4}[A-Z]{2}$/;
 
 /** Removes one occurrence for each of `removedWords`, so that "8 rue du 8 Mai" keeps an 8. */
 function subtractWords(words: string[], removedWords: string[]): string[] {
   return removedWords.reduce((remainingWords, word) => {
-    const index = remainingWords.lastIndexOf(word);
+    const index = remainingWords.indexOf(word);
     return remainingWords.filter((_word, wordIndex) => wordIndex !== index);
   }, words);
 }
 
+function containsWords(words: string[], text?: string | null): boolean {
+  return Boolean(text) && containsSequence(words, listAddressWords(text ?? ''));
+}
+
+/** "Paris" is also a word of Le Touquet-Paris-Plage, and "Madrid" the province of many towns. */
+function isSamePlace(placeWords: string[], match: AddressFields, ownWords: string[]): boolean {
+  const { label, postcode, towns, regions } = match;
+  const matchWords = listAddressWords([label, postcode, ...towns, regions].join(' '));
+  const unknownWords = subtractWords(placeWords, subtractWords(matchWords, ownWords));
+  const namesTown = placeWords.some((word) => /\D/.test(word));
+  const isTownConfirmed = [postcode, ...towns].some((name) => containsWords(placeWords, name));
+  return unknownWords.length === 0 && (isTownConfirmed || !namesTown);
+}
+
 /** A register scores a wrong number or town almost as high as the right one, so words are compared. */
 function classifyMatch(textWords: string[], match: AddressFields): Address['kind'] {
-  const { label, street = '', houseNumber, streetPostcode, areas = [] } = match;
+  const { street = '', houseNumber, postcode } = match;
   const streetWords = listAddressWords(street);
-  const unknownWords = subtractWords(textWords, [label, ...areas].flatMap(listAddressWords));
+  const ownWords = [...streetWords, ...listAddressWords(houseNumber ?? '')];
   // People omit a street's first words, such as "rue" or a given name, but not its last.
   const hasStreet =
     streetWords.slice(-1).every((word) => textWords.includes(word)) ||
-    (streetPostcode !== undefined && containsSequence(textWords, listAddressWords(streetPostcode)));
-  if (unknownWords.length > 0 || !hasStreet) {
+    (STREET_POSTCODE.test(postcode ?? '') && containsWords(textWords, postcode));
+  if (!hasStreet || !isSamePlace(subtractWords(textWords, ownWords), match, ownWords)) {
     return 'near-miss';
   }
   if (houseNumber === undefined) {
     return 'street';
   }
-  const otherWords = subtractWords(textWords, streetWords);
-  return containsSequence(otherWords, listAddressWords(houseNumber)) ? 'address' : 'near-miss';
+  return containsWords(subtractWords(textWords, streetWords), houseNumber)
+    ? 'address'
+    : 'near-miss';
 }
 
 /** Classifies a register's matches for `text`, and lists the exact ones first. */

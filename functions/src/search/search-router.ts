@@ -1,27 +1,56 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
 import { searchLocalitiesEndpoint } from '@/domain/api/locality-endpoints';
+import {
+  searchAddressesEndpoint,
+  searchDeedReferenceEndpoint,
+  searchStreetsEndpoint,
+} from '@/domain/api/search-endpoints';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
 import { registerEndpoint } from '../http/register-endpoint';
+import { applyTimeout } from '../upstream/deadline';
+import type { Requester } from '../upstream/requester';
+import { searchAddresses } from './search-addresses';
+import { searchStreets } from './search-streets';
 
+/** One pause in typing can call all four endpoints. */
 const SEARCH_RATE_LIMIT: RateLimit = {
-  name: 'locality-search',
-  maxCount: 120,
+  name: 'search',
+  maxCount: 300,
   windowMs: millisecondsInMinute,
 };
+/** A search can query several sources in sequence, and must end before the app's 20 s timeout. */
+const SEARCH_TIMEOUT_MS = 17_000;
 
 export function createSearchRouter(dependencies: Dependencies): Router {
+  const { clock, localitySource, addressRegister, deedRegister } = dependencies;
   const router = Router();
-  const countRequest = createMemoryRateLimiter(dependencies.clock, SEARCH_RATE_LIMIT);
-  registerEndpoint(
-    router,
-    dependencies,
-    searchLocalitiesEndpoint,
-    async ({ text, countryCode }, { clientKey }) => {
-      countRequest(clientKey);
-      return { localities: await dependencies.localitySource.searchLocalities(text, countryCode) };
-    },
+  const countRequest = createMemoryRateLimiter(clock, SEARCH_RATE_LIMIT);
+
+  async function runSearch<Result>(
+    { clientKey }: Requester,
+    search: () => Promise<Result>,
+  ): Promise<Result> {
+    countRequest(clientKey);
+    return applyTimeout(search(), SEARCH_TIMEOUT_MS);
+  }
+
+  registerEndpoint(router, dependencies, searchLocalitiesEndpoint, (query, caller) =>
+    runSearch(caller, async () => ({
+      localities: await localitySource.searchLocalities(query.text, query.countryCode, caller),
+    })),
+  );
+  registerEndpoint(router, dependencies, searchAddressesEndpoint, (query, caller) =>
+    runSearch(caller, async () => ({
+      addresses: await searchAddresses(addressRegister, query, caller),
+    })),
+  );
+  registerEndpoint(router, dependencies, searchStreetsEndpoint, (query, caller) =>
+    runSearch(caller, () => searchStreets(dependencies, query, caller)),
+  );
+  registerEndpoint(router, dependencies, searchDeedReferenceEndpoint, (query, caller) =>
+    runSearch(caller, () => deedRegister.findParcels(query, caller)),
   );
   return router;
 }

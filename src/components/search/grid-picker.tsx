@@ -1,17 +1,12 @@
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CountryCode } from '@/domain/country/country-code';
-import { getGrid, listGrids, selectGrid, type Grid } from '@/domain/geodesy/grids';
+import { getGrid, listGrids, type Grid } from '@/domain/geodesy/grids';
 import type { LatLon } from '@/domain/geometry/geometry-types';
+import { getPresetGrid } from '@/domain/search/find-coordinate-matches';
 import { ListGroup } from '@/ui/list-group';
 import { SelectRow } from '@/ui/select-row';
 import { CountryRow } from './country-row';
-
-/** The zone of `mapCenter`, or the country's first zone when the map is elsewhere. */
-export function getPresetGrid(countryCode: CountryCode, mapCenter: LatLon): Grid {
-  return selectGrid(countryCode, mapCenter) ?? listGrids(countryCode)[0];
-}
 
 interface GridPickerProps {
   grid: Grid;

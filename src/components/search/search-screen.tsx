@@ -1,10 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
-import { useDebouncedValue } from '@/application/core/use-debounced-value';
 import { useMapOrigin } from '@/application/map/use-map-origin';
+import { useRecentSearches } from '@/application/search/use-recent-searches';
+import { useSearch } from '@/application/search/use-search';
+import { isLink } from '@/domain/geodesy/map-link';
+import { MAX_LINK_LENGTH } from '@/domain/geodesy/parse-coordinate';
 import { LIMITS } from '@/domain/limits';
-import { getIdentifierExample, hasIdentifierSearch } from '@/domain/parcel/parcel-identifiers';
 import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/list-group';
 import { Notice } from '@/ui/notice';
@@ -12,20 +14,21 @@ import { Screen } from '@/ui/screen';
 import { TextField } from '@/ui/text-field';
 import { GuideButton } from '../guide/guide-button';
 import { CountryRow } from './country-row';
+import { RecentSearchList } from './recent-search-list';
 import { SearchHelp } from './search-help';
-import { SearchResults } from './search-results';
-
-const DEBOUNCE_MS = 350;
+import { SearchResultList } from './search-result-list';
 
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const origin = useMapOrigin();
+  const { searches, addSearch, clearSearches } = useRecentSearches();
   const [countryCode, setCountryCode] = useState(origin.countryCode);
   const [inputText, setInputText] = useState('');
-  const limit = LIMITS.searchTextLength;
+  const limit = isLink(inputText) ? MAX_LINK_LENGTH : LIMITS.searchTextLength;
   const isTooLong = inputText.trim().length > limit;
-  const text = useDebouncedValue(isTooLong ? '' : inputText.trim(), DEBOUNCE_MS);
+  const query = { text: isTooLong ? '' : inputText.trim(), countryCode, mapCenter: origin.center };
+  const results = useSearch(query);
 
   return (
     <Screen title={t('search.title')} headerActions={<GuideButton article="finding-a-parcel" />}>
@@ -33,11 +36,7 @@ export function SearchScreen(): ReactElement {
         <TextField
           label={t('search.label')}
           isLabelHidden
-          placeholder={
-            hasIdentifierSearch(countryCode)
-              ? t('search.placeholder', { example: getIdentifierExample(countryCode) })
-              : t('search.placeHint')
-          }
+          placeholder={t('search.placeholder')}
           value={inputText}
           onChangeText={setInputText}
           error={isTooLong ? t('search.tooLong', { limit }) : undefined}
@@ -54,10 +53,25 @@ export function SearchScreen(): ReactElement {
           <Notice tone="warning" title={t('common.offline')} message={t('search.offline')} />
         )}
       </Column>
-      {text === '' ? (
-        <SearchHelp countryCode={countryCode} />
+      {query.text === '' ? (
+        <>
+          <RecentSearchList
+            searches={searches}
+            countryCode={countryCode}
+            onSelect={(search) => {
+              setCountryCode(search.countryCode);
+              setInputText(search.text);
+            }}
+            onClear={clearSearches}
+          />
+          <SearchHelp countryCode={countryCode} />
+        </>
       ) : (
-        <SearchResults query={{ text, countryCode, mapCenter: origin.center }} />
+        <SearchResultList
+          query={query}
+          results={results}
+          onSelect={(text = query.text) => addSearch({ text, countryCode })}
+        />
       )}
     </Screen>
   );

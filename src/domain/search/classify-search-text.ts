@@ -37,7 +37,7 @@ function classifyWords(text: string, countryCode: CountryCode): SearchReading[] 
   const identifier =
     municipality === undefined ? null : findIdentifier(identifierText, countryCode);
   const reading = identifier ?? { kind: 'deed-reference', ...deed.reference };
-  return deed.isShortForm ? [reading, { kind: 'text', text }] : [reading];
+  return deed.couldBeAddress ? [reading, { kind: 'text', text }] : [reading];
 }
 
 /**

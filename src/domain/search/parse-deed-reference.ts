@@ -14,8 +14,8 @@ export interface DeedReference {
 
 export interface DeedMatch {
   reference: DeedReference;
-  /** The text has no word such as "section", so it could also be an address. */
-  isShortForm: boolean;
+  /** The text is a short form, or lacks its section. */
+  couldBeAddress: boolean;
 }
 
 /** The parcel's own fields, and the text around them. */
@@ -25,15 +25,15 @@ type DeedParts = Pick<DeedReference, 'section' | 'number'> & { remainder: string
 // They hold the words of all countries, so that a wording is also recognised where it has no search.
 
 /** "No." and the words that accompany it. */
-const NUMBER_SIGN = String.raw`(?:n°|n[or]?|n[uú]m(?:[ée]ro|m?er|erze)?|[čc](?:[íi]slo)?|št|br|ew(?:id(?:encyjn\w+)?)?)\.? (?:° )?`;
+const NUMBER_SIGN = String.raw`(?:n°|n[or]?|n° s|n[uú]m(?:[ée]ros?|m?er)?|o numerze|registra [ce]|[čc](?:[íi]slo)?|št|br|ew(?:id(?:encyjn\w+)?)?)\.? (?:° )?`;
 const NUMBER_SIGNS = `(?:${NUMBER_SIGN})*`;
 const SECTION_WORD = String.raw`(?:se[ck]tion|sect\.|sectie|secc?ç[ãa]o|pol(?:[ií]gono?|[ií]g)?\.?|flur|foglio|fg\.?|gnr\.?|gårdsnummer|tarla(?:ua)?)`;
 const PARCEL_WORD = [
   String.raw`parc(?:ell?[aeu]?s?|el·la|eln[íiée]|\.)`,
   // Without a point or a number sign, "parc" and "p" are parts of addresses.
   String.raw`(?:parc|p\.?(?: p\.?)?)(?= [čcš])|k\.? ?č\.?`,
-  'perceel(?:nummer)?|parzelle|particella|mappale|artigo|folio|cadastral',
-  String.raw`dz(?:ia[łl]k[aieę]|\.)?|flurst(?:[üu]e?ck)?\.?|flst\.?|bnr\.?|bruksnummer`,
+  'perceel(?:nummer)?|parzelle|particella|mapp(?:ale|[.])|artigo|folio|cadastral',
+  String.raw`dz(?:ia[łl]k[aieę]|\.)?|flurst(?:[üu]e?ck)?\.?|flst\.?|fl\.? ?nr\.?|(?:gnr/)?bnr\.?|bruksnummer`,
 ].join('|');
 const NUMBER = String.raw`\d{1,6}[a-z]?(?:/\w{1,4})?`;
 const LETTERS = String.raw`(?:0?[a-z]|[a-z]{2})(?=[ \d-])`;
@@ -44,9 +44,9 @@ const SECTION_PHRASE = new RegExp(
     String.raw`(?:[ -]?(?:, )?(?:(?:${PARCEL_WORD}|par[ct]?\.?) )?${NUMBER_SIGNS}(${NUMBER}))?(?= )`,
   'i',
 );
-/** Captures: number. */
+/** Captures: number. An Irish folio number starts with its county, as in `DN12345F`. */
 const NUMBER_PHRASE = new RegExp(
-  String.raw` (?:st(?:avební)?\.? )?${NUMBER_SIGNS}(?:(?:${PARCEL_WORD}) ${NUMBER_SIGNS})+(?:st\.? )?(${NUMBER})(?= )`,
+  String.raw` (?:st(?:avební)?\.? )?${NUMBER_SIGNS}(?:(?:${PARCEL_WORD}) ${NUMBER_SIGNS})+(?:st\.? ?)?((?:[a-z]{2}(?=\d+[fl] ))?${NUMBER})(?= )`,
   'i',
 );
 const BUILDING_PLOT_MARK = / st(?:avební)?\.? ?[\dp]/i;
@@ -56,15 +56,21 @@ const SHORT_FORMS: Partial<Record<CountryCode, string>> = {
   CZ: String.raw`()(?:st\.? ?)?(\d{1,5}(?:/\d{1,4})?)`,
   ES: String.raw`(\d{1,3})[ /-](\d{1,5})`,
   FR: String.raw`(?:\d{3} )?(${LETTERS})[ -]?${NUMBER_SIGNS}(\d{1,4})`,
-  NL: String.raw`([a-z]{1,2})[ -]?${NUMBER_SIGNS}(\d{1,5})`,
+  NL: String.raw`([a-z]{1,2})(?: , |[ -])?${NUMBER_SIGNS}(\d{1,5})`,
   PL: String.raw`()(\d{1,5}(?:/\d{1,4})?)`,
 };
 
 const CADASTRAL_UNIT_LABEL =
   / (?:obr(?:[ęe]b(?:ie|u)?|\.)(?: (?:ewidencyjn|geodezyjn)\w+)?|k\.? ?[úu]\.?|k\. o\.|kat(?:astr[áa]ln\S+|\.) [úu]z(?:em\S+|\.)|kadastrale gemeente|gemarkung|commune|t[ée]rmino(?: municipal)?|municipio)(?= )/i;
 const REGION_LABEL =
-  / (?:gemeente|gemeinde|comune|gm(?:in(?:a|ie|y)|\.)|ob(?:ec|ci)|powiat|okres|provincia|d[ée]partement)(?= )/gi;
+  / (?:gemeente|gemeinde|comune|gm(?:in(?:a|ie|y)|\.)|ob(?:ec|ci)|miejscowo[śs](?:[ćc]i?)|freguesia|powiat|okres|provincia|d[ée]partement)(?= )/gi;
 const FIELD_NAME_PHRASE = / (?:lieu-?dit|paraje) [^,]*/gi;
+/** The Catastro writes `Parcela 45 EL CERRO. BAEZA (JAÉN)`. */
+const UPPER_CASE_FIELD_NAME = /, [A-ZÀ-Þ ]{4,}\.(?= [A-ZÀ-Þ])/;
+/** Words of an address, or a number. */
+const ADDRESS_SIGN = / (?:ul|al|os|[čc]\.? ?p)\.? |\d/i;
+const DEPARTMENT_NUMBER = /, \d[\dAB] (?=,|$)/;
+const COUNTRIES_WITH_SECTIONS: CountryCode[] = ['ES', 'FR', 'NL'];
 /** Lower case only, except for words that begin no place name: "De Bilt" and "A Coruña" are names. */
 const CONNECTIVES =
   /^(?:(?:[àavw]|de|del|di|du|des|en|et|in|te|sur|la(?= *$)|el(?= *$))(?: |$)|d['’])+|(?: (?:[àavw]|de|del|en|la|el|sur|te))+$/g;
@@ -101,7 +107,7 @@ function findWordedParts(words: string): DeedParts | null {
   return numberAfterSection ? { section, number: numberAfterSection, remainder } : null;
 }
 
-/** A short form is at the end or the start of a text that has no other number. */
+/** A short form is at the end or the start of a text that has no sign of an address. */
 function findShortParts(words: string, countryCode: CountryCode): DeedParts | null {
   const form = SHORT_FORMS[countryCode];
   const text = words.replace(DEED_WORDS, '');
@@ -112,7 +118,7 @@ function findShortParts(words: string, countryCode: CountryCode): DeedParts | nu
   }
   const [phrase, section, number] = match;
   const remainder = text.replace(phrase, ' , ');
-  return /\d/.test(remainder)
+  return ADDRESS_SIGN.test(remainder.replace(DEPARTMENT_NUMBER, ''))
     ? null
     : {
         section: section === '' ? undefined : section,
@@ -130,7 +136,9 @@ function extractPlaceName(phrase: string): string {
 
 /** Starts with the name that is labelled as the cadastral unit, or else with the first one. */
 function listPlaceNames(remainder: string): string[] {
-  const [beforeLabel, ...afterLabel] = remainder.split(CADASTRAL_UNIT_LABEL);
+  const [beforeLabel, ...afterLabel] = remainder
+    .replace(UPPER_CASE_FIELD_NAME, ',')
+    .split(CADASTRAL_UNIT_LABEL);
   return [...afterLabel, beforeLabel]
     .flatMap((text) =>
       `${text} `.replace(REGION_LABEL, ' ,').replace(FIELD_NAME_PHRASE, ' ').split(','),
@@ -150,5 +158,13 @@ export function parseDeedReference(text: string, countryCode: CountryCode): Deed
   const [municipality, ...regions] = listPlaceNames(parts.remainder);
   const section = parts.section?.toUpperCase().replace(/^0+(?=.)/, '');
   const number = parts.number.replace(/\b0+(?=\d)/g, '');
-  return { reference: { municipality, regions, section, number }, isShortForm: !wordedParts };
+  // `Lipki, Polna 12` names a street as well as a place.
+  if (!wordedParts && section === undefined && regions.length > 0 && !number.includes('/')) {
+    return null;
+  }
+  const lacksSection = section === undefined && COUNTRIES_WITH_SECTIONS.includes(countryCode);
+  return {
+    reference: { municipality, regions, section, number },
+    couldBeAddress: !wordedParts || lacksSection,
+  };
 }

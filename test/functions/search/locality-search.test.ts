@@ -50,6 +50,24 @@ test('looks up a postcode typed in lower case without a space', async () => {
   ]);
 });
 
+test('places a postcode district at the median of its postcodes', async () => {
+  const features = [51.45, 51.46, 55].map((LAT) => ({
+    attributes: { PCDS: 'SE24 0AA', LAT, LONG: -0.1 },
+  }));
+  sourceServer.setHandler(() => ({ body: { features } }));
+
+  const { body } = await searchLocalities('Dulwich Road SE24');
+
+  expect(body.localities).toEqual([{ kind: 'postcode', name: 'SE24', lat: 51.46, lon: -0.1 }]);
+});
+
+test.each([
+  ['Chedworth, Gloucestershire', 'Chedworth'],
+  ['London, UK', 'London'],
+])('finds %j in the bundled gazetteer', async (text, expectedName) => {
+  expect((await searchLocalities(text)).body.localities[0].name).toBe(expectedName);
+});
+
 test('omits a postcode that has no position', async () => {
   sourceServer.setHandler(() => ({
     body: { features: [{ attributes: { PCDS: 'GY1 1AA', LAT: 99.999999, LONG: 0 } }] },

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { DEMO_PARCELS, DEMO_VILLAGES } from '../../../dev/demo/demo-locations';
 import {
@@ -8,15 +8,11 @@ import {
   renderAppWithProject,
 } from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
+import { renderAppWithMapAt, searchFor } from '../../support/screens/search-actions';
 import { enterText, pressButton, pressControl } from '../../support/screens/user-actions';
 import { createTestParcel } from '../../support/test-parcels';
 
 const { field } = DEMO_PARCELS;
-
-async function searchFor(text) {
-  await pressButton('Search');
-  await enterText('Parcel ID, place or coordinate', text);
-}
 
 async function openParcelBySearch(parcel) {
   await searchFor(parcel.inspireId);
@@ -58,17 +54,22 @@ describe('Search', () => {
   });
 
   test.each([
-    ['51,507351, -0,127758', /51\.507351/, '51.507351, -0.127758'],
-    ['51:30:26.46 -0:07:39.93', /51\.507350/, '51.507350, -0.127758'],
-    ['E 530624.974, N 178388.464', /E 530624\.97/, /51\.489366, -0\.11992[56]/],
-  ])('drops a pin at the pasted coordinate %s', async (text, resultName, expectedPin) => {
-    await renderApp();
+    ['51,507351, -0,127758', /51\.507351/, 51.507351, -0.127758],
+    ['51:30:26.46 -0:07:39.93', /51\.507350/, 51.50735, -0.127758],
+    ['E 530624.974, N 178388.464', /E 530624\.97/, 51.489366, -0.119926],
+  ])('drops a pin at the pasted coordinate %s', async (text, resultName, lat, lon) => {
+    const { services } = await renderApp();
     await searchFor(text);
 
     await pressButton(resultName);
 
-    const pinCard = await screen.findByRole('button', { name: /Open the parcel here/ });
-    expect(pinCard).toHaveTextContent(expectedPin, { exact: false });
+    await screen.findByRole('button', { name: /Open the parcel here/ });
+    await waitFor(() =>
+      expect(services.lastCamera.getState().center).toEqual({
+        lat: expect.closeTo(lat, 5),
+        lon: expect.closeTo(lon, 5),
+      }),
+    );
   });
 
   test('replaces a searched parcel with the pin of the next search', async () => {
@@ -84,11 +85,8 @@ describe('Search', () => {
   });
 
   test('does not explain an unknown Croatian ID as an invalid grid pair', async () => {
-    const zagrebCamera = { center: { lat: 45.81, lon: 15.98 }, zoom: 16 };
-    const { device } = await renderApp({
-      prepare: ({ lastCamera }) => lastCamera.updateState(() => zagrebCamera),
-    });
-    device.network.setOnline(false);
+    const { device } = await renderAppWithMapAt({ lat: 45.81, lon: 15.98 });
+    await act(async () => device.network.setOnline(false));
 
     await searchFor('335240 2379');
 
@@ -122,7 +120,7 @@ describe('Search', () => {
   test('finds a saved parcel offline without a request', async () => {
     const parcel = await createTestParcel();
     const { device } = await renderAppWithProject({ parcels: [parcel] });
-    device.network.setOnline(false);
+    await act(async () => device.network.setOnline(false));
 
     await openParcelBySearch(parcel);
 
@@ -133,9 +131,7 @@ describe('Search', () => {
 
 describe('Coordinate Jump', () => {
   async function openCoordinateJump(mapCenter = field.point) {
-    await renderApp({
-      prepare: ({ lastCamera }) => lastCamera.updateState(() => ({ center: mapCenter, zoom: 16 })),
-    });
+    await renderAppWithMapAt(mapCenter);
     await pressButton('Go to coordinate');
   }
 
@@ -146,7 +142,48 @@ describe('Coordinate Jump', () => {
 
     await pressButton('Go');
 
-    expect(await screen.findByText('52.222990, 21.006299')).toBeOnTheScreen();
+    expect(await screen.findByText('E 637000.00, N 486000.00')).toBeOnTheScreen();
+  });
+
+  test('reads thousands separators', async () => {
+    await openCoordinateJump();
+    await enterText('E (east)', '291,900');
+    await enterText('N (north)', '92,500');
+
+    await pressButton('Go');
+
+    expect(await screen.findByText('E 291900.00, N 92500.00')).toBeOnTheScreen();
+  });
+
+  test('accepts a pair that is pasted into the first field', async () => {
+    await openCoordinateJump();
+    await enterText('N (north)', '180000');
+    await enterText('E (east)', '291900 92500');
+
+    await pressButton('Go');
+
+    expect(await screen.findByText('E 291900.00, N 92500.00')).toBeOnTheScreen();
+  });
+
+  test('keeps Go disabled for values beyond the datum grid', async () => {
+    await openCoordinateJump();
+
+    await enterText('E (east)', '699000');
+    await enterText('N (north)', '1000');
+
+    expect(await screen.findByText(/outside this country/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Go' })).toBeDisabled();
+  });
+
+  test('accepts degrees in the grid fields only after WGS84 is chosen', async () => {
+    await openCoordinateJump();
+    await enterText('E (east)', '52.6309');
+    await enterText('N (north)', '1.2974');
+    await screen.findByText(/look like degrees/);
+
+    await pressControl('radio', 'WGS84');
+
+    await waitFor(() => expect(screen.getByRole('button', { name: 'Go' })).toBeEnabled());
   });
 
   test('presets the zone from the map centre', async () => {

@@ -80,3 +80,23 @@ test('names no locality for a remote point', async () => {
 
   expect(await gazetteer.findNearestLocality({ lat: 58, lon: -5 }, 'GB')).toBeNull();
 });
+
+const SAME_NAMED_ENTRIES = [
+  createEntry('Chedworth', { region: 'Gloucestershire', parentRegion: 'England', lat: 51.8 }),
+  createEntry('Chedworth', { region: 'Powys', parentRegion: 'Wales', lat: 52.5 }),
+  createEntry('Cirencester', { lat: 51.72 }),
+];
+
+test.each([
+  ['Chedworth, Gloucestershire', ['Gloucestershire']],
+  ['chedworth gloucestershire UK', ['Gloucestershire']],
+  ['Chedworth, Cirencester', ['Gloucestershire']],
+  ['Chedworth (Wales)', ['Powys']],
+  ['Chedworth, UK', ['Gloucestershire', 'Powys']],
+  ['Chedworth United Kingdom', ['Gloucestershire', 'Powys']],
+  ['Chedworth Road', []],
+])('finds %j in %j', async (text, expectedRegions) => {
+  const localities = await searchEntries(SAME_NAMED_ENTRIES, text);
+
+  expect(localities.map(({ region }) => region)).toEqual(expectedRegions);
+});

@@ -7,6 +7,8 @@ const resultSchema = z.object({
   FormattedAddress: z.string(),
   Thoroughfarename: z.string().nullish(),
   Housenumber: z.string().nullish(),
+  Zipcode: z.string().nullish(),
+  Municipality: z.string().nullish(),
   Location: z.object({ Lat_WGS84: z.number(), Lon_WGS84: z.number() }),
 });
 
@@ -21,6 +23,8 @@ export const flemishAddresses = defineAddressSource({
       label: result.FormattedAddress,
       street: result.Thoroughfarename ?? undefined,
       houseNumber: result.Housenumber ?? undefined,
+      postcode: result.Zipcode,
+      towns: [result.Municipality],
       lat: result.Location.Lat_WGS84,
       lon: result.Location.Lon_WGS84,
     })),

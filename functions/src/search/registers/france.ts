@@ -7,12 +7,14 @@ const featureSchema = z.object({
   geometry: z.object({ coordinates: z.tuple([z.number(), z.number()]) }),
   properties: z.object({
     label: z.string(),
-    context: z.string().default(''),
+    context: z.string().optional(),
     housenumber: z.string().optional(),
     street: z.string().optional(),
     locality: z.string().optional(),
-    oldcity: z.string().default(''),
-    district: z.string().default(''),
+    postcode: z.string().optional(),
+    city: z.string().optional(),
+    oldcity: z.string().optional(),
+    district: z.string().optional(),
   }),
 });
 
@@ -38,7 +40,9 @@ export const frenchAddresses = defineAddressSource({
       label: properties.label,
       street: properties.street ?? properties.locality,
       houseNumber: properties.housenumber,
-      areas: [properties.context, properties.oldcity, properties.district],
+      postcode: properties.postcode,
+      towns: [properties.city, properties.oldcity, properties.district],
+      regions: properties.context,
       lat: geometry.coordinates[1],
       lon: geometry.coordinates[0],
     })),

@@ -12,7 +12,8 @@ const documentSchema = z.object({
   huis_nlt: z.string().optional(),
   postcode: z.string().optional(),
   gemeentenaam: z.string().default(''),
-  provincienaam: z.string().default(''),
+  woonplaatsnaam: z.string().optional(),
+  provincienaam: z.string().optional(),
 });
 
 /** The register has only the official names of these two cities. */
@@ -50,12 +51,9 @@ export const dutchAddresses = defineAddressSource({
       label: document.weergavenaam,
       street: document.straatnaam,
       houseNumber: document.huis_nlt,
-      streetPostcode: document.postcode,
-      areas: [
-        document.gemeentenaam,
-        document.provincienaam,
-        COMMON_NAMES[document.gemeentenaam] ?? '',
-      ],
+      postcode: document.postcode,
+      towns: [document.woonplaatsnaam, document.gemeentenaam, COMMON_NAMES[document.gemeentenaam]],
+      regions: document.provincienaam,
       lat: document.centroide_ll.coordinates[1],
       lon: document.centroide_ll.coordinates[0],
     })),

@@ -31,7 +31,8 @@ export const norwegianAddresses = defineAddressSource({
       label: `${address.adressetekst}, ${address.postnummer} ${address.poststed}`,
       street: address.adressenavn ?? address.adressetekst,
       houseNumber: address.nummer ? `${address.nummer}${address.bokstav ?? ''}` : undefined,
-      areas: [address.kommunenavn],
+      postcode: address.postnummer,
+      towns: [address.poststed, address.kommunenavn],
       ...address.representasjonspunkt,
     })),
 });

@@ -6,7 +6,8 @@ const LABEL_PATTERN = /^(.*) (?:\d+\/)?(\d\w*)(?:,|$)/;
 
 const itemSchema = z.object({
   text: z.string(),
-  description: z.string().default(''),
+  municipality: z.string(),
+  description: z.string().optional(),
   location: z.object({ lat: z.number(), lon: z.number() }),
 });
 
@@ -22,8 +23,10 @@ export const slovakAddresses = defineAddressSource({
   ],
   responseSchema: z.object({ items: z.array(itemSchema) }),
   readMatches: ({ items }) =>
-    items.map(({ text, description, location }) => {
+    items.map(({ text, municipality, description: regions, location }) => {
       const [, street, houseNumber] = LABEL_PATTERN.exec(text) ?? [];
-      return { label: text, street, houseNumber, areas: [description], ...location };
+      // A borough is a municipality of its own, such as Bratislava-Ružinov.
+      const towns = [municipality, municipality.split('-')[0]];
+      return { label: text, street, houseNumber, towns, regions, ...location };
     }),
 });

@@ -7,6 +7,7 @@ const CATASTRO_REFERENCE_LENGTH = 14;
 const candidateSchema = z.object({
   type: z.string(),
   address: z.string(),
+  poblacion: z.string().nullish(),
   muni: z.string().nullish(),
   muniCode: z.string().nullish(),
   province: z.string().nullish(),
@@ -17,9 +18,15 @@ const candidateSchema = z.object({
   lat: z.number(),
   lng: z.number(),
 });
+type Candidate = z.infer<typeof candidateSchema>;
 export const spanishCandidatesSchema = z.array(candidateSchema);
 
-function readCandidate(candidate: z.infer<typeof candidateSchema>): AddressMatch {
+/** A bilingual name has the form "Alacant/Alicante". */
+export function listMunicipalityNames({ muni }: Candidate): string[] {
+  return muni?.split('/') ?? [];
+}
+
+function readCandidate(candidate: Candidate): AddressMatch {
   const { type, address, portalNumber, extension, refCatastral, lat, lng } = candidate;
   const hasNumber = type === 'portal' && Boolean(portalNumber);
   const hasParcel = refCatastral?.length === CATASTRO_REFERENCE_LENGTH;
@@ -28,7 +35,9 @@ function readCandidate(candidate: z.infer<typeof candidateSchema>): AddressMatch
     label: address,
     street: hasNumber ? streetAndNumber.replace(/ \d+\D*$/, '') : streetAndNumber,
     houseNumber: hasNumber ? `${portalNumber}${extension ?? ''}` : undefined,
-    areas: [candidate.postalCode, candidate.muni, candidate.province].map((area) => area ?? ''),
+    postcode: candidate.postalCode,
+    towns: [candidate.poblacion, ...listMunicipalityNames(candidate)],
+    regions: candidate.province,
     inspireId: hasParcel ? `ES.SDGC.CP.${refCatastral}` : undefined,
     lat,
     lon: lng,

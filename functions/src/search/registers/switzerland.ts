@@ -2,8 +2,10 @@ import { z } from 'zod';
 import { defineAddressSource, REQUESTED_MATCH_COUNT } from '../address-source';
 
 const MAX_WORD_COUNT = 10;
-/** Captures: street, house number. The postcode and town are in bold. */
-const LABEL_PATTERN = /^(.*?)(?: (\d\S*)| #)? *<b>/;
+/** Captures: street, house number, postcode, post town without its canton. */
+const LABEL_PATTERN = /^(.*?)(?: (\d\S*)| #)? *<b>(\d+) (.*?)(?: [A-Z]{2})?<\/b>/;
+/** Captures: municipality. `detail` ends with its number and name, `ch` and the canton. */
+const DETAIL_PATTERN = /\d (\D+) ch \w\w$/;
 
 const resultSchema = z.object({
   attrs: z.object({ label: z.string(), detail: z.string(), lat: z.number(), lon: z.number() }),
@@ -22,13 +24,13 @@ export const swissAddresses = defineAddressSource({
   responseSchema: z.object({ results: z.array(resultSchema) }),
   readMatches: ({ results }) =>
     results.map(({ attrs: { label, detail, lat, lon } }) => {
-      const [, street, houseNumber] = LABEL_PATTERN.exec(label) ?? [];
+      const [, street, houseNumber, postcode, postTown] = LABEL_PATTERN.exec(label) ?? [];
       return {
         label: label.replace(/(?: #)? *<b>/, ', ').replace(/<\/?\w+>/g, ''),
         street,
         houseNumber,
-        // `detail` repeats the address, and then names the municipality and the canton.
-        areas: [detail.replace(/^.*\d/, '')],
+        postcode,
+        towns: [postTown, DETAIL_PATTERN.exec(detail)?.[1]],
         lat,
         lon,
       };
