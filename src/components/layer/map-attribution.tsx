@@ -26,7 +26,7 @@ export function MapAttribution({ center }: { center: LatLon }): ReactElement {
       style={styles.target}
     >
       <View style={styles.background}>
-        <Info aria-hidden size={12} color={MAP_COLORS.label} />
+        <Info aria-hidden size={12} color={MAP_COLORS.label} style={styles.icon} />
         <Text variant="metadata" numberOfLines={1} style={styles.text}>
           {formatCredits(listMapCredits(center, visibleLayers, clock.now()))}
         </Text>
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     borderRadius: RADII.input,
     backgroundColor: MAP_COLORS.scrim,
   },
+  icon: { flexShrink: 0 },
   text: { flexShrink: 1, color: MAP_COLORS.label, fontSize: 10 },
 });

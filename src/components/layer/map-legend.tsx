@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useMapLayers } from '@/application/layer/use-map-layers';
 import type { Viewport } from '@/domain/map/viewport';
 import { findRegionsAtPoint, listLayerSources } from '@/domain/tiles/layer-attribution';
 import { getLayerNote } from '@/domain/tiles/layer-note';
 import { OVERLAY_LEGENDS } from '@/domain/tiles/overlay-styles';
 import type { OverlayLayer } from '@/domain/tiles/tile-layers';
-import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { FLOATING_SHADOW, RADII, SPACING } from '@/ui/tokens';
@@ -26,7 +25,7 @@ function OverlayLegend({
   // A single entry, such as "Woodland", names its layer.
   const hasName = !isDrawn || OVERLAY_LEGENDS[layer].length > 1;
   return (
-    <Row canWrap gap="none" style={styles.entries}>
+    <View style={styles.entries}>
       {hasName && <Text variant="secondaryStrong">{t(`layers.names.${layer}`)}</Text>}
       {isDrawn && <LegendEntries layer={layer} />}
       {note && (
@@ -34,7 +33,7 @@ function OverlayLegend({
           {t(`layers.${note}`)}
         </Text>
       )}
-    </Row>
+    </View>
   );
 }
 
@@ -46,21 +45,19 @@ export function MapLegend({ viewport }: { viewport: Viewport }): ReactElement | 
     return null;
   }
   return (
-    <Row
-      canWrap
-      gap="none"
+    <View
       style={[styles.entries, styles.card, { backgroundColor: colors.surface }]}
     >
       {visibleOverlays.map((layer) => (
         <OverlayLegend key={layer} layer={layer} viewport={viewport} />
       ))}
       <UnavailableEntry />
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  entries: { flexShrink: 1, columnGap: SPACING.sm },
+  entries: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.sm },
   note: { flexShrink: 1 },
   card: {
     alignSelf: 'flex-start',

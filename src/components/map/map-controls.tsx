@@ -9,26 +9,19 @@ import { StyleSheet } from 'react-native';
 import type { ShapeReference } from '@/domain/shape/shape';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
+import type { MapTab } from './use-map-tab';
 
-interface MapControlsProps {
+interface MapToolsProps {
   /** The open parcel, whose corners Measure snaps to. */
   shapeReference: ShapeReference | undefined;
   /** The project that the map shows, into which the tools save. */
   projectId: string | undefined;
-  isLocating: boolean;
-  onLocate: () => void;
 }
 
-/** On a short screen the buttons continue in a second column. */
-export function MapControls({
-  shapeReference,
-  projectId,
-  isLocating,
-  onLocate,
-}: MapControlsProps): ReactElement {
+function MapTools({ shapeReference, projectId }: MapToolsProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Column isFlexible gap="sm" justify="flex-end" style={styles.controls}>
+    <>
       <IconButton
         variant="floating"
         label={t('point.add')}
@@ -49,12 +42,23 @@ export function MapControls({
           router.push({ pathname: '/measure', params: { ...shapeReference, projectId } })
         }
       />
+    </>
+  );
+}
+
+/** On a short screen the buttons continue in a second column. */
+export function MapControls({ mapTab }: { mapTab: MapTab }): ReactElement {
+  const { t } = useTranslation();
+  const { project, selection, isLocating, showPosition } = mapTab;
+  return (
+    <Column isFlexible gap="sm" justify="flex-end" style={styles.controls}>
+      {!project?.isAddingParcels && <MapTools shapeReference={selection.shape?.reference} projectId={project?.projectId} />}
       <IconButton
         variant="floating"
         label={t('map.locate')}
         glyph={LocateFixed}
         isDisabled={isLocating}
-        onPress={onLocate}
+        onPress={showPosition}
       />
     </Column>
   );

@@ -59,12 +59,7 @@ export function MapScreen(): ReactElement {
           />
           {!isPanelOpen && (
             <>
-              <MapControls
-                shapeReference={shape?.reference}
-                projectId={projectId}
-                isLocating={mapTab.isLocating}
-                onLocate={mapTab.showPosition}
-              />
+              <MapControls mapTab={mapTab} />
               <View onLayout={({ nativeEvent }) => setCardHeight(nativeEvent.layout.height)}>
                 <MapCard mapTab={mapTab} />
               </View>

@@ -30,7 +30,6 @@ export function PinCard({
     <FloatingCard>
       {request ? (
         <ListRow
-          glyph={MapPinGlyph}
           title={t('map.openParcelAtPin')}
           description={label === undefined ? coordinateText : `${label}\n${coordinateText}`}
           onPress={() => onRequestParcel(request)}

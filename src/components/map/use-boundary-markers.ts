@@ -63,12 +63,17 @@ export function useBoundaryMarkers({
     },
     viewport,
   );
+  // A major side's length between two minor corners would be read as their distance, so the map
+  // shows the lengths or, when the user works with corners or has zoomed past them, every corner.
+  const showsMinorCorners = labelsEverySide || corner !== undefined || sides.length === 0;
+  const labelledSides = showsMinorCorners ? sides.filter((majorSide) => majorSide.sides.length === 1) : sides;
   // The highlighted marker comes first, so culling drops the unhighlighted one at its point.
   return [
     ...(corner ? [{ ...createCornerMarker(corner), isSelected: true }] : []),
     ...(side ? [{ ...createSideMarker(side), isSelected: true }] : []),
+    ...(side ? [side.from, side.to].map(createCornerMarker) : []),
     ...majorCorners.map(createCornerMarker),
-    ...sides.map(createSideMarker),
-    ...minorCorners.map(createCornerMarker),
+    ...labelledSides.map(createSideMarker),
+    ...(showsMinorCorners ? minorCorners.map(createCornerMarker) : []),
   ];
 }

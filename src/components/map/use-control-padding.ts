@@ -3,7 +3,7 @@ import type { Padding } from '@/domain/map/viewport';
 import { CONTROL_COLUMN_WIDTH } from './map-canvas';
 
 /** The search bar and the base map switch. */
-const TOP_CONTROLS_HEIGHT = 116;
+const TOP_CONTROLS_HEIGHT = 124;
 /** Includes the row of a highlighted corner or side. */
 const CARD_HEIGHT = 136;
 

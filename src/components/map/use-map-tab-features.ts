@@ -21,7 +21,9 @@ export function useMapTabFeatures(
   const { lookup, shape, highlight, setHighlight } = selection;
 
   const request = adder.pendingRequest ?? lookup.pendingRequest ?? lookup.failure?.request;
-  const pinPoint = request?.kind === 'point' ? request.point : pin?.point;
+  // On an open parcel, the pin would displace the lengths of its sides.
+  const restingPoint = shape ? undefined : pin?.point;
+  const pinPoint = request?.kind === 'point' ? request.point : restingPoint;
   const pinMarker: MapMarker | undefined = pinPoint && {
     id: 'pin',
     kind: 'pin',

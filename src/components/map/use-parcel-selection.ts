@@ -1,6 +1,7 @@
 import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useMapLayers } from '@/application/layer/use-map-layers';
 import type { MapCamera } from '@/application/map/map-camera';
 import type { OpenedParcel } from '@/application/parcel/open-parcel';
 import { useOpenParcel, type ParcelLookup } from '@/application/parcel/use-open-parcel';
@@ -13,6 +14,9 @@ import { useSheet, type Sheet } from '@/ui/use-sheet';
 import { usePanelHeight } from '../parcel/use-panel-height';
 import type { Highlight } from '../shape/highlight';
 import { useControlPadding } from './use-control-padding';
+
+/** A legend of two lines. */
+const LEGEND_HEIGHT = 44;
 
 export interface ParcelSelection {
   lookup: ParcelLookup;
@@ -36,6 +40,7 @@ export function useParcelSelection(
 ): ParcelSelection {
   const controlPadding = useControlPadding();
   const insets = useSafeAreaInsets();
+  const legendHeight = useMapLayers().visibleOverlays.length > 0 ? LEGEND_HEIGHT : 0;
   const isFocused = useIsFocused();
   const panelSheet = useSheet();
   const panelOverlap = usePanelHeight() - SIZES.tabBar;
@@ -48,7 +53,7 @@ export function useParcelSelection(
     setIsPanelRequested(true);
     moveCamera({
       boundingBox: computeGeometryBoundingBox(geometry),
-      padding: { top: insets.top + SPACING.lg, bottom: panelOverlap },
+      padding: { top: insets.top + SPACING.lg + legendHeight, bottom: panelOverlap },
     });
   }
 

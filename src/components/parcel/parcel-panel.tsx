@@ -2,10 +2,7 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useLandData } from '@/application/land/use-land-data';
 import type { ParcelRequest } from '@/application/parcel/open-parcel';
-import { getNearestStreetName } from '@/domain/land/land-data';
-import type { Parcel } from '@/domain/parcel/parcel';
 import { getShapeName, type ParcelShape } from '@/domain/shape/shape';
 import { BottomSheet } from '@/ui/bottom-sheet';
 import { IconButton } from '@/ui/icon-button';
@@ -23,6 +20,7 @@ import { PanelScrollView } from './panel-scroll-view';
 import { ParcelActionList } from './parcel-action-list';
 import { ParcelDataTab } from './parcel-data-tab';
 import { ChooseProjectRow } from './parcel-project-row';
+import { useLocationText } from './use-location-text';
 import { usePanelActions } from './use-panel-actions';
 import { PANEL_HEADER_HEIGHT, usePanelHeight } from './use-panel-height';
 
@@ -34,14 +32,6 @@ interface ParcelPanelProps extends Pick<ShapeTabProps, 'highlight' | 'onHighligh
   shape: ParcelShape;
   onRequestParcel: (request: ParcelRequest) => void;
   onClosed: () => void;
-}
-
-/** For example "Near Guernsey Grove · Herne Hill". */
-function useLocationText(parcel: Parcel): string {
-  const { t } = useTranslation();
-  const street = getNearestStreetName(useLandData(parcel).landData);
-  const locality = parcel.locality ?? t(`countries.${parcel.countryCode}`);
-  return street === null ? locality : `${t('land.nearStreet', { street })} · ${locality}`;
 }
 
 export function ParcelPanel({

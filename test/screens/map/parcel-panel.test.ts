@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { MAP_COLORS } from '@/ui/tokens';
@@ -232,6 +232,12 @@ describe('Sides', () => {
     await openDenseSquare();
 
     expect(screen.getAllByRole('button', { name: /100\.00 m/ }).length).toBe(4);
+  });
+
+  test('labels the map with the same lengths', async () => {
+    await openDenseSquare();
+
+    expect(within(await findReadyMap()).getAllByText('100.00 m').length).toBe(4);
   });
 
   test('expands a side to its individual sides', async () => {

@@ -9,6 +9,8 @@ import {
   tapMarker,
 } from '../../support/screens/map-actions';
 import { findParcelPanel, renderAppWithProject } from '../../support/screens/parcel-actions';
+import { renderApp } from '../../support/screens/render-app';
+import { signInTestUser } from '../../support/screens/sign-in';
 import { createTestProject } from '../../support/screens/test-projects';
 import { pressButton } from '../../support/screens/user-actions';
 import {
@@ -120,8 +122,11 @@ describe('a project on the map', () => {
 test('asks for the project of a parcel that is saved twice', async () => {
   const parcel = await createTestParcel({ hasAllOverlaps: true });
   const [center] = await convertGridPositions([[530_050, 180_050]]);
-  const { services } = await renderAppWithProject({ parcels: [parcel] });
-  await act(() => createTestProject(services, { name: 'Farm South', parcels: [parcel] }));
+  await renderApp({ prepare: async (services) => {
+    await signInTestUser(services, { plan: 'pro' });
+    await createTestProject(services, { name: 'Farm North', parcels: [parcel] });
+    await createTestProject(services, { name: 'Farm South', parcels: [parcel] });
+  } });
   await tapMap(center);
 
   await pressButton(/Choose a project/);
