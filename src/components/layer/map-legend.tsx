@@ -45,9 +45,7 @@ export function MapLegend({ viewport }: { viewport: Viewport }): ReactElement | 
     return null;
   }
   return (
-    <View
-      style={[styles.entries, styles.card, { backgroundColor: colors.surface }]}
-    >
+    <View style={[styles.entries, styles.card, { backgroundColor: colors.surface }]}>
       {visibleOverlays.map((layer) => (
         <OverlayLegend key={layer} layer={layer} viewport={viewport} />
       ))}

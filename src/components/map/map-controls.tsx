@@ -52,7 +52,9 @@ export function MapControls({ mapTab }: { mapTab: MapTab }): ReactElement {
   const { project, selection, isLocating, showPosition } = mapTab;
   return (
     <Column isFlexible gap="sm" justify="flex-end" style={styles.controls}>
-      {!project?.isAddingParcels && <MapTools shapeReference={selection.shape?.reference} projectId={project?.projectId} />}
+      {!project?.isAddingParcels && (
+        <MapTools shapeReference={selection.shape?.reference} projectId={project?.projectId} />
+      )}
       <IconButton
         variant="floating"
         label={t('map.locate')}

@@ -66,7 +66,9 @@ export function useBoundaryMarkers({
   // A major side's length between two minor corners would be read as their distance, so the map
   // shows the lengths or, when the user works with corners or has zoomed past them, every corner.
   const showsMinorCorners = labelsEverySide || corner !== undefined || sides.length === 0;
-  const labelledSides = showsMinorCorners ? sides.filter((majorSide) => majorSide.sides.length === 1) : sides;
+  const labelledSides = showsMinorCorners
+    ? sides.filter((majorSide) => majorSide.sides.length === 1)
+    : sides;
   // The highlighted marker comes first, so culling drops the unhighlighted one at its point.
   return [
     ...(corner ? [{ ...createCornerMarker(corner), isSelected: true }] : []),

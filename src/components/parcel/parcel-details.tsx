@@ -11,7 +11,8 @@ import { useLocationText } from './use-location-text';
 export function ParcelDetails({ shape }: { shape: ParcelShape }): ReactElement {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
-  const { inspireId, nationalReference, locality, landUse, perimeterM, registeredAreaM2 } = shape.parcel;
+  const { inspireId, nationalReference, locality, landUse, perimeterM, registeredAreaM2 } =
+    shape.parcel;
   const headerTexts = [getShapeName(shape), useLocationText(shape.parcel)];
   const details = [
     { label: t('parcelPanel.nationalReference'), value: nationalReference },
@@ -27,7 +28,8 @@ export function ParcelDetails({ shape }: { shape: ParcelShape }): ReactElement {
     <Column>
       {details.map(
         ({ label, value }) =>
-          value !== undefined && !headerTexts.includes(value) && <DetailRow key={label} label={label} value={value} />,
+          value !== undefined &&
+          !headerTexts.includes(value) && <DetailRow key={label} label={label} value={value} />,
       )}
       <BoundaryDetails shape={shape} />
     </Column>

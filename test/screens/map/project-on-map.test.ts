@@ -122,11 +122,13 @@ describe('a project on the map', () => {
 test('asks for the project of a parcel that is saved twice', async () => {
   const parcel = await createTestParcel({ hasAllOverlaps: true });
   const [center] = await convertGridPositions([[530_050, 180_050]]);
-  await renderApp({ prepare: async (services) => {
-    await signInTestUser(services, { plan: 'pro' });
-    await createTestProject(services, { name: 'Farm North', parcels: [parcel] });
-    await createTestProject(services, { name: 'Farm South', parcels: [parcel] });
-  } });
+  await renderApp({
+    prepare: async (services) => {
+      await signInTestUser(services, { plan: 'pro' });
+      await createTestProject(services, { name: 'Farm North', parcels: [parcel] });
+      await createTestProject(services, { name: 'Farm South', parcels: [parcel] });
+    },
+  });
   await tapMap(center);
 
   await pressButton(/Choose a project/);

@@ -1,7 +1,11 @@
 import { expect, test } from 'vitest';
 import { loadSavedShapes } from '@/application/map/load-saved-shapes';
 import { startProjectDevice } from '../../support/project-device';
-import { convertGridPositions, createRectangle, createTestParcel } from '../../support/test-parcels';
+import {
+  convertGridPositions,
+  createRectangle,
+  createTestParcel,
+} from '../../support/test-parcels';
 
 async function createViewport(zoom) {
   const [center] = await convertGridPositions([[530_000, 180_000]]);
@@ -13,7 +17,10 @@ async function storeProject(services, easting, parcelCount) {
   const { id } = await services.projects.createProject(`Site ${easting}`);
   for (let index = 0; index < parcelCount; index++) {
     const ring = createRectangle(easting, 180_000 + index * 10, 10);
-    await services.savedParcels.addParcel(id, await createTestParcel({ inspireId: `${easting}${index}`, ring }));
+    await services.savedParcels.addParcel(
+      id,
+      await createTestParcel({ inspireId: `${easting}${index}`, ring }),
+    );
   }
   return id;
 }
