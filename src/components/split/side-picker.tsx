@@ -35,6 +35,7 @@ export function SidePicker({ boundary, side, onChange }: SidePickerProps): React
       </Text>
       <Row>
         <IconButton
+          isRepeatable
           variant="outlined"
           label={t('boundaryLine.previous')}
           glyph={ChevronLeft}
@@ -42,6 +43,7 @@ export function SidePicker({ boundary, side, onChange }: SidePickerProps): React
         />
         <Button isFlexible variant="secondary" label={getSideLabel(side)} onPress={sheet.open} />
         <IconButton
+          isRepeatable
           variant="outlined"
           label={t('boundaryLine.next')}
           glyph={ChevronRight}

@@ -1,14 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
+import type { SaveTarget } from '@/application/project/use-save-target';
+import type { ConfirmedSplit } from '@/application/split/use-save-split';
 import { useSplit } from '@/application/split/use-split';
-import type { Shape } from '@/domain/shape/shape';
+import { isOutlineSimplified } from '@/domain/parcel/simplified-outline';
+import { getShapeName, type Shape } from '@/domain/shape/shape';
 import { findLongestSide } from '@/domain/split/list-main-sides';
-import type { SplitPart } from '@/domain/split/split-boundary';
 import { Button } from '@/ui/button';
 import { ErrorState } from '@/ui/error-state';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { GuideButton } from '../guide/guide-button';
+import { SaveTargetLabel } from '../shell/save-target-label';
 import { SidePicker } from './side-picker';
 import { SplitPlan } from './split-plan';
 import { SplitSummary } from './split-summary';
@@ -18,10 +22,17 @@ interface SplitFormProps {
   shape: Shape;
   totalAreaM2: number;
   isSaving: boolean;
-  onSave: (parts: SplitPart[]) => void;
+  target: SaveTarget;
+  onSave: (split: ConfirmedSplit) => void;
 }
 
-export function SplitForm({ shape, totalAreaM2, isSaving, onSave }: SplitFormProps): ReactElement {
+export function SplitForm({
+  shape,
+  totalAreaM2,
+  isSaving,
+  target,
+  onSave,
+}: SplitFormProps): ReactElement {
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const { boundary } = shape;
@@ -34,15 +45,18 @@ export function SplitForm({ shape, totalAreaM2, isSaving, onSave }: SplitFormPro
   return (
     <Screen
       title={t('split.title')}
-      subtitle={`${shape.title} · ${formatArea(totalAreaM2)}`}
+      subtitle={`${getShapeName(shape)} · ${formatArea(totalAreaM2)}`}
       headerActions={<GuideButton article="survey-tools" />}
       footer={
-        <Button
-          label={t('split.save')}
-          isDisabled={!split || isPlaceholderData}
-          isBusy={isSaving}
-          onPress={() => split && onSave(split.parts)}
-        />
+        <>
+          <SaveTargetLabel target={target} />
+          <Button
+            label={t('split.save')}
+            isDisabled={!split || isPlaceholderData}
+            isBusy={isSaving}
+            onPress={() => split && onSave({ parts: split.parts, unit })}
+          />
+        </>
       }
     >
       <TargetFields control={control} totalAreaM2={totalAreaM2} />
@@ -53,6 +67,9 @@ export function SplitForm({ shape, totalAreaM2, isSaving, onSave }: SplitFormPro
       />
       <SplitPlan shape={shape} side={side} parts={split?.parts ?? []} />
       {split && <SplitSummary split={split} unit={unit} />}
+      {shape.parcel && isOutlineSimplified(shape.parcel) && (
+        <Notice tone="warning" message={t('common.simplifiedOutline')} />
+      )}
       {error && <ErrorState error={error} onRetry={refetch} />}
     </Screen>
   );

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormatters } from '@/application/core/use-preferences';
-import type { Shape } from '@/domain/shape/shape';
+import type { ConfirmedSplit } from '@/application/split/use-save-split';
+import { useSplitFormatters } from '@/application/split/use-split-formatters';
+import { getShapeName, type Shape } from '@/domain/shape/shape';
 import type { Drawing } from '@/domain/project/entities';
 import { listNewCorners, type NewCorner } from '@/domain/split/new-corners';
-import type { SplitPart } from '@/domain/split/split-boundary';
 import { Button } from '@/ui/button';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
@@ -15,16 +15,15 @@ import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
 import { SplitPlan } from './split-plan';
 
-interface SplitResultProps {
+interface SplitResultProps extends ConfirmedSplit {
   shape: Shape;
-  parts: SplitPart[];
   /** The saved drawing of each part. */
   drawings: Drawing[];
 }
 
-export function SplitResult({ shape, parts, drawings }: SplitResultProps): ReactElement {
+export function SplitResult({ shape, parts, unit, drawings }: SplitResultProps): ReactElement {
   const { t } = useTranslation();
-  const { formatArea } = useFormatters();
+  const { formatArea } = useSplitFormatters(unit);
   const newCorners = listNewCorners(parts);
 
   function openNavigator({ partIndex, cornerNumber }: NewCorner): void {
@@ -35,7 +34,7 @@ export function SplitResult({ shape, parts, drawings }: SplitResultProps): React
   return (
     <Screen
       title={t('split.title')}
-      subtitle={shape.title}
+      subtitle={getShapeName(shape)}
       footer={<Button label={t('common.done')} onPress={closeScreen} />}
     >
       <Notice tone="success" message={t('split.saved')} />

@@ -1,8 +1,9 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useShapeSaveTarget } from '@/application/shape/use-shape-save-target';
 import { useSaveSplit } from '@/application/split/use-save-split';
-import type { Shape } from '@/domain/shape/shape';
+import { getShapeName, type Shape } from '@/domain/shape/shape';
 import { canSplitArea } from '@/domain/split/split-target';
 import { EmptyState } from '@/ui/empty-state';
 import { Screen } from '@/ui/screen';
@@ -19,18 +20,30 @@ export function SplitScreen(): ReactElement {
 
 function ShapeSplit({ shape }: { shape: Shape }): ReactElement {
   const { t } = useTranslation();
-  const { data: drawings, variables: parts, mutate: saveParts, isPending } = useSaveSplit(shape);
+  const target = useShapeSaveTarget(shape);
+  const {
+    data: drawings,
+    variables: split,
+    mutate: saveSplit,
+    isPending,
+  } = useSaveSplit(shape, target);
   if (drawings) {
-    return <SplitResult shape={shape} parts={parts} drawings={drawings} />;
+    return <SplitResult shape={shape} {...split} drawings={drawings} />;
   }
   if (shape.areaM2 === null || !canSplitArea(shape.areaM2)) {
     return (
-      <Screen title={t('split.title')} subtitle={shape.title}>
+      <Screen title={t('split.title')} subtitle={getShapeName(shape)}>
         <EmptyState glyph={Scissors} title={t('split.noAreaTitle')} message={t('split.noArea')} />
       </Screen>
     );
   }
   return (
-    <SplitForm shape={shape} totalAreaM2={shape.areaM2} isSaving={isPending} onSave={saveParts} />
+    <SplitForm
+      shape={shape}
+      totalAreaM2={shape.areaM2}
+      isSaving={isPending}
+      target={target}
+      onSave={saveSplit}
+    />
   );
 }

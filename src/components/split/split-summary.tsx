@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreferences } from '@/application/core/use-preferences';
-import { createFormatters } from '@/domain/format/formatters';
+import { useSplitFormatters } from '@/application/split/use-split-formatters';
 import type { Split, SplitPart } from '@/domain/split/split-boundary';
 import type { SplitUnit } from '@/domain/split/split-target';
 import { Column, Row } from '@/ui/layout';
@@ -12,7 +11,6 @@ function sumAreas(parts: SplitPart[]): number {
   return parts.reduce((totalM2, part) => totalM2 + part.areaM2, 0);
 }
 
-/** States the areas in the unit of the target. */
 export function SplitSummary({
   split: { parts, offsetM },
   unit,
@@ -21,9 +19,7 @@ export function SplitSummary({
   unit: SplitUnit;
 }): ReactElement {
   const { t } = useTranslation();
-  const preferences = usePreferences();
-  const areaUnit = unit === 'percent' ? preferences.areaUnit : unit;
-  const { formatArea, formatLength } = createFormatters({ ...preferences, areaUnit });
+  const { formatArea, formatLength } = useSplitFormatters(unit);
   const cutAreaM2 = sumAreas(parts.filter((part) => part.isCutOff));
   return (
     <Column>

@@ -4,7 +4,8 @@ import { computeSignedArea } from '../geometry/planar';
 import { closeRing } from '../geometry/positions';
 
 // Rings in this module are unclosed and have the interior on their left. A retained vertex is the
-// same array as in the input, so callers can look up what they know about it.
+// same array as in the input, so callers can look up what they know about it. Clipper2 is not used
+// here: it drops the vertex at which a hole touches the line, so that the part's sides cross.
 
 /** Where a ring meets the line. */
 interface Crossing {
@@ -26,12 +27,17 @@ export interface HalfPlane {
   direction: 1 | -1;
   /** A vertex this close to the line is on it, which avoids slivers. */
   toleranceM: number;
+  /** These count as lying on the other side of the line. */
+  reflectedVertices: ReadonlySet<Position>;
 }
 
 /** Positive on the retained side, 0 on the line. */
-function getDepth(vertex: Position, { lineY, direction, toleranceM }: HalfPlane): number {
-  const depthM = direction * (vertex[1] - lineY);
-  return Math.abs(depthM) <= toleranceM ? 0 : depthM;
+function getDepth(vertex: Position, halfPlane: HalfPlane): number {
+  const depthM = halfPlane.direction * (vertex[1] - halfPlane.lineY);
+  if (Math.abs(depthM) <= halfPlane.toleranceM) {
+    return 0;
+  }
+  return halfPlane.reflectedVertices.has(vertex) ? -depthM : depthM;
 }
 
 function createCrossing(from: Position, to: Position, halfPlane: HalfPlane): Crossing {
@@ -91,7 +97,7 @@ function joinChains(chains: Chain[]): Position[][] {
   });
 }
 
-/** Divides a ring at each vertex that it visits twice, as it does where a hole touches the line. */
+/** Divides a ring at each vertex that it visits twice, as where a hole touches the line or the exterior. */
 function separateLoops(ring: Position[]): Position[][] {
   const loops: Position[][] = [];
   const path: Position[] = [];

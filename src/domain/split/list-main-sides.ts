@@ -1,4 +1,5 @@
 import type { Boundary, Side } from '../geometry/boundary';
+import { listMajorSides } from '../geometry/major-sides';
 
 const MAX_SIDE_COUNT = 30;
 
@@ -8,21 +9,14 @@ export function findLongestSide(sides: readonly Side[]): Side {
 
 /**
  * The sides that a picker offers, in number order: all of a simple shape's, and otherwise the
- * longest side of each stretch between major corners.
+ * longest side of each major side.
  */
-export function listMainSides({ sides }: Boundary): Side[] {
+export function listMainSides({ sides, rings }: Boundary): Side[] {
   if (sides.length <= MAX_SIDE_COUNT) {
     return sides;
   }
-  const stretches: Side[][] = [];
-  for (const side of sides) {
-    if (side.from.isMajor || stretches.length === 0) {
-      stretches.push([]);
-    }
-    stretches[stretches.length - 1].push(side);
-  }
-  return stretches
-    .map(findLongestSide)
+  return listMajorSides({ rings })
+    .map((majorSide) => findLongestSide(majorSide.sides))
     .sort((first, second) => second.lengthM - first.lengthM)
     .slice(0, MAX_SIDE_COUNT)
     .sort((first, second) => first.number - second.number);

@@ -1,13 +1,11 @@
 import { AppError } from '../errors/app-error';
 import { createLocalConverter, type PlaneConverter } from '../geometry/local-converter';
 import type { Boundary, BoundaryRing, Corner, Side } from '../geometry/boundary';
-import { computeBoundingBox } from '../geometry/bounding-box';
 import type { Position } from '../geometry/geometry-types';
 import { computePolygonsArea, computeSignedArea } from '../geometry/planar';
 import { toLonLatPosition } from '../geometry/positions';
 import type { Drawing, DrawingPoint } from '../project/entities';
-import { clipRings } from './clip-rings';
-import { findDividingLineY } from './find-dividing-line';
+import { divideRings } from './divide-rings';
 import { getNewCornerName } from './new-corners';
 import { createSideFrame, type SideFrame } from './side-frame';
 
@@ -33,9 +31,6 @@ export interface Split {
   offsetM: number;
 }
 
-/** The line moves to an existing corner when that changes the areas by less than this. */
-const SNAP_AREA_M2 = 0.05;
-
 function hasInteriorOnLeft({ corners, isHole }: BoundaryRing): boolean {
   const isCounterClockwise = computeSignedArea(corners.map(toLonLatPosition)) > 0;
   return isCounterClockwise !== isHole;
@@ -54,6 +49,25 @@ function createInwardFrame({ boundary, side, converter }: SplitRequest): SideFra
   return createSideFrame(from, to, converter ?? createLocalConverter(from));
 }
 
+/** Rings that touch share that vertex, by which `clipRings` sees where a part would touch itself. */
+function projectBoundary(
+  boundary: Boundary,
+  frame: SideFrame,
+): { rings: Position[][]; pointsByVertex: Map<Position, DrawingPoint> } {
+  const verticesByKey = new Map<string, Position>();
+  const pointsByVertex = new Map<Position, DrawingPoint>();
+  const rings = boundary.rings.map((ring) =>
+    listCornersWithInteriorOnLeft(ring).map(({ lat, lon }) => {
+      const key = `${lat},${lon}`;
+      const vertex = verticesByKey.get(key) ?? frame.projectPoint({ lat, lon });
+      verticesByKey.set(key, vertex);
+      pointsByVertex.set(vertex, { lat, lon });
+      return vertex;
+    }),
+  );
+  return { rings, pointsByVertex };
+}
+
 function assertValidTarget(targetAreaM2: number, rings: Position[][]): void {
   const totalAreaM2 = rings.reduce((sumM2, ring) => sumM2 + computeSignedArea(ring), 0);
   if (!(targetAreaM2 > 0 && targetAreaM2 < totalAreaM2)) {
@@ -67,21 +81,11 @@ function assertValidTarget(targetAreaM2: number, rings: Position[][]): void {
 /** Cuts `targetAreaM2` off the end of a shape at which `side` lies, with a line parallel to it. */
 export function splitBoundary(request: SplitRequest): Split {
   const frame = createInwardFrame(request);
-  const pointsByVertex = new Map<Position, DrawingPoint>();
-  const rings = request.boundary.rings.map((ring) =>
-    listCornersWithInteriorOnLeft(ring).map(({ lat, lon }) => {
-      const vertex = frame.projectPoint({ lat, lon });
-      pointsByVertex.set(vertex, { lat, lon });
-      return vertex;
-    }),
-  );
+  const { rings, pointsByVertex } = projectBoundary(request.boundary, frame);
   assertValidTarget(request.targetAreaM2, rings);
 
-  const lineY = findDividingLineY(rings, request.targetAreaM2);
-  const [minX, , maxX] = computeBoundingBox(rings.flat());
-  const line = { lineY, toleranceM: SNAP_AREA_M2 / (maxX - minX) };
-  const cutPolygons = clipRings(rings, { ...line, direction: -1 });
-  const polygons = [...cutPolygons, ...clipRings(rings, { ...line, direction: 1 })];
+  const { lineY, cutPolygons, remainingPolygons } = divideRings(rings, request.targetAreaM2);
+  const polygons = [...cutPolygons, ...remainingPolygons];
 
   const newVertices = polygons.flat(2).filter((vertex) => !pointsByVertex.has(vertex));
   const newXs = [...new Set(newVertices.map(([x]) => x))].sort((first, second) => first - second);

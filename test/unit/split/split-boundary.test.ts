@@ -109,6 +109,15 @@ describe('holes', () => {
     ]);
   });
 
+  it('leave every part an area when they touch the exterior and the line crosses them', async () => {
+    const parcel = await createTestParcel({
+      ring: createRing('0,0 100,0 100,100 50,100 0,100'),
+      holes: [createRing('50,100 40,20 60,20')],
+    });
+    const { parts } = await splitParcel(parcel, 4, 4000);
+    expect(parts.map(({ areaM2 }) => Math.round(areaM2))).toEqual([4000, 2600, 2600]);
+  });
+
   it('remain holes when one corner touches the line', async () => {
     const parcel = await createTestParcel({ holes: [createRing('50,40 60,50 50,60 40,50')] });
     expect(describeParts(await splitParcel(parcel, SOUTH_SIDE_NUMBER, 4000))).toEqual([
@@ -125,6 +134,14 @@ describe('concave shapes', () => {
       ['cut', 4200, 8, 0],
       ['remainder', 1500, 4, 0],
       ['remainder', 1500, 4, 0],
+    ]);
+  });
+
+  it('leave a tip that barely crosses the line on the land behind it', async () => {
+    const ring = createRing('0,0 100,0 100,30 90,40.5 80,30 50,30 50,100 0,100');
+    expect(describeParts(await splitParcel(await createTestParcel({ ring }), 7, 3605))).toEqual([
+      ['cut', 3605, 8, 0],
+      ['remainder', 3000, 4, 0],
     ]);
   });
 
