@@ -20,20 +20,36 @@ async function pickFile(
   await (await fileChooser).setFiles(file);
 }
 
-async function pressProjectAction(tools: SceneTools, actionName: string): Promise<void> {
-  const { t, openUrl, runDevAction, pressControl } = tools;
+async function openSampleProject({ openUrl, runDevAction }: SceneTools): Promise<void> {
   await openUrl('/projects');
   await runDevAction('Sign in as new paid user');
   await runDevAction('Open sample project');
-  await pressControl(t('common.moreActions'));
-  await pressControl(actionName);
+}
+
+async function openImport(tools: SceneTools): Promise<void> {
+  const { page, t, pressControl } = tools;
+  await openSampleProject(tools);
+  await pressControl(new RegExp(t('common.drawings')), 'tab');
+  await pressControl(t('import.title'));
+  await page.getByText(t('import.introTitle')).waitFor();
+}
+
+/** The points as an outline, a fence and pegs, each on its own layer. */
+function createSurveyDxf(): string {
+  const positions = POINT_ROWS.map((row) => row.replace(/.*,(.*),(.*)/, '10 $1 20 $2'));
+  const entities = [
+    `0 LWPOLYLINE 8 Paddock 70 1 ${positions.join(' ')}`,
+    `0 LWPOLYLINE 8 Fence ${positions[0]} ${positions[2]}`,
+    `0 TEXT 8 Paddock ${positions[0]} 1 Paddock`,
+    ...positions.map((position) => `0 POINT 8 Pegs ${position}`),
+  ];
+  return `0 SECTION 2 ENTITIES ${entities.join(' ')} 0 ENDSEC 0 EOF`.replaceAll(' ', '\n');
 }
 
 export const scenes: Scenes = {
   import: async (tools) => {
     const { page, t, pressControl, captureScreen } = tools;
-    await pressProjectAction(tools, t('projectDetail.import'));
-    await page.getByText(t('import.introTitle')).waitFor();
+    await openImport(tools);
     await captureScreen('import');
     const pointList = ['Name,Easting,Northing', ...POINT_ROWS].join('\n');
     await pickFile(
@@ -55,9 +71,22 @@ export const scenes: Scenes = {
     await captureScreen('import-warning');
   },
 
+  'import-layers': async (tools) => {
+    const { page, t, pressControl, captureScreen } = tools;
+    await openImport(tools);
+    await pickFile(tools, t('import.chooseFile'), 'Survey.dxf', createSurveyDxf());
+    await page.getByText(t('import.pointListType')).waitFor();
+    await captureScreen('import-dxf');
+    await pressControl(new RegExp(t('import.layers')));
+    await page.getByRole('checkbox').first().waitFor();
+    await captureScreen('import-layers');
+  },
+
   archive: async (tools) => {
     const { page, t, openUrl, pressControl, captureScreen } = tools;
-    await pressProjectAction(tools, t('projectDetail.exportArchive'));
+    await openSampleProject(tools);
+    await pressControl(t('common.moreActions'));
+    await pressControl(t('projectDetail.exportArchive'));
     await page.getByText(t('archive.exportIntro')).waitFor();
     await captureScreen('archive-export');
     const pendingDownload = page.waitForEvent('download');

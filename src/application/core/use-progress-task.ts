@@ -31,7 +31,7 @@ export function useProgressTask<Input>(
     scope: { id: scopeId },
     mutationFn: ({ input, signal }: { input: Input; signal: AbortSignal }) =>
       runTask(input, createProgressReporter(clock, signal, setProgressFraction)),
-    onError: () => undefined,
+    meta: { showsOwnError: true },
   });
 
   return {

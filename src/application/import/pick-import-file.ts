@@ -1,4 +1,4 @@
-import { assertImportFileSize } from '@/domain/import/read-import-file';
+import { assertImportFileSize } from '@/domain/import/parse-import-file';
 import type { CoreAdapters } from '../core/core-services';
 
 export interface ImportFile {
@@ -13,7 +13,7 @@ export async function pickImportFile({
   filePicker,
   cacheFiles,
   createUuid,
-}: CoreAdapters): Promise<ImportFile | null> {
+}: Pick<CoreAdapters, 'filePicker' | 'cacheFiles' | 'createUuid'>): Promise<ImportFile | null> {
   const file = await filePicker.pickFile();
   if (!file) {
     return null;

@@ -1,107 +1,103 @@
-import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { CountryCode } from '@/domain/country/country-code';
-import { selectGrid, type Grid } from '@/domain/geodesy/grids';
-import { computePointsBoundingBox, expandBoundingBox } from '@/domain/geometry/bounding-box';
-import { createImportDrafts, findShapeGrid } from '@/domain/import/create-import-drafts';
-import { findPositionWarning, type PositionWarning } from '@/domain/import/find-position-warning';
-import type { ImportedShape } from '@/domain/import/imported-shape';
-import { readImportFile, type FileReading } from '@/domain/import/read-import-file';
-import { LIMITS } from '@/domain/limits';
-import type { Parcel } from '@/domain/parcel/parcel';
-import type { Drawing, ItemDraft } from '@/domain/project/entities';
+import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { selectLayers } from '@/domain/import/source-layer';
+import {
+  areLayersWithinLimits,
+  summarizeAttributes,
+  type AttributeSummary,
+  type LayerSummary,
+} from '@/domain/import/summarize-layers';
+import { createProgressReporter } from '../core/progress';
 import { useServices } from '../core/use-services';
-import { yieldToEventLoop } from '../core/yield-to-event-loop';
 import { useMapOrigin } from '../map/use-map-origin';
+import {
+  createImportPreview,
+  type ImportChoices,
+  type ImportPreview,
+} from './create-import-preview';
 import type { ImportFile } from './pick-import-file';
+import { useParsedFile } from './use-parsed-file';
 
-export interface ImportChoices {
-  countryCode: CountryCode;
-  /** Null selects the zone of the map centre. */
-  grid: Grid | null;
-  /** Null until the user has answered the question about an ambiguous file. */
-  readingIndex: number | null;
-  pointListType: ImportedShape['geometryType'];
+export interface ImportReviewState {
+  choices: ImportChoices;
+  updateChoices(changes: Partial<ImportChoices>): void;
+  /** Empty when there is no choice of layers. */
+  layers: LayerSummary[];
+  /** Those of the selected layers. */
+  attributes: AttributeSummary[];
+  /** False when every selected layer declares its CRS. */
+  usesCountryGrids: boolean;
+  /** The previous one stays while a new one is computed. Undefined without a selected layer. */
+  preview: ImportPreview | undefined;
+  error: Error | null;
+  /** The progress of the first preview; null once there is something to show. */
+  progressFraction: number | null;
+  isUpdating: boolean;
 }
 
-export interface ImportPreview {
-  readings: FileReading[];
-  /** Null while an ambiguous file has no answer. */
-  reading: FileReading | null;
-  /** The grid in which the first shape is read; null for degrees. */
-  grid: Grid | null;
-  drafts: ItemDraft<Drawing>[];
-  /** Saved parcels around the drafts, which show the user whether the position is right. */
-  nearbyParcels: Parcel[];
-  positionWarning: PositionWarning | null;
-}
+/** The progress at which the file has been parsed. */
+const PARSED_FRACTION = 0.7;
 
-const NEARBY_DISTANCE_M = 50;
+export function useImportPreview(projectId: string, file: ImportFile): ImportReviewState {
+  const services = useServices();
+  const { center: mapCenter, countryCode } = useMapOrigin();
+  const [progressFraction, setProgressFraction] = useState(0);
+  const [userChoices, setUserChoices] = useState<Partial<ImportChoices> | null>(null);
+  const {
+    data: content,
+    error: parseError,
+    isPending: isParsing,
+  } = useParsedFile(file, (fraction) => setProgressFraction(fraction * PARSED_FRACTION));
 
-export function createDefaultChoices(countryCode: CountryCode): ImportChoices {
-  return { countryCode, grid: null, readingIndex: null, pointListType: 'points' };
-}
+  const layers = content?.layers ?? [];
+  const choices: ImportChoices = {
+    countryCode,
+    // Of a whole map, the user wants only a few layers.
+    layerNames: areLayersWithinLimits(layers) ? null : [],
+    nameAttribute: null,
+    grid: null,
+    readingIndex: null,
+    pointListType: 'points',
+    ...userChoices,
+  };
+  const parsedFile = choices.layerNames?.length === 0 ? undefined : content?.parsedFile;
+  const onProgress = (fraction: number): void =>
+    setProgressFraction(PARSED_FRACTION + fraction * (1 - PARSED_FRACTION));
 
-/** Null while an ambiguous file has no answer. */
-export function selectReadingIndex(readings: FileReading[], choices: ImportChoices): number | null {
-  const hasDefault = readings.length === 1 || readings[0].isDefault;
-  return choices.readingIndex ?? (hasDefault ? 0 : null);
-}
-
-/** The drawings that `file` would become. The previous preview stays while a new one is computed. */
-export function useImportPreview(
-  projectId: string,
-  { id, fileName, bytes }: ImportFile,
-  choices: ImportChoices,
-): UseQueryResult<ImportPreview> {
-  const { projects, readGridFile, savedParcels } = useServices();
-  const { center } = useMapOrigin();
-
-  async function listNearbyParcels(drafts: ItemDraft<Drawing>[]): Promise<Parcel[]> {
-    const boundingBox = computePointsBoundingBox(drafts.flatMap((draft) => draft.points));
-    const items = await savedParcels.listInBoundingBox(
-      expandBoundingBox(boundingBox, NEARBY_DISTANCE_M),
-    );
-    return items.slice(0, LIMITS.parcelsPerProject).map((item) => item.snapshot);
-  }
-
-  async function createPreview(): Promise<ImportPreview> {
-    const { countryCode, pointListType } = choices;
-    // Reading blocks the JavaScript thread, so the busy state must be on screen before it starts.
-    await yieldToEventLoop();
-    const readings = readImportFile(bytes, countryCode);
-    const readingIndex = selectReadingIndex(readings, choices);
-    const preferredGrid = choices.grid ?? selectGrid(countryCode, center);
-    const grid = findShapeGrid(readings[readingIndex ?? 0].shapes[0], preferredGrid) ?? null;
-    if (readingIndex === null) {
-      return {
-        readings,
-        reading: null,
-        grid,
-        drafts: [],
-        nearbyParcels: [],
-        positionWarning: null,
-      };
-    }
-    const reading = readings[readingIndex];
-    const options = { defaultName: fileName.replace(/\.\w+$/, ''), preferredGrid, pointListType };
-    const drafts = await createImportDrafts(reading.shapes, options, readGridFile);
-    return {
-      readings,
-      reading,
-      grid,
-      drafts,
-      nearbyParcels: await listNearbyParcels(drafts),
-      positionWarning: findPositionWarning(drafts, await projects.listItemBoundingBoxes(projectId)),
-    };
-  }
-
-  return useQuery({
-    queryKey: ['import-preview', id, choices],
-    queryFn: createPreview,
+  const {
+    data: preview,
+    error,
+    isFetching,
+  } = useQuery({
+    queryKey: ['import-preview', file.id, choices],
+    queryFn: parsedFile
+      ? ({ signal }) =>
+          createImportPreview(
+            services,
+            { projectId, fileName: file.fileName, parsedFile, choices, mapCenter },
+            createProgressReporter(services.clock, signal, userChoices ? undefined : onProgress),
+          )
+      : skipToken,
     placeholderData: keepPreviousData,
     // Grids are compared by identity, which structural sharing would not preserve.
     structuralSharing: false,
     staleTime: Infinity,
     gcTime: 0,
   });
+
+  const selectedLayers =
+    parsedFile && 'layers' in parsedFile
+      ? selectLayers(parsedFile.layers, choices.layerNames)
+      : null;
+  return {
+    choices,
+    updateChoices: (changes) => setUserChoices({ ...userChoices, ...changes }),
+    layers,
+    attributes: summarizeAttributes(selectedLayers ?? []),
+    usesCountryGrids: selectedLayers?.some(({ crs }) => crs === null) ?? true,
+    preview: parsedFile && preview,
+    error: parseError ?? error,
+    progressFraction: isParsing || (isFetching && !userChoices) ? progressFraction : null,
+    isUpdating: isFetching,
+  };
 }

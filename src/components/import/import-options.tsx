@@ -1,52 +1,45 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import Tag from 'lucide-react-native/icons/tag';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  createDefaultChoices,
-  type ImportChoices,
-  type ImportPreview,
-} from '@/application/import/use-import-preview';
+import type { ImportReviewState } from '@/application/import/use-import-preview';
 import { hasErrorCode } from '@/domain/errors/app-error';
-import { getGrid } from '@/domain/geodesy/grids';
 import { listSelectableGrids } from '@/domain/import/create-import-drafts';
+import { abbreviateValue } from '@/domain/import/imported-shape';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
 import { SelectRow } from '@/ui/select-row';
 import { CountryRow } from '../search/country-row';
+import { LayerRow } from './layer-row';
 
 interface ImportOptionsProps {
   fileName: string;
-  /** Undefined when the file was refused with `error`. */
-  preview: ImportPreview | undefined;
-  error: unknown;
-  choices: ImportChoices;
-  onChange: (choices: ImportChoices) => void;
+  review: ImportReviewState;
   onPickFile: () => void;
 }
 
 const POINT_LIST_TYPES = ['points', 'line', 'polygon'] as const;
+/** No attribute has an empty name. */
+const AUTOMATIC_ATTRIBUTE = '';
 
 /** Shows only the options that can change how the file is read. */
-export function ImportOptions({
-  fileName,
-  preview,
-  error,
-  choices,
-  onChange,
-  onPickFile,
-}: ImportOptionsProps): ReactElement {
+export function ImportOptions({ fileName, review, onPickFile }: ImportOptionsProps): ReactElement {
   const { t } = useTranslation();
+  const { choices, updateChoices, layers, attributes, preview, error } = review;
   const grid = preview?.grid;
-  const shapes = preview?.reading?.shapes ?? [];
-  const zones = listSelectableGrids(shapes).map(({ epsgCode, name }) => ({
-    value: epsgCode,
-    label: name,
-    description: `EPSG:${epsgCode}`,
-  }));
+  const shapes = preview?.result ? preview.readings[preview.result.readingIndex].shapes : [];
+  const zones = listSelectableGrids(shapes);
   const dependsOnCountry =
-    grid?.countryCode === choices.countryCode || hasErrorCode(error, 'import-row-outside-grid');
+    (review.usesCountryGrids && grid?.countryCode === choices.countryCode) ||
+    hasErrorCode(
+      error,
+      'import-row-outside-grid',
+      'import-outside-country',
+      'import-grid-unknown',
+      'import-grid-local',
+    );
   const canJoinPoints = shapes.some(
     ({ geometryType, points }) => geometryType === 'points' && points.length > 1,
   );
@@ -59,20 +52,47 @@ export function ImportOptions({
         description={fileName}
         onPress={onPickFile}
       />
+      {layers.length > 0 && (
+        <LayerRow
+          layers={layers}
+          selectedNames={choices.layerNames}
+          onChange={(layerNames) => updateChoices({ layerNames })}
+        />
+      )}
       {dependsOnCountry && (
         <CountryRow
           value={choices.countryCode}
-          onChange={(countryCode) => onChange(createDefaultChoices(countryCode))}
+          onChange={(countryCode) => updateChoices({ countryCode, grid: null, readingIndex: null })}
         />
       )}
       {grid && zones.length > 0 && (
         <SelectRow
           glyph={Grid3x3}
           title={t('coordinateJump.zone')}
-          options={zones}
-          value={grid.epsgCode}
-          onChange={(epsgCode) =>
-            onChange({ ...choices, grid: getGrid(grid.countryCode, epsgCode) })
+          options={zones.map(({ epsgCode, name }, value) => ({
+            value,
+            label: name,
+            description: `EPSG:${epsgCode}`,
+          }))}
+          value={zones.indexOf(grid)}
+          onChange={(index) => updateChoices({ grid: zones[index] })}
+        />
+      )}
+      {attributes.some(({ name }) => name !== 'name') && (
+        <SelectRow
+          glyph={Tag}
+          title={t('import.nameAttribute')}
+          options={[
+            { value: AUTOMATIC_ATTRIBUTE, label: t('import.automatic') },
+            ...attributes.map(({ name, sampleValue }) => ({
+              value: name,
+              label: name,
+              description: abbreviateValue(sampleValue),
+            })),
+          ]}
+          value={choices.nameAttribute ?? AUTOMATIC_ATTRIBUTE}
+          onChange={(name) =>
+            updateChoices({ nameAttribute: name === AUTOMATIC_ATTRIBUTE ? null : name })
           }
         />
       )}
@@ -85,7 +105,7 @@ export function ImportOptions({
             label: t(`import.pointListTypes.${value}`),
           }))}
           value={choices.pointListType}
-          onChange={(pointListType) => onChange({ ...choices, pointListType })}
+          onChange={(pointListType) => updateChoices({ pointListType })}
         />
       )}
     </ListGroup>

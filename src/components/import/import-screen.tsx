@@ -43,7 +43,13 @@ function ProjectImport({ project }: { project: Project }): ReactElement {
 
   if (file) {
     return (
-      <ImportReview key={file.id} project={project} file={file} onPickFile={() => pickFile()} />
+      <ImportReview
+        key={file.id}
+        project={project}
+        file={file}
+        onPickFile={() => pickFile()}
+        onCancel={() => setFile(null)}
+      />
     );
   }
   return (

@@ -4,7 +4,7 @@ import { useFormatters } from '@/application/core/use-preferences';
 import { countDrawingPoints } from '@/domain/drawing/drawing-limits';
 import { abbreviateText } from '@/domain/format/abbreviate-text';
 import type { Grid } from '@/domain/geodesy/grids';
-import type { FileReading } from '@/domain/import/read-import-file';
+import type { FileReading } from '@/domain/import/imported-shape';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
 import { Badge } from '@/ui/badge';
 import { ListGroup } from '@/ui/list-group';
@@ -19,7 +19,11 @@ interface ImportSummaryProps {
 }
 
 const MAX_LISTED_DRAFT_COUNT = 20;
-const MAX_ROW_LIST_LENGTH = 80;
+const MAX_LIST_LENGTH = 120;
+
+function formatList(values: readonly (string | number)[]): string {
+  return abbreviateText(values.join(', '), MAX_LIST_LENGTH);
+}
 
 function DraftRow({ draft }: { draft: ItemDraft<Drawing> }): ReactElement {
   const { t } = useTranslation();
@@ -39,13 +43,26 @@ function DraftRow({ draft }: { draft: ItemDraft<Drawing> }): ReactElement {
 /** What will be saved, and what of the file will not. */
 export function ImportSummary({ reading, grid, drafts }: ImportSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const { skippedRowNumbers = [], skippedFeatureCount = 0 } = reading;
+  const {
+    skippedRowNumbers = [],
+    skippedHeadings = [],
+    skippedFeatureCount = 0,
+    outsideFeatureCount = 0,
+  } = reading;
   const unlistedCount = drafts.length - MAX_LISTED_DRAFT_COUNT;
-  const skippedRows = abbreviateText(skippedRowNumbers.join(', '), MAX_ROW_LIST_LENGTH);
   return (
     <>
       {skippedRowNumbers.length > 0 && (
-        <Notice message={t('import.skippedRows', { rows: skippedRows })} />
+        <Notice message={t('import.skippedRows', { rows: formatList(skippedRowNumbers) })} />
+      )}
+      {skippedHeadings.length > 0 && (
+        <Notice message={t('import.skippedColumns', { columns: formatList(skippedHeadings) })} />
+      )}
+      {outsideFeatureCount > 0 && (
+        <Notice
+          tone="warning"
+          message={t('import.outsideFeatures', { count: outsideFeatureCount })}
+        />
       )}
       {skippedFeatureCount > 0 && (
         <Notice message={t('import.skippedFeatures', { count: skippedFeatureCount })} />
@@ -53,7 +70,9 @@ export function ImportSummary({ reading, grid, drafts }: ImportSummaryProps): Re
       <ConversionAccuracyNotice grid={grid} />
       <ListGroup
         title={t('common.drawings')}
-        footnote={t('import.footnote', { system: grid?.name ?? t('common.wgs84') })}
+        footnote={t('import.footnote', {
+          system: grid?.name ?? reading.crsName ?? t('common.wgs84'),
+        })}
       >
         {drafts.slice(0, MAX_LISTED_DRAFT_COUNT).map((draft, index) => (
           <DraftRow key={index} draft={draft} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatGridPoint, formatLatLon } from '@/domain/geodesy/format-coordinate';
-import type { FileReading } from '@/domain/import/read-import-file';
+import type { FileReading } from '@/domain/import/imported-shape';
 import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/list-group';
 import { ChoiceRow } from '@/ui/list-row';

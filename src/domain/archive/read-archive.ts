@@ -10,7 +10,13 @@ import {
   type ProjectContent,
   type ProjectParcel,
 } from '../project/entities';
-import { listZipEntries, readZipEntryText, type ByteSource, type ZipEntry } from '../zip/read-zip';
+import {
+  hasZipSignature,
+  listZipEntries,
+  readZipEntryText,
+  type ByteSource,
+  type ZipEntry,
+} from '../zip/read-zip';
 import {
   ARCHIVE_VERSION,
   assertArchiveLimits,
@@ -57,14 +63,32 @@ const consistentDrawingSchema = drawingSchema.refine(
   ({ grid }) => !grid || findGrid(grid.countryCode, grid.epsgCode),
 );
 
+/** An archive that was unpacked and zipped again has its entries inside a directory. */
+function findRootDirectory(entries: readonly ZipEntry[]): string {
+  const [shortestPath = MANIFEST_PATH] = entries
+    .map(({ path }) => path)
+    .filter((path) => `/${path}`.endsWith(`/${MANIFEST_PATH}`))
+    .sort((first, second) => first.length - second.length);
+  return shortestPath.slice(0, -MANIFEST_PATH.length);
+}
+
 function openZip(source: ByteSource): OpenZip {
+  if (!hasZipSignature(source)) {
+    throw new AppError('archive-unrecognised', 'file is not a ZIP file');
+  }
   const entries = listZipEntries(source);
   const unsafeEntry = entries.find(({ path }) => UNSAFE_PATH.test(path));
   if (unsafeEntry) {
     throw new AppError('archive-unsafe', `entry path=${unsafeEntry.path} leaves the archive root`);
   }
   assertArchiveLimits(entries);
-  return { source, entriesByPath: new Map(entries.map((entry) => [entry.path, entry])) };
+  const rootDirectory = findRootDirectory(entries);
+  const entriesByPath = new Map(
+    entries
+      .filter(({ path }) => path.startsWith(rootDirectory))
+      .map((entry) => [entry.path.slice(rootDirectory.length), entry]),
+  );
+  return { source, entriesByPath };
 }
 
 function getEntry({ entriesByPath }: OpenZip, path: string): ZipEntry {

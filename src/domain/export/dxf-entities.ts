@@ -1,5 +1,7 @@
 import {
   Colors,
+  ExtendedData,
+  type Dxfier,
   LWPolylineFlags,
   MTextAttachmentPoint,
   point2d,
@@ -17,7 +19,12 @@ import type { Shape } from '../shape/shape';
 import { computeUprightRotationDeg } from '../plan/label-geometry';
 import { isRingClosed } from '../shape/plan-shape';
 import { roundDecimal } from '../round-decimal';
-import { DXF_APPLICATION_NAME, encodeDxfAttributes, encodeMTextLines } from '../formats/dxf-text';
+import {
+  DXF_APPLICATION_NAME,
+  encodeDxfAttributes,
+  encodeMTextLines,
+  EXTENDED_DATA_GROUPS,
+} from '../formats/dxf-text';
 import type { DrawingPoint } from '../project/entities';
 import { describeFinding, describePoint, describeShape, type Attributes } from './attributes';
 import type { CornerFinding, Location } from './corner-findings';
@@ -72,12 +79,25 @@ export function addParagraphs(
   });
 }
 
+/** The library's own `string` method drops the last character of every value. */
+class ExtendedStrings extends ExtendedData {
+  private readonly strings: string[];
+
+  constructor(strings: string[]) {
+    super(DXF_APPLICATION_NAME);
+    this.strings = strings;
+  }
+
+  override dxfy(dxfier: Dxfier): void {
+    dxfier.push(EXTENDED_DATA_GROUPS.applicationName, this.name);
+    this.strings.forEach((text) => dxfier.push(EXTENDED_DATA_GROUPS.string, text));
+  }
+}
+
 /** DXF has no attribute table and no CRS, so both go into the entity's extended data. */
 function addAttributes(entity: LWPolyline | Point, shape: Shape, attributes: Attributes): void {
-  const extendedData = entity.addXData(DXF_APPLICATION_NAME);
-  for (const text of encodeDxfAttributes({ ...attributes, epsg: shape.boundary.epsgCode })) {
-    extendedData.string(text);
-  }
+  const strings = encodeDxfAttributes({ ...attributes, epsg: shape.boundary.epsgCode });
+  entity.xdatas.push(new ExtendedStrings(strings));
 }
 
 function formatAccuracy(accuracyM: number): string {

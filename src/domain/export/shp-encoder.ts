@@ -2,6 +2,7 @@ import {
   createDataView,
   SHP_FILE_CODE,
   SHP_HEADER_BYTES,
+  SHP_HEADER_OFFSETS,
   SHP_PATH_OFFSETS,
   SHP_POSITION_BYTES,
   SHP_RECORD_HEADER_BYTES,
@@ -19,7 +20,6 @@ export interface ShpRecord {
 }
 
 const SHP_VERSION = 1000;
-const HEADER_OFFSETS = { fileLength: 24, version: 28, shapeType: 32, box: 36 };
 
 function writeDoubles(view: DataView, offset: number, values: readonly number[]): void {
   values.forEach((value, index) => view.setFloat64(offset + 8 * index, value, true));
@@ -75,11 +75,11 @@ function createFile(records: readonly ShpRecord[], contentBytes: number): Uint8A
   const bytes = new Uint8Array(SHP_HEADER_BYTES + recordHeaderBytes + contentBytes);
   const view = createDataView(bytes);
   view.setInt32(0, SHP_FILE_CODE);
-  view.setInt32(HEADER_OFFSETS.fileLength, bytes.length / SHP_WORD_BYTES);
-  view.setInt32(HEADER_OFFSETS.version, SHP_VERSION, true);
-  view.setInt32(HEADER_OFFSETS.shapeType, records[0].shapeType, true);
+  view.setInt32(SHP_HEADER_OFFSETS.fileLength, bytes.length / SHP_WORD_BYTES);
+  view.setInt32(SHP_HEADER_OFFSETS.version, SHP_VERSION, true);
+  view.setInt32(SHP_HEADER_OFFSETS.shapeType, records[0].shapeType, true);
   const boundingBox = mergeBoundingBoxes(records.map((record) => record.boundingBox));
-  writeDoubles(view, HEADER_OFFSETS.box, boundingBox);
+  writeDoubles(view, SHP_HEADER_OFFSETS.box, boundingBox);
   return bytes;
 }
 

@@ -35,6 +35,7 @@ export function decodeDxfText(text: string): string {
 
 /** The application name of the extended data in which an export describes its entities. */
 export const DXF_APPLICATION_NAME = 'MERESTONE';
+export const EXTENDED_DATA_GROUPS = { string: 1000, applicationName: 1001 };
 
 /** Extended data strings of the form `key=value`. A long value continues under the same key. */
 export function encodeDxfAttributes(

@@ -25,7 +25,7 @@ function isFeatureElement(
     : ancestorNames.length === 2 && MEMBER_NAMES.includes(ancestorNames[1]);
 }
 
-function createGmlParser(): GmlParser {
+export function createGmlParser(): GmlParser {
   // Prefixes differ between servers, so elements are matched by local name.
   const parser = new SaxesParser({ xmlns: false, position: false });
   const openNames: string[] = [];

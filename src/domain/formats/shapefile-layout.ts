@@ -2,6 +2,7 @@
 
 export const SHP_FILE_CODE = 9994;
 export const SHP_HEADER_BYTES = 100;
+export const SHP_HEADER_OFFSETS = { fileLength: 24, version: 28, shapeType: 32, box: 36 };
 export const SHP_RECORD_HEADER_BYTES = 8;
 /** Lengths and offsets are counted in 16-bit words. */
 export const SHP_WORD_BYTES = 2;

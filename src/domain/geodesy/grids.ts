@@ -39,14 +39,17 @@ export function findGrid(countryCode: CountryCode, epsgCode: number): Grid | nul
   );
 }
 
+export function createUnsupportedCrsError(name: string): AppError {
+  return new AppError('crs-unsupported', `CRS name="${name}" is not supported`, {
+    details: { name },
+  });
+}
+
 /** Throws `crs-unsupported` when `epsgCode` is not a grid of the country. */
 export function getGrid(countryCode: CountryCode, epsgCode: number): Grid {
   const grid = findGrid(countryCode, epsgCode);
   if (!grid) {
-    throw new AppError(
-      'crs-unsupported',
-      `epsgCode=${epsgCode} is not a grid of countryCode=${countryCode}`,
-    );
+    throw createUnsupportedCrsError(`EPSG:${epsgCode}`);
   }
   return grid;
 }

@@ -4,6 +4,7 @@ import type { Grid } from '../geodesy/grids';
 import { normalizeHeading } from './header-roles';
 import type { ImportedPoint, ImportedShape } from './imported-shape';
 import { getCellText } from './point-cells';
+import { EXPORT_HEADINGS, isExportTable } from './point-table';
 
 export interface PointRow {
   cells: string[];
@@ -19,8 +20,6 @@ interface ExportedRing {
   rows: PointRow[];
 }
 
-const EXPORT_HEADINGS = ['parcel id', 'drawing', 'corner', 'ring', 'ring type'];
-
 function createPointListShape(name: string, rows: PointRow[]): ImportedShape {
   const grids = rows[0].grids.filter((grid) => rows.every((row) => row.grids.includes(grid)));
   if (rows[0].grids.length > 0 && grids.length === 0) {
@@ -29,14 +28,16 @@ function createPointListShape(name: string, rows: PointRow[]): ImportedShape {
   return { name, geometryType: 'points', points: rows.map(({ point }) => point), holes: [], grids };
 }
 
-/** `columnIndexes` has the index of each of `EXPORT_HEADINGS`. */
-function listExportedRings(rows: PointRow[], columnIndexes: number[]): ExportedRing[] {
+function listExportedRings(headings: string[], rows: PointRow[]): ExportedRing[] {
+  const words = headings.map(normalizeHeading);
+  const columnIndexes = [...EXPORT_HEADINGS, 'parcel name'].map((heading) =>
+    words.indexOf(heading),
+  );
   const rings: ExportedRing[] = [];
   for (const row of rows) {
-    const [parcelId, drawingName, cornerNumber, ringNumber, ringType] = columnIndexes.map((index) =>
-      getCellText(row.cells, index),
-    );
-    const name = parcelId || drawingName;
+    const [parcelId, drawingName, cornerNumber, ringNumber, ringType, parcelName] =
+      columnIndexes.map((index) => getCellText(row.cells, index));
+    const name = parcelName || parcelId || drawingName;
     const ring = rings.at(-1);
     // Two drawings can have the same name, so corner 1 always starts a ring.
     if (ring?.name === name && ring.ringNumber === ringNumber && cornerNumber !== '1') {
@@ -58,14 +59,12 @@ function selectGeometryType({ ringType, rows }: ExportedRing): ImportedShape['ge
 
 /** One point list, or the outlines, lines and point lists of a Merestone CSV export. */
 export function assembleShapes(headings: string[], rows: PointRow[]): ImportedShape[] {
-  const normalizedHeadings = headings.map(normalizeHeading);
-  const columnIndexes = EXPORT_HEADINGS.map((heading) => normalizedHeadings.indexOf(heading));
-  if (columnIndexes.includes(-1)) {
+  if (!isExportTable(headings)) {
     return [createPointListShape('', rows)];
   }
 
   const shapes: ImportedShape[] = [];
-  for (const ring of listExportedRings(rows, columnIndexes)) {
+  for (const ring of listExportedRings(headings, rows)) {
     const shape = createPointListShape(ring.name, ring.rows);
     const geometryType = selectGeometryType(ring);
     const isHole = ring.ringType === 'hole' && geometryType === 'polygon';

@@ -1,5 +1,7 @@
 import { findCountryAtPoint } from '../country/find-country';
 import { createDrawingDraft } from '../drawing/create-drawing-draft';
+import { selectDrawingGrid } from '../drawing/load-drawing-converter';
+import { MIN_CLOSED_POINT_COUNT } from '../drawing/measure-drawing';
 import { abbreviateText } from '../format/abbreviate-text';
 import {
   convertWithinGrid,
@@ -7,9 +9,11 @@ import {
   type GridConverter,
   type ReadGridFile,
 } from '../geodesy/grid-converter';
-import type { Grid } from '../geodesy/grids';
+import type { Grid, GridReference } from '../geodesy/grids';
 import { LIMITS } from '../limits';
 import type { Drawing, DrawingPoint, ItemDraft } from '../project/entities';
+import type { ReportProgress } from '../shape/load-shapes';
+import { mapInSteps, runStepsWithProgress } from '../steps';
 import type { ImportedPoint, ImportedShape } from './imported-shape';
 
 interface DraftOptions {
@@ -55,44 +59,94 @@ async function loadShapeConverter(
   return converters.find(isInOwnCountry) ?? converters[0];
 }
 
-async function createImportDraft(
-  shape: ImportedShape,
-  { defaultName, preferredGrid, pointListType }: DraftOptions,
-  readGridFile: ReadGridFile,
-): Promise<ItemDraft<Drawing>> {
-  const grid = findShapeGrid(shape, preferredGrid);
-  const converter = grid && (await loadShapeConverter(shape, grid.epsgCode, readGridFile));
-
-  function convertPoint(point: ImportedPoint): DrawingPoint {
-    if ('lat' in point) {
-      return point;
-    }
-    if (!converter) {
-      throw new Error(`shape name="${shape.name}" has grid coordinates but no grid`);
-    }
-    return { ...converter.convertToWgs84(point), name: point.name };
-  }
-
-  const geometryType = shape.geometryType === 'points' ? pointListType : shape.geometryType;
-  return createDrawingDraft(
-    {
-      kind: 'import',
-      name: abbreviateText(shape.name || defaultName, LIMITS.projectNameLength),
-      points: shape.points.map(convertPoint),
-      holes: shape.holes.map((hole) => hole.map(convertPoint)),
-      closed: geometryType === 'polygon',
-      connected: geometryType !== 'points',
-      // Keeping the file's grid shows the user the values that the file has.
-      grid: grid?.isServedNationwide ? undefined : converter?.grid,
-    },
-    readGridFile,
-  );
+/** Keeping the file's grid shows the user the values that the file has. */
+function selectDraftGrid(fileGrid: Grid | undefined, points: DrawingPoint[]): GridReference | null {
+  const localGrid = selectDrawingGrid(points);
+  const isInOtherCountry = localGrid !== null && localGrid.countryCode !== fileGrid?.countryCode;
+  return !fileGrid || fileGrid.isServedNationwide || isInOtherCountry
+    ? localGrid
+    : { countryCode: fileGrid.countryCode, epsgCode: fileGrid.epsgCode };
 }
 
-export function createImportDrafts(
+/** A repeated point would add a side of no length. */
+function removeRepeatedPoints(points: DrawingPoint[], isClosed: boolean): DrawingPoint[] {
+  const isSamePoint = (point: DrawingPoint, other: DrawingPoint | undefined): boolean =>
+    point.lat === other?.lat && point.lon === other.lon;
+  const distinctPoints = points.filter((point, index) => !isSamePoint(point, points[index - 1]));
+  const repeatsStart = distinctPoints.length > 1 && isSamePoint(points[0], distinctPoints.at(-1));
+  return isClosed && repeatsStart ? distinctPoints.slice(0, -1) : distinctPoints;
+}
+
+function convertPoint(point: ImportedPoint, converter: GridConverter | undefined): DrawingPoint {
+  if ('lat' in point) {
+    return point;
+  }
+  if (!converter) {
+    throw new Error('shape has grid coordinates but no grid');
+  }
+  const { easting, northing, ...details } = point;
+  return { ...converter.convertToWgs84({ easting, northing }), ...details };
+}
+
+async function createImportDraft(
+  shape: ImportedShape,
+  { preferredGrid, pointListType }: DraftOptions,
+  readGridFile: ReadGridFile,
+  reportProgress: ReportProgress,
+): Promise<ItemDraft<Drawing>> {
+  const fileGrid = findShapeGrid(shape, preferredGrid);
+  const converter = fileGrid && (await loadShapeConverter(shape, fileGrid.epsgCode, readGridFile));
+  const geometryType = shape.geometryType === 'points' ? pointListType : shape.geometryType;
+  const rings: DrawingPoint[][] = [];
+  for (const ring of [shape.points, ...shape.holes]) {
+    const conversion = mapInSteps(ring, (point) => convertPoint(point, converter));
+    const points = await runStepsWithProgress(conversion, reportProgress);
+    rings.push(
+      geometryType === 'points' ? points : removeRepeatedPoints(points, geometryType === 'polygon'),
+    );
+  }
+  const [points, ...holes] = rings;
+  const draft: ItemDraft<Drawing> = {
+    kind: 'import',
+    name: shape.name,
+    points,
+    holes: holes.filter((hole) => hole.length >= MIN_CLOSED_POINT_COUNT),
+    closed: geometryType === 'polygon',
+    connected: geometryType !== 'points' && points.length > 1,
+    areaM2: null,
+    grid: selectDraftGrid(converter?.grid, points),
+  };
+  // Only an outline has an area to measure.
+  return draft.closed ? createDrawingDraft(draft, readGridFile) : draft;
+}
+
+/** Shapes without a name take that of their layer or the default, numbered where several do. */
+function listDraftNames(shapes: readonly ImportedShape[], defaultName: string): string[] {
+  const stems = shapes.map(({ name, layerName }) => (name ? null : layerName || defaultName));
+  const countsByStem = new Map<string, number>();
+  return stems.map((stem, index) => {
+    if (stem === null) {
+      return abbreviateText(shapes[index].name, LIMITS.projectNameLength);
+    }
+    const number = (countsByStem.get(stem) ?? 0) + 1;
+    countsByStem.set(stem, number);
+    const suffix = stems.indexOf(stem) === stems.lastIndexOf(stem) ? '' : ` ${number}`;
+    return abbreviateText(stem, LIMITS.projectNameLength - suffix.length) + suffix;
+  });
+}
+
+export async function createImportDrafts(
   shapes: readonly ImportedShape[],
   options: DraftOptions,
   readGridFile: ReadGridFile,
+  reportProgress: ReportProgress = async () => undefined,
 ): Promise<ItemDraft<Drawing>[]> {
-  return Promise.all(shapes.map((shape) => createImportDraft(shape, options, readGridFile)));
+  const drafts: ItemDraft<Drawing>[] = [];
+  for (const [index, name] of listDraftNames(shapes, options.defaultName).entries()) {
+    const reportShapeProgress: ReportProgress = (fraction) =>
+      reportProgress((index + fraction) / shapes.length);
+    const shape = { ...shapes[index], name };
+    drafts.push(await createImportDraft(shape, options, readGridFile, reportShapeProgress));
+  }
+  return drafts;
 }

@@ -1,10 +1,14 @@
 import { getCartesianCoordinate, getGridAxes } from '../geodesy/grid-axes';
 import { selectGrid } from '../geodesy/grids';
 import { listGridsWithDistinctAxes } from '../geodesy/written-grid-values';
+import { findSquareColumn } from './find-square-column';
 import { isWestPositive, type ColumnRole } from './header-roles';
+import { listAgreeingGrids } from './match-degree-columns';
+import { parseFileNumber } from './number-format';
 import { isNumericCell, type CoordinateColumns } from './point-cells';
-import { listColumnIndexes, readRow, type PointTable } from './point-table';
-import { SAMPLE_ROW_COUNT, type TableRow } from './read-table';
+import { listColumnIndexes, listSampleRows, type PointTable } from './point-table';
+import { createRowReader } from './read-row';
+import type { TableRow } from './read-table';
 
 type IndexPair = [eastIndex: number, northIndex: number];
 
@@ -18,6 +22,8 @@ type RankedCandidates = Candidate[][];
 
 /** Without a header, coordinates are looked for in this many leading columns. */
 const MAX_UNNAMED_COLUMN_COUNT = 20;
+/** Heights, and most point numbers, are below this. */
+const MAX_HEIGHT_M = 10_000;
 
 function swapPair([eastIndex, northIndex]: IndexPair): IndexPair {
   return [northIndex, eastIndex];
@@ -76,7 +82,9 @@ function isSequenceColumn(rows: TableRow[], index: number): boolean {
 }
 
 function rankUnnamedCandidates(table: PointTable, sampleRows: TableRow[]): RankedCandidates {
-  const indexes = Array.from({ length: MAX_UNNAMED_COLUMN_COUNT }, (_value, index) => index).filter(
+  const { pairIndex } = table;
+  const leadingIndexes = Array.from({ length: MAX_UNNAMED_COLUMN_COUNT }, (_value, index) => index);
+  const indexes = (pairIndex === undefined ? leadingIndexes : [pairIndex, pairIndex + 1]).filter(
     (index) =>
       sampleRows.some(({ cells }) => index < cells.length && isNumericCell(cells[index])) &&
       !(index === 0 && isSequenceColumn(sampleRows, index) && sampleRows[0].cells.length > 2),
@@ -95,35 +103,86 @@ function rankUnnamedCandidates(table: PointTable, sampleRows: TableRow[]): Ranke
   ];
 }
 
+function fitsAnyRow(table: PointTable, candidate: Candidate): boolean {
+  const readRow = createRowReader(table, candidate);
+  return listSampleRows(table).some((row) => {
+    const reading = readRow(row);
+    if (reading.kind === 'valid' && candidate.mustBeInCountry && 'lat' in reading.point) {
+      return selectGrid(table.countryCode, reading.point) !== null;
+    }
+    return reading.kind === 'valid';
+  });
+}
+
+/** Counts the signs that a pair has a point number or a height: small values, or unlike decimals. */
+function countMismatches(table: PointTable, { eastIndex, northIndex }: Candidate): number {
+  const columns = [eastIndex, northIndex].map((index) =>
+    listSampleRows(table).map(({ cells }) => cells[index] ?? ''),
+  );
+  const isSmall = (cell: string): boolean =>
+    Math.abs(parseFileNumber(cell, table.thousandsSeparator) ?? 0) < MAX_HEIGHT_M;
+  const [hasEastDecimals, hasNorthDecimals] = columns.map((cells) =>
+    cells.some((cell) => /\d[.,]\d/.test(cell)),
+  );
+  return (
+    Number(columns.some((cells) => cells.every(isSmall))) +
+    Number(hasEastDecimals !== hasNorthDecimals)
+  );
+}
+
+function removeMismatchedPairs(table: PointTable, candidates: Candidate[]): Candidate[] {
+  const counts = candidates.map((candidate) =>
+    candidate.notation === 'grid' ? countMismatches(table, candidate) : Infinity,
+  );
+  return candidates.filter(
+    ({ notation }, index) => notation !== 'grid' || counts[index] === Math.min(...counts),
+  );
+}
+
+/**
+ * Where rows have both grid values and degrees, the degrees select the columns and the grid. Named
+ * degrees are used themselves when no grid agrees with them. Empty for any other table.
+ */
+function selectByDegrees(table: PointTable, candidates: Candidate[]): Candidate[] {
+  const gridCandidates = candidates.filter(({ notation }) => notation === 'grid');
+  const degreeCandidates = candidates
+    .filter(({ notation }) => notation === 'degrees')
+    .map((candidate) => ({ ...candidate, isBesideGridValues: true }))
+    .filter((candidate) => gridCandidates.length > 0 && fitsAnyRow(table, candidate));
+  const agreeingCandidates = gridCandidates.flatMap((candidate) => {
+    const grids = degreeCandidates.flatMap((degrees) =>
+      listAgreeingGrids(table, candidate, degrees),
+    );
+    return grids.length > 0 ? [{ ...candidate, grids: [...new Set(grids)] }] : [];
+  });
+  return agreeingCandidates.length > 0
+    ? agreeingCandidates
+    : degreeCandidates.filter(({ northIndex }) => table.roles[northIndex] === 'lat');
+}
+
 /**
  * The equally likely readings of the table's columns, the country's usual order first. When no
  * reading fits any row, the result is the most likely one, which then reports the first bad cell.
  */
 export function findCoordinateColumns(table: PointTable): CoordinateColumns[] {
-  const sampleRows = table.rows.slice(0, SAMPLE_ROW_COUNT);
-  const rankedCandidates =
-    table.headerRowNumber === null
-      ? rankUnnamedCandidates(table, sampleRows)
-      : rankNamedCandidates(table);
-
-  function isRowValid(row: TableRow, candidate: Candidate): boolean {
-    const reading = readRow(table, row, candidate);
-    if (reading.kind === 'valid' && candidate.mustBeInCountry && 'lat' in reading.point) {
-      return selectGrid(table.countryCode, reading.point) !== null;
-    }
-    return reading.kind === 'valid';
-  }
-
-  for (const candidates of rankedCandidates) {
-    const fittingCandidates = candidates.filter((candidate) =>
-      sampleRows.some((row) => isRowValid(row, candidate)),
-    );
+  const areNamed = table.headerRowNumber !== null && table.pairIndex === undefined;
+  const groups = areNamed
+    ? rankNamedCandidates(table)
+    : rankUnnamedCandidates(table, listSampleRows(table));
+  const rankedCandidates = groups.map((group) =>
+    group.map((candidate) => ({ ...candidate, square: findSquareColumn(table, candidate) })),
+  );
+  const allCandidates = rankedCandidates.flat();
+  const preferredGroups = [
+    selectByDegrees(table, allCandidates),
+    allCandidates.filter(({ square }) => square),
+  ];
+  for (const candidates of [...preferredGroups, ...rankedCandidates]) {
+    const fittingCandidates = candidates.filter((candidate) => fitsAnyRow(table, candidate));
     if (fittingCandidates.length > 0) {
-      return fittingCandidates;
+      return areNamed ? fittingCandidates : removeMismatchedPairs(table, fittingCandidates);
     }
   }
-  return rankedCandidates
-    .flat()
-    .filter((candidate) => !candidate.mustBeInCountry)
-    .slice(0, 1);
+  const reportingCandidates = allCandidates.filter((candidate) => !candidate.mustBeInCountry);
+  return removeMismatchedPairs(table, reportingCandidates).slice(0, 1);
 }

@@ -1,8 +1,11 @@
 import { findCountryAtPoint } from '../country/find-country';
-import { expandBoundingBox, isInBoundingBox, mergeBoundingBoxes } from '../geometry/bounding-box';
+import {
+  expandBoundingBox,
+  getBoundingBoxCenter,
+  isInBoundingBox,
+  mergeBoundingBoxes,
+} from '../geometry/bounding-box';
 import type { BoundingBox } from '../geometry/geometry-types';
-import { toLonLatPosition } from '../geometry/positions';
-import type { Drawing } from '../project/entities';
 
 export type PositionWarning = 'far-from-project' | 'outside-countries';
 
@@ -13,16 +16,18 @@ const MAX_PROJECT_DISTANCE_M = 20_000;
  * position reveals them. `itemBoundingBoxes` are those of the project's parcels and drawings.
  */
 export function findPositionWarning(
-  drafts: readonly Pick<Drawing, 'points'>[],
+  draftBoundingBoxes: readonly BoundingBox[],
   itemBoundingBoxes: readonly BoundingBox[],
 ): PositionWarning | null {
   if (itemBoundingBoxes.length === 0) {
-    const isCovered = drafts.every(({ points }) => findCountryAtPoint(points[0]) !== null);
+    const isCovered = draftBoundingBoxes.every(
+      (box) => findCountryAtPoint(getBoundingBoxCenter(box)) !== null,
+    );
     return isCovered ? null : 'outside-countries';
   }
   const vicinity = expandBoundingBox(mergeBoundingBoxes(itemBoundingBoxes), MAX_PROJECT_DISTANCE_M);
-  const isNear = drafts.every(({ points }) =>
-    points.every((point) => isInBoundingBox(toLonLatPosition(point), vicinity)),
-  );
+  const [west, south, east, north] = mergeBoundingBoxes(draftBoundingBoxes);
+  const isNear =
+    isInBoundingBox([west, south], vicinity) && isInBoundingBox([east, north], vicinity);
   return isNear ? null : 'far-from-project';
 }

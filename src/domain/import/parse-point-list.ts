@@ -1,26 +1,36 @@
 import type { CountryCode } from '../country/country-code';
 import { AppError, hasErrorCode } from '../errors/app-error';
+import { chainSteps, runSteps, scaleSteps, type Steps } from '../steps';
+import { catchAppError, requireAppError } from './catch-app-error';
 import { findCoordinateColumns } from './find-coordinate-columns';
 import type { CoordinateColumns } from './point-cells';
-import { readPointTable, type PointTable } from './point-table';
+import {
+  createPointTable,
+  parsePointTable,
+  type ParsedTable,
+  type PointTable,
+} from './point-table';
 import { readPoints, type PointList } from './read-points';
 
-export type ParsedPointList =
+type PointListReadings =
   /** `swappedReading` takes X as the easting, where that is valid and not the convention. */
   | ({ kind: 'parsed'; swappedReading?: PointList } & PointList)
   /** `readings` has the points of each possibility, the country's usual order first. */
-  | { kind: 'ambiguous'; reason: 'axis-order' | 'columns'; readings: PointList[] }
+  | { kind: 'ambiguous'; reason: 'axis-order' | 'columns'; readings: PointList[] };
+
+export type ParsedPointList =
+  | PointListReadings
   /** `reason` is the message of `error`, and names the row and value of a bad cell. */
   | { kind: 'invalid'; reason: string; error: AppError };
 
-function catchAppError<Result>(operation: () => Result): Result | AppError {
+function* tryReadPoints(
+  table: PointTable,
+  columns: CoordinateColumns,
+): Steps<PointList | AppError> {
   try {
-    return operation();
+    return yield* readPoints(table, columns);
   } catch (error) {
-    if (error instanceof AppError) {
-      return error;
-    }
-    throw error;
+    return requireAppError(error);
   }
 }
 
@@ -29,26 +39,34 @@ function areSwapped(first: CoordinateColumns, second: CoordinateColumns): boolea
 }
 
 /** GIS programs write the easting as X, also in countries whose surveyors do the opposite. */
-function readSwappedPoints(table: PointTable, columns: CoordinateColumns): PointList | undefined {
-  const { notation, eastIndex, northIndex } = columns;
-  if (notation !== 'grid' || table.roles[northIndex] !== 'x') {
+function* readSwappedPoints(
+  table: PointTable,
+  columns: CoordinateColumns,
+): Steps<PointList | undefined> {
+  const { notation, eastIndex, northIndex, grids } = columns;
+  if (notation !== 'grid' || table.roles[northIndex] !== 'x' || grids) {
     return undefined;
   }
-  const result = catchAppError(() =>
-    readPoints(table, { notation, eastIndex: northIndex, northIndex: eastIndex }),
-  );
+  const result = yield* tryReadPoints(table, {
+    notation,
+    eastIndex: northIndex,
+    northIndex: eastIndex,
+  });
   return result instanceof AppError ? undefined : result;
 }
 
-function readPointList(text: string, countryCode: CountryCode): ParsedPointList {
-  const table = readPointTable(text, countryCode);
+/** Throws an `AppError` unless the table has at least one reading. */
+export function* readPointList(
+  parsedTable: ParsedTable,
+  countryCode: CountryCode,
+): Steps<PointListReadings> {
+  const table = createPointTable(parsedTable, countryCode);
   const candidateColumns = findCoordinateColumns(table);
   if (candidateColumns.length === 0) {
     throw new AppError('import-empty', 'text has no row with a coordinate pair');
   }
-  const results = candidateColumns.map((columns) =>
-    catchAppError(() => readPoints(table, columns)),
-  );
+  yield 0;
+  const results = yield* chainSteps(candidateColumns, (columns) => tryReadPoints(table, columns));
   // A bad cell must not leave a reading of other, unnamed columns as the only valid one.
   const cellError = results.find((result) =>
     hasErrorCode(result, 'import-cell-invalid', 'import-cell-empty'),
@@ -62,7 +80,8 @@ function readPointList(text: string, countryCode: CountryCode): ParsedPointList 
   }
   if (readings.length === 1) {
     const columns = candidateColumns[results.indexOf(readings[0])];
-    return { kind: 'parsed', ...readings[0], swappedReading: readSwappedPoints(table, columns) };
+    const swappedReading = yield* scaleSteps(readSwappedPoints(table, columns), 1, 1);
+    return { kind: 'parsed', ...readings[0], swappedReading };
   }
   const [first, ...others] = candidateColumns;
   const isAxisOrder = others.every((columns) => areSwapped(first, columns));
@@ -71,7 +90,7 @@ function readPointList(text: string, countryCode: CountryCode): ParsedPointList 
 
 /** Reads a CSV, TSV or TXT point list as people save it. X and Y follow the country's convention. */
 export function parsePointList(text: string, countryCode: CountryCode): ParsedPointList {
-  const result = catchAppError(() => readPointList(text, countryCode));
+  const result = catchAppError(() => runSteps(readPointList(parsePointTable(text), countryCode)));
   return result instanceof AppError
     ? { kind: 'invalid', reason: result.message, error: result }
     : result;

@@ -1,3 +1,4 @@
+import type { CountryCode } from '../country/country-code';
 import { rejectCoordinate, type InvalidCoordinate } from '../geodesy/coordinate-error';
 import type { Grid } from '../geodesy/grids';
 import { parseAngle } from '../geodesy/parse-angle';
@@ -5,7 +6,11 @@ import { parseAngleField } from '../geodesy/parse-coordinate-fields';
 import { parseGridReference } from '../geodesy/parse-grid-reference';
 import { parseGridValue } from '../geodesy/parse-grid-value';
 import { arePlausibleGridValues, matchGridPoint } from '../geodesy/written-grid-values';
-import type { GridPoint, LatLon } from '../geometry/geometry-types';
+import type { GridPoint, LatLon, Position } from '../geometry/geometry-types';
+import { toGridPoint } from '../geometry/positions';
+import type { FileCrs } from './file-crs';
+import { isLocalPosition } from './grid-misfit';
+import { parseFileNumber } from './number-format';
 
 /** Which cells of a row hold its coordinates. A grid reference has the same index twice. */
 export interface CoordinateColumns {
@@ -16,12 +21,32 @@ export interface CoordinateColumns {
   northIndex: number;
   /** The heading says that longitudes without a sign are west. */
   isWestPositive?: boolean;
+  /** The grid values are relative to the British 100 km square that this column names. */
+  square?: { index: number; unitM: number };
+  /** The grids that agree with the degrees in the same rows. */
+  grids?: readonly Grid[];
+  /** The degrees stand beside grid values, which are what any CRS in the table describes. */
+  isBesideGridValues?: boolean;
 }
 
-export type InvalidCell = InvalidCoordinate & { value: string };
+export interface InvalidCell extends InvalidCoordinate {
+  value: string;
+  /** The numbers of a pair that is outside the grids. */
+  position?: Position;
+}
 export type CellReading =
   { kind: 'valid'; point: LatLon | GridPoint; grids: readonly Grid[] } | InvalidCell;
 
+/** How the grid values of a row are written. */
+export interface CellFormat {
+  countryCode: CountryCode;
+  thousandsSeparator: string | null;
+  crs: Omit<FileCrs, 'name'>;
+}
+
+export const SQUARE_SIZE_M = 100_000;
+/** The usual grid value, which needs none of the slower patterns. */
+const UNAMBIGUOUS_NUMBER = /^-?\d{4,9}(?:\.\d+)?$/;
 /** Excludes `5.30E+05`, which a spreadsheet has rounded by up to 500 m. */
 const UNROUNDED_EXPONENT = /^-?\d(?:[.,]\d{5,}e\+?|(?:[.,]\d+)?e-)\d{1,3}$/i;
 
@@ -64,22 +89,65 @@ function readDegreeCells(
   return { kind: 'valid', point: { lat: lat.value, lon: lon.value }, grids: [] };
 }
 
-function readGridCells(eastCell: string, northCell: string, grids: readonly Grid[]): CellReading {
-  const { countryCode } = grids[0];
-  const easting = parseGridValue(eastCell, countryCode);
-  if (!easting || easting.coordinate === 'northing') {
-    return { ...rejectCoordinate('unrecognised'), value: eastCell };
+function parseGridCell(
+  cell: string,
+  coordinate: keyof GridPoint,
+  { countryCode, thousandsSeparator }: CellFormat,
+): number | null {
+  if (UNAMBIGUOUS_NUMBER.test(cell)) {
+    return Number(cell);
   }
-  const northing = parseGridValue(northCell, countryCode);
-  if (!northing || northing.coordinate === 'easting') {
-    return { ...rejectCoordinate('unrecognised'), value: northCell };
+  const written = parseGridValue(cell, countryCode, (text) =>
+    parseFileNumber(text, thousandsSeparator),
+  );
+  return written && (written.coordinate ?? coordinate) === coordinate ? written.value : null;
+}
+
+/** The south-west corner of the British 100 km square that `cell` names. */
+export function findSquareOrigin(cell: string): GridPoint | null {
+  const origin = /^[a-z]{2}$/i.test(cell) ? parseGridReference(`${cell} 00 00`) : null;
+  return origin && 'easting' in origin ? origin : null;
+}
+
+function locateGridPosition(
+  position: Position,
+  { crs, countryCode }: CellFormat,
+): CellReading | null {
+  const gridCountryCode = crs.grids[0]?.countryCode ?? countryCode;
+  if (
+    !arePlausibleGridValues(position, gridCountryCode) ||
+    isLocalPosition(position, gridCountryCode)
+  ) {
+    return null;
   }
-  const match =
-    arePlausibleGridValues([easting.value, northing.value], countryCode) &&
-    matchGridPoint({ easting: easting.value, northing: northing.value }, grids);
-  return match
-    ? { kind: 'valid', ...match }
-    : { ...rejectCoordinate('outside-grid'), value: `${eastCell}; ${northCell}` };
+  const match = matchGridPoint(toGridPoint(position), crs.grids);
+  const point = match?.point ?? crs.convertToDegrees?.(position);
+  return point ? { kind: 'valid', point, grids: match?.grids ?? [] } : null;
+}
+
+function readGridCells(
+  [eastCell, northCell]: string[],
+  square: { cell: string; unitM: number } | undefined,
+  format: CellFormat,
+): CellReading {
+  const easting = parseGridCell(eastCell, 'easting', format);
+  const northing = parseGridCell(northCell, 'northing', format);
+  if (easting === null || northing === null) {
+    return { ...rejectCoordinate('unrecognised'), value: easting === null ? eastCell : northCell };
+  }
+  let position: Position = [easting, northing];
+  // Some rows of a list can have complete coordinates beside their square.
+  if (square && Math.max(easting, northing) < SQUARE_SIZE_M) {
+    const origin = findSquareOrigin(square.cell);
+    if (!origin) {
+      return { ...rejectCoordinate('grid-reference-letters'), value: square.cell };
+    }
+    position = [origin.easting + easting * square.unitM, origin.northing + northing * square.unitM];
+  }
+  const value = `${eastCell}; ${northCell}`;
+  return (
+    locateGridPosition(position, format) ?? { ...rejectCoordinate('outside-grid'), value, position }
+  );
 }
 
 function readGridReferenceCell(cell: string, grids: readonly Grid[]): CellReading {
@@ -104,21 +172,24 @@ function findHemispheres(
     : { lat: '', lon: isWestPositive ? 'W' : '' };
 }
 
-/** `grids` are the grids that the row can be in, and must not be empty. */
 export function readCoordinateCells(
   cells: readonly string[],
   columns: CoordinateColumns,
-  grids: readonly Grid[],
+  format: CellFormat,
 ): CellReading {
-  const { notation, eastIndex, northIndex } = columns;
+  const { notation, eastIndex, northIndex, square } = columns;
   const eastCell = expandExponent(getCellText(cells, eastIndex));
   const northCell = expandExponent(getCellText(cells, northIndex));
   switch (notation) {
     case 'degrees':
       return readDegreeCells(eastCell, northCell, findHemispheres(cells, columns));
     case 'grid':
-      return readGridCells(eastCell, northCell, grids);
+      return readGridCells(
+        [eastCell, northCell],
+        square && { cell: getCellText(cells, square.index), unitM: square.unitM },
+        format,
+      );
     case 'grid-reference':
-      return readGridReferenceCell(eastCell, grids);
+      return readGridReferenceCell(eastCell, format.crs.grids);
   }
 }

@@ -1,19 +1,12 @@
 import type { CountryCode } from '../country/country-code';
-import { AppError } from '../errors/app-error';
-import { isGeographicCrs } from '../geodesy/create-outline';
-import { listGrids, listGridsByEpsgCode, type Grid } from '../geodesy/grids';
-import { findColumnRole, type ColumnRole } from './header-roles';
-import { abbreviateValue } from './imported-shape';
-import {
-  listPointCells,
-  readCoordinateCells,
-  type CellReading,
-  type CoordinateColumns,
-} from './point-cells';
+import { findColumnRole, normalizeHeading, type ColumnRole } from './header-roles';
+import { findThousandsSeparator } from './number-format';
+import { isWktPoint, splitPairCell } from './pair-cells';
+import { listPointCells } from './point-cells';
 import { readTable, SAMPLE_ROW_COUNT, type TableRow } from './read-table';
 
-export interface PointTable {
-  countryCode: CountryCode;
+export interface ParsedTable {
+  delimiter: string;
   /** Null when no row names the coordinate columns. */
   headerRowNumber: number | null;
   headings: string[];
@@ -21,7 +14,19 @@ export interface PointTable {
   roles: (ColumnRole | null)[];
   /** Every row other than the header and its repeats, including titles. */
   rows: TableRow[];
+  /** The first of two columns that the file has as one, in an order that it does not state. */
+  pairIndex?: number;
 }
+
+export interface PointTable extends ParsedTable {
+  countryCode: CountryCode;
+  thousandsSeparator: string | null;
+}
+
+/** The columns that arrange the rows of a Merestone export into shapes. */
+export const EXPORT_HEADINGS = ['parcel id', 'drawing', 'corner', 'ring', 'ring type'];
+/** The columns of an export that describe the whole shape, or the record of a corner. */
+const EXPORT_DETAIL_HEADING = /^(?:parcel name|point type|measured )/;
 
 /** Such as "X2000", which would otherwise be read as a labelled value. */
 const NUMBERED_HEADING = /^[a-z]+ ?\d{1,4}$/i;
@@ -57,41 +62,90 @@ function findHeader(rows: TableRow[]): TableRow | undefined {
   return header;
 }
 
-export function readPointTable(text: string, countryCode: CountryCode): PointTable {
-  const rows = readTable(text);
-  const header = findHeader(rows);
+export function isExportTable(headings: readonly string[]): boolean {
+  const words = headings.map(normalizeHeading);
+  return EXPORT_HEADINGS.every((heading) => words.includes(heading));
+}
+
+function createTable(
+  rows: TableRow[],
+  header: TableRow | undefined,
+  delimiter: string,
+): ParsedTable {
   if (!header) {
-    return { countryCode, headerRowNumber: null, headings: [], roles: [], rows };
+    return { delimiter, headerRowNumber: null, headings: [], roles: [], rows };
   }
+  const isExport = isExportTable(header.cells);
   return {
-    countryCode,
+    delimiter,
     headerRowNumber: header.rowNumber,
     headings: header.cells,
-    roles: listRoles(header),
+    roles: header.cells.map((heading) =>
+      isExport && EXPORT_DETAIL_HEADING.test(normalizeHeading(heading))
+        ? null
+        : findColumnRole(heading),
+    ),
     rows: rows.filter(({ cells }) => cells.some((cell, index) => cell !== header.cells[index])),
   };
 }
 
-export function listColumnIndexes({ roles }: PointTable, role: ColumnRole): number[] {
+/** Makes two columns of the first one that holds both coordinates; null where there is none. */
+function expandPairColumn(rows: TableRow[], delimiter: string): ParsedTable | null {
+  const sampleRows = rows.slice(0, SAMPLE_ROW_COUNT);
+  const pairIndexes = sampleRows.map(({ cells }) => cells.findIndex(splitPairCell));
+  const firstRowIndex = pairIndexes.findIndex((index) => index >= 0);
+  const pairIndex = pairIndexes[firstRowIndex];
+  const pairRowCount = pairIndexes.filter((index) => index === pairIndex).length;
+  const otherPointRows = sampleRows.filter(
+    ({ cells }, rowIndex) =>
+      pairIndexes[rowIndex] !== pairIndex && listPointCells(cells).length > 0,
+  );
+  if (pairRowCount <= otherPointRows.length) {
+    return null;
+  }
+
+  const firstCell = rows[firstRowIndex].cells[pairIndex];
+  const isDegreeRange = Math.abs(Number(splitPairCell(firstCell)?.[0])) <= 180;
+  const wktHeadings = isDegreeRange ? ['Longitude', 'Latitude'] : ['Easting', 'Northing'];
+  const hasAxisOrder = isWktPoint(firstCell) && firstRowIndex > 0;
+  const expandedRows = rows.map(({ rowNumber, cells }, rowIndex) => {
+    const cell = cells[pairIndex] ?? '';
+    const headings = hasAxisOrder ? wktHeadings : ['', ''];
+    const values =
+      rowIndex === firstRowIndex - 1 ? headings : (splitPairCell(cell) ?? [cell, cell]);
+    return {
+      rowNumber,
+      cells: [...cells.slice(0, pairIndex), ...values, ...cells.slice(pairIndex + 1)],
+    };
+  });
+  const table = createTable(expandedRows, expandedRows[firstRowIndex - 1], delimiter);
+  return hasAxisOrder ? table : { ...table, pairIndex };
+}
+
+export function parsePointTable(text: string): ParsedTable {
+  const { rows, delimiter } = readTable(text);
+  const header = findHeader(rows);
+  const pairTable = header ? null : expandPairColumn(rows, delimiter);
+  return pairTable ?? createTable(rows, header, delimiter);
+}
+
+/** The leading rows below the header. */
+export function listSampleRows({ rows, headerRowNumber }: ParsedTable): TableRow[] {
+  const startIndex = rows.findIndex(({ rowNumber }) => rowNumber > (headerRowNumber ?? 0));
+  return startIndex < 0 ? [] : rows.slice(startIndex, startIndex + SAMPLE_ROW_COUNT);
+}
+
+export function createPointTable(table: ParsedTable, countryCode: CountryCode): PointTable {
+  // A name such as 12.1 says nothing about the number format.
+  const isValueColumn = (_cell: string, index: number): boolean =>
+    !['name', 'identifier', 'code'].includes(table.roles[index] ?? '');
+  const cells = listSampleRows(table).flatMap((row) =>
+    listPointCells(row.cells.filter(isValueColumn)),
+  );
+  const thousandsSeparator = findThousandsSeparator(cells, table.delimiter, countryCode);
+  return { ...table, countryCode, thousandsSeparator };
+}
+
+export function listColumnIndexes({ roles }: ParsedTable, role: ColumnRole): number[] {
   return roles.flatMap((columnRole, index) => (columnRole === role ? [index] : []));
-}
-
-/** The grids that the row's EPSG cell names, and otherwise those of the table's country. */
-function listRowGrids({ countryCode, roles }: PointTable, row: TableRow): readonly Grid[] {
-  const epsgCell = row.cells[roles.indexOf('epsg')];
-  const epsgCode = Number(epsgCell?.replace(/^epsg:/i, ''));
-  if (!epsgCell || isGeographicCrs(epsgCode)) {
-    return listGrids(countryCode);
-  }
-  const grids = listGridsByEpsgCode(epsgCode);
-  if (grids.length === 0) {
-    const message = `rowNumber=${row.rowNumber} has the unknown epsg=${abbreviateValue(epsgCell)}`;
-    throw new AppError('crs-unsupported', message);
-  }
-  return grids;
-}
-
-export function readRow(table: PointTable, row: TableRow, columns: CoordinateColumns): CellReading {
-  const grids = columns.notation === 'grid-reference' ? listGrids('GB') : listRowGrids(table, row);
-  return readCoordinateCells(row.cells, columns, grids);
 }

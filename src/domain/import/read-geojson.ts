@@ -1,31 +1,78 @@
+import { z } from 'zod';
 import { AppError } from '../errors/app-error';
-import { isGeographicCrs } from '../geodesy/create-outline';
-import { isInGridBounds, listGridsByEpsgCode, type Grid } from '../geodesy/grids';
-import type { Position } from '../geometry/geometry-types';
-import { listDistinctVertices, toGridPoint, toLatLon } from '../geometry/positions';
+import { createListSchema } from '../list-schema';
+import { mapInSteps, type Steps } from '../steps';
+import { DEGREES_CRS, resolveCrsName, type FileCrs } from './file-crs';
+import { IMPORT_LIMITS } from './imported-shape';
 import {
-  crsSchema,
-  featureListSchema,
-  type Feature,
-  type Geometry,
-  type Path,
-} from './geojson-schemas';
-import { assertImportPointLimit, type ImportedPoint, type ImportedShape } from './imported-shape';
+  createFeature,
+  createVertex,
+  createVertexCounter,
+  listLayerParts,
+  type CountVertices,
+  type GeometryPart,
+  type SourceFeature,
+  type SourceLayer,
+} from './source-layer';
 
-export interface FeatureShapes {
-  shapes: ImportedShape[];
-  /** Features without coordinates, and KML image overlays and network links. */
-  skippedFeatureCount: number;
+function isPosition(value: unknown): boolean {
+  return Array.isArray(value) && typeof value[0] === 'number' && typeof value[1] === 'number';
 }
 
-const NAME_KEYS = ['name', 'title', 'label', 'id'];
+// A predicate is several times faster on Hermes than a schema for each position.
+const pathSchema = z.custom<number[][]>((path) => Array.isArray(path) && path.every(isPosition));
+const pathListSchema = createListSchema(pathSchema, 0);
+const geometrySchema = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('Point'), coordinates: z.custom<number[]>(isPosition) }),
+  z.object({ type: z.enum(['MultiPoint', 'LineString']), coordinates: pathSchema }),
+  z.object({ type: z.enum(['MultiLineString', 'Polygon']), coordinates: pathListSchema }),
+  z.object({ type: z.literal('MultiPolygon'), coordinates: createListSchema(pathListSchema, 0) }),
+]);
+const arraySchema = z.custom<unknown[]>(Array.isArray);
+const collectionSchema = z.object({ geometries: arraySchema });
+/** Programs write an empty geometry as null, or with null, `[]` or `[null, null]` coordinates. */
+const emptyGeometrySchema = z.object({ coordinates: z.array(z.null()).max(3).nullish() }).nullish();
+const propertiesSchema = z.record(z.string(), z.unknown()).catch({});
+const featureSchema = z.union([
+  z.object({
+    type: z.literal('Feature'),
+    geometry: z.unknown().optional(),
+    properties: propertiesSchema,
+  }),
+  z.object({ geometry: z.looseObject({}).nullable(), properties: propertiesSchema }),
+]);
 
-interface GeometryPart {
-  geometryType: ImportedShape['geometryType'];
-  rings: Path[];
+const documentSchema = z.object({
+  type: z.string().optional(),
+  features: arraySchema.optional(),
+  /** The member of the 2008 specification, which QGIS and GDAL write for a national grid. */
+  crs: z
+    .object({ properties: z.object({ name: z.string().optional(), code: z.int().optional() }) })
+    .nullish()
+    .catch(null),
+  /** Only Esri JSON has it. */
+  spatialReference: z.undefined().optional(),
+});
+const GEOMETRY_TYPE = /^(?:(?:Multi)?(?:Point|LineString|Polygon)|GeometryCollection)$/;
+
+interface WrittenPart {
+  geometryType: GeometryPart['geometryType'];
+  rings: number[][][];
 }
 
-function listGeometryParts({ type, coordinates }: Geometry): GeometryPart[] {
+function parseMember<Value>(schema: z.ZodType<Value>, value: unknown): Value {
+  const { success, data, error } = schema.safeParse(value);
+  if (!success) {
+    throw new AppError('file-damaged', 'document is not valid GeoJSON', { cause: error });
+  }
+  return data;
+}
+
+function listWrittenParts(geometry: unknown): WrittenPart[] {
+  if (z.validate(emptyGeometrySchema, geometry)) {
+    return [];
+  }
+  const { type, coordinates } = parseMember(geometrySchema, geometry);
   switch (type) {
     case 'Point':
       return [{ geometryType: 'points', rings: [[coordinates]] }];
@@ -42,124 +89,43 @@ function listGeometryParts({ type, coordinates }: Geometry): GeometryPart[] {
   }
 }
 
-function listFeatureParts({ geometry, properties }: Feature): GeometryPart[] {
-  // togeojson sets this property on an overlay or a network link, whose polygon is only its extent.
-  if (!geometry || properties?.['@geometry-type']) {
-    return [];
+function readFeature(value: unknown, countVertices: CountVertices): SourceFeature {
+  const { geometry, properties } = parseMember(featureSchema, value);
+  const geometries = z.validate(collectionSchema, geometry) ? geometry.geometries : [geometry];
+  const parts = geometries.flatMap(listWrittenParts).map(({ geometryType, rings }) => ({
+    geometryType,
+    rings: rings.map((ring) => {
+      countVertices(geometryType === 'polygon' ? Math.max(0, ring.length - 1) : ring.length);
+      return ring.map((position) => createVertex([position[0], position[1]], position[2]));
+    }),
+  }));
+  const attributes = Object.entries(properties)
+    .filter(([, property]) => typeof property === 'string' || typeof property === 'number')
+    .map(([name, property]) => [name, String(property).trim()]);
+  return createFeature(Object.fromEntries(attributes), parts);
+}
+
+/** RFC 7946 has only degrees, but programs also write grid coordinates without saying so. */
+function selectUndeclaredCrs(features: SourceFeature[]): FileCrs | null {
+  const firstPosition = listLayerParts({ features }).at(0)?.rings[0][0].position;
+  return firstPosition && DEGREES_CRS.convertToDegrees(firstPosition) ? DEGREES_CRS : null;
+}
+
+/** Reads a parsed feature collection, feature or bare geometry. */
+export function* readGeoJson(document: unknown): Steps<SourceLayer> {
+  const { type = '', features: members, crs } = documentSchema.safeParse(document).data ?? {};
+  const isGeometry = GEOMETRY_TYPE.test(type);
+  if (!members && !isGeometry && !type.startsWith('Feature')) {
+    throw new AppError('import-format-unsupported', 'document is JSON but not GeoJSON');
   }
-  const geometries = geometry.type === 'GeometryCollection' ? geometry.geometries : [geometry];
-  return geometries
-    .flatMap(listGeometryParts)
-    .filter(({ rings }) => rings.length > 0 && rings[0].length > 0);
-}
-
-/** Excludes the position with which the ring of a polygon may repeat its first. */
-function countMinimumPoints(parts: GeometryPart[]): number {
-  return parts
-    .flatMap(({ geometryType, rings }) =>
-      rings.map((ring) => ring.length - (geometryType === 'polygon' ? 1 : 0)),
-    )
-    .reduce((sum, pointCount) => sum + pointCount, 0);
-}
-
-/** The text of the first of `keys` that the feature has, in any case. */
-function findPropertyText({ properties }: Feature, keys: string[]): string {
-  const entries = Object.entries(properties ?? {}).filter(([, value]) =>
-    ['string', 'number'].includes(typeof value),
-  );
-  const texts = keys.map((key) => entries.find(([name]) => name.toLowerCase() === key)?.[1] ?? '');
-  return String(texts.find((text) => text !== '') ?? '').trim();
-}
-
-/** Empty for a document in degrees. */
-function listDocumentGrids(document: unknown): Grid[] {
-  const crsName = crsSchema.safeParse(document).data?.crs.properties.name ?? 'CRS84';
-  const epsgCode = Number(crsName.split(/[:/]/).pop());
-  if (crsName.endsWith('CRS84') || isGeographicCrs(epsgCode)) {
-    return [];
-  }
-  const grids = listGridsByEpsgCode(epsgCode);
-  if (grids.length === 0) {
-    throw new AppError('crs-unsupported', `epsgCode=${epsgCode} is not a supported grid`);
-  }
-  return grids;
-}
-
-export function createCoordinateError(value: string): AppError {
-  return new AppError('import-coordinate-invalid', `value="${value}" is not a valid coordinate`, {
-    details: { value },
-  });
-}
-
-function createPoint(position: Position, grids: Grid[]): ImportedPoint {
-  const isValid =
-    grids.length > 0
-      ? grids.some((grid) => isInGridBounds(toGridPoint(position), grid))
-      : Math.abs(position[0]) <= 180 && Math.abs(position[1]) <= 90;
-  if (!isValid) {
-    throw createCoordinateError(position.join(', '));
-  }
-  return grids.length > 0 ? toGridPoint(position) : toLatLon(position);
-}
-
-function createShape(
-  { geometryType, rings }: GeometryPart,
-  grids: Grid[],
-): Omit<ImportedShape, 'name'> {
-  const [points, ...holes] = rings.map((ring) => {
-    const positions = ring.map((position): Position => [position[0], position[1]]);
-    const vertices = geometryType === 'polygon' ? listDistinctVertices(positions) : positions;
-    if (geometryType === 'polygon' && vertices.length < 3) {
-      throw new AppError('outline-invalid', `ring has only vertexCount=${vertices.length}`);
-    }
-    return vertices.map((position) => createPoint(position, grids));
-  });
-  const firstGridPoint = { easting: rings[0][0][0], northing: rings[0][0][1] };
-  const shapeGrids = grids.filter((grid) => isInGridBounds(firstGridPoint, grid));
-  return { geometryType, points, holes, grids: shapeGrids };
-}
-
-function nameShape(shape: Omit<ImportedShape, 'name'>, feature: Feature): ImportedShape {
-  const featureName = findPropertyText(feature, NAME_KEYS);
-  if (shape.geometryType !== 'points') {
-    return { ...shape, name: featureName };
-  }
+  const countVertices = createVertexCounter(IMPORT_LIMITS.pointCount);
+  const values = members ?? [isGeometry ? { geometry: document } : document];
+  const features = yield* mapInSteps(values, (value) => readFeature(value, countVertices), 1);
+  const { name, code } = crs?.properties ?? {};
+  const crsName = code === undefined ? name : `EPSG:${code}`;
   return {
-    ...shape,
-    // A Merestone export names the list of each point in this property.
-    name: findPropertyText(feature, ['drawing']),
-    points: shape.points.map((point) => ({ ...point, name: featureName || undefined })),
-  };
-}
-
-/** Joins the point shapes that have one name, and puts them after the lines and polygons. */
-function mergePointLists(shapes: ImportedShape[]): ImportedShape[] {
-  const pointListsByName = new Map<string, ImportedShape>();
-  for (const shape of shapes.filter(({ geometryType }) => geometryType === 'points')) {
-    const pointList: ImportedShape = pointListsByName.get(shape.name) ?? { ...shape, points: [] };
-    shape.points.forEach((point) => pointList.points.push(point));
-    pointListsByName.set(shape.name, pointList);
-  }
-  return [
-    ...shapes.filter(({ geometryType }) => geometryType !== 'points'),
-    ...pointListsByName.values(),
-  ];
-}
-
-/** Reads a parsed GeoJSON value. Each line and polygon is a shape, and the points form lists. */
-export function readGeoJson(document: unknown): FeatureShapes {
-  const { data: features, error } = featureListSchema.safeParse(document);
-  if (!features) {
-    throw new AppError('file-damaged', 'document is not valid GeoJSON', { cause: error });
-  }
-  const grids = listDocumentGrids(document);
-  const partsByFeature = features.map(listFeatureParts);
-  assertImportPointLimit(countMinimumPoints(partsByFeature.flat()));
-  const shapesByFeature = partsByFeature.map((parts, index) =>
-    parts.map((part) => nameShape(createShape(part, grids), features[index])),
-  );
-  return {
-    shapes: mergePointLists(shapesByFeature.flat()),
-    skippedFeatureCount: shapesByFeature.filter((shapes) => shapes.length === 0).length,
+    name: '',
+    crs: crsName ? resolveCrsName(crsName) : selectUndeclaredCrs(features),
+    features,
   };
 }

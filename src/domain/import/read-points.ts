@@ -1,40 +1,54 @@
 import { AppError } from '../errors/app-error';
+import { mapInSteps, type Steps } from '../steps';
 import { assembleShapes, type PointRow } from './assemble-shapes';
-import { hasNonDegreeUnit, hasNonMetreUnit, normalizeHeading } from './header-roles';
-import { abbreviateValue, assertImportPointLimit, type ImportedShape } from './imported-shape';
+import { findDetailColumns, listSkippedHeadings, readPointDetails } from './detail-columns';
+import { classifyMisfit } from './grid-misfit';
+import { hasNonDegreeUnit, hasNonMetreUnit } from './header-roles';
+import { abbreviateValue, assertImportPointLimit, type FileReading } from './imported-shape';
 import {
   getCellText,
   isNumericCell,
   type CoordinateColumns,
   type InvalidCell,
 } from './point-cells';
-import { listColumnIndexes, readRow, type PointTable } from './point-table';
+import type { PointTable } from './point-table';
+import { createRowReader } from './read-row';
 import { createRowError, type TableRow } from './read-table';
 
-export interface PointList {
-  /** In file order. A point without a name cell is named by its 1-based position. */
+export interface PointList extends FileReading {
+  /** The points of `shapes` in file order. One without a name cell is named by its 1-based index. */
   points: PointRow['point'][];
-  /** The same points: one list, or the shapes of a Merestone export. */
-  shapes: ImportedShape[];
-  /** Titles and comments. */
-  skippedRowNumbers: number[];
 }
 
+/** The area or a total below a list of corners. */
+const FOOTER =
+  /^(?:s ?=|total|sum\b|summe|area|perim|supraf|surface|superf|fl[aä]che|pow\.|powierzchnia|v[yý]m[eě]ra)/i;
+/** A spreadsheet's row of sums can look like a point. */
+const SUM_LABEL = /^(?:total|sum|summe|average|mean):?$/i;
 const COMMENT_MARKER = /^(?:#|\/\/)/;
 const PLAIN_NUMBER = /^[\d.,+-]+$/;
 const UNIT_OR_RULE = /^[([]?(?:m|metres|meters|deg|degrees|°|-{3,}|={3,})[)\]]?$/i;
 
-function createCellError({ rowNumber }: TableRow, { reason, value }: InvalidCell): AppError {
+/** A first row outside the grids reveals another CRS, and a later one a wrong value. */
+function createCellError(
+  { countryCode }: PointTable,
+  { rowNumber, isFirst }: { rowNumber: number; isFirst: boolean },
+  { reason, value, position }: InvalidCell,
+): AppError {
   const details = { row: rowNumber, value: abbreviateValue(value) };
   const message = `rowNumber=${rowNumber} has the invalid value="${details.value}": ${reason}`;
   if (value === '') {
     return new AppError('import-cell-empty', message, { details });
   }
-  const code = reason === 'outside-grid' ? 'import-row-outside-grid' : 'import-cell-invalid';
+  const misfitCode = position && isFirst ? classifyMisfit(position, countryCode) : null;
+  if (misfitCode && misfitCode !== 'import-outside-country') {
+    return new AppError(misfitCode, message, { details });
+  }
+  const code = position ? 'import-row-outside-grid' : 'import-cell-invalid';
   return new AppError(code, message, { details });
 }
 
-/** Every row below the titles that is not a comment or a row of units, whether or not it is valid. */
+/** Every row between the titles and the footer that is not a comment or a row of units. */
 function listDataRows(table: PointTable, columns: CoordinateColumns): TableRow[] {
   const { rows, headerRowNumber } = table;
   const listCoordinateCells = ({ cells }: TableRow): string[] =>
@@ -48,28 +62,19 @@ function listDataRows(table: PointTable, columns: CoordinateColumns): TableRow[]
   const startIndex = rows.findIndex((row) =>
     headerRowNumber === null ? hasNumber(row) : row.rowNumber > headerRowNumber,
   );
-  return startIndex < 0 ? [] : rows.slice(startIndex).filter((row) => !isAnnotation(row));
-}
-
-/** The columns that can name a point, best first. */
-function listNameIndexes(table: PointTable, columns: CoordinateColumns, row: TableRow): number[] {
-  const firstCoordinateIndex = Math.min(columns.eastIndex, columns.northIndex);
-  const unnamedIndex = row.cells.findIndex(
-    (cell, index) => cell !== '' && (index < firstCoordinateIndex || !isNumericCell(cell)),
-  );
-  const parcelIdIndex = table.headings.map(normalizeHeading).indexOf('parcel id');
-  const reservedIndexes = [columns.eastIndex, columns.northIndex, parcelIdIndex];
-  return [
-    ...listColumnIndexes(table, 'name'),
-    ...listColumnIndexes(table, 'identifier'),
-    ...(table.roles[unnamedIndex] ? [] : [unnamedIndex]),
-  ].filter((index) => !reservedIndexes.includes(index));
-}
-
-function findFirstText({ cells }: TableRow, indexes: number[]): string | undefined {
-  return indexes
-    .map((index) => getCellText(cells, index).replace(/\s+/g, ' '))
-    .find((text) => text !== '');
+  const isFooter = (row: TableRow): boolean => {
+    const coordinateCells = listCoordinateCells(row);
+    return (
+      row.cells.some((cell) => SUM_LABEL.test(cell)) ||
+      coordinateCells.every((cell) => cell === '') ||
+      (FOOTER.test(row.cells.join(' ').trim()) && !coordinateCells.every(isNumericCell))
+    );
+  };
+  let endIndex = rows.length;
+  while (endIndex > startIndex + 1 && isFooter(rows[endIndex - 1])) {
+    endIndex -= 1;
+  }
+  return startIndex < 0 ? [] : rows.slice(startIndex, endIndex).filter((row) => !isAnnotation(row));
 }
 
 /**
@@ -110,23 +115,28 @@ function assertUnsplitNumbers(table: PointTable, row: TableRow, columns: Coordin
 }
 
 /** Reads every data row with `columns`. Throws an `AppError` that names the first bad row. */
-export function readPoints(table: PointTable, columns: CoordinateColumns): PointList {
+export function* readPoints(table: PointTable, columns: CoordinateColumns): Steps<PointList> {
   const dataRows = listDataRows(table, columns);
   if (dataRows.length === 0) {
     throw new AppError('import-empty', 'table has no data row');
   }
   assertImportPointLimit(dataRows.length);
   assertSupportedUnits(table, columns, dataRows[0]);
-  const nameIndexes = listNameIndexes(table, columns, dataRows[0]);
+  const detailColumns = findDetailColumns(table, columns, dataRows);
+  const readRow = createRowReader(table, columns);
 
-  const pointRows = dataRows.map((row, index): PointRow => {
-    const reading = readRow(table, row, columns);
+  const pointRows = yield* mapInSteps(dataRows, (row, index): PointRow => {
+    const reading = readRow(row);
     if (reading.kind === 'invalid') {
-      throw createCellError(row, reading);
+      throw createCellError(table, { rowNumber: row.rowNumber, isFirst: index === 0 }, reading);
     }
     assertUnsplitNumbers(table, row, columns);
     return {
-      point: { name: findFirstText(row, nameIndexes) ?? String(index + 1), ...reading.point },
+      point: {
+        name: String(index + 1),
+        ...readPointDetails(table, detailColumns, row),
+        ...reading.point,
+      },
       cells: row.cells,
       grids: reading.grids,
     };
@@ -136,6 +146,7 @@ export function readPoints(table: PointTable, columns: CoordinateColumns): Point
   return {
     points: pointRows.map(({ point }) => point),
     shapes: assembleShapes(table.headings, pointRows),
+    skippedHeadings: listSkippedHeadings(table, columns, detailColumns, dataRows),
     skippedRowNumbers: table.rows.filter((row) => !dataRowSet.has(row)).map((row) => row.rowNumber),
   };
 }

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import { AppError } from '../errors/app-error';
 import { assertImportPointLimit } from './imported-shape';
+import { splitPairCell } from './pair-cells';
 import { listPointCells } from './point-cells';
 
 export interface TableRow {
@@ -49,26 +50,38 @@ function createWhitespaceSplitter(cellPattern: RegExp): RowSplitter {
   return (text, visitRow) => text.split('\n').forEach((line) => visitRow(splitLine(line), false));
 }
 
-/** In order of preference. */
-const ROW_SPLITTERS = [
-  ...['\t', ';', '|', ','].map(createDelimiterSplitter),
-  ...[ALIGNED_CELL, SPACED_CELL].map(createWhitespaceSplitter),
-];
+/** In order of preference. Two spaces stand for aligned columns. */
+const DELIMITERS = ['\t', ';', '|', ',', '  ', ' '];
 
-function countPointDigits(text: string, splitRows: RowSplitter): number {
-  let digitCount = 0;
-  splitRows(text, (cells) => {
-    digitCount += listPointCells(cells).join('').replace(/\D/g, '').length;
+function createRowSplitter(delimiter: string): RowSplitter {
+  return delimiter.startsWith(' ')
+    ? createWhitespaceSplitter(delimiter === ' ' ? SPACED_CELL : ALIGNED_CELL)
+    : createDelimiterSplitter(delimiter);
+}
+
+/** The number of coordinate digits that each of `DELIMITERS` finds. */
+function scoreDelimiters(sample: string, listValues: (cells: string[]) => string[]): number[] {
+  return DELIMITERS.map((delimiter) => {
+    let digitCount = 0;
+    createRowSplitter(delimiter)(sample, (cells) => {
+      digitCount += listValues(cells).join('').replace(/\D/g, '').length;
+    });
+    return digitCount;
   });
-  return digitCount;
 }
 
 /** Papa Parse detects by cell counts, which title rows and decimal commas mislead. */
-function detectRowSplitter(text: string): RowSplitter {
+function detectDelimiter(text: string): string {
   const sample = text.slice(0, SAMPLE_LENGTH).split(/\n+/, SAMPLE_ROW_COUNT).join('\n');
-  const scores = ROW_SPLITTERS.map((splitRows) => countPointDigits(sample, splitRows));
+  const columnScores = scoreDelimiters(sample, listPointCells);
+  const pairScores = scoreDelimiters(sample, (cells) =>
+    cells.flatMap((cell) => splitPairCell(cell.trim()) ?? []),
+  );
+  // An undivided row of two columns is also a pair, so columns are preferred.
+  const hasPairCells = Math.max(...pairScores) * MIN_SCORE_FRACTION > Math.max(...columnScores);
+  const scores = hasPairCells ? pairScores : columnScores;
   const minScore = Math.max(...scores) * MIN_SCORE_FRACTION;
-  return ROW_SPLITTERS[scores.findIndex((score) => score >= minScore)];
+  return DELIMITERS[scores.findIndex((score) => score >= minScore)];
 }
 
 export function createRowError(rowNumber: number, problem: string): AppError {
@@ -78,17 +91,15 @@ export function createRowError(rowNumber: number, problem: string): AppError {
 }
 
 /** Splits delimited text into its non-empty rows of trimmed cells. */
-export function readTable(fileText: string): TableRow[] {
+export function readTable(fileText: string): { rows: TableRow[]; delimiter: string } {
   const unixText = fileText.replace(/^\ufeff/, '').replace(/\r+\n|\r/g, '\n');
   const declaredDelimiter = SEPARATOR_LINE.exec(unixText)?.[1];
   const text = unixText.replace(SEPARATOR_LINE, '').trimEnd();
-  const splitRows = declaredDelimiter
-    ? createDelimiterSplitter(declaredDelimiter)
-    : detectRowSplitter(text);
+  const delimiter = declaredDelimiter ?? detectDelimiter(text);
 
   const rows: TableRow[] = [];
   let rowNumber = 0;
-  splitRows(text, (rawCells, hasQuoteError) => {
+  createRowSplitter(delimiter)(text, (rawCells, hasQuoteError) => {
     rowNumber += 1;
     if (hasQuoteError) {
       throw createRowError(rowNumber, 'an unbalanced quote');
@@ -100,5 +111,5 @@ export function readTable(fileText: string): TableRow[] {
       assertImportPointLimit(rows.length - SAMPLE_ROW_COUNT);
     }
   });
-  return rows;
+  return { rows, delimiter };
 }

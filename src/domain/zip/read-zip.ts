@@ -1,5 +1,6 @@
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 import { AppError } from '../errors/app-error';
+import { runSteps, type Steps } from '../steps';
 
 // fflate's streaming `Unzip` verifies no checksum, and ends an entry at the first ZIP signature in
 // its data, which truncates a stored .docx. This module reads the central directory instead.
@@ -24,6 +25,7 @@ const LOCAL_HEADER = { signature: 0x04034b50, sizeBytes: 30 };
 const MAX_COMMENT_BYTES = 0xffff;
 /** Bounds the memory of the entry list at 64 MB. */
 const MAX_PATH_BYTES = 1024;
+const MACOS_METADATA_PATH = /^__MACOSX\/|(?:^|\/)\._/;
 const STORED_METHOD = 0;
 const STORED_CHUNK_BYTES = 256 * 1024;
 /** Deflate expands data up to 1,032 times, so this bounds one output chunk at 17 MB. */
@@ -71,7 +73,7 @@ function readEndRecord(source: ByteSource): DataView {
   throw createDamageError('file has no ZIP end of central directory record');
 }
 
-/** Lists the at most 65,535 entries of a ZIP file. Throws `file-damaged`. */
+/** Lists the at most 65,535 entries, without the metadata that macOS adds. Throws `file-damaged`. */
 export function listZipEntries(source: ByteSource): ZipEntry[] {
   const endRecord = readEndRecord(source);
   const entryCount = endRecord.getUint16(10, true);
@@ -95,7 +97,7 @@ export function listZipEntries(source: ByteSource): ZipEntry[] {
     });
     offset += DIRECTORY_HEADER.sizeBytes + pathBytes + extraFieldBytes + commentBytes;
   }
-  return entries;
+  return entries.filter(({ path }) => !MACOS_METADATA_PATH.test(path));
 }
 
 export function sumExpandedBytes(entries: readonly Pick<ZipEntry, 'expandedBytes'>[]): number {
@@ -159,12 +161,23 @@ export function* readZipEntry(source: ByteSource, entry: ZipEntry): Generator<Ui
 }
 
 /** The caller must have checked `entry.expandedBytes` against a limit. */
-export function readZipEntryText(source: ByteSource, entry: ZipEntry): string {
+export function* readZipEntryBytes(source: ByteSource, entry: ZipEntry): Steps<Uint8Array> {
   const bytes = new Uint8Array(entry.expandedBytes);
   let offset = 0;
   for (const chunk of readZipEntry(source, entry)) {
     bytes.set(chunk, offset);
     offset += chunk.length;
+    yield offset / Math.max(bytes.length, 1);
   }
-  return strFromU8(bytes);
+  return bytes;
+}
+
+export function readZipEntryText(source: ByteSource, entry: ZipEntry): string {
+  return strFromU8(runSteps(readZipEntryBytes(source, entry)));
+}
+
+/** Whether the file starts as a ZIP file does, even if its end is missing. */
+export function hasZipSignature(source: ByteSource): boolean {
+  const signature = source.sizeBytes >= 4 ? readView(source, 0, 4).getUint32(0, true) : null;
+  return signature === LOCAL_HEADER.signature || signature === END_RECORD.signature;
 }

@@ -1,9 +1,20 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { zipSync } from 'fflate';
+import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
+import { createDxf, createDxfPolyline, createShapefile } from '../../support/import-files';
+import { tapDemoParcel } from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
-import { signInTestUser } from '../../support/screens/sign-in';
+import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
 import { createTestProject } from '../../support/screens/test-projects';
-import { enterText, pressButton, pressControl } from '../../support/screens/user-actions';
-import { createTestDrawingDraft, createTestParcel } from '../../support/test-parcels';
+import {
+  enterText,
+  pressButton,
+  pressButtonAsSecondTap,
+  pressControl,
+  pressTab,
+  selectMenuAction,
+} from '../../support/screens/user-actions';
+import { createTestDrawingDraft, createTestParcel, SQUARE_S } from '../../support/test-parcels';
 
 /** Opens the Projects tab of a new free account, which has one project unless `items` is null. */
 async function renderProjects(items = {}) {
@@ -23,14 +34,15 @@ async function renderProjects(items = {}) {
 async function pressProjectAction(name) {
   await pressButton(/Farm North/);
   await screen.findByRole('heading', { name: 'Farm North' });
-  await pressButton('More actions');
-  await pressButton(name);
+  await selectMenuAction(name);
 }
 
-async function previewImport(text, items) {
+async function previewImport(content, items, fileName = 'Pegs.csv') {
   const app = await renderProjects(items);
-  await pressProjectAction('Import points or shapes');
-  app.device.filePicker.queueFile('Pegs.csv', text);
+  await pressButton(/Farm North/);
+  await pressTab(/Drawings/);
+  await pressButton('Import');
+  app.device.filePicker.queueFile(fileName, content);
   await pressButton('Choose a file');
   return app;
 }
@@ -54,6 +66,50 @@ describe('Import', () => {
     expect(await loadDrawings()).toMatchObject([
       { kind: 'import', name: 'Pegs', areaM2: expect.closeTo(5000, 1) },
     ]);
+  });
+
+  test('asks for the layers of a DXF file that exceeds the limits, and saves one', async () => {
+    const hedges = Array.from({ length: 501 }, () =>
+      createDxfPolyline(SQUARE_S, { layerName: 'Hedges' }),
+    );
+    const text = createDxf([createDxfPolyline(SQUARE_S, { layerName: 'Plot' }), ...hedges]);
+    const { loadDrawings } = await previewImport(text, {}, 'Survey.dxf');
+    await screen.findByText('Choose the layers to import.');
+
+    await pressButton(/Layers/);
+    await pressControl('checkbox', /Plot.*1 outline/);
+    await pressButton('Close');
+    await pressButton('Save to project');
+
+    await screen.findByText('1 drawing imported');
+    expect(await loadDrawings()).toMatchObject([
+      { name: 'Plot', areaM2: expect.closeTo(10_000, 1) },
+    ]);
+  });
+
+  test('names the shapes of a Shapefile by the chosen attribute', async () => {
+    const { loadDrawings } = await previewImport(
+      zipSync(createShapefile('fields')),
+      {},
+      'Fields.zip',
+    );
+
+    await pressButton(/Take names from/);
+    await pressControl('radio', /CROP/);
+    await waitFor(() => expect(screen.queryByText('Long Field')).not.toBeOnTheScreen());
+    await pressButton('Save to project');
+
+    await screen.findByText('1 drawing imported');
+    expect(await loadDrawings()).toMatchObject([{ name: 'Wheat' }]);
+  });
+
+  test('returns to the choice of a file when reading is cancelled', async () => {
+    await previewImport(`<gpx>${'<a/>'.repeat(1e6)}</gpx>`, {}, 'Track.gpx');
+    await screen.findByRole('progressbar', { name: 'Reading the file…' });
+
+    await pressButton('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
   });
 
   test('warns when swapped columns move the points far from the project', async () => {
@@ -101,6 +157,78 @@ describe('Split', () => {
     ]);
   });
 
+  test('shows the saved parts in the unit that was typed', async () => {
+    await openSplit();
+    await pressControl('radio', 'm²');
+    await enterText('Area to cut off', '2500');
+    await screen.findByText('25.00 m');
+    await pressButton('Save parts');
+
+    expect(await screen.findByRole('button', { name: /part 1.*2,500 m²/ })).toBeOnTheScreen();
+  });
+
+  test('keeps the result on screen after a double tap on Save', async () => {
+    await openSplit();
+    await enterText('Area to cut off', '1');
+    await pressButton('Save parts');
+    await pressButtonAsSecondTap('Done');
+
+    expect(screen.getByRole('button', { name: /Stake out corner A/ })).toBeOnTheScreen();
+  });
+
+  test('continues the part numbers in a second split', async () => {
+    const { loadDrawings } = await openSplit();
+    await enterText('Area to cut off', '1');
+    await pressButton('Save parts');
+    await pressButton('Done');
+
+    await pressButton('Split');
+    await pressButton('Save parts');
+
+    await screen.findByText('Paddock, part 4');
+    expect(new Set((await loadDrawings()).map(({ name }) => name)).size).toBe(5);
+  });
+
+  test("saves a guest's own split after they sign in", async () => {
+    const { services } = await renderApp();
+    await tapDemoParcel(DEMO_PARCELS.pondField);
+    await selectMenuAction('Split');
+    await pressControl('radio', 'ac');
+    await enterText('Area to cut off', '1');
+    await pressButton('Next side');
+    await pressButton('Save parts');
+
+    await completeSignIn();
+    await enterText('Project name', 'Farm North');
+    await pressButton('Create project');
+
+    await screen.findByRole('button', { name: /Stake out corner A/ });
+    expect(await services.drawings.listSummaries()).toContainEqual(
+      expect.objectContaining({ areaM2: expect.closeTo(4046.86, 0) }),
+    );
+  });
+
+  test('asks for the project of a parcel that is in two', async () => {
+    const parcels = [await createTestParcel()];
+    let olderContent;
+    const { services } = await renderApp({
+      url: '/split?countryCode=GB&inspireId=10000001',
+      prepare: async (preparedServices) => {
+        await signInTestUser(preparedServices, { plan: 'pro' });
+        olderContent = await createTestProject(preparedServices, { name: 'Client A', parcels });
+        await createTestProject(preparedServices, { name: 'Client B', parcels });
+      },
+    });
+
+    await pressButton('Save parts');
+    await pressButton(/Client A/);
+
+    await screen.findByRole('button', { name: /Stake out corner A/ });
+    expect(
+      (await services.projects.loadProjectContent(olderContent.project.id)).drawings,
+    ).toHaveLength(2);
+  });
+
   test('refuses an impossible target with the valid range', async () => {
     await openSplit();
     await enterText('Area to cut off', '3');
@@ -113,7 +241,7 @@ describe('Split', () => {
 describe('Project archive', () => {
   async function pickArchive(bytes) {
     const app = await renderProjects(null);
-    await pressButton(/Import archive/);
+    await selectMenuAction(/Import archive/);
     app.device.filePicker.queueFile('Farm North.merestone.zip', bytes);
     await pressButton('Choose a file');
     return app;
@@ -135,8 +263,10 @@ describe('Project archive', () => {
     expect(await services.attachments.getLocalPath(attachments[0].id)).not.toBeNull();
   });
 
-  test('explains why a damaged file is refused', async () => {
-    await pickArchive('not a ZIP file');
-    expect(await screen.findByText(/This file is damaged or incomplete/)).toBeOnTheScreen();
+  test('says that a CSV file is not an archive', async () => {
+    await pickArchive('Name,E,N');
+    expect(
+      await screen.findByText(/This file is not a Merestone project archive/),
+    ).toBeOnTheScreen();
   });
 });

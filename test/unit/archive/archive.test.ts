@@ -109,6 +109,7 @@ describe('on another phone', () => {
 
   it.each([
     ['as exported', () => archiveBytes],
+    ['zipped again inside a directory', () => zipSync({ 'Farm North': unzipSync(archiveBytes) })],
     ['recompressed by another program', () => editEntries({ '__MACOSX/._x': strToU8('x') })],
   ])('restores a document from an archive %s', async (_name, createBytes) => {
     const device = await startProjectDevice();
@@ -127,7 +128,7 @@ describe('on another phone', () => {
 
 describe('a refused archive', () => {
   it.each([
-    ['text', () => strToU8('not a ZIP file'), 'file-damaged'],
+    ['text', () => strToU8('not a ZIP file'), 'archive-unrecognised'],
     ['a truncated file', () => archiveBytes.slice(0, -100), 'file-damaged'],
     ['a changed byte in a document', () => invertByte(CHUNK_BYTES), 'file-damaged'],
     [

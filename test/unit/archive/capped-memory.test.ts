@@ -162,7 +162,7 @@ describe('an import file', TEST_OPTIONS, () => {
     ['50 MB of text', () => '1,2\n'.repeat(13e6), 'import-too-large'],
     ['a KML entry of 1 GB', () => createZipBomb('doc.kml', 2 ** 30), 'import-too-large'],
     ['a KML entry that understates its size', () => createZipBomb('doc.kml', 1000), 'file-damaged'],
-    ['a million XML elements', () => `<kml>${'<a/>'.repeat(1e6)}</kml>`, 'file-damaged'],
+    ['a million XML elements', () => `<kml>${'<a/>'.repeat(1e6)}</kml>`, 'import-empty'],
     [
       'a million KML coordinates',
       () =>
