@@ -5,7 +5,7 @@ import { formatFont } from './label-fonts';
 import type { Label } from './label-layout';
 import { createShapePainter, type ShapePainter } from './shape-painter';
 import { ROAD_KINDS, type StreetTile } from './street-source';
-import { evaluateRamp, ROAD_WIDTHS, WATERWAY_WIDTHS, type StreetStyle } from './street-style';
+import { evaluateRamp, WATERWAY_WIDTHS, type StreetStyle } from './street-style';
 
 export interface StreetDrawing {
   tile: Tile;
@@ -58,10 +58,10 @@ function drawRoads({ context, tile, style, listFeatures, strokeLines }: Scene): 
   if (!style.roads) {
     return;
   }
-  const { paints, opacities } = style.roads;
+  const { paints, widths, opacities } = style.roads;
   const groups = [...ROAD_KINDS].reverse().map((kind) => ({
     ...paints[kind],
-    width: evaluateRamp(paints[kind].widths ?? ROAD_WIDTHS[kind], tile.z),
+    width: evaluateRamp(widths[kind], tile.z),
     roads: listFeatures('roads').filter(({ attributes }) => attributes.kind === kind),
   }));
   context.globalAlpha = opacities ? evaluateRamp(opacities, tile.z) : 1;
@@ -99,6 +99,7 @@ function drawLabels({ context, tile, style, scale, sizePx }: Scene, labels: Labe
     return;
   }
   context.textAlign = 'center';
+  context.lineJoin = 'round';
   context.strokeStyle = style.labels.haloColor;
   context.lineWidth = 2 * HALO_WIDTH;
   for (const { content, runs } of labels) {
@@ -127,7 +128,6 @@ export function drawStreetTile(
   const { tile, style, scale, sizePx } = drawing;
   // A canvas cannot be reused, because its `reset` keeps the transform of the last label.
   const context = createCanvas(sizePx, sizePx).getContext('2d');
-  context.lineJoin = 'round';
   const scene: Scene = {
     ...drawing,
     ...createShapePainter(context, tile, streetTile.tile, scale),

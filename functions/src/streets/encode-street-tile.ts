@@ -1,7 +1,8 @@
 import { openPixels, type EncodedImage, type Pixels } from '../raster/tile-pixels';
 
 /** Tiles have two pixels for each point, so the artefacts around text are too small to see. */
-const JPEG_OPTIONS = { quality: 88, optimiseCoding: false };
+export const STREET_JPEG_QUALITY = 88;
+const JPEG_OPTIONS = { quality: STREET_JPEG_QUALITY, optimiseCoding: false };
 /** The default level takes twice as long. */
 const PNG_OPTIONS = { compressionLevel: 3 };
 const HIGH_NIBBLE_MASK = 0xf0f0f0f0;

@@ -1,6 +1,7 @@
 import { doBoundingBoxesIntersect, isInBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { joinLines } from './join-lines';
+import { measureTextWidth } from './label-fonts';
 import {
   layOutLineLabel,
   layOutPointLabel,
@@ -102,6 +103,7 @@ export function listLabelCandidates(
     return [...groups.values()].flatMap(({ content, shapes }) =>
       joinLines(shapes.flatMap((shape) => shape.decodePaths()))
         .map((line) => measureLine(line.map(projectPosition)))
+        .filter((line) => line.length > measureTextWidth(content.text, content.font))
         .sort((first, second) => second.length - first.length)
         .flatMap((line) => listStretchCandidates(content, line, block.box)),
     );

@@ -138,6 +138,21 @@ function layOutLetters({ text, font }: LabelContent, baseline: MeasuredLine): Te
   return runs;
 }
 
+/** Evenly spaced positions of `line` within `halfWidth` of `distance`, from left to right. */
+function sampleBaseline(
+  line: MeasuredLine,
+  distance: number,
+  halfWidth: number,
+  maxStep: number,
+): Position[] {
+  const stepCount = Math.ceil((2 * halfWidth) / maxStep) + 1;
+  const samples: Position[] = [];
+  for (let step = 0; step <= stepCount; step++) {
+    samples.push(line.getPositionAt(distance + halfWidth * ((2 * step) / stepCount - 1)));
+  }
+  return samples[stepCount][0] < samples[0][0] ? samples.reverse() : samples;
+}
+
 /** Upright text along `line`, centred `distance` from its start. Null where it does not fit. */
 export function layOutLineLabel(
   content: LabelContent,
@@ -149,19 +164,9 @@ export function layOutLineLabel(
   if (distance < halfWidth || distance + halfWidth > line.length) {
     return null;
   }
-  const isReversed =
-    line.getPositionAt(distance + halfWidth)[0] < line.getPositionAt(distance - halfWidth)[0];
-  const getBaselinePosition = (offset: number): Position =>
-    line.getPositionAt(isReversed ? distance - offset : distance + offset);
-  function sampleBaseline(maxStep: number): Position[] {
-    const stepCount = Math.ceil((2 * halfWidth) / maxStep) + 1;
-    return Array.from({ length: stepCount + 1 }, (_value, step) =>
-      getBaselinePosition(halfWidth * ((2 * step) / stepCount - 1)),
-    );
-  }
 
   const halfHeight = font.size / 2 + PADDING;
-  const samples = sampleBaseline(halfHeight);
+  const samples = sampleBaseline(line, distance, halfWidth, halfHeight);
   const [start, end] = [samples[0], samples[samples.length - 1]];
   const chordLength = computePlanarDistance(start, end);
   const isStraight =
@@ -170,10 +175,15 @@ export function layOutLineLabel(
       (sample) =>
         Math.abs(computeCrossProduct(start, end, sample)) < MAX_STRAIGHT_OFFSET * chordLength,
     );
-  const anchor = getBaselinePosition(0);
+  const anchor = line.getPositionAt(distance);
   const runs = isStraight
     ? [{ text, center: anchor, angleRad: computeAngleRad(start, end) }]
-    : layOutLetters(content, measureLine(roundCorners(roundCorners(sampleBaseline(CURVE_STEP)))));
+    : layOutLetters(
+        content,
+        measureLine(
+          roundCorners(roundCorners(sampleBaseline(line, distance, halfWidth, CURVE_STEP))),
+        ),
+      );
   const collisionBoxes = samples
     .slice(1, -1)
     .map((sample) => createBox(sample, halfHeight, halfHeight));

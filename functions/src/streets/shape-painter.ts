@@ -14,6 +14,9 @@ export interface ShapePainter {
   hasPainted(): boolean;
 }
 
+/** Round ends and corners are slow, and on a narrower line they are not noticed. */
+const MIN_ROUNDED_WIDTH_PX = 12;
+
 /** The runs of `line` whose sides come near `box`. Stroking is slow also outside the canvas. */
 function listVisibleRuns(line: Position[], box: BoundingBox): Position[][] {
   const runs: Position[][] = [];
@@ -83,7 +86,8 @@ export function createShapePainter(
         .flatMap((path) => listVisibleRuns(path, visibleBox));
       context.strokeStyle = color;
       context.lineWidth = widthPx;
-      context.lineCap = 'round';
+      context.lineCap = widthPx < MIN_ROUNDED_WIDTH_PX ? 'butt' : 'round';
+      context.lineJoin = widthPx < MIN_ROUNDED_WIDTH_PX ? 'bevel' : 'round';
       // Many short paths are faster to stroke than one long path, but translucent ones would overlap.
       const batches = context.globalAlpha < 1 ? [paths] : paths.map((path) => [path]);
       for (const batch of batches) {

@@ -4,6 +4,7 @@ import {
   TILE_SIZE_PX,
   type StreetTileLayer,
 } from '@/domain/tiles/tile-layers';
+import { STREET_MAP_COLORS } from '@/domain/tokens';
 import {
   ALPHA_OFFSET,
   CHANNEL_COUNT,
@@ -34,7 +35,7 @@ interface BaseMapInputs {
 type BaseMapLayer = StreetTileLayer | 'imagery' | 'outlines' | 'map-outlines';
 
 const MAX_OVERVIEW_ZOOM = 11;
-const MAP_OUTLINE_STYLE = { color: '#B93A0B', opacity: 1 };
+const MAP_OUTLINE_STYLE = { color: STREET_MAP_COLORS.parcelOutline, opacity: 1 };
 
 /** Repaints the pale lines, which would vanish on the light map, and drops their dark casing. */
 function darkenOutlines(pixels: Pixels): Pixels {

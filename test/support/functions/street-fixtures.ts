@@ -34,7 +34,7 @@ export function locateBox([west, south, east, north]: BoundingBox) {
 }
 
 /** The tiles of a view that is centred on the origin. Both counts are even. */
-export function listViewTiles(z: number, columnCount = 2, rowCount = 2) {
+export function listOriginTiles(z: number, columnCount = 2, rowCount = 2) {
   return Array.from({ length: columnCount * rowCount }, (_value, index) => ({
     x: 1017 * 2 ** (z - 11) - columnCount / 2 + (index % columnCount),
     y: 678 * 2 ** (z - 11) - rowCount / 2 + Math.floor(index / columnCount),

@@ -11,7 +11,7 @@ import {
   createPoint,
   createTestStreetSource,
   createTownLayers,
-  listViewTiles,
+  listOriginTiles,
   locateOffset,
 } from '../../support/functions/street-fixtures';
 import { createPhotoImage } from '../../support/functions/tile-images';
@@ -38,7 +38,7 @@ function createTileGetter(streetSource, { environment, imageryReply = PHOTO } = 
 
 /** The tile whose north-west corner is the fixtures' origin. */
 function getOriginTile(zoom) {
-  return listViewTiles(zoom).at(-1);
+  return listOriginTiles(zoom).at(-1);
 }
 
 async function readChannels({ bytes }) {
@@ -94,7 +94,7 @@ test('a 40-tile view reads each data tile once', async () => {
   const streetSource = createTestStreetSource(createTownLayers(160));
   const getTile = createTileGetter(streetSource);
 
-  await Promise.all(listViewTiles(16, 4, 10).map((tile) => getTile('streets', tile)));
+  await Promise.all(listOriginTiles(16, 4, 10).map((tile) => getTile('streets', tile)));
 
   const keys = streetSource.readTiles.map(getTileKey);
   expect(keys).toEqual([...new Set(keys)]);

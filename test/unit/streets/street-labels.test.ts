@@ -6,7 +6,7 @@ import {
   createRoad,
   createTestStreetSource,
   createTownLayers,
-  listViewTiles,
+  listOriginTiles,
 } from '../../support/functions/street-fixtures';
 import { findViewLabels } from '../../support/functions/street-labels';
 
@@ -15,7 +15,7 @@ registerLabelFonts(assetDirectory);
 afterAll(removeDirectory);
 
 async function findLabels(layers, zoom = 17) {
-  return (await findViewLabels(createTestStreetSource(layers), listViewTiles(zoom))).labels;
+  return (await findViewLabels(createTestStreetSource(layers), listOriginTiles(zoom))).labels;
 }
 
 function createStraightRoad([fromEastM, fromNorthM, toEastM, toNorthM], properties) {
@@ -96,7 +96,7 @@ describe.each([
   [18, 3],
 ])('in a dense town at zoom %d and scale %d', async (zoom, scale) => {
   const town = createTestStreetSource(createTownLayers(640));
-  const view = await findViewLabels(town, listViewTiles(zoom, 4, 4), 512 / scale);
+  const view = await findViewLabels(town, listOriginTiles(zoom, 4, 4), 512 / scale);
 
   test('there are labels', () => {
     expect(view.labels.length).toBeGreaterThan(10);

@@ -15,7 +15,7 @@ import {
   createRoad,
   createStreetArchive,
   createTestStreetSource,
-  listViewTiles,
+  listOriginTiles,
   locateBox,
 } from '../../support/functions/street-fixtures';
 
@@ -25,8 +25,8 @@ const LINE = [[20, 50], [90, 50]];
 
 function createArchive(roadName) {
   return createStreetArchive({ roads: [createRoad(roadName, LINE)] }, [
-    ...listViewTiles(14),
-    ...listViewTiles(15),
+    ...listOriginTiles(14),
+    ...listOriginTiles(15),
   ]);
 }
 
