@@ -41,7 +41,7 @@ function createProviders(
 
     findConstraints: (request) =>
       queryPlanningSources(
-        client,
+        { client, readGridFile },
         selectCoveringServices(planningSources, request),
         request.geometry,
       ),
@@ -52,7 +52,7 @@ function createProviders(
         (service) => service.section === section,
       );
       const zoneLists = await Promise.all(
-        services.map((service) => findServiceZones(client, service, box)),
+        services.map((service) => findServiceZones(client, service, box, readGridFile)),
       );
       return { value: zoneLists.flat(), sourceIds: services.map(({ id }) => id) };
     },

@@ -24,13 +24,13 @@ const KNOWN_PARCEL_IDS: Partial<Record<string, string>> = {
   'it-omi-zones': 'F205_039000.280',
 };
 
-function defineZoneCheck(service: ZoneService): SourceCheck {
+function defineZoneCheck(service: ZoneService, readGridFile: ReadGridFile): SourceCheck {
   return {
     source: service,
     async runCheck(client) {
       const { lat, lon } = getCheckPoint(service.id);
       const box = expandBoundingBox([lon, lat, lon, lat], ZONE_SEARCH_RADIUS_M);
-      const zones = await findServiceZones(client, service, box);
+      const zones = await findServiceZones(client, service, box, readGridFile);
       if (zones.length === 0) {
         throw new Error(`expected a zone near lat=${lat}, lon=${lon}`);
       }
@@ -69,7 +69,7 @@ function defineValuationCheck(service: ValuationService, readGridFile: ReadGridF
 }
 
 /** Every layer of the service must answer, and one must have a constraint. */
-function definePlanningCheck(service: PlanningService): SourceCheck {
+function definePlanningCheck(service: PlanningService, readGridFile: ReadGridFile): SourceCheck {
   return {
     source: service,
     async runCheck(client) {
@@ -82,7 +82,9 @@ function definePlanningCheck(service: PlanningService): SourceCheck {
       const constraintLists = await Promise.all(
         planningSources
           .filter(({ id }) => id === service.id)
-          .map((source) => findSourceConstraints(client, source, { area, point: { lat, lon } })),
+          .map((source) =>
+            findSourceConstraints({ client, readGridFile }, source, { area, point: { lat, lon } }),
+          ),
       );
       const constraintCount = constraintLists.flat().length;
       if (constraintCount === 0) {
@@ -96,8 +98,8 @@ function definePlanningCheck(service: PlanningService): SourceCheck {
 export function listLandSourceChecks(readGridFile: ReadGridFile): SourceCheck[] {
   const planningServices = new Map(planningSources.map((source) => [source.id, source]));
   return [
-    ...[...planningServices.values()].map(definePlanningCheck),
-    ...ZONE_SERVICES.map(defineZoneCheck),
+    ...[...planningServices.values()].map((service) => definePlanningCheck(service, readGridFile)),
+    ...ZONE_SERVICES.map((service) => defineZoneCheck(service, readGridFile)),
     ...ELEVATION_SERVICES.map(defineElevationCheck),
     ...VALUATION_SERVICES.map((service) => defineValuationCheck(service, readGridFile)),
   ];

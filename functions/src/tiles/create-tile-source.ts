@@ -31,10 +31,18 @@ export function createTileSource(
       renderOutlines: createOutlineRenderer(context, client, createOutlineDrawer(cadastre)),
       hasOrthophoto: (request) => listOrthophotos(request).length > 0,
     }),
-    forests: createOverlayRenderer(client, OVERLAY_SERVICES.forests),
-    water: createOverlayRenderer(client, OVERLAY_SERVICES.water),
-    'flood-zones': createOverlayRenderer(client, OVERLAY_SERVICES['flood-zones']),
-    'protected-areas': createOverlayRenderer(client, OVERLAY_SERVICES['protected-areas']),
+    forests: createOverlayRenderer(client, OVERLAY_SERVICES.forests, context.readGridFile),
+    water: createOverlayRenderer(client, OVERLAY_SERVICES.water, context.readGridFile),
+    'flood-zones': createOverlayRenderer(
+      client,
+      OVERLAY_SERVICES['flood-zones'],
+      context.readGridFile,
+    ),
+    'protected-areas': createOverlayRenderer(
+      client,
+      OVERLAY_SERVICES['protected-areas'],
+      context.readGridFile,
+    ),
     terrain: createTerrainRenderer(elevationSources, paintContours),
     relief: createTerrainRenderer(elevationSources, paintHillshade),
   });

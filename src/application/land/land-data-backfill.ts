@@ -72,6 +72,8 @@ export function startLandDataBackfill(
     });
     if (!isStillPending) {
       await pendingItems.removeItem(uid, itemId);
+      // A source's rate limit may have left others incomplete. Passes end when one completes none.
+      task.scheduleRun(NEXT_RUN_DELAY_MS);
     }
   }
 

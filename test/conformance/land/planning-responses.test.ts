@@ -28,6 +28,7 @@ test.each([
     'agricultural-grade: Urban',
     'conservation-area: Trafalgar Square',
     'article-4-direction: Article 4 Basement Development Permitted Rights Removed',
+    'article-4-direction: Article 4 Direction Class E To C3 In Central Activities Zone',
   ]],
   ['constraints/FR/gpu-zone-urba-agricultural.geojson', 'fr-zoning', ['zoning: A : Zone agricole']],
   ['constraints/FR/gpu-secteur-cc.geojson', 'fr-zoning', ['zoning: Secteur ouvert à la construction (C / Ci)']],

@@ -162,6 +162,14 @@ describe('Wales', () => {
     expect(await findConstraints(CARDIFF, handleRequest)).not.toHaveProperty('green-belt');
   });
 
+  test('sends the parcel in the British National Grid', async () => {
+    await findConstraints(CARDIFF, handleRequest);
+
+    expect(sourceServer.requests.at(-1).query.filter).toMatch(
+      /"EPSG:27700".*<gml:posList>31\d{4}[.\d]* 17\d{4}/,
+    );
+  });
+
   test('is not asked about an English parcel near the border', async () => {
     await findConstraints({ countryCode: 'GB', lat: 52.71, lon: -2.75 }, () =>
       createEntityReply([{ dataset: 'border', name: 'England' }]),
@@ -198,6 +206,14 @@ describe('Scotland', () => {
     expect((await findConstraints(PERTH, handleRequest))['listed-building'].names).toEqual([
       "St John's Kirk (Category A)",
     ]);
+  });
+
+  test('sends the parcel in the British National Grid', async () => {
+    await findConstraints(PERTH, handleRequest);
+
+    const form = new URLSearchParams(sourceServer.requests[0].body);
+    expect(form.get('inSR')).toBe('27700');
+    expect(form.get('geometry')).toMatch(/^\{"rings":\[\[\[31\d{4}[.\d]*,72\d{4}[^a-z]*\}$/);
   });
 
   test('makes only the row of a failed layer unavailable', async () => {

@@ -19,12 +19,14 @@ export interface Constraint {
 export interface PlanningService extends UpstreamSource {
   id: MapSourceId;
   countryCode: CountryCode;
+  /** The grid of a query's `area`. British servers convert degrees up to 5 m wrongly. */
+  queryEpsgCode?: number;
   /** A location with a constraint. */
   checkPoint: LatLon;
 }
 
 export interface PlanningQuery {
-  /** The parcel in degrees, with few enough vertices for a URL. */
+  /** The parcel in `queryEpsgCode` or else degrees, with few enough vertices for a URL. */
   area: MultiPolygon;
   /** Inside the parcel. */
   point: LatLon;

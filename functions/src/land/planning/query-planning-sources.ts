@@ -1,6 +1,9 @@
+import { round } from '@turf/helpers';
 import { AppError } from '@/domain/errors/app-error';
+import { loadGridConverter, type ReadGridFile } from '@/domain/geodesy/grid-converter';
 import type { LatLon, MultiPolygon } from '@/domain/geometry/geometry-types';
 import { findInteriorPoint } from '@/domain/geometry/interior-point';
+import { mapRings } from '@/domain/geometry/positions';
 import { fetchAllFeatures } from '../../protocols/feature-query';
 import { applyTimeout } from '../../upstream/deadline';
 import type { UpstreamClient } from '../../upstream/upstream-client';
@@ -9,15 +12,35 @@ import type { Constraint, PlanningQuery, PlanningSource } from './planning-sourc
 import { listQueryAreas } from './query-areas';
 import type { SourceAnswer } from './summarize-constraints';
 
+interface PlanningContext {
+  client: UpstreamClient;
+  readGridFile: ReadGridFile;
+}
+
 /** Shorter than a section's timeout, so that one slow source leaves the answers of the others. */
 const SOURCE_TIMEOUT_MS = 13_000;
 
-/** Rejects with `source-unavailable`. */
+async function projectArea(
+  area: MultiPolygon,
+  { countryCode, queryEpsgCode }: PlanningSource,
+  readGridFile: ReadGridFile,
+): Promise<MultiPolygon> {
+  if (queryEpsgCode === undefined) {
+    return area;
+  }
+  const { projectPosition } = await loadGridConverter(countryCode, queryEpsgCode, readGridFile);
+  return mapRings(area, (ring) =>
+    ring.map(projectPosition).map(([easting, northing]) => [round(easting, 2), round(northing, 2)]),
+  );
+}
+
+/** `area` is in degrees. Rejects with `source-unavailable`. */
 export async function findSourceConstraints(
-  client: UpstreamClient,
+  { client, readGridFile }: PlanningContext,
   source: PlanningSource,
-  query: PlanningQuery,
+  { area, point }: PlanningQuery,
 ): Promise<Constraint[]> {
+  const query = { area: await projectArea(area, source, readGridFile), point };
   const firstRequest = await source.createRequest(query, client);
   if (!firstRequest) {
     return [];
@@ -46,7 +69,7 @@ async function checkIsResponsible(
 }
 
 export async function queryPlanningSources(
-  client: UpstreamClient,
+  context: PlanningContext,
   coveringSources: PlanningSource[],
   geometry: MultiPolygon,
 ): Promise<SourceAnswer[]> {
@@ -57,11 +80,11 @@ export async function queryPlanningSources(
   const areas = listQueryAreas(geometry);
 
   async function querySource(source: PlanningSource): Promise<SourceAnswer[]> {
-    if (!(await checkIsResponsible(client, source, coveringSources, point))) {
+    if (!(await checkIsResponsible(context.client, source, coveringSources, point))) {
       return [];
     }
     const constraintLists = await Promise.all(
-      areas.map((area) => findSourceConstraints(client, source, { area, point })),
+      areas.map((area) => findSourceConstraints(context, source, { area, point })),
     );
     return [{ source, constraints: constraintLists.flat() }];
   }

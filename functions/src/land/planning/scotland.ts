@@ -12,6 +12,7 @@ const HERITAGE_SERVICE: PlanningService = {
   id: 'gb-sct-heritage',
   countryCode: 'GB',
   defaultUrl: 'https://inspire.hes.scot/arcgis/rest/services/HES',
+  queryEpsgCode: 27700,
   checkPoint: { lat: 55.9486, lon: -3.2 },
 };
 
@@ -19,6 +20,7 @@ const PARK_SERVICE: PlanningService = {
   id: 'gb-sct-parks',
   countryCode: 'GB',
   defaultUrl: 'https://maps.gov.scot/server/rest/services/ScotGov',
+  queryEpsgCode: 27700,
   checkPoint: { lat: 57.117, lon: -3.644 },
 };
 
@@ -37,9 +39,10 @@ function defineLayerSource(
       headers: { 'content-type': 'application/x-www-form-urlencoded' },
       body: new URLSearchParams({
         f: 'json',
-        geometry: JSON.stringify(geojsonToArcGIS(area)),
+        // The library labels every geometry as degrees.
+        geometry: JSON.stringify({ ...geojsonToArcGIS(area), spatialReference: undefined }),
         geometryType: 'esriGeometryPolygon',
-        inSR: '4326',
+        inSR: String(service.queryEpsgCode),
         spatialRel: 'esriSpatialRelIntersects',
         outFields: '*',
         returnGeometry: 'false',

@@ -17,6 +17,7 @@ const WELSH_SERVICE: PlanningService = {
   id: 'gb-wls-planning',
   countryCode: 'GB',
   defaultUrl: 'https://datamap.gov.wales/geoserver/wfs',
+  queryEpsgCode: 27700,
   checkPoint: { lat: 53.068, lon: -4.076 },
 };
 
@@ -51,7 +52,6 @@ function formatGmlRing(ring: Ring, ringIndex: number): string {
   return `<${name}><gml:LinearRing><gml:posList>${ring.flat().join(' ')}</gml:posList></gml:LinearRing></${name}>`;
 }
 
-/** With the short `srsName`, GeoServer reads longitude first. */
 function formatIntersectsFilter(geometryName: string, { coordinates }: MultiPolygon): string {
   const members = coordinates.map(
     (rings) =>
@@ -60,7 +60,7 @@ function formatIntersectsFilter(geometryName: string, { coordinates }: MultiPoly
   return (
     '<fes:Filter xmlns:fes="http://www.opengis.net/fes/2.0" xmlns:gml="http://www.opengis.net/gml/3.2">' +
     `<fes:Intersects><fes:ValueReference>${geometryName}</fes:ValueReference>` +
-    `<gml:MultiSurface srsName="EPSG:4326">${members.join('')}</gml:MultiSurface></fes:Intersects></fes:Filter>`
+    `<gml:MultiSurface srsName="EPSG:${WELSH_SERVICE.queryEpsgCode}">${members.join('')}</gml:MultiSurface></fes:Intersects></fes:Filter>`
   );
 }
 
