@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { showParcelOnMap } from '@/application/map/map-link';
 import { LOT_COLORS } from '@/ui/tokens';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import {
@@ -47,6 +48,35 @@ describe('Add parcels', () => {
     await tapMap(barn.point);
 
     expect(await screen.findByText('2 parcels · 4.5343 ac')).toBeOnTheScreen();
+  });
+
+  test('adds a parcel that Search has found', async () => {
+    await startAdding();
+    await pressButton('Search');
+
+    await act(async () => showParcelOnMap(field));
+
+    expect(await screen.findByText(/^1 parcel/)).toBeOnTheScreen();
+  });
+
+  test('starts again from Project Detail after Done', async () => {
+    await startAdding();
+    await pressButton('Done');
+
+    await pressButton('Add parcels');
+    await tapMap(field.point);
+
+    expect(await screen.findByRole('button', { name: 'Undo', disabled: false })).toBeOnTheScreen();
+  });
+
+  test('says that a tapped parcel is already in the project', async () => {
+    await startAdding();
+    await tapMap(field.point);
+    await screen.findByText(/^1 parcel/);
+
+    await tapMap(field.point);
+
+    expect(await screen.findByText(/already/)).toBeOnTheScreen();
   });
 
   test('undoes the last addition', async () => {
