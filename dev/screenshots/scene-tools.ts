@@ -64,6 +64,7 @@ export async function createSceneTools(
       await pressControl('Developer menu');
       await page.getByText(name, { exact: true }).last().click();
       await page.getByRole('heading', { name: 'Developer menu' }).waitFor({ state: 'detached' });
+      await page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
     },
     captureScreen: async (name) => {
       for (const colorScheme of ['dark', 'light'] as const) {
