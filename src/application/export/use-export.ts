@@ -36,8 +36,8 @@ export function useExport(): ProgressTask<
         { ...options, subject: { ...subject, parcels }, context, outputDirectory },
         reportProgress,
       );
-      if (account && options.preparedBy !== undefined) {
-        await services.preparerNames.writeName(account.uid, options.preparedBy);
+      if (account && options.format === 'plan') {
+        await services.preparerNames.writeName(account.uid, options.preparedBy ?? '');
       }
       await reportProgress(1);
       await services.shareSheet.shareFile(services.cacheFiles.getUri(file.path), file.mime);

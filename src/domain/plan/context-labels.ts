@@ -7,8 +7,9 @@ import {
   computeUprightRotationDeg,
   interpolatePosition,
   movePosition,
+  type Label,
 } from './label-geometry';
-import type { Label, LabelSpace } from './label-space';
+import type { LabelSpace } from './label-space';
 import type { VisibleRoad, VisibleTile } from './load-plan-context';
 import type { PlanSize } from './plan';
 

@@ -11,8 +11,9 @@ import {
   LABEL_GAP,
   MAX_LABEL_LENGTH,
   movePosition,
+  type Label,
 } from './label-geometry';
-import type { Label, LabelSpace } from './label-space';
+import type { LabelSpace } from './label-space';
 import { listPositions, type ProjectedShape } from './project-shape';
 import { estimateTextWidth } from './text-metrics';
 

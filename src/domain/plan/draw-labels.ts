@@ -112,7 +112,11 @@ function drawLeaders(labels: readonly ShapeLabel[], style: PlanStyle): PlanEleme
 /** The label of a drawing has the colour of its line. */
 function drawShapeLabel({ shape, label }: ShapeLabel, style: PlanStyle): PlanElement[] {
   const fill = shape.kind === 'parcel' ? style.textColor : getShapeColor(shape, style);
-  return drawLabel(label, { fill, haloColor: style.backgroundColor, fontWeight: '600' });
+  return drawLabel(label, {
+    fill,
+    haloColor: style.backgroundColor,
+    fontWeight: shape.isBackground ? '400' : '600',
+  });
 }
 
 function createLabelSpace(

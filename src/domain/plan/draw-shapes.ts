@@ -28,7 +28,9 @@ export interface ShapeOptions {
 }
 
 const EDGE_WIDTH = 1.6;
-const BACKGROUND_EDGE_WIDTH = 0.7;
+const THIN_EDGE_WIDTH = 0.8;
+/** In square plan units. The full edge would fill a smaller polygon. */
+const SMALL_POLYGON_AREA = 250;
 const MARKED_SIDE_WIDTH = 4.5;
 const DRAWING_DASHES = '5 4.5';
 export const MARKER_RADIUS = 2;
@@ -63,6 +65,7 @@ function getFill(shape: ProjectedShape, color: string): Paint {
 function createShapePath(shape: ProjectedShape, style: PlanStyle): PathAttributes {
   const { kind, geometryType, parts, isHighlighted, isBackground } = shape;
   const isPointList = geometryType === 'points';
+  const isSmall = shape.area > 0 && shape.area < SMALL_POLYGON_AREA;
   const color = getShapeColor(shape, style);
   return {
     d: parts
@@ -73,7 +76,8 @@ function createShapePath(shape: ProjectedShape, style: PlanStyle): PathAttribute
       .join(''),
     ...getFill(shape, color),
     stroke: color,
-    strokeWidth: isBackground || isPointList ? BACKGROUND_EDGE_WIDTH : EDGE_WIDTH,
+    strokeOpacity: isBackground ? 0.6 : undefined,
+    strokeWidth: isBackground || isPointList || isSmall ? THIN_EDGE_WIDTH : EDGE_WIDTH,
     // Dashes tell a drawing from a parcel on a monochrome copy.
     strokeDasharray:
       kind === 'drawing' && !isHighlighted && !isPointList ? DRAWING_DASHES : undefined,

@@ -1,8 +1,7 @@
 import { applyToPoint } from 'transformation-matrix';
 import type { Position } from '../geometry/geometry-types';
 import { selectRoundValue } from './draw-marginalia';
-import { interpolatePosition, movePosition } from './label-geometry';
-import type { Label } from './label-space';
+import { interpolatePosition, movePosition, type Label } from './label-geometry';
 import type { PlanFrame } from './plan-frame';
 
 interface GridTick {

@@ -1,4 +1,4 @@
-import type { Label } from './label-space';
+import type { Label } from './label-geometry';
 import { roundUnits } from './path-data';
 import type { PlanElement, TextAttributes } from './plan';
 

@@ -1,6 +1,14 @@
 import type { Position } from '../geometry/geometry-types';
-import type { Label } from './label-space';
 import { estimateTextWidth } from './text-metrics';
+
+export interface Label {
+  text: string;
+  center: Position;
+  fontSize: number;
+  /** Clockwise. */
+  rotationDeg?: number;
+  mayCoverLines?: boolean;
+}
 
 /** A longer name would rarely fit on a plan. */
 export const MAX_LABEL_LENGTH = 30;

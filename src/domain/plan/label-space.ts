@@ -1,27 +1,21 @@
 import type { BoundingBox, Position } from '../geometry/geometry-types';
 import { computePlanarDistance } from '../geometry/planar';
+import { interpolatePosition, type Label } from './label-geometry';
 import type { PlanSize } from './plan';
 import { estimateTextWidth } from './text-metrics';
-
-export interface Label {
-  text: string;
-  center: Position;
-  fontSize: number;
-  /** Clockwise. */
-  rotationDeg?: number;
-  mayCoverLines?: boolean;
-}
 
 const FREE_CELL = 0;
 const LINE_CELL = 1;
 const RESERVED_CELL = 2;
+/** In plan units, and less than the height of any label. */
+const CROSSING_STEP = 4;
 
-/** The centres of overlapping squares of the font size that cover a label at any rotation. */
+/** The centres of adjoining squares of the font size that cover a label at any rotation. */
 function listSquareCenters({ text, center, fontSize, rotationDeg = 0 }: Label): Position[] {
   const cosine = Math.cos((rotationDeg * Math.PI) / 180);
   const sine = Math.sin((rotationDeg * Math.PI) / 180);
   const length = Math.max(estimateTextWidth(text, fontSize) - fontSize / 2, 0);
-  const stepCount = Math.max(Math.ceil(length / (0.8 * fontSize)), 1);
+  const stepCount = Math.max(Math.ceil(length / fontSize), 1);
   const centers: Position[] = [];
   for (let step = 0; step <= stepCount; step++) {
     const offset = (step / stepCount - 0.5) * length;
@@ -49,20 +43,37 @@ export class LabelSpace {
   }
 
   addLine(positions: readonly Position[]): void {
-    const { cells } = this;
+    const { cells, columnCount, rowCount } = this;
     for (let index = 1; index < positions.length; index++) {
-      this.listLineCells(positions[index - 1], positions[index]).forEach((cellIndex) => {
-        if (cells[cellIndex] === FREE_CELL) {
+      const from = positions[index - 1];
+      const stepCount = Math.ceil(computePlanarDistance(from, positions[index]));
+      const stepX = (positions[index][0] - from[0]) / stepCount;
+      const stepY = (positions[index][1] - from[1]) / stepCount;
+      for (
+        let step = 0, x = from[0], y = from[1];
+        step < stepCount;
+        step++, x += stepX, y += stepY
+      ) {
+        const cellIndex = Math.floor(y) * columnCount + Math.floor(x);
+        if (x >= 0 && y >= 0 && x < columnCount && y < rowCount && cells[cellIndex] === FREE_CELL) {
           cells[cellIndex] = LINE_CELL;
         }
-      });
+      }
     }
   }
 
   doesLineCrossLabel(from: Position, to: Position): boolean {
-    return this.listLineCells(from, to).some(
-      (cellIndex) => this.cells[cellIndex] === RESERVED_CELL,
-    );
+    const stepCount = Math.ceil(computePlanarDistance(from, to) / CROSSING_STEP);
+    for (let step = 0; step < stepCount; step++) {
+      if (this.getCell(interpolatePosition(from, to, step / stepCount)) === RESERVED_CELL) {
+        return true;
+      }
+    }
+    return false;
+  }
+
+  isPositionFree(position: Position): boolean {
+    return this.getCell(position) === FREE_CELL;
   }
 
   reserveSquare(center: Position, size: number): void {
@@ -97,9 +108,13 @@ export class LabelSpace {
   }
 
   doesLabelFit(label: Label): boolean {
-    const isFree = (center: Position): boolean =>
-      this.isSquareFree(center, label.fontSize, label.mayCoverLines);
-    return isFree(label.center) && listSquareCenters(label).every(isFree);
+    const { fontSize, mayCoverLines } = label;
+    const centers = listSquareCenters(label);
+    // Testing the centres alone rejects most candidates cheaply.
+    return (
+      centers.every((center) => this.getCell(center) !== RESERVED_CELL) &&
+      centers.every((center) => this.isSquareFree(center, fontSize, mayCoverLines))
+    );
   }
 
   /** False for a square that reaches outside the plan. */
@@ -124,18 +139,12 @@ export class LabelSpace {
     return true;
   }
 
-  /** The indexes of the cells inside the plan that a segment passes through. */
-  private listLineCells(from: Position, to: Position): number[] {
-    const { columnCount, rowCount } = this;
-    const stepCount = Math.ceil(computePlanarDistance(from, to));
-    const stepX = (to[0] - from[0]) / stepCount;
-    const stepY = (to[1] - from[1]) / stepCount;
-    const cellIndexes: number[] = [];
-    for (let step = 0, x = from[0], y = from[1]; step < stepCount; step++, x += stepX, y += stepY) {
-      if (x >= 0 && y >= 0 && x < columnCount && y < rowCount) {
-        cellIndexes.push(Math.floor(y) * columnCount + Math.floor(x));
-      }
-    }
-    return cellIndexes;
+  /** Everything outside the plan is reserved. */
+  private getCell(position: Position): number {
+    const { cells, columnCount, rowCount } = this;
+    const column = Math.floor(position[0]);
+    const row = Math.floor(position[1]);
+    const isInside = column >= 0 && row >= 0 && column < columnCount && row < rowCount;
+    return isInside ? cells[row * columnCount + column] : RESERVED_CELL;
   }
 }

@@ -1,6 +1,6 @@
 import type { Position } from '../geometry/geometry-types';
-import { createLabelBeside, LABEL_GAP, movePosition } from './label-geometry';
-import type { Label, LabelSpace } from './label-space';
+import { createLabelBeside, LABEL_GAP, movePosition, type Label } from './label-geometry';
+import type { LabelSpace } from './label-space';
 import { estimateTextWidth } from './text-metrics';
 
 interface LeaderLabel {
@@ -12,8 +12,9 @@ type LabelText = Pick<Label, 'text' | 'fontSize'>;
 
 /** The distance between the positions that are tried, in plan units. */
 const SEARCH_STEP = 7;
+const MAX_DIRECTION_COUNT = 48;
 /** A leader that crosses another label is used only if none is found within this further distance. */
-const MAX_DETOUR = 42;
+const MAX_DETOUR = 28;
 
 /** The leader ends where the line from `anchor` to the centre of the label meets the text. */
 function createLeaderLabel(
@@ -49,21 +50,28 @@ export function reserveLeaderLabel(
   let crossingCandidate: LeaderLabel | null = null;
   let maxDistance = Math.hypot(space.size.width, space.size.height);
   for (let distance = SEARCH_STEP; distance < maxDistance; distance += SEARCH_STEP) {
-    const directionCount = 4 * Math.ceil((Math.PI * distance) / (2 * SEARCH_STEP));
+    const directionCount = Math.min(
+      4 * Math.ceil((Math.PI * distance) / (2 * SEARCH_STEP)),
+      MAX_DIRECTION_COUNT,
+    );
     for (let index = 0; index < directionCount; index++) {
       const angleRad = (2 * Math.PI * index) / directionCount;
       const end = movePosition(anchor, angleRad, distance);
-      if (!space.isSquareFree(end, 1) || !isAllowed(end)) {
+      if (!space.isPositionFree(end) || !isAllowed(end)) {
+        continue;
+      }
+      // The anchor of a point is itself reserved.
+      const isCrossing = space.doesLineCrossLabel(movePosition(anchor, angleRad, LABEL_GAP), end);
+      if (isCrossing && crossingCandidate) {
         continue;
       }
       const candidate = createLeaderLabel(text, anchor, angleRad, distance);
       if (isAllowed(candidate.label.center) && space.doesLabelFit(candidate.label)) {
-        // The anchor of a point is itself reserved.
-        if (!space.doesLineCrossLabel(movePosition(anchor, angleRad, 2 * LABEL_GAP), end)) {
+        if (!isCrossing) {
           return reserveCandidate(candidate);
         }
-        crossingCandidate ??= candidate;
-        maxDistance = Math.min(maxDistance, distance + MAX_DETOUR);
+        crossingCandidate = candidate;
+        maxDistance = distance + MAX_DETOUR;
       }
     }
   }

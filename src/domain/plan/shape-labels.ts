@@ -3,10 +3,16 @@ import { abbreviateText } from '../format/abbreviate-text';
 import { computeBoundingBox, isInBoundingBox } from '../geometry/bounding-box';
 import { decimatePath } from '../geometry/decimate-path';
 import type { Position } from '../geometry/geometry-types';
-import { findLabelPosition } from '../geometry/interior-point';
+import { computeCentroid, findLabelPosition } from '../geometry/interior-point';
 import { computePlanarDistance } from '../geometry/planar';
-import { computeUprightRotationDeg, interpolatePosition, MAX_LABEL_LENGTH } from './label-geometry';
-import type { Label, LabelSpace } from './label-space';
+import { toLonLatPosition } from '../geometry/positions';
+import {
+  computeUprightRotationDeg,
+  interpolatePosition,
+  MAX_LABEL_LENGTH,
+  type Label,
+} from './label-geometry';
+import type { LabelSpace } from './label-space';
 import { reserveLeaderLabel } from './leader-labels';
 import { rasterizePolygons, type FindPolygon } from './polygon-raster';
 import type { ProjectedShape } from './project-shape';
@@ -32,7 +38,8 @@ const MAX_FAILED_SEARCH_COUNT = 5;
 const DETAIL_FRACTION = 0.05;
 /** The positions along each axis of a polygon at which a displaced label is tried. */
 const SAMPLE_FRACTIONS = [0.1, 0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8, 0.9];
-const MAX_SAMPLE_COUNT = 16;
+const MAX_SAMPLE_COUNT = 12;
+const BACKGROUND_FONT_FACTOR = 0.75;
 /** A number stays upright, so that 6 and 9 are not confused. */
 const MIN_ROTATED_TEXT_LENGTH = 4;
 
@@ -42,6 +49,10 @@ function listTexts({ label, shortLabel }: ProjectedShape): string[] {
   );
 }
 
+function getFontSize({ isBackground }: ProjectedShape, { fontSize }: Layout): number {
+  return isBackground ? BACKGROUND_FONT_FACTOR * fontSize : fontSize;
+}
+
 function isInPolygon(position: Position, { parts, box }: ProjectedShape): boolean {
   return (
     isInBoundingBox(position, box) &&
@@ -49,7 +60,14 @@ function isInPolygon(position: Position, { parts, box }: ProjectedShape): boolea
   );
 }
 
+/** The centroid where it is inside, because the pole of inaccessibility costs far more. */
 function findPolygonCenter(shape: ProjectedShape): Position {
+  const centroid = toLonLatPosition(
+    computeCentroid({ type: 'MultiPolygon', coordinates: shape.parts }),
+  );
+  if (isInPolygon(centroid, shape)) {
+    return centroid;
+  }
   const spacing = DETAIL_FRACTION * Math.sqrt(shape.area);
   const coordinates = shape.parts.map((rings) => rings.map((ring) => decimatePath(ring, spacing)));
   return findLabelPosition({ type: 'MultiPolygon', coordinates });
@@ -91,7 +109,8 @@ function* generateInteriorCandidates(
   center: Position,
   layout: Layout,
 ): Generator<Label> {
-  const { fontSize, space, findPolygon } = layout;
+  const { space, findPolygon } = layout;
+  const fontSize = getFontSize(shape, layout);
   const isUsable = (position: Position): boolean =>
     findPolygon(position) === shape && space.isSquareFree(position, fontSize);
   let samples: Position[] | undefined;
@@ -124,7 +143,10 @@ export function layOutShapeLabels(
   space: LabelSpace,
   fontSize: number,
 ): ShapeLabel[] {
-  const labelledShapes = shapes.filter(({ label }) => label);
+  const labelledShapes = [
+    ...shapes.filter(({ label, isBackground }) => label && !isBackground),
+    ...shapes.filter(({ label, isBackground }) => label && isBackground),
+  ];
   if (labelledShapes.length === 0) {
     return [];
   }
@@ -148,7 +170,7 @@ export function layOutShapeLabels(
       return { shape, label };
     }
     const anchor = shape.area > 0 ? findPolygonAnchor(shape, center, layout) : center;
-    const text = { text: listTexts(shape).slice(-1)[0], fontSize };
+    const text = { text: listTexts(shape).slice(-1)[0], fontSize: getFontSize(shape, layout) };
     // Only a line or a point can be labelled in the polygon that it lies in.
     const allowedPolygons = shape.area > 0 ? [undefined] : [undefined, findPolygon(anchor)];
     const isAllowed = (position: Position): boolean =>

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { millisecondsInYear } from 'date-fns/constants';
 import { PixelRatio, StyleSheet } from 'react-native';
+import { openParcel } from '@/application/parcel/open-parcel';
 import { lookupParcelEndpoint } from '@/domain/api/parcel-endpoints';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
+import { renderApp } from '../../support/screens/render-app';
 import { renderProject } from '../../support/screens/render-project';
 import { enterText, pressButton, pressControl } from '../../support/screens/user-actions';
 import { openProjectAction } from './open-project-action';
@@ -18,8 +20,8 @@ test('acceptance 8: a free user gets every format, also offline, except the lock
   const { device } = await openProjectAction('Export', 'free');
   act(() => device.network.setOnline(false));
 
-  const files = [];
-  for (const formatName of ['PDF', 'PNG', 'KML', 'GeoJSON', 'CSV']) {
+  const files = [await exportFile(device, 'PDF')];
+  for (const formatName of ['PNG', 'KML', 'GeoJSON', 'CSV', 'Shapefile']) {
     await pressControl('radio', formatName);
     files.push(await exportFile(device, formatName));
   }
@@ -34,6 +36,7 @@ test('acceptance 8: a free user gets every format, also offline, except the lock
     { fileName: 'Farm North.kml', text: expect.stringMatching(/10000001.*10000002.*Paddock/s) },
     { fileName: 'Farm North.geojson', text: expect.stringMatching(/10000001.*10000002.*Paddock/s) },
     { fileName: 'Farm North.csv', text: expect.stringMatching(/10000001.*10000002.*Paddock/s) },
+    { fileName: 'Farm North-shapefile.zip', text: expect.stringContaining('.shp') },
   ]);
   expect(await screen.findByRole('heading', { name: 'Merestone Pro' })).toBeOnTheScreen();
 });
@@ -147,4 +150,15 @@ test('draws the surroundings in a report that is made offline', async () => {
   const { text } = await exportFile(device, 'PDF');
   expect(text).toContain('>Church Lane</text>');
   expect(text).not.toContain('Surroundings are missing');
+});
+
+test('prints the land data of a parcel that a guest has only viewed', async () => {
+  const { countryCode, inspireId } = DEMO_PARCELS.farmyard;
+  const { device, openUrl } = await renderApp({
+    prepare: (services) => openParcel(services, { kind: 'id', countryCode, inspireId }),
+  });
+
+  await openUrl(`/export?countryCode=${countryCode}&inspireId=${inspireId}`);
+
+  expect((await exportFile(device, 'PDF')).text).toMatch(/Mean slope.*Conservation area/s);
 });
