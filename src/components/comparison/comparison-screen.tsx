@@ -30,9 +30,16 @@ import { SPACING } from '@/ui/tokens';
 import { GuideButton } from '../guide/guide-button';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { ShapeRoute } from '../shell/shape-route';
+import { ComparisonPlan } from './comparison-plan';
 import { ComparisonSummary } from './comparison-summary';
 
-function OffsetRow({ offset }: { offset: PointOffset }): ReactElement {
+interface OffsetRowProps {
+  offset: PointOffset;
+  isZoomed: boolean;
+  onZoom: (cornerNumber: number | null) => void;
+}
+
+function OffsetRow({ offset, isZoomed, onZoom }: OffsetRowProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const { cornerNumber, name, accuracyM } = offset;
@@ -40,9 +47,11 @@ function OffsetRow({ offset }: { offset: PointOffset }): ReactElement {
   const details = [name, accuracy].filter(Boolean);
   return (
     <ListRow
-      leading={<NumberBadge value={cornerNumber} />}
+      leading={<NumberBadge value={cornerNumber} isSelected={isZoomed} />}
       title={describeOffset(offset, t, formatters)}
       description={details.length > 0 ? details.join(' · ') : undefined}
+      isSelected={isZoomed}
+      onPress={() => onZoom(isZoomed ? null : cornerNumber)}
     />
   );
 }
@@ -61,6 +70,8 @@ function ComparisonResult({
 }: ComparisonResultProps): ReactElement {
   const { t } = useTranslation();
   const setReported = useSetComparisonReported(drawing, item);
+  const [zoomedNumber, setZoomedNumber] = useState<number | null>(null);
+  const zoomedOffset = comparison.offsets.find(({ cornerNumber }) => cornerNumber === zoomedNumber);
   const options = parcels.map((parcel) => ({
     value: parcel.itemId,
     label: [parcel.name, getParcelTitle(parcel)].filter(Boolean).join(' · '),
@@ -73,31 +84,42 @@ function ComparisonResult({
   }
 
   return (
-    <FlashList
-      data={comparison.offsets}
-      keyExtractor={({ cornerNumber }) => String(cornerNumber)}
-      renderItem={({ item: offset }) => <OffsetRow offset={offset} />}
-      ItemSeparatorComponent={Divider}
-      ListHeaderComponent={
-        <Column style={styles.header}>
-          <ComparisonSummary drawing={drawing} parcel={item.snapshot} comparison={comparison} />
-          <ListGroup>
-            <SelectRow
-              glyph={LandPlot}
-              title={t('common.parcel')}
-              options={options}
-              value={item.id}
-              onChange={onSelectParcel}
-            />
-            <SwitchRow
-              title={t('comparison.includeInReport')}
-              isChecked={isComparisonReported(drawing, item)}
-              onChange={handleReportChange}
-            />
-          </ListGroup>
-        </Column>
-      }
-    />
+    <>
+      <ComparisonPlan
+        drawing={drawing}
+        parcel={item.snapshot}
+        comparison={comparison}
+        zoomedOffset={zoomedOffset}
+        onZoom={setZoomedNumber}
+      />
+      <FlashList
+        data={comparison.offsets}
+        keyExtractor={({ cornerNumber }) => String(cornerNumber)}
+        renderItem={({ item: offset }) => (
+          <OffsetRow offset={offset} isZoomed={offset === zoomedOffset} onZoom={setZoomedNumber} />
+        )}
+        ItemSeparatorComponent={Divider}
+        ListHeaderComponent={
+          <Column style={styles.header}>
+            <ComparisonSummary parcel={item.snapshot} comparison={comparison} />
+            <ListGroup>
+              <SelectRow
+                glyph={LandPlot}
+                title={t('common.parcel')}
+                options={options}
+                value={item.id}
+                onChange={onSelectParcel}
+              />
+              <SwitchRow
+                title={t('comparison.includeInReport')}
+                isChecked={isComparisonReported(drawing, item)}
+                onChange={handleReportChange}
+              />
+            </ListGroup>
+          </Column>
+        }
+      />
+    </>
   );
 }
 
@@ -144,4 +166,4 @@ export function ComparisonScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ header: { padding: SPACING.md } });
+const styles = StyleSheet.create({ header: { padding: SPACING.md, paddingTop: 0 } });

@@ -5,7 +5,6 @@ import { useFormatters, usePreferences } from '@/application/core/use-preference
 import type { AreaBetween, BoundaryComparison } from '@/domain/comparison/compare-with-boundary';
 import { describeOffset, formatAreaBetween } from '@/domain/comparison/describe-offset';
 import type { Parcel } from '@/domain/parcel/parcel';
-import type { Drawing } from '@/domain/project/entities';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Readout } from '@/ui/readout';
@@ -13,7 +12,6 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { SimplifiedOutlineNote } from '../field/simplified-outline-note';
-import { PlanView } from '../plan/plan-view';
 
 const SHADING_COLORS = { inside: 'success', outside: 'warning' } as const;
 const AREA_LABEL_KEYS = {
@@ -41,29 +39,19 @@ function AreaReadout({ area, isDimmed }: { area: AreaBetween; isDimmed: boolean 
 }
 
 interface ComparisonSummaryProps {
-  drawing: Drawing;
   parcel: Parcel;
   comparison: BoundaryComparison;
 }
 
 export function ComparisonSummary({
-  drawing,
   parcel,
   comparison: { offsets, largestOffset, areas },
 }: ComparisonSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const shadedAreas = areas ? [areas.inside, areas.outside] : [];
   const isWithinAccuracy = offsets.every((offset) => offset.isWithinAccuracy);
-  const focusPoints = [...drawing.points, ...shadedAreas.flatMap(({ rings }) => rings.flat())];
   return (
     <Column gap="sm">
-      <PlanView
-        parcels={[parcel]}
-        drawings={[{ ...drawing, lot: undefined, hasCornerLabels: true }]}
-        shadedAreas={shadedAreas}
-        focusPoints={areas ? focusPoints : undefined}
-      />
       <Readout
         label={t('comparison.largestOffset')}
         value={describeOffset(largestOffset, t, formatters)}
@@ -76,7 +64,7 @@ export function ComparisonSummary({
       {areas && (
         <>
           <Row align="stretch">
-            {shadedAreas.map((area) => (
+            {[areas.inside, areas.outside].map((area) => (
               <AreaReadout key={area.placement} area={area} isDimmed={isWithinAccuracy} />
             ))}
           </Row>

@@ -19,12 +19,12 @@ import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/list-group';
 import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
-import { SegmentedControl } from '@/ui/segmented-control';
 import { SelectRow } from '@/ui/select-row';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { DiscardGuard } from '../shell/discard-guard';
 import { SaveTargetLabel } from '../shell/save-target-label';
+import { OptionTiles } from './option-tiles';
 import { PhotoField } from './photo-field';
 
 const STATUSES = cornerFindingSchema.shape.status.options;
@@ -90,7 +90,8 @@ export function CornerRecordForm({
         <Text variant="secondaryStrong" color="textSecondary">
           {t('cornerRecord.statusLabel')}
         </Text>
-        <SegmentedControl
+        <OptionTiles
+          columnCount={2}
           label={t('cornerRecord.statusLabel')}
           options={STATUSES.map((value) => ({ value, label: t(`cornerRecord.status.${value}`) }))}
           value={status.value}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Corner } from '@/domain/geometry/boundary';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
+import { getCornerLabel } from '@/domain/map/boundary-labels';
 import type { MeasuredPoint } from '@/domain/positioning/sensor-samples';
 import { MapCanvas } from '../map/map-canvas';
 import type { MapLine, MapMarker } from '../map/map-features';
@@ -50,9 +51,9 @@ export function FieldMapCanvas({
     id: `corner-${corner.number}`,
     point: corner,
     kind: isDrawing ? 'vertex' : 'corner',
-    text: String(corner.number),
+    text: getCornerLabel(corner),
     isSelected: corner === selectedCorner,
-    accessibilityLabel: t('common.cornerNumber', { number: corner.number }),
+    accessibilityLabel: t('common.cornerNumber', { number: getCornerLabel(corner) }),
     onPress: onCornerPress && (() => onCornerPress(corner.number)),
   });
   const otherCorners = boundary.corners.filter(

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Circle, G, Path } from 'react-native-svg';
 import type { Corner, Side } from '@/domain/geometry/boundary';
+import { getCornerLabel } from '@/domain/map/boundary-labels';
 import {
   createScreenProjection,
   getMetresPerPixel,
@@ -49,6 +50,7 @@ export function CornerMark({
 }: MarkProps & { corner: Corner; isSelected?: boolean }): ReactElement {
   const { colors } = useTheme();
   const { x, y } = createScreenProjection(viewport)(corner);
+  const label = getCornerLabel(corner);
   return (
     <G>
       <Circle
@@ -61,9 +63,9 @@ export function CornerMark({
       <SvgLabel
         x={x}
         y={y}
-        size={corner.number < 100 ? 13 : 10}
+        size={label.length < 3 ? 13 : 10}
         color={isSelected ? 'onInfo' : 'text'}
-        text={String(corner.number)}
+        text={label}
       />
     </G>
   );

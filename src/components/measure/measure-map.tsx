@@ -13,7 +13,7 @@ import {
   closeDraft,
   moveDraftPoint,
 } from '@/domain/drawing/measure-draft';
-import type { DrawingMeasurement } from '@/domain/drawing/measure-drawing';
+import { isSamePoint, type DrawingMeasurement } from '@/domain/drawing/measure-drawing';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { toLonLatPosition } from '@/domain/geometry/positions';
 import { listSnapTargets, snapPoint } from '@/domain/map/snap-point';
@@ -66,6 +66,7 @@ export function MeasureMap({
   const savedShapes = useSavedShapes(viewport);
   const otherDrawings = savedShapes.drawings.filter(({ id }) => id !== savedDrawing?.id);
   const isPoint = savedDrawing?.kind === 'point';
+  const isAppending = !savedDrawing && !draft.closed;
   const movableIndex = isPoint ? 0 : selectedIndex;
 
   function snapToCorner(point: LatLon, draftPoints: LatLon[]): LatLon {
@@ -85,18 +86,28 @@ export function MeasureMap({
     onSelect(null);
   }
 
+  /** Reaches a corner whose marker is culled or lies under the position dot. */
+  function findCornerIndexAt(point: LatLon): number {
+    const { corners } = boundary;
+    const nearest = viewport ? snapPoint(point, corners.map(toLonLatPosition), viewport) : point;
+    return corners.findIndex((corner) => isSamePoint(corner, nearest));
+  }
+
   function handleMapPress(point: LatLon): void {
-    if (movableIndex === null) {
+    const pressedIndex = isAppending ? -1 : findCornerIndexAt(point);
+    if (movableIndex !== null) {
+      moveCorner(movableIndex, point);
+    } else if (pressedIndex >= 0) {
+      onSelect(pressedIndex);
+    } else {
       editDraft((current) =>
         addDraftPoint(current, snapToCorner(point, current.points.slice(0, 1))),
       );
-    } else {
-      moveCorner(movableIndex, point);
     }
   }
 
   function handleCornerPress(cornerIndex: number): void {
-    if (!savedDrawing && cornerIndex === 0 && canCloseDraft(draft)) {
+    if (isAppending && cornerIndex === 0 && canCloseDraft(draft)) {
       editDraft(closeDraft);
     } else if (!isPoint) {
       onSelect(cornerIndex === selectedIndex ? null : cornerIndex);
@@ -113,7 +124,7 @@ export function MeasureMap({
       return t('point.moveHint');
     }
     return selectedIndex === null
-      ? t(draft.closed || savedDrawing ? 'measure.dragHint' : 'measure.tapHint')
+      ? t(isAppending ? 'measure.tapHint' : 'measure.dragHint')
       : t('measure.moveHint', { number: selectedIndex + 1 });
   }
 

@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import { useProjectSaveTarget } from '@/application/project/use-save-target';
 import { formatCorner } from '@/domain/geodesy/format-coordinate';
 import { formatAccuracy } from '@/domain/positioning/format-uncertainty';
 import type { DrawingShape } from '@/domain/shape/shape';
@@ -40,11 +41,13 @@ export function PointDetail({ shape }: { shape: DrawingShape }): ReactElement {
   const { id, pointType = 'other', note, photoId, createdAt } = drawing;
   const { lat, lon, accuracyM } = drawing.points[0];
   const coordinates = formatCorner(boundary.corners[0], coordDisplay, boundary.epsgCode);
+  const { projectName } = useProjectSaveTarget(drawing.projectId);
+  const details = [t(`point.types.${pointType}`), formatters.formatDate(createdAt), projectName];
 
   return (
     <Screen
       title={title}
-      subtitle={[t(`point.types.${pointType}`), formatters.formatDate(createdAt)].join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       isScrollable={false}
       headerActions={
         <IconButton
@@ -79,7 +82,7 @@ export function PointDetail({ shape }: { shape: DrawingShape }): ReactElement {
         <ListGroup>
           <ListRow
             glyph={POINT_GLYPHS[pointType]}
-            title={coordinates}
+            title={coordinates.replace(', ', ',\n')}
             description={
               accuracyM === undefined
                 ? t('point.placedOnMap')

@@ -20,7 +20,7 @@ import { formatCorner } from '@/domain/geodesy/format-coordinate';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { LIMITS } from '@/domain/limits';
 import { isWeakAccuracy } from '@/domain/positioning/signal-quality';
-import type { Drawing, DrawingPoint } from '@/domain/project/entities';
+import { pointTypeSchema, type Drawing, type DrawingPoint } from '@/domain/project/entities';
 import { Button, LinkButton } from '@/ui/button';
 import { FormTextField } from '@/ui/form-text-field';
 import { Column } from '@/ui/layout';
@@ -29,11 +29,12 @@ import { closeScreen } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
+import { OptionTiles } from '../field/option-tiles';
 import { PhotoField } from '../field/photo-field';
 import { WeakSignalSheet } from '../field/weak-signal-sheet';
+import { POINT_GLYPHS } from '../shape/point-glyphs';
 import { DiscardGuard } from '../shell/discard-guard';
 import { SaveTargetLabel } from '../shell/save-target-label';
-import { PointTypePicker } from './point-type-picker';
 
 function Coordinates({ position }: { position: LatLon }): ReactElement {
   const { coordDisplay } = usePreferences();
@@ -67,9 +68,12 @@ export function PointForm({
 }: PointFormProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const { mutate: changeProject } = useMutation({ mutationFn: useChooseProject() });
+  const chooseProject = useChooseProject();
   const [chosenProjectId, setChosenProjectId] = useState(projectId);
   const target = usePointTarget(chosenProjectId, position);
+  const { mutate: changeProject } = useMutation({
+    mutationFn: async () => setChosenProjectId((await chooseProject()) ?? chosenProjectId),
+  });
   const weakSheet = useSheet();
   const { control, handleSubmit, formState, subscribe } = useForm({
     resolver: zodResolver(pointDetailsSchema),
@@ -130,7 +134,17 @@ export function PointForm({
         </>
       }
     >
-      <PointTypePicker value={pointType.value} onChange={pointType.onChange} />
+      <OptionTiles
+        columnCount={3}
+        label={t('point.typeLabel')}
+        options={pointTypeSchema.options.map((value) => ({
+          value,
+          label: t(`point.types.${value}`),
+          glyph: POINT_GLYPHS[value],
+        }))}
+        value={pointType.value}
+        onChange={pointType.onChange}
+      />
       <Column gap="none">
         {position && <Coordinates position={position} />}
         {children}
@@ -152,15 +166,7 @@ export function PointForm({
       />
       <PhotoField photo={photo.value} onChange={photo.onChange} onPickStart={onInput} />
       {projectId === undefined && target.projectName !== undefined && (
-        <LinkButton
-          label={t('projects.choose')}
-          glyph={Folder}
-          onPress={() =>
-            changeProject(undefined, {
-              onSuccess: (id) => setChosenProjectId(id ?? chosenProjectId),
-            })
-          }
-        />
+        <LinkButton label={t('projects.choose')} glyph={Folder} onPress={changeProject} />
       )}
       <WeakSignalSheet sheet={weakSheet} accuracyM={position?.accuracyM} onKeep={submitForm} />
       <DiscardGuard

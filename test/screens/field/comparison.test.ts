@@ -51,6 +51,14 @@ test('says that the registered line may not be the legal boundary', async () => 
   expect(await screen.findByText(/may not be the legal boundary/)).toBeOnTheScreen();
 });
 
+test('zooms the plan to the corner with the largest offset', async () => {
+  await compareFence();
+
+  await pressControl('switch', 'Zoom in on the offset');
+
+  expect(await screen.findByRole('button', { name: /2\.00 m inside/ })).toBeSelected();
+});
+
 test('compares with another parcel that the user chooses', async () => {
   await compareFence();
 

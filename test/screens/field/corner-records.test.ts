@@ -86,6 +86,7 @@ describe('recording a corner', () => {
     await screen.findByRole('button', { name: 'Remove photo' });
     await pressButton(/Not specified/);
     await pressControl('radio', 'Stone');
+    await waitFor(() => expect(screen.queryAllByText('Metal pin').length).toBe(0));
     await saveRecord();
 
     const { cornerRecords, attachments } = await loadProject(services);

@@ -51,6 +51,15 @@ test('moves a corner with two taps', async () => {
   expect(screen.getByText('3.7066 ac')).toBeOnTheScreen();
 });
 
+test('selects a corner by a tap beside its marker', async () => {
+  const nearbyPoint = await convertPosition([530_103, 180_103]);
+  await editDrawing();
+
+  await tapMap(nearbyPoint);
+
+  expect(await screen.findByText('Tap the map to move corner 3')).toBeOnTheScreen();
+});
+
 test('inserts a corner', async () => {
   const launchOptions = await editDrawing();
 

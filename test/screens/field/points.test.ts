@@ -199,3 +199,20 @@ describe('a saved point', () => {
     expect(screen.getByText('Locked')).toBeOnTheScreen();
   });
 });
+
+test('navigates to an imported point that is tapped on the map', async () => {
+  const points = [
+    { ...movePoint(gatePosition, { eastM: -60, northM: 0 }), name: 'Pylon' },
+    { ...gatePosition, name: 'Stile' },
+  ];
+  const drawings = [await createTestDrawingDraft({ kind: 'import', points, connected: false })];
+  const { device } = await renderOfflineProject({ drawings });
+  device.location.setPosition(movePoint(gatePosition, { eastM: 0, northM: -12 }));
+  await renderApp({ device });
+
+  await panToGate();
+  await tapMarker(/Stile/);
+  await pressButton('Navigate to corner');
+
+  expect(await screen.findByText('12.0 m')).toBeOnTheScreen();
+});

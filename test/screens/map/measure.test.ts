@@ -183,6 +183,8 @@ describe('Measure', () => {
     await openUrl('/measure');
     await tapCorners(SQUARE_S.slice(0, 3));
     await act(() => signOut(services));
+    await screen.findByRole('tab', { name: 'Map' });
+    await openUrl('/measure');
     await tapCorners(SQUARE_S.slice(0, 2));
     await act(() => signInTestUser(services, { email }));
     await pressButton('Save drawing');
