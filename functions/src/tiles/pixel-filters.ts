@@ -96,9 +96,9 @@ export function blendHillshade(imagery: Pixels, hillshade: Pixels): Pixels {
   for (let offset = 0; offset < imagery.length; offset += CHANNEL_COUNT) {
     const weight = (HILLSHADE_STRENGTH * hillshade[offset + ALPHA_OFFSET]) / MAX_LEVEL;
     const factor = 1 + weight * (hillshade[offset] / FLAT_HILLSHADE_LEVEL - 1);
-    for (let channel = 0; channel < ALPHA_OFFSET; channel += 1) {
-      blended[offset + channel] = Math.min(MAX_LEVEL, imagery[offset + channel] * factor);
-    }
+    blended[offset] = Math.min(MAX_LEVEL, imagery[offset] * factor);
+    blended[offset + 1] = Math.min(MAX_LEVEL, imagery[offset + 1] * factor);
+    blended[offset + 2] = Math.min(MAX_LEVEL, imagery[offset + 2] * factor);
   }
   return blended;
 }
