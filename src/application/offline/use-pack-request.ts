@@ -10,7 +10,7 @@ import type { PackRequest } from './offline-services';
 const routeParamsSchema = z.union([z.object({ projectId: z.uuid() }), shapeReferenceSchema]);
 
 async function loadProjectRequest(
-  { projects }: Services,
+  { projects }: Pick<Services, 'projects'>,
   projectId: string,
 ): Promise<PackRequest | null> {
   const project = await projects.getProject(projectId);

@@ -8,7 +8,13 @@ const FILE_NAME_PATTERN = /^(.*)\.([a-z0-9]{1,10})$/i;
 
 /** Shares a copy under the attachment's own name, because iOS infers the type from the extension. */
 export async function shareAttachment(
-  { attachments, documentFiles, cacheFiles, shareSheet, session }: Services,
+  {
+    attachments,
+    documentFiles,
+    cacheFiles,
+    shareSheet,
+    session,
+  }: Pick<Services, 'attachments' | 'documentFiles' | 'cacheFiles' | 'shareSheet' | 'session'>,
   { id, fileName, mime }: Pick<Attachment, 'id' | 'fileName' | 'mime'>,
 ): Promise<void> {
   const { account } = session.getState();

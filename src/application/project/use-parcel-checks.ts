@@ -20,7 +20,7 @@ export type ParcelCheck = UseQueryResult<OutlineChange | null>;
 const MAX_CONCURRENT_LOOKUPS = 2;
 
 async function findOutlineChange(
-  { api, sync, savedParcels }: Services,
+  { api, sync, savedParcels }: Pick<Services, 'api' | 'sync' | 'savedParcels'>,
   { id, summary: { countryCode, inspireId, lookupPoint } }: RecordOf<'parcel'>,
   signal: AbortSignal,
 ): Promise<OutlineChange | null> {

@@ -1,15 +1,20 @@
-import { pointToTile } from '@mapbox/tilebelt';
 import type { BoundingBox } from '../geometry/geometry-types';
 import { mergeIntervals, type Interval } from '../geometry/intervals';
+import { projectToWorld } from '../geometry/web-mercator';
 
 export interface TileRange {
   columns: Interval;
   rows: Interval;
 }
 
+function findTileIndexes(lon: number, lat: number, zoom: number): number[] {
+  const { x, y } = projectToWorld({ lat, lon });
+  return [Math.floor(x * 2 ** zoom), Math.floor(y * 2 ** zoom)];
+}
+
 function getTileRange([west, south, east, north]: BoundingBox, zoom: number): TileRange {
-  const [minX, minY] = pointToTile(west, north, zoom);
-  const [maxX, maxY] = pointToTile(east, south, zoom);
+  const [minX, minY] = findTileIndexes(west, north, zoom);
+  const [maxX, maxY] = findTileIndexes(east, south, zoom);
   return { columns: { start: minX, end: maxX + 1 }, rows: { start: minY, end: maxY + 1 } };
 }
 
