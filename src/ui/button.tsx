@@ -10,7 +10,6 @@ type ButtonColors = Record<'fill' | 'border' | 'content', ColorRole>;
 
 const VARIANT_COLORS = {
   primary: { fill: 'primary', border: 'primary', content: 'onPrimary' },
-  navigation: { fill: 'primary', border: 'primary', content: 'onPrimary' },
   secondary: { fill: 'surface', border: 'controlBorder', content: 'text' },
   danger: { fill: 'dangerTint', border: 'danger', content: 'danger' },
 } as const satisfies Record<string, ButtonColors>;

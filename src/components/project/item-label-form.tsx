@@ -14,8 +14,7 @@ import {
   suggestLotName,
   type Lot,
 } from '@/domain/project/lots';
-import type { GeometryRecord } from '@/domain/records/records';
-import { getParcelTitle } from '@/domain/shape/shape';
+import type { ShapeItem } from '@/domain/shape/shape';
 import { FormTextField } from '@/ui/form-text-field';
 import { ListGroup } from '@/ui/list-group';
 import { ChoiceRow } from '@/ui/list-row';
@@ -29,7 +28,10 @@ const formSchema = z.object({
 });
 
 interface ItemLabelFormProps {
-  item: GeometryRecord;
+  item: ShapeItem;
+  /** What the item is called without a name. */
+  placeholder: string;
+  projectName: string;
   /** The lots of the item's project. */
   lots: Lot[];
 }
@@ -38,7 +40,12 @@ function findOrCreateLot(lots: Lot[], name: string): Lot {
   return findLot(lots, name) ?? { name, colorIndex: selectNextColorIndex(lots) };
 }
 
-export function ItemLabelForm({ item, lots }: ItemLabelFormProps): ReactElement {
+export function ItemLabelForm({
+  item,
+  placeholder,
+  projectName,
+  lots,
+}: ItemLabelFormProps): ReactElement {
   const { t } = useTranslation();
   const { records } = useServices();
   const [isNewLot, setIsNewLot] = useState(false);
@@ -72,7 +79,7 @@ export function ItemLabelForm({ item, lots }: ItemLabelFormProps): ReactElement 
   return (
     <EditScreen
       title={t('itemLabel.title')}
-      subtitle={item.type === 'parcel' ? getParcelTitle(item.summary) : undefined}
+      subtitle={projectName}
       hasChanges={isDirty}
       saving={saving}
       onSave={handleSubmit((values) => saving.mutate(values))}
@@ -81,6 +88,7 @@ export function ItemLabelForm({ item, lots }: ItemLabelFormProps): ReactElement 
         control={control}
         name="name"
         label={t('common.name')}
+        placeholder={placeholder}
         invalidMessage={t('common.maxLength', { limit })}
         autoFocus={!item.name}
         autoCapitalize="words"
@@ -111,7 +119,6 @@ export function ItemLabelForm({ item, lots }: ItemLabelFormProps): ReactElement 
           name="lotName"
           label={t('lot.name')}
           invalidMessage={t('projects.nameInvalid', { limit })}
-          autoFocus
           selectTextOnFocus
           returnKeyType="done"
         />

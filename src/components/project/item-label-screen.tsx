@@ -1,25 +1,28 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useShapeListing } from '@/application/project/use-projects';
+import { useProjectListing } from '@/application/project/use-projects';
 import { listLots } from '@/domain/project/lots';
 import type { ShapeItem } from '@/domain/shape/shape';
-import { LoadingState } from '@/ui/loading-state';
-import { Screen } from '@/ui/screen';
 import { NotFoundScreen } from '../shell/not-found-screen';
+import { QueryRoute } from '../shell/query-route';
 import { ShapeRoute } from '../shell/shape-route';
 import { ItemLabelForm } from './item-label-form';
 
-function ItemLabelLoader({ item: { id, projectId } }: { item: ShapeItem }): ReactElement {
+function ItemLabelLoader(props: { item: ShapeItem; placeholder: string }): ReactElement {
   const { t } = useTranslation();
-  const { parcels, drawings } = useShapeListing(projectId);
-  const items = [...parcels, ...drawings];
-  const item = items.find((candidate) => candidate.id === id);
-  return item ? (
-    <ItemLabelForm item={item} lots={listLots(items)} />
-  ) : (
-    <Screen kind="modal" title={t('itemLabel.title')}>
-      <LoadingState />
-    </Screen>
+  const query = useProjectListing(props.item.projectId);
+  return (
+    <QueryRoute
+      title={t('itemLabel.title')}
+      query={query}
+      renderScreen={({ project, parcels, drawings }) => (
+        <ItemLabelForm
+          {...props}
+          projectName={project.name}
+          lots={listLots([...parcels, ...drawings])}
+        />
+      )}
+    />
   );
 }
 
@@ -28,7 +31,9 @@ export function ItemLabelScreen(): ReactElement {
   return (
     <ShapeRoute
       title={t('itemLabel.title')}
-      renderScreen={({ item }) => (item ? <ItemLabelLoader item={item} /> : <NotFoundScreen />)}
+      renderScreen={({ item, title }) =>
+        item ? <ItemLabelLoader item={item} placeholder={title} /> : <NotFoundScreen />
+      }
     />
   );
 }

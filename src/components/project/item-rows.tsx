@@ -21,9 +21,8 @@ import { LotBadge } from '@/ui/lot-badge';
 import { NumberBadge } from '@/ui/number-badge';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
-import { POINT_GLYPHS } from '../shape/point-glyphs';
 import { AttachmentBadge } from './attachment-badge';
-import { getNoteTitle, RECORD_GLYPHS } from './record-titles';
+import { getNoteTitle, getRecordGlyph, getRecordTitle, RECORD_GLYPHS } from './record-titles';
 import { RefusalBadge } from './refusal-badge';
 import type { ItemMenuTarget } from './use-item-menu';
 
@@ -84,14 +83,13 @@ export function ParcelRow({ number, isDuplicate, ...props }: ParcelRowProps): Re
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const { id, name, summary } = props.item;
-  const reference = getParcelTitle(summary);
-  const details = [name ? reference : summary.locality, formatArea(summary.areaM2)];
+  const details = [name ? getParcelTitle(summary) : summary.locality, formatArea(summary.areaM2)];
   return (
     <ItemRow
       {...props}
       leading={<NumberBadge value={number} />}
       isShape
-      title={name ? name : reference}
+      title={getRecordTitle(t, props.item)}
       description={details.filter(Boolean).join(' · ')}
       onPress={() => router.dismissTo({ pathname: '/', params: { itemId: id } })}
     >
@@ -108,7 +106,7 @@ export function DrawingRow({ hasLotBadge, ...props }: DrawingRowProps): ReactEle
   const { t } = useTranslation();
   const { formatArea } = useFormatters();
   const { drawings } = useServices();
-  const { id, name, kind, areaM2, pointType, lot } = props.item;
+  const { id, kind, areaM2, pointType, lot } = props.item;
   const { data: pointCount } = useProjectQuery(
     ['point-count', id],
     async () => (await drawings.getDrawing(id))?.points.length ?? null,
@@ -121,8 +119,8 @@ export function DrawingRow({ hasLotBadge, ...props }: DrawingRowProps): ReactEle
     <ItemRow
       {...props}
       isShape
-      glyph={pointType ? POINT_GLYPHS[pointType] : RECORD_GLYPHS.drawing}
-      title={name || t('shape.untitledDrawing')}
+      glyph={getRecordGlyph(props.item)}
+      title={getRecordTitle(t, props.item)}
       description={[t(`projectDetail.drawingKind.${kind}`), detail].filter(Boolean).join(' · ')}
       onPress={() => router.navigate({ pathname: '/drawing', params: { itemId: id } })}
     >

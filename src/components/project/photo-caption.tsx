@@ -9,8 +9,16 @@ import { LinkButton } from '@/ui/button';
 import { useSheet } from '@/ui/use-sheet';
 import { SingleFieldForm } from './single-field-form';
 
+interface PhotoCaptionProps {
+  photo: Attachment;
+  projectName: string;
+}
+
 /** The caption as a button that edits it. */
-export function PhotoCaption({ photo: { id, caption } }: { photo: Attachment }): ReactElement {
+export function PhotoCaption({
+  photo: { id, caption },
+  projectName,
+}: PhotoCaptionProps): ReactElement {
   const { t } = useTranslation();
   const { attachments } = useServices();
   const sheet = useSheet();
@@ -27,7 +35,7 @@ export function PhotoCaption({ photo: { id, caption } }: { photo: Attachment }):
         label={caption ? caption : t('attachment.addCaption')}
         onPress={sheet.open}
       />
-      <BottomSheet sheet={sheet} title={t('attachment.caption')} hasInput>
+      <BottomSheet sheet={sheet} title={t('attachment.caption')} subtitle={projectName} hasInput>
         <SingleFieldForm
           label={t('attachment.caption')}
           initialText={caption}

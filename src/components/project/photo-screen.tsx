@@ -22,7 +22,13 @@ import { ProjectRoute } from './project-route';
 import { useDeletionPrompt } from './use-deletion-prompt';
 import { ZoomablePhoto } from './zoomable-photo';
 
-function PhotoViewer({ photos, index }: { photos: Attachment[]; index: number }): ReactElement {
+interface PhotoViewerProps {
+  photos: Attachment[];
+  index: number;
+  projectName: string;
+}
+
+function PhotoViewer({ photos, index, projectName }: PhotoViewerProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { formatDateTime } = useFormatters();
@@ -59,7 +65,7 @@ function PhotoViewer({ photos, index }: { photos: Attachment[]; index: number })
       }
       footer={
         <>
-          <PhotoCaption photo={photo} />
+          <PhotoCaption photo={photo} projectName={projectName} />
           <Row justify="space-between">
             <IconButton
               variant="outlined"
@@ -99,11 +105,11 @@ export function PhotoScreen(): ReactElement {
   return (
     <ProjectRoute
       title={title}
-      renderScreen={({ attachments }) => {
+      renderScreen={({ project, attachments }) => {
         const photos = attachments.filter(({ type }) => type === 'photo');
         const index = photos.findIndex(({ id }) => id === photoId);
         return index >= 0 ? (
-          <PhotoViewer photos={photos} index={index} />
+          <PhotoViewer photos={photos} index={index} projectName={project.name} />
         ) : (
           <Screen kind="modal" title={title}>
             <EmptyState glyph={ImageOff} tone="neutral" title={t('errors.item-not-found')} />

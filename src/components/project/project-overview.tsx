@@ -64,7 +64,7 @@ function ProjectTotal({ listing, total }: ProjectOverviewProps): ReactElement {
       <Text variant="label" color="textSecondary">
         {t('common.totalArea')}
       </Text>
-      <Text variant="readout" isNumeric>
+      <Text variant="readout" isNumeric numberOfLines={1} adjustsFontSizeToFit>
         {total ? formatArea(total.areaM2) : '…'}
       </Text>
       <Text variant="secondary" color="textSecondary">

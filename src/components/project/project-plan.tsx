@@ -19,7 +19,7 @@ const MAX_LABEL_COUNT = 15;
 export function ProjectPlan({ listing }: { listing: ProjectListing }): ReactElement {
   const { t } = useTranslation();
   const { parcels, drawings } = usePlanShapes([...listing.parcels, ...listing.drawings], HEIGHT);
-  const parcelNumbers = parcels.length <= MAX_LABEL_COUNT ? numberParcels(listing) : {};
+  const parcelNumbers = parcels.length <= MAX_LABEL_COUNT ? numberParcels(listing.parcels) : {};
   return (
     <Touchable
       aria-label={t('projectDetail.showOnMap')}

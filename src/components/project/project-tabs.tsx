@@ -44,7 +44,7 @@ interface TabContent {
 function createParcelRows({ listing, totals, onOpenMenu }: TabContent): ReactElement[] {
   const { parcels } = listing;
   const groups = groupAreaItems(listing);
-  const parcelNumbers = numberParcels(listing);
+  const parcelNumbers = numberParcels(parcels);
 
   function createRow(item: GeometryRecord): ReactElement {
     return item.type === 'drawing' ? (

@@ -17,6 +17,7 @@ import { IconButton } from '@/ui/icon-button';
 import { MenuSheet, type MenuAction } from '@/ui/menu-sheet';
 import { Screen } from '@/ui/screen';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
+import { ExpiredSignInNotice } from '../account/expired-sign-in-notice';
 import { openGuideArticle } from '../guide/guide-button';
 import { CardList } from './card-list';
 import { FirstSyncState } from './first-sync-state';
@@ -109,7 +110,7 @@ export function ProjectsScreen(): ReactElement {
         {!projects && <QueryFallback query={query} />}
         {projects?.length === 0 && (
           <>
-            <StorageNotices />
+            {isFirstSyncPending ? <ExpiredSignInNotice /> : <StorageNotices />}
             {isFirstSyncPending ? (
               <FirstSyncState />
             ) : (

@@ -9,6 +9,7 @@ import StickyNote from 'lucide-react-native/icons/sticky-note';
 import { getParcelTitle } from '@/domain/shape/shape';
 import type { RecordType, SyncRecord } from '@/domain/records/records';
 import type { Glyph } from '@/ui/icon';
+import { POINT_GLYPHS } from '../shape/point-glyphs';
 
 const MAX_NOTE_TITLE_LENGTH = 80;
 
@@ -26,14 +27,20 @@ export const RECORD_GLYPHS: Record<
 };
 
 export function getRecordGlyph(record: SyncRecord): Glyph {
+  if (record.type === 'drawing' && record.pointType) {
+    return POINT_GLYPHS[record.pointType];
+  }
   return RECORD_GLYPHS[record.type === 'attachment' ? record.attachmentType : record.type];
 }
 
 /** The start of the note's first line. */
 export function getNoteTitle(t: TFunction, text: string): string {
   const characters = Array.from(text.trim().split('\n')[0]);
+  if (characters.length === 0) {
+    return t('note.empty');
+  }
   const title = characters.slice(0, MAX_NOTE_TITLE_LENGTH).join('');
-  return characters.length > MAX_NOTE_TITLE_LENGTH ? `${title}…` : title || t('note.empty');
+  return characters.length > MAX_NOTE_TITLE_LENGTH ? `${title}…` : title;
 }
 
 export function getRecordTitle(t: TFunction, record: SyncRecord): string {
@@ -43,7 +50,7 @@ export function getRecordTitle(t: TFunction, record: SyncRecord): string {
     case 'parcel':
       return record.name ? record.name : getParcelTitle(record.summary);
     case 'drawing':
-      return record.name || t('shape.untitledDrawing');
+      return record.name ? record.name : t('shape.untitledDrawing');
     case 'note':
       return getNoteTitle(t, record.text);
     case 'attachment':

@@ -1,9 +1,10 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
+import type { NavigationAction } from 'expo-router/react-navigation';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { useSheet } from '@/ui/use-sheet';
+import { useLeaveGuard } from './use-leave-guard';
 
 interface DiscardGuardProps {
   /** To leave after saving, navigate in an effect that runs once this is false. */
@@ -23,14 +24,9 @@ export function DiscardGuard({
   const sheet = useSheet();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    // Only a sign-out resets the routes, and the input must not stay on screen after it.
-    if (data.action.type === 'RESET') {
-      navigation.dispatch(data.action);
-    } else {
-      setBlockedAction(data.action);
-      sheet.open();
-    }
+  useLeaveGuard(hasUnsavedChanges, (action) => {
+    setBlockedAction(action);
+    sheet.open();
   });
 
   return (

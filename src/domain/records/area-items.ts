@@ -18,7 +18,7 @@ export function groupAreaItems({ parcels, drawings }: ShapeListing): LotGroup<Ge
 }
 
 /** The number of each parcel item by its id, counted from 1 through the lots. */
-export function numberParcels({ parcels }: ShapeListing): Record<string, number> {
+export function numberParcels(parcels: ShapeListing['parcels']): Record<string, number> {
   const orderedParcels = groupByLot(parcels, ({ lot }) => lot).flatMap(({ items }) => items);
   return Object.fromEntries(orderedParcels.map(({ id }, index) => [id, index + 1]));
 }

@@ -106,7 +106,7 @@ describe('sign-in', () => {
 
   test('offers to try again when the function is unreachable', async () => {
     const { device } = await renderApp({ url: '/sign-in' });
-    act(() => device.network.setOnline(false));
+    device.network.setOnline(false);
 
     await enterText('Email address', createTestEmail());
     await pressButton('Send code');
@@ -128,11 +128,11 @@ describe('session', () => {
 
   test('keeps the credentials through an offline restart', async () => {
     const { device, uid } = await renderSettings();
-    act(() => device.network.setOnline(false));
+    device.network.setOnline(false);
 
     const { services } = await renderApp({ device, url: '/settings' });
 
-    expect(await services.authenticator.getCredentials()).toMatchObject({ uid });
+    expect(await act(() => services.authenticator.getCredentials())).toMatchObject({ uid });
   });
 
   test('discards credentials that outlasted a reinstallation', async () => {
@@ -143,7 +143,7 @@ describe('session', () => {
       url: '/settings',
     });
 
-    expect(await services.authenticator.getCredentials()).toBeNull();
+    expect(await act(() => services.authenticator.getCredentials())).toBeNull();
     expect(secureStore.items.size).toBe(0);
   });
 
@@ -159,10 +159,10 @@ describe('session', () => {
 
   test('shows unsynced work only to its owner after an account switch', async () => {
     const { device, email, services } = await renderSettings();
-    act(() => device.network.setOnline(false));
+    device.network.setOnline(false);
     await act(() => createTestProject(services, { name: 'Farm North' }));
     await signOutInSettings();
-    act(() => device.network.setOnline(true));
+    device.network.setOnline(true);
 
     await act(() => signInTestUser(services));
     await pressTab('Projects');
@@ -174,10 +174,10 @@ describe('session', () => {
 
   test('brings a unit that was chosen offline to a second phone', async () => {
     const { device, email, services, uid } = await renderSettings();
-    act(() => device.network.setOnline(false));
+    device.network.setOnline(false);
     await selectOption('Length unit', 'Feet');
     await screen.findByRole('button', { name: 'Feet' });
-    act(() => device.network.setOnline(true));
+    device.network.setOnline(true);
     await waitFor(async () =>
       expect(await services.accountDocuments.readPreferences(uid)).toMatchObject({
         lengthUnit: 'ft',

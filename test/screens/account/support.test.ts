@@ -46,7 +46,7 @@ test('delivers a message that was written offline once after a restart', async (
   device.network.setOnline(true);
 
   expect(await screen.findByText('Sent')).toBeOnTheScreen();
-  expect(await countNotifications(email)).toBe(1);
+  expect(await act(() => countNotifications(email))).toBe(1);
 });
 
 test('shows a message once when its response was lost', async () => {
@@ -70,7 +70,7 @@ test("marks the operator's reply as unread until the thread is opened", async ()
   await sendQuestion();
   await screen.findByText('Sent');
   await pressButton('Back');
-  await replyAsOperator(uid, 'We will check');
+  await act(() => replyAsOperator(uid, 'We will check'));
 
   await renderApp({ device, url: '/settings' });
   await pressButton('1 new reply');

@@ -1,6 +1,7 @@
-import { configure } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { NativeModules } from 'react-native';
-import { fetchThroughActiveNetwork } from './test-network';
+import { failPendingRequests, fetchThroughActiveNetwork } from './test-network';
 
 Object.assign(globalThis, globalThis.nodeGlobals, { fetch: fetchThroughActiveNetwork });
 
@@ -8,6 +9,18 @@ Object.assign(globalThis, globalThis.nodeGlobals, { fetch: fetchThroughActiveNet
 NativeModules.RNMapsAirModule = {};
 
 configure({ asyncUtilTimeout: Number(process.env.ASYNC_TIMEOUT_MS ?? 30_000) });
+
+// React Query's five-minute garbage collection timers would keep the process alive.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+// The library's own hook first yields to the event loop, during which the running app would render.
+afterEach(cleanupAsync);
+afterEach(failPendingRequests);
 
 jest.mock(
   'react-native-safe-area-context',
@@ -21,3 +34,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureFirstChildLayout: () => ({ x: 0, y: 0, width: 390, height: 844 }),
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 56 }),
 }));
+
+// Beside Node's Buffer, which a phone lacks, this library takes Expo's TextDecoder for a native one.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const { Buffer } = globalThis;
+  globalThis.Buffer = undefined;
+  const library = jest.requireActual('@exodus/bytes/encoding-lite.js');
+  globalThis.Buffer = Buffer;
+  return library;
+});

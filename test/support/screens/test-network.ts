@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto';
-import { act } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native/pure';
 import { createStore } from 'zustand/vanilla';
-import { API_BASE_URL, MAILBOX_URL } from '../../../dev/backend-addresses';
+import { API_BASE_URL, MAILBOX_URL, PORTS } from '../../../dev/backend-addresses';
 
 let activeNetwork = null;
+const requestRejecters = [];
 
 function sendRequest(request) {
   // A pooled socket can outlive the emulator's keep-alive period during a slow transform.
@@ -12,11 +13,31 @@ function sendRequest(request) {
 }
 
 /** The global `fetch` of screen tests. The mailbox is the tester's, so it is never offline. */
-export function fetchThroughActiveNetwork(input, init) {
+export async function fetchThroughActiveNetwork(input, init) {
   const request = new Request(input, init);
-  return activeNetwork && !request.url.startsWith(MAILBOX_URL)
-    ? activeNetwork.fetch(request)
-    : sendRequest(request);
+  if (!activeNetwork || request.url.startsWith(MAILBOX_URL)) {
+    return sendRequest(request);
+  }
+  try {
+    return await new Promise((resolve, reject) => {
+      requestRejecters.push(reject);
+      activeNetwork.fetch(request).then(resolve, reject);
+    });
+  } catch (error) {
+    // Firebase Authentication leaks a 30 s timer when `fetch` rejects. It reports an unreadable body
+    // as the same network failure.
+    if (new URL(request.url).port === String(PORTS.auth)) {
+      return new Response('');
+    }
+    throw error;
+  }
+}
+
+/** Fails the requests that are stalled or in flight, whose timeouts would outlast the test file. */
+export function failPendingRequests() {
+  for (const reject of requestRejecters.splice(0)) {
+    reject(new TypeError('Network request failed'));
+  }
 }
 
 /** One device's connection: the `network` port, and the transport of every request. */
