@@ -36,7 +36,7 @@ const LANDMARK_STYLES: Record<LandmarkKind, { minZoom: number; zoomDelay: number
 
 const ROAD_STYLES: Partial<Record<RoadKind, { kind: LabelKind; minZoom: number }>> = {
   motorway: { kind: 'majorRoad', minZoom: 10 },
-  primary: { kind: 'majorRoad', minZoom: 12 },
+  primary: { kind: 'majorRoad', minZoom: 13 },
   secondary: { kind: 'road', minZoom: 14 },
   minor: { kind: 'road', minZoom: 15 },
   service: { kind: 'road', minZoom: 17 },
