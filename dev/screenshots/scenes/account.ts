@@ -1,5 +1,7 @@
 import { randomInt } from 'node:crypto';
+import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
+import { deleteAccount } from '../../../functions/src/account/delete-account';
 import { replyToThread } from '../../../functions/src/chat/support-threads';
 import { createOperatorContext } from '../../../scripts/operator-context';
 import { readSignInCode } from '../../account/read-sign-in-code';
@@ -56,6 +58,22 @@ export const scenes: Scenes = {
     await runDevAction('Go online');
     await runDevAction('Sign in as new paid user');
     await captureScreen('paywall-subscribed');
+  },
+
+  interruptions: async (tools) => {
+    const { page, t, openUrl, pressControl, captureScreen } = tools;
+    const email = createEmail();
+    await openUrl('/paywall');
+    await page.route(`**${verifyPurchaseEndpoint.path}`, (route) => route.abort());
+    await pressControl(t('paywall.subscribe'));
+    await page.getByLabel(t('signIn.codeLabel')).fill(await requestCode(tools, email));
+    await page.getByText(t('paywall.confirming')).waitFor();
+    await captureScreen('paywall-confirming');
+
+    await deleteAccount(operator, (await operator.auth.getUserByEmail(email)).uid);
+    await openUrl('/');
+    await page.getByText(t('accountDeletion.erased')).waitFor();
+    await captureScreen('account-deleted');
   },
 
   support: async (tools) => {

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
 import { readMailbox } from '../../../dev/read-mailbox';
 import { renderApp } from '../../support/screens/render-app';
