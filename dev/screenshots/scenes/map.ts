@@ -55,6 +55,16 @@ export const scenes: Scenes = {
     await captureMap(tools, 'parcel-summary');
   },
 
+  'street-map': async (tools) => {
+    const { page, t, openUrl, pressControl } = tools;
+    const { countryCode, inspireId } = DEMO_PARCELS.farmyard;
+    await openUrl('/');
+    await pressControl(t('layers.baseMaps.map'), 'radio');
+    await openUrl(`/?countryCode=${countryCode}&inspireId=${inspireId}`);
+    await page.getByText(t('land.planning')).waitFor();
+    await captureMap(tools, 'street-map-parcel');
+  },
+
   'other-parcels': async (tools) => {
     const { t, openUrl, runDevAction, pressControl } = tools;
     await openUrl('/');

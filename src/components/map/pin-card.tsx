@@ -31,7 +31,7 @@ export function PinCard({
       {request ? (
         <ListRow
           title={t('map.openParcelAtPin')}
-          description={label === undefined ? coordinateText : `${label}\n${coordinateText}`}
+          description={label ?? coordinateText}
           onPress={() => onRequestParcel(request)}
           trailing={
             <Row gap="none">

@@ -10,14 +10,16 @@ import type { ParcelAdder } from '@/application/parcel/use-add-parcels';
 import { useProjectTotals } from '@/application/project/use-project-totals';
 import { useShapeListing } from '@/application/project/use-projects';
 import { getParcelKey } from '@/domain/parcel/parcel';
+import { groupByLot } from '@/domain/project/lots';
 import { Button } from '@/ui/button';
 import { FloatingCard } from '@/ui/floating-card';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
+import { LotBadge } from '@/ui/lot-badge';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { SPACING } from '@/ui/tokens';
+import { LOT_COLORS, SPACING } from '@/ui/tokens';
 import type { FocusedProject } from './use-project-focus';
 
 interface ProjectFocusCardProps {
@@ -46,12 +48,13 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
   const rowProps = {
     title: name ?? t('common.loading'),
     description: figures.filter(Boolean).join(' · '),
-    children: notes.length > 0 && (
-      <Text variant="metadata" color="textHint">
-        {notes.join(' ')}
-      </Text>
-    ),
   };
+  const noteText = notes.length > 0 && (
+    <Text variant="metadata" color="textHint">
+      {notes.join(' ')}
+    </Text>
+  );
+  const lots = groupByLot([...listing.parcels, ...listing.drawings], ({ lot }) => lot).flatMap(({ lot }) => lot ?? []);
 
   function returnToProject(): void {
     onClose();
@@ -68,7 +71,10 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
           glyph={Folder}
           onPress={returnToProject}
           trailing={<IconButton label={t('common.close')} glyph={X} onPress={onClose} />}
-        />
+        >
+          {lots.slice(0, LOT_COLORS.length).map((lot) => <LotBadge key={lot.name} lot={lot} />)}
+          {noteText}
+        </ListRow>
       </FloatingCard>
     );
   }
@@ -95,7 +101,7 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
               <Button label={t('common.done')} onPress={returnToProject} />
             </Row>
           }
-        />
+        >{noteText}</ListRow>
       </View>
     </FloatingCard>
   );

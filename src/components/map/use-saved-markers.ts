@@ -24,8 +24,15 @@ function getInteriorPoint(coordinates: object, getGeometry: () => MultiPolygon):
   return point;
 }
 
-function joinLabel({ name, lot }: ItemLabel): string {
-  return [name, lot?.name].filter(Boolean).join(' · ');
+/** The map shows a named item's lot by its colour, which leaves space for the other labels. */
+function describeItem(
+  { name = '', lot }: ItemLabel,
+  defaultText: string,
+): Pick<MapMarker, 'text' | 'accessibilityLabel'> {
+  if (name === '') {
+    return { text: defaultText, accessibilityLabel: defaultText };
+  }
+  return { text: name, accessibilityLabel: lot ? `${name} · ${lot.name}` : name };
 }
 
 function openDrawing(itemId: string, corner?: number): void {
@@ -35,31 +42,25 @@ function openDrawing(itemId: string, corner?: number): void {
 /** One marker for a point, or for each point of a point list. */
 function createPointMarkers(drawing: Drawing): MapMarker[] {
   const isSinglePoint = drawing.kind === 'point';
-  return drawing.points.map((point, index) => {
-    const text = isSinglePoint ? joinLabel(drawing) : (point.name ?? String(index + 1));
-    return {
-      id: `${drawing.id}/${index}`,
-      kind: 'point',
-      pointType: drawing.pointType,
-      point,
-      text,
-      accessibilityLabel: text,
-      onPress: () => openDrawing(drawing.id, isSinglePoint ? undefined : index + 1),
-    };
-  });
+  return drawing.points.map((point, index) => ({
+    ...describeItem(isSinglePoint ? drawing : point, String(index + 1)),
+    id: `${drawing.id}/${index}`,
+    kind: 'point',
+    pointType: drawing.pointType,
+    point,
+    onPress: () => openDrawing(drawing.id, isSinglePoint ? undefined : index + 1),
+  }));
 }
 
 function createDrawingLabel(drawing: Drawing, defaultName: string): MapMarker {
-  const { id, name, lot, points, closed } = drawing;
-  const text = joinLabel({ name: name === '' ? defaultName : name, lot });
+  const { id, points, closed } = drawing;
   return {
+    ...describeItem(drawing, defaultName),
     id,
     kind: 'label',
     point: closed
       ? getInteriorPoint(points, () => getDrawingGeometry(drawing))
       : points[Math.floor(points.length / 2)],
-    text,
-    accessibilityLabel: text,
     onPress: () => openDrawing(id),
   };
 }
@@ -73,20 +74,16 @@ export function useSavedMarkers({
   const { t } = useTranslation();
 
   function createParcelLabels(item: ProjectParcel): MapMarker[] {
-    const { id, projectId, snapshot } = item;
-    const label = joinLabel(item);
-    if (label === '' && projectId !== focusedProjectId) {
+    const { id, projectId, name, lot, snapshot } = item;
+    if (!name && !lot && projectId !== focusedProjectId) {
       return [];
     }
-    const text = label === '' ? getParcelTitle(snapshot) : label;
-    const point = getInteriorPoint(snapshot.geometry, () => snapshot.geometry);
     return [
       {
+        ...describeItem(item, lot?.name ?? getParcelTitle(snapshot)),
         id,
         kind: 'label',
-        point,
-        text,
-        accessibilityLabel: text,
+        point: getInteriorPoint(snapshot.geometry, () => snapshot.geometry),
         onPress: () => onParcelPress(id),
       },
     ];
