@@ -54,7 +54,9 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
       {notes.join(' ')}
     </Text>
   );
-  const lots = groupByLot([...listing.parcels, ...listing.drawings], ({ lot }) => lot).flatMap(({ lot }) => lot ?? []);
+  const lots = groupByLot([...listing.parcels, ...listing.drawings], ({ lot }) => lot).flatMap(
+    ({ lot }) => lot ?? [],
+  );
 
   function returnToProject(): void {
     onClose();
@@ -72,7 +74,9 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
           onPress={returnToProject}
           trailing={<IconButton label={t('common.close')} glyph={X} onPress={onClose} />}
         >
-          {lots.slice(0, LOT_COLORS.length).map((lot) => <LotBadge key={lot.name} lot={lot} />)}
+          {lots.slice(0, LOT_COLORS.length).map((lot) => (
+            <LotBadge key={lot.name} lot={lot} />
+          ))}
           {noteText}
         </ListRow>
       </FloatingCard>
@@ -101,7 +105,9 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
               <Button label={t('common.done')} onPress={returnToProject} />
             </Row>
           }
-        >{noteText}</ListRow>
+        >
+          {noteText}
+        </ListRow>
       </View>
     </FloatingCard>
   );
