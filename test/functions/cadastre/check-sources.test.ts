@@ -4,7 +4,7 @@ import { createGeoJson, createSquareRing } from '../../support/cadastre-fixtures
 import { startSourceServer } from '../../support/functions/source-server';
 
 const BODIES = {
-  'fr-ign': createGeoJson([[{ idu: '360010000A0075' }, createSquareRing([2, 47], 0.001)]]),
+  'ie-tailte': createGeoJson([[{ SP_ID: 1_000_001 }, createSquareRing([-8, 53], 0.001)]]),
   'lv-vzd': createGeoJson([]),
 };
 
@@ -27,10 +27,10 @@ function runCheckSources(...idPrefixes) {
 }
 
 it('succeeds when every selected source answers', async () => {
-  expect(await runCheckSources('fr-ign')).toEqual({
+  expect(await runCheckSources('ie-tailte')).toEqual({
     exitCode: 0,
     stdout: expect.stringMatching(
-      /fr-ign +ok .* parcel 360010000A0075 in EPSG:2154\n1 of 1 sources passed/,
+      /ie-tailte +ok .* parcel 1000001 in EPSG:2157\n1 of 1 sources passed/,
     ),
   });
 });
