@@ -96,6 +96,19 @@ module.exports = defineConfig([
     ),
   },
   {
+    files: ['src/{application,database}/**/*.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':function > .params > TSTypeAnnotation > TSTypeReference[typeName.name=/^(Core)?Services$/]',
+          message: 'Take a Pick of the members that the function uses.',
+        },
+      ],
+    },
+  },
+  {
     files: ['src/domain/**/*.ts'],
     rules: restrictImports(
       [...DEVICE_PACKAGES, 'react', 'react-*', 'node:*'],

@@ -2,7 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { z } from 'zod';
 import { shapeReferenceSchema, type ShapeReference } from '@/domain/shape/shape';
 import { useServices } from '../core/use-services';
-import { loadShape } from '../shape/load-shape';
+import { loadShape, type ShapeSources } from '../shape/load-shape';
 import { useProjectQuery } from '../project/use-project-query';
 import type { Services } from '../services';
 import type { PackRequest } from './offline-services';
@@ -24,7 +24,7 @@ async function loadProjectRequest(
 }
 
 async function loadParcelRequest(
-  services: Services,
+  services: ShapeSources,
   reference: ShapeReference,
 ): Promise<PackRequest | null> {
   const shape = await loadShape(services, reference);

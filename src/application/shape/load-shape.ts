@@ -10,7 +10,8 @@ import {
 import { findAccountParcel, type LocalParcelSources } from '../parcel/open-parcel';
 import type { Services } from '../services';
 
-type ShapeSources = LocalParcelSources & Pick<Services, 'drawings' | 'readGridFile' | 'i18n'>;
+export type ShapeSources = LocalParcelSources &
+  Pick<Services, 'drawings' | 'readGridFile' | 'i18n'>;
 
 async function loadItemShape(sources: ShapeSources, itemId: string): Promise<Shape | null> {
   const savedParcel = await sources.savedParcels.getParcel(itemId);

@@ -1,11 +1,14 @@
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useServices } from '@/application/core/use-services';
 import { useRefusedRecords } from '@/application/project/use-projects';
 import type { RefusedRecord } from '@/domain/sync/pending-changes';
 import { Button } from '@/ui/button';
+import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
+import { SPACING } from '@/ui/tokens';
 import { CardList } from './card-list';
 import { QueryFallback } from './query-fallback';
 import { RefusedRecordCard } from './refused-record-card';
@@ -39,11 +42,11 @@ export function SyncScreen(): ReactElement {
         getKey={({ record }) => record.id}
         renderCard={(refused) => <RefusedRecordCard {...refused} onDelete={requestDeletion} />}
         header={
-          <>
+          <Column style={styles.header}>
             <StorageNotices />
             <SyncSummary />
             {query.isError && <QueryFallback query={query} />}
-          </>
+          </Column>
         }
         footer={<DeviceOnlyFileGroup />}
       />
@@ -51,3 +54,5 @@ export function SyncScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingTop: SPACING.md } });
