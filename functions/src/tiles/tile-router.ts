@@ -1,10 +1,11 @@
 import { millisecondsInMinute, secondsInDay } from 'date-fns/constants';
-import { Router, type Request } from 'express';
+import { Router, type ErrorRequestHandler, type Request } from 'express';
 import { z } from 'zod';
-import { AppError } from '@/domain/errors/app-error';
+import { AppError, hasErrorCode } from '@/domain/errors/app-error';
 import { PLAIN_IMAGERY_HEADER } from '@/domain/tiles/pack-tile-response';
 import {
   getMaxTileZoom,
+  overlayLayerSchema,
   packLayerSchema,
   streetTileScaleSchema,
   tileLayerSchema,
@@ -15,6 +16,8 @@ import { getIpKey } from '../http/caller';
 import { createDisconnectSignal } from '../http/disconnect-signal';
 import { parseInput } from '../http/parse-input';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
+import { encodePixels, type EncodedImage } from '../raster/tile-pixels';
+import { FAILURE_HATCHING } from './failure-hatching';
 import { createPackAuthorizer } from './pack-access';
 import type { TileRequest, TileStatus } from './tile-source';
 
@@ -61,6 +64,21 @@ function assertPackCanStore({ isFinal, isPlainImagery, retryAfterSeconds }: Tile
   }
 }
 
+/** The map draws nothing for an error status, and an empty overlay would read as clear land. */
+function createRefusedOverlayHandler(): ErrorRequestHandler {
+  let hatching: EncodedImage | undefined;
+  return async (error, request, response, next) => {
+    if (
+      !hasErrorCode(error, 'rate-limited') ||
+      !overlayLayerSchema.safeParse(request.params.layer).success
+    ) {
+      return next(error);
+    }
+    hatching ??= await encodePixels(FAILURE_HATCHING);
+    response.type(hatching.contentType).send(hatching.bytes);
+  };
+}
+
 export function createTileRouter(dependencies: Dependencies): Router {
   const { tileSource, clock } = dependencies;
   const router = Router();
@@ -82,6 +100,8 @@ export function createTileRouter(dependencies: Dependencies): Router {
     }
     response.set('Cross-Origin-Resource-Policy', 'cross-origin').type(contentType).send(bytes);
   });
+
+  router.use('/tiles/:layer', createRefusedOverlayHandler());
 
   router.get('/pack-tiles/:layer/:z/:x/:y', async (request, response) => {
     const signal = createDisconnectSignal(request);

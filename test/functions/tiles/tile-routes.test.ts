@@ -76,6 +76,19 @@ describe('on-screen tiles', () => {
     expect((await server.createClient().sendRequest(path)).status).toBe(200);
   });
 
+  test('answers a limited overlay request with an uncached image, so that it is not blank', async () => {
+    const client = server.createClient();
+    await exhaustLimit(SCREEN_TILE_LIMIT, client, path);
+
+    const { status, headers } = await client.sendRequest('/tiles/flood-zones/14/8186/5448');
+
+    expect([status, headers.get('content-type'), headers.get('cache-control')]).toEqual([
+      200,
+      'image/png',
+      'no-store',
+    ]);
+  });
+
   test('answers any valid tile of any layer with an image', async ({ onTestFinished }) => {
     const body = await createPhotoImage([128, 100, 0]);
     const sourceServer = await startSourceServer(() => ({ body }));
