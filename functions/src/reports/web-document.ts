@@ -51,6 +51,7 @@ details a { display: inline-block; min-width: 128px; padding: 12px 4px; }
 @media (max-width: 480px) {
   .card { padding: 16px 12px 0; }
   th, td { padding: 6px 2px; font-size: 12px; }
+  td.numeric { padding-left: 6px; }
   figcaption { font-size: 11px; }
 }
 @media print {

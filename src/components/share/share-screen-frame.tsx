@@ -1,10 +1,10 @@
-import { usePreventRemove } from 'expo-router/react-navigation';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/application/core/use-is-online';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { GuideButton } from '../guide/guide-button';
+import { useLeaveGuard } from '../shell/use-leave-guard';
 
 interface ShareScreenFrameProps {
   subtitle: string;
@@ -22,7 +22,7 @@ export function ShareScreenFrame({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { onBack } = screenProps;
-  usePreventRemove(onBack !== undefined, () => onBack?.());
+  useLeaveGuard(onBack !== undefined, () => onBack?.());
   return (
     <Screen
       title={t('publicLink.title')}

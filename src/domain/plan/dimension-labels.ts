@@ -20,6 +20,7 @@ import { estimateTextWidth } from './text-metrics';
 interface CornerLabel {
   label: Label;
   cornerPosition: Position;
+  isMajor: boolean;
 }
 
 interface SideLabel {
@@ -84,7 +85,7 @@ function reserveCornerLabels(
       ? candidates.map((label) => ({ ...label, mayCoverLines: true }))
       : [];
     const label = space.reserveLabel([...candidates, ...fallbacks]);
-    return label ? [{ label, cornerPosition: position }] : [];
+    return label ? [{ label, cornerPosition: position, isMajor: corner.isMajor }] : [];
   });
 }
 
@@ -149,13 +150,15 @@ interface SideLabelOptions {
   fontSize: number;
   metresPerUnit: number;
   formatLength(lengthM: number): string;
+  /** Beside minor corners, a length must name its ends, or it would read as that of one side. */
+  namesEnds: boolean;
 }
 
 /** Writes the length of the longest major side, and of each other one that is about as long as its text. */
 export function layOutSideLabels(
   shape: ProjectedShape,
   space: LabelSpace,
-  { fontSize, metresPerUnit, formatLength }: SideLabelOptions,
+  { fontSize, metresPerUnit, formatLength, namesEnds }: SideLabelOptions,
 ): SideLabel[] {
   return shape.boundary.rings
     .flatMap((ring) => {
@@ -168,8 +171,9 @@ export function layOutSideLabels(
         index === 0 || side.lengthM / metresPerUnit >= MIN_SIDE_LENGTH_EM * fontSize,
     )
     .flatMap((orientedSide) => {
-      const { from, to, lengthM } = orientedSide.side;
-      const text = formatLength(lengthM);
+      const { from, to, sides, lengthM } = orientedSide.side;
+      const prefix = namesEnds && sides.length > 1 ? `${from.number}–${to.number}: ` : '';
+      const text = prefix + formatLength(lengthM);
       const textLengthM = estimateTextWidth(text, fontSize) * metresPerUnit;
       const label = space.reserveLabel(
         generateSideCandidates(shape, orientedSide, { text, fontSize }, textLengthM),

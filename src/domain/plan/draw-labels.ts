@@ -79,8 +79,9 @@ function drawDimensions(
   const color = getShapeColor(shape, style);
   const corners =
     (shape.hasCornerLabels ?? hasCornerLabels) ? layOutCornerLabels(shape, space, fontSize) : [];
+  const namesEnds = corners.some(({ isMajor }) => !isMajor);
   const sides = formatLength
-    ? layOutSideLabels(shape, space, { fontSize, metresPerUnit, formatLength })
+    ? layOutSideLabels(shape, space, { fontSize, metresPerUnit, formatLength, namesEnds })
     : [];
   return [
     ...sides

@@ -16,6 +16,11 @@ const MAX_DIRECTION_COUNT = 48;
 /** A leader that crosses another label is used only if none is found within this further distance. */
 const MAX_DETOUR = 28;
 
+/** Keeps the end of a leader nearer to its own label than to any other. */
+function addClearance(label: Label): Label {
+  return { ...label, fontSize: label.fontSize + LABEL_GAP };
+}
+
 /** The leader ends where the line from `anchor` to the centre of the label meets the text. */
 function createLeaderLabel(
   text: LabelText,
@@ -42,7 +47,7 @@ export function reserveLeaderLabel(
   isAllowed: (position: Position) => boolean,
 ): LeaderLabel | null {
   function reserveCandidate(candidate: LeaderLabel): LeaderLabel {
-    space.reserveLabel([candidate.label]);
+    space.reserveLabel([addClearance(candidate.label)]);
     space.addLine(candidate.leader);
     return candidate;
   }
@@ -66,7 +71,7 @@ export function reserveLeaderLabel(
         continue;
       }
       const candidate = createLeaderLabel(text, anchor, angleRad, distance);
-      if (isAllowed(candidate.label.center) && space.doesLabelFit(candidate.label)) {
+      if (isAllowed(candidate.label.center) && space.doesLabelFit(addClearance(candidate.label))) {
         if (!isCrossing) {
           return reserveCandidate(candidate);
         }

@@ -7,7 +7,7 @@ import { DOCUMENT_PLAN_STYLE, type ImageAttributes, type Plan } from '../plan/pl
 import { computePlanExtent, type PlanExtent, type PlanFrame } from '../plan/plan-frame';
 import { appendLegend, layOutLegend, type LegendEntry } from '../plan/plan-legend';
 import { createPlanShape, listShapeCorners, type PlanShape } from '../shape/plan-shape';
-import { getShapeName } from '../shape/shape';
+import { getShapeName, type Shape } from '../shape/shape';
 import { listAttributionNotices, listSourceNotices } from '../shape/source-notices';
 import { findRegionsAtPoint, formatCredits, listLayerSources } from '../tiles/layer-attribution';
 import { STREET_CREDIT } from '../tiles/street-credit';
@@ -35,6 +35,15 @@ export function computeFigureExtent(
   });
 }
 
+/** The flats of one block can all have its outline, which then hides theirs. */
+function hasSameOutline(first: Shape, second: Shape): boolean {
+  return (
+    first.areaM2 === second.areaM2 &&
+    first.lengthM === second.lengthM &&
+    first.boundingBox.join() === second.boundingBox.join()
+  );
+}
+
 /** Beside corner numbers, a bare shape number would be ambiguous. */
 function listPlanShapes(
   { subjects, shapes, isDetailed }: PlanFigure,
@@ -46,7 +55,9 @@ function listPlanShapes(
   const numberPrefix = isDetailed ? `${t('report.number')} ` : '';
   return shapes.flatMap((shape, index) => {
     const isBackground = !subjectSet.has(shape);
-    if (isBackground && !doBoundingBoxesIntersect(shape.boundingBox, frameBox)) {
+    const isHidden =
+      !doBoundingBoxesIntersect(shape.boundingBox, frameBox) || hasSameOutline(shape, subjects[0]);
+    if (isBackground && isHidden) {
       return [];
     }
     const name = getShapeName(shape);

@@ -18,6 +18,13 @@ function dropNextResponse({ network }, endpoint) {
   };
 }
 
+async function openPreview(actionName, plan) {
+  const app = await openProjectAction(actionName, plan);
+  await screen.findByText(/What will be/);
+  await screen.findByText('Total area');
+  return app;
+}
+
 async function copyLink({ clipboard }) {
   await pressButton('Copy');
   await screen.findByText('Copied');
@@ -36,7 +43,7 @@ async function fetchPage(url) {
 }
 
 test('acceptance 9: the page of a revoked link reports that it is no longer available', async () => {
-  const { device } = await openProjectAction('Share link', 'pro');
+  const { device } = await openPreview('Share link', 'pro');
   await pressButton('Create link');
   const url = await copyLink(device);
   expect(await fetchPage(url)).toContain('10000002');
@@ -50,7 +57,7 @@ test('acceptance 9: the page of a revoked link reports that it is no longer avai
 });
 
 test('publishes the chosen photos, and no note until it is selected', async () => {
-  const { device } = await openProjectAction('Share link', 'pro');
+  const { device } = await openPreview('Share link', 'pro');
   fireEvent(await screen.findByLabelText('Include photos'), 'valueChange', true);
 
   await pressButton('Create link');
@@ -61,7 +68,7 @@ test('publishes the chosen photos, and no note until it is selected', async () =
 });
 
 test('shows a link that was published although its response was lost', async () => {
-  const { device } = await openProjectAction('Share link', 'pro');
+  const { device } = await openPreview('Share link', 'pro');
   dropNextResponse(device, publishLinkEndpoint);
 
   await pressButton('Create link');
@@ -70,7 +77,7 @@ test('shows a link that was published although its response was lost', async () 
 });
 
 test('returns from a second link to the list on the system back action', async () => {
-  await openProjectAction('Share link', 'pro');
+  await openPreview('Share link', 'pro');
   await pressButton('Create link');
   await pressButton('Create another link');
   await screen.findByText('What will be published');
@@ -81,7 +88,7 @@ test('returns from a second link to the list on the system back action', async (
 });
 
 test('leads a free user through the Paywall to the link', async () => {
-  await openProjectAction('Share link', 'free');
+  await openPreview('Share link', 'free');
 
   await pressButton('Create link');
   await pressButton('Subscribe');
@@ -90,7 +97,7 @@ test('leads a free user through the Paywall to the link', async () => {
 });
 
 test('explains that links need a connection', async () => {
-  const { device } = await openProjectAction('Share link', 'pro');
+  const { device } = await openPreview('Share link', 'pro');
 
   act(() => device.network.setOnline(false));
 
@@ -99,7 +106,7 @@ test('explains that links need a connection', async () => {
 });
 
 test('asks for a valid recipient of the email report', async () => {
-  await openProjectAction('Email report', 'free');
+  await openPreview('Email report', 'free');
   await enterText('Recipient’s email address', 'solicitor');
 
   await pressButton('Send report');
@@ -109,7 +116,7 @@ test('asks for a valid recipient of the email report', async () => {
 
 test('sends one email when the user retries after a lost response', async () => {
   const recipient = createTestEmail();
-  const { device } = await openProjectAction('Email report', 'free');
+  const { device } = await openPreview('Email report', 'free');
   dropNextResponse(device, sendEmailReportEndpoint);
   await enterText('Recipient’s email address', recipient);
   await pressButton('Send report');
@@ -122,7 +129,7 @@ test('sends one email when the user retries after a lost response', async () => 
 });
 
 test('publishes a selected note', async () => {
-  const { device } = await openProjectAction('Share link', 'pro');
+  const { device } = await openPreview('Share link', 'pro');
   await selectNote('Hedge replanted');
 
   await pressButton('Create link');
@@ -131,7 +138,7 @@ test('publishes a selected note', async () => {
 });
 
 test('selects no note for an email by default', async () => {
-  await openProjectAction('Email report', 'free');
+  await openPreview('Email report', 'free');
 
   await pressButton('0 of 1 selected');
 

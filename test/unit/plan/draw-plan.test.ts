@@ -169,6 +169,14 @@ test.each(['grid', 'true'])(
   },
 );
 
+test('names the ends of a length that spans a labelled minor corner', async () => {
+  const shapes = await loadRingShapes(densifyRing(SQUARE_S, 2));
+
+  expect(
+    listLabels(shapes, { hasCornerLabels: true, formatSideLength: (lengthM) => `${lengthM} m` }),
+  ).toContain('1–3: 100 m');
+});
+
 test('omits the length of a side that is shorter than its text', async () => {
   const shapes = await loadRingShapes(createRectangle(530_000, 180_000, 100, 4));
 
