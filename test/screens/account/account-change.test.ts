@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { signOut } from '@/application/account/sign-in';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
-import { findReadyMap } from '../../support/screens/map-actions';
+import { findReadyMap, getMapContent, panMap } from '../../support/screens/map-actions';
 import { findParcelPanel } from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
 import { renderProject } from '../../support/screens/render-project';
@@ -32,6 +32,18 @@ test('removes the pin from the map at sign-out', async () => {
   await findReadyMap();
 
   expect(screen.queryByRole('button', { name: 'Remove pin' })).not.toBeOnTheScreen();
+});
+
+test('returns the map to the country at sign-out', async () => {
+  await renderApp({ prepare: signInTestUser });
+  await panMap([-1.872, 51.811, -1.869, 51.813]);
+  await pressTab('Settings');
+
+  await signOutInSettings();
+  await pressTab('Map');
+  await findReadyMap();
+
+  expect(getMapContent().map.initialRegion.latitudeDelta).toBeGreaterThan(1);
 });
 
 test('closes a screen with unsaved input at sign-out', async () => {
