@@ -45,6 +45,17 @@ export const scenes: Scenes = {
     await captureMap(tools, 'search-address-on-map');
   },
 
+  saved: async (tools) => {
+    const { page, openUrl, runDevAction, captureScreen } = tools;
+    await openUrl('/');
+    await runDevAction('Sign in as new paid user');
+    await runDevAction('Open sample sale in lots');
+    await page.getByText('Lot 1', { exact: true }).first().waitFor();
+    await openUrl('/search');
+    await searchFor(tools, 'lot');
+    await captureScreen('search-saved');
+  },
+
   'coordinate-jump': async ({ page, t, openUrl, pressControl, captureScreen }) => {
     await openUrl('/');
     await pressControl(t('coordinateJump.title'));

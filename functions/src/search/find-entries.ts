@@ -1,9 +1,9 @@
 import type { CountryCode } from '@/domain/country/country-code';
+import { computeHaversineDistanceM } from '@/domain/navigation/corner-guidance';
 import { removeCountryName } from './country-names';
 import type { GazetteerEntry } from './gazetteer-file';
 import type { NameIndex } from './name-index';
 import { containsName, preferMatches } from './place-names';
-import { computeDistanceM } from './proximity-index';
 
 const MAX_POST_TOWN_DISTANCE_M = 30_000;
 const POSTCODE = /\b(?:\d{4,6}|\d\d-\d{3}|\d{3} \d\d)\b/;
@@ -13,7 +13,7 @@ function createAreaFilter(index: NameIndex, areaName: string): (entry: Gazetteer
   const towns = index.findByName(areaName);
   return (entry) =>
     containsName(`${entry.region ?? ''}, ${entry.parentRegion ?? ''}`, areaName) ||
-    towns.some((town) => computeDistanceM(entry, town) <= MAX_POST_TOWN_DISTANCE_M);
+    towns.some((town) => computeHaversineDistanceM(entry, town) <= MAX_POST_TOWN_DISTANCE_M);
 }
 
 /** Without a comma the last words must be a known area, or "London Road" would find London. */

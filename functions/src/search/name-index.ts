@@ -21,6 +21,8 @@ export interface NameIndex {
 const TIERS = { name: 0, alternateName: 1, laterWords: 4 };
 /** Ranks a prefix of a name below every complete name. */
 const PREFIX_PENALTY = 2;
+const MAX_POPULATION = 1e9;
+const MAX_RANKED_KEY_COUNT = 1000;
 
 function listSaintSpellings(text: string): string[] {
   return /\b(st|saint)e? /.test(text)
@@ -44,16 +46,21 @@ function listNameKeys({ name, alternateNames }: GazetteerEntry): NameKey[] {
   ];
 }
 
-/** Orders keys that start with `query` by tier and then by population, and returns their entries. */
+/** Orders keys that start with `query` by tier and then by population, and returns the best entries. */
 function rankMatches(matches: IndexedKey[], query: string): GazetteerEntry[] {
-  // An alternate name typed in full, such as "München" for Munich, counts as the name itself.
-  const getRank = ({ text, tier }: IndexedKey): number =>
-    text === query ? Math.max(tier, TIERS.alternateName) : tier + PREFIX_PENALTY;
-  const sortedMatches = [...matches].sort(
-    (first, second) =>
-      getRank(first) - getRank(second) || second.entry.population - first.entry.population,
-  );
-  return [...new Set(sortedMatches.map(({ entry }) => entry))];
+  function computeScore({ text, tier, entry }: IndexedKey): number {
+    // An alternate name typed in full, such as "München" for Munich, counts as the name itself.
+    const isComplete = text.length === query.length;
+    const rank = isComplete ? Math.max(tier, TIERS.alternateName) : tier + PREFIX_PENALTY;
+    return rank * MAX_POPULATION - entry.population;
+  }
+  // One letter matches tens of thousands of keys, which only a typed array sorts quickly.
+  const scores = Float64Array.from(matches, computeScore);
+  const maxScore = scores.slice().sort()[MAX_RANKED_KEY_COUNT] ?? Infinity;
+  const bestMatches = matches
+    .filter((_key, index) => scores[index] <= maxScore)
+    .sort((first, second) => computeScore(first) - computeScore(second));
+  return [...new Set(bestMatches.map(({ entry }) => entry))];
 }
 
 function findLowerBound(keys: IndexedKey[], text: string): number {

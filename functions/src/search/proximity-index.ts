@@ -1,7 +1,7 @@
-import { distance } from '@turf/distance';
 import Flatbush from 'flatbush';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { projectToWorld } from '@/domain/geometry/web-mercator';
+import { computeHaversineDistanceM } from '@/domain/navigation/corner-guidance';
 import type { GazetteerEntry } from './gazetteer-file';
 
 type FindNearestEntry = (
@@ -9,10 +9,6 @@ type FindNearestEntry = (
   maxDistanceM: number,
   isEligible?: (entry: GazetteerEntry) => boolean,
 ) => GazetteerEntry | undefined;
-
-export function computeDistanceM(from: LatLon, to: LatLon): number {
-  return distance([from.lon, from.lat], [to.lon, to.lat], { units: 'meters' });
-}
 
 /** Indexes Web Mercator coordinates, which are conformal, so nearby distances keep their order. */
 export function createProximityIndex(entries: GazetteerEntry[]): FindNearestEntry {
@@ -31,6 +27,6 @@ export function createProximityIndex(entries: GazetteerEntry[]): FindNearestEntr
     return index
       .neighbors(x, y, 1, Infinity, (entryIndex) => isEligible(entries[entryIndex]))
       .map((entryIndex) => entries[entryIndex])
-      .find((entry) => computeDistanceM({ lat, lon }, entry) <= maxDistanceM);
+      .find((entry) => computeHaversineDistanceM({ lat, lon }, entry) <= maxDistanceM);
   };
 }

@@ -7,12 +7,12 @@ import {
   getBoundingBoxCenter,
 } from '@/domain/geometry/bounding-box';
 import type { LatLon, Position } from '@/domain/geometry/geometry-types';
+import { computeHaversineDistanceM } from '@/domain/navigation/corner-guidance';
 import type { Dependencies } from '../dependencies';
 import { MAX_STREET_DATA_ZOOM, type StreetSource } from '../streets/street-source';
 import type { Requester } from '../upstream/requester';
 import { createStreetNameMatcher, type NameMatch } from './match-street-name';
 import { findNearestPathPoint } from './nearest-path-point';
-import { computeDistanceM } from './proximity-index';
 import { listStreetAreas, type StreetArea } from './street-areas';
 
 type StreetMatch = Street & NameMatch;
@@ -75,7 +75,8 @@ async function findStreetsInArea(
   matches.sort(
     (first, second) =>
       first.rank - second.rank ||
-      computeDistanceM(first, area.center) - computeDistanceM(second, area.center),
+      computeHaversineDistanceM(first, area.center) -
+        computeHaversineDistanceM(second, area.center),
   );
   // In "Dulwich Road, Herne Hill" the district is also the name of a street.
   return matches.filter(({ isWholeName, rank }) => !isWholeName || rank === matches[0].rank);
@@ -120,8 +121,7 @@ export async function searchStreets(
   const streets = await Promise.all(
     result.matches.slice(0, MAX_STREET_COUNT).map(async ({ name, lat, lon }) => {
       const nearestLocality = await localitySource.findNearestLocality({ lat, lon }, countryCode);
-      const localityNames = new Set([nearestLocality?.name, result.area.locality?.name]);
-      return { name, lat, lon, locality: [...localityNames].filter(Boolean).join(', ') };
+      return { name, lat, lon, locality: nearestLocality?.name };
     }),
   );
   return { streets, isNearMapCenter: result.area.locality === null };

@@ -2,11 +2,11 @@ import type { Locality } from '@/domain/api/locality-endpoints';
 import type { SearchQuery } from '@/domain/api/search-endpoints';
 import { findCountriesNearPoint } from '@/domain/country/find-country';
 import type { LatLon } from '@/domain/geometry/geometry-types';
+import { computeHaversineDistanceM } from '@/domain/navigation/corner-guidance';
 import type { Requester } from '../upstream/requester';
 import { extractPostcode } from './british-postcodes';
 import { removeCountryName } from './country-names';
 import type { LocalitySource } from './locality-source';
-import { computeDistanceM } from './proximity-index';
 
 /** One way to read a text as a street near some position. */
 export interface StreetArea {
@@ -90,7 +90,7 @@ export async function listStreetAreas(
     );
   }
   const isNearMap = ({ center }: StreetArea): boolean =>
-    computeDistanceM(center, mapCenter) <= CITY_RADIUS_M;
+    computeHaversineDistanceM(center, mapCenter) <= CITY_RADIUS_M;
   const areas = localityAreas
     .sort((first, second) => Number(isNearMap(second)) - Number(isNearMap(first)))
     .slice(0, MAX_LOCALITY_AREA_COUNT);

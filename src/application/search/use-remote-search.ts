@@ -18,7 +18,6 @@ import { useDebouncedValue } from '../core/use-debounced-value';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';
 
-export const SEARCH_DEBOUNCE_MS = 350;
 const RESULT_STALE_MS = 60_000;
 
 export interface RemoteResults extends DeedResult, StreetResult {
@@ -47,11 +46,15 @@ function useEndpointSearch<RequestSchema extends z.ZodType, ResponseSchema exten
   return body === null ? null : result;
 }
 
-/** Asks each source separately after a pause in typing, so that a slow one delays no other. */
-export function useRemoteSearch(query: SearchQuery, readings: SearchReading[]): RemoteResults {
+/** Asks each source separately after `debounceMs`, so that a slow one delays no other. */
+export function useRemoteSearch(
+  query: SearchQuery,
+  readings: SearchReading[],
+  debounceMs: number,
+): RemoteResults {
   const { text, countryCode, mapCenter } = query;
   const isOnline = useIsOnline();
-  const isTyping = useDebouncedValue(text, SEARCH_DEBOUNCE_MS) !== text;
+  const isTyping = useDebouncedValue(text, debounceMs) !== text;
   const isEnabled = isOnline && !isTyping;
   const parcelId = findReading(readings, 'parcel-id');
   const deed = hasDeedSearch(countryCode) && findReading(readings, 'deed-reference');

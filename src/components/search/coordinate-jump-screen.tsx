@@ -76,7 +76,7 @@ export function CoordinateJumpScreen(): ReactElement {
           key={name}
           control={control}
           name={name}
-          label={labels[fieldIndex]}
+          label={fieldNames.length === 1 ? t('search.coordinate') : labels[fieldIndex]}
           placeholder={t('search.example', {
             example: getFieldExample(fieldIndex, { system, grid }, center),
           })}

@@ -53,11 +53,11 @@ function createAddressRow(address: Address, countryCode: CountryCode): PositionR
   };
 }
 
-function createStreetRow(street: Street): PositionRow {
+function createStreetRow(street: Street, t: TFunction): PositionRow {
   return {
     glyph: Signpost,
     title: street.name,
-    description: street.locality,
+    description: street.locality && t('search.nearTown', { town: street.locality }),
     showOnMap: () => showPointOnMap(street, 'approximate', { label: street.name }),
   };
 }
@@ -97,7 +97,7 @@ export function listPositionGroups(
     footnote: [isNearMapCenter && t('search.streetsNearMap'), `© ${STREET_CREDIT.name}`]
       .filter(Boolean)
       .join('\n'),
-    rows: streets.map(createStreetRow),
+    rows: streets.map((street) => createStreetRow(street, t)),
   };
   // A postcode is part of an address, whose street is the better answer.
   const groups =

@@ -18,6 +18,8 @@ import { RecentSearchList } from './recent-search-list';
 import { SearchHelp } from './search-help';
 import { SearchResultList } from './search-result-list';
 
+const TYPING_DEBOUNCE_MS = 350;
+
 export function SearchScreen(): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -25,10 +27,17 @@ export function SearchScreen(): ReactElement {
   const { searches, addSearch, clearSearches } = useRecentSearches();
   const [countryCode, setCountryCode] = useState(origin.countryCode);
   const [inputText, setInputText] = useState('');
+  const [isTyped, setIsTyped] = useState(true);
   const limit = isLink(inputText) ? MAX_LINK_LENGTH : LIMITS.searchTextLength;
   const isTooLong = inputText.trim().length > limit;
   const query = { text: isTooLong ? '' : inputText.trim(), countryCode, mapCenter: origin.center };
-  const results = useSearch(query);
+  const results = useSearch(query, isTyped ? TYPING_DEBOUNCE_MS : 0);
+
+  /** Text that is pasted, or chosen from the recent searches, is complete. */
+  function changeText(text: string): void {
+    setIsTyped(text.length <= inputText.length + 1);
+    setInputText(text);
+  }
 
   return (
     <Screen title={t('search.title')} headerActions={<GuideButton article="finding-a-parcel" />}>
@@ -38,7 +47,7 @@ export function SearchScreen(): ReactElement {
           isLabelHidden
           placeholder={t('search.placeholder')}
           value={inputText}
-          onChangeText={setInputText}
+          onChangeText={changeText}
           error={isTooLong ? t('search.tooLong', { limit }) : undefined}
           autoFocus
           autoCapitalize="none"
@@ -60,7 +69,7 @@ export function SearchScreen(): ReactElement {
             countryCode={countryCode}
             onSelect={(search) => {
               setCountryCode(search.countryCode);
-              setInputText(search.text);
+              changeText(search.text);
             }}
             onClear={clearSearches}
           />

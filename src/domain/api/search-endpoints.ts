@@ -32,7 +32,7 @@ export const searchAddressesEndpoint = defineEndpoint({
   responseSchema: z.object({ addresses: z.array(addressSchema) }),
 });
 
-/** The position is on the street. */
+/** The position is on the street. `locality` is the nearest one. */
 const streetSchema = latLonSchema.extend({ name: z.string(), locality: z.string().optional() });
 export type Street = z.infer<typeof streetSchema>;
 

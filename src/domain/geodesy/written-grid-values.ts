@@ -29,7 +29,7 @@ export function arePlausibleGridValues(values: number[], countryCode: CountryCod
  * Converts a value as people write it to the stored one: S-JTSK values may have either sign, and a
  * German easting may start with its zone number. Returns null outside the grid's bounds.
  */
-export function resolveGridValue(
+function resolveGridValue(
   writtenValue: number,
   coordinate: keyof GridPoint,
   { bounds, eastingPrefix = 0 }: Grid,

@@ -1,6 +1,6 @@
 import { beforeAll, expect, test } from 'vitest';
+import { computeHaversineDistanceM } from '@/domain/navigation/corner-guidance';
 import { createGazetteer } from '../../../functions/src/search/gazetteer';
-import { computeDistanceM } from '../../../functions/src/search/proximity-index';
 import { searchStreets } from '../../../functions/src/search/search-streets';
 import { createStreetSource } from '../../../functions/src/streets/create-street-source';
 import { CITIES_500_PATH } from '../../../scripts/gazetteer/build-gazetteer';
@@ -38,7 +38,7 @@ test.each([
   const street = await findFirstStreet(text, MANCHESTER);
 
   expect(street.name).toBe('Guernsey Grove');
-  expect(computeDistanceM(street, HOUSE_ON_GUERNSEY_GROVE)).toBeLessThan(100);
+  expect(computeHaversineDistanceM(street, HOUSE_ON_GUERNSEY_GROVE)).toBeLessThan(100);
 });
 
 test.each([

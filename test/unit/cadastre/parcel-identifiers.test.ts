@@ -3,7 +3,6 @@ import { describe, expect, it } from 'vitest';
 import { COUNTRY_CODES } from '@/domain/country/country-code';
 import {
   getIdentifierExample,
-  isParcelIdentifier,
   matchesParcelIdentifier,
   normalizeParcelIdentifier,
 } from '@/domain/parcel/parcel-identifiers';
@@ -101,14 +100,16 @@ describe('matchesParcelIdentifier', () => {
   });
 });
 
-describe.each(COUNTRY_CODES)('isParcelIdentifier in %s', (countryCode) => {
+describe.each(COUNTRY_CODES)('normalizeParcelIdentifier in %s', (countryCode) => {
   it('accepts the example', () => {
-    expect(isParcelIdentifier(getIdentifierExample(countryCode), countryCode)).toBe(true);
+    expect(
+      normalizeParcelIdentifier(getIdentifierExample(countryCode), countryCode),
+    ).not.toBeNull();
   });
 
   it('rejects localities, postcodes and coordinates', () => {
     const texts = ['', 'Saint-Denis', 'SW1A 1AA', '51.5, -0.12', '530000 180000'];
 
-    expect(texts.filter((text) => isParcelIdentifier(text, countryCode))).toEqual([]);
+    expect(texts.filter((text) => normalizeParcelIdentifier(text, countryCode))).toEqual([]);
   });
 });
