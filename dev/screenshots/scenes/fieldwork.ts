@@ -67,6 +67,8 @@ export const scenes: Scenes = {
     await pressControl(t('comparison.title'));
     await page.getByText(DEMO_PARCELS.field.inspireId).last().waitFor();
     await captureScreen('comparison');
+    await pressControl(t('comparison.zoom'), 'switch');
+    await captureScreen('comparison-zoomed');
 
     await pressControl(t('common.back'));
     await pressControl(t('measure.edit'));

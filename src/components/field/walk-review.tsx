@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import Trash from 'lucide-react-native/icons/trash';
 import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
@@ -28,6 +27,7 @@ import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
 import { PlanView } from '../plan/plan-view';
 import { SaveTargetLabel } from '../shell/save-target-label';
+import { useLeaveGuard } from '../shell/use-leave-guard';
 import { WalkTotals } from './walk-totals';
 
 const detailsSchema = drawingSchema.pick({ name: true, closed: true });
@@ -64,7 +64,7 @@ export function WalkReview({ entry, target, onResume }: WalkReviewProps): ReactE
   );
 
   // The back button and gesture return to the walk, as the header's button does.
-  usePreventRemove(!drawing && !isDiscarded, onResume);
+  useLeaveGuard(!drawing && !isDiscarded, onResume);
 
   useEffect(() => {
     if (drawing) {

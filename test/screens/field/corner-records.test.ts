@@ -215,7 +215,7 @@ describe('the screen of a record', () => {
     );
     const { services } = await renderApp({ device });
 
-    await waitFor(async () => expect((await loadProject(services)).cornerRecords).toEqual([]));
+    expect((await loadProject(services)).cornerRecords).toEqual([]);
   });
 
   test('opens the record of a corner that the outline no longer has', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { renderApp } from '../screens/render-app';
 import { signInTestUser } from '../screens/sign-in';
 import { createTestDevice } from '../screens/test-device';
@@ -13,8 +13,12 @@ export async function createTwoProjects(services, projectOptions) {
 }
 
 export async function loadProject({ projects }, projectName = 'Farm North') {
-  const { id } = (await projects.listProjects()).find(({ name }) => name === projectName);
-  return projects.loadProjectContent(id);
+  let content;
+  await act(async () => {
+    const { id } = (await projects.listProjects()).find(({ name }) => name === projectName);
+    content = await projects.loadProjectContent(id);
+  });
+  return content;
 }
 
 /**
