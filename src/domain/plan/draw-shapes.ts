@@ -45,8 +45,8 @@ export function getShapeColor({ kind, isHighlighted }: PlanShape, style: PlanSty
 /** The two opacities differ, so that a grey print tells the sides apart. */
 export function getShadingPaint(placement: ShadedArea['placement'], style: PlanStyle): Paint {
   return placement === 'inside'
-    ? { fill: style.highlightColor, fillOpacity: 0.3 }
-    : { fill: style.warningColor, fillOpacity: 0.65 };
+    ? { fill: style.highlightColor, fillOpacity: 0.45 }
+    : { fill: style.warningColor, fillOpacity: 0.8 };
 }
 
 function getFill(shape: ProjectedShape, color: string): Paint {
@@ -103,7 +103,7 @@ function listUnderlays(
     : [];
 }
 
-/** Larger shapes are drawn first, so that their fill hides no smaller one. */
+/** Larger shapes are drawn first, so that their fill hides no smaller one. Shading replaces the fills. */
 export function listShapePaths(
   shapes: readonly ProjectedShape[],
   { frame, style, shadedAreas = [], markedSides = [] }: ShapeOptions,
@@ -117,7 +117,11 @@ export function listShapePaths(
     })),
     ...[...shapes]
       .sort((first, second) => second.area - first.area)
-      .flatMap((shape) => [...listUnderlays(shape, shapes, style), createShapePath(shape, style)]),
+      .flatMap((shape) =>
+        shadedAreas.length > 0 && shape.area > 0
+          ? [{ ...createShapePath(shape, style), fill: 'none' }]
+          : [...listUnderlays(shape, shapes, style), createShapePath(shape, style)],
+      ),
     ...markedSides.map(({ from, to, color }) => ({
       d: createPathData([from, to]),
       fill: 'none',
