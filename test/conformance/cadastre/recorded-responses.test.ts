@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createOutline } from '@/domain/geodesy/create-outline';
 import { findLabelPoint } from '@/domain/geometry/interior-point';
 import { measureOutline } from '@/domain/geometry/measure-outline';
-import { isParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
+import { normalizeParcelIdentifier } from '@/domain/parcel/parcel-identifiers';
 import { cadastreSources } from '../../../functions/src/cadastre/sources';
 import { startCadastreServers } from '../../support/functions/cadastre-servers';
 import {
@@ -49,7 +49,7 @@ describe.each(PARCEL_RECORDINGS)('%s', (filePath, sourceId, expectedCount, expec
       ({ inspireId, nationalReference = inspireId }) => [inspireId, nationalReference],
     );
 
-    expect(identifiers.filter((text) => !isParcelIdentifier(text, countryCode))).toEqual([]);
+    expect(identifiers.filter((text) => !normalizeParcelIdentifier(text, countryCode))).toEqual([]);
   });
 
   it('opens by a tap inside its first parcel', async () => {
