@@ -5,6 +5,7 @@ import { isInBoundingBox } from '../geometry/bounding-box';
 import type { BoundingBox, MultiPolygon, Position, Outline } from '../geometry/geometry-types';
 import {
   closeRing,
+  convertVertices,
   isFinitePosition,
   listDistinctVertices,
   mapRings,
@@ -29,6 +30,9 @@ const CONTINENTAL_DEFINITIONS: Partial<Record<number, string>> = {
 };
 const WORLD_BOUNDING_BOX: BoundingBox = [-180, -90, 180, 90];
 
+// On Hermes each `Math.round` is two property lookups, and every vertex needs four.
+const { round } = Math;
+
 /** Both resolve 0.1 mm, the precision at which outlines are stored. */
 const STEPS_PER_DEGREE = 1e9;
 const STEPS_PER_METRE = 1e4;
@@ -41,8 +45,8 @@ export function isGeographicCrs(epsgCode: number): boolean {
 
 function roundPosition(position: Position, stepsPerUnit: number): Position {
   return [
-    Math.round(position[0] * stepsPerUnit) / stepsPerUnit,
-    Math.round(position[1] * stepsPerUnit) / stepsPerUnit,
+    round(position[0] * stepsPerUnit) / stepsPerUnit,
+    round(position[1] * stepsPerUnit) / stepsPerUnit,
   ];
 }
 
@@ -76,13 +80,6 @@ function normalizeGeometry({ geometry, sourceEpsgCode }: SourceOutline): MultiPo
     }
     return closeRing(vertices);
   });
-}
-
-function convertVertices(
-  geometry: MultiPolygon,
-  convertVertex: (vertex: Position) => Position,
-): MultiPolygon {
-  return mapRings(geometry, (ring) => closeRing(ring.slice(0, -1).map(convertVertex)));
 }
 
 async function convertToDegrees(

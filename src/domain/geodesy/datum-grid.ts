@@ -6,6 +6,16 @@ export interface DatumGrid {
   shiftFromEtrs89(position: Position): Position;
 }
 
+/** A shift in degrees, as a bilinear function of the fractions of a column and a row. */
+type BilinearCoefficients = Record<'constant' | 'perColumn' | 'perRow' | 'perBoth', number>;
+
+interface Cell {
+  columnIndex: number;
+  rowIndex: number;
+  northward: BilinearCoefficients;
+  westward: BilinearCoefficients;
+}
+
 const SECONDS_PER_DEGREE = 3600;
 /** Where the values of the first subgrid start. */
 const BYTE_OFFSETS = {
@@ -41,49 +51,62 @@ export function parseDatumGrid(buffer: ArrayBuffer): DatumGrid {
   const valuesPerRow = (lastColumnIndex + 1) * VALUES_PER_NODE;
   const values = new Float32Array(buffer, BYTE_OFFSETS.nodes, (lastRowIndex + 1) * valuesPerRow);
 
-  /**
-   * Adds `direction` times the shift at `lookupPosition` to `position`. The shift is interpolated
-   * bilinearly between the four nodes around `lookupPosition`.
-   */
-  function applyShift(position: Position, lookupPosition: Position, direction: 1 | -1): Position {
-    const column = (east - lookupPosition[0]) / lonStep;
-    const row = (lookupPosition[1] - south) / latStep;
-    const isInGrid = column >= 0 && column < lastColumnIndex && row >= 0 && row < lastRowIndex;
-    if (!isInGrid) {
-      return [NaN, NaN];
-    }
-    const columnIndex = Math.floor(column);
-    const rowIndex = Math.floor(row);
-    const southEast = rowIndex * valuesPerRow + columnIndex * VALUES_PER_NODE;
-    const southWest = southEast + VALUES_PER_NODE;
-    const northEast = southEast + valuesPerRow;
-    const northWest = northEast + VALUES_PER_NODE;
+  /** The coefficients of one of the two values of the cell whose south-east node is at `index`. */
+  function readCoefficients(index: number): BilinearCoefficients {
+    const southEast = values[index] / SECONDS_PER_DEGREE;
+    const southWest = values[index + VALUES_PER_NODE] / SECONDS_PER_DEGREE;
+    const northEast = values[index + valuesPerRow] / SECONDS_PER_DEGREE;
+    const northWest = values[index + valuesPerRow + VALUES_PER_NODE] / SECONDS_PER_DEGREE;
+    return {
+      constant: southEast,
+      perColumn: southWest - southEast,
+      perRow: northEast - southEast,
+      perBoth: northWest - northEast - southWest + southEast,
+    };
+  }
 
-    const westFraction = column - columnIndex;
-    const northFraction = row - rowIndex;
-    const southEastWeight = (1 - northFraction) * (1 - westFraction);
-    const southWestWeight = (1 - northFraction) * westFraction;
-    const northEastWeight = northFraction * (1 - westFraction);
-    const northWestWeight = northFraction * westFraction;
-    const northwardSeconds =
-      values[southEast] * southEastWeight +
-      values[southWest] * southWestWeight +
-      values[northEast] * northEastWeight +
-      values[northWest] * northWestWeight;
-    const westwardSeconds =
-      values[southEast + 1] * southEastWeight +
-      values[southWest + 1] * southWestWeight +
-      values[northEast + 1] * northEastWeight +
-      values[northWest + 1] * northWestWeight;
-    return [
-      position[0] - (direction * westwardSeconds) / SECONDS_PER_DEGREE,
-      position[1] + (direction * northwardSeconds) / SECONDS_PER_DEGREE,
-    ];
+  function readCell(columnIndex: number, rowIndex: number): Cell {
+    const index = rowIndex * valuesPerRow + columnIndex * VALUES_PER_NODE;
+    return { columnIndex, rowIndex, northward: readCoefficients(index), westward: readCoefficients(index + 1) };
+  }
+
+  // A cell is kilometres wide, so nearly every vertex is in the cell of the previous one.
+  let lastCell = readCell(0, 0);
+
+  /**
+   * Adds `direction` times the shift to `position`. Each iteration reads the shift at the result of
+   * the previous one.
+   */
+  function applyShift(position: Position, direction: 1 | -1, iterationCount: number): Position {
+    const startLon = position[0];
+    const startLat = position[1];
+    let lon = startLon;
+    let lat = startLat;
+    for (let iteration = 0; iteration < iterationCount; iteration++) {
+      const column = (east - lon) / lonStep;
+      const row = (lat - south) / latStep;
+      let x = column - lastCell.columnIndex;
+      let y = row - lastCell.rowIndex;
+      if (!(x >= 0 && x < 1 && y >= 0 && y < 1)) {
+        if (!(column >= 0 && column < lastColumnIndex && row >= 0 && row < lastRowIndex)) {
+          return [NaN, NaN];
+        }
+        lastCell = readCell(Math.floor(column), Math.floor(row));
+        x = column % 1;
+        y = row % 1;
+      }
+      const { westward, northward } = lastCell;
+      const westwardDeg = westward.constant + westward.perColumn * x + (westward.perRow + westward.perBoth * x) * y;
+      const northwardDeg = northward.constant + northward.perColumn * x + (northward.perRow + northward.perBoth * x) * y;
+      lon = startLon - direction * westwardDeg;
+      lat = startLat + direction * northwardDeg;
+    }
+    return [lon, lat];
   }
 
   return {
-    shiftToEtrs89: (position) => applyShift(position, position, 1),
+    shiftToEtrs89: (position) => applyShift(position, 1, 1),
     // The shift is indexed by the unknown result, so it is read again at a first estimate of it.
-    shiftFromEtrs89: (position) => applyShift(position, applyShift(position, position, -1), -1),
+    shiftFromEtrs89: (position) => applyShift(position, -1, 2),
   };
 }

@@ -41,7 +41,9 @@ function createOutsideGridError(grid: Grid): AppError {
  */
 function createForwardProjection(definition: string): (position: Position) => Position {
   if (definition.includes('+towgs84')) {
-    return proj4(definition).forward;
+    const { forward } = proj4(definition);
+    // The converter throws for a position that is not finite.
+    return (position) => (isFinitePosition(position) ? forward(position) : position);
   }
   const projection = new proj4.Proj(definition);
   return (position) => {
@@ -57,13 +59,15 @@ async function createGridConverter(grid: Grid, readGridFile: ReadGridFile): Prom
   const { definition, bounds, datumGridFileName } = grid;
   const datumGrid = datumGridFileName && parseDatumGrid(await readGridFile(datumGridFileName));
   const forward = createForwardProjection(definition);
+  const [west, south, east, north] = bounds;
   const { inverse } = proj4(definition);
 
   function projectPosition(position: Position): Position {
     const datumPosition = datumGrid ? datumGrid.shiftFromEtrs89(position) : position;
-    // proj4 throws for a position that is not finite.
-    const gridPosition = isFinitePosition(datumPosition) && forward(datumPosition);
-    if (!gridPosition || !isInBoundingBox(gridPosition, bounds)) {
+    const gridPosition = forward(datumPosition);
+    const easting = gridPosition[0];
+    const northing = gridPosition[1];
+    if (!(easting >= west && easting <= east && northing >= south && northing <= north)) {
       throw createOutsideGridError(grid);
     }
     return gridPosition;

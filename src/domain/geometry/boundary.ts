@@ -4,7 +4,6 @@ import { measureGeodesic } from './geodesic';
 import { findMajorCornerIndexes } from './major-corners';
 import { listNumberedPaths, type VertexPath } from './numbering-order';
 import { computePlanarBearing, computePlanarDistance } from './planar';
-import { toGridPoint } from './positions';
 
 export interface Corner extends LatLon {
   /** 1-based and continuous through holes and parts: `corners[number - 1]` is this corner. */
@@ -47,14 +46,15 @@ export interface Boundary {
 
 function createCorners(path: VertexPath, firstNumber: number, isClosed: boolean): Corner[] {
   const { vertices, gridVertices } = path;
-  const corners: Corner[] = [];
+  const corners = new Array<Corner>(vertices.length);
   for (let index = 0; index < vertices.length; index++) {
     const vertex = vertices[index];
+    const gridVertex = gridVertices && gridVertices[index];
     corners[index] = {
       number: firstNumber + index,
       lat: vertex[1],
       lon: vertex[0],
-      gridPoint: gridVertices && toGridPoint(gridVertices[index]),
+      gridPoint: gridVertex && { easting: gridVertex[0], northing: gridVertex[1] },
       isMajor: false,
     };
   }
@@ -66,8 +66,8 @@ function createCorners(path: VertexPath, firstNumber: number, isClosed: boolean)
 }
 
 function createSides({ gridVertices }: VertexPath, corners: Corner[], isClosed: boolean): Side[] {
-  const sideCount = isClosed ? corners.length : corners.length - 1;
-  const sides: Side[] = [];
+  const sideCount = isClosed ? corners.length : Math.max(0, corners.length - 1);
+  const sides = new Array<Side>(sideCount);
   for (let fromIndex = 0; fromIndex < sideCount; fromIndex++) {
     const toIndex = fromIndex + 1 < corners.length ? fromIndex + 1 : 0;
     const from = corners[fromIndex];
@@ -85,8 +85,11 @@ function createSides({ gridVertices }: VertexPath, corners: Corner[], isClosed: 
   return sides;
 }
 
-function concatenate<Item>(lists: Item[][]): Item[] {
-  return lists.length === 1 ? lists[0] : lists.flat();
+function joinRings(rings: BoundaryRing[]): Pick<Boundary, 'corners' | 'sides'> {
+  return {
+    corners: rings.flatMap((ring) => ring.corners),
+    sides: rings.flatMap((ring) => ring.sides),
+  };
 }
 
 /** Numbers the vertices of `paths` in the given order. */
@@ -100,11 +103,11 @@ export function createBoundary(
     cornerCount += corners.length;
     return { isHole: path.isHole, corners, sides: createSides(path, corners, isClosed) };
   });
-  const corners = concatenate(rings.map((ring) => ring.corners));
+  const { corners, sides } = rings.length === 1 ? rings[0] : joinRings(rings);
   if (corners.length > 0 && !corners.some((corner) => corner.isMajor)) {
     corners[0].isMajor = true;
   }
-  return { corners, sides: concatenate(rings.map((ring) => ring.sides)), rings, epsgCode };
+  return { corners, sides, rings, epsgCode };
 }
 
 /**

@@ -1,5 +1,6 @@
+import { clamp } from '../clamp';
 import type { Position } from './geometry-types';
-import { computePlanarBearing, computePlanarDistance, normalizeAngleDeg } from './planar';
+import { computePlanarBearing, computePlanarDistance } from './planar';
 import { closeRing } from './positions';
 
 const MIN_TURN_DEG = 20;
@@ -14,16 +15,19 @@ function findFarthestVertex(
   startIndex: number,
   endIndex: number,
 ): { index: number; distanceM: number } {
-  const startX = path[startIndex][0];
-  const startY = path[startIndex][1];
-  const segmentX = path[endIndex][0] - startX;
-  const segmentY = path[endIndex][1] - startY;
+  const start = path[startIndex];
+  const end = path[endIndex];
+  const startX = start[0];
+  const startY = start[1];
+  const segmentX = end[0] - startX;
+  const segmentY = end[1] - startY;
   const squaredLength = segmentX * segmentX + segmentY * segmentY;
   let farthestIndex = startIndex;
   let maxSquaredDistance = 0;
   for (let index = startIndex + 1; index < endIndex; index++) {
-    let offsetX = path[index][0] - startX;
-    let offsetY = path[index][1] - startY;
+    const vertex = path[index];
+    let offsetX = vertex[0] - startX;
+    let offsetY = vertex[1] - startY;
     const dotProduct = offsetX * segmentX + offsetY * segmentY;
     if (dotProduct > 0) {
       const fraction = dotProduct < squaredLength ? dotProduct / squaredLength : 1;
@@ -42,25 +46,23 @@ function findFarthestVertex(
 /** Douglas-Peucker simplification that returns the ascending indexes of the retained vertices. */
 function simplifyPath(path: readonly Position[]): number[] {
   const lastIndex = path.length - 1;
-  const extentM = Math.max(
-    findFarthestVertex(path, 0, lastIndex).distanceM,
-    computePlanarDistance(path[0], path[lastIndex]),
-  );
-  const toleranceM = Math.min(
-    Math.max(extentM * TOLERANCE_FRACTION, MIN_TOLERANCE_M),
-    MAX_TOLERANCE_M,
-  );
+  const farthestOfPath = findFarthestVertex(path, 0, lastIndex);
+  const extentM = Math.max(farthestOfPath.distanceM, computePlanarDistance(path[0], path[lastIndex]));
+  const toleranceM = clamp(extentM * TOLERANCE_FRACTION, MIN_TOLERANCE_M, MAX_TOLERANCE_M);
   const retainedIndexes = [0];
-  const pendingIndexes = [lastIndex];
-  while (pendingIndexes.length > 0) {
-    const startIndex = retainedIndexes[retainedIndexes.length - 1];
-    const endIndex = pendingIndexes[pendingIndexes.length - 1];
+  const pendingIndexes = farthestOfPath.distanceM > toleranceM ? [lastIndex, farthestOfPath.index] : [lastIndex];
+  let startIndex = 0;
+  let pendingCount = pendingIndexes.length;
+  while (pendingCount > 0) {
+    const endIndex = pendingIndexes[pendingCount - 1];
     const farthest = endIndex > startIndex + 1 && findFarthestVertex(path, startIndex, endIndex);
     if (farthest && farthest.distanceM > toleranceM) {
-      pendingIndexes.push(farthest.index);
+      pendingIndexes[pendingCount] = farthest.index;
+      pendingCount++;
     } else {
       retainedIndexes.push(endIndex);
-      pendingIndexes.pop();
+      startIndex = endIndex;
+      pendingCount--;
     }
   }
   return retainedIndexes;
@@ -76,17 +78,17 @@ export function findMajorCornerIndexes(vertices: readonly Position[], isClosed: 
   }
   const path = isClosed ? closeRing(vertices) : vertices;
   const indexes = simplifyPath(path);
-  const bearingsDeg = indexes
-    .slice(1)
-    .map((endIndex, sideIndex) => computePlanarBearing(path[indexes[sideIndex]], path[endIndex]));
-  const sideCount = bearingsDeg.length;
-
-  return indexes.filter((_vertexIndex, sideIndex) => {
-    if (sideIndex === sideCount || (sideIndex === 0 && !isClosed)) {
-      return !isClosed;
+  const lastIndex = path.length - 1;
+  const majorIndexes: number[] = [];
+  let previousBearingDeg = computePlanarBearing(path[indexes[indexes.length - 2]], path[lastIndex]);
+  for (let sideIndex = 0; sideIndex < indexes.length - 1; sideIndex++) {
+    const index = indexes[sideIndex];
+    const bearingDeg = computePlanarBearing(path[index], path[indexes[sideIndex + 1]]);
+    const turnDeg = Math.abs(bearingDeg - previousBearingDeg);
+    if ((index === 0 && !isClosed) || (turnDeg >= MIN_TURN_DEG && turnDeg <= 360 - MIN_TURN_DEG)) {
+      majorIndexes.push(index);
     }
-    const previousBearingDeg = bearingsDeg[(sideIndex + sideCount - 1) % sideCount];
-    const turnDeg = normalizeAngleDeg(bearingsDeg[sideIndex] - previousBearingDeg);
-    return turnDeg >= MIN_TURN_DEG && turnDeg <= 360 - MIN_TURN_DEG;
-  });
+    previousBearingDeg = bearingDeg;
+  }
+  return isClosed ? majorIndexes : [...majorIndexes, lastIndex];
 }

@@ -23,7 +23,9 @@ function comparePaths(first: VertexPath, second: VertexPath): number {
 function findNorthernmostIndex(ring: Ring): number {
   let northernmostIndex = 0;
   for (let index = 1; index < ring.length - 1; index++) {
-    if (comparePositions(ring[index], ring[northernmostIndex]) < 0) {
+    const vertex = ring[index];
+    const northernmost = ring[northernmostIndex];
+    if (vertex[1] >= northernmost[1] && comparePositions(vertex, northernmost) < 0) {
       northernmostIndex = index;
     }
   }
@@ -32,7 +34,7 @@ function findNorthernmostIndex(ring: Ring): number {
 
 function reorderVertices(ring: Ring, startIndex: number, step: 1 | -1): Position[] {
   const vertexCount = ring.length - 1;
-  const vertices: Position[] = [];
+  const vertices = new Array<Position>(vertexCount);
   let index = startIndex;
   for (let count = 0; count < vertexCount; count++) {
     vertices[count] = ring[index];

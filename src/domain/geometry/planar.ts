@@ -1,23 +1,26 @@
 import type { Position, Ring } from './geometry-types';
 
+// On Hermes each `Math.x` is two property lookups, and these functions run for every vertex.
+const { atan2, floor, sqrt } = Math;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
 export function computePlanarDistance(from: Position, to: Position): number {
   const deltaX = to[0] - from[0];
   const deltaY = to[1] - from[1];
-  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  return sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** The equivalent angle from 0 up to, but not including, 360. */
 export function normalizeAngleDeg(angleDeg: number): number {
-  const normalizedDeg = angleDeg - 360 * Math.floor(angleDeg / 360);
+  const normalizedDeg = angleDeg - 360 * floor(angleDeg / 360);
   // A tiny negative angle rounds to 360.
   return normalizedDeg === 360 ? 0 : normalizedDeg;
 }
 
 /** Degrees clockwise from grid north, in [0, 360). */
 export function computePlanarBearing(from: Position, to: Position): number {
-  return normalizeAngleDeg(Math.atan2(to[0] - from[0], to[1] - from[1]) * DEGREES_PER_RADIAN);
+  const angleDeg = atan2(to[0] - from[0], to[1] - from[1]) * DEGREES_PER_RADIAN;
+  return angleDeg > 0 ? angleDeg : normalizeAngleDeg(angleDeg);
 }
 
 /** Twice the signed area of the triangle: positive when `point` is left of the directed line. */
@@ -31,8 +34,16 @@ export function computeCrossProduct(from: Position, to: Position, point: Positio
  */
 export function computeSignedArea(ring: readonly Position[]): number {
   let doubleArea = 0;
-  for (let index = 2; index < ring.length; index++) {
-    doubleArea += computeCrossProduct(ring[0], ring[index - 1], ring[index]);
+  let previousX = 0;
+  let previousY = 0;
+  const origin = ring[0];
+  for (let index = 1; index < ring.length; index++) {
+    const vertex = ring[index];
+    const x = vertex[0] - origin[0];
+    const y = vertex[1] - origin[1];
+    doubleArea += previousX * y - previousY * x;
+    previousX = x;
+    previousY = y;
   }
   return doubleArea / 2;
 }

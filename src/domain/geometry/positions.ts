@@ -31,7 +31,13 @@ export function closeRing(vertices: readonly Position[]): Ring {
 
 /** The vertices of a closed or unclosed ring, without the closing one and consecutive repeats. */
 export function listDistinctVertices(ring: readonly Position[]): Position[] {
-  return ring.filter((vertex, index) => !isSamePosition(vertex, ring[(index + 1) % ring.length]));
+  const vertices: Position[] = [];
+  for (let index = 0; index < ring.length; index++) {
+    if (!isSamePosition(ring[index], ring[index + 1] ?? ring[0])) {
+      vertices.push(ring[index]);
+    }
+  }
+  return vertices;
 }
 
 export function mapRings(geometry: MultiPolygon, mapRing: (ring: Ring) => Ring): MultiPolygon {
@@ -39,6 +45,22 @@ export function mapRings(geometry: MultiPolygon, mapRing: (ring: Ring) => Ring):
     type: 'MultiPolygon',
     coordinates: geometry.coordinates.map((part) => part.map(mapRing)),
   };
+}
+
+/** Converts each vertex once: the closing position of a ring is the converted first one. */
+export function convertVertices(
+  geometry: MultiPolygon,
+  convertVertex: (vertex: Position) => Position,
+): MultiPolygon {
+  return mapRings(geometry, (ring) => {
+    const vertexCount = ring.length - 1;
+    const convertedRing = new Array<Position>(ring.length);
+    for (let index = 0; index < vertexCount; index++) {
+      convertedRing[index] = convertVertex(ring[index]);
+    }
+    convertedRing[vertexCount] = convertedRing[0];
+    return convertedRing;
+  });
 }
 
 /** The closing position of each ring is not counted. */
