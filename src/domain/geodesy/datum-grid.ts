@@ -67,7 +67,12 @@ export function parseDatumGrid(buffer: ArrayBuffer): DatumGrid {
 
   function readCell(columnIndex: number, rowIndex: number): Cell {
     const index = rowIndex * valuesPerRow + columnIndex * VALUES_PER_NODE;
-    return { columnIndex, rowIndex, northward: readCoefficients(index), westward: readCoefficients(index + 1) };
+    return {
+      columnIndex,
+      rowIndex,
+      northward: readCoefficients(index),
+      westward: readCoefficients(index + 1),
+    };
   }
 
   // A cell is kilometres wide, so nearly every vertex is in the cell of the previous one.
@@ -96,8 +101,12 @@ export function parseDatumGrid(buffer: ArrayBuffer): DatumGrid {
         y = row % 1;
       }
       const { westward, northward } = lastCell;
-      const westwardDeg = westward.constant + westward.perColumn * x + (westward.perRow + westward.perBoth * x) * y;
-      const northwardDeg = northward.constant + northward.perColumn * x + (northward.perRow + northward.perBoth * x) * y;
+      const westwardDeg =
+        westward.constant + westward.perColumn * x + (westward.perRow + westward.perBoth * x) * y;
+      const northwardDeg =
+        northward.constant +
+        northward.perColumn * x +
+        (northward.perRow + northward.perBoth * x) * y;
       lon = startLon - direction * westwardDeg;
       lat = startLat + direction * northwardDeg;
     }

@@ -1,9 +1,10 @@
 import { clamp } from '../clamp';
 import type { Position } from './geometry-types';
-import { computePlanarBearing, computePlanarDistance } from './planar';
+import { computePlanarDistance } from './planar';
 import { closeRing } from './positions';
 
 const MIN_TURN_DEG = 20;
+const MIN_TURN_TANGENT = Math.tan((MIN_TURN_DEG * Math.PI) / 180);
 const MIN_TOLERANCE_M = 0.1;
 const MAX_TOLERANCE_M = 2;
 /** Detail smaller than this fraction of a path's extent makes no major corner. */
@@ -47,10 +48,14 @@ function findFarthestVertex(
 function simplifyPath(path: readonly Position[]): number[] {
   const lastIndex = path.length - 1;
   const farthestOfPath = findFarthestVertex(path, 0, lastIndex);
-  const extentM = Math.max(farthestOfPath.distanceM, computePlanarDistance(path[0], path[lastIndex]));
+  const extentM = Math.max(
+    farthestOfPath.distanceM,
+    computePlanarDistance(path[0], path[lastIndex]),
+  );
   const toleranceM = clamp(extentM * TOLERANCE_FRACTION, MIN_TOLERANCE_M, MAX_TOLERANCE_M);
   const retainedIndexes = [0];
-  const pendingIndexes = farthestOfPath.distanceM > toleranceM ? [lastIndex, farthestOfPath.index] : [lastIndex];
+  const pendingIndexes =
+    farthestOfPath.distanceM > toleranceM ? [lastIndex, farthestOfPath.index] : [lastIndex];
   let startIndex = 0;
   let pendingCount = pendingIndexes.length;
   while (pendingCount > 0) {
@@ -68,6 +73,14 @@ function simplifyPath(path: readonly Position[]): number[] {
   return retainedIndexes;
 }
 
+function isMajorTurn(previous: Position, vertex: Position, next: Position): boolean {
+  const inX = vertex[0] - previous[0];
+  const inY = vertex[1] - previous[1];
+  const outX = next[0] - vertex[0];
+  const outY = next[1] - vertex[1];
+  return Math.abs(inX * outY - inY * outX) >= MIN_TURN_TANGENT * (inX * outX + inY * outY);
+}
+
 /**
  * The indexes of the vertices at which the simplified boundary turns by `MIN_TURN_DEG` or more,
  * and of the ends of an open path. `vertices` are in metres, without a closing vertex.
@@ -78,17 +91,15 @@ export function findMajorCornerIndexes(vertices: readonly Position[], isClosed: 
   }
   const path = isClosed ? closeRing(vertices) : vertices;
   const indexes = simplifyPath(path);
-  const lastIndex = path.length - 1;
   const majorIndexes: number[] = [];
-  let previousBearingDeg = computePlanarBearing(path[indexes[indexes.length - 2]], path[lastIndex]);
+  let previous = path[indexes[indexes.length - 2]];
   for (let sideIndex = 0; sideIndex < indexes.length - 1; sideIndex++) {
     const index = indexes[sideIndex];
-    const bearingDeg = computePlanarBearing(path[index], path[indexes[sideIndex + 1]]);
-    const turnDeg = Math.abs(bearingDeg - previousBearingDeg);
-    if ((index === 0 && !isClosed) || (turnDeg >= MIN_TURN_DEG && turnDeg <= 360 - MIN_TURN_DEG)) {
+    const vertex = path[index];
+    if ((index === 0 && !isClosed) || isMajorTurn(previous, vertex, path[indexes[sideIndex + 1]])) {
       majorIndexes.push(index);
     }
-    previousBearingDeg = bearingDeg;
+    previous = vertex;
   }
-  return isClosed ? majorIndexes : [...majorIndexes, lastIndex];
+  return isClosed ? majorIndexes : [...majorIndexes, path.length - 1];
 }

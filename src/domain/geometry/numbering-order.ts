@@ -61,15 +61,19 @@ function listPartPaths(rings: Ring[], gridRings: Ring[] | null): VertexPath[] {
   const paths = rings.map((ring, index) =>
     createClockwisePath(ring, gridRings && gridRings[index], index > 0),
   );
-  return paths.length === 1 ? paths : [paths[0], ...paths.slice(1).sort(comparePaths)];
+  return [paths[0], ...paths.slice(1).sort(comparePaths)];
 }
 
 /** The rings in numbering order, which does not depend on the order in the source's data. */
 export function listNumberedPaths({ geometry, nationalGeometry }: Outline): VertexPath[] {
+  const firstPart = geometry.coordinates[0];
+  // Nearly every parcel is one ring, which needs no ordering.
+  if (geometry.coordinates.length === 1 && firstPart.length === 1) {
+    const gridRing = nationalGeometry && nationalGeometry.coordinates[0][0];
+    return [createClockwisePath(firstPart[0], gridRing, false)];
+  }
   const parts = geometry.coordinates.map((rings, partIndex) =>
     listPartPaths(rings, nationalGeometry && nationalGeometry.coordinates[partIndex]),
   );
-  return parts.length === 1
-    ? parts[0]
-    : parts.sort((first, second) => comparePaths(first[0], second[0])).flat();
+  return parts.sort((first, second) => comparePaths(first[0], second[0])).flat();
 }
