@@ -18,6 +18,7 @@ import {
 } from '@/domain/api/sharing-endpoints';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
+import { createSelection } from '@/domain/report/content-selection';
 import { SYNC_FORMAT_VERSION } from '@/domain/sync/sync-protocol';
 import { FRENCH_DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { MAX_PROJECT_VERTEX_COUNT } from '../../../functions/src/sync/read-project-content';
@@ -32,6 +33,7 @@ import {
 import { startSourceServer } from '../../support/functions/source-server';
 import { createAccount, createClient } from '../../support/functions/test-client';
 import {
+  createRectangle,
   createTestDrawingDraft,
   createTestParcel,
   densifyRing,
@@ -40,6 +42,7 @@ import {
 import { REPORT_SETTINGS } from '../../support/test-reports';
 
 const MAX_HEAP_MB = 256;
+const EMPTY_SELECTION = { records: {}, texts: {} };
 const PARCEL = await createTestParcel();
 const DRAWING = await createTestDrawingDraft();
 
@@ -61,6 +64,37 @@ async function requestBody(endpoint, body) {
   return (await client.callEndpoint(endpoint, body)).body;
 }
 
+function pushItems(projectId, changes) {
+  return requestBody(syncEndpoint, {
+    formatVersion: SYNC_FORMAT_VERSION,
+    cursor: Number.MAX_SAFE_INTEGER,
+    changes: [createProjectChange(projectId), ...changes],
+  });
+}
+
+/** Pushes a project of adjoining parcels, and selects them all. */
+async function pushSelectedParcels(parcelCount, verticesPerParcel) {
+  const projectId = randomUUID();
+  const snapshots = await Promise.all(
+    Array.from({ length: parcelCount }, (_value, index) =>
+      createTestParcel({
+        inspireId: String(index),
+        ring: densifyRing(
+          createRectangle(530_000 + 20 * index, 180_000, 20),
+          verticesPerParcel / 4,
+        ),
+      }),
+    ),
+  );
+  const changes = snapshots.map((snapshot) => createParcelChange(projectId, snapshot));
+  await pushItems(projectId, changes);
+  const parcels = snapshots.map((snapshot, index) => ({ id: changes[index].record.id, snapshot }));
+  return {
+    projectId,
+    selection: createSelection({ parcels, drawings: [], notes: [], cornerRecords: [], photos: [] }),
+  };
+}
+
 /** Pushes a new project with `copyCount` copies of an item, whose geometry gets `geometryFields`. */
 async function pushProject(createChange, item, { geometryFields, copyCount = 1 } = {}) {
   const projectId = randomUUID();
@@ -74,11 +108,7 @@ async function pushProject(createChange, item, { geometryFields, copyCount = 1 }
     geometry,
     record: { ...change.record, id: randomUUID() },
   }));
-  const { refusals } = await requestBody(syncEndpoint, {
-    formatVersion: SYNC_FORMAT_VERSION,
-    cursor: Number.MAX_SAFE_INTEGER,
-    changes: [createProjectChange(projectId), ...copies],
-  });
+  const { refusals } = await pushItems(projectId, copies);
   return { projectId, acceptedCount: copyCount - refusals.length };
 }
 
@@ -87,12 +117,12 @@ async function pushFullProject(verticesPerParcel) {
   return pushProject(createParcelChange, parcel, { copyCount: LIMITS.parcelsPerProject });
 }
 
-function createLinkDraft({ projectId, photoIds = [] }) {
+function createLinkDraft({ projectId, photoIds = [], selection = EMPTY_SELECTION }) {
   return requestBody(createLinkDraftEndpoint, {
     projectId,
     photoIds,
     settings: REPORT_SETTINGS,
-    includesNotes: true,
+    selection,
   });
 }
 
@@ -101,6 +131,7 @@ function sendEmailReport({ projectId }) {
     projectId,
     requestId: randomUUID(),
     recipient: 'client@example.test',
+    selection: EMPTY_SELECTION,
     settings: REPORT_SETTINGS,
   });
 }
@@ -208,7 +239,7 @@ test('refuses a link with 1,000 photos and names the limit', async () => {
 });
 
 test('refuses a link photo of 36 megapixels', async () => {
-  const { linkId } = await createLinkDraft(await pushProject(createParcelChange, PARCEL));
+  const { linkId } = await createLinkDraft(await pushSelectedParcels(1, 4));
   const jpeg = await sharp({
     create: { width: 6000, height: 6000, channels: 3, background: 'green' },
   })
@@ -226,7 +257,10 @@ test('refuses a link photo of 36 megapixels', async () => {
 
 test('serves the link page of a project at the vertex limit', async () => {
   const draft = await createLinkDraft(
-    await pushFullProject(MAX_PROJECT_VERTEX_COUNT / LIMITS.parcelsPerProject),
+    await pushSelectedParcels(
+      LIMITS.parcelsPerProject,
+      MAX_PROJECT_VERTEX_COUNT / LIMITS.parcelsPerProject,
+    ),
   );
   await requestBody(publishLinkEndpoint, draft);
 

@@ -80,7 +80,7 @@ test('returns from a second link to the list on the system back action', async (
   await openPreview('Share link', 'pro');
   await pressButton('Create link');
   await pressButton('Create another link');
-  await screen.findByText('What will be published');
+  await screen.findByText('Total area');
 
   act(() => router.back());
 
