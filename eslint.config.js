@@ -120,6 +120,14 @@ module.exports = defineConfig([
     plugins: { i18next },
     rules: {
       'react/jsx-no-literals': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal',
+          message: 'React Native cannot render a string outside Text, although a browser can.',
+        },
+      ],
       'i18next/no-literal-string': [
         'error',
         {

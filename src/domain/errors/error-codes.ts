@@ -1,12 +1,3 @@
-import { ACCOUNT_ERROR_STATUSES } from './account-error-codes';
-import { EXPORT_ERROR_STATUSES } from './export-error-codes';
-import { FIELD_ERROR_STATUSES } from './field-error-codes';
-import { LAYER_ERROR_STATUSES } from './layer-error-codes';
-import { MAP_ERROR_STATUSES } from './map-error-codes';
-import { PARCEL_ERROR_STATUSES } from './parcel-error-codes';
-import { PROJECT_ERROR_STATUSES } from './project-error-codes';
-import { SURVEY_ERROR_STATUSES } from './survey-error-codes';
-
 /** The HTTP status of each error code. Codes that only the device raises use 400. */
 export const ERROR_STATUSES = {
   'invalid-request': 400,
@@ -29,14 +20,101 @@ export const ERROR_STATUSES = {
   'storage-version-unsupported': 400,
   'pack-too-large': 400,
   'pack-incomplete': 400,
-  ...ACCOUNT_ERROR_STATUSES,
-  ...EXPORT_ERROR_STATUSES,
-  ...FIELD_ERROR_STATUSES,
-  ...LAYER_ERROR_STATUSES,
-  ...MAP_ERROR_STATUSES,
-  ...PARCEL_ERROR_STATUSES,
-  ...PROJECT_ERROR_STATUSES,
-  ...SURVEY_ERROR_STATUSES,
+
+  // Accounts and purchases
+  'sign-in-code-wrong': 400,
+  'sign-in-code-expired': 400,
+  'sign-in-code-cooldown': 429,
+  'sign-in-code-not-sent': 429,
+  'sign-in-code-limit': 429,
+  'guest-limit-reached': 429,
+  'account-disabled': 403,
+  'mail-unavailable': 503,
+  'mail-recipient-refused': 400,
+  'purchase-failed': 400,
+  'purchase-refused': 400,
+  'purchase-in-use': 409,
+  'purchase-not-found': 400,
+
+  // Exports and sharing
+  'export-cancelled': 400,
+  'export-grid-missing': 400,
+  'export-print-failed': 400,
+  'export-image-failed': 400,
+  'export-photo-unreadable': 400,
+  'report-empty': 400,
+  'link-limit-reached': 409,
+  'selection-changed': 409,
+  'link-incomplete': 409,
+  'email-report-limit-reached': 429,
+  'email-report-unconfirmed': 409,
+  'report-too-large': 413,
+
+  // Fieldwork
+  'no-recent-fix': 400,
+  'walk-full': 400,
+  'location-denied': 400,
+  'location-disabled': 400,
+  'location-timeout': 400,
+
+  // Map and land data
+  'land-area-too-large': 400,
+  'parcel-not-on-device': 400,
+  'navigation-app-unavailable': 400,
+  'drawing-point-limit-reached': 400,
+
+  // Parcels
+  'parcel-not-found': 404,
+  'parcel-id-not-found': 404,
+  'region-not-covered': 404,
+  'id-search-unsupported': 422,
+  'parcel-geometry-unsupported': 422,
+  'parcel-unchanged': 409,
+  'parcel-too-large': 422,
+
+  // Projects
+  'project-limit-reached': 402,
+  'parcel-limit-reached': 409,
+  'parcel-already-saved': 409,
+  'same-project': 409,
+  'project-not-found': 404,
+  'item-not-found': 404,
+  'item-too-large': 413,
+  'project-not-synced': 400,
+  'document-too-large': 400,
+  'camera-permission-denied': 400,
+  'photo-unreadable': 400,
+  'photos-skipped': 400,
+  'media-refused': 400,
+
+  // Coordinates, imports and archives
+  'outside-grid': 422,
+  'crs-unsupported': 502,
+  'outline-invalid': 502,
+  'drawing-too-large': 400,
+  'file-damaged': 400,
+  'import-too-large': 400,
+  'import-too-many-points': 400,
+  'import-too-many-shapes': 400,
+  'import-empty': 400,
+  'import-format-unsupported': 400,
+  'import-encoding-unsupported': 400,
+  'import-zones-mixed': 400,
+  'import-unit-unsupported': 400,
+  'import-row-invalid': 400,
+  'import-cell-empty': 400,
+  'import-cell-invalid': 400,
+  'import-row-outside-grid': 400,
+  'import-outside-country': 400,
+  'import-grid-local': 400,
+  'import-grid-unknown': 400,
+  'import-name-too-long': 400,
+  'import-coordinate-invalid': 400,
+  'archive-unrecognised': 400,
+  'archive-version-unsupported': 400,
+  'archive-unsafe': 400,
+  'archive-too-large': 400,
+  'archive-too-many-entries': 400,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUSES;

@@ -213,11 +213,6 @@ export function matchesParcelIdentifier(
     );
 }
 
-/** True also where the source cannot search by ID, so that the search can say so. */
-export function isParcelIdentifier(text: string, countryCode: CountryCode): boolean {
-  return normalizeParcelIdentifier(text, countryCode) !== null;
-}
-
 /** A reference as people write it, for the search field. */
 export function getIdentifierExample(countryCode: CountryCode): string {
   return IDENTIFIER_SYNTAXES[countryCode].example;
