@@ -1,9 +1,11 @@
+import { COUNTRY_CODES } from '../country/country-code';
 import { getCartesianCoordinate, getGridAxes } from '../geodesy/grid-axes';
 import { selectGrid } from '../geodesy/grids';
 import { listGridsWithDistinctAxes } from '../geodesy/written-grid-values';
+import type { LatLon } from '../geometry/geometry-types';
 import { findSquareColumn } from './find-square-column';
 import { isWestPositive, type ColumnRole } from './header-roles';
-import { listAgreeingGrids } from './match-degree-columns';
+import { listAgreeingGrids, readDegreeSample } from './match-degree-columns';
 import { parseFileNumber } from './number-format';
 import { isNumericCell, type CoordinateColumns } from './point-cells';
 import { listColumnIndexes, listSampleRows, type PointTable } from './point-table';
@@ -139,25 +141,32 @@ function removeMismatchedPairs(table: PointTable, candidates: Candidate[]): Cand
   );
 }
 
+function isInCoveredCountry(point: LatLon | undefined): boolean {
+  return point !== undefined && COUNTRY_CODES.some((countryCode) => selectGrid(countryCode, point));
+}
+
 /**
  * Where rows have both grid values and degrees, the degrees select the columns and the grid. Named
  * degrees are used themselves when no grid agrees with them. Empty for any other table.
  */
 function selectByDegrees(table: PointTable, candidates: Candidate[]): Candidate[] {
   const gridCandidates = candidates.filter(({ notation }) => notation === 'grid');
-  const degreeCandidates = candidates
-    .filter(({ notation }) => notation === 'degrees')
+  const samples = candidates
+    .filter(({ notation }) => notation === 'degrees' && gridCandidates.length > 0)
     .map((candidate) => ({ ...candidate, isBesideGridValues: true }))
-    .filter((candidate) => gridCandidates.length > 0 && fitsAnyRow(table, candidate));
-  const agreeingCandidates = gridCandidates.flatMap((candidate) => {
-    const grids = degreeCandidates.flatMap((degrees) =>
-      listAgreeingGrids(table, candidate, degrees),
-    );
-    return grids.length > 0 ? [{ ...candidate, grids: [...new Set(grids)] }] : [];
-  });
-  return agreeingCandidates.length > 0
-    ? agreeingCandidates
-    : degreeCandidates.filter(({ northIndex }) => table.roles[northIndex] === 'lat');
+    .map((candidate) => ({ candidate, ...readDegreeSample(table, candidate) }))
+    // "Länge" and "Breite" can also head a length and a width, which are valid degrees too.
+    .filter(({ points }) => isInCoveredCountry(points.find((point) => point !== null)));
+  if (samples.length === 0) {
+    return [];
+  }
+  const agreeingCandidates = gridCandidates
+    .map((candidate) => ({ ...candidate, grids: listAgreeingGrids(table, candidate, samples) }))
+    .filter(({ grids }) => grids.length > 0);
+  const namedDegreeCandidates = samples
+    .map(({ candidate }) => candidate)
+    .filter(({ northIndex }) => table.roles[northIndex] === 'lat');
+  return agreeingCandidates.length > 0 ? agreeingCandidates : namedDegreeCandidates;
 }
 
 /**

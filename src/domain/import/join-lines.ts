@@ -32,9 +32,10 @@ function createJunctionFinder(): (position: Position) => Junction {
 
 /** Drawings often have a straight line twice, or one without a length. */
 function isRedundant({ vertices, start, end }: Line): boolean {
+  const [smaller, larger] = start.length <= end.length ? [start, end] : [end, start];
   const isSameSegment = (line: Line): boolean =>
-    line.vertices.length === 2 && (line.start === end || line.end === end);
-  return vertices.length === 2 && (start === end || start.some(isSameSegment));
+    line.vertices.length === 2 && (line.start === larger || line.end === larger);
+  return vertices.length === 2 && (start === end || smaller.some(isSameSegment));
 }
 
 /** Follows the unused lines from `start` up to a free end or a branch. The result omits `start`. */

@@ -1,6 +1,7 @@
 import proj4 from 'proj4';
 import { AppError } from '../errors/app-error';
 import type { Grid } from '../geodesy/grids';
+import type { LatLon } from '../geometry/geometry-types';
 import { computePlanarDistance } from '../geometry/planar';
 import { toGridPosition, toLonLatPosition } from '../geometry/positions';
 import { catchAppError } from './catch-app-error';
@@ -23,6 +24,12 @@ const APPROXIMATE_SHIFTS: Partial<Record<number, string>> = {
 const MAX_DISAGREEMENT_M = 15;
 const METRES_PER_DEGREE = 111_000;
 
+export interface DegreeSample {
+  /** One for each leading row; null where the row has no valid degrees. */
+  points: (LatLon | null)[];
+  toleranceM: number;
+}
+
 /** How far rounding can have moved the degrees. Minutes and seconds count as decimal digits. */
 function computeRoundingM(rows: TableRow[], { eastIndex, northIndex }: CoordinateColumns): number {
   const digitCounts = rows
@@ -31,39 +38,41 @@ function computeRoundingM(rows: TableRow[], { eastIndex, northIndex }: Coordinat
   return METRES_PER_DEGREE / 10 ** Math.max(...digitCounts);
 }
 
-/** The grids in which the leading rows' grid values are at the position of their degrees. */
+export function readDegreeSample(table: PointTable, columns: CoordinateColumns): DegreeSample {
+  const rows = listSampleRows(table);
+  const points = rows
+    .map(createRowReader(table, columns))
+    .map((reading) => (reading.kind === 'valid' && 'lat' in reading.point ? reading.point : null));
+  return { points, toleranceM: MAX_DISAGREEMENT_M + computeRoundingM(rows, columns) };
+}
+
+/** The grids in which the leading rows' grid values are at the points of one of `samples`. */
 export function listAgreeingGrids(
   table: PointTable,
   gridColumns: CoordinateColumns,
-  degreeColumns: CoordinateColumns,
+  samples: readonly DegreeSample[],
 ): Grid[] {
-  const rows = listSampleRows(table);
-  const gridReadings = catchAppError(() => rows.map(createRowReader(table, gridColumns)));
-  if (gridReadings instanceof AppError) {
-    return [];
-  }
-  const pairs = rows.map(createRowReader(table, degreeColumns)).flatMap((degrees, index) => {
-    const reading = gridReadings[index];
-    return degrees.kind === 'valid' &&
-      'lat' in degrees.point &&
-      reading.kind === 'valid' &&
-      'easting' in reading.point
-      ? [
-          {
-            lonLat: toLonLatPosition(degrees.point),
-            position: toGridPosition(reading.point),
-            grids: reading.grids,
-          },
-        ]
-      : [];
-  });
-  const toleranceM = MAX_DISAGREEMENT_M + computeRoundingM(rows, degreeColumns);
-  return (pairs.at(0)?.grids ?? []).filter(({ definition, epsgCode }) => {
+  const readings = catchAppError(() =>
+    listSampleRows(table).map(createRowReader(table, gridColumns)),
+  );
+  const gridRows = (readings instanceof AppError ? [] : readings).flatMap((reading, rowIndex) =>
+    reading.kind === 'valid' && 'easting' in reading.point
+      ? [{ rowIndex, position: toGridPosition(reading.point), grids: reading.grids }]
+      : [],
+  );
+  return (gridRows.at(0)?.grids ?? []).filter(({ definition, epsgCode }) => {
     const shift = APPROXIMATE_SHIFTS[epsgCode];
     const { forward } = proj4(shift ? `${definition} +towgs84=${shift}` : definition);
-    return pairs.every(({ lonLat, position }) => {
-      const expectedPosition = forward(lonLat);
-      return expectedPosition && computePlanarDistance(expectedPosition, position) <= toleranceM;
+    return samples.some(({ points, toleranceM }) => {
+      const pairs = gridRows.flatMap(({ rowIndex, position }) => {
+        const point = points[rowIndex];
+        return point ? [{ point, position }] : [];
+      });
+      const doAllAgree = pairs.every(({ point, position }) => {
+        const expectedPosition = forward(toLonLatPosition(point));
+        return expectedPosition && computePlanarDistance(expectedPosition, position) <= toleranceM;
+      });
+      return pairs.length > 0 && doAllAgree;
     });
   });
 }

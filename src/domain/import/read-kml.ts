@@ -82,6 +82,7 @@ export function* readKml(xml: string): Steps<SourceLayer> {
       if (name === 'Placemark') {
         attributes = new Map();
         parts = [];
+        vertices = [];
       } else if (name === 'Data' || name === 'SimpleData') {
         dataName = getAttributes().name ?? '';
       }

@@ -36,7 +36,8 @@ export function summarizeLayers(layers: readonly SourceLayer[]): LayerSummary[] 
   const summaries = layers
     .filter(({ name }) => name !== '')
     .map(summarizeLayer)
-    .filter(({ vertexCount }) => vertexCount > 0);
+    .filter(({ vertexCount }) => vertexCount > 0)
+    .sort((first, second) => first.name.localeCompare(second.name));
   return summaries.length > 1 ? summaries : [];
 }
 

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import { createDxf, createDxfPolyline, createShapefile } from '../../support/import-files';
@@ -27,7 +27,7 @@ async function renderProjects(items = {}) {
     },
   });
   const loadDrawings = async () =>
-    (await app.services.projects.loadProjectContent(content.project.id)).drawings;
+    (await act(() => app.services.projects.loadProjectContent(content.project.id))).drawings;
   return { ...app, content, loadDrawings };
 }
 
@@ -110,6 +110,14 @@ describe('Import', () => {
     await pressButton('Cancel');
 
     expect(await screen.findByRole('button', { name: 'Choose a file' })).toBeOnTheScreen();
+  });
+
+  test('stores the height and code of a point', async () => {
+    const { loadDrawings } = await previewImport('Name,E,N,Height,Code\nP1,530000,180000,94.2,PEG');
+    await pressButton('Save to project');
+
+    await screen.findByText('1 drawing imported');
+    expect((await loadDrawings())[0].points).toMatchObject([{ heightM: 94.2, code: 'PEG' }]);
   });
 
   test('warns when swapped columns move the points far from the project', async () => {
@@ -203,7 +211,7 @@ describe('Split', () => {
     await pressButton('Create project');
 
     await screen.findByRole('button', { name: /Stake out corner A/ });
-    expect(await services.drawings.listSummaries()).toContainEqual(
+    expect(await act(() => services.drawings.listSummaries())).toContainEqual(
       expect.objectContaining({ areaM2: expect.closeTo(4046.86, 0) }),
     );
   });
@@ -225,7 +233,7 @@ describe('Split', () => {
 
     await screen.findByRole('button', { name: /Stake out corner A/ });
     expect(
-      (await services.projects.loadProjectContent(olderContent.project.id)).drawings,
+      (await act(() => services.projects.loadProjectContent(olderContent.project.id))).drawings,
     ).toHaveLength(2);
   });
 
@@ -257,8 +265,8 @@ describe('Project archive', () => {
     await pressButton('Import project');
 
     await screen.findByRole('tab', { name: /Photos/ });
-    const [{ id }] = await services.projects.listProjects();
-    const { parcels, attachments } = await services.projects.loadProjectContent(id);
+    const [{ id }] = await act(() => services.projects.listProjects());
+    const { parcels, attachments } = await act(() => services.projects.loadProjectContent(id));
     expect(parcels).toMatchObject([{ inspireId: '10000001' }]);
     expect(await services.attachments.getLocalPath(attachments[0].id)).not.toBeNull();
   });

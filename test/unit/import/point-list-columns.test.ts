@@ -75,6 +75,11 @@ describe('degrees beside grid values', () => {
     expect(parsePointList(text, 'GB').points[0].easting).toBe(530_624.974);
   });
 
+  it('are not confused with a length and a width', () => {
+    const text = 'Rechtswert;Hochwert;Länge;Breite\n550000;5800000;12,5;3,2';
+    expect(parsePointList(text, 'DE').points[0].easting).toBe(550_000);
+  });
+
   it('select the order of X and Y', () => {
     expect(parsePointList('X,Y,Lat,Lon\n637000,486000,52.222990,21.006299', 'PL')).toMatchObject({
       points: [{ easting: 637_000 }],

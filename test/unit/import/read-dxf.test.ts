@@ -144,8 +144,8 @@ describe('layers', () => {
 
   it('are listed with their counts', () => {
     expect(summarizeLayers(runSteps(parseImportFile(strToU8(crowdedText))).layers)).toMatchObject([
-      { name: 'Parcel', outlineCount: 1, lineCount: 0 },
       { name: 'Fence', outlineCount: 0, lineCount: 501 },
+      { name: 'Parcel', outlineCount: 1, lineCount: 0 },
     ]);
   });
 

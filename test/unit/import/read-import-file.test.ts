@@ -135,6 +135,14 @@ describe('KML, KMZ and GPX', () => {
     expect(findErrorCode(createKml(link))).toBe('import-empty');
   });
 
+  it('does not add the corners of an image overlay to the next track', () => {
+    const overlay =
+      '<GroundOverlay><gx:LatLonQuad><coordinates>0,51 1,51 1,52 0,52</coordinates></gx:LatLonQuad></GroundOverlay>';
+    const track =
+      '<Placemark><gx:Track><gx:coord>0 51 0</gx:coord><gx:coord>0 51.1 0</gx:coord></gx:Track></Placemark>';
+    expect(readFile(createKml(overlay + track)).shapes[0].points).toHaveLength(2);
+  });
+
   it('counts a GPX route of one point as skipped', () => {
     const text = GPX.replace('<trk>', '<rte><rtept lat="51.5" lon="-0.1"/></rte><trk>');
     expect(readFile(text).skippedFeatureCount).toBe(1);
