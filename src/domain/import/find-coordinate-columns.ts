@@ -3,6 +3,7 @@ import { getCartesianCoordinate, getGridAxes } from '../geodesy/grid-axes';
 import { selectGrid } from '../geodesy/grids';
 import { listGridsWithDistinctAxes } from '../geodesy/written-grid-values';
 import type { LatLon } from '../geometry/geometry-types';
+import { mapInSteps, type Steps } from '../steps';
 import { findSquareColumn } from './find-square-column';
 import { isWestPositive, type ColumnRole } from './header-roles';
 import { listAgreeingGrids, readDegreeSample } from './match-degree-columns';
@@ -105,6 +106,14 @@ function rankUnnamedCandidates(table: PointTable, sampleRows: TableRow[]): Ranke
   ];
 }
 
+/** Trying a candidate reads every sample row, so each is a step of its own. */
+function mapCandidates<Result>(
+  candidates: readonly Candidate[],
+  tryCandidate: (candidate: Candidate) => Result,
+): Steps<Result[]> {
+  return mapInSteps(candidates, tryCandidate, 1);
+}
+
 function fitsAnyRow(table: PointTable, candidate: Candidate): boolean {
   const readRow = createRowReader(table, candidate);
   return listSampleRows(table).some((row) => {
@@ -149,20 +158,27 @@ function isInCoveredCountry(point: LatLon | undefined): boolean {
  * Where rows have both grid values and degrees, the degrees select the columns and the grid. Named
  * degrees are used themselves when no grid agrees with them. Empty for any other table.
  */
-function selectByDegrees(table: PointTable, candidates: Candidate[]): Candidate[] {
+function* selectByDegrees(table: PointTable, candidates: Candidate[]): Steps<Candidate[]> {
   const gridCandidates = candidates.filter(({ notation }) => notation === 'grid');
-  const samples = candidates
+  const degreeCandidates = candidates
     .filter(({ notation }) => notation === 'degrees' && gridCandidates.length > 0)
-    .map((candidate) => ({ ...candidate, isBesideGridValues: true }))
-    .map((candidate) => ({ candidate, ...readDegreeSample(table, candidate) }))
-    // "Länge" and "Breite" can also head a length and a width, which are valid degrees too.
-    .filter(({ points }) => isInCoveredCountry(points.find((point) => point !== null)));
+    .map((candidate) => ({ ...candidate, isBesideGridValues: true }));
+  const allSamples = yield* mapCandidates(degreeCandidates, (candidate) => ({
+    candidate,
+    ...readDegreeSample(table, candidate),
+  }));
+  // "Länge" and "Breite" can also head a length and a width, which are valid degrees too.
+  const samples = allSamples.filter(({ points }) =>
+    isInCoveredCountry(points.find((point) => point !== null)),
+  );
   if (samples.length === 0) {
     return [];
   }
-  const agreeingCandidates = gridCandidates
-    .map((candidate) => ({ ...candidate, grids: listAgreeingGrids(table, candidate, samples) }))
-    .filter(({ grids }) => grids.length > 0);
+  const comparedCandidates = yield* mapCandidates(gridCandidates, (candidate) => ({
+    ...candidate,
+    grids: listAgreeingGrids(table, candidate, samples),
+  }));
+  const agreeingCandidates = comparedCandidates.filter(({ grids }) => grids.length > 0);
   const namedDegreeCandidates = samples
     .map(({ candidate }) => candidate)
     .filter(({ northIndex }) => table.roles[northIndex] === 'lat');
@@ -173,25 +189,24 @@ function selectByDegrees(table: PointTable, candidates: Candidate[]): Candidate[
  * The equally likely readings of the table's columns, the country's usual order first. When no
  * reading fits any row, the result is the most likely one, which then reports the first bad cell.
  */
-export function findCoordinateColumns(table: PointTable): CoordinateColumns[] {
+export function* findCoordinateColumns(table: PointTable): Steps<CoordinateColumns[]> {
   const areNamed = table.headerRowNumber !== null && table.pairIndex === undefined;
-  const groups = areNamed
+  const rankedCandidates = areNamed
     ? rankNamedCandidates(table)
     : rankUnnamedCandidates(table, listSampleRows(table));
-  const rankedCandidates = groups.map((group) =>
-    group.map((candidate) => ({ ...candidate, square: findSquareColumn(table, candidate) })),
-  );
-  const allCandidates = rankedCandidates.flat();
-  const preferredGroups = [
-    selectByDegrees(table, allCandidates),
-    allCandidates.filter(({ square }) => square),
-  ];
-  for (const candidates of [...preferredGroups, ...rankedCandidates]) {
-    const fittingCandidates = candidates.filter((candidate) => fitsAnyRow(table, candidate));
+  const allCandidates = yield* mapCandidates(rankedCandidates.flat(), (candidate) => ({
+    ...candidate,
+    square: findSquareColumn(table, candidate),
+  }));
+  const squareCandidates = allCandidates.filter(({ square }) => square);
+  const groups = squareCandidates.length > 0 ? [squareCandidates] : rankedCandidates;
+  for (const candidates of [yield* selectByDegrees(table, allCandidates), ...groups]) {
+    const fits = yield* mapCandidates(candidates, (candidate) => fitsAnyRow(table, candidate));
+    const fittingCandidates = candidates.filter((_candidate, index) => fits[index]);
     if (fittingCandidates.length > 0) {
       return areNamed ? fittingCandidates : removeMismatchedPairs(table, fittingCandidates);
     }
   }
-  const reportingCandidates = allCandidates.filter((candidate) => !candidate.mustBeInCountry);
+  const reportingCandidates = groups.flat().filter((candidate) => !candidate.mustBeInCountry);
   return removeMismatchedPairs(table, reportingCandidates).slice(0, 1);
 }

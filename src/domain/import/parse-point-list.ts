@@ -61,11 +61,10 @@ export function* readPointList(
   countryCode: CountryCode,
 ): Steps<PointListReadings> {
   const table = createPointTable(parsedTable, countryCode);
-  const candidateColumns = findCoordinateColumns(table);
+  const candidateColumns = yield* scaleSteps(findCoordinateColumns(table), 0, 0);
   if (candidateColumns.length === 0) {
     throw new AppError('import-empty', 'text has no row with a coordinate pair');
   }
-  yield 0;
   const results = yield* chainSteps(candidateColumns, (columns) => tryReadPoints(table, columns));
   // A bad cell must not leave a reading of other, unnamed columns as the only valid one.
   const cellError = results.find((result) =>
