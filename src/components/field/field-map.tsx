@@ -51,7 +51,6 @@ export function FieldMap({
 
   return (
     <>
-      {' '}
       <View
         style={styles.container}
         // A screen below the top of the stack reports a width of 0.

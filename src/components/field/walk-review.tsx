@@ -81,7 +81,7 @@ export function WalkReview({ entry, target, onResume }: WalkReviewProps): ReactE
       onBack={onResume}
       footer={
         <>
-          <SaveTargetLabel target={target} />{' '}
+          <SaveTargetLabel target={target} />
           <Button
             isLarge
             label={t('walk.save')}
