@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { BoundaryComparison, PointOffset } from '@/domain/comparison/compare-with-boundary';
-import { listDraftPoints } from '@/domain/drawing/measure-draft';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { movePoint } from '@/domain/positioning/local-plane';
@@ -20,9 +19,9 @@ interface ComparisonPlanProps {
   drawing: Drawing;
   parcel: Parcel;
   comparison: BoundaryComparison;
-  /** The plan shows only this corner, because a strip of 2 m is a hairline beside a whole field. */
-  zoomedOffset: PointOffset | undefined;
-  onZoom: (cornerNumber: number | null) => void;
+  /** The plan shows only this offset, because a strip of 2 m is a hairline beside a whole field. */
+  zoomedOffset: PointOffset | null;
+  onZoom: (offset: PointOffset | null) => void;
 }
 
 export function ComparisonPlan({
@@ -38,10 +37,9 @@ export function ComparisonPlan({
 
   function listFocusPoints(): LatLon[] | undefined {
     if (zoomedOffset) {
-      const corner = listDraftPoints(drawing)[zoomedOffset.cornerNumber - 1];
       const radiusM = zoomedOffset.offsetM + ZOOM_MARGIN_M;
       return [-radiusM, radiusM].map((reachM) =>
-        movePoint(corner, { eastM: reachM, northM: reachM }),
+        movePoint(zoomedOffset.point, { eastM: reachM, northM: reachM }),
       );
     }
     return areas
@@ -63,8 +61,8 @@ export function ComparisonPlan({
           variant="floating"
           label={t('comparison.zoom')}
           glyph={zoomedOffset ? ZoomOut : ZoomIn}
-          isChecked={zoomedOffset !== undefined}
-          onPress={() => onZoom(zoomedOffset ? null : largestOffset.cornerNumber)}
+          isChecked={zoomedOffset !== null}
+          onPress={() => onZoom(zoomedOffset ? null : largestOffset)}
         />
       </View>
     </View>

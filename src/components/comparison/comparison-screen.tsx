@@ -36,7 +36,7 @@ import { ComparisonSummary } from './comparison-summary';
 interface OffsetRowProps {
   offset: PointOffset;
   isZoomed: boolean;
-  onZoom: (cornerNumber: number | null) => void;
+  onZoom: (offset: PointOffset | null) => void;
 }
 
 function OffsetRow({ offset, isZoomed, onZoom }: OffsetRowProps): ReactElement {
@@ -51,7 +51,7 @@ function OffsetRow({ offset, isZoomed, onZoom }: OffsetRowProps): ReactElement {
       title={describeOffset(offset, t, formatters)}
       description={details.length > 0 ? details.join(' · ') : undefined}
       isSelected={isZoomed}
-      onPress={() => onZoom(isZoomed ? null : cornerNumber)}
+      onPress={() => onZoom(isZoomed ? null : offset)}
     />
   );
 }
@@ -70,8 +70,7 @@ function ComparisonResult({
 }: ComparisonResultProps): ReactElement {
   const { t } = useTranslation();
   const setReported = useSetComparisonReported(drawing, item);
-  const [zoomedNumber, setZoomedNumber] = useState<number | null>(null);
-  const zoomedOffset = comparison.offsets.find(({ cornerNumber }) => cornerNumber === zoomedNumber);
+  const [zoomedOffset, setZoomedOffset] = useState<PointOffset | null>(null);
   const options = parcels.map((parcel) => ({
     value: parcel.itemId,
     label: [parcel.name, getParcelTitle(parcel)].filter(Boolean).join(' · '),
@@ -90,13 +89,13 @@ function ComparisonResult({
         parcel={item.snapshot}
         comparison={comparison}
         zoomedOffset={zoomedOffset}
-        onZoom={setZoomedNumber}
+        onZoom={setZoomedOffset}
       />
       <FlashList
         data={comparison.offsets}
         keyExtractor={({ cornerNumber }) => String(cornerNumber)}
         renderItem={({ item: offset }) => (
-          <OffsetRow offset={offset} isZoomed={offset === zoomedOffset} onZoom={setZoomedNumber} />
+          <OffsetRow offset={offset} isZoomed={offset === zoomedOffset} onZoom={setZoomedOffset} />
         )}
         ItemSeparatorComponent={Divider}
         ListHeaderComponent={
@@ -148,7 +147,14 @@ function LoadedScreen({ shape: { drawing, title } }: { shape: DrawingShape }): R
           />
         </EmptyState>
       )}
-      {data && <ComparisonResult {...data} drawing={drawing} onSelectParcel={setParcelItemId} />}
+      {data && (
+        <ComparisonResult
+          key={data.item.id}
+          {...data}
+          drawing={drawing}
+          onSelectParcel={setParcelItemId}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import type { AreaBetween, BoundaryComparison } from '@/domain/comparison/compare-with-boundary';
-import { describeOffset, formatAreaBetween } from '@/domain/comparison/describe-offset';
+import {
+  describeOffset,
+  describeOffsetLocation,
+  formatAreaBetween,
+} from '@/domain/comparison/describe-offset';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
@@ -45,21 +49,16 @@ interface ComparisonSummaryProps {
 
 export function ComparisonSummary({
   parcel,
-  comparison: { offsets, largestOffset, areas },
+  comparison: { offsets, largestOffset, isWithinAccuracy, areas },
 }: ComparisonSummaryProps): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const isWithinAccuracy = offsets.every((offset) => offset.isWithinAccuracy);
   return (
     <Column gap="sm">
       <Readout
         label={t('comparison.largestOffset')}
         value={describeOffset(largestOffset, t, formatters)}
-        detail={
-          offsets.length > 1
-            ? t('common.cornerNumber', { number: largestOffset.cornerNumber })
-            : undefined
-        }
+        detail={offsets.length > 1 ? describeOffsetLocation(largestOffset, t) : undefined}
       />
       {areas && (
         <>

@@ -6,17 +6,24 @@ import { createLocalConverter, type PlaneConverter } from '../geometry/local-con
 import { computePolygonsArea } from '../geometry/planar';
 import { mapRings, toGridPoint, toGridPosition, toLatLon } from '../geometry/positions';
 import type { Parcel } from '../parcel/parcel';
-import { createBoundaryLocator } from './boundary-locator';
+import { createBoundaryLocator, type BoundaryLocation } from './boundary-locator';
+import { findFarthestLocation } from './find-farthest-location';
 import {
   findRegionsAlongLine,
   findRegionsAroundOutline,
   type RegionsBetween,
 } from './regions-between';
 
+/** A side has the largest offset only if it exceeds that of every corner by this much. */
+const MIN_SIDE_EXCESS_M = 0.005;
+
 export type Placement = 'inside' | 'outside';
 
 export interface PointOffset {
   cornerNumber: number;
+  /** Present when `point` is not a corner but lies on the side from `cornerNumber` to this one. */
+  toCornerNumber?: number;
+  point: LatLon;
   name?: string;
   /** To the nearest point of the boundary. */
   offsetM: number;
@@ -37,7 +44,10 @@ export interface AreaBetween {
 export interface BoundaryComparison {
   /** In corner order. */
   offsets: PointOffset[];
+  /** Over the corners and the sides between them. */
   largestOffset: PointOffset;
+  /** True when this holds for every one of `offsets` and for `largestOffset`. */
+  isWithinAccuracy: boolean;
   /** Null for unconnected points, and for an outline that crosses itself or misses the parcel. */
   areas: Record<Placement, AreaBetween> | null;
 }
@@ -57,6 +67,31 @@ function projectParcelLocally(geometry: MultiPolygon): PlanarParcel {
   return { polygons: coordinates, converter, isInGrid: false };
 }
 
+function measureOffset(
+  { distance, isInside }: BoundaryLocation,
+  accuracyM: number | undefined,
+): Pick<PointOffset, 'offsetM' | 'placement' | 'accuracyM' | 'isWithinAccuracy'> {
+  return {
+    offsetM: distance,
+    placement: isInside ? 'inside' : 'outside',
+    accuracyM,
+    isWithinAccuracy: accuracyM !== undefined && distance <= accuracyM,
+  };
+}
+
+/** The indexes of the two corners of each side. */
+function listSideEnds(drawing: DrawingGeometry): [number, number][] {
+  const { points, holes = [], connected = true } = drawing;
+  const sideEnds: [number, number][] = [];
+  for (const ring of connected ? [points, ...holes] : []) {
+    const firstIndex = sideEnds.length;
+    ring.forEach((_point, index) =>
+      sideEnds.push([firstIndex + index, firstIndex + ((index + 1) % ring.length)]),
+    );
+  }
+  return isDrawingClosed(drawing) ? sideEnds : sideEnds.slice(0, -1);
+}
+
 function compareInPlane(
   drawing: DrawingGeometry,
   { polygons, converter, isInGrid }: PlanarParcel,
@@ -68,17 +103,38 @@ function compareInPlane(
   );
   const locatePosition = createBoundaryLocator(polygons);
   const locations = rings.flat().map(locatePosition);
-  const offsets = pointRings.flat().map(({ name, accuracyM }, index): PointOffset => {
-    const { distance, isInside } = locations[index];
-    return {
-      cornerNumber: index + 1,
-      name,
-      offsetM: distance,
-      placement: isInside ? 'inside' : 'outside',
-      accuracyM,
-      isWithinAccuracy: accuracyM !== undefined && distance <= accuracyM,
-    };
-  });
+  const offsets = pointRings.flat().map(({ lat, lon, name, accuracyM }, index): PointOffset => ({
+    cornerNumber: index + 1,
+    point: { lat, lon },
+    name,
+    ...measureOffset(locations[index], accuracyM),
+  }));
+
+  /** A fence from hedge to hedge has both ends on the boundary, however far its middle is. */
+  function findLargestOffset(): PointOffset {
+    let largest = offsets.reduce((first, second) =>
+      second.offsetM > first.offsetM ? second : first,
+    );
+    for (const [fromIndex, toIndex] of listSideEnds(drawing)) {
+      const minDistanceM = largest.offsetM + MIN_SIDE_EXCESS_M;
+      const location = findFarthestLocation(
+        locations[fromIndex],
+        locations[toIndex],
+        minDistanceM,
+        locatePosition,
+      );
+      if (location) {
+        const accuraciesM = [fromIndex, toIndex].flatMap((index) => offsets[index].accuracyM ?? []);
+        largest = {
+          cornerNumber: fromIndex + 1,
+          toCornerNumber: toIndex + 1,
+          point: converter.convertToWgs84(toGridPoint(location.position)),
+          ...measureOffset(location, accuraciesM.length > 0 ? Math.max(...accuraciesM) : undefined),
+        };
+      }
+    }
+    return largest;
+  }
 
   function findRegions(): RegionsBetween | null {
     if (!connected || points.length < 2) {
@@ -106,11 +162,11 @@ function compareInPlane(
   }
 
   const regions = findRegions();
+  const largestOffset = findLargestOffset();
   return {
     offsets,
-    largestOffset: offsets.reduce((first, second) =>
-      second.offsetM > first.offsetM ? second : first,
-    ),
+    largestOffset,
+    isWithinAccuracy: [...offsets, largestOffset].every((offset) => offset.isWithinAccuracy),
     areas: regions && {
       inside: createArea(regions, 'inside'),
       outside: createArea(regions, 'outside'),

@@ -22,6 +22,16 @@ export function describeOffset(
     : t(`comparison.${placement}`, { distance });
 }
 
+/** "Corner 3", or "Side 3–4" for an offset between two corners. */
+export function describeOffsetLocation(
+  { cornerNumber, toCornerNumber }: PointOffset,
+  t: TFunction,
+): string {
+  return toCornerNumber === undefined
+    ? t('common.cornerNumber', { number: cornerNumber })
+    : t('boundaryLine.side', { from: cornerNumber, to: toCornerNumber });
+}
+
 /** In square metres whatever the area unit, because a strip is a tiny fraction of a hectare. */
 export function formatAreaBetween(
   { areaM2 }: AreaBetween,

@@ -31,7 +31,7 @@ interface RingPosition {
   index: number;
 }
 
-export function listDraftPoints({ points, holes = [] }: MeasureDraft): DrawingPoint[] {
+function listDraftPoints({ points, holes = [] }: MeasureDraft): DrawingPoint[] {
   return [points, ...holes].flat();
 }
 

@@ -49,6 +49,50 @@ describe('offsets', () => {
     expect(largestOffset).toMatchObject({ cornerNumber: 3, offsetM: expect.closeTo(5, 3) });
   });
 
+  test('finds the largest offset between the ends of a fence from hedge to hedge', async () => {
+    const { largestOffset } = await comparePositions([
+      [0, 3],
+      [100, 3],
+    ]);
+
+    expect(largestOffset).toMatchObject({
+      cornerNumber: 1,
+      toCornerNumber: 2,
+      offsetM: expect.closeTo(3, 2),
+      placement: 'inside',
+    });
+  });
+
+  test('finds the largest offset on a closing side that cuts off a corner', async () => {
+    const walk = [
+      [30, 0],
+      [100, 0],
+      [100, 100],
+      [0, 100],
+      [0, 20],
+    ];
+
+    const { largestOffset } = await comparePositions(walk, { closed: true });
+
+    expect(largestOffset).toMatchObject({
+      cornerNumber: 5,
+      toCornerNumber: 1,
+      offsetM: expect.closeTo(12, 2),
+    });
+  });
+
+  test('is not within accuracy when only the corners are', async () => {
+    const comparison = await comparePositions(
+      [
+        [0, 8],
+        [100, 8],
+      ],
+      { accuracyM: 3 },
+    );
+
+    expect(comparison.isWithinAccuracy).toBe(false);
+  });
+
   test('marks only the offset that is within the accuracy of its point', async () => {
     const { offsets } = await comparePositions(FENCE, { accuracyM: 1.5 });
 
