@@ -52,6 +52,7 @@ test('acceptance 9: the page of a revoked link reports that it is no longer avai
   await screen.findByText('Revoke this link?');
   await pressButton('Revoke link');
   await screen.findByText('Link revoked');
+  await screen.findByText('Total area');
 
   expect(await fetchPage(url)).toContain('Link no longer available');
 });
