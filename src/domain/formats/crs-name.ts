@@ -1,16 +1,37 @@
 export const WGS84_EPSG_CODE = 4326;
 
+/** The integers from `first` to `last`, inclusive. */
+export function listCodes(first: number, last: number): number[] {
+  return Array.from({ length: last - first + 1 }, (_value, index) => first + index);
+}
+
+/** WGS84, ETRS89 and its national realisations, with or without heights. */
+// prettier-ignore
+export const GEOGRAPHIC_CODES = [
+  4081, 4171, 4173, 4180, 4258, 4326, 4470, 4619, 4624, 4627, 4661, 4669, 4761, 4765, 4937, 4965,
+  4979, 5489, 5942, 6144, 6705, 6706, 7409, 7423, 8360, 9286, 9289, 9290, ...listCodes(9422, 9430),
+  9449, 9450, 9452, 9500, ...listCodes(9505, 9509), 9518, 9702, 9705, 9707, 9723, 9724, 9725, 9777,
+  9782, 9883, 9907, 9924,
+];
+
 // prettier-ignore
 const NORTHING_FIRST_EPSG_CODES = [
-  2169, 2176, 2177, 2178, 2179, 2180, 3035, 3040, 3041, 3042, 3043, 3044, 3045, 3046, 3047, 3059,
-  3301, 3346, 3844, 3873, 3874, 3875, 3876, 3877, 3878, 3879, 3880, 3881, 3882, 3883, 3884, 3885,
-  3902, 3903, 4081, 4171, 4258, 4326, 4937, 4979, 5048, 5651, 5652, 5653, 6706, 6707, 6708, 6709,
-  25884,
+  ...GEOGRAPHIC_CODES, 2169, ...listCodes(2176, 2180), 3035, ...listCodes(3040, 3049), 3059, 3301,
+  3346, 3844, ...listCodes(3873, 3885), 3902, 3903, 5048, ...listCodes(5105, 5130),
+  ...listCodes(5651, 5653), ...listCodes(6707, 6709), 9895, 9897, 25884, 31700,
 ];
 
 /** Whether the EPSG registry, and therefore WFS 2.0 and GML, puts latitude or northing first. */
 export function isNorthingFirst(epsgCode: number): boolean {
   return NORTHING_FIRST_EPSG_CODES.includes(epsgCode);
+}
+
+/** By convention `EPSG:n`, GML 2's `epsg.xml#n` and CRS84 are easting first in every CRS. */
+export function isCrsNameNorthingFirst(crsName: string): boolean {
+  const epsgCode = findEpsgCode(crsName);
+  return (
+    epsgCode !== null && isNorthingFirst(epsgCode) && !/^EPSG:|\.xml#|CRS:?84h?$/i.test(crsName)
+  );
 }
 
 /**

@@ -2,8 +2,8 @@ import { getCountryBoundingBox } from '../country/country-bounds';
 import { COUNTRY_CODES, type CountryCode } from '../country/country-code';
 import { AppError } from '../errors/app-error';
 import { expandBoundingBox, isInBoundingBox } from '../geometry/bounding-box';
-import type { BoundingBox, GridPoint, LatLon } from '../geometry/geometry-types';
-import { toGridPosition, toLonLatPosition } from '../geometry/positions';
+import type { BoundingBox, LatLon } from '../geometry/geometry-types';
+import { toLonLatPosition } from '../geometry/positions';
 import { getGridAxes, type GridAxes } from './grid-axes';
 import { GRID_DEFINITIONS, type GridDefinition } from './grid-definitions';
 
@@ -58,10 +58,6 @@ export function getGrid(countryCode: CountryCode, epsgCode: number): Grid {
 export function selectGrid(countryCode: CountryCode, point: LatLon): Grid | null {
   const position = toLonLatPosition(point);
   return listGrids(countryCode).find((grid) => isInBoundingBox(position, grid.zone)) ?? null;
-}
-
-export function isInGridBounds(point: GridPoint, grid: Grid): boolean {
-  return isInBoundingBox(toGridPosition(point), grid.bounds);
 }
 
 /** The grids that have `epsgCode`, which several countries can share. */

@@ -2,7 +2,7 @@ import { clamp } from '../clamp';
 import type { Position } from '../geometry/geometry-types';
 import { computePlanarDistance } from '../geometry/planar';
 import { getNumber, getPosition, GROUP, type DxfRecord } from './dxf-records';
-import type { CountVertices } from './source-layer';
+import { createVertex, createVertices, type CountVertices, type Vertex } from './source-layer';
 
 export const RADIANS_PER_DEGREE = Math.PI / 180;
 /** The greatest distance between an arc and its chords. */
@@ -85,15 +85,17 @@ export function readBulgedPath(
   vertices: readonly DxfRecord[],
   isClosed: boolean,
   countVertices: CountVertices,
-): Position[] {
+  elevationM = 0,
+): Vertex[] {
   const positions = vertices.map((vertex) => getPosition(vertex));
   return positions.flatMap((position, index) => {
     const nextPosition = positions[isClosed ? (index + 1) % positions.length : index + 1];
     const bulge = getNumber(vertices[index], GROUP.bulge);
+    const vertex = createVertex(position, getNumber(vertices[index], GROUP.z, elevationM));
     if (!nextPosition || Math.abs(bulge) < MIN_BULGE) {
-      return [position];
+      return [vertex];
     }
     const arc = createBulgeArc(position, nextPosition, bulge);
-    return [position, ...listArcPositions(arc, countVertices).slice(1, -1)];
+    return [vertex, ...createVertices(listArcPositions(arc, countVertices).slice(1, -1))];
   });
 }

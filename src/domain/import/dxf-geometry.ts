@@ -20,6 +20,7 @@ import {
   createVertices,
   type CountVertices,
   type GeometryPart,
+  type Vertex,
 } from './source-layer';
 
 const POLYLINE_FLAGS = { closed: 1, mesh: 16 | 64 };
@@ -29,7 +30,7 @@ const MAX_SYMBOL_SIZE_M = 20;
 const MAX_BLOCK_DEPTH = 16;
 const MAX_TILT_ERROR = 1e-12;
 
-export function mapPartPositions(
+function mapPartPositions(
   parts: readonly GeometryPart[],
   mapPosition: (position: Position) => Position,
 ): GeometryPart[] {
@@ -41,8 +42,14 @@ export function mapPartPositions(
   }));
 }
 
-function createPath(positions: Position[], isClosed: boolean): GeometryPart[] {
-  return [{ geometryType: isClosed ? 'polygon' : 'line', rings: [createVertices(positions)] }];
+function createPath(vertices: Vertex[], isClosed: boolean): GeometryPart[] {
+  return [{ geometryType: isClosed ? 'polygon' : 'line', rings: [vertices] }];
+}
+
+function readLine(entity: DxfRecord): GeometryPart[] {
+  const start = createVertex(getPosition(entity), getNumber(entity, GROUP.z));
+  const end = createVertex(getPosition(entity, GROUP.endX), getNumber(entity, GROUP.endZ));
+  return createPath([start, end], false);
 }
 
 function readPolyline(entity: DxfRecord, countVertices: CountVertices): GeometryPart[] {
@@ -57,7 +64,8 @@ function readPolyline(entity: DxfRecord, countVertices: CountVertices): Geometry
           (vertex) => !(getNumber(vertex, GROUP.flags) & SPLINE_FRAME_VERTEX_FLAG),
         );
   const isClosed = Boolean(flags & POLYLINE_FLAGS.closed);
-  return createPath(readBulgedPath(vertices, isClosed, countVertices), isClosed);
+  const elevationM = getNumber(entity, GROUP.elevation);
+  return createPath(readBulgedPath(vertices, isClosed, countVertices, elevationM), isClosed);
 }
 
 /** A survey point's first attribute is its number, and its block says what it marks. */
@@ -132,9 +140,9 @@ export function createEntityReader(
       case 'POLYLINE':
         return readPolyline(entity, countVertices);
       case 'ARC':
-        return createPath(readArc(entity, countVertices), false);
+        return createPath(createVertices(readArc(entity, countVertices)), false);
       case 'CIRCLE':
-        return createPath(readArc(entity, countVertices).slice(1), true);
+        return createPath(createVertices(readArc(entity, countVertices)).slice(1), true);
       case 'HATCH':
         return readHatch(entity, countVertices);
       case 'INSERT':
@@ -149,7 +157,7 @@ export function createEntityReader(
       return readPoint(entity);
     }
     if (entity.type === 'LINE') {
-      return createPath([getPosition(entity), getPosition(entity, GROUP.endX)], false);
+      return readLine(entity);
     }
     // Other entities lie in their own plane, which faces down after mirroring, or can be tilted.
     const extrusionZ = getNumber(entity, GROUP.extrusionZ, 1);

@@ -31,7 +31,7 @@ function readEdge(edge: DxfRecord, countVertices: CountVertices): Position[] | n
 /** Empty where the path has an unsupported edge or a gap. */
 function readPathRings(path: DxfRecord, countVertices: CountVertices): Vertex[][] {
   if (getNumber(path, HATCH_GROUP.pathFlags) & PATH_FLAGS.polyline) {
-    return [createVertices(readBulgedPath(splitRecord(path, GROUP.x), true, countVertices))];
+    return [readBulgedPath(splitRecord(path, GROUP.x), true, countVertices)];
   }
   const edges = splitRecord(path, HATCH_GROUP.edgeType).map((edge) =>
     readEdge(edge, countVertices),

@@ -21,8 +21,8 @@ export interface DxfBlock {
 }
 
 export interface DxfDocument {
-  /** `$INSUNITS` says millimetres, which templates often leave in a drawing made in metres. */
-  declaresMillimetres: boolean;
+  /** The value of `$INSUNITS`; 0 where there is none. */
+  unitCode: number;
   blocksByName: Map<string, DxfBlock>;
   entities: DxfRecord[];
 }
@@ -37,6 +37,8 @@ export const GROUP = {
   x: 10,
   endX: 11,
   z: 30,
+  endZ: 31,
+  elevation: 38,
   radius: 40,
   xScale: 41,
   yScale: 42,
@@ -48,7 +50,6 @@ export const GROUP = {
   extrusionZ: 230,
 };
 
-const MILLIMETRE_UNIT = 4;
 const CHUNK_LENGTH = 32 * 1024;
 
 function parseDxfNumber(text: string): number {
@@ -123,6 +124,13 @@ function* listRecords(text: string): Steps<DxfRecord[]> {
   return records;
 }
 
+function findUnitCode(section: DxfRecord): number | undefined {
+  const variable = splitRecord(section, GROUP.variableName).find(
+    (record) => getText(record, GROUP.variableName) === '$INSUNITS',
+  );
+  return variable && getNumber(variable, GROUP.flags);
+}
+
 /** Reads the sections of a text DXF file. Throws `file-damaged` where it is cut off. */
 export function* parseDxfDocument(text: string): Steps<DxfDocument> {
   const records = yield* listRecords(text);
@@ -130,7 +138,7 @@ export function* parseDxfDocument(text: string): Steps<DxfDocument> {
     throw new AppError('file-damaged', 'DXF text ends inside a section');
   }
   const document: DxfDocument = {
-    declaresMillimetres: false,
+    unitCode: 0,
     blocksByName: new Map(),
     entities: [],
   };
@@ -139,11 +147,7 @@ export function* parseDxfDocument(text: string): Steps<DxfDocument> {
   for (const record of records) {
     if (record.type === 'SECTION') {
       entities = getText(record, GROUP.name) === 'ENTITIES' ? document.entities : [];
-      document.declaresMillimetres ||= splitRecord(record, GROUP.variableName).some(
-        (variable) =>
-          getText(variable, GROUP.variableName) === '$INSUNITS' &&
-          getNumber(variable, GROUP.flags) === MILLIMETRE_UNIT,
-      );
+      document.unitCode = findUnitCode(record) ?? document.unitCode;
     } else if (record.type === 'BLOCK') {
       entities = [];
       const block = { basePosition: getPosition(record), entities };

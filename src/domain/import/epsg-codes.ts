@@ -1,23 +1,10 @@
-// From the EPSG dataset.
-
-/** The integers from `first` to `last`, inclusive. */
-function listCodes(first: number, last: number): number[] {
-  return Array.from({ length: last - first + 1 }, (_value, index) => first + index);
-}
+// From the EPSG dataset. A code with the northing first must also be listed in crs-name.ts.
+import { listCodes } from '../formats/crs-name';
 
 /** Pairs each code from `first` to `last` with the codes that count up from `firstTarget`. */
 function pairCodes(first: number, last: number, firstTarget: number): [number, number][] {
   return listCodes(first, last).map((code, index) => [code, firstTarget + index]);
 }
-
-/** WGS84, ETRS89 and its national realisations, with or without heights. */
-// prettier-ignore
-export const GEOGRAPHIC_CODES = [
-  4081, 4171, 4173, 4180, 4258, 4326, 4470, 4619, 4624, 4627, 4661, 4669, 4761, 4765, 4937, 4965,
-  4979, 5489, 5942, 6144, 6705, 6706, 7409, 7423, 8360, 9286, 9289, 9290, ...listCodes(9422, 9430),
-  9449, 9450, 9452, 9500, ...listCodes(9505, 9509), 9518, 9702, 9705, 9707, 9723, 9724, 9725, 9777,
-  9782, 9883, 9907, 9924,
-];
 
 /** Compound systems and other variants whose eastings and northings are those of another code. */
 // prettier-ignore

@@ -1,10 +1,10 @@
 import proj4 from 'proj4';
-import { findEpsgCode } from '../formats/crs-name';
+import { findEpsgCode, GEOGRAPHIC_CODES } from '../formats/crs-name';
 import { createUnsupportedCrsError, listGridsByEpsgCode, type Grid } from '../geodesy/grids';
 import type { LatLon, Position } from '../geometry/geometry-types';
 import { computePlanarDistance } from '../geometry/planar';
 import { isFinitePosition, toLatLon } from '../geometry/positions';
-import { GEOGRAPHIC_CODES, HORIZONTAL_CODES, OLDER_DATUMS, PROJECTIONS } from './epsg-codes';
+import { HORIZONTAL_CODES, OLDER_DATUMS, PROJECTIONS } from './epsg-codes';
 import { abbreviateValue } from './imported-shape';
 
 /** The CRS of a file. One without grids and without `convertToDegrees` is unsupported. */

@@ -40,3 +40,8 @@ export function parseFileNumber(text: string, thousandsSeparator: string | null)
     ? parseGroupedDecimal(text)
     : parseDecimal(text);
 }
+
+/** Whether neither `text` nor the rest of its file shows what its separator means. */
+export function isAmbiguousNumber(text: string, thousandsSeparator: string | null): boolean {
+  return thousandsSeparator === null && AMBIGUOUS_NUMBER.test(text);
+}

@@ -10,7 +10,7 @@ import type { GridPoint, LatLon, Position } from '../geometry/geometry-types';
 import { toGridPoint } from '../geometry/positions';
 import type { FileCrs } from './file-crs';
 import { isLocalPosition } from './grid-misfit';
-import { parseFileNumber } from './number-format';
+import { isAmbiguousNumber, parseFileNumber } from './number-format';
 
 /** Which cells of a row hold its coordinates. A grid reference has the same index twice. */
 export interface CoordinateColumns {
@@ -136,8 +136,12 @@ function readGridCells(
     return { ...rejectCoordinate('unrecognised'), value: easting === null ? eastCell : northCell };
   }
   let position: Position = [easting, northing];
-  // Some rows of a list can have complete coordinates beside their square.
-  if (square && Math.max(easting, northing) < SQUARE_SIZE_M) {
+  // A row can have complete coordinates beside its square. `96.552; 3.097` could be either metres
+  // or kilometres in it, and is refused as local values are.
+  const isAmbiguous = [eastCell, northCell].every((cell) =>
+    isAmbiguousNumber(cell, format.thousandsSeparator),
+  );
+  if (square && !isAmbiguous && Math.max(easting, northing) < SQUARE_SIZE_M) {
     const origin = findSquareOrigin(square.cell);
     if (!origin) {
       return { ...rejectCoordinate('grid-reference-letters'), value: square.cell };

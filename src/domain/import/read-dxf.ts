@@ -4,10 +4,11 @@ import {
   DXF_APPLICATION_NAME,
   EXTENDED_DATA_GROUPS,
 } from '../formats/dxf-text';
-import { computePlanarDistance } from '../geometry/planar';
+import { computeBoundingBox } from '../geometry/bounding-box';
+import { computeSignedArea } from '../geometry/planar';
 import { chainSteps, mapInSteps, scaleSteps, type Steps } from '../steps';
 import { getCodePageLabel } from './decode-text';
-import { createEntityReader, mapPartPositions } from './dxf-geometry';
+import { createEntityReader } from './dxf-geometry';
 import {
   getNumber,
   getText,
@@ -16,10 +17,12 @@ import {
   splitRecord,
   type DxfRecord,
 } from './dxf-records';
+import { convertToMetres } from './dxf-units';
 import { resolveCrsName } from './file-crs';
 import { joinLines } from './join-lines';
 import {
   createFeature,
+  listLayerParts,
   type GeometryPart,
   type SourceFeature,
   type SourceLayer,
@@ -28,6 +31,7 @@ import {
 
 interface Entity {
   layerName: string;
+  isHatch: boolean;
   /** Present where a Merestone export describes the entity. */
   attributes?: SourceFeature['attributes'];
   parts: GeometryPart[];
@@ -35,11 +39,6 @@ interface Entity {
 
 /** AutoCAD 2007, from which on a file is UTF-8 whatever its code page. */
 const FIRST_UTF8_VERSION = 'AC1021';
-/** The usual side of a plan is longer than this in millimetres, and shorter in metres. */
-const MIN_MEDIAN_SIDE_MM = 1500;
-/** No grid has such values in metres. */
-const MIN_GRID_VALUE_MM = 40_000_000;
-const MILLIMETRES_PER_METRE = 1000;
 
 /** `head` is the start of the file, in which the header is ASCII. */
 export function findDxfEncoding(head: string): string | undefined {
@@ -57,34 +56,33 @@ function readExportedAttributes(record: DxfRecord): Entity['attributes'] {
   return extendedData ? decodeDxfAttributes(extendedData.values.slice(1)) : undefined;
 }
 
-/** Read as metres, a site plan in millimetres would be valid land, 1,000 times its size. */
-function hasMillimetreValues(entities: readonly Entity[]): boolean {
-  const paths = entities.flatMap(({ parts }) => parts).flatMap(({ rings }) => rings);
-  const sideLengths = paths
-    .filter((path) => path.length > 1)
-    .map(([from, to]) => computePlanarDistance(from.position, to.position));
-  const longSideCount = sideLengths.filter((length) => length > MIN_MEDIAN_SIDE_MM).length;
-  return (
-    longSideCount > sideLengths.length / 2 ||
-    paths.every((path) => path.every(({ position }) => Math.abs(position[0]) > MIN_GRID_VALUE_MM))
-  );
-}
-
-function convertToMetres(entity: Entity): Entity {
-  const parts = mapPartPositions(entity.parts, ([x, y]) => [
-    x / MILLIMETRES_PER_METRE,
-    y / MILLIMETRES_PER_METRE,
-  ]);
-  return { ...entity, parts };
-}
-
 /** An export repeats each corner of an outline as a point, and its names as texts. */
 function isExportedAnnotation({ layerName, attributes, parts }: Entity): boolean {
   return !attributes && (layerName === 'CORNER_POINTS' || parts.length === 0);
 }
 
+/** The same for two polygons with one exterior ring, whatever its start and direction. */
+function getExteriorKey({ rings }: GeometryPart): string {
+  const positions = rings[0].map(({ position }) => position);
+  const measures = [...computeBoundingBox(positions), Math.abs(computeSignedArea(positions))];
+  return measures.map((value) => value.toFixed(2)).join();
+}
+
+/** A filled plot is an outline and a hatch. The hatch is kept, because it also has the holes. */
+function mergeHatches(features: SourceFeature[], hatches: SourceFeature[]): SourceFeature[] {
+  const hatchKeys = new Set(listLayerParts({ features: hatches }).map(getExteriorKey));
+  const isHatched = ({ parts }: SourceFeature): boolean =>
+    parts.length === 1 &&
+    parts[0].geometryType === 'polygon' &&
+    hatchKeys.has(getExteriorKey(parts[0]));
+  return hatches.length > 0
+    ? features.filter((feature) => !isHatched(feature)).concat(hatches)
+    : features;
+}
+
 function* listLayerFeatures(entities: readonly Entity[]): Steps<SourceFeature[]> {
   const features: SourceFeature[] = [];
+  const hatches: SourceFeature[] = [];
   const openPaths: Vertex[][] = [];
   const isOpenPath = ({ geometryType, rings }: GeometryPart): boolean =>
     geometryType === 'line' && rings[0].length > 1;
@@ -104,7 +102,7 @@ function* listLayerFeatures(entities: readonly Entity[]): Steps<SourceFeature[]>
     }
   }
 
-  function addEntity({ attributes, parts }: Entity): void {
+  function addEntity({ attributes, parts, isHatch }: Entity): void {
     if (attributes) {
       addExportedEntity(attributes, parts);
       return;
@@ -112,30 +110,32 @@ function* listLayerFeatures(entities: readonly Entity[]): Steps<SourceFeature[]>
     const otherParts = parts.filter((part) => !isOpenPath(part));
     parts.filter(isOpenPath).forEach(({ rings }) => openPaths.push(rings[0]));
     if (otherParts.length > 0 || parts.length === 0) {
-      features.push(createFeature({}, otherParts));
+      (isHatch ? hatches : features).push(createFeature({}, otherParts));
     }
   }
 
   yield* scaleSteps(mapInSteps(entities, addEntity), 0, 0.3);
   const joinedParts = yield* scaleSteps(joinLines(openPaths), 0.3, 0.9);
   const joinedFeatures = mapInSteps(joinedParts, (part) => createFeature({}, [part]));
-  return features.concat(yield* scaleSteps(joinedFeatures, 0.9, 1));
+  const allFeatures = features.concat(yield* scaleSteps(joinedFeatures, 0.9, 1));
+  return mergeHatches(allFeatures, hatches);
 }
 
 function* readEntities(text: string): Steps<Entity[]> {
-  const document = yield* scaleSteps(parseDxfDocument(text), 0, 0.6);
-  const readEntity = createEntityReader(document.blocksByName);
-  const reading = mapInSteps(document.entities, (record): Entity[] => {
-    if (getNumber(record, GROUP.isInPaperSpace) === 1) {
-      return [];
-    }
-    const layerName = decodeDxfText(getText(record, GROUP.layer)) || '0';
-    return [{ layerName, attributes: readExportedAttributes(record), parts: readEntity(record) }];
-  });
-  const entities = (yield* scaleSteps(reading, 0.6, 0.9)).flat();
-  return document.declaresMillimetres && hasMillimetreValues(entities)
-    ? yield* scaleSteps(mapInSteps(entities, convertToMetres), 0.9, 1)
-    : entities;
+  const document = yield* scaleSteps(parseDxfDocument(text), 0, 0.5);
+  const modelEntities = document.entities.filter(
+    (record) => getNumber(record, GROUP.isInPaperSpace) !== 1,
+  );
+  const conversion = convertToMetres({ ...document, entities: modelEntities });
+  const { blocksByName, entities } = yield* scaleSteps(conversion, 0.5, 0.7);
+  const readEntity = createEntityReader(blocksByName);
+  const reading = mapInSteps(entities, (record) => ({
+    layerName: decodeDxfText(getText(record, GROUP.layer)) || '0',
+    isHatch: record.type === 'HATCH',
+    attributes: readExportedAttributes(record),
+    parts: readEntity(record),
+  }));
+  return yield* scaleSteps(reading, 0.7, 1);
 }
 
 /** Reads the model space. Only a Merestone export declares its CRS. */

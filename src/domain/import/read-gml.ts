@@ -1,4 +1,4 @@
-import { findEpsgCode, isNorthingFirst } from '../formats/crs-name';
+import { findEpsgCode, isCrsNameNorthingFirst } from '../formats/crs-name';
 import type { Feature } from '../formats/feature';
 import { createGmlParser } from '../formats/gml';
 import type { Steps } from '../steps';
@@ -28,8 +28,7 @@ export function* readGml(xml: string): Steps<SourceLayer[]> {
     assertSupportedCrs(resolveCrsName(firstCrsName));
   }
   const defaultCode = findEpsgCode(firstCrsName);
-  const isDefaultNorthingFirst =
-    defaultCode !== null && isNorthingFirst(defaultCode) && !/^EPSG:|CRS84$/.test(firstCrsName);
+  const isDefaultNorthingFirst = isCrsNameNorthingFirst(firstCrsName);
 
   const parser = createGmlParser();
   const featuresByCode = new Map<number | null, SourceFeature[]>();

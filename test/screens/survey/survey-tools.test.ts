@@ -79,6 +79,7 @@ describe('Import', () => {
     await pressButton(/Layers/);
     await pressControl('checkbox', '1 outline');
     await pressButton('Close');
+    await waitFor(() => expect(screen.queryByText('Hedges')).not.toBeOnTheScreen());
     await pressButton('Save to project');
 
     await screen.findByText('1 drawing imported');

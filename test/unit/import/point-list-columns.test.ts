@@ -40,6 +40,12 @@ describe('a column of grid squares', () => {
     ]);
   });
 
+  it('refuses values that could have thousands separators or decimals', () => {
+    expect(parsePointList('Square;E;N\nST;96.552;3.097', 'GB').error.code).toBe(
+      'import-grid-local',
+    );
+  });
+
   it('refuses a misspelt square', () => {
     expect(parsePointList('Square,E,N\n5T.,96500,3000', 'GB').error.details.value).toBe('5T.');
   });

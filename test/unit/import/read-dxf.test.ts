@@ -65,6 +65,11 @@ describe('an outline', () => {
       [...straightSides.map((side) => createLine(...side)), `0 ARC 8 Fence ${semicircle}`],
       ROUNDED_AREA_M2,
     ],
+    [
+      'a polyline that a hatch fills',
+      [createDxfPolyline(SQUARE_S), createHatch([createHatchPath(SQUARE_S.toReversed())])],
+      10_000,
+    ],
     ['a circle', ['0 CIRCLE 10 530000 20 180000 40 500'], Math.PI * 500 ** 2],
     [
       'a hatch with an island',
@@ -103,6 +108,29 @@ describe('an outline', () => {
   });
 });
 
+it.each([
+  ['a line', `${createLine(SOUTH_WEST, SOUTH_EAST)} 30 12.5 31 13.5`, [12.5, 13.5]],
+  [
+    'a 3D polyline',
+    '0 POLYLINE 70 8 0 VERTEX 10 530000 20 180000 30 12.5 0 VERTEX 10 530100 20 180000 30 13.5 0 SEQEND',
+    [12.5, 13.5],
+  ],
+  [
+    'a contour',
+    `${createDxfPolyline([SOUTH_WEST, SOUTH_EAST], { isClosed: false })} 38 95`,
+    [95, 95],
+  ],
+  ['a point in millimetres', '0 POINT 10 530000000 20 180000000 30 31250', [31.25]],
+])('keeps the heights of %s', async (_description, entity, expectedHeightsM) => {
+  const { drafts } = await importFile(createDxf([entity]));
+  expect(drafts[0].points.map(({ heightM }) => heightM)).toEqual(expectedHeightsM);
+});
+
+it('reads one line of 2 km without a unit in metres', async () => {
+  const { shapes } = await importFile(createDxf([createLine(SOUTH_WEST, [532_000, 180_000])]));
+  expect(shapes[0].points[1].easting).toBe(532_000);
+});
+
 it('does not join lines where three meet', async () => {
   const lines = [SOUTH_EAST, NORTH_EAST, NORTH_WEST].map((end) => createLine(SOUTH_WEST, end));
   const { drafts } = await importFile(createDxf(lines));
@@ -122,6 +150,14 @@ describe('a block insertion', () => {
     const insert = '0 INSERT 2 PLOT 10 530100 20 180000 41 2 42 2 50 90';
     const { shapes } = await importFile(createDxf([insert], blocks));
     expect(shapes[0].points[2]).toEqual({ easting: 530_000, northing: 180_100 });
+  });
+
+  it('is a point for a symbol of 1 m in a drawing in millimetres', async () => {
+    const blocks = createBlocks('TREE', '0 CIRCLE 10 0 20 0 40 500');
+    const { shapes } = await importFile(
+      createDxf(['0 INSERT 2 TREE 10 530000000 20 180000000'], blocks),
+    );
+    expect(shapes[0].points).toEqual([{ easting: 530_000, northing: 180_000, code: 'TREE' }]);
   });
 
   it('ends for a block that inserts itself', async () => {
@@ -195,6 +231,11 @@ it.each([
       [createDxfPolyline(createRectangle(150_000, 80_000, 30_000))],
       createHeader('9 $INSUNITS 70 4'),
     ),
+    'import-grid-local',
+  ],
+  [
+    'local millimetres that it does not declare',
+    createDxf([createDxfPolyline(createRectangle(300_000, 200_000, 30_000))]),
     'import-grid-local',
   ],
   ["another country's grid", createDxf(['0 POINT 10 652000 20 6862000']), 'import-outside-country'],

@@ -27,3 +27,13 @@ it('refuses an older datum by name', async () => {
   const text = createGml([SQUARE_POS_LIST], { polygonCrs: 'srsName="urn:adv:crs:DE_DHDN_3GK3"' });
   await expect(importFile(text)).rejects.toMatchObject({ details: { name: 'DHDN' } });
 });
+
+it.each([
+  ['urn:ogc:def:crs:EPSG::5110', '1213000 100000 1213000 100100 1213100 100000 1213000 100000'],
+  ['urn:ogc:def:crs:EPSG::4180', '59.9 10.5 59.9 10.501 59.901 10.5 59.9 10.5'],
+  ['urn:ogc:def:crs:OGC:1.3:CRS84', '10.5 59.9 10.501 59.9 10.5 59.901 10.5 59.9'],
+  ['http://www.opengis.net/gml/srs/epsg.xml#4326', '10.5 59.9 10.501 59.9 10.5 59.901 10.5 59.9'],
+])('follows the axis order of %s', async (crsName, posList) => {
+  const { drafts } = await importFile(createGml([posList], { polygonCrs: `srsName="${crsName}"` }));
+  expect(drafts[0].points[0].lon).toBeCloseTo(10.5, 6);
+});
