@@ -2,14 +2,16 @@ import type { AccountServices } from '@/application/account/account-services';
 import type { CoreServices } from '@/application/core/core-services';
 import type { MapServices } from '@/application/map/map-services';
 import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
+import type { SearchServices } from '@/application/search/search-services';
 import { loadDraftStore } from '@/database/load-draft-store';
 import { loadLastCameraStore } from '@/database/map/last-camera-store';
 import { loadViewedParcelCache } from '@/database/map/viewed-parcel-cache';
+import { createRecentSearchRepository } from '@/database/recent-search-repository';
 import { createEmptyDraft, measureDraftSchema } from '@/domain/drawing/measure-draft';
 
 export async function createMapServices(
   base: CoreServices & AccountServices,
-): Promise<MapServices> {
+): Promise<MapServices & SearchServices> {
   const [lastCamera, viewedParcels, measureDraft] = await Promise.all([
     loadLastCameraStore(base),
     loadViewedParcelCache(base),
@@ -19,15 +21,20 @@ export async function createMapServices(
       defaultState: createEmptyDraft(),
     }),
   ]);
+  const recentSearches = createRecentSearchRepository(base);
 
-  /** Neither the viewed parcels nor the camera belong to an account, and the next must not see them. */
+  /** These belong to the device, including searches from before the sign-in, but show one user's work. */
   async function clearViewHistory(): Promise<void> {
-    await Promise.all([lastCamera.updateState(() => null), viewedParcels.clearParcels()]);
+    await Promise.all([
+      lastCamera.updateState(() => null),
+      viewedParcels.clearParcels(),
+      recentSearches.clearSearches(null),
+    ]);
   }
   subscribeToSignOut(base.session, () => {
     clearViewHistory().catch(base.crashReporter.reportError);
   });
   base.accountErasureHandlers.add(clearViewHistory);
 
-  return { lastCamera, viewedParcels, measureDraft };
+  return { lastCamera, viewedParcels, measureDraft, recentSearches };
 }

@@ -1,6 +1,5 @@
 import { startAccountTasks } from '@/application/account/start-account-tasks';
 import type { Adapters, Services } from '@/application/services';
-import { createRecentSearchRepository } from '@/database/recent-search-repository';
 import { upgradeStorageFormat } from '@/database/storage-format';
 import { createAccountServices } from './create-account-services';
 import { createChatServices } from './create-chat-services';
@@ -36,7 +35,6 @@ export async function createServices(
     ...createChatServices(withAccount),
     ...createLandServices(withProjects),
     ...createPlanServices(withProjects),
-    recentSearches: createRecentSearchRepository(adapters),
   };
   // A resumed account deletion needs the erasure handlers of every feature.
   startAccountTasks(services);

@@ -31,7 +31,12 @@ export function useAddParcels(
 
   const { mutate, isPending, variables } = useMutation({
     mutationFn: async ({ projectId, request }: Addition) => {
-      const { parcel } = await openParcel(services, request);
+      const { parcel } = await openParcel(services, request).catch(async (error: unknown) => {
+        if (await unlockViews(error)) {
+          return openParcel(services, request);
+        }
+        throw error;
+      });
       return services.savedParcels.addParcel(projectId, parcel);
     },
     onSuccess: (item, { request }) => {
@@ -44,15 +49,9 @@ export function useAddParcels(
     mutationFn: (itemId: string) => services.records.deleteRecord(itemId),
   });
 
-  async function unlockAndRetry(error: Error, addition: Addition): Promise<void> {
-    if (await unlockViews(error)) {
-      mutate(addition);
-    }
-  }
-
   return {
     pendingRequest: isPending ? variables.request : null,
-    addParcel: (projectId, request) => mutate({ projectId, request }, { onError: unlockAndRetry }),
+    addParcel: (projectId, request) => mutate({ projectId, request }),
     canUndo: addedItemIds.length > 0,
     undoAddition: () => {
       deleteItem(addedItemIds[addedItemIds.length - 1]);

@@ -50,10 +50,14 @@ export function useMapTabFeatures(
     onParcelPress: (itemId) => requestParcel({ kind: 'item', itemId }),
   });
   const neighbourFeatures = shape && createNeighbourFeatures(shape.parcel, highlight);
+  // While parcels are being added, one of another project would look added already.
+  const drawnParcels = project?.isAddingParcels
+    ? savedShapes.parcels.filter(({ projectId }) => projectId === project.projectId)
+    : savedShapes.parcels;
 
   return {
     ...mergeFeatures([
-      createSavedFeatures(savedShapes),
+      createSavedFeatures({ ...savedShapes, parcels: drawnParcels }),
       shape ? createShapeFeatures(shape) : {},
       shape ? { lines: createHighlightLines(shape.boundary, highlight) } : {},
       neighbourFeatures ?? {},

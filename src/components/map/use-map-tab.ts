@@ -86,7 +86,7 @@ export function useMapTab(): MapTab {
       selection.clearSelection();
       setPin(link.pin);
       moveCamera({ center: link.center, zoom: link.zoom });
-    } else if (link.request.kind === 'item') {
+    } else if (link.request.kind === 'item' && !project?.isAddingParcels) {
       clearFocus();
       selection.lookup.requestParcel(link.request);
     } else {

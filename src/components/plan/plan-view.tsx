@@ -4,13 +4,16 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import { measureDrawing, type DrawingGeometry } from '@/domain/drawing/measure-drawing';
 import { computeBoundary } from '@/domain/geometry/boundary';
+import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
 import type { LatLon, Outline } from '@/domain/geometry/geometry-types';
 import { drawPlan } from '@/domain/plan/draw-plan';
 import type { ShadedArea } from '@/domain/plan/draw-shapes';
+import { groupIntoSites } from '@/domain/plan/group-sites';
 import { computePlanExtent, createFittedFrame } from '@/domain/plan/plan-frame';
 import { getGeometryType, listShapeCorners, type PlanShape } from '@/domain/shape/plan-shape';
+import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { PLAN_EDGE_COLOR, RADII } from '@/ui/tokens';
+import { PLAN_EDGE_COLOR, RADII, SPACING } from '@/ui/tokens';
 import { PlanSvg } from './plan-svg';
 
 type Decoration = Pick<
@@ -41,7 +44,7 @@ interface PlanViewProps {
   /** Drawn thick in the danger colour. */
   errorSides?: readonly SideEnds[];
   shadedAreas?: readonly ShadedArea[];
-  /** The plan is fitted to these points, and by default to every corner. */
+  /** The plan is fitted to these points, and by default to the site with the most shapes. */
   focusPoints?: readonly LatLon[];
 }
 
@@ -67,6 +70,14 @@ function convertDrawing(drawing: DrawingGeometry & Decoration): PlanShape {
   };
 }
 
+function listSitesBySize(shapes: PlanShape[]): PlanShape[][] {
+  const boxedShapes = shapes.map((shape) => ({
+    ...shape,
+    boundingBox: computePointsBoundingBox(shape.boundary.corners),
+  }));
+  return groupIntoSites(boxedShapes).sort((first, second) => second.length - first.length);
+}
+
 /** A north-up plan in the colours of the theme. Without a corner to show, it is an empty tile. */
 export function PlanView({
   parcels,
@@ -90,14 +101,15 @@ export function PlanView({
     ...(parcels ?? []).map(convertParcel),
     ...(drawings ?? []).filter(({ points }) => points.length > 0).map(convertDrawing),
   ];
+  const sites = focusPoints ? [shapes] : listSitesBySize(shapes);
   const size = isThumbnail
     ? { width: height, height, margin: THUMBNAIL_MARGIN }
     : { width: measuredWidth, height, margin: isCompact ? COMPACT_MARGIN : MARGIN };
   const plan =
     shapes.length > 0 &&
     drawPlan({
-      frame: createFittedFrame(computePlanExtent(focusPoints ?? listShapeCorners(shapes)), size),
-      shapes,
+      frame: createFittedFrame(computePlanExtent(focusPoints ?? listShapeCorners(sites[0])), size),
+      shapes: sites[0],
       hasCornerLabels,
       shadedAreas,
       markedSides: [
@@ -132,8 +144,16 @@ export function PlanView({
       ]}
     >
       {plan && <PlanSvg plan={plan} />}
+      {sites.length > 1 && !isThumbnail && (
+        <Text variant="metadata" color="textSecondary" style={styles.siteLabel}>
+          {t('report.siteNumber', { number: 1, total: sites.length })}
+        </Text>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ frame: { borderRadius: RADII.button, overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADII.button, overflow: 'hidden' },
+  siteLabel: { position: 'absolute', top: SPACING.xs, left: SPACING.sm },
+});

@@ -24,8 +24,12 @@ function describeCause({ query, readings }: NoResultsProps, t: TFunction): strin
   const coordinate = parseCoordinate(text, countryCode);
   // A valid coordinate has no match when it is beyond the datum grid.
   const reason = coordinate.kind === 'invalid' ? coordinate.reason : 'outside-grid';
+  const streetHint =
+    countryCode === 'GB'
+      ? `${t('search.street')}: ${t('search.streetOrPostcodeHint')}.`
+      : t('search.addTownHint');
   return reason === 'unrecognised'
-    ? `${t('search.noResultsHint')} ${t('search.addTownHint')}`
+    ? `${t('search.noResultsHint')} ${streetHint}`
     : t(`coordinateErrors.${reason}`);
 }
 

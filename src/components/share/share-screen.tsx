@@ -20,14 +20,15 @@ function ProjectLinks({ projectId, subject }: ProjectSubjectProps): ReactElement
   const { data: links, error, refetch } = usePublicLinks(projectId);
   const [isAddingLink, setIsAddingLink] = useState(false);
 
-  if (!links && isOnline) {
+  // Offline, the form for a first link would suggest that nothing is public.
+  if (!links) {
     return (
       <ShareScreenFrame subtitle={subject.title}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+        {isOnline && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
       </ShareScreenFrame>
     );
   }
-  const hasLinks = links !== undefined && links.length > 0;
+  const hasLinks = links.length > 0;
   if (hasLinks && !isAddingLink) {
     return (
       <ShareScreenFrame subtitle={subject.title}>

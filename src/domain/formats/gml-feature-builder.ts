@@ -1,6 +1,6 @@
 import type { Position, Ring } from '../geometry/geometry-types';
 import { isSamePosition } from '../geometry/positions';
-import { isNorthingFirst, parseEpsgCode } from './crs-name';
+import { isCrsNameNorthingFirst, parseEpsgCode } from './crs-name';
 import type { Feature, FeatureProperties } from './feature';
 import { createMultiPolygon } from './polygon-geometry';
 
@@ -91,8 +91,7 @@ export class GmlFeatureBuilder {
   private readCrs({ srsName, srsDimension }: XmlAttributes): void {
     if (srsName) {
       this.epsgCode = parseEpsgCode(srsName);
-      // By convention the short form `EPSG:n` is easting first in every CRS.
-      this.isAxisOrderSwapped = isNorthingFirst(this.epsgCode) && !srsName.startsWith('EPSG:');
+      this.isAxisOrderSwapped = isCrsNameNorthingFirst(srsName);
     }
     if (srsDimension) {
       this.dimensionCount = srsDimension === '3' ? 3 : 2;

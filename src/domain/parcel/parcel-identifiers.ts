@@ -19,7 +19,7 @@ const joinAreaAndNumber = (area: string, number: string): string =>
 
 /** Words before an identifier that say what it is, in the languages of the supported countries. */
 const LABEL_WORDS = [
-  'ID|IDU|N[OR]?|RC|E-?GRID|CAPAKEY|INSPIRE(?:-?ID)?|LAND|REGISTRY|TITLE|POLYGON|AANDUIDING',
+  'ID|IDU|N[OR]?|RC|E-?GRID|CAPAKEY|INSPIRE(?:-?ID)?|LAND|REGISTRY(?:-INSPIRE)?|TITLE|POLYGON|AANDUIDING',
   String.raw`(?:IDENT|R[EÉ]F|NUM|P[AE]RC|PARZ|PARTIC|[CK]A[DT]AST|FLURST|DZIA|MATRIK|KIINTEIST)[^\s\d.:]*`,
 ].join('|');
 const LABEL = new RegExp(String.raw`^(?:(?:${LABEL_WORDS})[\s.:#=°º]+)+|^[^\d:]+: ?`);

@@ -1,4 +1,8 @@
-import { describeOffset, formatAreaBetween } from '../comparison/describe-offset';
+import {
+  describeOffset,
+  describeOffsetLocation,
+  formatAreaBetween,
+} from '../comparison/describe-offset';
 import { getShadingPaint } from '../plan/draw-shapes';
 import { DOCUMENT_PLAN_STYLE } from '../plan/plan';
 import { formatAccuracy } from '../positioning/format-uncertainty';
@@ -64,7 +68,7 @@ export function createComparisonSection(
   listsAllCorners = false,
 ): ReportSection {
   const { t, formatters } = context;
-  const { drawing, parcel, offsets, largestOffset, areas } = comparison;
+  const { drawing, parcel, largestOffset, areas } = comparison;
   const shadedAreas = Object.values(areas ?? {});
   const legend = shadedAreas.map((area) => ({
     text: t(AREA_LABEL_KEYS[area.placement]),
@@ -72,7 +76,7 @@ export function createComparisonSection(
     swatch: getShadingPaint(area.placement, DOCUMENT_PLAN_STYLE),
   }));
   const notes = [
-    offsets.every((offset) => offset.isWithinAccuracy) && t('comparison.allWithinAccuracy'),
+    areas && comparison.isWithinAccuracy && t('comparison.allWithinAccuracy'),
     areas && t('comparison.areaHint'),
     t('comparison.notice'),
   ];
@@ -86,7 +90,7 @@ export function createComparisonSection(
         title: t('comparison.largestOffset'),
         text: joinParts([
           describeOffset(largestOffset, t, formatters),
-          t('common.cornerNumber', { number: largestOffset.cornerNumber }),
+          describeOffsetLocation(largestOffset, t),
         ]),
       },
       { type: 'plan', figure: createFigure(report, [drawing], context, { shadedAreas, legend }) },

@@ -8,7 +8,7 @@ import type { Shape } from '../shape/shape';
 import { formatAccuracy } from '../positioning/format-uncertainty';
 import { roundDecimal } from '../round-decimal';
 import type { ReportBlock, ReportContext, Table, TableRow } from './report';
-import { createTable, type ColumnDefinition } from './table';
+import { createTable, joinParts, type ColumnDefinition } from './table';
 
 type ListedSide = Omit<MajorSide, 'sides'>;
 
@@ -127,6 +127,20 @@ function listMajorCorners({ corners }: BoundaryRing): Corner[] {
   return majorCorners.length > 0 ? majorCorners : corners.slice(0, 1);
 }
 
+/** Precedes a table of individual sides in which some major side is divided. */
+function describeMajorSides({ boundary }: Shape, context: ReportContext): ReportBlock[] {
+  if (boundary.corners.every((corner) => corner.isMajor) || boundary.sides.length === 0) {
+    return [];
+  }
+  const ringTitles = listRingTitles(boundary, context.t);
+  const rings = boundary.rings.map((ring, index) => ({
+    title: ringTitles[index],
+    items: listRingMajorSides(ring),
+  }));
+  const title = joinParts([context.t('common.sides'), context.t('shape.mainCorners')]);
+  return [{ type: 'tables', tables: [createRingTable(title, listSideColumns(context), rings)] }];
+}
+
 export function describeCorners(
   shape: Shape,
   context: ReportContext,
@@ -161,5 +175,8 @@ export function describeCorners(
     ),
     createRingTable(t('common.sides'), listSideColumns(context), sideRings),
   ];
-  return [{ type: 'tables', tables, footnote: notes.join(' ') }];
+  return [
+    ...(isAbridged ? [] : describeMajorSides(shape, context)),
+    { type: 'tables', tables, footnote: notes.join(' ') },
+  ];
 }

@@ -36,10 +36,11 @@ export function describeTotals(
 export function listAreaNotes(
   { shapes, schedule }: Pick<Report, 'shapes' | 'schedule'>,
   { t }: ReportContext,
+  hasTotal = true,
 ): string[] {
   const isSimplified = shapes.some(({ parcel }) => parcel && isOutlineSimplified(parcel));
   return [
-    ...(schedule.total.hasOverlap ? [t('common.overlapNote')] : []),
+    ...(hasTotal && schedule.total.hasOverlap ? [t('common.overlapNote')] : []),
     ...(isSimplified ? [t('common.simplifiedOutline')] : []),
   ];
 }

@@ -61,17 +61,21 @@ async function renderSheet(
     TEXT_STYLES.small,
   );
   const isWholeProject = figure.subjects.length === report.shapes.length;
+  const { groups, total } = report.schedule;
+  const hasTotal = isWholeProject && groups.flatMap(({ items }) => items).length > 1;
   const fields = [
     { label: t('planSheet.preparedBy'), value: preparedBy },
     { label: t('planSheet.reference'), value: reference },
+    ...(hasTotal
+      ? [{ label: t('schedule.netTotal'), value: formatters.formatArea(total.areaM2) }]
+      : []),
     { label: t('report.date'), value: formatters.formatDate(report.createdAt) },
     { label: t('planSheet.scale'), value: `1:${scaleDenominator} (A4)` },
   ];
   const credits = joinParts([
     t('report.scale', { denominator: scaleDenominator }),
     t(`report.north.${extent.north}`),
-    ...listAreaNotes(report, context),
-    ...notes,
+    ...listAreaNotes(report, context, hasTotal),
     ...listSourceNotices(report.shapes),
   ]);
   return markup`<div class="page">
@@ -80,7 +84,7 @@ async function renderSheet(
       <div class="title"><h1>${joinParts([report.title, !isWholeProject && figure.description])}</h1><span class="brand">${t('common.appName')}</span></div>
       <dl class="fields">${fields.map(renderField)}</dl>
     </div>
-    <p class="credits">${credits} ${t('report.boundaryNote')} ${t('common.disclaimer')}</p>
+    <p class="credits"><strong>${joinParts(notes)}</strong> ${credits} ${t('report.boundaryNote')} ${t('common.disclaimer')}</p>
   </div>`;
 }
 

@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { showParcelOnMap } from '@/application/map/map-link';
+import { showItemOnMap, showParcelOnMap } from '@/application/map/map-link';
 import { LOT_COLORS } from '@/ui/tokens';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import {
@@ -24,7 +24,7 @@ const { paddock, barn, field } = DEMO_PARCELS;
 
 describe('Add parcels', () => {
   async function startAdding() {
-    const app = await renderAppWithProject();
+    const app = await renderAppWithProject({ plan: 'pro' });
     await findReadyMap();
     await app.openUrl(`/?projectId=${app.content.project.id}&mode=add-parcels`);
     await screen.findByText(/^0 parcels/);
@@ -55,6 +55,19 @@ describe('Add parcels', () => {
     await pressButton('Search');
 
     await act(async () => showParcelOnMap(field));
+
+    expect(await screen.findByText(/^1 parcel/)).toBeOnTheScreen();
+  });
+
+  test('adds a parcel that Search has found in another project', async () => {
+    const { services } = await startAdding();
+    const parcel = await createTestParcel();
+    const { parcels } = await act(() =>
+      createTestProject(services, { name: 'Other', parcels: [parcel] }),
+    );
+    await pressButton('Search');
+
+    await act(async () => showItemOnMap(parcels[0].id));
 
     expect(await screen.findByText(/^1 parcel/)).toBeOnTheScreen();
   });

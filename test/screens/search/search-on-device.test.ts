@@ -2,7 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderAppWithProject } from '../../support/screens/parcel-actions';
 import { renderApp } from '../../support/screens/render-app';
 import { searchFor } from '../../support/screens/search-actions';
-import { signOutInSettings } from '../../support/screens/sign-in';
+import { signInTestUser, signOutInSettings } from '../../support/screens/sign-in';
 import { pressButton } from '../../support/screens/user-actions';
 import { createTestDrawingDraft, createTestParcel } from '../../support/test-parcels';
 
@@ -46,6 +46,16 @@ describe('Recent searches', () => {
     await pressButton(new RegExp(`^${text.split(',')[0]}`));
     await screen.findByText(/Tap your parcel/);
   }
+
+  test('forgets at sign-out what was searched before the sign-in', async () => {
+    const { services } = await renderApp();
+    await chooseStreet(TEXT);
+    await act(() => signInTestUser(services));
+
+    await signOutInSettings();
+
+    await waitFor(async () => expect(await services.recentSearches.listSearches(null)).toEqual([]));
+  });
 
   test('repeats a search after a restart', async () => {
     const { device } = await renderApp();

@@ -30,6 +30,7 @@ describe('normalizeParcelIdentifier', () => {
   });
 
   it.each([
+    ['GB', 'Land Registry-INSPIRE ID 37380962', '37380962'],
     ['GB', 'INSPIRE ID 37380962', '37380962'],
     ['GB', 'Land Registry INSPIRE ID: "37380962".', '37380962'],
     ['GB', '(37380962),', '37380962'],

@@ -42,6 +42,19 @@ test('gives each distant site a page at its own scale', async () => {
   ]);
 });
 
+test('prints the net total of overlapping parcels', async () => {
+  const report = await loadTestReport({
+    parcels: [
+      await createTestParcel(),
+      await createTestParcel({ inspireId: '10000002', ring: HOUSE_RING }),
+    ],
+  });
+
+  const { html } = await renderPlanSheets(report, context);
+
+  expect(html).toContain(`Net total</dt><dd>${context.formatters.formatArea(10_000)}`);
+});
+
 test('fills the title block', async () => {
   const { html } = await renderPlanSheets(await loadRingReport(HOUSE_RING), context, {
     preparedBy: 'Marsh & Wood',
