@@ -7,6 +7,7 @@ import {
 } from '@/application/field/guidance-settings';
 import { loadDraftStore } from '@/database/load-draft-store';
 import { loadPersistedStore } from '@/database/load-persisted-store';
+import { createPhotoTarget } from '@/database/photo-target';
 import { EMPTY_WALK, walkSchema } from '@/domain/navigation/walk';
 
 export async function createFieldServices(
@@ -20,5 +21,5 @@ export async function createFieldServices(
     }),
     loadDraftStore(base, { key: 'device/walks', schema: walkSchema, defaultState: EMPTY_WALK }),
   ]);
-  return { guidanceSettings, walk };
+  return { guidanceSettings, walk, photoTarget: createPhotoTarget(base.keyValueStore) };
 }

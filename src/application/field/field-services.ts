@@ -1,6 +1,7 @@
 import type { Walk } from '@/domain/navigation/walk';
 import type { PersistedStore } from '../core/persisted-store';
 import type { DraftStore } from '../drawing/draft-store';
+import type { PhotoTarget } from '../project/photo-picker';
 import type {
   Accelerometer,
   Beeper,
@@ -24,5 +25,6 @@ export interface FieldAdapters {
 
 export interface FieldServices {
   guidanceSettings: PersistedStore<GuidanceSettings>;
+  photoTarget: PhotoTarget;
   walk: DraftStore<Walk>;
 }

@@ -9,12 +9,21 @@ export const formPhotoSchema = z
   .nullable();
 export type FormPhoto = z.infer<typeof formPhotoSchema>;
 
-/** Resolves to null when the user cancels. */
+/**
+ * Resolves to null when the user cancels. If Android ends the app while the picker is open, the form
+ * is gone, and the next start adds the photo to `projectId`.
+ */
 export async function pickFormPhoto(
-  { photoPicker }: Pick<Services, 'photoPicker'>,
+  { photoPicker, photoTarget }: Pick<Services, 'photoPicker' | 'photoTarget'>,
   source: PhotoSource,
+  projectId: string | undefined,
 ): Promise<FormPhoto> {
-  const { uris, unreadableCount } = await photoPicker.pickPhotos(source, 1);
+  if (projectId !== undefined) {
+    await photoTarget.saveProjectId(projectId);
+  }
+  const { uris, unreadableCount } = await photoPicker
+    .pickPhotos(source, 1)
+    .finally(photoTarget.clearProjectId);
   if (unreadableCount > 0) {
     throw new AppError('photo-unreadable', `cannot decode the photo from source=${source}`);
   }

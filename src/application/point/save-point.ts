@@ -22,12 +22,16 @@ export function getDefaultPointName(pointType: PointType, t: TFunction): string 
   return t(pointType === 'other' ? 'point.untitled' : `point.types.${pointType}`);
 }
 
+function isDefaultName(name: string, defaultName: string): boolean {
+  return name.replace(/ \d+$/, '') === defaultName;
+}
+
 /** The values with which the form opens. A default name is left empty, so it follows the type. */
 export function createPointDetails(savedPoint: Drawing | undefined, t: TFunction): PointDetails {
   const { pointType = 'other', name = '', note = '', photoId } = savedPoint ?? {};
   return {
     pointType,
-    name: name === getDefaultPointName(pointType, t) ? '' : name,
+    name: isDefaultName(name, getDefaultPointName(pointType, t)) ? '' : name,
     note,
     photo: photoId ? { id: photoId } : null,
   };
@@ -46,8 +50,26 @@ export function createPointSaver(
 ): SavePoint {
   const { drawings, i18n, readGridFile } = services;
   const savePhoto = createPhotoSaver(services, 'point.jpg');
+
+  /** "Gate", then "Gate 2", so that the points of a project can be told apart. */
+  async function selectName(projectId: string, pointType: PointType): Promise<string> {
+    const defaultName = getDefaultPointName(pointType, i18n.t);
+    if (savedPoint && isDefaultName(savedPoint.name, defaultName)) {
+      return savedPoint.name;
+    }
+    const summaries = await drawings.listSummaries();
+    const usedNames = new Set(
+      summaries.filter((summary) => summary.projectId === projectId).map(({ name }) => name),
+    );
+    let name = defaultName;
+    for (let number = 2; usedNames.has(name); number++) {
+      name = `${defaultName} ${number}`;
+    }
+    return name;
+  }
+
   return async (projectId, position, { photo, name: typedName, ...details }) => {
-    const name = typedName === '' ? getDefaultPointName(details.pointType, i18n.t) : typedName;
+    const name = typedName === '' ? await selectName(projectId, details.pointType) : typedName;
     const geometry = { points: [position], closed: false, connected: false };
     const draft = {
       ...(await createDrawingDraft({ ...geometry, kind: 'point', name }, readGridFile)),

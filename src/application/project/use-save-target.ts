@@ -7,6 +7,7 @@ import { useProjectQuery } from './use-project-query';
 /** The project into which a screen saves. */
 export interface SaveTarget {
   /** Undefined while the user has yet to choose. */
+  projectId: string | undefined;
   projectName: string | undefined;
   /** Asks unless there is exactly one candidate. Resolves to null when the user cancels. */
   resolveProjectId(): Promise<string | null>;
@@ -40,8 +41,10 @@ export function useSaveTarget(
   }
 
   const { data: candidates } = useProjectQuery(['save-target', ...keyParts], loadCandidates);
+  const project = candidates?.length === 1 ? candidates[0] : undefined;
   return {
-    projectName: candidates?.length === 1 ? candidates[0].name : undefined,
+    projectId: project?.id,
+    projectName: project?.name,
     resolveProjectId,
   };
 }

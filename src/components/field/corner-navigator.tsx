@@ -8,6 +8,7 @@ import { useBoundaryInspection } from '@/application/field/use-boundary-inspecti
 import { useFieldTracker } from '@/application/field/use-position-tracker';
 import type { Corner } from '@/domain/geometry/boundary';
 import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
+import { describeCorner } from '@/domain/navigation/describe-corner';
 import { getShapeName, type Shape } from '@/domain/shape/shape';
 import { computeCornerGuidance } from '@/domain/navigation/corner-guidance';
 import { findNearestCorner, findNext, findPrevious } from '@/domain/navigation/corner-selection';
@@ -53,7 +54,6 @@ export function CornerNavigator({
   const majorCorners = corners.filter(({ isMajor }) => isMajor);
   const selectableCorners = isMajorOnly ? majorCorners : corners;
   const isPoint = shape.drawing?.kind === 'point';
-  const cornerLabels = [t('common.cornerNumber', { number: corner.number }), corner.name];
 
   function selectNearestCorner(): void {
     const { estimate } = tracker.getState();
@@ -94,7 +94,7 @@ export function CornerNavigator({
       <ReadoutPanel>
         <CornerReadout
           tracker={tracker}
-          title={isPoint ? getShapeName(shape) : cornerLabels.filter(Boolean).join(' · ')}
+          title={isPoint ? getShapeName(shape) : describeCorner(corner, t)}
           corner={corner}
           record={recordsByCorner.get(corner.number)}
         />

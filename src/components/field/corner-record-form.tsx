@@ -10,7 +10,9 @@ import {
   type SaveFinding,
 } from '@/application/field/save-corner-record';
 import { useShapeSaveTarget } from '@/application/shape/use-shape-save-target';
+import type { Corner } from '@/domain/geometry/boundary';
 import { LIMITS } from '@/domain/limits';
+import { describeCorner } from '@/domain/navigation/describe-corner';
 import type { CornerRecord } from '@/domain/project/entities';
 import { getShapeName, type Shape } from '@/domain/shape/shape';
 import { Button } from '@/ui/button';
@@ -32,7 +34,7 @@ const MARKER_OPTIONS = ['none', ...cornerFindingSchema.shape.markerType.unwrap()
 
 interface CornerRecordFormProps {
   shape: Shape;
-  cornerNumber: number;
+  corner: Pick<Corner, 'number' | 'name'>;
   /** The record whose values the form opens with. */
   initialRecord: CornerRecord | undefined;
   /** Called once, at mount. */
@@ -43,7 +45,7 @@ interface CornerRecordFormProps {
 
 export function CornerRecordForm({
   shape,
-  cornerNumber: number,
+  corner,
   initialRecord,
   createSaver,
   children,
@@ -60,7 +62,7 @@ export function CornerRecordForm({
   const [saveFinding] = useState(createSaver);
   const { mutate, isPending, isSuccess } = useMutation({
     mutationFn: saveFinding,
-    onSuccess: () => showToast('success', t('cornerRecord.saved', { number })),
+    onSuccess: () => showToast('success', t('cornerRecord.saved', { number: corner.number })),
   });
 
   useEffect(() => {
@@ -71,7 +73,7 @@ export function CornerRecordForm({
 
   return (
     <Screen
-      title={t('common.cornerNumber', { number })}
+      title={describeCorner(corner, t)}
       subtitle={getShapeName(shape)}
       footer={
         <>
@@ -117,7 +119,7 @@ export function CornerRecordForm({
         invalidMessage={t('common.maxLength', { limit: LIMITS.noteLength })}
         multiline
       />
-      <PhotoField photo={photo.value} onChange={photo.onChange} />
+      <PhotoField projectId={target.projectId} photo={photo.value} onChange={photo.onChange} />
       <DiscardGuard
         hasUnsavedChanges={formState.isDirty && !isSuccess}
         title={t('unsavedChanges.title')}

@@ -56,7 +56,7 @@ function NewVisitForm({ shape, records }: CornerRecordsProps): ReactElement {
   return (
     <CornerRecordForm
       shape={shape}
-      cornerNumber={visit.corner.number}
+      corner={visit.corner}
       initialRecord={lastRecord}
       createSaver={() => createCornerRecordSaver(services, visit)}
     >
@@ -88,7 +88,7 @@ function EditForm({ shape, records }: CornerRecordsProps): ReactElement {
   return (
     <CornerRecordForm
       shape={shape}
-      cornerNumber={corner?.number ?? record.cornerNumber}
+      corner={corner ?? { number: record.cornerNumber }}
       initialRecord={record}
       createSaver={() => createCornerRecordUpdater(services, record)}
     >

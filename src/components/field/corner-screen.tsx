@@ -7,6 +7,7 @@ import { useFormatters, usePreferences } from '@/application/core/use-preference
 import { useProjectSaveTarget } from '@/application/project/use-save-target';
 import { formatCorner } from '@/domain/geodesy/format-coordinate';
 import { findRecordedCorner, listCornerVisits } from '@/domain/navigation/boundary-inspection';
+import { describeCorner } from '@/domain/navigation/describe-corner';
 import type { CornerRecord } from '@/domain/project/entities';
 import { getShapeName } from '@/domain/shape/shape';
 import { Button } from '@/ui/button';
@@ -65,7 +66,7 @@ function RecordDetail({
   const formerCorner = { ...cornerPosition, number: record.cornerNumber, gridPoint: null };
   const corner = findRecordedCorner(corners, record) ?? formerCorner;
   const visits = listCornerVisits(records, cornerPosition);
-  const title = t('common.cornerNumber', { number: corner.number });
+  const title = describeCorner(corner, t);
   const date = formatDateTime(record.recordedAt);
 
   return (

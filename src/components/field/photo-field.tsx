@@ -32,6 +32,8 @@ function StoredPreview({ id, onRemove }: PreviewProps & { id: string }): ReactEl
 }
 
 interface PhotoFieldProps {
+  /** Undefined while the user has yet to choose one. */
+  projectId: string | undefined;
   photo: FormPhoto;
   onChange: (photo: FormPhoto) => void;
   /** Called before the camera or the library opens. */
@@ -39,13 +41,18 @@ interface PhotoFieldProps {
 }
 
 /** A new photo replaces the current one. */
-export function PhotoField({ photo, onChange, onPickStart }: PhotoFieldProps): ReactElement {
+export function PhotoField({
+  projectId,
+  photo,
+  onChange,
+  onPickStart,
+}: PhotoFieldProps): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const { mutate: pickPhoto, isPending } = useMutation({
     mutationFn: async (source: PhotoSource) => {
       onPickStart?.();
-      const pickedPhoto = await pickFormPhoto(services, source);
+      const pickedPhoto = await pickFormPhoto(services, source, projectId);
       if (pickedPhoto) {
         onChange(pickedPhoto);
       }

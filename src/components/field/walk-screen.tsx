@@ -3,7 +3,7 @@ import Footprints from 'lucide-react-native/icons/footprints';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { useUnfinishedWalk, useWalkEntry, type WalkEntry } from '@/application/field/use-walk';
+import { useWalkEntry, type WalkEntry } from '@/application/field/use-walk';
 import { useProjectSaveTarget } from '@/application/project/use-save-target';
 import { EMPTY_WALK, type Walk } from '@/domain/navigation/walk';
 import { Button } from '@/ui/button';
@@ -40,12 +40,11 @@ function WalkIntro({ projectName, onStart }: WalkIntroProps): ReactElement {
   );
 }
 
-/** Starts or resumes the walk of `projectId`. Without one, it resumes the last walk of any project. */
+/** Starts or resumes the walk of `projectId`, or the one that has no project yet. */
 export function WalkScreen(): ReactElement {
   const { t } = useTranslation();
   const params = paramsSchema.safeParse(useLocalSearchParams());
-  const unfinishedWalk = useUnfinishedWalk();
-  const [projectId] = useState(params.data?.projectId ?? unfinishedWalk?.projectId ?? null);
+  const projectId = params.data?.projectId ?? null;
   const entry = useWalkEntry(projectId);
   const target = useProjectSaveTarget(projectId);
   const { points } = entry?.draft ?? EMPTY_WALK;

@@ -22,7 +22,9 @@ export function ResumeWalkCard(): ReactElement | null {
         glyph={Footprints}
         title={t('map.resumeWalk')}
         description={details.filter(Boolean).join(' · ')}
-        onPress={() => router.push('/walk')}
+        onPress={() =>
+          router.push({ pathname: '/walk', params: { projectId: entry.projectId ?? undefined } })
+        }
       />
     </FloatingCard>
   );

@@ -164,7 +164,12 @@ export function PointForm({
         invalidMessage={t('common.maxLength', { limit: LIMITS.noteLength })}
         multiline
       />
-      <PhotoField photo={photo.value} onChange={photo.onChange} onPickStart={onInput} />
+      <PhotoField
+        projectId={target.projectId}
+        photo={photo.value}
+        onChange={photo.onChange}
+        onPickStart={onInput}
+      />
       {projectId === undefined && target.projectName !== undefined && (
         <LinkButton label={t('projects.choose')} glyph={Folder} onPress={changeProject} />
       )}

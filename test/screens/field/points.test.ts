@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { computePointsBoundingBox, expandBoundingBox } from '@/domain/geometry/bounding-box';
 import { movePoint } from '@/domain/positioning/local-plane';
 import {
@@ -90,6 +90,38 @@ describe('adding a point', () => {
 
     const [{ points }] = (await loadProject(services)).drawings;
     expect(points[0].lon).toBeCloseTo(gatePosition.lon, 7);
+  });
+
+  test('numbers a second unnamed gate', async () => {
+    const { services } = await openFormAtGate();
+    await pressControl('radio', 'Gate');
+    await savePoint();
+
+    await pressButton('Add point');
+    await screen.findByText('Project: Farm North');
+    await pressControl('radio', 'Gate');
+    await pressButton('Save');
+
+    await screen.findByRole('button', { name: 'Add point' });
+    expect((await loadProject(services)).drawings).toMatchObject([
+      { name: 'Gate' },
+      { name: 'Gate 2' },
+    ]);
+  });
+
+  test('keeps the photo when the app is ended while the camera is open', async () => {
+    const { device } = await openFormAtGate();
+    device.photoPicker.queuePhoto();
+    device.photoPicker.pickPhotos = jest.fn(() => new Promise(() => undefined));
+    await pressButton('Take photo');
+    await waitFor(() => expect(device.photoPicker.pickPhotos).toHaveBeenCalled());
+
+    const { projects } = (await renderApp({ device })).services;
+
+    await waitFor(async () => {
+      const [{ id }] = await projects.listProjects();
+      expect((await projects.loadProjectContent(id)).attachments).toHaveLength(1);
+    });
   });
 
   test('asks before saving a position of ±65 m', async () => {

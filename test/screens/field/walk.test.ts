@@ -198,6 +198,14 @@ describe('Walk Measure', () => {
     expect(getWalkPoints(services)).toEqual([]);
   });
 
+  test('continues a walk that has no project from the map', async () => {
+    await renderApp({ prepare: (services) => storeWalk(services) });
+
+    await pressButton(/Continue your walk/);
+
+    expect(await screen.findByText('From corner 4')).toBeOnTheScreen();
+  });
+
   test('resumes with all 7 corners after the process is killed', async () => {
     const { device } = await startWalk();
     await markCorners(device, await convertGridPositions(densifyRing(SQUARE_S, 2).slice(0, 7)));
@@ -359,6 +367,14 @@ describe('an unfinished walk of one of two projects', () => {
     await pressButton(/Farm South/);
     await pressTab('Drawings');
     await pressButton('Walk');
+
+    expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
+  });
+
+  test("is not resumed by the map's Walk button", async () => {
+    await restartWithWalk('/');
+
+    await pressButton('Measure by walking');
 
     expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
   });
