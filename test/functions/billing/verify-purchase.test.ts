@@ -6,7 +6,7 @@ import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { FREE_ENTITLEMENT } from '@/domain/billing/entitlement';
 import { encodeFakePurchaseToken } from '../../../dev/account/fake-purchase-token';
 import { createFakePurchaseVerifier } from '../../../dev/functions/fake-purchase-verifier';
-import { readEntitlement, requireFeature } from '../../../functions/src/billing/entitlements';
+import { readEntitlement, assertFeatureAllowed } from '../../../functions/src/billing/entitlements';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';
 import { startTestServer } from '../../support/functions/test-server';
 
@@ -108,7 +108,7 @@ test('ends the plan when the store reports a lapse', async () => {
 
   await submitPurchase(client, createPurchase({ purchaseId: purchase.purchaseId, dayCount: -1 }));
 
-  await expect(requireFeature(server, uid, 'dxf-export')).rejects.toMatchObject({
+  await expect(assertFeatureAllowed(server, uid, 'dxf-export')).rejects.toMatchObject({
     code: 'subscription-required',
   });
 });

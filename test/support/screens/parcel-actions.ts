@@ -25,11 +25,11 @@ export function countParcelLookups(device) {
 }
 
 /** Launches the app for a new account with one project, and adds its `content` to the result. */
-export async function renderAppWithProject(projectOptions) {
+export async function renderAppWithProject({ plan, ...projectOptions } = {}) {
   let content;
   const app = await renderApp({
     prepare: async (services) => {
-      await signInTestUser(services);
+      await signInTestUser(services, { plan });
       content = await createTestProject(services, projectOptions);
     },
   });

@@ -9,5 +9,5 @@ test('gives the lengths between main corners of a shape whose sides are divided'
 
   const [{ tables }] = describeCorners(createParcelShape(parcel, null), createTestReportContext());
 
-  expect(tables[0].rows.map(({ cells }) => cells[1])).toEqual(Array(4).fill('100.00 m'));
+  expect(tables[0].rows.map((cells) => cells[1])).toEqual(Array(4).fill('100.00 m'));
 });
