@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { EmptyState } from '@/ui/empty-state';
 import { ErrorState } from '@/ui/error-state';
 import { LoadingState } from '@/ui/loading-state';
 import { SPACING } from '@/ui/tokens';
+import { VirtualList } from '@/ui/virtual-list';
 import { MessageBubble } from './message-bubble';
 
 /** Opens at the newest message, and follows new ones within one viewport of the end. */
@@ -36,7 +36,7 @@ export function MessageList({ uid }: { uid: string }): ReactElement {
     );
   }
   return (
-    <FlashList
+    <VirtualList
       data={messages}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MessageBubble message={item} />}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import LandPlot from 'lucide-react-native/icons/land-plot';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,6 +26,7 @@ import { NumberBadge } from '@/ui/number-badge';
 import { Screen } from '@/ui/screen';
 import { SelectRow } from '@/ui/select-row';
 import { SPACING } from '@/ui/tokens';
+import { VirtualList } from '@/ui/virtual-list';
 import { GuideButton } from '../guide/guide-button';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { ShapeRoute } from '../shell/shape-route';
@@ -91,7 +91,7 @@ function ComparisonResult({
         zoomedOffset={zoomedOffset}
         onZoom={setZoomedOffset}
       />
-      <FlashList
+      <VirtualList
         data={comparison.offsets}
         keyExtractor={({ cornerNumber }) => String(cornerNumber)}
         renderItem={({ item: offset }) => (

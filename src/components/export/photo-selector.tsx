@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
@@ -12,6 +11,7 @@ import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { RADII, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
+import { VirtualList } from '@/ui/virtual-list';
 
 interface PhotoSelectorProps {
   photos: LocalPhoto[];
@@ -45,7 +45,7 @@ export function PhotoSelector({
   return (
     <Column gap="sm" style={styles.selector}>
       <View style={styles.list}>
-        <FlashList
+        <VirtualList
           horizontal
           data={photos}
           keyExtractor={(photo) => photo.id}

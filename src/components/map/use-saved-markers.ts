@@ -97,6 +97,8 @@ export function useSavedMarkers({
     ...drawings
       .filter(({ connected }) => connected)
       .map((drawing) => createDrawingLabel(drawing, t('shape.untitledDrawing'))),
-    ...parcels.flatMap(createParcelLabels),
+    ...[...parcels]
+      .sort((first, second) => second.snapshot.areaM2 - first.snapshot.areaM2)
+      .flatMap(createParcelLabels),
   ];
 }

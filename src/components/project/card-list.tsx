@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/ui/layout';
 import { SPACING } from '@/ui/tokens';
+import { VirtualList } from '@/ui/virtual-list';
 
 interface CardListProps<Item> {
   items: Item[];
@@ -20,7 +20,7 @@ export function CardList<Item>({
   footer,
 }: CardListProps<Item>): ReactElement {
   return (
-    <FlashList
+    <VirtualList
       data={items}
       keyExtractor={getKey}
       renderItem={({ item }) => <View style={styles.card}>{renderCard(item)}</View>}

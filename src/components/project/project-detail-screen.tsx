@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +15,7 @@ import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { useSheet } from '@/ui/use-sheet';
+import { VirtualList } from '@/ui/virtual-list';
 import { AddItemActions } from './add-item-actions';
 import { ProjectMenu } from './project-menu';
 import { ProjectOverview } from './project-overview';
@@ -63,7 +63,7 @@ function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
       }
       footer={<AddItemActions projectId={listing.project.id} tab={tab} />}
     >
-      <FlashList
+      <VirtualList
         data={createTabRows(tab, { listing, totals, onOpenMenu: openItemMenu })}
         keyExtractor={({ key }) => String(key)}
         renderItem={({ item }) => item}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -9,6 +8,7 @@ import { Divider } from '@/ui/list-group';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
+import { VirtualList } from '@/ui/virtual-list';
 
 /** The mounted rows fill this many list heights. */
 const WINDOW_SIZE = 7;
@@ -74,7 +74,7 @@ export function NumberedList<Item>({
   return isInSheet ? (
     <FlatList {...listProps} windowSize={WINDOW_SIZE} />
   ) : (
-    <FlashList {...listProps} />
+    <VirtualList {...listProps} />
   );
 }
 

@@ -1,4 +1,5 @@
 import type { Attachment, ProjectContent, ProjectItem } from '@/domain/project/entities';
+import { findUnusedName } from '@/domain/project/find-unused-name';
 import type { RecordEntry } from '@/domain/records/record-entry';
 import { remapReferences } from '@/domain/records/record-references';
 import type { RecordOf } from '@/domain/records/records';
@@ -10,6 +11,7 @@ import {
   type RecordIdentity,
 } from '../records/record-edits';
 import { assertParcelCount } from '../records/record-limits';
+import { listActiveProjects } from '../records/record-queries';
 import type { RecordStore } from '../records/record-store';
 
 /** Writes the files and then the records as one batch. Files without a record are orphans. */
@@ -20,7 +22,12 @@ export async function insertProjectContent(
 ): Promise<RecordOf<'project'>> {
   assertParcelCount(content.parcels.length);
   const { createUuid, documentFiles } = store.context;
-  const project = createEntry(store, 'project', createIdentity(store), content.project);
+  const usedNames = (await listActiveProjects(store)).map((other) => other.name);
+  const name = findUnusedName(content.project.name, usedNames);
+  const project = createEntry(store, 'project', createIdentity(store), {
+    ...content.project,
+    name,
+  });
   const entries: RecordEntry[] = [project];
   const newIds = new Map<string, string>();
 

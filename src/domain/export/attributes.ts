@@ -79,7 +79,7 @@ export function describeFinding(
 ): Attributes {
   const shapeName = getShapeName(shape);
   return {
-    name: corner ? `${shapeName} #${corner.number}` : shapeName,
+    name: corner ? `${shapeName} #${corner.name ?? corner.number}` : shapeName,
     type: 'corner_record',
     parcel_id: shape.parcel?.inspireId,
     lot: shape.item?.lot?.name,

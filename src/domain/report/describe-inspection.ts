@@ -8,6 +8,7 @@ import {
   type BoundaryInspection,
   type InspectionEntry,
 } from '../navigation/boundary-inspection';
+import { describeCorner } from '../navigation/describe-corner';
 import { formatAccuracy } from '../positioning/format-uncertainty';
 import { cornerRecordSchema, type CornerRecord } from '../project/entities';
 import type { Report, ReportBlock, ReportContext } from './report';
@@ -44,7 +45,7 @@ function formatInspectedCorner(
   { t }: ReportContext,
 ): string {
   return corner
-    ? t('common.cornerNumber', { number: corner.number })
+    ? describeCorner(corner, t)
     : t('report.formerCorner', { position: formatPosition(record.cornerPosition) });
 }
 
@@ -149,7 +150,14 @@ export function describeInspection(
     formatFindingCounts(inspection, shape, context),
   ]);
   const columns = listInspectionColumns(createPositionFormatter(report, shape, context), context);
-  const notes = listVisits(report, shape, context)
+  // A later visit starts with the note of the previous one, which is printed once.
+  const visitsByNote = new Map(
+    listVisits(report, shape, context).map((visit) => [
+      `${visit.cornerName}\n${visit.record.note}`,
+      visit,
+    ]),
+  );
+  const notes = [...visitsByNote.values()]
     .filter(({ record }) => record.note.trim() !== '')
     .map(({ record, cornerName }): ReportBlock => ({
       type: 'text',

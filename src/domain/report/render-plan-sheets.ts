@@ -72,10 +72,13 @@ async function renderSheet(
     { label: t('report.date'), value: formatters.formatDate(report.createdAt) },
     { label: t('planSheet.scale'), value: `1:${scaleDenominator} (A4)` },
   ];
+  // Blank paper would otherwise read as open land.
+  const warning = notes.find((note) => note === t('report.surroundingsMissing')) ?? '';
   const credits = joinParts([
     t('report.scale', { denominator: scaleDenominator }),
     t(`report.north.${extent.north}`),
     ...listAreaNotes(report, context, hasTotal),
+    ...notes.filter((note) => note !== warning),
     ...listSourceNotices(report.shapes),
   ]);
   return markup`<div class="page">
@@ -84,7 +87,7 @@ async function renderSheet(
       <div class="title"><h1>${joinParts([report.title, !isWholeProject && figure.description])}</h1><span class="brand">${t('common.appName')}</span></div>
       <dl class="fields">${fields.map(renderField)}</dl>
     </div>
-    <p class="credits"><strong>${joinParts(notes)}</strong> ${credits} ${t('report.boundaryNote')} ${t('common.disclaimer')}</p>
+    <p class="credits"><strong>${warning}</strong> ${credits} ${t('report.boundaryNote')} ${t('common.disclaimer')}</p>
   </div>`;
 }
 

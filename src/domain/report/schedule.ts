@@ -24,12 +24,16 @@ function computeRowsTotal(rows: readonly ScheduleRow[]): TotalArea {
   return computeTotalArea(rows.flatMap(({ shape }) => shape.outline ?? []));
 }
 
-/** Drawings usually lie on the parcels, so one counts only in a lot or where there is no parcel. */
+function isParcelOrInLot({ parcel, item, areaM2 }: Shape): boolean {
+  return parcel !== null || (item?.lot !== undefined && areaM2 !== null);
+}
+
+/** Drawings usually lie on the parcels, so one counts only in a lot or when nothing else does. */
 export function createSchedule(shapes: readonly Shape[]): Schedule {
-  const hasParcels = shapes.some((shape) => shape.parcel);
+  const hasParcelsOrLots = shapes.some(isParcelOrInLot);
   const rows = shapes.flatMap((shape, index) => {
-    const { areaM2, parcel, item } = shape;
-    const isCounted = parcel !== null || item?.lot !== undefined || !hasParcels;
+    const { areaM2 } = shape;
+    const isCounted = isParcelOrInLot(shape) || !hasParcelsOrLots;
     return isCounted && areaM2 !== null ? [{ number: index + 1, shape, areaM2 }] : [];
   });
   const groups = groupByLot(rows, ({ shape }) => shape.item?.lot).map((group) => ({

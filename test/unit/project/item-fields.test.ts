@@ -62,6 +62,12 @@ describe.each([
   });
 });
 
+it('numbers a project that is restored beside its original', async () => {
+  const { device, original } = await createLabelledProject();
+
+  expect((await restoreAsArchive(device, original)).project.name).toBe('Farm North (2)');
+});
+
 it('keeps the name and lot when a snapshot is refreshed', async () => {
   const { device, original } = await createLabelledProject();
   const [{ id, snapshot }] = original.parcels;

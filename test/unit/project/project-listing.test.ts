@@ -19,7 +19,8 @@ const DENSE_RING = densifyRing(SQUARE_S, 1000);
 async function loadPlanOf(items) {
   const device = await startProjectDevice();
   const { project } = await createTestProject(device, items);
-  return loadPlanShapes(device, await device.projects.loadProjectListing(project.id), PLAN_SIZE);
+  const { parcels, drawings } = await device.projects.loadProjectListing(project.id);
+  return loadPlanShapes(device, [...parcels, ...drawings], PLAN_SIZE, new AbortController().signal);
 }
 
 describe('loadPlanShapes', () => {

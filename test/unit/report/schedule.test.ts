@@ -2,7 +2,11 @@ import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { createScheduleTable, encodeScheduleCsv } from '@/domain/report/describe-schedule';
 import { describeSummary } from '@/domain/report/describe-summary';
-import { createRectangle, createTestParcel } from '../../support/test-parcels';
+import {
+  createRectangle,
+  createTestDrawingDraft,
+  createTestParcel,
+} from '../../support/test-parcels';
 import { createTestReportContext, loadTestReport } from '../../support/test-reports';
 
 const context = createTestReportContext();
@@ -60,4 +64,13 @@ test('exports as CSV with decimal commas, keeping a name as text', () => {
     ['Lot 1', '1', "'=Paddock", '1', '1,0000', '2,4711', '10000', ''],
     ['', '', 'Net total', '', '1,2500', '3,0888', '12500', 'Overlapping land is counted once.'],
   ]);
+});
+
+test('leaves out a drawing without a lot when another drawing is in one', async () => {
+  const soldPart = { ...(await createTestDrawingDraft()), lot: { name: 'Lot 1', colorIndex: 0 } };
+  const keptPart = await createTestDrawingDraft({ ring: createRectangle(530_100, 180_000, 50) });
+
+  const { schedule } = await loadTestReport({ drawings: [soldPart, keptPart] });
+
+  expect(schedule.total.areaM2).toBeCloseTo(10_000, 0);
 });
