@@ -46,12 +46,13 @@ function createForwardProjection(definition: string): (position: Position) => Po
     return (position) => (isFinitePosition(position) ? forward(position) : position);
   }
   const projection = new proj4.Proj(definition);
+  // The projection overwrites its argument, so one object serves every call.
+  const point = { x: 0, y: 0 };
   return (position) => {
-    const { x, y } = projection.forward({
-      x: position[0] * RADIANS_PER_DEGREE,
-      y: position[1] * RADIANS_PER_DEGREE,
-    }) ?? { x: NaN, y: NaN };
-    return [x, y];
+    point.x = position[0] * RADIANS_PER_DEGREE;
+    point.y = position[1] * RADIANS_PER_DEGREE;
+    const gridPoint = projection.forward(point);
+    return gridPoint ? [gridPoint.x, gridPoint.y] : [NaN, NaN];
   };
 }
 

@@ -49,3 +49,14 @@ test.each([
 ])('%j is found near the map centre', async (text, expectedName) => {
   expect((await findFirstStreet(text, HOUSE_ON_GUERNSEY_GROVE)).name).toBe(expectedName);
 });
+
+test('an address with a postcode gives the street near that postcode', async () => {
+  const postcode = { kind: 'postcode', name: 'SE24 0PA', lat: 51.455, lon: -0.106 };
+  const localitySource = { ...sources.localitySource, searchLocalities: async () => [postcode] };
+  const query = { text: '42 Dulwich Road, SE24 0PA', countryCode: 'GB', mapCenter: MANCHESTER };
+
+  const { streets } = await searchStreets({ ...sources, localitySource }, query);
+
+  expect(streets[0].name).toBe('Dulwich Road');
+  expect(computeHaversineDistanceM(streets[0], postcode)).toBeLessThan(200);
+});

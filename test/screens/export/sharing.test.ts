@@ -39,7 +39,7 @@ async function selectNote(text) {
 }
 
 async function fetchPage(url) {
-  return (await fetch(url)).text();
+  return act(async () => (await fetch(url)).text());
 }
 
 test('acceptance 9: the page of a revoked link reports that it is no longer available', async () => {
@@ -126,7 +126,9 @@ test('sends one email when the user retries after a lost response', async () => 
   await pressButton('Send report');
 
   expect(await screen.findByText(`Report sent to ${recipient}`)).toBeOnTheScreen();
-  expect(await readMailbox(recipient)).toMatchObject([{ subject: 'Land report: Farm North' }]);
+  expect(await act(() => readMailbox(recipient))).toMatchObject([
+    { subject: 'Land report: Farm North' },
+  ]);
 });
 
 test('publishes a selected note', async () => {

@@ -29,7 +29,7 @@ import {
 const SQUARE_AREA = '2.4711 ac';
 
 async function tapCorners(gridPositions) {
-  for (const point of await convertGridPositions(gridPositions)) {
+  for (const point of await act(() => convertGridPositions(gridPositions))) {
     await tapMap(point);
   }
   await screen.findByText(`${gridPositions.length} corners`);
@@ -84,7 +84,7 @@ describe('Measure', () => {
 
   test('undoes a dragged corner', async () => {
     await drawSquare();
-    const [target] = await convertGridPositions([[530_100, 180_200]]);
+    const [target] = await act(() => convertGridPositions([[530_100, 180_200]]));
     await dragMarker('Corner 3', target);
     await screen.findByText('3.7066 ac');
 
@@ -111,7 +111,7 @@ describe('Measure', () => {
     const { services } = await renderApp();
     await tapDemoParcel(DEMO_PARCELS.field);
     await closeParcelPanel();
-    const { geometry } = await services.viewedParcels.findParcel(DEMO_PARCELS.field);
+    const { geometry } = await act(() => services.viewedParcels.findParcel(DEMO_PARCELS.field));
     const [lon, lat] = geometry.coordinates[0][0][0];
     await pressButton('Measure');
     await screen.findByText('0 corners');
@@ -135,7 +135,7 @@ describe('Measure', () => {
 
   test("does not resume one project's drawing in another", async () => {
     const { services, content, openUrl } = await renderAppWithProject();
-    const draft = { points: await convertGridPositions(SQUARE_S), closed: true };
+    const draft = { points: await act(() => convertGridPositions(SQUARE_S)), closed: true };
     await act(() => services.measureDraft.updateDraft(services.createUuid(), () => draft));
 
     await openUrl(`/measure?projectId=${content.project.id}`);

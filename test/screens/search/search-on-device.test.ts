@@ -48,9 +48,10 @@ describe('Recent searches', () => {
   }
 
   test('forgets at sign-out what was searched before the sign-in', async () => {
-    const { services } = await renderApp();
+    const { services, openUrl } = await renderApp();
     await chooseStreet(TEXT);
     await act(() => signInTestUser(services));
+    await openUrl('/settings');
 
     await signOutInSettings();
 

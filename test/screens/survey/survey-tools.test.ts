@@ -159,7 +159,7 @@ describe('Split', () => {
     await pressButton('Save parts');
     await pressButton(/Stake out corner A/);
 
-    await screen.findByRole('heading', { name: /Corner/ });
+    await screen.findByRole('heading', { name: /^Corner \d+ · A$/ });
     expect((await loadDrawings()).slice(1)).toMatchObject([
       { kind: 'split', name: 'Paddock, part 1', areaM2: expect.closeTo(4046.86, 1) },
       { kind: 'split', name: 'Paddock, part 2', areaM2: expect.closeTo(5953.14, 1) },

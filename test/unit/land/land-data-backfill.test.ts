@@ -7,6 +7,8 @@ import { createPendingItemSet } from '@/database/pending-item-set';
 import { AppError } from '@/domain/errors/app-error';
 import { createStore } from 'zustand/vanilla';
 import { startProjectDevice } from '../../support/project-device';
+import { createParcelRow } from '../../support/project-fixtures';
+import { createTestProject } from '../../support/screens/test-projects';
 import { createTestLandData } from '../../support/test-land-data';
 import { createTestParcel } from '../../support/test-parcels';
 
@@ -194,3 +196,29 @@ test.each([0, 1, 2, 3])(
     await expect.poll(readLandData, POLL_OPTIONS).toEqual(LAND_DATA);
   },
 );
+
+test('completes earlier parcels in runs that stay below the rate limit', async () => {
+  const device = await startProjectDevice();
+  const shutdown = new AbortController();
+  onTestFinished(() => shutdown.abort());
+  const parcels = await createParcelRow(70);
+  await createTestProject(device, { parcels: parcels.slice(0, 35) });
+  await createTestProject(device, { parcels: parcels.slice(35) });
+  const callEndpoint = vi.fn(async () => LAND_DATA);
+  const backfill = startLandDataBackfill(
+    {
+      ...device,
+      network: createStore(() => ({ isOnline: true })),
+      api: { callEndpoint },
+      queryClient: new QueryClient(),
+      shutdownSignal: shutdown.signal,
+    },
+    createStorage(device),
+  );
+
+  await backfill.retryPending();
+  const firstRunCount = callEndpoint.mock.calls.length;
+  await backfill.retryPending();
+
+  expect([firstRunCount, callEndpoint.mock.calls.length]).toEqual([60, 70]);
+});
