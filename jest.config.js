@@ -17,7 +17,6 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'lucide-react-native',
   '@mapbox/tilebelt',
-  '@rapideditor/country-coder',
   '@exodus/bytes',
   'clipper2-ts',
   'flatbush',

@@ -110,7 +110,7 @@ export const scenes: Scenes = {
     await page.waitForURL(/project\//);
     await openUrl(`/?projectId=${projectId}`);
     await page.getByRole('button', { name: t('common.close') }).waitFor();
-    await moveMouseOnMap(tools, [0.3, 0.72]);
+    await moveMouseOnMap(tools, [0.2, 0.3]);
     await page.mouse.down();
     await page.waitForURL(/point/);
     await page.mouse.up();
