@@ -1,7 +1,6 @@
 import { expandBoundingBox, isInBoundingBox } from '../geometry/bounding-box';
-import type { LatLon, Position } from '../geometry/geometry-types';
+import type { LatLon, Position, Outline } from '../geometry/geometry-types';
 import { toLatLon, toLonLatPosition } from '../geometry/positions';
-import type { Outline } from '../geometry/geometry-types';
 import type { Drawing } from '../project/entities';
 import { createScreenProjection, getMetresPerPixel, type Viewport } from './viewport';
 
