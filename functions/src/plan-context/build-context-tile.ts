@@ -17,7 +17,7 @@ import { ContextCells } from './context-cells';
 
 export interface ContextSources extends Pick<ServerContext, 'clock'> {
   cadastre: Pick<Cadastre, 'findLinesInBox'>;
-  streetSource: Pick<StreetSource, 'findFeatures'>;
+  streetSource: StreetSource;
 }
 
 const ROAD_LAYERS: Record<RoadKind, ContextLayer> = {
@@ -32,12 +32,15 @@ const ROAD_LAYERS: Record<RoadKind, ContextLayer> = {
 };
 const DETAIL_ROAD_KINDS: RoadKind[] = ['service', 'track', 'path'];
 
-/** Resolves to the localities of the tile. */
+/** Resolves to the localities of the tile, or to null outside the street data's coverage. */
 async function addStreets(
   { streetSource }: ContextSources,
   tile: Tile,
   cells: ContextCells,
-): Promise<ContextTile['localities']> {
+): Promise<ContextTile['localities'] | null> {
+  if (!(await streetSource.loadTile(tile)).isCovered) {
+    return null;
+  }
   const box = getTileBoundingBox(tile);
   const isDetailed = tile.z === DETAIL_CONTEXT_ZOOM;
   // The street data has country lanes only from one zoom above that of a location map.

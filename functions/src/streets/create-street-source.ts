@@ -23,7 +23,7 @@ export function composeStreetSource(readTile: VectorTileReader, logger: Logger):
     ignoreFetchAbort: true,
     async fetchMethod(_key, _staleTile, { context: tile, options }) {
       const bytes = await readTile(tile);
-      options.size = bytes.length + 1;
+      options.size = (bytes?.length ?? 0) + 1;
       return decodeStreetTile(tile, bytes);
     },
   });

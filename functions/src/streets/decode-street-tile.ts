@@ -185,11 +185,12 @@ function decodeLayer<Layer extends StreetLayer>(
 }
 
 /** Each layer is decoded on first use. Empty `bytes` are a tile without features. */
-export function decodeStreetTile(tile: Tile, bytes: Uint8Array): StreetTile {
-  const vectorTile = new VectorTile(new PbfReader(bytes));
+export function decodeStreetTile(tile: Tile, bytes: Uint8Array | null): StreetTile {
+  const vectorTile = new VectorTile(new PbfReader(bytes ?? new Uint8Array()));
   const decodedLayers = new Map<StreetLayer, unknown>();
   return {
     tile,
+    isCovered: bytes !== null,
     listFeatures<Layer extends StreetLayer>(layer: Layer) {
       if (!decodedLayers.has(layer)) {
         decodedLayers.set(layer, decodeLayer(vectorTile, layer));

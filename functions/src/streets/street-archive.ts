@@ -15,8 +15,8 @@ import type { Environment } from '../server-context';
 import type { UpstreamClient } from '../upstream/upstream-client';
 import { getUrlVariableName, type UpstreamSource } from '../upstream/upstream-source';
 
-/** Resolves to a vector tile, which is empty where the data has none. */
-export type VectorTileReader = (tile: Tile) => Promise<Uint8Array>;
+/** Resolves to a vector tile, or to null outside the data's coverage. */
+export type VectorTileReader = (tile: Tile) => Promise<Uint8Array | null>;
 
 /** A public mirror of the Protomaps basemap. A release sets `SOURCE_URL_STREETS` to its own copy. */
 export const STREET_SERVICE: UpstreamSource = {
@@ -75,6 +75,6 @@ export function openStreetArchive(
   const archive = new PMTiles({ getBytes, getKey: () => STREET_SERVICE.id }, cache, decompress);
   return async ({ x, y, z }) => {
     const response = await archive.getZxy(z, x, y);
-    return response ? new Uint8Array(response.data) : new Uint8Array();
+    return response ? new Uint8Array(response.data) : null;
   };
 }

@@ -52,6 +52,8 @@ export interface TileFeature<Layer extends StreetLayer> extends TileShape {
 /** Its features are clipped a little beyond its edges. */
 export interface StreetTile {
   tile: Tile;
+  /** False outside a regional extract, where the absence of features says nothing of the land. */
+  isCovered: boolean;
   listFeatures<Layer extends StreetLayer>(layer: Layer): TileFeature<Layer>[];
 }
 

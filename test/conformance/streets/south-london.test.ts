@@ -72,3 +72,20 @@ test.each([
 test.each(['waterAreas', 'borders', 'localities'])('has %s at country zoom', async (layer) => {
   expect(await server.streetSource.findFeatures(layer, [-10, 50, -1, 55], 5)).not.toEqual([]);
 });
+
+test.each([
+  ['inside', TITLE_POINT, true],
+  ['outside', { lat: 53.48, lon: -2.24 }, false],
+])(
+  'the plan context %s the extract at %j has isComplete=%s',
+  async (_relation, point, expectedIsComplete) => {
+    const requester = { clientKey: 'test', purpose: 'screen' };
+
+    const { isComplete } = await server.planContextSource.loadTile(
+      getTileAtPoint(point, 12),
+      requester,
+    );
+
+    expect(isComplete).toBe(expectedIsComplete);
+  },
+);
