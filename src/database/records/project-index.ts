@@ -36,7 +36,7 @@ export class ProjectIndex {
   ) {}
 
   async listIndexRows(): Promise<ProjectIndexRow[]> {
-    const rows = await this.loadRows();
+    const rows = (this.rows ??= await this.readRows());
     const currentRows: ProjectIndexRow[] = [];
     for (const projectId of rows.keys()) {
       const row = rows.get(projectId) ?? (await this.source.computeRow(projectId));
@@ -47,7 +47,8 @@ export class ProjectIndex {
   }
 
   async invalidateProject(projectId: string): Promise<void> {
-    (await this.loadRows()).set(projectId, null);
+    this.rows ??= await this.readRows();
+    this.rows.set(projectId, null);
     if (this.isSaved) {
       await this.keyValueStore.removeItems([this.key]);
       this.isSaved = false;
@@ -66,14 +67,11 @@ export class ProjectIndex {
     }
   }
 
-  private async loadRows(): Promise<Map<string, ProjectIndexRow | null>> {
-    if (!this.rows) {
-      const storedRows = parseIndex(await this.keyValueStore.getItem(this.key));
-      this.isSaved = storedRows !== null;
-      this.rows = storedRows
-        ? new Map(storedRows.map((row) => [row.projectId, row]))
-        : new Map((await this.source.listProjectIds()).map((projectId) => [projectId, null]));
-    }
-    return this.rows;
+  private async readRows(): Promise<Map<string, ProjectIndexRow | null>> {
+    const storedRows = parseIndex(await this.keyValueStore.getItem(this.key));
+    this.isSaved = storedRows !== null;
+    return storedRows
+      ? new Map(storedRows.map((row) => [row.projectId, row]))
+      : new Map((await this.source.listProjectIds()).map((projectId) => [projectId, null]));
   }
 }

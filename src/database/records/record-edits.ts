@@ -30,12 +30,11 @@ export interface EncodedShape<Type extends GeometryRecord['type']> {
 const lastCreationTimes = new WeakMap<RecordStore, number>();
 
 /** Runs `operation` exclusively on the store of the signed-in account. */
-export async function runWrite<Result>(
+export function runWrite<Result>(
   getStore: GetRecordStore,
   operation: (store: RecordStore) => Promise<Result>,
 ): Promise<Result> {
-  const store = await getStore();
-  return store.runExclusively(() => operation(store));
+  return getStore().then((store) => store.runExclusively(() => operation(store)));
 }
 
 /**

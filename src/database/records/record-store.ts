@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { getAccountKeyPrefix } from '@/application/core/account-namespace';
 import type { RecordChange } from '@/application/project/project-services';
 import { computeProjectIndexRow, type ProjectIndexRow } from '@/domain/records/project-summary';
@@ -28,7 +27,8 @@ export class RecordStore {
   readonly corruptIds = new Set<string>();
   /** Grows with every stored change, so that a cache of records can tell when it is outdated. */
   changeCount = 0;
-  private readonly runSerially = pLimit(1);
+  /** Resolves when the last queued operation has settled. */
+  private queueTail: Promise<unknown> = Promise.resolve();
   private readonly unreportedChanges: RecordChange[] = [];
   private readonly tables = new Map<RecordType, RecordTable>();
   private readonly index: ProjectIndex;
@@ -65,7 +65,7 @@ export class RecordStore {
 
   /** Runs one operation at a time and then reports its changes together. It is not reentrant. */
   runExclusively<Result>(operation: () => Promise<Result>): Promise<Result> {
-    return this.runSerially(async () => {
+    const result = this.queueTail.then(async () => {
       try {
         return await operation();
       } finally {
@@ -74,6 +74,9 @@ export class RecordStore {
         }
       }
     });
+    // The caller receives the rejection, and the next operation still runs.
+    this.queueTail = result.catch(() => undefined);
+    return result;
   }
 
   getTable(type: RecordType): RecordTable {

@@ -57,10 +57,9 @@ export class RecordTable {
     return this.rowsById.get(id)?.projectId ?? null;
   }
 
-  async getEntry(id: string): Promise<RecordEntry | null> {
-    await this.loadKeys();
-    const row = this.rowsById.get(id);
-    return row ? ((await this.readRows([row]))[0] ?? null) : null;
+  getEntry(id: string): Promise<RecordEntry | null> {
+    const cachedEntry = this.rowsById.get(id)?.entry;
+    return cachedEntry ? Promise.resolve(cachedEntry) : this.readEntry(id);
   }
 
   async listEntries(projectId?: string): Promise<RecordEntry[]> {
@@ -91,6 +90,12 @@ export class RecordTable {
     this.rowsByProject.set(row.projectId, projectRows.add(row));
     this.rowsById.set(row.id, row);
     return row;
+  }
+
+  private async readEntry(id: string): Promise<RecordEntry | null> {
+    await this.loadKeys();
+    const row = this.rowsById.get(id);
+    return row ? ((await this.readRows([row]))[0] ?? null) : null;
   }
 
   private async readRows(rows: Row[]): Promise<RecordEntry[]> {
