@@ -11,10 +11,15 @@ export function computeBoundingBox(positions: readonly Position[]): BoundingBox 
   let east = -Infinity;
   let north = -Infinity;
   for (const position of positions) {
-    west = Math.min(west, position[0]);
-    south = Math.min(south, position[1]);
-    east = Math.max(east, position[0]);
-    north = Math.max(north, position[1]);
+    const x = position[0];
+    const y = position[1];
+    // Most positions are inside already, and on Hermes comparisons are much faster than calls.
+    if (!(x >= west && x <= east && y >= south && y <= north)) {
+      west = Math.min(west, x);
+      south = Math.min(south, y);
+      east = Math.max(east, x);
+      north = Math.max(north, y);
+    }
   }
   return [west, south, east, north];
 }

@@ -6,6 +6,7 @@ import {
   type Path64,
   type PolyPath64,
 } from 'clipper2-ts';
+import { cancelSharedEdges } from './cancel-shared-edges';
 import type { Position, Ring } from './geometry-types';
 import { computeSignedArea } from './planar';
 import { closeRing } from './positions';
@@ -70,6 +71,21 @@ function clipPolygons(clipType: ClipType, subject: Polygons, clip: Polygons): Ri
 
 export function unitePolygons(polygons: Polygons): Ring[][] {
   return clipPolygons(ClipType.Union, polygons, []);
+}
+
+/** The area of `unitePolygons(polygons)`, without clipping shared sides or nesting the result. */
+export function computeUnitedArea(polygons: Polygons): number {
+  if (polygons.length === 0) {
+    return 0;
+  }
+  const clipper = new Clipper64();
+  clipper.addSubject(cancelSharedEdges(encodePaths(polygons, polygons[0][0][0])));
+  const paths: Path64[] = [];
+  if (!clipper.execute(ClipType.Union, FillRule.NonZero, paths)) {
+    throw new Error(`union failed for polygonCount=${polygons.length}`);
+  }
+  const signedAreas = paths.map((path) => computeSignedArea(path.map(({ x, y }) => [x, y])));
+  return signedAreas.reduce((sum, area) => sum + area, 0) / STEPS_PER_METRE ** 2;
 }
 
 export function intersectPolygons(subject: Polygons, clip: Polygons): Ring[][] {

@@ -1,6 +1,5 @@
-import { unitePolygons } from './clip-polygons';
+import { computeUnitedArea } from './clip-polygons';
 import type { MultiPolygon, Ring } from './geometry-types';
-import { computePolygonsArea } from './planar';
 
 type PolygonalGeometry = MultiPolygon | { type: 'Polygon'; coordinates: Ring[] };
 
@@ -9,5 +8,5 @@ export function computeUnionAreaM2(geometries: readonly PolygonalGeometry[]): nu
   const polygons = geometries.flatMap(({ type, coordinates }) =>
     type === 'Polygon' ? [coordinates] : coordinates,
   );
-  return computePolygonsArea(unitePolygons(polygons));
+  return computeUnitedArea(polygons);
 }

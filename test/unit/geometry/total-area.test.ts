@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { intersectPolygons, subtractPolygons } from '@/domain/geometry/clip-polygons';
+import { cancelSharedEdges } from '@/domain/geometry/cancel-shared-edges';
+import {
+  unitePolygons,
+  intersectPolygons,
+  subtractPolygons,
+} from '@/domain/geometry/clip-polygons';
 import { computeTotalArea } from '@/domain/geometry/compute-total-area';
 import { computeUnionAreaM2 } from '@/domain/geometry/compute-union-area';
 import { computePolygonsArea } from '@/domain/geometry/planar';
@@ -38,6 +43,31 @@ describe('computeUnionAreaM2', () => {
         expect(computeUnionAreaM2(geometries)).toBeCloseTo(new Set(cells).size, 4);
       }),
     );
+  });
+
+  it('equals the area of the united polygons for any triangles with shared sides', () => {
+    const vertexArbitrary = fc.tuple(fc.nat(3), fc.nat(2));
+    const ringArbitrary = fc.tuple(vertexArbitrary, vertexArbitrary, vertexArbitrary);
+    fc.assert(
+      fc.property(fc.array(ringArbitrary, { maxLength: 12 }), (rings) => {
+        const expectedAreaM2 = computePolygonsArea(unitePolygons(rings.map((ring) => [ring])));
+        const geometries = rings.map((ring) => createPolygon(ring));
+        expect(computeUnionAreaM2(geometries)).toBeCloseTo(expectedAreaM2, 4);
+      }),
+    );
+  });
+});
+
+describe('cancelSharedEdges', () => {
+  const createSquarePath = (west) => createRectangle(west, 0, 1).map(([x, y]) => ({ x, y }));
+
+  it('joins two adjacent squares into one path', () => {
+    const paths = cancelSharedEdges([createSquarePath(0), createSquarePath(1)]);
+    expect(paths.map((path) => path.length)).toEqual([6]);
+  });
+
+  it('keeps repeated edges of the same direction', () => {
+    expect(cancelSharedEdges([createSquarePath(0), createSquarePath(0)]).flat()).toHaveLength(8);
   });
 });
 
