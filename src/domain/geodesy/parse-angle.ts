@@ -1,6 +1,6 @@
 import type { LatLon } from '../geometry/geometry-types';
 import { rejectCoordinate, type InvalidCoordinate } from './coordinate-error';
-import { normalizeMinusSigns } from './parse-decimal';
+import { isCanonicalDecimal, normalizeMinusSigns } from './parse-decimal';
 
 export interface Angle {
   kind: 'angle';
@@ -26,6 +26,9 @@ const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g;
 
 /** Lower-cases `text` and replaces typographic signs, quotes and spaces with their ASCII forms. */
 export function normalizeCoordinateText(text: string): string {
+  if (isCanonicalDecimal(text)) {
+    return text;
+  }
   return normalizeMinusSigns(text)
     .toLowerCase()
     .replace(INVISIBLE_MARKS, '')
@@ -43,6 +46,10 @@ function findAngleAxes(label?: string, hemisphere?: string): (keyof LatLon)[] {
 
 /** Reads decimal degrees, degrees and minutes, or degrees, minutes and seconds, in any range. */
 export function parseAngle(text: string): Angle | InvalidCoordinate {
+  if (isCanonicalDecimal(text)) {
+    // Adding 0 turns -0 into 0.
+    return { kind: 'angle', valueDeg: Number(text) + 0, axis: null, partCount: 1 };
+  }
   const match = text.length <= MAX_VALUE_LENGTH && ANGLE.exec(normalizeCoordinateText(text));
   if (!match) {
     return rejectCoordinate('unrecognised');

@@ -3,6 +3,7 @@ import { rejectCoordinate, type InvalidCoordinate } from '../geodesy/coordinate-
 import type { Grid } from '../geodesy/grids';
 import { parseAngle } from '../geodesy/parse-angle';
 import { parseAngleField } from '../geodesy/parse-coordinate-fields';
+import { isCanonicalDecimal } from '../geodesy/parse-decimal';
 import { parseGridReference } from '../geodesy/parse-grid-reference';
 import { parseGridValue } from '../geodesy/parse-grid-value';
 import { arePlausibleGridValues, matchGridPoint } from '../geodesy/written-grid-values';
@@ -56,6 +57,9 @@ function expandExponent(cell: string): string {
 
 /** Whether a trimmed cell is a number, an angle or a grid reference. */
 export function isNumericCell(text: string): boolean {
+  if (isCanonicalDecimal(text)) {
+    return true;
+  }
   const cell = expandExponent(text);
   // The country decides only what an axis label means, not whether the cell is a number.
   return Boolean(
