@@ -1,8 +1,7 @@
 import proj4 from 'proj4';
 import type { CountryCode } from '../country/country-code';
 import { AppError } from '../errors/app-error';
-import { isInBoundingBox } from '../geometry/bounding-box';
-import type { BoundingBox, MultiPolygon, Position, Outline } from '../geometry/geometry-types';
+import type { MultiPolygon, Position, Outline } from '../geometry/geometry-types';
 import {
   closeRing,
   convertVertices,
@@ -28,7 +27,6 @@ const CONTINENTAL_DEFINITIONS: Partial<Record<number, string>> = {
   3035: '+proj=laea +lat_0=52 +lon_0=10 +x_0=4321000 +y_0=3210000 +ellps=GRS80',
   3857: 'EPSG:3857',
 };
-const WORLD_BOUNDING_BOX: BoundingBox = [-180, -90, 180, 90];
 
 // On Hermes each `Math.round` is two property lookups, and every vertex needs four.
 const { round } = Math;
@@ -51,7 +49,9 @@ function roundPosition(position: Position, stepsPerUnit: number): Position {
 }
 
 function normalizeDegrees(position: Position): Position {
-  if (!isInBoundingBox(position, WORLD_BOUNDING_BOX)) {
+  const lon = position[0];
+  const lat = position[1];
+  if (!(lon >= -180 && lon <= 180 && lat >= -90 && lat <= 90)) {
     throw new AppError('outline-invalid', 'position is outside the range of degrees');
   }
   return roundPosition(position, STEPS_PER_DEGREE);

@@ -1,9 +1,13 @@
-import type { Position } from '../geometry/geometry-types';
+/** Longitude `x` and latitude `y` in degrees, in the form of a proj4 point. */
+interface DatumPoint {
+  x: number;
+  y: number;
+}
 
-/** Shifts `[lon, lat]` between a national datum and ETRS89. The result is NaN outside the grid. */
+/** Shifts `point` in place between a national datum and ETRS89. It becomes NaN outside the grid. */
 export interface DatumGrid {
-  shiftToEtrs89(position: Position): Position;
-  shiftFromEtrs89(position: Position): Position;
+  shiftToEtrs89(point: DatumPoint): void;
+  shiftFromEtrs89(point: DatumPoint): void;
 }
 
 /** A shift in degrees, as a bilinear function of the fractions of a column and a row. */
@@ -79,43 +83,47 @@ export function parseDatumGrid(buffer: ArrayBuffer): DatumGrid {
   let lastCell = readCell(0, 0);
 
   /**
-   * Adds `direction` times the shift to `position`. Each iteration reads the shift at the result of
-   * the previous one.
+   * The function adds `direction` times the shift to its point. Each iteration reads the shift at
+   * the result of the previous one.
    */
-  function applyShift(position: Position, direction: 1 | -1, iterationCount: number): Position {
-    const startLon = position[0];
-    const startLat = position[1];
-    let lon = startLon;
-    let lat = startLat;
-    for (let iteration = 0; iteration < iterationCount; iteration++) {
-      const column = (east - lon) / lonStep;
-      const row = (lat - south) / latStep;
-      let x = column - lastCell.columnIndex;
-      let y = row - lastCell.rowIndex;
-      if (!(x >= 0 && x < 1 && y >= 0 && y < 1)) {
-        if (!(column >= 0 && column < lastColumnIndex && row >= 0 && row < lastRowIndex)) {
-          return [NaN, NaN];
+  function createShift(direction: 1 | -1, iterationCount: number): (point: DatumPoint) => void {
+    return (point) => {
+      const { x: startLon, y: startLat } = point;
+      let lon = startLon;
+      let lat = startLat;
+      for (let iteration = 0; iteration < iterationCount; iteration++) {
+        const column = (east - lon) / lonStep;
+        const row = (lat - south) / latStep;
+        let x = column - lastCell.columnIndex;
+        let y = row - lastCell.rowIndex;
+        if (!(x >= 0 && x < 1 && y >= 0 && y < 1)) {
+          if (!(column >= 0 && column < lastColumnIndex && row >= 0 && row < lastRowIndex)) {
+            lon = NaN;
+            lat = NaN;
+            break;
+          }
+          lastCell = readCell(Math.floor(column), Math.floor(row));
+          x = column % 1;
+          y = row % 1;
         }
-        lastCell = readCell(Math.floor(column), Math.floor(row));
-        x = column % 1;
-        y = row % 1;
+        const { westward, northward } = lastCell;
+        const westwardDeg =
+          westward.constant + westward.perColumn * x + (westward.perRow + westward.perBoth * x) * y;
+        const northwardDeg =
+          northward.constant +
+          northward.perColumn * x +
+          (northward.perRow + northward.perBoth * x) * y;
+        lon = startLon - direction * westwardDeg;
+        lat = startLat + direction * northwardDeg;
       }
-      const { westward, northward } = lastCell;
-      const westwardDeg =
-        westward.constant + westward.perColumn * x + (westward.perRow + westward.perBoth * x) * y;
-      const northwardDeg =
-        northward.constant +
-        northward.perColumn * x +
-        (northward.perRow + northward.perBoth * x) * y;
-      lon = startLon - direction * westwardDeg;
-      lat = startLat + direction * northwardDeg;
-    }
-    return [lon, lat];
+      point.x = lon;
+      point.y = lat;
+    };
   }
 
   return {
-    shiftToEtrs89: (position) => applyShift(position, 1, 1),
+    shiftToEtrs89: createShift(1, 1),
     // The shift is indexed by the unknown result, so it is read again at a first estimate of it.
-    shiftFromEtrs89: (position) => applyShift(position, -1, 2),
+    shiftFromEtrs89: createShift(-1, 2),
   };
 }

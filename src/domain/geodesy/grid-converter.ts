@@ -27,59 +27,55 @@ export interface GridConverter extends PlaneConverter {
 }
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
+const INVALID_POINT = { x: NaN, y: NaN };
 
-const converterCache = new Map<Grid, Promise<GridConverter>>();
+const converterCache = new Map<Grid, GridConverter | Promise<GridConverter>>();
 
 /** Names no position, because the message reaches logs and crash reports. */
 function createOutsideGridError(grid: Grid): AppError {
   return new AppError('outside-grid', `position is outside epsgCode=${grid.epsgCode}`);
 }
 
-/**
- * Without `+towgs84` a definition is only a projection. Calling that directly skips the datum, axis
- * and unit steps of proj4's converter, which take longer than the projection.
- */
-function createForwardProjection(definition: string): (position: Position) => Position {
-  if (definition.includes('+towgs84')) {
-    const { forward } = proj4(definition);
-    // The converter throws for a position that is not finite.
-    return (position) => (isFinitePosition(position) ? forward(position) : position);
-  }
-  const projection = new proj4.Proj(definition);
-  // The projection overwrites its argument, so one object serves every call.
-  const point = { x: 0, y: 0 };
-  return (position) => {
-    point.x = position[0] * RADIANS_PER_DEGREE;
-    point.y = position[1] * RADIANS_PER_DEGREE;
-    const gridPoint = projection.forward(point);
-    return gridPoint ? [gridPoint.x, gridPoint.y] : [NaN, NaN];
-  };
-}
-
 async function createGridConverter(grid: Grid, readGridFile: ReadGridFile): Promise<GridConverter> {
   const { definition, bounds, datumGridFileName } = grid;
-  const datumGrid = datumGridFileName && parseDatumGrid(await readGridFile(datumGridFileName));
-  const forward = createForwardProjection(definition);
+  const datumGrid = datumGridFileName
+    ? parseDatumGrid(await readGridFile(datumGridFileName))
+    : null;
   const [west, south, east, north] = bounds;
-  const { inverse } = proj4(definition);
+  const { forward, inverse } = proj4(definition);
+  // Without `+towgs84` a definition is only a projection. Calling that directly skips the datum,
+  // axis and unit steps of proj4's converter, which take longer than the projection.
+  const projection = definition.includes('+towgs84') ? null : new proj4.Proj(definition);
+  // The datum grid and the projection overwrite their argument, so one object serves every call.
+  const point = { x: 0, y: 0 };
 
   function projectPosition(position: Position): Position {
-    const datumPosition = datumGrid ? datumGrid.shiftFromEtrs89(position) : position;
-    const gridPosition = forward(datumPosition);
-    const easting = gridPosition[0];
-    const northing = gridPosition[1];
+    point.x = position[0];
+    point.y = position[1];
+    datumGrid?.shiftFromEtrs89(point);
+    let gridPoint;
+    if (projection) {
+      point.x *= RADIANS_PER_DEGREE;
+      point.y *= RADIANS_PER_DEGREE;
+      gridPoint = projection.forward(point);
+    } else if (Number.isFinite(point.x + point.y)) {
+      // The converter throws for a point that is not finite.
+      gridPoint = forward(point);
+    }
+    const { x: easting, y: northing } = gridPoint ?? INVALID_POINT;
     if (!(easting >= west && easting <= east && northing >= south && northing <= north)) {
       throw createOutsideGridError(grid);
     }
-    return gridPosition;
+    return [easting, northing];
   }
 
   function unprojectPosition(gridPosition: Position): Position {
     if (!isInBoundingBox(gridPosition, bounds)) {
       throw createOutsideGridError(grid);
     }
-    const datumPosition = inverse(gridPosition);
-    const position = datumGrid ? datumGrid.shiftToEtrs89(datumPosition) : datumPosition;
+    const datumPoint = inverse({ x: gridPosition[0], y: gridPosition[1] });
+    datumGrid?.shiftToEtrs89(datumPoint);
+    const position: Position = [datumPoint.x, datumPoint.y];
     if (!isFinitePosition(position)) {
       throw createOutsideGridError(grid);
     }
@@ -102,10 +98,16 @@ export async function loadGridConverter(
   readGridFile: ReadGridFile,
 ): Promise<GridConverter> {
   const grid = getGrid(countryCode, epsgCode);
-  const converter = converterCache.get(grid) ?? createGridConverter(grid, readGridFile);
-  converterCache.set(grid, converter);
+  const cachedConverter = converterCache.get(grid);
+  if (cachedConverter) {
+    return cachedConverter;
+  }
+  const creation = createGridConverter(grid, readGridFile);
+  converterCache.set(grid, creation);
   try {
-    return await converter;
+    const converter = await creation;
+    converterCache.set(grid, converter);
+    return converter;
   } catch (error) {
     converterCache.delete(grid);
     throw error;

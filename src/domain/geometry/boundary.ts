@@ -3,7 +3,7 @@ import type { Outline, GridPoint, LatLon } from './geometry-types';
 import { measureGeodesic } from './geodesic';
 import { findMajorCornerIndexes } from './major-corners';
 import { listNumberedPaths, type VertexPath } from './numbering-order';
-import { computePlanarBearing, computePlanarDistance } from './planar';
+import { computeVectorBearing, computeVectorLength } from './planar';
 
 export interface Corner extends LatLon {
   /** 1-based and continuous through holes and parts: `corners[number - 1]` is this corner. */
@@ -46,41 +46,50 @@ export interface Boundary {
 
 function createCorners(path: VertexPath, firstNumber: number, isClosed: boolean): Corner[] {
   const { vertices, gridVertices } = path;
-  const corners = new Array<Corner>(vertices.length);
-  for (let index = 0; index < vertices.length; index++) {
+  const planarVertices = gridVertices ?? projectToLocalPlane(vertices);
+  const vertexCount = vertices.length;
+  const corners = new Array<Corner>(vertexCount);
+  const planarPoints = new Array<GridPoint>(vertexCount);
+  for (let index = 0; index < vertexCount; index++) {
     const vertex = vertices[index];
-    const gridVertex = gridVertices && gridVertices[index];
+    const planarVertex = planarVertices[index];
+    const planarPoint = { easting: planarVertex[0], northing: planarVertex[1] };
+    planarPoints[index] = planarPoint;
     corners[index] = {
       number: firstNumber + index,
       lat: vertex[1],
       lon: vertex[0],
-      gridPoint: gridVertex && { easting: gridVertex[0], northing: gridVertex[1] },
+      gridPoint: gridVertices && planarPoint,
       isMajor: false,
     };
   }
-  const planarVertices = gridVertices ?? projectToLocalPlane(vertices);
-  for (const index of findMajorCornerIndexes(planarVertices, isClosed)) {
+  for (const index of findMajorCornerIndexes(planarPoints, isClosed)) {
     corners[index].isMajor = true;
   }
   return corners;
 }
 
-function createSides({ gridVertices }: VertexPath, corners: Corner[], isClosed: boolean): Side[] {
-  const sideCount = isClosed ? corners.length : Math.max(0, corners.length - 1);
+function createSide(from: Corner, to: Corner): Side {
+  if (!from.gridPoint || !to.gridPoint) {
+    return { number: from.number, from, to, ...measureGeodesic(from, to) };
+  }
+  const eastM = to.gridPoint.easting - from.gridPoint.easting;
+  const northM = to.gridPoint.northing - from.gridPoint.northing;
+  return {
+    number: from.number,
+    from,
+    to,
+    lengthM: computeVectorLength(eastM, northM),
+    bearingDeg: computeVectorBearing(eastM, northM),
+  };
+}
+
+function createSides(corners: Corner[], isClosed: boolean): Side[] {
+  const cornerCount = corners.length;
+  const sideCount = isClosed ? cornerCount : Math.max(0, cornerCount - 1);
   const sides = new Array<Side>(sideCount);
-  for (let fromIndex = 0; fromIndex < sideCount; fromIndex++) {
-    const toIndex = fromIndex + 1 < corners.length ? fromIndex + 1 : 0;
-    const from = corners[fromIndex];
-    const to = corners[toIndex];
-    sides[fromIndex] = gridVertices
-      ? {
-          number: from.number,
-          from,
-          to,
-          lengthM: computePlanarDistance(gridVertices[fromIndex], gridVertices[toIndex]),
-          bearingDeg: computePlanarBearing(gridVertices[fromIndex], gridVertices[toIndex]),
-        }
-      : { number: from.number, from, to, ...measureGeodesic(from, to) };
+  for (let index = 0; index < sideCount; index++) {
+    sides[index] = createSide(corners[index], corners[index + 1 < cornerCount ? index + 1 : 0]);
   }
   return sides;
 }
@@ -101,7 +110,7 @@ export function createBoundary(
   const rings = paths.map((path) => {
     const corners = createCorners(path, cornerCount + 1, isClosed);
     cornerCount += corners.length;
-    return { isHole: path.isHole, corners, sides: createSides(path, corners, isClosed) };
+    return { isHole: path.isHole, corners, sides: createSides(corners, isClosed) };
   });
   const { corners, sides } = rings.length === 1 ? rings[0] : joinRings(rings);
   if (corners.length > 0 && !corners.some((corner) => corner.isMajor)) {

@@ -1,7 +1,6 @@
 import { clamp } from '../clamp';
-import type { Position } from './geometry-types';
-import { computePlanarDistance } from './planar';
-import { closeRing } from './positions';
+import type { GridPoint } from './geometry-types';
+import { computeVectorLength } from './planar';
 
 const MIN_TURN_DEG = 20;
 const MIN_TURN_TANGENT = Math.tan((MIN_TURN_DEG * Math.PI) / 180);
@@ -12,23 +11,21 @@ const TOLERANCE_FRACTION = 0.005;
 
 /** The vertex between two indexes that is farthest from the segment which joins them. */
 function findFarthestVertex(
-  path: readonly Position[],
+  path: readonly GridPoint[],
   startIndex: number,
   endIndex: number,
-): { index: number; distanceM: number } {
-  const start = path[startIndex];
+): { index: number; squaredDistanceM2: number } {
+  const { easting: startX, northing: startY } = path[startIndex];
   const end = path[endIndex];
-  const startX = start[0];
-  const startY = start[1];
-  const segmentX = end[0] - startX;
-  const segmentY = end[1] - startY;
+  const segmentX = end.easting - startX;
+  const segmentY = end.northing - startY;
   const squaredLength = segmentX * segmentX + segmentY * segmentY;
   let farthestIndex = startIndex;
   let maxSquaredDistance = 0;
   for (let index = startIndex + 1; index < endIndex; index++) {
     const vertex = path[index];
-    let offsetX = vertex[0] - startX;
-    let offsetY = vertex[1] - startY;
+    let offsetX = vertex.easting - startX;
+    let offsetY = vertex.northing - startY;
     const dotProduct = offsetX * segmentX + offsetY * segmentY;
     if (dotProduct > 0) {
       const fraction = dotProduct < squaredLength ? dotProduct / squaredLength : 1;
@@ -41,27 +38,33 @@ function findFarthestVertex(
       maxSquaredDistance = squaredDistance;
     }
   }
-  return { index: farthestIndex, distanceM: Math.sqrt(maxSquaredDistance) };
+  return { index: farthestIndex, squaredDistanceM2: maxSquaredDistance };
 }
 
 /** Douglas-Peucker simplification that returns the ascending indexes of the retained vertices. */
-function simplifyPath(path: readonly Position[]): number[] {
+function simplifyPath(path: readonly GridPoint[]): number[] {
   const lastIndex = path.length - 1;
   const farthestOfPath = findFarthestVertex(path, 0, lastIndex);
   const extentM = Math.max(
-    farthestOfPath.distanceM,
-    computePlanarDistance(path[0], path[lastIndex]),
+    Math.sqrt(farthestOfPath.squaredDistanceM2),
+    computeVectorLength(
+      path[lastIndex].easting - path[0].easting,
+      path[lastIndex].northing - path[0].northing,
+    ),
   );
   const toleranceM = clamp(extentM * TOLERANCE_FRACTION, MIN_TOLERANCE_M, MAX_TOLERANCE_M);
+  const squaredToleranceM2 = toleranceM * toleranceM;
   const retainedIndexes = [0];
   const pendingIndexes =
-    farthestOfPath.distanceM > toleranceM ? [lastIndex, farthestOfPath.index] : [lastIndex];
+    farthestOfPath.squaredDistanceM2 > squaredToleranceM2
+      ? [lastIndex, farthestOfPath.index]
+      : [lastIndex];
   let startIndex = 0;
   let pendingCount = pendingIndexes.length;
   while (pendingCount > 0) {
     const endIndex = pendingIndexes[pendingCount - 1];
     const farthest = endIndex > startIndex + 1 && findFarthestVertex(path, startIndex, endIndex);
-    if (farthest && farthest.distanceM > toleranceM) {
+    if (farthest && farthest.squaredDistanceM2 > squaredToleranceM2) {
       pendingIndexes[pendingCount] = farthest.index;
       pendingCount++;
     } else {
@@ -73,23 +76,27 @@ function simplifyPath(path: readonly Position[]): number[] {
   return retainedIndexes;
 }
 
-function isMajorTurn(previous: Position, vertex: Position, next: Position): boolean {
-  const inX = vertex[0] - previous[0];
-  const inY = vertex[1] - previous[1];
-  const outX = next[0] - vertex[0];
-  const outY = next[1] - vertex[1];
+function isMajorTurn(previous: GridPoint, vertex: GridPoint, next: GridPoint): boolean {
+  const inX = vertex.easting - previous.easting;
+  const inY = vertex.northing - previous.northing;
+  const outX = next.easting - vertex.easting;
+  const outY = next.northing - vertex.northing;
   return Math.abs(inX * outY - inY * outX) >= MIN_TURN_TANGENT * (inX * outX + inY * outY);
 }
 
 /**
  * The indexes of the vertices at which the simplified boundary turns by `MIN_TURN_DEG` or more,
- * and of the ends of an open path. `vertices` are in metres, without a closing vertex.
+ * and of the ends of an open path. `vertices` have no closing vertex. They are points, because
+ * Hermes reads a property several times faster than an array element.
  */
-export function findMajorCornerIndexes(vertices: readonly Position[], isClosed: boolean): number[] {
+export function findMajorCornerIndexes(
+  vertices: readonly GridPoint[],
+  isClosed: boolean,
+): number[] {
   if (vertices.length <= 2) {
     return vertices.map((_vertex, index) => index);
   }
-  const path = isClosed ? closeRing(vertices) : vertices;
+  const path = isClosed ? vertices.concat(vertices[0]) : vertices;
   const indexes = simplifyPath(path);
   const majorIndexes: number[] = [];
   let previous = path[indexes[indexes.length - 2]];

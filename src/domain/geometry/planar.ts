@@ -4,10 +4,12 @@ import type { Position, Ring } from './geometry-types';
 const { atan2, floor, sqrt } = Math;
 const DEGREES_PER_RADIAN = 180 / Math.PI;
 
-export function computePlanarDistance(from: Position, to: Position): number {
-  const deltaX = to[0] - from[0];
-  const deltaY = to[1] - from[1];
+export function computeVectorLength(deltaX: number, deltaY: number): number {
   return sqrt(deltaX * deltaX + deltaY * deltaY);
+}
+
+export function computePlanarDistance(from: Position, to: Position): number {
+  return computeVectorLength(to[0] - from[0], to[1] - from[1]);
 }
 
 /** The equivalent angle from 0 up to, but not including, 360. */
@@ -18,9 +20,13 @@ export function normalizeAngleDeg(angleDeg: number): number {
 }
 
 /** Degrees clockwise from grid north, in [0, 360). */
-export function computePlanarBearing(from: Position, to: Position): number {
-  const angleDeg = atan2(to[0] - from[0], to[1] - from[1]) * DEGREES_PER_RADIAN;
+export function computeVectorBearing(deltaX: number, deltaY: number): number {
+  const angleDeg = atan2(deltaX, deltaY) * DEGREES_PER_RADIAN;
   return angleDeg > 0 ? angleDeg : normalizeAngleDeg(angleDeg);
+}
+
+export function computePlanarBearing(from: Position, to: Position): number {
+  return computeVectorBearing(to[0] - from[0], to[1] - from[1]);
 }
 
 /** Twice the signed area of the triangle: positive when `point` is left of the directed line. */

@@ -31,13 +31,7 @@ export function closeRing(vertices: readonly Position[]): Ring {
 
 /** The vertices of a closed or unclosed ring, without the closing one and consecutive repeats. */
 export function listDistinctVertices(ring: readonly Position[]): Position[] {
-  const vertices: Position[] = [];
-  for (let index = 0; index < ring.length; index++) {
-    if (!isSamePosition(ring[index], ring[index + 1] ?? ring[0])) {
-      vertices.push(ring[index]);
-    }
-  }
-  return vertices;
+  return ring.filter((vertex, index) => !isSamePosition(vertex, ring[index + 1] ?? ring[0]));
 }
 
 export function mapRings(geometry: MultiPolygon, mapRing: (ring: Ring) => Ring): MultiPolygon {
