@@ -1,5 +1,7 @@
 /** One group holds at most 250 characters, including a last escape and an attribute's key. */
 const MAX_LINE_LENGTH = 225;
+/** Such as a corner number, which needs no escape. */
+const PLAIN_TEXT = /^[\w .-]*$/;
 
 function escapeCharacter(character: string): string {
   if (/[\\{}]/.test(character)) {
@@ -16,6 +18,9 @@ function escapeCharacter(character: string): string {
 
 /** Escapes `text` for MTEXT, as one or more ASCII lines that each fit one entity. */
 export function encodeMTextLines(text: string): string[] {
+  if (text.length <= MAX_LINE_LENGTH && PLAIN_TEXT.test(text)) {
+    return [text];
+  }
   const lines = [''];
   for (const character of text.replace(/[\u0000-\u001f]+/g, ' ')) {
     if (lines[lines.length - 1].length >= MAX_LINE_LENGTH) {

@@ -1,4 +1,5 @@
-import { deflateSync, Inflate, strFromU8, strToU8 } from 'fflate';
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { deflateSync, Inflate, inflateSync, strToU8 } from 'fflate';
 import { AppError } from '../errors/app-error';
 import { BYTES_PER_MB } from '../limits';
 
@@ -6,8 +7,11 @@ import { BYTES_PER_MB } from '../limits';
 export const MAX_COMPRESSED_BYTES = 1_000_000;
 export const MAX_EXPANDED_BYTES = 4 * BYTES_PER_MB;
 
-/** DEFLATE expands at most 1,032 times, so one chunk exceeds the limit by about 4 MB at most. */
+const MAX_DEFLATE_RATIO = 1032;
+/** One chunk exceeds the limit by about 4 MB at most. */
 const INFLATE_CHUNK_BYTES = 4096;
+
+let chunkOutput: Uint8Array | undefined;
 
 function assertSize(name: string, sizeBytes: number, maxBytes: number): void {
   if (sizeBytes > maxBytes) {
@@ -25,7 +29,18 @@ export function compressJson(value: unknown): Uint8Array {
   return compressed;
 }
 
-function inflateWithinLimit(compressed: Uint8Array): Uint8Array {
+/**
+ * Without `out`, fflate allocates over 128 KB for each call, which takes longer than inflating a
+ * usual parcel. The next call overwrites the result.
+ */
+function inflateSingleChunk(compressed: Uint8Array): Uint8Array {
+  chunkOutput ??= new Uint8Array(INFLATE_CHUNK_BYTES * MAX_DEFLATE_RATIO);
+  const expanded = inflateSync(compressed, { out: chunkOutput });
+  assertSize('expandedBytes', expanded.length, MAX_EXPANDED_BYTES);
+  return expanded;
+}
+
+function inflateInChunks(compressed: Uint8Array): Uint8Array {
   const chunks: { offset: number; bytes: Uint8Array }[] = [];
   let expandedBytes = 0;
   const inflater = new Inflate((bytes) => {
@@ -48,7 +63,9 @@ function inflateWithinLimit(compressed: Uint8Array): Uint8Array {
 /** Throws `storage-corrupt` for invalid data, and as soon as the output exceeds its limit. */
 export function decompressJson(compressed: Uint8Array): unknown {
   try {
-    return JSON.parse(strFromU8(inflateWithinLimit(compressed)));
+    const inflateBytes =
+      compressed.length <= INFLATE_CHUNK_BYTES ? inflateSingleChunk : inflateInChunks;
+    return JSON.parse(utf8toStringLoose(inflateBytes(compressed)));
   } catch (cause) {
     throw new AppError(
       'storage-corrupt',
