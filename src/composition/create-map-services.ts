@@ -3,16 +3,17 @@ import type { CoreServices } from '@/application/core/core-services';
 import type { MapServices } from '@/application/map/map-services';
 import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import type { SearchServices } from '@/application/search/search-services';
-import { loadDraftStore } from '@/database/load-draft-store';
+import { loadDraftEntryStore, loadDraftStore } from '@/database/load-draft-store';
 import { loadLastCameraStore } from '@/database/map/last-camera-store';
 import { loadViewedParcelCache } from '@/database/map/viewed-parcel-cache';
 import { createRecentSearchRepository } from '@/database/recent-search-repository';
+import { drawingEditSchema } from '@/domain/drawing/drawing-edit';
 import { createEmptyDraft, measureDraftSchema } from '@/domain/drawing/measure-draft';
 
 export async function createMapServices(
   base: CoreServices & AccountServices,
 ): Promise<MapServices & SearchServices> {
-  const [lastCamera, viewedParcels, measureDraft] = await Promise.all([
+  const [lastCamera, viewedParcels, measureDraft, drawingEdits] = await Promise.all([
     loadLastCameraStore(base),
     loadViewedParcelCache(base),
     loadDraftStore(base, {
@@ -20,6 +21,7 @@ export async function createMapServices(
       schema: measureDraftSchema,
       defaultState: createEmptyDraft(),
     }),
+    loadDraftEntryStore(base, { key: 'device/drawing-edits', schema: drawingEditSchema }),
   ]);
   const recentSearches = createRecentSearchRepository(base);
 
@@ -36,5 +38,5 @@ export async function createMapServices(
   });
   base.accountErasureHandlers.add(clearViewHistory);
 
-  return { lastCamera, viewedParcels, measureDraft, recentSearches };
+  return { lastCamera, viewedParcels, measureDraft, drawingEdits, recentSearches };
 }

@@ -6,6 +6,7 @@ import type { PersistedStoreDefinition } from '@/application/core/persisted-stor
 import {
   findDraftEntry,
   type DraftEntry,
+  type DraftEntryStore,
   type DraftStore,
   type PointDraft,
 } from '@/application/drawing/draft-store';
@@ -19,14 +20,15 @@ interface StoredEntry<Draft> extends DraftEntry<Draft> {
   uid: string | null;
 }
 
-/**
- * Keeps the drafts of all users under `key`, so that a change of owner is one write. A new draft
- * starts as `defaultState`.
- */
-export async function loadDraftStore<Draft extends PointDraft>(
+function isVisibleTo(entry: StoredEntry<PointDraft>, uid: string | null): boolean {
+  return entry.uid === null || entry.uid === uid;
+}
+
+/** Keeps the drafts of all users under `key`, so that a change of owner is one write. */
+export async function loadDraftEntryStore<Draft extends PointDraft>(
   services: DraftStoreServices,
-  { key, schema, defaultState }: PersistedStoreDefinition<Draft>,
-): Promise<DraftStore<Draft>> {
+  { key, schema }: Omit<PersistedStoreDefinition<Draft>, 'defaultState'>,
+): Promise<DraftEntryStore<Draft>> {
   const { session, accountErasureHandlers, crashReporter, createUuid } = services;
   // The first release stored neither `id` nor `projectId`.
   const entrySchema = z.object({
@@ -42,7 +44,7 @@ export async function loadDraftStore<Draft extends PointDraft>(
   });
   const getUid = (): string | null => session.getState().account?.uid ?? null;
   const listVisibleEntries = (): StoredEntry<Draft>[] =>
-    entryStore.getState().filter(({ uid }) => uid === null || uid === getUid());
+    entryStore.getState().filter((entry) => isVisibleTo(entry, getUid()));
 
   /** Also drops drafts without points, which would hide an earlier draft. */
   async function assignGuestDraft(uid: string): Promise<void> {
@@ -74,17 +76,35 @@ export async function loadDraftStore<Draft extends PointDraft>(
 
   return {
     ...store,
-    updateDraft: (projectId, computeNextDraft) =>
-      entryStore.updateState((entries) => {
-        const current = findDraftEntry(listVisibleEntries(), projectId);
-        const id = current?.id ?? createUuid();
-        const draft = computeNextDraft(current?.draft ?? defaultState);
+    updateEntries(computeNextEntries) {
+      const uid = getUid();
+      return entryStore.updateState((entries) => {
+        const nextEntries = computeNextEntries(entries.filter((entry) => isVisibleTo(entry, uid)));
         return [
-          ...entries.filter((entry) => entry.id !== id),
-          { id, uid: getUid(), projectId, draft },
+          ...entries.filter((entry) => !isVisibleTo(entry, uid)),
+          ...nextEntries.map((entry) => ({ ...entry, uid })),
         ];
-      }),
+      });
+    },
     removeDraft: (draftId) =>
       entryStore.updateState((entries) => entries.filter(({ id }) => id !== draftId)),
+  };
+}
+
+/** A new draft starts as `defaultState`. */
+export async function loadDraftStore<Draft extends PointDraft>(
+  services: DraftStoreServices,
+  { defaultState, ...definition }: PersistedStoreDefinition<Draft>,
+): Promise<DraftStore<Draft>> {
+  const store = await loadDraftEntryStore(services, definition);
+  return {
+    ...store,
+    updateDraft: (projectId, computeNextDraft) =>
+      store.updateEntries((entries) => {
+        const current = findDraftEntry(entries, projectId);
+        const id = current?.id ?? services.createUuid();
+        const draft = computeNextDraft(current?.draft ?? defaultState);
+        return [...entries.filter((entry) => entry !== current), { id, projectId, draft }];
+      }),
   };
 }

@@ -2,10 +2,24 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { CoreAdapters } from '@/application/core/core-services';
 import type { PersistedStore, PersistedStoreDefinition } from '@/application/core/persisted-store';
+import { AppError } from '@/domain/errors/app-error';
 import { serializeValue } from './serialize-value';
 import { parseStoredJson } from './stored-json';
 
 type StoreAdapters = Pick<CoreAdapters, 'keyValueStore' | 'crashReporter'>;
+
+/** Android stores a value that exceeds its 2 MB CursorWindow, and then fails to read it. */
+const MAX_VALUE_BYTES = 2_000_000;
+
+function assertReadableSize(key: string, value: string): void {
+  const sizeBytes = new TextEncoder().encode(value).length;
+  if (sizeBytes > MAX_VALUE_BYTES) {
+    throw new AppError(
+      'storage-full',
+      `sizeBytes=${sizeBytes} of key=${key} exceeds maxBytes=${MAX_VALUE_BYTES}`,
+    );
+  }
+}
 
 async function readState<State>(
   { keyValueStore, crashReporter }: StoreAdapters,
@@ -38,7 +52,9 @@ export async function loadPersistedStore<State>(
       runSerially(async () => {
         const nextState = computeNextState(store.getState());
         if (nextState !== store.getState()) {
-          await adapters.keyValueStore.setItem(definition.key, serializeValue(nextState));
+          const value = serializeValue(nextState);
+          assertReadableSize(definition.key, value);
+          await adapters.keyValueStore.setItem(definition.key, value);
           setState(nextState, true);
         }
       }),

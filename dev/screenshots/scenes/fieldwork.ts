@@ -3,6 +3,8 @@ import type { Scenes, SceneTools } from '../scene';
 import { openSampleProject, runScenario } from './field';
 import { captureMap } from './map';
 
+const SAMPLE_DRAWING_NAME = 'Proposed paddock';
+
 async function markCorner({ t, page, pressControl }: SceneTools): Promise<void> {
   await pressControl(t('walk.mark'));
   await page.getByText(t('walk.marking')).waitFor();
@@ -31,6 +33,42 @@ export const scenes: Scenes = {
     await pressControl(t('point.navigate'));
     await page.getByRole('switch', { name: t('guidance.sound') }).waitFor();
     await captureMap(tools, 'point-navigator');
+  },
+
+  'unsaved-edit': async (tools) => {
+    const { t, page, openUrl, pressControl } = tools;
+    const projectPath = await openSampleProject(tools);
+    await pressControl(t('common.drawings'), 'tab');
+    await page.getByText(SAMPLE_DRAWING_NAME, { exact: true }).last().click();
+    await pressControl(t('measure.edit'));
+    await page
+      .getByLabel(t('common.cornerNumber', { number: 2 }))
+      .last()
+      .click();
+    await pressControl(t('measure.insertCorner'));
+    await page.getByText(t('measure.moveHint', { number: 3 })).waitFor();
+
+    await openUrl('/');
+    await captureMap(tools, 'unsaved-edit-card');
+    await openUrl(projectPath);
+    await pressControl(t('common.drawings'), 'tab');
+    await page.getByText(SAMPLE_DRAWING_NAME, { exact: true }).last().click();
+    await page.getByText(t('common.unsavedChanges')).last().scrollIntoViewIfNeeded();
+    await captureMap(tools, 'unsaved-edit-drawing');
+
+    await pressControl(t('common.back'));
+    await pressControl(t('projectDetail.itemActions', { name: SAMPLE_DRAWING_NAME }));
+    await pressControl(t('common.delete'));
+    await page.getByText(t('deletion.confirmTitle', { name: SAMPLE_DRAWING_NAME })).waitFor();
+    await pressControl(t('common.delete'));
+    await page.getByText(SAMPLE_DRAWING_NAME, { exact: true }).last().waitFor({ state: 'hidden' });
+    await openUrl('/');
+    await pressControl(SAMPLE_DRAWING_NAME);
+    await page.getByText(t('measure.savedAsCopy')).waitFor();
+    await captureMap(tools, 'unsaved-edit-of-deleted-drawing');
+    await pressControl(t('common.save'));
+    await page.getByText(t('measure.saved')).waitFor();
+    await captureMap(tools, 'unsaved-edit-saved');
   },
 
   'walk-edit-compare': async (tools) => {

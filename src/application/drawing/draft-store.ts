@@ -16,10 +16,18 @@ export interface DraftEntry<Draft> {
  * The unsaved drawings of the current user, oldest first, hidden from every other user. An account
  * that signs in takes over the guest's draft, and its own earlier one returns once that is removed.
  */
-export interface DraftStore<Draft extends PointDraft> extends ReadonlyStore<DraftEntry<Draft>[]> {
+export interface DraftEntryStore<Draft> extends ReadonlyStore<DraftEntry<Draft>[]> {
+  /** Resolves once the entries are on disk. */
+  updateEntries(
+    computeNextEntries: (entries: DraftEntry<Draft>[]) => DraftEntry<Draft>[],
+  ): Promise<void>;
+  removeDraft(draftId: string): Promise<void>;
+}
+
+/** Holds one new drawing for each project. */
+export interface DraftStore<Draft extends PointDraft> extends DraftEntryStore<Draft> {
   /** Changes the entry of `findDraftEntry`, or adds one. Resolves once it is on disk. */
   updateDraft(projectId: string | null, computeNextDraft: (draft: Draft) => Draft): Promise<void>;
-  removeDraft(draftId: string): Promise<void>;
 }
 
 export function findDraftEntry<Entry extends DraftEntry<PointDraft>>(

@@ -3,12 +3,12 @@ import { isSamePoint } from '@/domain/drawing/measure-drawing';
 import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
 import type { Services } from '../services';
-import type { DraftStore, PointDraft } from './draft-store';
+import type { DraftEntryStore, PointDraft } from './draft-store';
 
 interface FinishedDraft {
   draftId: string;
   projectId: string;
-  input: DrawingInput;
+  input: DrawingInput & Pick<Drawing, 'pointType'>;
 }
 
 function isSameDrawing(first: ItemDraft<Drawing>, second: ItemDraft<Drawing>): boolean {
@@ -27,10 +27,10 @@ function isSameDrawing(first: ItemDraft<Drawing>, second: ItemDraft<Drawing>): b
  */
 export async function saveDraft(
   { drawings, readGridFile }: Pick<Services, 'drawings' | 'readGridFile'>,
-  draftStore: Pick<DraftStore<PointDraft>, 'removeDraft'>,
+  draftStore: Pick<DraftEntryStore<PointDraft>, 'removeDraft'>,
   { draftId, projectId, input }: FinishedDraft,
 ): Promise<Drawing> {
-  const draft = await createDrawingDraft(input, readGridFile);
+  const draft = { ...(await createDrawingDraft(input, readGridFile)), pointType: input.pointType };
   const nearbyDrawings = await drawings.listInBoundingBox(computePointsBoundingBox(draft.points));
   const existingDrawing = nearbyDrawings.find(
     (drawing) => drawing.projectId === projectId && isSameDrawing(drawing, draft),

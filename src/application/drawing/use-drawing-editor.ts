@@ -1,50 +1,61 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { createDrawingDraft } from '@/domain/drawing/create-drawing-draft';
-import type { MeasureDraft } from '@/domain/drawing/measure-draft';
-import type { Drawing } from '@/domain/project/entities';
+import { useStore } from 'zustand';
+import type { DrawingEdit } from '@/domain/drawing/drawing-edit';
 import { useServices } from '../core/use-services';
+import type { DraftEntry } from './draft-store';
 import type { DraftEdit, MeasureDraftEditor } from './use-measure-draft';
 
-/** Edits a copy of a saved drawing. `canUndo` is true while the copy has unsaved changes. */
-export function useDrawingEditor({
-  points,
-  holes,
-  closed,
-  connected,
-}: Drawing): MeasureDraftEditor {
-  const [history, setHistory] = useState<MeasureDraft[]>([{ points, holes, closed, connected }]);
-  const draft = history[history.length - 1];
-  // A mutation, so that a refused edit shows its error.
-  const { mutate: editDraft } = useMutation({
-    mutationFn: async (applyEdit: DraftEdit) => {
-      const nextDraft = applyEdit(draft);
-      if (nextDraft !== draft) {
-        setHistory([...history, nextDraft]);
-      }
-    },
-  });
-  return {
-    draft,
-    canUndo: history.length > 1,
-    editDraft,
-    undoEdit: () => setHistory(history.slice(0, -1)),
-  };
+export type DrawingEditEntry = DraftEntry<DrawingEdit>;
+/** Undefined while the drawing has no unsaved change. */
+type StoredEdit = DrawingEdit | undefined;
+
+interface DrawingEditor extends MeasureDraftEditor {
+  discardEdits(): void;
 }
 
-/** Replaces the geometry of `drawing` and keeps its other fields. */
-export function useSaveDrawingGeometry({
-  id,
-  kind,
-  name,
-  grid,
-}: Drawing): UseMutationResult<void, Error, MeasureDraft> {
-  const { drawings, readGridFile } = useServices();
-  return useMutation({
-    mutationFn: async (draft: MeasureDraft) =>
-      drawings.updateDrawing(
-        id,
-        await createDrawingDraft({ ...draft, kind, name, grid }, readGridFile),
-      ),
+export function useStoredEdit(drawingId: string): DrawingEditEntry | undefined {
+  return useStore(useServices().drawingEdits).find(({ id }) => id === drawingId);
+}
+
+export function useLatestStoredEdit(): DrawingEditEntry | undefined {
+  return useStore(useServices().drawingEdits).at(-1);
+}
+
+/**
+ * Edits a copy of a saved drawing. Each edit is stored before it shows, so it survives a restart.
+ * The undo history does not.
+ */
+export function useDrawingEditor({ id, projectId, draft }: DrawingEditEntry): DrawingEditor {
+  const { drawingEdits } = useServices();
+  const [previousEdits] = useState(() => new Map<StoredEdit, StoredEdit>());
+  const { mutate: updateStoredEdit } = useMutation({
+    mutationFn: (computeNextEdit: (edit: StoredEdit) => StoredEdit) =>
+      drawingEdits.updateEntries((entries) => {
+        const nextEdit = computeNextEdit(entries.find((entry) => entry.id === id)?.draft);
+        const otherEntries = entries.filter((entry) => entry.id !== id);
+        return nextEdit ? [...otherEntries, { id, projectId, draft: nextEdit }] : otherEntries;
+      }),
   });
+
+  function applyUndoableEdit(storedEdit: StoredEdit, applyEdit: DraftEdit): StoredEdit {
+    const currentEdit = storedEdit ?? draft;
+    const geometry = applyEdit(currentEdit);
+    if (geometry === currentEdit) {
+      return storedEdit;
+    }
+    const nextEdit = { ...currentEdit, ...geometry };
+    previousEdits.set(nextEdit, storedEdit);
+    return nextEdit;
+  }
+
+  return {
+    draft,
+    canUndo: previousEdits.has(draft),
+    editDraft: (applyEdit, options) =>
+      updateStoredEdit((edit) => applyUndoableEdit(edit, applyEdit), options),
+    undoEdit: () =>
+      updateStoredEdit((edit) => (previousEdits.has(edit) ? previousEdits.get(edit) : edit)),
+    discardEdits: () => updateStoredEdit(() => undefined),
+  };
 }

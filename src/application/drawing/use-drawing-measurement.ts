@@ -5,12 +5,15 @@ import {
   type DrawingGeometry,
   type DrawingMeasurement,
 } from '@/domain/drawing/measure-drawing';
+import type { GridReference } from '@/domain/geodesy/grids';
 import { useServices } from '../core/use-services';
 
-/** Measures a drawing in progress in its national grid, or geodesically until that has loaded. */
-export function useDrawingMeasurement(drawing: DrawingGeometry): DrawingMeasurement {
+/** Measures a drawing in progress in `grid`, or geodesically until that has loaded. */
+export function useDrawingMeasurement(
+  drawing: DrawingGeometry,
+  grid: GridReference | null = selectDrawingGrid(drawing.points),
+): DrawingMeasurement {
   const { readGridFile } = useServices();
-  const grid = selectDrawingGrid(drawing.points);
   const { data: converter = null } = useQuery({
     queryKey: ['drawing-converter', grid],
     queryFn: () => loadDrawingConverter({ points: [], grid }, readGridFile),

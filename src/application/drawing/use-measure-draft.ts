@@ -33,14 +33,14 @@ export function useMeasureDraft(projectId: string | null): MeasureDraftEditor {
   return {
     draft,
     canUndo: draft.points.length > 0 || previousDrafts.has(draft),
-    editDraft: (applyEdit) =>
+    editDraft: (applyEdit, options) =>
       updateDraft((current) => {
         const next = applyEdit(current);
         if (next !== current) {
           previousDrafts.set(next, current);
         }
         return next;
-      }),
+      }, options),
     // A resumed draft has no history, so it is undone step by step.
     undoEdit: () =>
       updateDraft((current) => previousDrafts.get(current) ?? revertLastDraftStep(current)),

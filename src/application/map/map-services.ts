@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { latLonSchema, type LatLon } from '@/domain/geometry/geometry-types';
+import type { DrawingEdit } from '@/domain/drawing/drawing-edit';
 import type { MeasureDraft } from '@/domain/drawing/measure-draft';
 import type { Parcel, ParcelReference, ParcelSummary } from '@/domain/parcel/parcel';
 import type { StreetTileScale } from '@/domain/tiles/tile-layers';
 import type { PersistedStore } from '../core/persisted-store';
-import type { DraftStore } from '../drawing/draft-store';
+import type { DraftEntryStore, DraftStore } from '../drawing/draft-store';
 import type { MapViewComponent } from './map-view';
 
 export const lastCameraSchema = z.object({ center: latLonSchema, zoom: z.number() }).nullable();
@@ -37,4 +38,6 @@ export interface MapServices {
   lastCamera: PersistedStore<LastCamera>;
   viewedParcels: ViewedParcelCache;
   measureDraft: DraftStore<MeasureDraft>;
+  /** The id of an entry is that of its drawing. */
+  drawingEdits: DraftEntryStore<DrawingEdit>;
 }

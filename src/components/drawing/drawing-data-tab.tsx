@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import { useStoredEdit } from '@/application/drawing/use-drawing-editor';
 import { isDrawingClosed } from '@/domain/drawing/measure-drawing';
 import type { DrawingShape } from '@/domain/shape/shape';
 import { computeAreaUncertaintyM2 } from '@/domain/positioning/area-uncertainty';
@@ -29,6 +30,7 @@ export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): 
   const { t } = useTranslation();
   const { areaUnit } = usePreferences();
   const formatters = useFormatters();
+  const storedEdit = useStoredEdit(drawing.id);
   const uncertaintyM2 = areaM2 === null ? null : computeAreaUncertaintyM2(drawing.points);
   const { corner } = getHighlightedParts(shape.boundary, highlight);
   return (
@@ -59,6 +61,7 @@ export function DrawingDataTab(props: ShapeTabProps & { shape: DrawingShape }): 
         <ListRow
           glyph={PenTool}
           title={t('measure.edit')}
+          description={storedEdit && t('common.unsavedChanges')}
           onPress={() => onNavigate({ pathname: '/measure', params: { drawingId: drawing.id } })}
         />
         <ComparisonRow drawingId={drawing.id} />

@@ -8,6 +8,7 @@ import { ParcelSummaryCard } from '../parcel/parcel-summary-card';
 import { LookupStatusCard } from './lookup-status-card';
 import { PinCard } from './pin-card';
 import { ProjectFocusCard } from './project-focus-card';
+import { ResumeEditCard } from './resume-edit-card';
 import { ResumeWalkCard } from './resume-walk-card';
 import type { MapTab } from './use-map-tab';
 
@@ -42,6 +43,7 @@ export function MapCard({ mapTab }: { mapTab: MapTab }): ReactElement {
   return (
     <>
       <ResumeWalkCard />
+      <ResumeEditCard />
       {!hasOpenedParcel && (
         <FloatingCard>
           <Button

@@ -40,7 +40,7 @@ export interface MeasureSubject {
   /** The parcel that is open on the Map tab. */
   openShape?: Shape | null;
   /** The drawing of which `editor` changes a copy. */
-  savedDrawing?: Drawing;
+  savedDrawing?: Pick<Drawing, 'id' | 'kind' | 'grid'>;
 }
 
 interface MeasureMapProps extends MeasureSubject {

@@ -16,6 +16,7 @@ interface MeasureToolProps extends MeasureSubject {
   title: string;
   target: SaveTarget;
   headerAction?: ReactNode;
+  notice?: ReactNode;
   saveButton: ReactNode;
   /** The sheets of the screen. */
   children: ReactNode;
@@ -26,6 +27,7 @@ export function MeasureTool({
   title,
   target,
   headerAction,
+  notice,
   saveButton,
   children,
   ...subject
@@ -33,7 +35,7 @@ export function MeasureTool({
   const { t } = useTranslation();
   const { editor, savedDrawing } = subject;
   const { draft, editDraft } = editor;
-  const measurement = useDrawingMeasurement(draft);
+  const measurement = useDrawingMeasurement(draft, savedDrawing?.grid);
   const cornerCount = measurement.boundary.corners.length;
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   if (selectedIndex !== null && selectedIndex >= cornerCount) {
@@ -54,6 +56,7 @@ export function MeasureTool({
       }
       footer={
         <>
+          {notice}
           {isConnected && <DraftReadouts editor={editor} measurement={measurement} />}
           <SaveTargetLabel target={target} />
           {selectedIndex === null ? (

@@ -1,10 +1,18 @@
+import { router } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDrawingEditor, useSaveDrawingGeometry } from '@/application/drawing/use-drawing-editor';
-import { useProjectSaveTarget } from '@/application/project/use-save-target';
+import {
+  useDrawingEditor,
+  useStoredEdit,
+  type DrawingEditEntry,
+} from '@/application/drawing/use-drawing-editor';
+import { useSaveDrawingEdit } from '@/application/drawing/use-save-drawing-edit';
+import { useProjectSaveTarget, type SaveTarget } from '@/application/project/use-save-target';
 import { useShape } from '@/application/shape/use-shape';
-import type { DrawingShape } from '@/domain/shape/shape';
+import { canApplyDrawingEdit, createDrawingEdit } from '@/domain/drawing/drawing-edit';
+import type { Drawing } from '@/domain/project/entities';
 import { Button } from '@/ui/button';
+import { Notice } from '@/ui/notice';
 import { closeScreen } from '@/ui/screen-header';
 import { showToast } from '@/ui/toast';
 import { DiscardGuard } from '../shell/discard-guard';
@@ -13,41 +21,54 @@ import { QueryRoute } from '../shell/query-route';
 import { MeasureTool } from './measure-tool';
 import { useMeasureCamera } from './use-measure-camera';
 
-function LoadedTool({ shape: { drawing, title } }: { shape: DrawingShape }): ReactElement {
-  const { t } = useTranslation();
-  const editor = useDrawingEditor(drawing);
-  const { camera } = useMeasureCamera(drawing.projectId, drawing.points);
-  const target = useProjectSaveTarget(drawing.projectId);
-  const { mutate: saveGeometry, isPending, isSuccess } = useSaveDrawingGeometry(drawing);
+interface LoadedToolProps {
+  entry: DrawingEditEntry;
+  /** Undefined when the drawing was deleted after the edit began. */
+  drawing: Drawing | undefined;
+  target: SaveTarget;
+  hasUnsavedChanges: boolean;
+  isSaving: boolean;
+  onSave: () => void;
+}
 
-  useEffect(() => {
-    if (isSuccess) {
-      showToast('success', t('measure.saved'));
-      closeScreen();
-    }
-  }, [isSuccess, t]);
+function LoadedTool({
+  entry,
+  drawing,
+  target,
+  hasUnsavedChanges,
+  isSaving,
+  onSave,
+}: LoadedToolProps): ReactElement {
+  const { t } = useTranslation();
+  const { id, draft } = entry;
+  const editor = useDrawingEditor(entry);
+  const { camera } = useMeasureCamera(entry.projectId, draft.points);
+  const isSavedAsCopy = !drawing || !canApplyDrawingEdit(drawing, draft);
+  const { name } = drawing ?? draft.original;
 
   return (
     <MeasureTool
-      title={title}
+      title={name === '' ? t('shape.untitledDrawing') : name}
       editor={editor}
       camera={camera}
       target={target}
-      savedDrawing={drawing}
+      savedDrawing={{ ...draft.original, id }}
+      notice={isSavedAsCopy && <Notice tone="warning" message={t('measure.savedAsCopy')} />}
       saveButton={
         <Button
           isFlexible
           label={t('common.save')}
-          isDisabled={!editor.canUndo}
-          isBusy={isPending || isSuccess}
-          onPress={() => saveGeometry(editor.draft)}
+          isDisabled={!hasUnsavedChanges}
+          isBusy={isSaving}
+          onPress={onSave}
         />
       }
     >
       <DiscardGuard
-        hasUnsavedChanges={editor.canUndo && !isSuccess}
+        hasUnsavedChanges={hasUnsavedChanges}
         title={t('unsavedChanges.title')}
         message={t('common.unsavedChanges')}
+        onDiscard={editor.discardEdits}
       />
     </MeasureTool>
   );
@@ -56,11 +77,42 @@ function LoadedTool({ shape: { drawing, title } }: { shape: DrawingShape }): Rea
 export function SavedDrawingTool({ drawingId }: { drawingId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useShape({ itemId: drawingId });
+  const drawing = query.data?.drawing ?? undefined;
+  const storedEntry = useStoredEdit(drawingId);
+  const uneditedEntry = drawing && {
+    id: drawing.id,
+    projectId: drawing.projectId,
+    draft: createDrawingEdit(drawing),
+  };
+  const entry = storedEntry ?? uneditedEntry;
+  const target = useProjectSaveTarget(entry?.projectId ?? null);
+  const { mutate: saveEdit, isPending, data: savedId } = useSaveDrawingEdit(target);
+
+  useEffect(() => {
+    if (!savedId) {
+      return;
+    }
+    showToast('success', t('measure.saved'));
+    if (savedId === drawingId) {
+      closeScreen();
+    } else {
+      router.replace({ pathname: '/drawing', params: { itemId: savedId } });
+    }
+  }, [savedId, drawingId, t]);
+
+  if (!entry || query.data === undefined) {
+    return (
+      <QueryRoute title={t('measure.edit')} query={query} renderScreen={() => <NotFoundScreen />} />
+    );
+  }
   return (
-    <QueryRoute
-      title={t('measure.edit')}
-      query={query}
-      renderScreen={(shape) => (shape.drawing ? <LoadedTool shape={shape} /> : <NotFoundScreen />)}
+    <LoadedTool
+      entry={entry}
+      drawing={drawing}
+      target={target}
+      hasUnsavedChanges={storedEntry !== undefined}
+      isSaving={isPending}
+      onSave={() => saveEdit(entry)}
     />
   );
 }

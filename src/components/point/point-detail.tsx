@@ -8,6 +8,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
+import { useStoredEdit } from '@/application/drawing/use-drawing-editor';
 import { useProjectSaveTarget } from '@/application/project/use-save-target';
 import { formatCorner } from '@/domain/geodesy/format-coordinate';
 import { formatAccuracy } from '@/domain/positioning/format-uncertainty';
@@ -42,6 +43,7 @@ export function PointDetail({ shape }: { shape: DrawingShape }): ReactElement {
   const { lat, lon, accuracyM } = drawing.points[0];
   const coordinates = formatCorner(boundary.corners[0], coordDisplay, boundary.epsgCode);
   const { projectName } = useProjectSaveTarget(drawing.projectId);
+  const storedEdit = useStoredEdit(id);
   const details = [t(`point.types.${pointType}`), formatters.formatDate(createdAt), projectName];
 
   return (
@@ -104,6 +106,7 @@ export function PointDetail({ shape }: { shape: DrawingShape }): ReactElement {
           <ListRow
             glyph={Move}
             title={t('point.move')}
+            description={storedEdit && t('common.unsavedChanges')}
             onPress={() => router.push({ pathname: '/measure', params: { drawingId: id } })}
           />
           <ListRow

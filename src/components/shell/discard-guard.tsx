@@ -11,6 +11,8 @@ interface DiscardGuardProps {
   hasUnsavedChanges: boolean;
   title: string;
   message: string;
+  /** Called when the user confirms, before the screen closes. */
+  onDiscard?: () => void;
 }
 
 /** Asks before the back button, the back gesture or the header closes a screen with unsaved input. */
@@ -18,6 +20,7 @@ export function DiscardGuard({
   hasUnsavedChanges,
   title,
   message,
+  onDiscard,
 }: DiscardGuardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -29,6 +32,13 @@ export function DiscardGuard({
     sheet.open();
   });
 
+  function discardChanges(): void {
+    onDiscard?.();
+    if (blockedAction) {
+      navigation.dispatch(blockedAction);
+    }
+  }
+
   return (
     <ConfirmSheet
       sheet={sheet}
@@ -36,7 +46,7 @@ export function DiscardGuard({
       message={message}
       confirmLabel={t('common.discard')}
       isDestructive
-      onConfirm={() => blockedAction && navigation.dispatch(blockedAction)}
+      onConfirm={discardChanges}
     />
   );
 }

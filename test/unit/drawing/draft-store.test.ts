@@ -118,3 +118,22 @@ test('removes a draft by its id after its points have changed', async () => {
 
   expect(store.getState()).toEqual([]);
 });
+
+test('hides a draft that is still being written at sign-out', async () => {
+  const { store, switchAccount } = await startDevice(['first', EMPTY_WALK]);
+
+  await Promise.all([store.updateDraft(null, () => ACCOUNT_DRAFT), switchAccount(null)]);
+
+  expect(getDraft(store)).toBeUndefined();
+});
+
+test('refuses a draft that Android could not read back', async () => {
+  const { store } = await startDevice(['first', ACCOUNT_DRAFT]);
+  const points = Array(5000).fill({ lat: 51, lon: 0, name: 'Ж'.repeat(200) });
+
+  await expect(store.updateDraft('north', () => ({ ...EMPTY_WALK, points }))).rejects.toMatchObject(
+    {
+      code: 'storage-full',
+    },
+  );
+});
