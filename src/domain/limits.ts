@@ -12,6 +12,8 @@ export const LIMITS = {
   documentBytes: 20 * BYTES_PER_MB,
   restoreDays: 30,
   searchTextLength: 200,
+  /** Finding and opening this many takes 52 of the 70 hourly Catastro requests of a client. */
+  parcelsPerSearch: 10,
   chatMessageLength: 2000,
   parcelVertexCount: 40_000,
   drawingVertexCount: 5000,

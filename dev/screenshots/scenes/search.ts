@@ -39,6 +39,8 @@ export const scenes: Scenes = {
     await captureScreen('search-france');
     await searchFor(tools, 'section ZA n° 16');
     await captureScreen('search-deed');
+    await searchFor(tools, 'Bornéville section ZA n° 999, 10 à 20');
+    await captureScreen('search-deed-list');
     await searchFor(tools, '3 rue de la Borne, Bornéville');
     await captureScreen('search-address');
     await pressControl(/^3 Rue de la Borne/);

@@ -2,25 +2,29 @@ import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query'
 import type { z } from 'zod';
 import type { Endpoint } from '@/domain/api/endpoint';
 import { searchLocalitiesEndpoint, type Locality } from '@/domain/api/locality-endpoints';
-import { searchParcelsEndpoint } from '@/domain/api/parcel-endpoints';
 import {
   searchAddressesEndpoint,
-  searchDeedReferenceEndpoint,
   searchStreetsEndpoint,
   type Address,
   type DeedResult,
   type SearchQuery,
   type StreetResult,
 } from '@/domain/api/search-endpoints';
-import { findReading, type SearchReading } from '@/domain/search/classify-search-text';
-import { hasAddressSearch, hasDeedSearch } from '@/domain/search/search-capabilities';
+import {
+  findReading,
+  listParcelReadings,
+  type ParcelReading,
+  type SearchReading,
+} from '@/domain/search/classify-search-text';
+import { hasAddressSearch } from '@/domain/search/search-capabilities';
 import { useDebouncedValue } from '../core/use-debounced-value';
 import { useIsOnline } from '../core/use-is-online';
 import { useServices } from '../core/use-services';
-
-const RESULT_STALE_MS = 60_000;
+import { RESULT_STALE_MS, useParcelSearches } from './use-parcel-searches';
 
 export interface RemoteResults extends DeedResult, StreetResult {
+  /** The parcels of the text that their source does not have. */
+  unmatchedReadings: ParcelReading[];
   localities: Locality[];
   addresses: Address[];
   isLoading: boolean;
@@ -52,24 +56,14 @@ export function useRemoteSearch(
   readings: SearchReading[],
   debounceMs: number,
 ): RemoteResults {
-  const { text, countryCode, mapCenter } = query;
+  const { text, countryCode } = query;
   const isOnline = useIsOnline();
   const isTyping = useDebouncedValue(text, debounceMs) !== text;
   const isEnabled = isOnline && !isTyping;
-  const parcelId = findReading(readings, 'parcel-id');
-  const deed = hasDeedSearch(countryCode) && findReading(readings, 'deed-reference');
+  const parcelReadings = listParcelReadings(readings, countryCode);
   const isText = findReading(readings, 'text') !== undefined;
 
-  const idSearch = useEndpointSearch(
-    searchParcelsEndpoint,
-    parcelId ? { text: parcelId.identifier, countryCode } : null,
-    isEnabled,
-  );
-  const deedSearch = useEndpointSearch(
-    searchDeedReferenceEndpoint,
-    deed ? { ...deed, countryCode, mapCenter } : null,
-    isEnabled,
-  );
+  const parcelSearches = useParcelSearches(parcelReadings, query, isEnabled);
   const localitySearch = useEndpointSearch(
     searchLocalitiesEndpoint,
     isText ? { text, countryCode } : null,
@@ -91,12 +85,16 @@ export function useRemoteSearch(
   );
 
   // Offline, the screen's notice explains the missing results. Reconnecting repeats a failed search.
-  const searches = [idSearch, deedSearch, localitySearch, addressSearch, streetSearch];
+  const searches = [...parcelSearches, localitySearch, addressSearch, streetSearch];
   const activeSearches = isOnline ? searches.filter((search) => search !== null) : [];
   const failedSearches = activeSearches.filter(({ isError }) => isError);
+  const parcelResults = parcelSearches.flatMap(({ data }) => data ?? []);
   return {
-    parcels: (idSearch ?? deedSearch)?.data?.parcels ?? [],
-    assumedMunicipality: deedSearch?.data?.assumedMunicipality,
+    parcels: parcelResults.flatMap(({ parcels }) => parcels),
+    assumedMunicipality: parcelResults.at(0)?.assumedMunicipality,
+    unmatchedReadings: parcelReadings.filter(
+      (_reading, index) => parcelSearches[index].data?.parcels.length === 0,
+    ),
     localities: localitySearch?.data?.localities ?? [],
     addresses,
     ...(streetSearch?.data ?? { streets: [], isNearMapCenter: false }),

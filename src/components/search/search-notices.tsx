@@ -3,8 +3,15 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
+import type { SearchResults } from '@/application/search/use-search';
 import type { CountryCode } from '@/domain/country/country-code';
+import { LIMITS } from '@/domain/limits';
 import { getIdentifierExample, hasIdentifierSearch } from '@/domain/parcel/parcel-identifiers';
+import {
+  formatParcelReading,
+  listParcelReadings,
+  type ParcelReading,
+} from '@/domain/search/classify-search-text';
 import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
@@ -45,5 +52,44 @@ export function DeedUnsupportedNotice({ countryCode }: { countryCode: CountryCod
           : t('search.useStreet')
       }
     />
+  );
+}
+
+function formatParcelReadings(readings: ParcelReading[]): string {
+  return readings.map(formatParcelReading).join(', ');
+}
+
+interface MissingParcelNoticesProps {
+  results: Pick<SearchResults, 'readings' | 'unmatchedReadings'>;
+  countryCode: CountryCode;
+}
+
+/** Accounts for each parcel of a list that is not among the results. */
+export function MissingParcelNotices({
+  results: { readings, unmatchedReadings },
+  countryCode,
+}: MissingParcelNoticesProps): ReactElement {
+  const { t } = useTranslation();
+  const parcelReadings = listParcelReadings(readings, countryCode);
+  const isPartlyMatched =
+    unmatchedReadings.length > 0 && unmatchedReadings.length < parcelReadings.length;
+  return (
+    <>
+      {parcelReadings.some(({ isPartial }) => isPartial) && (
+        <Notice
+          tone="warning"
+          message={t('search.partialList', {
+            numbers: formatParcelReadings(parcelReadings),
+            limit: LIMITS.parcelsPerSearch,
+          })}
+        />
+      )}
+      {isPartlyMatched && (
+        <Notice
+          tone="warning"
+          message={t('search.notFound', { numbers: formatParcelReadings(unmatchedReadings) })}
+        />
+      )}
+    </>
   );
 }

@@ -18,7 +18,7 @@ import { ConversionAccuracyNotice } from '../shape/conversion-accuracy-notice';
 import { LocalItemList } from './local-item-list';
 import { NoResults } from './no-results';
 import { listPositionGroups, type PositionGroup } from './position-groups';
-import { DeedUnsupportedNotice, TitleNumberNotice } from './search-notices';
+import { DeedUnsupportedNotice, MissingParcelNotices, TitleNumberNotice } from './search-notices';
 
 interface SearchResultListProps {
   query: SearchQuery;
@@ -78,6 +78,7 @@ export function SearchResultList({
       {municipality !== undefined && (
         <Notice message={t('search.assumedMunicipality', { municipality })} />
       )}
+      <MissingParcelNotices results={results} countryCode={query.countryCode} />
       <ParcelSummaryList
         title={t('common.parcels')}
         parcels={parcels}

@@ -3,13 +3,18 @@ import { isLink } from '../geodesy/map-link';
 import { parseCoordinate, type ValidCoordinate } from '../geodesy/parse-coordinate';
 import { LIMITS } from '../limits';
 import { normalizeParcelIdentifier } from '../parcel/parcel-identifiers';
-import { parseDeedReference, type DeedReference } from './parse-deed-reference';
+import { formatParcelNumber, parseDeedList } from './parse-deed-list';
+import type { DeedReference } from './parse-deed-reference';
+import { hasDeedSearch } from './search-capabilities';
+
+/** `identifier` is in canonical form. `isPartial`: the text also names a parcel that has no reading. */
+export type ParcelReading =
+  | { kind: 'parcel-id'; identifier: string; isPartial?: boolean }
+  | ({ kind: 'deed-reference'; isPartial?: boolean } & DeedReference);
 
 export type SearchReading =
   | { kind: 'coordinate'; coordinate: ValidCoordinate }
-  /** `identifier` is in canonical form. */
-  | { kind: 'parcel-id'; identifier: string }
-  | ({ kind: 'deed-reference' } & DeedReference)
+  | ParcelReading
   | { kind: 'title-number'; titleNumber: string }
   /** An address, a street or a locality. */
   | { kind: 'text'; text: string };
@@ -21,23 +26,29 @@ function findTitleNumber(text: string, countryCode: CountryCode): SearchReading 
   return match ? { kind: 'title-number', titleNumber: match[1] + match[2] } : null;
 }
 
-function findIdentifier(text: string, countryCode: CountryCode): SearchReading | null {
+function findIdentifier(text: string, countryCode: CountryCode): ParcelReading | null {
   const identifier = normalizeParcelIdentifier(text, countryCode);
   return identifier === null ? null : { kind: 'parcel-id', identifier };
 }
 
-function classifyWords(text: string, countryCode: CountryCode): SearchReading[] {
-  const deed = parseDeedReference(text, countryCode);
-  if (!deed) {
-    return [{ kind: 'text', text }];
-  }
-  // A wording that gives the municipality's code is a complete identifier.
-  const { municipality, section, number } = deed.reference;
+/** A wording that gives the municipality's code is a complete identifier. */
+function classifyDeedReference(reference: DeedReference, countryCode: CountryCode): ParcelReading {
+  const { municipality, section, number } = reference;
   const identifierText = [municipality, section, number].filter(Boolean).join(' ');
   const identifier =
     municipality === undefined ? null : findIdentifier(identifierText, countryCode);
-  const reading = identifier ?? { kind: 'deed-reference', ...deed.reference };
-  return deed.couldBeAddress ? [reading, { kind: 'text', text }] : [reading];
+  return identifier ?? { kind: 'deed-reference', ...reference };
+}
+
+function classifyWords(text: string, countryCode: CountryCode): SearchReading[] {
+  const deed = parseDeedList(text, countryCode);
+  if (!deed) {
+    return [{ kind: 'text', text }];
+  }
+  const readings = deed.references
+    .map((reference) => classifyDeedReference(reference, countryCode))
+    .map((reading) => (deed.isPartial ? { ...reading, isPartial: true } : reading));
+  return deed.couldBeAddress ? [...readings, { kind: 'text', text }] : readings;
 }
 
 /**
@@ -60,11 +71,31 @@ export function classifySearchText(rawText: string, countryCode: CountryCode): S
   return codeReadings.length > 0 ? codeReadings : classifyWords(text, countryCode);
 }
 
+export function listReadings<Kind extends SearchReading['kind']>(
+  readings: SearchReading[],
+  kind: Kind,
+): Extract<SearchReading, { kind: Kind }>[] {
+  return readings.filter(
+    (reading): reading is Extract<SearchReading, { kind: Kind }> => reading.kind === kind,
+  );
+}
+
 export function findReading<Kind extends SearchReading['kind']>(
   readings: SearchReading[],
   kind: Kind,
 ): Extract<SearchReading, { kind: Kind }> | undefined {
-  return readings.find(
-    (reading): reading is Extract<SearchReading, { kind: Kind }> => reading.kind === kind,
-  );
+  return listReadings(readings, kind).at(0);
+}
+
+/** One reading for each parcel of the text that the server can search for. */
+export function listParcelReadings(
+  readings: SearchReading[],
+  countryCode: CountryCode,
+): ParcelReading[] {
+  const deeds = hasDeedSearch(countryCode) ? listReadings(readings, 'deed-reference') : [];
+  return [...listReadings(readings, 'parcel-id'), ...deeds];
+}
+
+export function formatParcelReading(reading: ParcelReading): string {
+  return reading.kind === 'parcel-id' ? reading.identifier : formatParcelNumber(reading);
 }

@@ -2,7 +2,7 @@ import type { CountryCode } from '../country/country-code';
 import type { ParcelSummary } from '../parcel/parcel';
 import { matchesParcelIdentifier } from '../parcel/parcel-identifiers';
 import type { Drawing, ItemLabel } from '../project/entities';
-import { findReading, type SearchReading } from './classify-search-text';
+import { listReadings, type SearchReading } from './classify-search-text';
 import { normalizeSearchText } from './normalize-search-text';
 
 /** Something on the phone, which opens without a request. `itemId` is set if it is in a project. */
@@ -65,12 +65,10 @@ export function searchLocalIndex(
   { text, countryCode, readings }: LocalQuery,
 ): LocalItem[] {
   const filters = [createWordFilter(text)];
-  const deed = findReading(readings, 'deed-reference');
-  if (deed) {
+  for (const deed of listReadings(readings, 'deed-reference')) {
     filters.push(createWordFilter([deed.municipality, deed.section, deed.number].join(' ')));
   }
-  const parcelId = findReading(readings, 'parcel-id');
-  if (parcelId) {
+  for (const parcelId of listReadings(readings, 'parcel-id')) {
     filters.push(createIdentifierFilter(parcelId.identifier, countryCode));
   }
   return entries

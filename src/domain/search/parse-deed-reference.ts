@@ -1,4 +1,13 @@
 import type { CountryCode } from '../country/country-code';
+import {
+  CONJUNCTION,
+  LETTERS,
+  NUMBER_PHRASE,
+  NUMBER_SIGNS,
+  PARCEL_WORD,
+  SECTION_PHRASE,
+  separateWords,
+} from './deed-patterns';
 
 /** A parcel as a deed names it. */
 export interface DeedReference {
@@ -16,39 +25,15 @@ export interface DeedMatch {
   reference: DeedReference;
   /** The text is a short form, or lacks its section. */
   couldBeAddress: boolean;
+  /** The text names a further parcel, which was not read. */
+  isPartial: boolean;
 }
 
+export type ParcelNumber = Pick<DeedReference, 'section' | 'number'>;
+
 /** The parcel's own fields, and the text around them. */
-type DeedParts = Pick<DeedReference, 'section' | 'number'> & { remainder: string };
+type DeedParts = ParcelNumber & { remainder: string };
 
-// The patterns read the result of `separateWords`, in which a space surrounds every word and comma.
-// They hold the words of all countries, so that a wording is also recognised where it has no search.
-
-/** "No." and the words that accompany it. */
-const NUMBER_SIGN = String.raw`(?:n°|n[or]?|n° s|n[uú]m(?:[ée]ros?|m?er)?|o numerze|registra [ce]|[čc](?:[íi]slo)?|št|br|ew(?:id(?:encyjn\w+)?)?)\.? (?:° )?`;
-const NUMBER_SIGNS = `(?:${NUMBER_SIGN})*`;
-const SECTION_WORD = String.raw`(?:se[ck]tion|sect\.|sectie|secc?ç[ãa]o|pol(?:[ií]gono?|[ií]g)?\.?|flur|foglio|fg\.?|gnr\.?|gårdsnummer|tarla(?:ua)?)`;
-const PARCEL_WORD = [
-  String.raw`parc(?:ell?[aeu]?s?|el·la|eln[íiée]|\.)`,
-  // Without a point or a number sign, "parc" and "p" are parts of addresses.
-  String.raw`(?:parc|p\.?(?: p\.?)?)(?= [čcš])|k\.? ?č\.?`,
-  'perceel(?:nummer)?|parzelle|particella|mapp(?:ale|[.])|artigo|folio|cadastral',
-  String.raw`dz(?:ia[łl]k[aieę]|\.)?|flurst(?:[üu]e?ck)?\.?|flst\.?|fl\.? ?nr\.?|(?:gnr/)?bnr\.?|bruksnummer`,
-].join('|');
-const NUMBER = String.raw`\d{1,6}[a-z]?(?:/\w{1,4})?`;
-const LETTERS = String.raw`(?:0?[a-z]|[a-z]{2})(?=[ \d-])`;
-
-/** Captures: section, and the number if it follows. A French section may have a 3-digit prefix. */
-const SECTION_PHRASE = new RegExp(
-  String.raw` (?:section \d{3}(?= (?!n[or]? |de )${LETTERS})|${SECTION_WORD}) (?:${NUMBER_SIGN})??(${LETTERS}|\d{1,4}(?= ))` +
-    String.raw`(?:[ -]?(?:, )?(?:(?:${PARCEL_WORD}|par[ct]?\.?) )?${NUMBER_SIGNS}(${NUMBER}))?(?= )`,
-  'i',
-);
-/** Captures: number. An Irish folio number starts with its county, as in `DN12345F`. */
-const NUMBER_PHRASE = new RegExp(
-  String.raw` (?:st(?:avební)?\.? )?${NUMBER_SIGNS}(?:(?:${PARCEL_WORD}) ${NUMBER_SIGNS})+(?:st\.? ?)?((?:[a-z]{2}(?=\d+[fl] ))?${NUMBER})(?= )`,
-  'i',
-);
 const BUILDING_PLOT_MARK = / st(?:avební)?\.? ?[\dp]/i;
 
 /** Captures: section (empty where a country has none), number. */
@@ -69,27 +54,21 @@ const FIELD_NAME_PHRASE = / (?:lieu-?dit|paraje) [^,]*/gi;
 const UPPER_CASE_FIELD_NAME = /, [A-ZÀ-Þ ]{4,}\.(?= [A-ZÀ-Þ])/;
 /** Words of an address, or a number. */
 const ADDRESS_SIGN = / (?:ul|al|os|[čc]\.? ?p)\.? |\d/i;
+/** `ZB 3`, `n° 17`, `et 17` or `12/4`. */
+const UNLABELLED_PARCEL = new RegExp(
+  String.raw` (?:(?:[A-Z]{1,2}|n°|nummer|${CONJUNCTION}) \d{1,4}|\d+/\d+) `,
+);
 const DEPARTMENT_NUMBER = /, \d[\dAB] (?=,|$)/;
 const COUNTRIES_WITH_SECTIONS: CountryCode[] = ['ES', 'FR', 'NL'];
 /** Lower case only, except for words that begin no place name: "De Bilt" and "A Coruña" are names. */
 const CONNECTIVES =
   /^(?:(?:[àavw]|de|del|di|du|des|en|et|in|te|sur|la(?= *$)|el(?= *$))(?: |$)|d['’])+|(?: (?:[àavw]|de|del|en|la|el|sur|te))+$/g;
 const DEED_WORDS = new RegExp(
-  String.raw` (?:(?:la |une |het )?(?:${PARCEL_WORD})|cadastr[ée]e?s?|cadastrale|sise?|situ[ée]e?|kadastraal(?: bekend)?(?: als)?|finca|r[úu]stica|sita|pozemek|po[łl]o[żz]ona|kommune)(?= )`,
+  String.raw` (?:(?:las? |les |une |het |de )?(?:${PARCEL_WORD})|cadastr[ée]e?s?|cadastrale|sis(?:es?)?|situ[ée]e?s?|kadastraal(?: bekend)?(?: als)?|fincas?|r[úu]sticas?|sitas?|pozem(?:ek|ky)|po[łl]o[żz]on[ae]|kommune)(?= )`,
   'gi',
 );
 
-function separateWords(text: string): string {
-  return ` ${text.normalize('NFC')} `
-    .replace(/[,;()]| [-–] |\.\s*$/g, ' , ')
-    .replace(/\.?[°º]/g, '° ')
-    .replace(/\./g, '. ')
-    .replace(/(\d) ?\/ ?(\d)/g, '$1/$2')
-    .replace(/[\s:"„“”«»]+/g, ' ')
-    .replace(/(?: ,)+ $/, ' ');
-}
-
-function formatNumber(number: string, phrase: string): string {
+export function formatNumber(number: string, phrase: string): string {
   return BUILDING_PLOT_MARK.test(phrase) ? `st. ${number}` : number;
 }
 
@@ -127,6 +106,12 @@ function findShortParts(words: string, countryCode: CountryCode): DeedParts | nu
       };
 }
 
+function hasFurtherParcel(remainder: string): boolean {
+  return [SECTION_PHRASE, NUMBER_PHRASE, UNLABELLED_PARCEL].some((pattern) =>
+    pattern.test(remainder),
+  );
+}
+
 /** A code counts only when it stands alone, because beside a name it can be a postcode. */
 function extractPlaceName(phrase: string): string {
   const words = phrase.replace(DEED_WORDS, '').trim().replace(CONNECTIVES, '').split(' ');
@@ -147,6 +132,13 @@ function listPlaceNames(remainder: string): string[] {
     .filter((name) => name !== '');
 }
 
+export function normalizeParcelNumber({ section, number }: ParcelNumber): ParcelNumber {
+  return {
+    section: section?.toUpperCase().replace(/^0+(?=.)/, ''),
+    number: number.replace(/\b0+(?=\d)/g, ''),
+  };
+}
+
 /** Reads a deed's wording, such as `Baeza polígono 12 parcela 45`, or its short form. */
 export function parseDeedReference(text: string, countryCode: CountryCode): DeedMatch | null {
   const words = separateWords(text);
@@ -156,8 +148,7 @@ export function parseDeedReference(text: string, countryCode: CountryCode): Deed
     return null;
   }
   const [municipality, ...regions] = listPlaceNames(parts.remainder);
-  const section = parts.section?.toUpperCase().replace(/^0+(?=.)/, '');
-  const number = parts.number.replace(/\b0+(?=\d)/g, '');
+  const { section, number } = normalizeParcelNumber(parts);
   // `Lipki, Polna 12` names a street as well as a place.
   if (!wordedParts && section === undefined && regions.length > 0 && !number.includes('/')) {
     return null;
@@ -166,5 +157,6 @@ export function parseDeedReference(text: string, countryCode: CountryCode): Deed
   return {
     reference: { municipality, regions, section, number },
     couldBeAddress: !wordedParts || lacksSection,
+    isPartial: hasFurtherParcel(parts.remainder),
   };
 }

@@ -7,6 +7,7 @@ import { startTestServer } from '../../support/functions/test-server';
 import { createTestParcel } from '../../support/test-parcels';
 
 const LONDON = { lat: 51.5, lon: -0.1 };
+const REQUESTER = { clientKey: 'client' };
 const SQUARE_WKT = 'SRID=2180;POLYGON((0 0,10 0,10 10,0 10,0 0))';
 
 let sourceServer;
@@ -25,18 +26,24 @@ afterAll(async () => {
 });
 
 /** The cadastre has every identifier, and `parcelAtCenter` at the map centre. */
-function searchDeed(countryCode, text, { mapCenter = LONDON, parcelAtCenter } = {}) {
+function createRegister(parcelAtCenter) {
   const cadastre = {
     findParcelsById: async (_countryCode, inspireId) => [{ ...testParcel, inspireId }],
     findParcelsAtPoint: async () => [{ ...testParcel, ...parcelAtCenter }],
   };
-  const register = createDeedRegister({
+  return createDeedRegister({
     ...server,
     cadastre,
     client: createUpstreamClient(server),
   });
+}
+
+function searchDeed(countryCode, text, { mapCenter = LONDON, parcelAtCenter } = {}) {
   const [reading] = classifySearchText(text, countryCode);
-  return register.findParcels({ ...reading, countryCode, mapCenter }, { clientKey: 'client' });
+  return createRegister(parcelAtCenter).findParcels(
+    { ...reading, countryCode, mapCenter },
+    REQUESTER,
+  );
 }
 
 async function listIdentifiers(...searchArguments) {
@@ -190,4 +197,23 @@ test('reports any other Catastro error as unavailable', async () => {
   await expect(searchDeed('ES', SPANISH_WORDING)).rejects.toMatchObject({
     code: 'source-unavailable',
   });
+});
+
+test('resolves the municipality once for the concurrent searches of a list', async () => {
+  serveSpanishResult({ bico: { bi: { idbi: SPANISH_PROPERTY } } });
+  const register = createRegister();
+  const readings = classifySearchText('Baeza polígono 12 parcelas 1 a 10', 'ES');
+
+  await Promise.all(
+    readings.map((reading) =>
+      register.findParcels({ ...reading, countryCode: 'ES', mapCenter: LONDON }, REQUESTER),
+    ),
+  );
+
+  expect(sourceServer.requests.map(({ path }) => path)).toEqual([
+    '',
+    '/ObtenerProvincias',
+    '/ObtenerMunicipios',
+    ...Array(10).fill('/Consulta_DNPPP'),
+  ]);
 });

@@ -64,6 +64,31 @@ describe('Deed references', () => {
     expect(await screen.findByRole('heading', { name: '41999 ZA 16' })).toBeOnTheScreen();
   });
 
+  test('lists each parcel of a wording with several numbers', async () => {
+    await renderAppWithMapAt(FRENCH_VILLAGE.center);
+
+    await searchFor('Bornéville section ZA n° 15 et 16');
+
+    expect(await screen.findByRole('button', { name: /^41999 ZA 15/ })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: /^41999 ZA 16/ })).toBeOnTheScreen();
+  });
+
+  test('names the number of a list that has no parcel', async () => {
+    await renderAppWithMapAt(FRENCH_VILLAGE.center);
+
+    await searchFor('Bornéville section ZA n° 16 et 9999');
+
+    expect(await screen.findByText('Not found: ZA 9999')).toBeOnTheScreen();
+  });
+
+  test('states the limit for a longer list', async () => {
+    await renderAppWithMapAt(FRENCH_VILLAGE.center);
+
+    await searchFor('Bornéville section ZA n° 1 à 11');
+
+    expect(await screen.findByText(/ZA 9, ZA 10\. .* up to 10 numbers/)).toBeOnTheScreen();
+  });
+
   test('says that it used the municipality at the map centre', async () => {
     await renderAppWithMapAt(FRENCH_VILLAGE.center);
 
