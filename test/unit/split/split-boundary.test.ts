@@ -145,6 +145,15 @@ describe('concave shapes', () => {
     ]);
   });
 
+  it('leave no sliver that grows while the line moves to make up for it', async () => {
+    const ring = createRing('0,0 30,0 30,10.045 20,10.045 20,5 10,5 10,20 0,20');
+    const { parts } = await splitParcel(await createTestParcel({ ring }), 7, 250);
+    expect(parts.map(({ areaM2 }) => areaM2)).toEqual([
+      expect.closeTo(250, 1),
+      expect.closeTo(100.45, 1),
+    ]);
+  });
+
   it('leave no sliver when the line runs along a side', async () => {
     const ring = createRing('0,0 100,0 100,40 50,40 50,100 0,100');
     expect(describeParts(await splitParcel(await createTestParcel({ ring }), 5, 4000))).toEqual([
