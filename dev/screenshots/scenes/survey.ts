@@ -71,6 +71,16 @@ export const scenes: Scenes = {
     await captureScreen('import-warning');
   },
 
+  'import-site-grid': async (tools) => {
+    const { page, t, pressControl, captureScreen } = tools;
+    await openImport(tools);
+    await pickFile(tools, t('import.chooseFile'), 'Obra.csv', 'E,N\n1000,2000\n1040,2025');
+    await pressControl(new RegExp(t('common.country')));
+    await pressControl(t('countries.PT'), 'radio');
+    await page.getByText(t('import.siteGridWarning')).waitFor();
+    await captureScreen('import-site-grid');
+  },
+
   'import-layers': async (tools) => {
     const { page, t, pressControl, captureScreen } = tools;
     await openImport(tools);

@@ -9,8 +9,13 @@ import type { DrawingGeometry } from '@/domain/drawing/measure-drawing';
 import { createImportDrafts, findShapeGrid } from '@/domain/import/create-import-drafts';
 import { findPositionWarning, type PositionWarning } from '@/domain/import/find-position-warning';
 import type { FileReading, ImportedShape } from '@/domain/import/imported-shape';
+import { mayBeSiteGrid } from '@/domain/import/may-be-site-grid';
 import type { ParsedFile } from '@/domain/import/parse-import-file';
-import { listFileReadings, type ReadingOptions } from '@/domain/import/read-import-file';
+import {
+  listFileReadings,
+  usesCountryGrids,
+  type ReadingOptions,
+} from '@/domain/import/read-import-file';
 import { LIMITS } from '@/domain/limits';
 import type { Drawing, ItemDraft } from '@/domain/project/entities';
 import type { ReportProgress } from '@/domain/shape/load-shapes';
@@ -50,6 +55,8 @@ export interface ImportResult {
   drafts: ItemDraft<Drawing>[];
   plan: PreviewPlan;
   positionWarning: PositionWarning | null;
+  /** Only the user can tell whether the file is in the national grid or in a local site grid. */
+  needsGridConfirmation: boolean;
 }
 
 export interface ImportPreview {
@@ -128,5 +135,12 @@ export async function createImportPreview(
   );
   const itemBoxes = await services.projects.listItemBoundingBoxes(projectId);
   const positionWarning = findPositionWarning(draftBoxes, itemBoxes);
-  return { readings, grid, result: { readingIndex, drafts, plan, positionWarning } };
+  const needsGridConfirmation =
+    usesCountryGrids(parsedFile, choices.layerNames) &&
+    mayBeSiteGrid(shapes, draftBoxes, itemBoxes);
+  return {
+    readings,
+    grid,
+    result: { readingIndex, drafts, plan, positionWarning, needsGridConfirmation },
+  };
 }

@@ -1,5 +1,6 @@
 import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { usesCountryGrids } from '@/domain/import/read-import-file';
 import { selectLayers } from '@/domain/import/source-layer';
 import {
   areLayersWithinLimits,
@@ -86,15 +87,13 @@ export function useImportPreview(projectId: string, file: ImportFile): ImportRev
   });
 
   const selectedLayers =
-    parsedFile && 'layers' in parsedFile
-      ? selectLayers(parsedFile.layers, choices.layerNames)
-      : null;
+    parsedFile && 'layers' in parsedFile ? selectLayers(parsedFile.layers, choices.layerNames) : [];
   return {
     choices,
     updateChoices: (changes) => setUserChoices({ ...userChoices, ...changes }),
     layers,
-    attributes: summarizeAttributes(selectedLayers ?? []),
-    usesCountryGrids: selectedLayers?.some(({ crs }) => crs === null) ?? true,
+    attributes: summarizeAttributes(selectedLayers),
+    usesCountryGrids: !parsedFile || usesCountryGrids(parsedFile, choices.layerNames),
     preview: parsedFile && preview,
     error: parseError ?? error,
     progressFraction: isParsing || (isFetching && !userChoices) ? progressFraction : null,

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
 import type { ImportResult } from '@/application/import/create-import-preview';
@@ -17,6 +17,7 @@ import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { GuideButton } from '../guide/guide-button';
 import { PlanView } from '../plan/plan-view';
+import { GridConfirmation } from './grid-confirmation';
 import { ImportOptions } from './import-options';
 import { ImportSummary } from './import-summary';
 import { ReadingQuestion } from './reading-question';
@@ -49,6 +50,7 @@ export function ImportReview({
   const review = useImportPreview(project.id, file);
   const { choices, preview, error, progressFraction } = review;
   const result = preview?.result;
+  const [isGridConfirmed, setIsGridConfirmed] = useState(false);
   const saving = useMutation({
     mutationFn: ({ drafts }: ImportResult) => drawings.addDrawings(project.id, drafts),
     onSuccess: ({ length: count }) => showToast('success', t('import.saved', { count })),
@@ -84,7 +86,7 @@ export function ImportReview({
         ) : (
           <Button
             label={t('import.save')}
-            isDisabled={!result}
+            isDisabled={!result || (result.needsGridConfirmation && !isGridConfirmed)}
             isBusy={saving.isPending || saving.isSuccess || review.isUpdating}
             onPress={() => result && saving.mutate(result, { onSuccess: closeScreen })}
           />
@@ -101,6 +103,9 @@ export function ImportReview({
           selectedIndex={result?.readingIndex ?? null}
           onSelect={(readingIndex) => review.updateChoices({ readingIndex })}
         />
+      )}
+      {result?.needsGridConfirmation && (
+        <GridConfirmation isConfirmed={isGridConfirmed} onChange={setIsGridConfirmed} />
       )}
       {result?.positionWarning && (
         <Notice tone="warning" message={t(`import.positionWarnings.${result.positionWarning}`)} />

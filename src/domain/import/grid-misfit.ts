@@ -7,7 +7,10 @@ import { toGridPoint } from '../geometry/positions';
 
 /** Site grids start at round values such as 1,000 or 10,000, where no national grid has its land. */
 const MAX_LOCAL_VALUE_M = 50_000;
-/** Portugal's grid has its origin on land, so only values that could be degrees are excluded. */
+/**
+ * Portugal's grid has its origin on land, so only values that could be degrees are refused. The
+ * preview asks about the others.
+ */
 const MAX_PORTUGUESE_LOCAL_VALUE_M = 360;
 
 /** Older grids whose values are also valid in the current grid of another country. */
@@ -27,6 +30,10 @@ const OLDER_GRID_BOUNDS: Partial<Record<CountryCode, BoundingBox>> = {
 };
 
 export type MisfitCode = 'import-grid-local' | 'import-grid-unknown' | 'import-outside-country';
+
+export function mayBeLocalPosition([x, y]: Position): boolean {
+  return Math.max(Math.abs(x), Math.abs(y)) <= MAX_LOCAL_VALUE_M;
+}
 
 export function isLocalPosition(position: Position, countryCode: CountryCode): boolean {
   const maxValueM = countryCode === 'PT' ? MAX_PORTUGUESE_LOCAL_VALUE_M : MAX_LOCAL_VALUE_M;

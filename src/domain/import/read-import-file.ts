@@ -34,6 +34,14 @@ function assertDecodedNames({ name, points }: ImportedShape): void {
   }
 }
 
+/** False when every selected layer declares its CRS. */
+export function usesCountryGrids(
+  file: ParsedFile,
+  layerNames: ReadingOptions['layerNames'],
+): boolean {
+  return 'table' in file || selectLayers(file.layers, layerNames).some(({ crs }) => crs === null);
+}
+
 /** Only a point list can have several readings. The limits apply to the selected layers. */
 export function* listFileReadings(
   file: ParsedFile,

@@ -14,7 +14,12 @@ import {
   pressTab,
   selectMenuAction,
 } from '../../support/screens/user-actions';
-import { createTestDrawingDraft, createTestParcel, SQUARE_S } from '../../support/test-parcels';
+import {
+  createRectangle,
+  createTestDrawingDraft,
+  createTestParcel,
+  SQUARE_S,
+} from '../../support/test-parcels';
 
 /** Opens the Projects tab of a new free account, which has one project unless `items` is null. */
 async function renderProjects(items = {}) {
@@ -127,6 +132,19 @@ describe('Import', () => {
     expect(await screen.findByText(/far from this project’s land/)).toBeOnTheScreen();
   });
 
+  test('saves Portuguese values that could be a site grid only after a confirmation', async () => {
+    await previewImport('E,N\n1000,2000');
+    await pressButton(/Country/);
+    await pressControl('radio', 'Portugal');
+    await screen.findByText(/could be local site coordinates/);
+    expect(screen.getByRole('button', { name: 'Save to project' })).toBeDisabled();
+
+    await pressControl('checkbox', 'The file is in the national grid');
+    await pressButton('Save to project');
+
+    expect(await screen.findByText('1 drawing imported')).toBeOnTheScreen();
+  });
+
   test('reads a point list in the chosen country and zone', async () => {
     const { loadDrawings } = await previewImport('X;Y\n430000;4582000');
     await screen.findByText(/Row 2: “430000; 4582000” is outside the selected country/);
@@ -164,6 +182,15 @@ describe('Split', () => {
       { kind: 'split', name: 'Paddock, part 1', areaM2: expect.closeTo(4046.86, 1) },
       { kind: 'split', name: 'Paddock, part 2', areaM2: expect.closeTo(5953.14, 1) },
     ]);
+  });
+
+  test('states the area of a part that is too small to see before saving', async () => {
+    const parts = [[SQUARE_S], [createRectangle(530_110, 180_010, 0.5)]];
+    const app = await renderProjects({ parcels: [await createTestParcel({ parts })] });
+
+    await app.openUrl(`/split?itemId=${app.content.parcels[0].id}`);
+
+    expect(await screen.findByText('Smallest area: 0.25 m²')).toBeOnTheScreen();
   });
 
   test('shows the saved parts in the unit that was typed', async () => {
