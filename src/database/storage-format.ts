@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { AppError } from '@/domain/errors/app-error';
 import { migrateToVersion2 } from './migrations/migrate-to-version-2';
+import { migrateToVersion3 } from './migrations/migrate-to-version-3';
 import type { StorageContext } from './records/storage-context';
 import { parseStoredJson } from './stored-json';
 
@@ -15,7 +16,10 @@ export const FORMAT_VERSION_KEY = 'device/format-version';
 const FIRST_VERSION = 1;
 
 /** In ascending order of `version`. */
-const MIGRATIONS: readonly Migration[] = [{ version: 2, migrate: migrateToVersion2 }];
+const MIGRATIONS: readonly Migration[] = [
+  { version: 2, migrate: migrateToVersion2 },
+  { version: 3, migrate: migrateToVersion3 },
+];
 
 /** Rejects with `storage-version-unsupported`, and writes nothing, when the stored format is newer. */
 export async function upgradeStorageFormat(

@@ -9,6 +9,7 @@ import { hasFile } from '../records/record-files';
 import { deleteOrphanFiles, quarantineCorruptRecords } from '../records/record-maintenance';
 import { listPendingEntries } from '../records/record-queries';
 import type { GetRecordStore, RecordStore } from '../records/record-store';
+import { repairDrawings } from '../records/repair-drawings';
 import { repairParcels } from '../records/repair-parcels';
 import { queueRemoteDeletion } from './transfer-repository';
 
@@ -94,6 +95,13 @@ function getItemId({ id, record }: PulledChange): string {
   return record?.type === 'corner-record' ? record.itemId : id;
 }
 
+function listProjectIdsToRepair(changes: PulledChange[]): string[] {
+  return changes
+    .flatMap(({ record }) => record ?? [])
+    .filter(({ type }) => type !== 'note' && type !== 'attachment')
+    .map(({ projectId }) => projectId);
+}
+
 async function applyResponse(
   store: RecordStore,
   pushedChanges: PushedChange[],
@@ -111,6 +119,7 @@ async function applyResponse(
     await applyPushOutcome(store, record, reasonById.get(record.id));
   }
   await repairParcels(store, changes.map(getItemId));
+  await repairDrawings(store, listProjectIdsToRepair(changes));
   await saveCursor(store, cursor);
 }
 

@@ -1,56 +1,89 @@
 import type { ReadGridFile } from '../geodesy/grid-converter';
 import { computeBoundary } from '../geometry/boundary';
-import type { BoundingBox } from '../geometry/geometry-types';
+import { computePointsBoundingBox } from '../geometry/bounding-box';
+import type { BoundingBox, LatLon } from '../geometry/geometry-types';
 import { computeHaversineDistanceM } from '../navigation/corner-guidance';
-import { findNearestCorner } from '../navigation/corner-selection';
-import type { Parcel, ParcelReference } from '../parcel/parcel';
-import { correctScottishPoint, correctScottishSnapshot } from '../parcel/scottish-correction';
-import type { CornerRecord, ProjectContent } from '../project/entities';
+import type { Parcel } from '../parcel/parcel';
+import {
+  correctScottishPoint,
+  correctScottishSnapshot,
+  isScottishParcel,
+} from '../parcel/scottish-correction';
+import type { CornerRecord, Drawing, ProjectContent } from '../project/entities';
+import {
+  canCopyParcelCorners,
+  CORNER_TOLERANCE_M,
+  correctScottishDrawings,
+} from './correct-scottish-drawings';
 
 const SCOTLAND_MIN_LAT = 54.6;
-/** The correction reproduces a corner to 1 mm. */
-const MATCH_TOLERANCE_M = 0.005;
 
 type CornerFields = Pick<CornerRecord, 'cornerNumber' | 'cornerPosition' | 'measurement'>;
 
-/** Selects the parcels whose snapshot is worth reading. */
+/** Selects the parcels and drawings whose geometry is worth reading. */
 export function mayBeScottish(
-  { countryCode }: ParcelReference,
+  { countryCode }: Pick<Parcel, 'countryCode'>,
   [, , , north]: BoundingBox,
 ): boolean {
   return countryCode === 'GB' && north >= SCOTLAND_MIN_LAT;
 }
 
+function findCornerIndex(corners: LatLon[], point: LatLon): number {
+  return corners.findIndex(
+    (corner) => computeHaversineDistanceM(corner, point) <= CORNER_TOLERANCE_M,
+  );
+}
+
 /**
- * The corrected fields of a record that was made on the uncorrected form of `snapshot`, or else null.
+ * The corrected fields of a record that was made on the uncorrected form of `corners`, or else null.
  * Only such a record lands on a corner when it is shifted, so none is shifted twice.
  */
-export async function correctScottishCorner(
+async function correctCornerFields(
   { cornerPosition, measurement }: CornerFields,
-  snapshot: Parcel,
+  corners: LatLon[],
   readGridFile: ReadGridFile,
 ): Promise<CornerFields | null> {
-  if (snapshot.sourceId !== 'gb-ros') {
-    return null;
-  }
   const shiftedPosition = await correctScottishPoint(cornerPosition, readGridFile);
-  const corner = findNearestCorner(computeBoundary(snapshot).corners, shiftedPosition);
-  if (computeHaversineDistanceM(corner, shiftedPosition) > MATCH_TOLERANCE_M) {
+  const cornerIndex = findCornerIndex(corners, shiftedPosition);
+  if (cornerIndex < 0 || findCornerIndex(corners, cornerPosition) >= 0) {
     return null;
   }
+  const { lat, lon } = corners[cornerIndex];
   return {
-    cornerNumber: corner.number,
-    cornerPosition: { lat: corner.lat, lon: corner.lon },
+    cornerNumber: cornerIndex + 1,
+    cornerPosition: { lat, lon },
     measurement: measurement && {
       ...measurement,
-      offsetM: computeHaversineDistanceM(measurement, corner),
+      offsetM: computeHaversineDistanceM(measurement, { lat, lon }),
     },
   };
 }
 
+export async function correctScottishCorner(
+  record: CornerFields,
+  snapshot: Parcel,
+  readGridFile: ReadGridFile,
+): Promise<CornerFields | null> {
+  return isScottishParcel(snapshot)
+    ? correctCornerFields(record, computeBoundary(snapshot).corners, readGridFile)
+    : null;
+}
+
+/** `drawing` is a result of `correctScottishDrawings`. */
+export async function correctDrawingCorner(
+  record: CornerFields,
+  drawing: Drawing,
+  readGridFile: ReadGridFile,
+): Promise<CornerFields | null> {
+  const { grid, points, holes } = drawing;
+  const isCandidate =
+    canCopyParcelCorners(drawing) && grid && mayBeScottish(grid, computePointsBoundingBox(points));
+  return isCandidate ? correctCornerFields(record, [points, ...holes].flat(), readGridFile) : null;
+}
+
 /** For content of format 1 that is read but never rewritten, such as a public link's. */
 export async function correctScottishContent<
-  Content extends Pick<ProjectContent, 'parcels' | 'cornerRecords'>,
+  Content extends Pick<ProjectContent, 'parcels' | 'drawings' | 'cornerRecords'>,
 >(content: Content, readGridFile: ReadGridFile): Promise<Content> {
   const parcels = await Promise.all(
     content.parcels.map(async (item) => ({
@@ -58,14 +91,18 @@ export async function correctScottishContent<
       snapshot: await correctScottishSnapshot(item.snapshot, readGridFile),
     })),
   );
+  const snapshots = parcels.map(({ snapshot }) => snapshot);
+  const drawings = await correctScottishDrawings(content.drawings, snapshots, readGridFile);
   const cornerRecords = await Promise.all(
     content.cornerRecords.map(async (record) => {
       const snapshot = parcels.find(({ id }) => id === record.itemId)?.snapshot;
+      const drawing = drawings.find(({ id }) => id === record.itemId);
       return {
         ...record,
         ...(snapshot && (await correctScottishCorner(record, snapshot, readGridFile))),
+        ...(drawing && (await correctDrawingCorner(record, drawing, readGridFile))),
       };
     }),
   );
-  return { ...content, parcels, cornerRecords };
+  return { ...content, parcels, drawings, cornerRecords };
 }

@@ -34,6 +34,25 @@ function loadConverter(readGridFile: ReadGridFile): Promise<GridConverter> {
   return loadGridConverter('GB', EPSG_CODE, readGridFile);
 }
 
+export interface ScottishConverter extends GridConverter {
+  /** From the service's degrees to the grid. */
+  recoverPosition(position: Position): Position;
+}
+
+export async function loadScottishConverter(
+  readGridFile: ReadGridFile,
+): Promise<ScottishConverter> {
+  const projection = createHelmertProjection();
+  return {
+    ...(await loadConverter(readGridFile)),
+    recoverPosition: (position) => projection.forward(position),
+  };
+}
+
+export function isScottishParcel({ sourceId }: Parcel): boolean {
+  return sourceId === SOURCE_ID;
+}
+
 /** The grid coordinates from which the service computed the degrees of `geometry`. */
 export function recoverScottishGrid(geometry: MultiPolygon): {
   geometry: MultiPolygon;
@@ -55,8 +74,8 @@ export async function correctScottishPoint(
   point: LatLon,
   readGridFile: ReadGridFile,
 ): Promise<LatLon> {
-  const gridPosition = createHelmertProjection().forward(toLonLatPosition(point));
-  return toLatLon((await loadConverter(readGridFile)).unprojectPosition(gridPosition));
+  const { recoverPosition, unprojectPosition } = await loadScottishConverter(readGridFile);
+  return toLatLon(unprojectPosition(recoverPosition(toLonLatPosition(point))));
 }
 
 /** From ETRS89 to the service's degrees. A point outside the National Grid is left unchanged. */

@@ -20,17 +20,17 @@ function createRenameMigration(version, oldKey, newKey) {
 const MIGRATIONS = [createRenameMigration(2, 'a', 'b'), createRenameMigration(3, 'b', 'c')];
 
 describe('upgradeStorageFormat', () => {
-  it('marks a new installation as version 2', async () => {
+  it('marks a new installation as version 3', async () => {
     const adapters = createTestCoreAdapters();
 
     await upgradeStorageFormat(adapters);
 
-    expect(await adapters.keyValueStore.getItem(FORMAT_VERSION_KEY)).toBe('2');
+    expect(await adapters.keyValueStore.getItem(FORMAT_VERSION_KEY)).toBe('3');
   });
 
   it('refuses a newer format without writing', async () => {
     const adapters = createTestCoreAdapters();
-    adapters.keyValueStore.items.set(FORMAT_VERSION_KEY, '3');
+    adapters.keyValueStore.items.set(FORMAT_VERSION_KEY, '4');
 
     await expect(upgradeStorageFormat(adapters)).rejects.toMatchObject({
       code: 'storage-version-unsupported',
