@@ -10,7 +10,7 @@ const REGISTERED_CORNER = {
 };
 const DATUM_ERROR_M = 0.56;
 
-function omitIds({ id, projectId, itemId, photoId, ...fields }) {
+export function omitIds({ id, projectId, itemId, photoId, ...fields }) {
   return fields;
 }
 

@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { readProjectContent } from '../../../functions/src/sync/read-project-content';
 import storedContent from '../../fixtures/scottish-project-v1/expected-content.json';
 import storedDocuments from '../../fixtures/scottish-project-v1/firestore.json';
+import { createStoredAccount } from '../../support/functions/stored-documents';
 import { setUpSyncServer, syncInOrder } from '../../support/functions/sync-accounts';
 import { startSyncingDevice } from '../../support/functions/test-projects';
 import { listNoteTexts } from '../../support/project-fixtures';
@@ -13,20 +14,9 @@ import {
 const PROJECT_ID = storedContent.project.id;
 const server = setUpSyncServer();
 
-async function createStoredAccount() {
-  const client = await server.createSignedInClient();
-  for (const [path, fields] of Object.entries(storedDocuments)) {
-    const geometry = fields.geometry && { geometry: Buffer.from(fields.geometry, 'base64') };
-    await server.firestore
-      .doc(`users/${client.account.uid}/${path}`)
-      .set({ ...fields, ...geometry });
-  }
-  return client;
-}
-
 describe('Firestore records of format version 1', () => {
   it('reach a new device whole', async () => {
-    const device = await startSyncingDevice(await createStoredAccount());
+    const device = await startSyncingDevice(await createStoredAccount(server, storedDocuments));
 
     await device.sync.syncNow();
 
@@ -34,7 +24,7 @@ describe('Firestore records of format version 1', () => {
   });
 
   it('keep a deleted note restorable', async () => {
-    const device = await startSyncingDevice(await createStoredAccount());
+    const device = await startSyncingDevice(await createStoredAccount(server, storedDocuments));
     device.clock.offsetMs = storedContent.project.createdAt - Date.now();
     await device.sync.syncNow();
 
@@ -46,7 +36,7 @@ describe('Firestore records of format version 1', () => {
   });
 
   it('have a Scottish parcel corrected once although two devices correct it', async () => {
-    const client = await createStoredAccount();
+    const client = await createStoredAccount(server, storedDocuments);
     const devices = [await startSyncingDevice(client), await startSyncingDevice(client)];
 
     await Promise.all(devices.map(({ sync }) => sync.syncNow()));
