@@ -4,6 +4,15 @@ import { build } from 'esbuild';
 import { buildGazetteer } from '../gazetteer/build-gazetteer';
 import { copyFonts } from './copy-fonts';
 
+/** Native modules and the Firebase SDKs, which the deployment installs. */
+export const EXTERNAL_PACKAGES = [
+  '@julusian/jpeg-turbo',
+  '@napi-rs/canvas',
+  'firebase-admin',
+  'firebase-functions',
+  'sharp',
+];
+
 /** Writes `index.js`, its source map and the `assets` directory that the functions read. */
 export async function bundleFunctions(entryPath: string, outputDirectory: string): Promise<void> {
   const assetDirectory = path.join(outputDirectory, 'assets');
@@ -18,13 +27,7 @@ export async function bundleFunctions(entryPath: string, outputDirectory: string
       platform: 'node',
       target: 'node20',
       sourcemap: true,
-      external: [
-        '@napi-rs/canvas',
-        'firebase-admin',
-        'firebase-functions',
-        'sharp',
-        '@napi-rs/canvas',
-      ],
+      external: EXTERNAL_PACKAGES,
     }),
   ]);
 }

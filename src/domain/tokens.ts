@@ -124,16 +124,16 @@ export const STREET_MAP_COLORS = {
     wood: '#CFE3C5',
   },
   water: '#B3D6EC',
-  buildings: { color: '#E2DFD9', outlineColor: '#CFCBC3' },
+  buildings: { color: '#E4DFD6', outlineColor: '#CFC9BE' },
   roads: {
-    motorway: { color: '#F7D594', casingColor: '#DDB469' },
-    primary: { color: '#FCEBB8', casingColor: '#E0C88E' },
-    secondary: { color: '#FFFFFF', casingColor: '#CECAC1' },
-    minor: { color: '#FFFFFF', casingColor: '#D8D5CD' },
-    service: { color: '#FFFFFF', casingColor: '#DEDBD4' },
-    track: { color: '#C9BBA3' },
-    path: { color: '#C3C7B8' },
-    rail: { color: '#B4B6BE' },
+    motorway: '#EDC37C',
+    primary: '#F1DAA2',
+    secondary: '#C5C8CF',
+    minor: '#D3D5DA',
+    service: '#D3D5DA',
+    track: '#C9BBA3',
+    path: '#C3C7B8',
+    rail: '#B4B6BE',
   },
   border: '#9A94AC',
   labels: {
@@ -150,7 +150,7 @@ export const STREET_MAP_COLORS = {
     water: '#2F6690',
     houseNumber: '#5F5B54',
   },
-  halo: 'rgba(255, 255, 255, 0.92)',
+  halo: { color: '#FFFFFF', opacity: 0.92 },
   parcelOutline: '#B93A0B',
 } as const;
 
@@ -158,14 +158,14 @@ export const STREET_MAP_COLORS = {
 export const HYBRID_COLORS = {
   buildings: { color: 'rgba(184, 216, 248, 0.28)', outlineColor: 'rgba(184, 216, 248, 0.75)' },
   roads: {
-    motorway: { color: '#FFCB7A' },
-    primary: { color: '#FFE6A8' },
-    secondary: { color: '#FFFFFF' },
-    minor: { color: '#FFFFFF' },
-    service: { color: '#FFFFFF' },
-    track: { color: '#F3E3C8' },
-    path: { color: '#D5DCCF' },
-    rail: { color: '#B8BECC' },
+    motorway: '#FFCB7A',
+    primary: '#FFE6A8',
+    secondary: '#FFFFFF',
+    minor: '#FFFFFF',
+    service: '#FFFFFF',
+    track: '#F3E3C8',
+    path: '#D5DCCF',
+    rail: '#B8BECC',
   },
   border: 'rgba(255, 255, 255, 0.8)',
   labels: {
@@ -182,7 +182,7 @@ export const HYBRID_COLORS = {
     water: '#BFE3FF',
     houseNumber: '#FFFFFF',
   },
-  halo: 'rgba(14, 17, 32, 0.85)',
+  halo: { color: '#0E1120', opacity: 0.85 },
 } as const;
 
 /** The land and sea that are drawn where imagery has no tiles. */

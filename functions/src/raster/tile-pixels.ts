@@ -8,6 +8,8 @@ export interface EncodedImage {
 
 /** A square RGBA image, row by row, without premultiplication. */
 export type Pixels = Buffer;
+/** As `Pixels`, with each colour level multiplied by the pixel's opacity. */
+export type PremultipliedPixels = Buffer;
 
 export const CHANNEL_COUNT = 4;
 export const ALPHA_OFFSET = 3;
@@ -17,6 +19,21 @@ const MAX_SOURCE_PIXEL_COUNT = 2048 ** 2;
 const SOURCE_FORMATS = ['jpeg', 'png', 'webp'];
 const JPEG_QUALITY = 86;
 const LINE_ART_COLOR_COUNT = 16;
+
+/** The levels of `#RRGGBB`. */
+export function parseColor(color: string): Buffer {
+  return Buffer.from(color.slice(1), 'hex');
+}
+
+/** A view with one element for each pixel. */
+export function getPixelWords(pixels: Buffer): Int32Array {
+  return new Int32Array(pixels.buffer, pixels.byteOffset, pixels.length / CHANNEL_COUNT);
+}
+
+/** The pixel word of an opaque `#RRGGBB`. */
+export function packColor(color: string): number {
+  return parseColor(`${color}FF`).readInt32LE();
+}
 
 export function getSizePx(pixels: Pixels): number {
   return Math.sqrt(pixels.length / CHANNEL_COUNT);

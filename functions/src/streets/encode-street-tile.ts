@@ -1,28 +1,61 @@
-import { openPixels, type EncodedImage, type Pixels } from '../raster/tile-pixels';
+import { bufferSize, compressSync, FORMAT_RGBA, SAMP_420 } from '@julusian/jpeg-turbo';
+import { STREET_TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
+import {
+  ALPHA_OFFSET,
+  CHANNEL_COUNT,
+  createTransparentPixels,
+  getPixelWords,
+  getSizePx,
+  MAX_LEVEL,
+  openPixels,
+  type EncodedImage,
+  type Pixels,
+  type PremultipliedPixels,
+} from '../raster/tile-pixels';
 
 /** Tiles have two pixels for each point, so the artefacts around text are too small to see. */
 export const STREET_JPEG_QUALITY = 88;
-const JPEG_OPTIONS = { quality: STREET_JPEG_QUALITY, optimiseCoding: false };
+const JPEG_OPTIONS = { format: FORMAT_RGBA, subsampling: SAMP_420, quality: STREET_JPEG_QUALITY };
 /** The default level takes twice as long. */
 const PNG_OPTIONS = { compressionLevel: 3 };
-const HIGH_NIBBLE_MASK = 0xf0f0f0f0;
+/** The distance between 16 evenly spaced levels. */
+const POSTERIZED_LEVEL_STEP = 17;
+
+const jpegBuffer = Buffer.alloc(
+  bufferSize({ width: STREET_TILE_SIZE_PX, height: STREET_TILE_SIZE_PX, subsampling: SAMP_420 }),
+);
+
+function posterizeLevel(level: number): number {
+  return (level >> 4) * POSTERIZED_LEVEL_STEP;
+}
 
 /** Reduces each channel to 16 levels, which halves the PNG and is alike in every tile. */
-function posterizePixels(pixels: Pixels): Pixels {
-  const words = new Uint32Array(new Uint8Array(pixels).buffer);
+function posterizePixels(pixels: PremultipliedPixels): Pixels {
+  const posterized = createTransparentPixels(getSizePx(pixels));
+  const words = getPixelWords(pixels);
   for (let index = 0; index < words.length; index++) {
-    const highNibbles = words[index] & HIGH_NIBBLE_MASK;
-    words[index] = highNibbles | (highNibbles >>> 4);
+    if (words[index] !== 0) {
+      const offset = index * CHANNEL_COUNT;
+      const alphaLevel = pixels[offset + ALPHA_OFFSET];
+      const inverseOpacity = MAX_LEVEL / alphaLevel;
+      posterized[offset] = posterizeLevel(pixels[offset] * inverseOpacity);
+      posterized[offset + 1] = posterizeLevel(pixels[offset + 1] * inverseOpacity);
+      posterized[offset + 2] = posterizeLevel(pixels[offset + 2] * inverseOpacity);
+      posterized[offset + ALPHA_OFFSET] = posterizeLevel(alphaLevel);
+    }
   }
-  return Buffer.from(words.buffer);
+  return posterized;
 }
 
-export async function encodeOpaqueStreets(pixels: Pixels): Promise<EncodedImage> {
-  const bytes = await openPixels(pixels).removeAlpha().jpeg(JPEG_OPTIONS).toBuffer();
-  return { contentType: 'image/jpeg', bytes };
+/** libjpeg-turbo reads RGBA directly, and takes a quarter of the time of sharp. */
+export function encodeOpaqueStreets(pixels: PremultipliedPixels): EncodedImage {
+  const sizePx = getSizePx(pixels);
+  const jpeg = compressSync(pixels, jpegBuffer, { ...JPEG_OPTIONS, width: sizePx, height: sizePx });
+  return { contentType: 'image/jpeg', bytes: Buffer.from(jpeg) };
 }
 
-export async function encodeTransparentStreets(pixels: Pixels): Promise<EncodedImage> {
+/** Copies `pixels` before it returns its promise. */
+export async function encodeTransparentStreets(pixels: PremultipliedPixels): Promise<EncodedImage> {
   const bytes = await openPixels(posterizePixels(pixels)).png(PNG_OPTIONS).toBuffer();
   return { contentType: 'image/png', bytes };
 }

@@ -3,7 +3,7 @@ import { computeBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
 import { computeCrossProduct, computePlanarDistance } from '@/domain/geometry/planar';
 import { interpolatePosition } from '@/domain/geometry/segment-projection';
-import { measureTextWidth, type LabelFont } from './label-fonts';
+import { measureText, measureTextWidth, type LabelFont } from './label-fonts';
 import { padBox } from './plane-boxes';
 import type { LabelKind } from './street-style';
 
@@ -117,15 +117,13 @@ function roundCorners(line: Position[]): Position[] {
 
 /** Returns null where `baseline` bends too sharply to be read. */
 function layOutLetters({ text, font }: LabelContent, baseline: MeasuredLine): TextRun[] | null {
-  const letters = [...text].map((letter) => ({
-    letter,
-    width: measureTextWidth(letter, font) + CURVED_LETTER_SPACING,
-  }));
+  const { width, letters } = measureText(text, font);
   const runs: TextRun[] = [];
-  let distance = (baseline.length - letters.reduce((sum, { width }) => sum + width, 0)) / 2;
+  let start = (baseline.length - width * font.size - letters.length * CURVED_LETTER_SPACING) / 2;
   let totalTurnRad = 0;
-  for (const { letter, width } of letters) {
-    const [from, to] = [baseline.getPositionAt(distance), baseline.getPositionAt(distance + width)];
+  for (const { letter, center, width: letterWidth } of letters) {
+    const from = baseline.getPositionAt(start + (center - letterWidth / 2) * font.size);
+    const to = baseline.getPositionAt(start + (center + letterWidth / 2) * font.size);
     const angleRad = computeAngleRad(from, to);
     const turnRad = Math.abs(angleRad - (runs.at(-1)?.angleRad ?? angleRad));
     totalTurnRad += turnRad;
@@ -133,7 +131,7 @@ function layOutLetters({ text, font }: LabelContent, baseline: MeasuredLine): Te
       return null;
     }
     runs.push({ text: letter, center: interpolatePosition(from, to, 0.5), angleRad });
-    distance += width;
+    start += CURVED_LETTER_SPACING;
   }
   return runs;
 }

@@ -1,12 +1,14 @@
-import type { Pixels } from '../raster/tile-pixels';
-import { drawStreetTile, type StreetDrawing } from './draw-street-tile';
+import type { EncodedImage } from '../raster/tile-pixels';
+import { drawStreetTile } from './draw-street-tile';
+import { encodeOpaqueStreets, encodeTransparentStreets } from './encode-street-tile';
 import { registerLabelFonts } from './label-fonts';
 import type { Label } from './label-layout';
 import { createLabelFinder, getDataTile } from './place-labels';
 import type { StreetSource } from './street-source';
+import type { StreetDrawing } from './street-style';
 
 /** Resolves to null for a transparent tile, and rejects with `source-unavailable`. */
-export type StreetPainter = (drawing: StreetDrawing) => Promise<Pixels | null>;
+export type StreetPainter = (drawing: StreetDrawing) => Promise<EncodedImage | null>;
 
 export function createStreetPainter(
   streetSource: Pick<StreetSource, 'loadTile'>,
@@ -27,6 +29,8 @@ export function createStreetPainter(
       streetSource.loadTile(getDataTile(drawing.tile)),
       loadLabels(drawing),
     ]);
-    return drawStreetTile(drawing, streetTile, labels);
+    const pixels = drawStreetTile(drawing, streetTile, labels);
+    const encodeStreets = drawing.style.landColor ? encodeOpaqueStreets : encodeTransparentStreets;
+    return pixels && encodeStreets(pixels);
   };
 }

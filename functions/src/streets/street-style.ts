@@ -1,15 +1,12 @@
 // Lengths are in points. A ramp gives a value at several zooms, and nothing below its first.
+import type { OverlayStyle } from '@/domain/tiles/overlay-styles';
+import type { Tile } from '@/domain/tiles/tile-layers';
 import { HYBRID_COLORS, MAP_COLORS, OVERVIEW_COLORS, STREET_MAP_COLORS } from '@/domain/tokens';
 import type { LandCoverKind, LandmarkKind, LocalityKind, RoadKind } from './street-source';
 
 type Ramp = [zoom: number, value: number][];
 export type LabelKind =
   LocalityKind | LandmarkKind | 'majorRoad' | 'road' | 'path' | 'water' | 'houseNumber';
-
-interface LinePaint {
-  color: string;
-  casingColor?: string;
-}
 
 export interface AreaPaint {
   color: string;
@@ -24,9 +21,17 @@ export interface StreetStyle {
   inlandWaterColor?: string;
   sea: AreaPaint & { maxZoom: number };
   buildings?: AreaPaint & { minZoom: number };
-  roads?: { paints: Record<RoadKind, LinePaint>; widths: Record<RoadKind, Ramp>; opacities?: Ramp };
+  roads?: { colors: Record<RoadKind, string>; widths: Record<RoadKind, Ramp>; opacities?: Ramp };
   borderColor?: string;
-  labels?: { colors: Record<LabelKind, string>; haloColor: string };
+  labels?: { colors: Record<LabelKind, string>; halo: OverlayStyle };
+}
+
+export interface StreetDrawing {
+  tile: Tile;
+  /** Pixels for each point. */
+  scale: number;
+  sizePx: number;
+  style: StreetStyle;
 }
 
 /** Interpolates geometrically, as ground distances grow with the zoom. */
@@ -50,7 +55,7 @@ const ROAD_WIDTHS: Record<RoadKind, Ramp> = {
   minor: [[13, 0.6], [15, 2.4], [17, 8], [18, 14], [22, 170]],
   service: [[15, 1], [17, 3], [18, 6], [22, 80]],
   track: [[14, 0.6], [17, 1.6], [19, 3], [22, 8]],
-  path: [[16, 0.6], [19, 1.4], [22, 3]],
+  path: [[16, 0.5], [19, 1.4], [22, 3]],
   rail: [[12, 0.4], [16, 0.9], [19, 1.8], [22, 4]],
 };
 
@@ -77,9 +82,9 @@ export const MAP_STYLE: StreetStyle = {
   inlandWaterColor: STREET_MAP_COLORS.water,
   sea: { color: STREET_MAP_COLORS.water, maxZoom: Infinity },
   buildings: { ...STREET_MAP_COLORS.buildings, minZoom: 15 },
-  roads: { paints: STREET_MAP_COLORS.roads, widths: ROAD_WIDTHS },
+  roads: { colors: STREET_MAP_COLORS.roads, widths: ROAD_WIDTHS },
   borderColor: STREET_MAP_COLORS.border,
-  labels: { colors: STREET_MAP_COLORS.labels, haloColor: STREET_MAP_COLORS.halo },
+  labels: { colors: STREET_MAP_COLORS.labels, halo: STREET_MAP_COLORS.halo },
 };
 
 /** Drawn over imagery, which stays visible through it. */
@@ -88,12 +93,12 @@ export const HYBRID_STYLE: StreetStyle = {
   sea: { color: OVERVIEW_COLORS.water, maxZoom: 10 },
   buildings: { ...HYBRID_COLORS.buildings, minZoom: 16 },
   roads: {
-    paints: HYBRID_COLORS.roads,
+    colors: HYBRID_COLORS.roads,
     widths: HYBRID_ROAD_WIDTHS,
     opacities: HYBRID_ROAD_OPACITIES,
   },
   borderColor: HYBRID_COLORS.border,
-  labels: { colors: HYBRID_COLORS.labels, haloColor: HYBRID_COLORS.halo },
+  labels: { colors: HYBRID_COLORS.labels, halo: HYBRID_COLORS.halo },
 };
 
 /** Stands in for imagery, in its colours. */

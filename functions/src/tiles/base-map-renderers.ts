@@ -8,22 +8,24 @@ import { STREET_MAP_COLORS } from '@/domain/tokens';
 import {
   ALPHA_OFFSET,
   CHANNEL_COUNT,
+  decodePixels,
   isOpaque,
   MAX_LEVEL,
   openPixels,
   type Pixels,
 } from '../raster/tile-pixels';
-import { encodeOpaqueStreets, encodeTransparentStreets } from '../streets/encode-street-tile';
 import type { StreetPainter } from '../streets/street-painter';
 import { HYBRID_STYLE, MAP_STYLE, OVERVIEW_STYLE, type StreetStyle } from '../streets/street-style';
 import { createPixelPainter } from './pixel-filters';
 import {
+  catchRenderingFailure,
   catchSourceFailure,
   stackTiles,
+  type LayerRenderer,
   type RenderedTile,
   type TileRenderer,
 } from './tile-rendering';
-import type { TileRequest } from './tile-source';
+import type { EncodedTile, TileRequest } from './tile-source';
 
 interface BaseMapInputs {
   paintStreets: StreetPainter;
@@ -57,16 +59,23 @@ export function createBaseMapRenderers({
   renderImagery,
   renderOutlines,
   hasOrthophoto,
-}: BaseMapInputs): Record<BaseMapLayer, TileRenderer> {
+}: BaseMapInputs): Record<BaseMapLayer, LayerRenderer> {
   async function renderStreets(
     { tile, scale = DEFAULT_STREET_TILE_SCALE }: TileRequest,
     style: StreetStyle,
-  ): Promise<RenderedTile> {
-    const painting = paintStreets({ tile, style, scale, sizePx: STREET_TILE_SIZE_PX });
-    return {
-      ...(await catchSourceFailure(painting)),
-      encodePixels: style.landColor ? encodeOpaqueStreets : encodeTransparentStreets,
-    };
+  ): Promise<RenderedTile | EncodedTile> {
+    const image = await paintStreets({ tile, style, scale, sizePx: STREET_TILE_SIZE_PX });
+    return image ? { ...image, isFinal: true } : { pixels: null, isFinal: true };
+  }
+
+  async function drawOverview({ tile }: TileRequest): Promise<Pixels | null> {
+    const image = await paintStreets({
+      tile,
+      style: OVERVIEW_STYLE,
+      scale: 1,
+      sizePx: TILE_SIZE_PX,
+    });
+    return image && decodePixels(image.bytes);
   }
 
   return {
@@ -77,21 +86,14 @@ export function createBaseMapRenderers({
       if (tile.z > MAX_OVERVIEW_ZOOM || (imagery.pixels && isOpaque(imagery.pixels))) {
         return imagery;
       }
-      const overview = paintStreets({
-        tile,
-        style: OVERVIEW_STYLE,
-        scale: 1,
-        sizePx: TILE_SIZE_PX,
-      });
-      return stackTiles([await catchSourceFailure(overview), imagery]);
+      return stackTiles([await catchSourceFailure(drawOverview(request)), imagery]);
     },
-    streets: (request) =>
-      renderStreets(
-        request,
-        hasOrthophoto(request) ? { ...HYBRID_STYLE, buildings: undefined } : HYBRID_STYLE,
-      ),
+    streets(request) {
+      const buildings = hasOrthophoto(request) ? undefined : HYBRID_STYLE.buildings;
+      return catchRenderingFailure(renderStreets(request, { ...HYBRID_STYLE, buildings }));
+    },
     async 'street-map'(request) {
-      const streetMap = await renderStreets(request, MAP_STYLE);
+      const streetMap = await catchRenderingFailure(renderStreets(request, MAP_STYLE));
       if (streetMap.isFinal) {
         return streetMap;
       }

@@ -9,9 +9,9 @@ import {
   CHANNEL_COUNT,
   createTransparentPixels,
   MAX_LEVEL,
+  parseColor,
   type Pixels,
 } from '../raster/tile-pixels';
-import { parseColor } from './pixel-filters';
 
 interface Stroke {
   color: Buffer;

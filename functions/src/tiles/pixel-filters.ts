@@ -4,6 +4,7 @@ import {
   CHANNEL_COUNT,
   getSizePx,
   MAX_LEVEL,
+  parseColor,
   type Pixels,
 } from '../raster/tile-pixels';
 
@@ -18,11 +19,6 @@ const PALETTE_TOLERANCE = 50;
 /** The level of flat ground in a hillshade that is lit from 45° above the horizon. */
 const FLAT_HILLSHADE_LEVEL = 180;
 const HILLSHADE_STRENGTH = 0.75;
-
-/** The levels of `#RRGGBB`. */
-export function parseColor(color: string): Buffer {
-  return Buffer.from(color.slice(1), 'hex');
-}
 
 function hasColor(pixels: Pixels, offset: number, levels: Buffer): boolean {
   return levels.every(

@@ -24,15 +24,19 @@ export interface RenderedTile extends TileStatus {
 }
 
 export type TileRenderer = (request: TileRequest) => Promise<RenderedTile>;
+/** A layer's last step may encode the tile itself. */
+export type LayerRenderer = (request: TileRequest) => Promise<RenderedTile | EncodedTile>;
 
 const CACHE_SIZE_BYTES = 96 * BYTES_PER_MB;
 /** A drawn image may need several pages of features, each with its own deadline. */
 const SOURCE_IMAGE_TIMEOUT_MS = 17_000;
 
 /** Turns a source's typed failure into a transparent tile that is not final. */
-export async function catchSourceFailure(loading: Promise<Pixels | null>): Promise<RenderedTile> {
+export async function catchRenderingFailure<FinalTile>(
+  rendering: Promise<FinalTile>,
+): Promise<FinalTile | RenderedTile> {
   try {
-    return { pixels: await applyTimeout(loading, SOURCE_IMAGE_TIMEOUT_MS), isFinal: true };
+    return await applyTimeout(rendering, SOURCE_IMAGE_TIMEOUT_MS);
   } catch (error) {
     if (!(error instanceof AppError) || error instanceof RequestDroppedError) {
       throw error;
@@ -40,6 +44,10 @@ export async function catchSourceFailure(loading: Promise<Pixels | null>): Promi
     const retryAfterSeconds = error instanceof HostBusyError ? error.retryAfterSeconds : undefined;
     return { pixels: null, isFinal: false, retryAfterSeconds };
   }
+}
+
+export function catchSourceFailure(loading: Promise<Pixels | null>): Promise<RenderedTile> {
+  return catchRenderingFailure(loading.then((pixels) => ({ pixels, isFinal: true })));
 }
 
 /** Composites `tiles`, lowest first. */
@@ -60,7 +68,7 @@ export async function stackSourceImages(loadings: Promise<Pixels | null>[]): Pro
 }
 
 /** Adds the zoom limits, encoding, coalescing and a cache of final tiles to `renderers`. */
-export function createRenderingTileSource(renderers: Record<TileLayer, TileRenderer>): TileSource {
+export function createRenderingTileSource(renderers: Record<TileLayer, LayerRenderer>): TileSource {
   const blankImages = new LRUCache<number, EncodedImage>({
     max: 2,
     fetchMethod: (sizePx) => encodePixels(createTransparentPixels(sizePx)),
@@ -68,10 +76,13 @@ export function createRenderingTileSource(renderers: Record<TileLayer, TileRende
 
   async function renderTile(request: TileRequest): Promise<EncodedTile> {
     const { layer, tile } = request;
-    const renderedTile: RenderedTile =
+    const renderedTile: RenderedTile | EncodedTile =
       tile.z < MIN_TILE_ZOOMS[layer]
         ? { pixels: null, isFinal: true }
         : await renderers[layer](request);
+    if ('bytes' in renderedTile) {
+      return renderedTile;
+    }
     const { pixels, encodePixels: encodeTile = encodePixels, ...status } = renderedTile;
     const image = await (pixels
       ? encodeTile(pixels)

@@ -79,6 +79,20 @@ test.each(['streets', 'street-map'])(
   },
 );
 
+test.each(['streets', 'street-map'])(
+  'concurrent %s tiles equal those drawn alone',
+  async (layer) => {
+    const town = createTestStreetSource(createTownLayers(160));
+    const tiles = listOriginTiles(17);
+    const expectedTile = await createTileGetter(town)(layer, tiles[0]);
+    const getTile = createTileGetter(town);
+
+    const [firstTile] = await Promise.all(tiles.map((tile) => getTile(layer, tile)));
+
+    expect(firstTile.bytes.equals(expectedTile.bytes)).toBe(true);
+  },
+);
+
 test('text has half as many pixels again at scale 3 as at scale 2', async () => {
   const address = createPoint([45, -45], { kind: 'address', addr_housenumber: '100-108' });
   const getTile = createTileGetter(createTestStreetSource({ buildings: [address] }));
