@@ -2,6 +2,7 @@ import type { ParcelQuery } from '@/domain/api/parcel-endpoints';
 import type { CountryCode } from '@/domain/country/country-code';
 import { findCountriesNearPoint } from '@/domain/country/find-country';
 import { AppError } from '@/domain/errors/app-error';
+import { assertLimit } from '@/domain/errors/assert-limit';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { measureOutline } from '@/domain/geometry/measure-outline';
 import { countVertices } from '@/domain/geometry/positions';
@@ -92,16 +93,6 @@ async function findQueryMatches(
     : findParcelsById(cadastre, query, requester);
 }
 
-function assertVertexCount({ geometry }: CadastreParcel): void {
-  const vertexCount = countVertices(geometry);
-  const limit = LIMITS.parcelVertexCount;
-  if (vertexCount > limit) {
-    throw new AppError('parcel-too-large', `vertexCount=${vertexCount} exceeds limit=${limit}`, {
-      details: { limit },
-    });
-  }
-}
-
 /** A failed neighbour query does not withhold the parcel itself. */
 async function loadSurroundings(query: Promise<CadastreParcel[] | null>): Promise<Surroundings> {
   try {
@@ -131,7 +122,8 @@ function findParcelWithSurroundings(
     if (query.kind === 'point' && parcel.inspireId === query.knownId) {
       throw new AppError('parcel-unchanged', 'the parcel at point has knownId');
     }
-    assertVertexCount(parcel);
+    const vertexCount = countVertices(parcel.geometry);
+    assertLimit('parcel-too-large', 'vertexCount', vertexCount, LIMITS.parcelVertexCount);
     const nearbyQuery = Promise.race([cadastre.findParcelsAround(parcel, requester), deadline]);
     return { parcel, parcelsAtPoint, ...(await loadSurroundings(nearbyQuery)) };
   });

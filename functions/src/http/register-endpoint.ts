@@ -1,7 +1,7 @@
 import { json, type Request, type Router } from 'express';
 import type { z } from 'zod';
 import { DEFAULT_MAX_BODY_BYTES, type Endpoint, type EndpointAccess } from '@/domain/api/endpoint';
-import { AppError } from '@/domain/errors/app-error';
+import { assertLimit } from '@/domain/errors/assert-limit';
 import type { ServerContext } from '../server-context';
 import { assertFormatVersion } from './assert-format-version';
 import { identifyCaller, type Caller } from './caller';
@@ -11,12 +11,7 @@ import { parseInput } from './parse-input';
 // limit of `json()` alone would not apply in production.
 function assertBodySize(request: Request & { rawBody?: Buffer }, maxBodyBytes: number): void {
   const bodyBytes = request.rawBody?.length ?? Number(request.get('content-length') ?? 0);
-  if (bodyBytes > maxBodyBytes) {
-    throw new AppError(
-      'request-too-large',
-      `bodyBytes=${bodyBytes} exceeds maxBodyBytes=${maxBodyBytes}`,
-    );
-  }
+  assertLimit('request-too-large', 'bodyBytes', bodyBytes, maxBodyBytes);
 }
 
 /** Adds a POST route that checks the body size, the caller and the schema before `handleRequest`. */

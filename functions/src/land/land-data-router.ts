@@ -2,6 +2,7 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { Router } from 'express';
 import { landDataEndpoint, type LandDataRequest } from '@/domain/api/land-endpoints';
 import { AppError } from '@/domain/errors/app-error';
+import { assertLimit } from '@/domain/errors/assert-limit';
 import { computeBoundingBox, isInBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox } from '@/domain/geometry/geometry-types';
 import { countVertices } from '@/domain/geometry/positions';
@@ -22,26 +23,13 @@ const SUPPORTED_BOUNDS: BoundingBox = [-170, -82, 170, 82];
 
 function assertGeometryWithinLimits({ geometry }: LandDataRequest): void {
   const vertexCount = countVertices(geometry);
-  if (vertexCount > LIMITS.parcelVertexCount) {
-    throw new AppError(
-      'request-too-large',
-      `vertexCount=${vertexCount} exceeds parcelVertexCount=${LIMITS.parcelVertexCount}`,
-    );
-  }
+  assertLimit('request-too-large', 'vertexCount', vertexCount, LIMITS.parcelVertexCount);
   const positions = geometry.coordinates.flat(2);
   if (!positions.every((position) => isInBoundingBox(position, SUPPORTED_BOUNDS))) {
     throw new AppError('invalid-request', `geometry must lie within bounds=${SUPPORTED_BOUNDS}`);
   }
   const sizeKm = measureBoxSizeM(computeBoundingBox(positions)) / 1000;
-  if (sizeKm > MAX_PARCEL_SIZE_KM) {
-    throw new AppError(
-      'land-area-too-large',
-      `sizeKm=${sizeKm} exceeds maxSizeKm=${MAX_PARCEL_SIZE_KM}`,
-      {
-        details: { limit: MAX_PARCEL_SIZE_KM },
-      },
-    );
-  }
+  assertLimit('land-area-too-large', 'sizeKm', sizeKm, MAX_PARCEL_SIZE_KM);
 }
 
 export function createLandDataRouter(dependencies: Dependencies): Router {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { LinkDraft } from '@/domain/api/sharing-endpoints';
 import { AppError } from '@/domain/errors/app-error';
+import { assertLimit } from '@/domain/errors/assert-limit';
 import { readReportContent } from '../reports/read-report-content';
 import type { ServerContext } from '../server-context';
 import { writeLinkSnapshot } from './link-snapshot';
@@ -98,15 +99,7 @@ export function publishLink(
       queryProjectLinks(firestore, stored.uid, stored.projectId),
     );
     const activeCount = docs.filter((document) => isLinkActive(document.data())).length;
-    if (activeCount >= MAX_LINKS_PER_PROJECT) {
-      throw new AppError(
-        'link-limit-reached',
-        `project already has activeCount=${activeCount} links`,
-        {
-          details: { limit: MAX_LINKS_PER_PROJECT },
-        },
-      );
-    }
+    assertLimit('link-limit-reached', 'linkCount', activeCount + 1, MAX_LINKS_PER_PROJECT);
     const published = { ...stored, publishedAt: clock.now() };
     transaction.set(link, published);
     return published;

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import type { Query } from 'firebase-admin/firestore';
 import { AppError } from '@/domain/errors/app-error';
+import { assertLimit } from '@/domain/errors/assert-limit';
 import { countVertices } from '@/domain/geometry/positions';
 import { BYTES_PER_MB } from '@/domain/limits';
 import type { ProjectContent } from '@/domain/project/entities';
@@ -22,12 +23,6 @@ import { measureExpandedBytes } from './validate-geometry';
 export const MAX_PROJECT_VERTEX_COUNT = 100_000;
 const MAX_PROJECT_BYTES = 16 * BYTES_PER_MB;
 
-function createSizeError(message: string): AppError {
-  return new AppError('report-too-large', message, {
-    details: { limit: MAX_PROJECT_VERTEX_COUNT },
-  });
-}
-
 async function readActiveDocuments(query: Query<RecordDocument>): Promise<ContentDocument[]> {
   const documents: ContentDocument[] = [];
   let projectBytes = 0;
@@ -39,7 +34,9 @@ async function readActiveDocuments(query: Query<RecordDocument>): Promise<Conten
         document.sizeBytes + (document.geometry ? measureExpandedBytes(document.geometry) : 0);
     }
     if (projectBytes > MAX_PROJECT_BYTES) {
-      throw createSizeError(`projectBytes=${projectBytes} exceeds limit=${MAX_PROJECT_BYTES}`);
+      const message = `projectBytes=${projectBytes} exceeds limit=${MAX_PROJECT_BYTES}`;
+      const details = { limit: MAX_PROJECT_VERTEX_COUNT };
+      throw new AppError('report-too-large', message, { details });
     }
   }
   return documents;
@@ -60,11 +57,7 @@ function createGeometryLoader(documents: ContentDocument[]): GeometryLoader {
 
   function addVertexCount(vertexCount: number): void {
     totalVertexCount += vertexCount;
-    if (totalVertexCount > MAX_PROJECT_VERTEX_COUNT) {
-      throw createSizeError(
-        `vertexCount=${totalVertexCount} exceeds limit=${MAX_PROJECT_VERTEX_COUNT}`,
-      );
-    }
+    assertLimit('report-too-large', 'vertexCount', totalVertexCount, MAX_PROJECT_VERTEX_COUNT);
   }
 
   return {

@@ -1,4 +1,5 @@
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
+import { assertLimit } from '@/domain/errors/assert-limit';
 import { LIMITS } from '@/domain/limits';
 import {
   findPack,
@@ -28,13 +29,7 @@ function createQueuedPack(
   previousPack: OfflinePack | undefined,
 ): OfflinePack {
   const { regions, tileCount } = planOfflinePack(boundingBoxes);
-  if (tileCount > LIMITS.packTilesPerLayer) {
-    throw new AppError(
-      'pack-too-large',
-      `tileCount=${tileCount} exceeds packTilesPerLayer=${LIMITS.packTilesPerLayer}`,
-      { details: { limit: LIMITS.packTilesPerLayer } },
-    );
-  }
+  assertLimit('pack-too-large', 'tileCount', tileCount, LIMITS.packTilesPerLayer);
   return {
     id: previousPack?.id ?? createUuid(),
     name,

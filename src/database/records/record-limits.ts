@@ -1,4 +1,5 @@
 import { AppError } from '@/domain/errors/app-error';
+import { assertLimit } from '@/domain/errors/assert-limit';
 import { LIMITS } from '@/domain/limits';
 import { getParcelKey, type ParcelReference } from '@/domain/parcel/parcel';
 import { listActiveProjects, listVisibleRecords } from './record-queries';
@@ -18,16 +19,7 @@ export async function assertProjectLimit(store: RecordStore, projectLimit: numbe
 }
 
 export function assertParcelCount(parcelCount: number): void {
-  const limit = LIMITS.parcelsPerProject;
-  if (parcelCount > limit) {
-    throw new AppError(
-      'parcel-limit-reached',
-      `parcelCount=${parcelCount} exceeds limit=${limit}`,
-      {
-        details: { limit },
-      },
-    );
-  }
+  assertLimit('parcel-limit-reached', 'parcelCount', parcelCount, LIMITS.parcelsPerProject);
 }
 
 export async function assertCanAddParcels(

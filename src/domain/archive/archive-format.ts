@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { AppError } from '../errors/app-error';
+import { assertLimit, assertSizeLimit } from '../errors/assert-limit';
 import { BYTES_PER_MB, LIMITS } from '../limits';
 import {
   attachmentSchema,
@@ -85,32 +85,16 @@ export function listRecordEntries(
 
 type EntrySize = Pick<ZipEntry, 'path' | 'expandedBytes'>;
 
-function assertSizeLimit(sizeBytes: number, limitBytes: number): void {
-  if (sizeBytes > limitBytes) {
-    throw new AppError(
-      'archive-too-large',
-      `sizeBytes=${sizeBytes} exceeds limitBytes=${limitBytes}`,
-      { details: { limit: limitBytes / BYTES_PER_MB } },
-    );
-  }
-}
-
 export function assertArchiveFileSize(sizeBytes: number): void {
-  assertSizeLimit(sizeBytes, ARCHIVE_LIMITS.fileBytes);
+  assertSizeLimit('archive-too-large', sizeBytes, ARCHIVE_LIMITS.fileBytes);
 }
 
 /** Export applies the same limits as import, so every exported archive can be imported. */
 export function assertArchiveLimits(entries: readonly EntrySize[]): void {
   const { entryCount, expandedBytes, entryBytes, recordBytes } = ARCHIVE_LIMITS;
-  if (entries.length > entryCount) {
-    throw new AppError(
-      'archive-too-many-entries',
-      `entryCount=${entries.length} exceeds limit=${entryCount}`,
-      { details: { limit: entryCount } },
-    );
-  }
-  assertSizeLimit(sumExpandedBytes(entries), expandedBytes);
-  entries.forEach((entry) => assertSizeLimit(entry.expandedBytes, entryBytes));
+  assertLimit('archive-too-many-entries', 'entryCount', entries.length, entryCount);
+  assertSizeLimit('archive-too-large', sumExpandedBytes(entries), expandedBytes);
+  entries.forEach((entry) => assertSizeLimit('archive-too-large', entry.expandedBytes, entryBytes));
   const recordEntries = entries.filter(({ path }) => !path.startsWith(FILE_DIRECTORY));
-  assertSizeLimit(sumExpandedBytes(recordEntries), recordBytes);
+  assertSizeLimit('archive-too-large', sumExpandedBytes(recordEntries), recordBytes);
 }

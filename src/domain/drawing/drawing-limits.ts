@@ -1,4 +1,4 @@
-import { AppError } from '../errors/app-error';
+import { assertLimit } from '../errors/assert-limit';
 import { LIMITS } from '../limits';
 
 interface PointRings {
@@ -12,10 +12,5 @@ export function countDrawingPoints({ points, holes }: PointRings): number {
 
 export function assertDrawingPointLimit(drawing: PointRings): void {
   const pointCount = countDrawingPoints(drawing);
-  const limit = LIMITS.drawingVertexCount;
-  if (pointCount > limit) {
-    throw new AppError('drawing-too-large', `pointCount=${pointCount} exceeds limit=${limit}`, {
-      details: { limit },
-    });
-  }
+  assertLimit('drawing-too-large', 'pointCount', pointCount, LIMITS.drawingVertexCount);
 }

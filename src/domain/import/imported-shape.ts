@@ -1,5 +1,6 @@
 import { assertDrawingPointLimit, countDrawingPoints } from '../drawing/drawing-limits';
 import { AppError } from '../errors/app-error';
+import { assertLimit } from '../errors/assert-limit';
 import { abbreviateText } from '../format/abbreviate-text';
 import type { Grid } from '../geodesy/grids';
 import type { GridPoint, LatLon } from '../geometry/geometry-types';
@@ -55,22 +56,12 @@ export function createCoordinateError(text: string): AppError {
   });
 }
 
-export function assertCountLimit(
-  code: 'import-too-many-points' | 'import-too-many-shapes' | 'import-name-too-long',
-  count: number,
-  limit: number,
-): void {
-  if (count > limit) {
-    throw new AppError(code, `count=${count} exceeds limit=${limit}`, { details: { limit } });
-  }
-}
-
 export function assertImportPointLimit(pointCount: number): void {
-  assertCountLimit('import-too-many-points', pointCount, IMPORT_LIMITS.pointCount);
+  assertLimit('import-too-many-points', 'pointCount', pointCount, IMPORT_LIMITS.pointCount);
 }
 
 export function assertImportLimits(shapes: readonly ImportedShape[]): void {
-  assertCountLimit('import-too-many-shapes', shapes.length, IMPORT_LIMITS.shapeCount);
+  assertLimit('import-too-many-shapes', 'shapeCount', shapes.length, IMPORT_LIMITS.shapeCount);
   assertImportPointLimit(shapes.reduce((count, shape) => count + countDrawingPoints(shape), 0));
   shapes.forEach(assertDrawingPointLimit);
   for (const ring of shapes.flatMap(({ points, holes }) => [points, ...holes])) {
@@ -78,6 +69,6 @@ export function assertImportLimits(shapes: readonly ImportedShape[]): void {
       (length, { name = '', code = '' }) => Math.max(length, name.length, code.length),
       0,
     );
-    assertCountLimit('import-name-too-long', maxLength, IMPORT_LIMITS.pointNameLength);
+    assertLimit('import-name-too-long', 'nameLength', maxLength, IMPORT_LIMITS.pointNameLength);
   }
 }

@@ -1,10 +1,10 @@
 import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
 import { MIN_CLOSED_POINT_COUNT } from '../drawing/measure-drawing';
+import { assertLimit } from '../errors/assert-limit';
 import { computeBoundingBox, isInBoundingBox } from '../geometry/bounding-box';
 import type { BoundingBox, Ring } from '../geometry/geometry-types';
 import { computeSignedArea } from '../geometry/planar';
 import { closeRing } from '../geometry/positions';
-import { assertCountLimit } from './imported-shape';
 import type { GeometryPart, Vertex } from './source-layer';
 
 interface MeasuredRing {
@@ -45,7 +45,7 @@ function containsRing(outer: MeasuredRing, inner: MeasuredRing): boolean {
  * containment, because many programs ignore the winding rule.
  */
 export function nestRings(rings: readonly Vertex[][]): GeometryPart[] {
-  assertCountLimit('import-too-many-shapes', rings.length, MAX_RING_COUNT);
+  assertLimit('import-too-many-shapes', 'ringCount', rings.length, MAX_RING_COUNT);
   const closedRings = rings.filter((ring) => ring.length >= MIN_CLOSED_POINT_COUNT);
   const polygonsByExterior = new Map(closedRings.map((ring) => [ring, [ring]]));
   const largestFirst = closedRings

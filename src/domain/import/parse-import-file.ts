@@ -1,4 +1,5 @@
 import { AppError } from '../errors/app-error';
+import { assertSizeLimit } from '../errors/assert-limit';
 import { BYTES_PER_MB, LIMITS } from '../limits';
 import { chainSteps, runSteps, scaleSteps, type Steps } from '../steps';
 import {
@@ -38,19 +39,8 @@ const XML_ROOT_NAME = /<(?:[\w.-]+:)?([a-z_][\w.-]*)[\s/>]/i;
 const KML_ROOT_NAMES = ['kml', 'Document', 'Folder', 'Placemark'];
 const GML_NAMESPACE = 'opengis.net/gml';
 
-export function assertImportFileSize(
-  sizeBytes: number,
-  limitBytes: number = LIMITS.importFileBytes,
-): void {
-  if (sizeBytes > limitBytes) {
-    throw new AppError(
-      'import-too-large',
-      `sizeBytes=${sizeBytes} exceeds limitBytes=${limitBytes}`,
-      {
-        details: { limit: limitBytes / BYTES_PER_MB },
-      },
-    );
-  }
+export function assertImportFileSize(sizeBytes: number, limitBytes = LIMITS.importFileBytes): void {
+  assertSizeLimit('import-too-large', sizeBytes, limitBytes);
 }
 
 function readHead(bytes: Uint8Array): string {

@@ -1,4 +1,5 @@
 import { AppError } from '../errors/app-error';
+import { assertLimit } from '../errors/assert-limit';
 import {
   createDataView,
   SHP_FILE_CODE,
@@ -11,7 +12,6 @@ import {
   SHP_WORD_BYTES,
 } from '../formats/shapefile-layout';
 import type { Position } from '../geometry/geometry-types';
-import { assertCountLimit } from './imported-shape';
 import { nestRings } from './nest-rings';
 import { createVertex, type CountVertices, type GeometryPart, type Vertex } from './source-layer';
 
@@ -46,7 +46,7 @@ export function listShpRecords(bytes: Uint8Array): Uint8Array[] {
     offset = contentOffset + view.getUint32(offset + 4) * SHP_WORD_BYTES;
     assertWithin(view, offset);
     records.push(bytes.subarray(contentOffset, offset));
-    assertCountLimit('import-too-many-shapes', records.length, MAX_RECORD_COUNT);
+    assertLimit('import-too-many-shapes', 'recordCount', records.length, MAX_RECORD_COUNT);
   }
   return records;
 }
@@ -110,7 +110,7 @@ export function readShpRecord(content: Uint8Array, countVertices: CountVertices)
     const partCount = view.getUint32(SHP_PATH_OFFSETS.partCount, true);
     const pointCount = view.getUint32(SHP_PATH_OFFSETS.pointCount, true);
     const vertices = readVertices(SHP_PATH_OFFSETS.partIndexes + 4 * partCount, pointCount);
-    assertCountLimit('import-too-many-shapes', partCount, MAX_RECORD_COUNT);
+    assertLimit('import-too-many-shapes', 'partCount', partCount, MAX_RECORD_COUNT);
     const paths = splitPaths(view, vertices);
     return planarType === SHP_TYPES.polygon
       ? nestRings(paths)

@@ -1,8 +1,9 @@
 import { MIN_CLOSED_POINT_COUNT } from '../drawing/measure-drawing';
+import { assertLimit } from '../errors/assert-limit';
 import type { Position } from '../geometry/geometry-types';
 import { isSamePosition } from '../geometry/positions';
 import type { FileCrs } from './file-crs';
-import { assertCountLimit, type ImportedShape, type PointDetails } from './imported-shape';
+import type { ImportedShape, PointDetails } from './imported-shape';
 
 // What every reader of a GIS or CAD format returns. It does not depend on the user's choices.
 
@@ -97,6 +98,6 @@ export function createVertexCounter(limit = MAX_LAYERED_VERTEX_COUNT): CountVert
   let totalCount = 0;
   return (vertexCount) => {
     totalCount += vertexCount;
-    assertCountLimit('import-too-many-points', totalCount, limit);
+    assertLimit('import-too-many-points', 'pointCount', totalCount, limit);
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { clamp } from '../clamp';
 import { AppError } from '../errors/app-error';
+import { assertLimit } from '../errors/assert-limit';
 import { LIMITS } from '../limits';
 import type { Fix, MeasuredPoint } from '../positioning/sensor-samples';
 import { drawingPointSchema, type DrawingPoint } from '../project/entities';
@@ -25,12 +26,7 @@ export type Walk = z.infer<typeof walkSchema>;
 export const EMPTY_WALK: Walk = { points: [], name: '', closed: true };
 
 export function appendCorner(walk: Walk, point: DrawingPoint): Walk {
-  const limit = LIMITS.drawingVertexCount;
-  if (walk.points.length >= limit) {
-    throw new AppError('walk-full', `walk already has limit=${limit} points`, {
-      details: { limit },
-    });
-  }
+  assertLimit('walk-full', 'pointCount', walk.points.length + 1, LIMITS.drawingVertexCount);
   return { ...walk, points: [...walk.points, point] };
 }
 
