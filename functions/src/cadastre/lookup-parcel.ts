@@ -1,7 +1,7 @@
 import type { ParcelQuery } from '@/domain/api/parcel-endpoints';
 import type { CountryCode } from '@/domain/country/country-code';
 import { findCountriesNearPoint } from '@/domain/country/find-country';
-import { AppError } from '@/domain/errors/app-error';
+import { AppError, applyFallback } from '@/domain/errors/app-error';
 import { assertLimit } from '@/domain/errors/assert-limit';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { measureOutline } from '@/domain/geometry/measure-outline';
@@ -94,19 +94,12 @@ async function findQueryMatches(
 }
 
 /** A failed neighbour query does not withhold the parcel itself. */
-async function loadSurroundings(query: Promise<CadastreParcel[] | null>): Promise<Surroundings> {
-  try {
-    const nearbyParcels = await query;
-    return {
-      neighbourStatus: nearbyParcels ? 'complete' : 'unsupported',
-      nearbyParcels: nearbyParcels ?? [],
-    };
-  } catch (error) {
-    if (error instanceof AppError) {
-      return { neighbourStatus: 'unavailable', nearbyParcels: [] };
-    }
-    throw error;
-  }
+function loadSurroundings(query: Promise<CadastreParcel[] | null>): Promise<Surroundings> {
+  const loading = query.then((nearbyParcels): Surroundings => ({
+    neighbourStatus: nearbyParcels ? 'complete' : 'unsupported',
+    nearbyParcels: nearbyParcels ?? [],
+  }));
+  return applyFallback(loading, { neighbourStatus: 'unavailable', nearbyParcels: [] });
 }
 
 function findParcelWithSurroundings(

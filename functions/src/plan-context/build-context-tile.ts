@@ -1,5 +1,5 @@
 import { COUNTRY_CODES } from '@/domain/country/country-code';
-import { AppError, hasErrorCode } from '@/domain/errors/app-error';
+import { applyFallback, hasErrorCode } from '@/domain/errors/app-error';
 import { isInBoundingBox } from '@/domain/geometry/bounding-box';
 import {
   DETAIL_CONTEXT_ZOOM,
@@ -96,13 +96,6 @@ async function addParcelLines(
   return results.flatMap(({ sourceIds }) => sourceIds);
 }
 
-function ignoreSourceFailure(error: unknown): null {
-  if (error instanceof AppError) {
-    return null;
-  }
-  throw error;
-}
-
 /** When one source fails, the tile has the other's content and is marked as incomplete. */
 export async function buildContextTile(
   sources: ContextSources,
@@ -111,9 +104,9 @@ export async function buildContextTile(
 ): Promise<ContextTile> {
   const cells = new ContextCells(tile);
   const [localities, sourceIds] = await Promise.all([
-    addStreets(sources, tile, cells).catch(ignoreSourceFailure),
+    applyFallback(addStreets(sources, tile, cells), null),
     tile.z === DETAIL_CONTEXT_ZOOM
-      ? addParcelLines(sources, tile, cells, requester).catch(ignoreSourceFailure)
+      ? applyFallback(addParcelLines(sources, tile, cells, requester), null)
       : [],
   ]);
   return {

@@ -1,6 +1,6 @@
 import { inflateRawSync } from 'node:zlib';
 import type { PushedChange } from '@/domain/sync/sync-protocol';
-import { AppError } from '@/domain/errors/app-error';
+import { assertAppError } from '@/domain/errors/app-error';
 import { BYTES_PER_MB } from '@/domain/limits';
 import { MAX_COMPRESSED_BYTES, MAX_EXPANDED_BYTES } from '@/domain/records/compressed-json';
 import { decodeDrawingGeometry, decodeSnapshot } from '@/domain/records/geometry-codec';
@@ -32,10 +32,8 @@ function hasValidGeometry({ record, geometry }: PushedChange): boolean {
     GEOMETRY_DECODERS[record.type](Buffer.from(geometry, 'base64'));
     return true;
   } catch (error) {
-    if (error instanceof AppError) {
-      return false;
-    }
-    throw error;
+    assertAppError(error);
+    return false;
   }
 }
 

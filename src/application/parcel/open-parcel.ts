@@ -1,5 +1,5 @@
 import { lookupParcelEndpoint, type ParcelQuery } from '@/domain/api/parcel-endpoints';
-import { AppError } from '@/domain/errors/app-error';
+import { AppError, applyFallback } from '@/domain/errors/app-error';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { Parcel, ParcelReference } from '@/domain/parcel/parcel';
 import { mayHaveSmallerOverlap } from '@/domain/parcel/related-parcels';
@@ -113,17 +113,11 @@ async function openParcelAtPoint(sources: ParcelSources, point: LatLon): Promise
   if (!mayHaveSmallerOverlap(local.parcel)) {
     return local;
   }
-  try {
-    const query = { kind: 'point', point, knownId: local.parcel.inspireId } as const;
-    const remote = await fetchParcel(sources, query, { timeoutMs: OVERLAP_CHECK_TIMEOUT_MS });
-    return remote.parcel.areaM2 < local.parcel.areaM2 ? remote : local;
-  } catch (error) {
-    // This includes `parcel-unchanged`, the answer for the same title, which counts no view.
-    if (error instanceof AppError) {
-      return local;
-    }
-    throw error;
-  }
+  const query = { kind: 'point', point, knownId: local.parcel.inspireId } as const;
+  const lookup = fetchParcel(sources, query, { timeoutMs: OVERLAP_CHECK_TIMEOUT_MS });
+  // One failure is `parcel-unchanged`, the answer for the same title, which counts no view.
+  const remote = await applyFallback(lookup, local);
+  return remote.parcel.areaM2 < local.parcel.areaM2 ? remote : local;
 }
 
 /** Sends at most one request, and counts no view for a saved, downloaded or viewed parcel. */

@@ -48,7 +48,7 @@ export function useOpenParcel(
   });
 
   const clearOfflineFailure = useEffectEvent(() => {
-    if (hasErrorCode(error, 'parcel-not-on-device') || hasErrorCode(error, 'network-unavailable')) {
+    if (hasErrorCode(error, 'parcel-not-on-device', 'network-unavailable')) {
       reset();
     }
   });

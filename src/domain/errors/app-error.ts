@@ -41,3 +41,27 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
 export function getErrorCode(error: unknown): ErrorCode {
   return error instanceof AppError ? error.code : 'internal';
 }
+
+/** For a `catch` that tolerates an expected failure. Any other error is a defect, and is rethrown. */
+export function assertAppError(error: unknown): asserts error is AppError {
+  if (!(error instanceof AppError)) {
+    throw error;
+  }
+}
+
+/** Resolves to `fallback` when `work` rejects with an `AppError`. */
+export function applyFallback<Result>(work: Promise<Result>, fallback: Result): Promise<Result> {
+  return work.catch((error: unknown) => {
+    assertAppError(error);
+    return fallback;
+  });
+}
+
+export function catchAppError<Result>(operation: () => Result): Result | AppError {
+  try {
+    return operation();
+  } catch (error) {
+    assertAppError(error);
+    return error;
+  }
+}

@@ -1,10 +1,9 @@
 import proj4 from 'proj4';
-import { AppError } from '../errors/app-error';
+import { AppError, catchAppError } from '../errors/app-error';
 import type { Grid } from '../geodesy/grids';
 import type { LatLon } from '../geometry/geometry-types';
 import { computePlanarDistance } from '../geometry/planar';
 import { toGridPosition, toLonLatPosition } from '../geometry/positions';
-import { catchAppError } from './catch-app-error';
 import type { CoordinateColumns } from './point-cells';
 import { listSampleRows, type PointTable } from './point-table';
 import { createRowReader } from './read-row';

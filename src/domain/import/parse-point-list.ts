@@ -1,7 +1,6 @@
 import type { CountryCode } from '../country/country-code';
-import { AppError, hasErrorCode } from '../errors/app-error';
+import { AppError, assertAppError, catchAppError, hasErrorCode } from '../errors/app-error';
 import { chainSteps, runSteps, scaleSteps, type Steps } from '../steps';
-import { catchAppError, requireAppError } from './catch-app-error';
 import { findCoordinateColumns } from './find-coordinate-columns';
 import type { CoordinateColumns } from './point-cells';
 import {
@@ -30,7 +29,8 @@ function* tryReadPoints(
   try {
     return yield* readPoints(table, columns);
   } catch (error) {
-    return requireAppError(error);
+    assertAppError(error);
+    return error;
   }
 }
 

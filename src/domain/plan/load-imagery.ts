@@ -1,5 +1,5 @@
 import { fromByteArray } from 'base64-js';
-import { AppError } from '../errors/app-error';
+import { applyFallback } from '../errors/app-error';
 import { isCompleteImage } from '../offline/is-complete-image';
 import type { Tile } from '../tiles/tile-layers';
 import type { ImageAttributes } from './plan';
@@ -12,12 +12,7 @@ export type ReadImageryTile = (tile: Tile) => Promise<Uint8Array | null>;
 const JPEG_FIRST_BYTE = 0xff;
 
 async function readDataUrl(tile: Tile, readTile: ReadImageryTile): Promise<string | null> {
-  const bytes = await readTile(tile).catch((error: unknown) => {
-    if (error instanceof AppError) {
-      return null;
-    }
-    throw error;
-  });
+  const bytes = await applyFallback(readTile(tile), null);
   if (!bytes || !isCompleteImage(bytes)) {
     return null;
   }

@@ -1,5 +1,5 @@
 import { round } from '@turf/helpers';
-import { AppError } from '@/domain/errors/app-error';
+import { applyFallback } from '@/domain/errors/app-error';
 import { loadGridConverter, type ReadGridFile } from '@/domain/geodesy/grid-converter';
 import type { LatLon, MultiPolygon } from '@/domain/geometry/geometry-types';
 import { findInteriorPoint } from '@/domain/geometry/interior-point';
@@ -90,14 +90,10 @@ export async function queryPlanningSources(
   }
 
   const answerLists = await Promise.all(
-    coveringSources.map((source) =>
-      applyTimeout(querySource(source), SOURCE_TIMEOUT_MS).catch((error: unknown) => {
-        if (error instanceof AppError) {
-          return [{ source, constraints: null }];
-        }
-        throw error;
-      }),
-    ),
+    coveringSources.map((source) => {
+      const query = applyTimeout(querySource(source), SOURCE_TIMEOUT_MS);
+      return applyFallback(query, [{ source, constraints: null }]);
+    }),
   );
   return answerLists.flat();
 }
