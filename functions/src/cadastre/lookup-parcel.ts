@@ -1,4 +1,5 @@
 import type { ParcelQuery } from '@/domain/api/parcel-endpoints';
+import { deduplicateBy } from '@/domain/collections';
 import type { CountryCode } from '@/domain/country/country-code';
 import { findCountriesNearPoint } from '@/domain/country/find-country';
 import { AppError, applyFallback } from '@/domain/errors/app-error';
@@ -45,7 +46,7 @@ function sortByArea(parcels: CadastreParcel[]): CadastreParcel[] {
 }
 
 function listDistinctParcels(parcels: CadastreParcel[]): CadastreParcel[] {
-  return [...new Map(parcels.map((parcel) => [parcel.inspireId, parcel])).values()];
+  return deduplicateBy(parcels, ({ inspireId }) => inspireId);
 }
 
 /** Smallest first. Country polygons are generalised, so each nearby country is a candidate. */

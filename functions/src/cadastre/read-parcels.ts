@@ -1,3 +1,4 @@
+import { deduplicateBy, groupBy } from '../../../src/domain/collections';
 import { AppError } from '../../../src/domain/errors/app-error';
 import type { MultiPolygon } from '../../../src/domain/geometry/geometry-types';
 import { parcelIdSchema } from '../../../src/domain/parcel/parcel';
@@ -22,29 +23,19 @@ export interface ParcelList {
   unsupportedIds: string[];
 }
 
-type FeatureGroup = { attributes: ParcelAttributes; features: Feature[] };
+type ParcelFeature = Feature & { attributes: ParcelAttributes };
 
-function groupFeaturesByParcel(source: FeatureFormat, features: Feature[]): FeatureGroup[] {
-  const groups = new Map<string, FeatureGroup>();
-  for (const feature of features) {
+function groupFeaturesByParcel(source: FeatureFormat, features: Feature[]): ParcelFeature[][] {
+  const parcelFeatures = features.flatMap((feature) => {
     const attributes = source.readAttributes(feature.properties);
-    if (attributes) {
-      const inspireId = parcelIdSchema.parse(attributes.inspireId);
-      const group = groups.get(inspireId) ?? {
-        attributes: { ...attributes, inspireId },
-        features: [],
-      };
-      group.features.push(feature);
-      groups.set(inspireId, group);
-    }
-  }
-  return [...groups.values()];
+    const inspireId = attributes && parcelIdSchema.parse(attributes.inspireId);
+    return inspireId ? { attributes: { ...attributes, inspireId }, ...feature } : [];
+  });
+  return [...groupBy(parcelFeatures, ({ attributes }) => attributes.inspireId).values()];
 }
 
 function removeDuplicates<Value>(values: Value[]): Value[] {
-  return values.length === 1
-    ? values
-    : [...new Map(values.map((value) => [JSON.stringify(value), value])).values()];
+  return values.length === 1 ? values : deduplicateBy(values, JSON.stringify);
 }
 
 /** Spain repeats members and rings, which would multiply the computed area. */
@@ -61,7 +52,8 @@ function inferEpsgCode({ coordinates }: MultiPolygon, gridEpsgCode = WGS84_EPSG_
 /** Features with the same identifier become one parcel. Throws for a parcel with no identifier. */
 export function readParcels(source: FeatureFormat, allFeatures: Feature[]): ParcelList {
   const list: ParcelList = { parcels: [], unsupportedIds: [] };
-  for (const { attributes, features } of groupFeaturesByParcel(source, allFeatures)) {
+  for (const features of groupFeaturesByParcel(source, allFeatures)) {
+    const [{ attributes }] = features;
     const geometries = features.map(({ geometry }) => geometry);
     if (geometries.every((geometry) => geometry !== null)) {
       const geometry = mergeGeometries(geometries);

@@ -1,3 +1,4 @@
+import { sampleEvenly } from '@/domain/collections';
 import {
   computeBoundingBox,
   expandBoundingBox,
@@ -38,8 +39,7 @@ export async function findNearestStreetName(
   const corners = geometry.coordinates
     .flat(2)
     .filter((corner) => isInBoundingBox(corner, centralBox));
-  const step = Math.ceil(corners.length / MAX_CORNER_COUNT);
-  const samples = [center, ...corners.filter((_corner, index) => index % step === 0)];
+  const samples = [center, ...sampleEvenly(corners, MAX_CORNER_COUNT)];
   const roads = await streetSource.findFeatures(
     'roads',
     expandBoundingBox(computeBoundingBox(samples), MAX_STREET_DISTANCE_M),

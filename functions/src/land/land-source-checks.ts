@@ -1,3 +1,4 @@
+import { deduplicateBy } from '@/domain/collections';
 import { createBoxPolygon } from '@/domain/formats/polygon-geometry';
 import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
 import { expandBoundingBox } from '@/domain/geometry/bounding-box';
@@ -96,9 +97,9 @@ function definePlanningCheck(service: PlanningService, readGridFile: ReadGridFil
 }
 
 export function listLandSourceChecks(readGridFile: ReadGridFile): SourceCheck[] {
-  const planningServices = new Map(planningSources.map((source) => [source.id, source]));
+  const planningServices = deduplicateBy(planningSources, ({ id }) => id);
   return [
-    ...[...planningServices.values()].map((service) => definePlanningCheck(service, readGridFile)),
+    ...planningServices.map((service) => definePlanningCheck(service, readGridFile)),
     ...ZONE_SERVICES.map((service) => defineZoneCheck(service, readGridFile)),
     ...ELEVATION_SERVICES.map(defineElevationCheck),
     ...VALUATION_SERVICES.map((service) => defineValuationCheck(service, readGridFile)),

@@ -1,10 +1,11 @@
-import { round } from '@turf/helpers';
+import { groupBy } from '@/domain/collections';
 import {
   computeGeometryBoundingBox,
   doBoundingBoxesIntersect,
 } from '@/domain/geometry/bounding-box';
 import type { MultiPolygon } from '@/domain/geometry/geometry-types';
 import { ZONE_KINDS, type ZoneShare } from '@/domain/land/land-data';
+import { roundDecimal } from '@/domain/round-decimal';
 import { computeCoveredFraction } from './covered-fraction';
 import type { Zone } from './find-zones';
 
@@ -18,28 +19,13 @@ export function computeZoneShares(parcelGeometry: MultiPolygon, zones: Zone[]): 
   const nearbyZones = zones.filter(({ geometry }) =>
     doBoundingBoxesIntersect(computeGeometryBoundingBox(geometry), parcelBox),
   );
-  if (nearbyZones.length === 0) {
-    return [];
-  }
-  const groups = new Map<string, Zone[]>();
-  for (const zone of nearbyZones) {
-    const key = `${zone.kind}/${zone.name}`;
-    const group = groups.get(key) ?? [];
-    group.push(zone);
-    groups.set(key, group);
-  }
-  return [...groups.values()]
-    .map((group) => ({
-      kind: group[0].kind,
-      name: group[0].name,
-      fraction: round(
-        computeCoveredFraction(
-          parcelGeometry,
-          group.map(({ geometry }) => geometry),
-        ),
-        FRACTION_DECIMAL_COUNT,
-      ),
-    }))
+  return [...groupBy(nearbyZones, ({ kind, name }) => `${kind}/${name}`).values()]
+    .map((group) => {
+      const [{ kind, name }] = group;
+      const geometries = group.map(({ geometry }) => geometry);
+      const fraction = computeCoveredFraction(parcelGeometry, geometries);
+      return { kind, name, fraction: roundDecimal(fraction, FRACTION_DECIMAL_COUNT) };
+    })
     .filter(({ fraction }) => fraction > 0)
     .sort((first, second) => KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind));
 }

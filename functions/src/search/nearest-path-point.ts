@@ -1,3 +1,4 @@
+import { findMinBy } from '@/domain/collections';
 import type { LatLon, Position } from '@/domain/geometry/geometry-types';
 import { projectOntoSegment } from '@/domain/geometry/segment-projection';
 import { projectToWorld, unprojectFromWorld } from '@/domain/geometry/web-mercator';
@@ -15,8 +16,6 @@ export function findNearestPathPoint(paths: Position[][], { lat, lon }: LatLon):
     .flatMap((path) =>
       path.slice(1).map((end, index) => projectOntoSegment(target, path[index], end)),
     );
-  const [x, y] = projections.reduce((nearest, projection) =>
-    projection.distance < nearest.distance ? projection : nearest,
-  ).nearestPosition;
+  const [x, y] = findMinBy(projections, ({ distance }) => distance).nearestPosition;
   return unprojectFromWorld({ x, y });
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '@/domain/collections';
 import { loadDrawingConverter } from '@/domain/drawing/load-drawing-converter';
 import { measureDrawing } from '@/domain/drawing/measure-drawing';
 import { computeTotalArea, type TotalArea } from '@/domain/geometry/compute-total-area';
@@ -37,10 +38,6 @@ async function loadOutline(
   return outline && { ...outline, isSimplified: false };
 }
 
-function sumAreasM2(items: GeometryRecord[]): number {
-  return items.reduce((sumM2, item) => sumM2 + (getItemAreaM2(item) ?? 0), 0);
-}
-
 /** Each figure is the area of a union. Touches are handled between two unions. */
 export async function loadProjectTotals(
   context: TotalsContext,
@@ -71,7 +68,8 @@ export async function loadProjectTotals(
       subtotals.set(lot?.name, await measureUnion(items));
     } else {
       // No two items of the project overlap, so the union of a lot equals its sum.
-      subtotals.set(lot?.name, { areaM2: sumAreasM2(items), hasOverlap: false });
+      const areaM2 = sumBy(items, (item) => getItemAreaM2(item) ?? 0);
+      subtotals.set(lot?.name, { areaM2, hasOverlap: false });
     }
   }
   return {

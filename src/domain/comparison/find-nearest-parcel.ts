@@ -1,4 +1,5 @@
 import { clamp } from '../clamp';
+import { sampleEvenly, sumBy } from '../collections';
 import type { BoundingBox, LatLon, Position } from '../geometry/geometry-types';
 import { mapRings, toLatLon } from '../geometry/positions';
 import { computeOffset, createLocalPlane, measureOffsetM } from '../positioning/local-plane';
@@ -10,10 +11,10 @@ const MAX_SAMPLE_COUNT = 50;
 const OUTSIDE_PENALTY_M = 0.01;
 
 function sumDistancesToBoxM(points: LatLon[], [west, south, east, north]: BoundingBox): number {
-  return points.reduce((sumM, point) => {
+  return sumBy(points, (point) => {
     const nearest = { lat: clamp(point.lat, south, north), lon: clamp(point.lon, west, east) };
-    return sumM + measureOffsetM(computeOffset(point, nearest));
-  }, 0);
+    return measureOffsetM(computeOffset(point, nearest));
+  });
 }
 
 function sumDistancesToBoundaryM(points: LatLon[], { snapshot }: ProjectParcel): number {
@@ -25,13 +26,11 @@ function sumDistancesToBoundaryM(points: LatLon[], { snapshot }: ProjectParcel):
   const { coordinates } = mapRings(snapshot.geometry, (ring) =>
     ring.map(toLatLon).map(projectPoint),
   );
-  return points
-    .map(projectPoint)
-    .map(createBoundaryLocator(coordinates))
-    .reduce(
-      (sumM, { distance, isInside }) => sumM + distance + (isInside ? 0 : OUTSIDE_PENALTY_M),
-      0,
-    );
+  const locations = points.map(projectPoint).map(createBoundaryLocator(coordinates));
+  return sumBy(
+    locations,
+    ({ distance, isInside }) => distance + (isInside ? 0 : OUTSIDE_PENALTY_M),
+  );
 }
 
 /** The parcel whose boundary `points` follow most closely. It loads only those that could be. */
@@ -40,8 +39,7 @@ export async function findNearestParcel<Summary extends { boundingBox: BoundingB
   summaries: readonly Summary[],
   loadParcel: (summary: Summary) => Promise<ProjectParcel | null>,
 ): Promise<ProjectParcel | null> {
-  const step = Math.ceil(points.length / MAX_SAMPLE_COUNT);
-  const samples = points.filter((_point, index) => index % step === 0);
+  const samples = sampleEvenly(points, MAX_SAMPLE_COUNT);
   const candidates = summaries
     .map((summary) => ({ summary, lowerBoundM: sumDistancesToBoxM(samples, summary.boundingBox) }))
     .sort((first, second) => first.lowerBoundM - second.lowerBoundM);

@@ -1,3 +1,4 @@
+import { findMinBy } from '../collections';
 import { intersectPolygons, subtractPolygons, unitePolygons } from '../geometry/clip-polygons';
 import type { Position, Ring } from '../geometry/geometry-types';
 import { computePolygonsArea } from '../geometry/planar';
@@ -69,11 +70,9 @@ function encloseSection(section: readonly BoundaryLocation[]): Ring[][] {
     ...section.map(({ position }) => position),
     end.nearestPosition,
   ];
-  return listRingPaths(start.ring, end.sideIndex, start.sideIndex)
-    .map((returnPath) => unitePolygons([[[...line, ...returnPath]]]))
-    .reduce((first, second) =>
-      computePolygonsArea(second) < computePolygonsArea(first) ? second : first,
-    );
+  const returnPaths = listRingPaths(start.ring, end.sideIndex, start.sideIndex);
+  const enclosures = returnPaths.map((returnPath) => unitePolygons([[[...line, ...returnPath]]]));
+  return findMinBy(enclosures, (polygons) => computePolygonsArea(polygons));
 }
 
 /** `locations` are those of the vertices of an open line. */

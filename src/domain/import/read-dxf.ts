@@ -1,3 +1,4 @@
+import { groupBy } from '../collections';
 import {
   decodeDxfAttributes,
   decodeDxfText,
@@ -144,12 +145,8 @@ export function* readDxf(text: string): Steps<SourceLayer[]> {
   const epsgCode = entities.find(({ attributes }) => attributes?.epsg)?.attributes?.epsg;
   const crs = epsgCode ? resolveCrsName(`EPSG:${epsgCode}`) : null;
 
-  const entitiesByLayer = new Map<string, Entity[]>();
-  for (const entity of crs ? entities.filter((other) => !isExportedAnnotation(other)) : entities) {
-    const layerEntities = entitiesByLayer.get(entity.layerName) ?? [];
-    layerEntities.push(entity);
-    entitiesByLayer.set(entity.layerName, layerEntities);
-  }
+  const shapeEntities = crs ? entities.filter((entity) => !isExportedAnnotation(entity)) : entities;
+  const entitiesByLayer = groupBy(shapeEntities, ({ layerName }) => layerName);
   const featureSteps = chainSteps([...entitiesByLayer.values()], listLayerFeatures);
   const featuresByLayer = yield* scaleSteps(featureSteps, 0.7, 1);
   return [...entitiesByLayer.keys()].map((name, index) => ({

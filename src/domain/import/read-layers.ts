@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { CountryCode } from '../country/country-code';
 import { matchGridPoint } from '../geodesy/written-grid-values';
 import { computeBoundingBox } from '../geometry/bounding-box';
@@ -126,9 +127,8 @@ export function* readLayers(
   }
 
   const shapes = (yield* chainSteps(layers, readLayer)).flat();
-  const skippedFeatureCount = layers
-    .flatMap(({ features }) => features)
-    .reduce((count, { skippedCount }) => count + skippedCount, 0);
+  const allFeatures = layers.flatMap(({ features }) => features);
+  const skippedFeatureCount = sumBy(allFeatures, ({ skippedCount }) => skippedCount);
   const crsName = layers.find((layer) => listLayerParts(layer).length > 0)?.crs?.name;
   return { shapes, crsName, skippedFeatureCount, outsideFeatureCount };
 }

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { LIMITS } from '../limits';
 import { IMPORT_LIMITS } from './imported-shape';
 import { countPartVertices, listLayerParts, type SourceLayer } from './source-layer';
@@ -42,14 +43,13 @@ export function summarizeLayers(layers: readonly SourceLayer[]): LayerSummary[] 
 }
 
 export function areLayersWithinLimits(layers: readonly LayerSummary[]): boolean {
-  const sumCounts = (getCount: (layer: LayerSummary) => number): number =>
-    layers.reduce((sum, layer) => sum + getCount(layer), 0);
-  const shapeCount = sumCounts(
+  const shapeCount = sumBy(
+    layers,
     ({ outlineCount, lineCount, pointCount }) => outlineCount + lineCount + Math.min(pointCount, 1),
   );
   return (
     shapeCount <= IMPORT_LIMITS.shapeCount &&
-    sumCounts(({ vertexCount }) => vertexCount) <= IMPORT_LIMITS.pointCount &&
+    sumBy(layers, ({ vertexCount }) => vertexCount) <= IMPORT_LIMITS.pointCount &&
     layers.every(({ pointCount }) => pointCount <= LIMITS.drawingVertexCount)
   );
 }

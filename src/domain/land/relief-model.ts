@@ -1,4 +1,5 @@
 import { clamp } from '../clamp';
+import { sampleEvenly } from '../collections';
 import type { Boundary, Corner } from '../geometry/boundary';
 import type { LatLon } from '../geometry/geometry-types';
 import { computeOffset } from '../positioning/local-plane';
@@ -98,8 +99,7 @@ function selectCornerLabels(
       labels.push({ number: corner.number, point });
     }
   }
-  const stride = Math.ceil(labels.length / MAX_LABEL_COUNT);
-  return labels.filter((_label, index) => index % stride === 0);
+  return sampleEvenly(labels, MAX_LABEL_COUNT);
 }
 
 export function createReliefModel(

@@ -1,3 +1,4 @@
+import { findMinBy } from '../collections';
 import { createLocalConverter } from '../geometry/local-converter';
 import type { Boundary, Side } from '../geometry/boundary';
 import type { LatLon, Outline, Position } from '../geometry/geometry-types';
@@ -50,17 +51,16 @@ export function createLineGuide(boundary: Boundary, outline: Outline | null): Li
     const origin = projectPoint(position);
     const projectOntoSide = (side: Side): SegmentProjection =>
       projectOntoSegment(origin, vertices[side.from.number - 1], vertices[side.to.number - 1]);
-    const nearest = boundary.sides
-      .map((candidate) => ({ side: candidate, distanceM: projectOntoSide(candidate).distance }))
-      .reduce((first, second) => (second.distanceM < first.distanceM ? second : first));
-    const side = chosenSide ?? nearest.side;
+    const measureDistanceM = (side: Side): number => projectOntoSide(side).distance;
+    const nearestSide = findMinBy(boundary.sides, measureDistanceM);
+    const side = chosenSide ?? nearestSide;
     const { fraction, nearestPosition, distance } = projectOntoSide(side);
     return {
       side,
       distanceM: distance,
       bearingDeg: computePlanarBearing(origin, nearestPosition),
       alongM: fraction * side.lengthM,
-      placement: outline && findPlacement(position, outline, nearest.distanceM),
+      placement: outline && findPlacement(position, outline, measureDistanceM(nearestSide)),
       isOnLine: distance <= ON_LINE_DISTANCE_M && position.signal === 'good',
     };
   };

@@ -1,3 +1,4 @@
+import { findMinBy } from '../collections';
 import type { Corner } from '../geometry/boundary';
 import type { LatLon } from '../geometry/geometry-types';
 import { createLocalPlane, measureOffsetM } from '../positioning/local-plane';
@@ -19,8 +20,5 @@ export function findPrevious<Item extends Numbered>(items: readonly Item[], numb
 
 export function findNearestCorner(corners: readonly Corner[], point: LatLon): Corner {
   const { projectPoint } = createLocalPlane(point);
-  return corners
-    .map((corner) => ({ corner, distanceM: measureOffsetM(projectPoint(corner)) }))
-    .reduce((nearest, candidate) => (candidate.distanceM < nearest.distanceM ? candidate : nearest))
-    .corner;
+  return findMinBy(corners, (corner) => measureOffsetM(projectPoint(corner)));
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { clamp } from '../clamp';
+import { sumBy } from '../collections';
 import { AppError } from '../errors/app-error';
 import { assertLimit } from '../errors/assert-limit';
 import { LIMITS } from '../limits';
@@ -84,13 +85,11 @@ export function averageFixes(fixes: readonly Fix[], startedAtMs: number): Marked
     );
   }
 
-  const sumValues = (getValue: (fix: Fix) => number): number =>
-    usableFixes.reduce((sum, fix) => sum + getValue(fix), 0);
-  const totalWeight = sumValues((fix) => 1 / fix.accuracyM ** 2);
+  const totalWeight = sumBy(usableFixes, (fix) => 1 / fix.accuracyM ** 2);
   return {
-    lat: sumValues((fix) => fix.lat / fix.accuracyM ** 2) / totalWeight,
-    lon: sumValues((fix) => fix.lon / fix.accuracyM ** 2) / totalWeight,
-    accuracyM: sumValues((fix) => fix.accuracyM) / usableFixes.length,
+    lat: sumBy(usableFixes, (fix) => fix.lat / fix.accuracyM ** 2) / totalWeight,
+    lon: sumBy(usableFixes, (fix) => fix.lon / fix.accuracyM ** 2) / totalWeight,
+    accuracyM: sumBy(usableFixes, (fix) => fix.accuracyM) / usableFixes.length,
     receiver,
   };
 }

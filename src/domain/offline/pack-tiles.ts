@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import type { BoundingBox } from '../geometry/geometry-types';
 import { MIN_TILE_ZOOMS, PACK_LAYERS, type PackLayer, type Tile } from '../tiles/tile-layers';
 import type { OfflinePack } from './offline-pack';
@@ -60,8 +61,8 @@ export function estimatePackSize(regions: readonly BoundingBox[]): {
 
 /** The size of all `packs` on disk. A tile of several packs counts once, at the mean tile size. */
 export function estimateStoredBytes(packs: readonly OfflinePack[]): number {
-  const totalBytes = packs.reduce((sum, pack) => sum + pack.bytes, 0);
-  const storedTileCount = packs.reduce((sum, pack) => sum + pack.storedTileCount, 0);
+  const totalBytes = sumBy(packs, (pack) => pack.bytes);
+  const storedTileCount = sumBy(packs, (pack) => pack.storedTileCount);
   const { tileCount: distinctTileCount } = estimatePackSize(packs.flatMap((pack) => pack.regions));
   return storedTileCount > distinctTileCount
     ? (totalBytes * distinctTileCount) / storedTileCount

@@ -1,3 +1,4 @@
+import { deduplicateBy } from '../collections';
 import { formatCorner } from '../geodesy/format-coordinate';
 import { convertWithinGrid } from '../geodesy/grid-converter';
 import type { LatLon } from '../geometry/geometry-types';
@@ -151,13 +152,8 @@ export function describeInspection(
   ]);
   const columns = listInspectionColumns(createPositionFormatter(report, shape, context), context);
   // A later visit starts with the note of the previous one, which is printed once.
-  const visitsByNote = new Map(
-    listVisits(report, shape, context).map((visit) => [
-      `${visit.cornerName}\n${visit.record.note}`,
-      visit,
-    ]),
-  );
-  const notes = [...visitsByNote.values()]
+  const visits = listVisits(report, shape, context);
+  const notes = deduplicateBy(visits, ({ cornerName, record }) => `${cornerName}\n${record.note}`)
     .filter(({ record }) => record.note.trim() !== '')
     .map(({ record, cornerName }): ReportBlock => ({
       type: 'text',

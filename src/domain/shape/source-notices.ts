@@ -1,3 +1,4 @@
+import { deduplicateBy } from '../collections';
 import type { Parcel } from '../parcel/parcel';
 import { getSourceAttribution } from '../parcel/source-attributions';
 import type { Shape } from './shape';
@@ -7,13 +8,11 @@ export function listAttributionNotices(
   sources: readonly Pick<Parcel, 'sourceId' | 'fetchedAt'>[],
 ): string[] {
   // A notice depends only on the source and the year.
-  const sourcesByKey = new Map(
-    sources.map((source) => [
-      `${source.sourceId}/${new Date(source.fetchedAt).getUTCFullYear()}`,
-      source,
-    ]),
+  const distinctSources = deduplicateBy(
+    sources,
+    ({ sourceId, fetchedAt }) => `${sourceId}/${new Date(fetchedAt).getUTCFullYear()}`,
   );
-  const notices = [...sourcesByKey.values()].flatMap((source) => {
+  const notices = distinctSources.flatMap((source) => {
     const attribution = getSourceAttribution(source);
     if (!attribution) {
       return [];

@@ -1,3 +1,4 @@
+import { deduplicateBy } from '../collections';
 import type { LatLon } from '../geometry/geometry-types';
 import { listSourceAttributions, type SourceAttribution } from '../parcel/source-attributions';
 import type { Credit } from '../licences';
@@ -52,15 +53,8 @@ export function createCadastreCredit({
   return { name, licence, licenceUrl, notice: notices.join(' ') || undefined };
 }
 
-/** Keeps one credit for each publisher name. */
-export function deduplicateCredits<Item extends { name: string }>(
-  credits: readonly Item[],
-): Item[] {
-  return [...new Map(credits.map((credit) => [credit.name, credit])).values()];
-}
-
 export function formatCredits(credits: readonly { name: string }[]): string {
-  const names = deduplicateCredits(credits).map(({ name }) => name);
+  const names = [...new Set(credits.map(({ name }) => name))];
   return `© ${names.join(' · ')}`;
 }
 
@@ -75,13 +69,14 @@ export function listMapCredits(
 ): Credit[] {
   const regions = findRegionsAtPoint(point);
   const overlays = OVERLAY_LAYERS.filter((layer) => layers.includes(layer));
-  const credits = deduplicateCredits([
+  const sources = [
     ...listSourceAttributions(timeMs)
       .filter((cadastre) => isCadastreInRegions(cadastre, regions))
       .map(createCadastreCredit),
     ...(layers.includes('street-map') ? [] : listLayerSources('imagery', regions)),
     ...overlays.flatMap((layer) => listLayerSources(layer, regions)),
-  ]);
+  ];
+  const credits = deduplicateBy(sources, ({ name }) => name);
   // The imagery layer also draws street data, in its overview.
   return layers.some(isStreetTileLayer) ? [STREET_CREDIT, ...credits] : [...credits, STREET_CREDIT];
 }

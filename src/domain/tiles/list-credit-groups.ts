@@ -1,9 +1,10 @@
 import type { TFunction } from 'i18next';
+import { deduplicateBy } from '../collections';
 import { COUNTRY_CODES } from '../country/country-code';
 import { listSourceAttributions } from '../parcel/source-attributions';
 import { ADDRESS_CREDITS } from '../search/address-credits';
 import { GRID_CREDITS, LOCALITY_CREDITS } from './bundled-data-credits';
-import { createCadastreCredit, deduplicateCredits } from './layer-attribution';
+import { createCadastreCredit } from './layer-attribution';
 import type { Credit } from '../licences';
 import { MAP_SOURCES, type MapTopic } from './map-sources';
 import { STREET_CREDIT } from './street-credit';
@@ -28,7 +29,7 @@ function listTopicCredits(topic: MapTopic, t: TFunction): LocatedCredit[] {
       );
       return { ...source, countryName: countryCode && t(`countries.${countryCode}`) };
     });
-  return deduplicateCredits(credits);
+  return deduplicateBy(credits, ({ name }) => name);
 }
 
 /** Every data source of the app. `timeMs` sets the year in the copyright notices. */

@@ -5,6 +5,7 @@ import {
   type Query,
   type QueryDocumentSnapshot,
 } from 'firebase-admin/firestore';
+import { sampleEvenly } from '@/domain/collections';
 import { updateCells } from './cell-documents';
 import { getTitleCollection, type TitleDocument } from './title-documents';
 
@@ -31,8 +32,7 @@ export async function findMatchingAuthority(
   inspireIds: readonly string[],
 ): Promise<string | null> {
   const titles = getTitleCollection(firestore);
-  const stride = Math.ceil(inspireIds.length / SAMPLE_SIZE);
-  const sample = inspireIds.filter((_, index) => index % stride === 0);
+  const sample = sampleEvenly(inspireIds, SAMPLE_SIZE);
   const snapshots = await firestore.getAll(...sample.map((inspireId) => titles.doc(inspireId)), {
     fieldMask: ['authorityIds'],
   });

@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/collections';
 import type { MultiPolygon } from '@/domain/geometry/geometry-types';
 import {
   CONSTRAINT_KINDS,
@@ -29,11 +30,7 @@ function listNames(
   constraints: Constraint[],
   parcel: MultiPolygon,
 ): string[] {
-  const groups = new Map<string, Constraint[]>();
-  for (const constraint of constraints) {
-    const key = constraint.name.toLowerCase();
-    groups.set(key, [...(groups.get(key) ?? []), constraint]);
-  }
+  const groups = groupBy(constraints, ({ name }) => name.toLowerCase());
   // One data set gives a listed building's grade after its name, and another only the name.
   const detailedKeys = new Set(
     [...groups.keys()].flatMap((key) => /^(.+) \(.+\)$/.exec(key)?.[1] ?? []),
