@@ -28,7 +28,7 @@ export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => nu
 /** The first item with the least value. `items` must not be empty. */
 export function findMinBy<Item>(items: readonly Item[], getValue: (item: Item) => number): Item {
   const values = items.map((item) => getValue(item));
-  return items[values.indexOf(values.reduce((least, value) => (value < least ? value : least)))];
+  return items[values.reduce((best, value, index) => (value < values[best] ? index : best), 0)];
 }
 
 /** At most `maxCount` evenly spaced items, starting with the first. */

@@ -12,8 +12,9 @@ import {
   computeSignedArea,
 } from '@/domain/geometry/planar';
 import type { BoundaryStretch, SharedBoundary } from '@/domain/parcel/parcel';
+import { createPositionPlane } from '@/domain/positioning/position-plane';
 import type { CadastreParcel } from './cadastre';
-import { createPlaneProjector } from './parcel-plane';
+import { expandPlanarBox } from './planar-box';
 import { createBoundaryDescriber } from './shared-boundary';
 
 export type ParcelGeometry = Pick<CadastreParcel, 'inspireId' | 'geometry' | 'boundingBox'>;
@@ -56,10 +57,8 @@ function listSides({ coordinates }: MultiPolygon): Side[] {
 
 function indexSides(sides: readonly Side[]): Flatbush {
   const index = new Flatbush(sides.length);
-  const marginM = ADJACENCY_TOLERANCE_M;
   for (const { from, to } of sides) {
-    const [west, south, east, north] = computeBoundingBox([from, to]);
-    index.add(west - marginM, south - marginM, east + marginM, north + marginM);
+    index.add(...expandPlanarBox(computeBoundingBox([from, to]), ADJACENCY_TOLERANCE_M));
   }
   index.finish();
   return index;
@@ -118,7 +117,7 @@ export function findNeighbours<Candidate extends ParcelGeometry>(
   parcel: ParcelGeometry & Pick<CadastreParcel, 'nationalGeometry'>,
   candidates: readonly Candidate[],
 ): Neighbour<Candidate>[] {
-  const projectGeometry = createPlaneProjector(parcel.geometry);
+  const { projectGeometry } = createPositionPlane(parcel.geometry.coordinates[0][0][0]);
   const planeGeometry = projectGeometry(parcel.geometry);
   const sides = listSides(planeGeometry);
   const sideIndex = indexSides(sides);

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { roundDecimal } from '../../../src/domain/round-decimal';
 
 const ISO_DATE_LENGTH = 'YYYY-MM-DD'.length;
 const isoDateSchema = z.iso.date();
 
 /** Sources send 0, or text such as `UNPOPULATED`, for a missing area. */
 export function parseArea(text: string | undefined, squareMetresPerUnit = 1): number | undefined {
-  const areaM2 = Math.round(Number(text) * squareMetresPerUnit * 100) / 100;
+  const areaM2 = roundDecimal(Number(text) * squareMetresPerUnit, 2);
   return Number.isFinite(areaM2) && areaM2 > 0 ? areaM2 : undefined;
 }
 

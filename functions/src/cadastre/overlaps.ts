@@ -3,8 +3,8 @@ import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
 import { intersectPolygons } from '@/domain/geometry/clip-polygons';
 import type { MultiPolygon, Ring } from '@/domain/geometry/geometry-types';
 import { computePlanarLength, computePolygonsArea } from '@/domain/geometry/planar';
+import { createPositionPlane } from '@/domain/positioning/position-plane';
 import { ADJACENCY_TOLERANCE_M, listOthersInBox, type ParcelGeometry } from './adjacency';
-import { createPlaneProjector } from './parcel-plane';
 import { expandPlanarBox } from './planar-box';
 
 /** Keeps the sides that cropping adds away from the other parcel. */
@@ -30,7 +30,7 @@ export function findOverlappingParcels<Candidate extends ParcelGeometry>(
   parcel: ParcelGeometry,
   candidates: readonly Candidate[],
 ): Candidate[] {
-  const projectGeometry = createPlaneProjector(parcel.geometry);
+  const { projectGeometry } = createPositionPlane(parcel.geometry.coordinates[0][0][0]);
   const geometry = projectGeometry(parcel.geometry);
   const areaM2 = computePolygonsArea(geometry.coordinates);
   return listOthersInBox(parcel, candidates, parcel.boundingBox).filter((candidate) => {

@@ -1,4 +1,4 @@
-import { radiansToDegrees, round } from '@turf/helpers';
+import { radiansToDegrees } from '@turf/helpers';
 import {
   computeGeometryBoundingBox,
   expandBoundingBox,
@@ -9,6 +9,7 @@ import { normalizeAngleDeg } from '@/domain/geometry/planar';
 import { isPointInOutline } from '@/domain/geometry/point-in-outline';
 import { toLatLon } from '@/domain/geometry/positions';
 import { ELEVATION_GRID_SIZE, type Terrain } from '@/domain/land/land-data';
+import { computeDirectionDeg } from '@/domain/positioning/angles';
 import {
   addOffsets,
   computeOffset,
@@ -16,6 +17,7 @@ import {
   measureOffsetM,
   type Offset,
 } from '@/domain/positioning/local-plane';
+import { roundDecimal } from '@/domain/round-decimal';
 import type { ElevationSource } from './elevation-sources';
 import { loadHeightField, type HeightField } from './height-field';
 
@@ -69,8 +71,7 @@ function computeAspectDeg(gradients: Offset[]): number | null {
   if (getSlopeDeg(meanGradient) < MIN_ASPECT_SLOPE_DEG) {
     return null;
   }
-  const uphillDeg = radiansToDegrees(Math.atan2(meanGradient.eastM, meanGradient.northM));
-  return normalizeAngleDeg(Math.round(uphillDeg + 180));
+  return normalizeAngleDeg(Math.round(computeDirectionDeg(meanGradient) + 180));
 }
 
 export async function computeTerrain(
@@ -80,7 +81,8 @@ export async function computeTerrain(
   const parcelBox = computeGeometryBoundingBox(geometry);
   const gridBox = getSquareGridBox(parcelBox);
   const heightField = await loadHeightField(source, gridBox);
-  const getRoundedHeightM = (point: LatLon): number => round(heightField.getHeightM(point), 2);
+  const getRoundedHeightM = (point: LatLon): number =>
+    roundDecimal(heightField.getHeightM(point), 2);
 
   const vertices = geometry.coordinates.flat(2).map(toLatLon);
   const interiorPoints = listGridPoints(parcelBox, SAMPLES_PER_SIDE).filter((point) =>
@@ -96,9 +98,9 @@ export async function computeTerrain(
   return {
     minElevationM: heightsM.reduce((first, second) => Math.min(first, second)),
     maxElevationM: heightsM.reduce((first, second) => Math.max(first, second)),
-    meanSlopeDeg: round(slopeSumDeg / gradients.length, 1),
+    meanSlopeDeg: roundDecimal(slopeSumDeg / gradients.length, 1),
     aspectDeg: computeAspectDeg(gradients),
-    resolutionM: round(heightField.resolutionM, 1),
+    resolutionM: roundDecimal(heightField.resolutionM, 1),
     grid: {
       boundingBox: gridBox,
       heightsM: listGridPoints(gridBox, ELEVATION_GRID_SIZE).map(getRoundedHeightM),

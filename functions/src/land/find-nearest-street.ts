@@ -6,9 +6,9 @@ import {
 } from '@/domain/geometry/bounding-box';
 import type { MultiPolygon, Position } from '@/domain/geometry/geometry-types';
 import { findInteriorPoint } from '@/domain/geometry/interior-point';
-import { toLatLon, toLonLatPosition } from '@/domain/geometry/positions';
+import { toLonLatPosition } from '@/domain/geometry/positions';
 import { projectOntoSegment } from '@/domain/geometry/segment-projection';
-import { createLocalPlane } from '@/domain/positioning/local-plane';
+import { createPositionPlane } from '@/domain/positioning/position-plane';
 import type { StreetSource } from '../streets/street-source';
 
 const MAX_STREET_DISTANCE_M = 150;
@@ -45,11 +45,7 @@ export async function findNearestStreetName(
     expandBoundingBox(computeBoundingBox(samples), MAX_STREET_DISTANCE_M),
   );
 
-  const plane = createLocalPlane(toLatLon(center));
-  function projectPosition(position: Position): Position {
-    const { eastM, northM } = plane.projectPoint(toLatLon(position));
-    return [eastM, northM];
-  }
+  const { projectPosition } = createPositionPlane(center);
   const planarSamples = samples.map(projectPosition);
   let nearestName: string | null = null;
   let nearestDistanceM = MAX_STREET_DISTANCE_M;

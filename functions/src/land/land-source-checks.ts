@@ -2,7 +2,7 @@ import { deduplicateBy } from '@/domain/collections';
 import { createBoxPolygon } from '@/domain/formats/polygon-geometry';
 import type { ReadGridFile } from '@/domain/geodesy/grid-converter';
 import { expandBoundingBox } from '@/domain/geometry/bounding-box';
-import type { MultiPolygon, Ring } from '@/domain/geometry/geometry-types';
+import type { MultiPolygon } from '@/domain/geometry/geometry-types';
 import { getCheckPoint } from '../raster/check-points';
 import { getTileAtPoint } from '../raster/tile-math';
 import type { SourceCheck } from '../upstream/source-check';
@@ -78,7 +78,7 @@ function definePlanningCheck(service: PlanningService, readGridFile: ReadGridFil
       const box = expandBoundingBox([lon, lat, lon, lat], ZONE_SEARCH_RADIUS_M);
       const area: MultiPolygon = {
         type: 'MultiPolygon',
-        coordinates: [createBoxPolygon(box).coordinates as Ring[]],
+        coordinates: [createBoxPolygon(box).coordinates],
       };
       const constraintLists = await Promise.all(
         planningSources

@@ -1,8 +1,9 @@
 import { clamp } from '../clamp';
 import { sampleEvenly, sumBy } from '../collections';
-import type { BoundingBox, LatLon, Position } from '../geometry/geometry-types';
-import { mapRings, toLatLon } from '../geometry/positions';
-import { computeOffset, createLocalPlane, measureOffsetM } from '../positioning/local-plane';
+import type { BoundingBox, LatLon } from '../geometry/geometry-types';
+import { toLonLatPosition } from '../geometry/positions';
+import { computeOffset, measureOffsetM } from '../positioning/local-plane';
+import { createPositionPlane } from '../positioning/position-plane';
 import type { ProjectParcel } from '../project/entities';
 import { createBoundaryLocator } from './boundary-locator';
 
@@ -18,15 +19,9 @@ function sumDistancesToBoxM(points: LatLon[], [west, south, east, north]: Boundi
 }
 
 function sumDistancesToBoundaryM(points: LatLon[], { snapshot }: ProjectParcel): number {
-  const plane = createLocalPlane(points[0]);
-  const projectPoint = (point: LatLon): Position => {
-    const { eastM, northM } = plane.projectPoint(point);
-    return [eastM, northM];
-  };
-  const { coordinates } = mapRings(snapshot.geometry, (ring) =>
-    ring.map(toLatLon).map(projectPoint),
-  );
-  const locations = points.map(projectPoint).map(createBoundaryLocator(coordinates));
+  const { projectPosition, projectGeometry } = createPositionPlane(toLonLatPosition(points[0]));
+  const locatePosition = createBoundaryLocator(projectGeometry(snapshot.geometry).coordinates);
+  const locations = points.map(toLonLatPosition).map(projectPosition).map(locatePosition);
   return sumBy(
     locations,
     ({ distance, isInside }) => distance + (isInside ? 0 : OUTSIDE_PENALTY_M),

@@ -12,6 +12,11 @@ export const LENGTH_UNITS: Record<LengthUnit, UnitDefinition> = {
   ft: { symbol: 'ft', factor: 0.3048, decimalCount: 2 },
 };
 
+export const LARGE_LENGTH_UNITS: Record<LengthUnit, Omit<UnitDefinition, 'decimalCount'>> = {
+  m: { symbol: 'km', factor: 1000 },
+  ft: { symbol: 'mi', factor: 1609.344 },
+};
+
 export const AREA_UNITS: Record<AreaUnit, UnitDefinition> = {
   m2: { symbol: 'm²', factor: 1, decimalCount: 0 },
   ha: { symbol: 'ha', factor: 10_000, decimalCount: 4 },

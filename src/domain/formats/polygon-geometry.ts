@@ -32,8 +32,10 @@ export function readPolygonGeometry(geometry: unknown): MultiPolygon | null {
   );
 }
 
-export function createBoxPolygon([west, south, east, north]: BoundingBox): Polygon {
+export function createBoxPolygon([west, south, east, north]: BoundingBox): Polygon & {
+  coordinates: Ring[];
+} {
   // prettier-ignore
-  const ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
+  const ring: Ring = [[west, south], [east, south], [east, north], [west, north], [west, south]];
   return { type: 'Polygon', coordinates: [ring] };
 }

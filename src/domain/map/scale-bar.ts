@@ -1,12 +1,8 @@
-import { LENGTH_UNITS } from '../format/units';
+import { LARGE_LENGTH_UNITS, LENGTH_UNITS } from '../format/units';
 import type { LengthUnit } from '../preferences';
 import { getMetresPerPixel, type Viewport } from './viewport';
 
 const MAX_WIDTH_PX = 80;
-const LARGE_UNITS: Record<LengthUnit, { factor: number; symbol: string }> = {
-  m: { factor: 1000, symbol: 'km' },
-  ft: { factor: 1609.344, symbol: 'mi' },
-};
 
 export interface ScaleBar {
   /** 1, 2 or 5 times a power of ten. */
@@ -20,7 +16,7 @@ export interface ScaleBar {
 export function computeScaleBar(viewport: Viewport, lengthUnit: LengthUnit): ScaleBar {
   const metresPerPixel = getMetresPerPixel(viewport);
   const maxLengthM = MAX_WIDTH_PX * metresPerPixel;
-  const largeUnit = LARGE_UNITS[lengthUnit];
+  const largeUnit = LARGE_LENGTH_UNITS[lengthUnit];
   const { factor, symbol } = maxLengthM >= largeUnit.factor ? largeUnit : LENGTH_UNITS[lengthUnit];
   const maxValue = maxLengthM / factor;
   const exponent = Math.floor(Math.log10(maxValue));

@@ -1,8 +1,8 @@
+import { clamp } from '../clamp';
 import type { Formatters } from '../format/formatters';
-import { LENGTH_UNITS } from '../format/units';
+import { LARGE_LENGTH_UNITS, LENGTH_UNITS } from '../format/units';
 import type { LengthUnit } from '../preferences';
 
-const LONG_UNITS = { m: { symbol: 'km', factor: 1000 }, ft: { symbol: 'mi', factor: 1609.344 } };
 /** Three digits fit beside the arrow on the narrowest phone. */
 const MAX_DIGIT_COUNT = 3;
 
@@ -24,8 +24,8 @@ export function formatDistanceParts(
 ): DistanceParts {
   const countDigits = (value: number): number => String(Math.round(value)).length;
   const isLong = countDigits(distanceM / LENGTH_UNITS[lengthUnit].factor) > MAX_DIGIT_COUNT;
-  const { symbol, factor } = (isLong ? LONG_UNITS : LENGTH_UNITS)[lengthUnit];
+  const { symbol, factor } = (isLong ? LARGE_LENGTH_UNITS : LENGTH_UNITS)[lengthUnit];
   const value = distanceM / factor;
-  const decimalCount = Math.max(0, Math.min(maxDecimalCount, MAX_DIGIT_COUNT - countDigits(value)));
+  const decimalCount = clamp(MAX_DIGIT_COUNT - countDigits(value), 0, maxDecimalCount);
   return { value: formatters.formatNumber(value, decimalCount), symbol };
 }

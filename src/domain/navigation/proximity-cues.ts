@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import { ARRIVAL_RADIUS_M, CLOSE_RANGE_M } from './corner-guidance';
 
 const SLOWEST_BEEP_DISTANCE_M = 50;
@@ -10,7 +11,7 @@ const PULSE_INTERVAL_MS = 700;
 export function computeBeepIntervalMs(distanceM: number): number {
   const fraction = (distanceM - ARRIVAL_RADIUS_M) / (SLOWEST_BEEP_DISTANCE_M - ARRIVAL_RADIUS_M);
   const rangeMs = SLOWEST_BEEP_INTERVAL_MS - FASTEST_BEEP_INTERVAL_MS;
-  return FASTEST_BEEP_INTERVAL_MS + Math.min(Math.max(fraction, 0), 1) * rangeMs;
+  return FASTEST_BEEP_INTERVAL_MS + clamp(fraction, 0, 1) * rangeMs;
 }
 
 /** Null from 5 m, where the phone does not vibrate. */

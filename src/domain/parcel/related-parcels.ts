@@ -1,5 +1,6 @@
 import type { LatLon, Outline, Position, Ring } from '../geometry/geometry-types';
 import { toLatLon } from '../geometry/positions';
+import { interpolatePosition } from '../geometry/segment-projection';
 import type { BoundaryStretch, Parcel, SharedBoundary } from './parcel';
 
 /** False only if the snapshot shows that a tap anywhere inside it would open the same title. */
@@ -17,11 +18,8 @@ export function mayHaveSmallerOverlap({
   );
 }
 
-function interpolateRing(ring: Ring, fractionalIndex: number): Position {
-  const from = ring[Math.floor(fractionalIndex)];
-  const to = ring[Math.ceil(fractionalIndex)];
-  const fraction = fractionalIndex % 1;
-  return [from[0] + fraction * (to[0] - from[0]), from[1] + fraction * (to[1] - from[1])];
+function interpolateRing(ring: Ring, index: number): Position {
+  return interpolatePosition(ring[Math.floor(index)], ring[Math.ceil(index)], index % 1);
 }
 
 /** `rings` are those of all parts of an outline, in any coordinate system. */

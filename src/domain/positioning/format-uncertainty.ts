@@ -1,3 +1,4 @@
+import { clamp } from '../clamp';
 import type { Formatters } from '../format/formatters';
 import { AREA_UNITS } from '../format/units';
 import type { AreaUnit } from '../preferences';
@@ -27,6 +28,6 @@ export function formatAreaUncertainty(
 ): string {
   const { factor, decimalCount: maxDecimalCount } = AREA_UNITS[areaUnit];
   const firstDigitIndex = -Math.floor(Math.log10(uncertaintyM2 / factor));
-  const decimalCount = Math.min(Math.max(firstDigitIndex, 2), maxDecimalCount);
+  const decimalCount = clamp(firstDigitIndex, 2, maxDecimalCount);
   return `± ${formatters.formatArea(uncertaintyM2, decimalCount)}`;
 }

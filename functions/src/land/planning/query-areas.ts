@@ -1,5 +1,4 @@
 import { EndType, inflatePathsD, JoinType, ramerDouglasPeuckerD } from 'clipper2-ts';
-import { round } from '@turf/helpers';
 import { createBoxPolygon } from '@/domain/formats/polygon-geometry';
 import { computeBoundingBox } from '@/domain/geometry/bounding-box';
 import {
@@ -9,8 +8,9 @@ import {
 } from '@/domain/geometry/clip-polygons';
 import type { BoundingBox, MultiPolygon, Position, Ring } from '@/domain/geometry/geometry-types';
 import { computeSignedArea } from '@/domain/geometry/planar';
-import { mapRings, toLatLon } from '@/domain/geometry/positions';
-import { createLocalPlane } from '@/domain/positioning/local-plane';
+import { mapRings } from '@/domain/geometry/positions';
+import { createPositionPlane } from '@/domain/positioning/position-plane';
+import { roundPosition } from '@/domain/round-decimal';
 
 /** Designations follow parcel boundaries, and one that only adjoins the parcel must not match. */
 const INSET_M = 0.5;
@@ -22,10 +22,6 @@ const MAX_RING_COUNT = 6;
 /** An outline is halved at most this many times. */
 const MAX_SPLIT_DEPTH = 2;
 const DEGREE_DECIMAL_COUNT = 7;
-
-function createBoxRings(box: BoundingBox): Ring[] {
-  return createBoxPolygon(box).coordinates as Ring[];
-}
 
 /** A polygon that is too small to shrink stays as it is. */
 function shrinkPolygon(rings: Ring[], toleranceM: number): Ring[][] {
@@ -61,7 +57,10 @@ function splitArea(polygons: Ring[][], remainingDepth: number): Ring[][][] {
       ? [[west, south, middleX, north], [middleX, south, east, north]]
       : [[west, south, east, middleY], [west, middleY, east, north]];
   return halves.flatMap((half) =>
-    splitArea(intersectPolygons(polygons, [createBoxRings(half)]), remainingDepth - 1),
+    splitArea(
+      intersectPolygons(polygons, [createBoxPolygon(half).coordinates]),
+      remainingDepth - 1,
+    ),
   );
 }
 
@@ -73,31 +72,20 @@ function listPlanarAreas(polygons: Ring[][]): Ring[][][] {
       return areas;
     }
   }
-  return [[createBoxRings(computeBoundingBox(polygons.flat(2)))]];
+  return [[createBoxPolygon(computeBoundingBox(polygons.flat(2))).coordinates]];
 }
 
 /** One to four areas in degrees, each short enough for a URL, that together stand for `geometry`. */
 export function listQueryAreas(geometry: MultiPolygon): MultiPolygon[] {
-  const plane = createLocalPlane(toLatLon(geometry.coordinates[0][0][0]));
-  const planarGeometry = mapRings(geometry, (ring) =>
-    ring
-      .map(toLatLon)
-      .map(plane.projectPoint)
-      .map(({ eastM, northM }) => [eastM, northM]),
-  );
+  const { projectGeometry, unprojectPosition } = createPositionPlane(geometry.coordinates[0][0][0]);
   // The union gives each ring the winding that tells an exterior from a hole.
-  const polygons = unitePolygons(planarGeometry.coordinates);
+  const polygons = unitePolygons(projectGeometry(geometry).coordinates);
   if (polygons.length === 0) {
     throw new Error('geometry must have a positive area');
   }
   return listPlanarAreas(polygons).map((coordinates) =>
     mapRings({ type: 'MultiPolygon', coordinates }, (ring) =>
-      ring
-        .map(([eastM, northM]) => plane.unprojectOffset({ eastM, northM }))
-        .map(({ lat, lon }) => [
-          round(lon, DEGREE_DECIMAL_COUNT),
-          round(lat, DEGREE_DECIMAL_COUNT),
-        ]),
+      ring.map((position) => roundPosition(unprojectPosition(position), DEGREE_DECIMAL_COUNT)),
     ),
   );
 }

@@ -1,9 +1,9 @@
-import { round } from '@turf/helpers';
 import { applyFallback } from '@/domain/errors/app-error';
 import { loadGridConverter, type ReadGridFile } from '@/domain/geodesy/grid-converter';
 import type { LatLon, MultiPolygon } from '@/domain/geometry/geometry-types';
 import { findInteriorPoint } from '@/domain/geometry/interior-point';
 import { mapRings } from '@/domain/geometry/positions';
+import { roundPosition } from '@/domain/round-decimal';
 import { fetchAllFeatures } from '../../protocols/feature-query';
 import { applyTimeout } from '../../upstream/deadline';
 import type { UpstreamClient } from '../../upstream/upstream-client';
@@ -29,9 +29,7 @@ async function projectArea(
     return area;
   }
   const { projectPosition } = await loadGridConverter(countryCode, queryEpsgCode, readGridFile);
-  return mapRings(area, (ring) =>
-    ring.map(projectPosition).map(([easting, northing]) => [round(easting, 2), round(northing, 2)]),
-  );
+  return mapRings(area, (ring) => ring.map((vertex) => roundPosition(projectPosition(vertex), 2)));
 }
 
 /** `area` is in degrees. Rejects with `source-unavailable`. */
