@@ -15,33 +15,35 @@ function assertBodySize(request: Request & { rawBody?: Buffer }, maxBodyBytes: n
 }
 
 /** Adds a POST route that checks the body size, the caller and the schema before `handleRequest`. */
-export function registerEndpoint<
+export type AddEndpoint = <
   RequestSchema extends z.ZodType,
   ResponseSchema extends z.ZodType,
   Access extends EndpointAccess,
 >(
-  router: Router,
-  context: ServerContext,
   endpoint: Endpoint<RequestSchema, ResponseSchema, Access>,
   handleRequest: (
     body: z.output<RequestSchema>,
     caller: Caller<Access>,
   ) => Promise<z.input<ResponseSchema>>,
-): void {
-  const { path, access, requestSchema, maxBodyBytes = DEFAULT_MAX_BODY_BYTES } = endpoint;
-  router.post(
-    path,
-    (request, _response, next) => {
-      assertBodySize(request, maxBodyBytes);
-      next();
-    },
-    json({ limit: maxBodyBytes }),
-    async (request, response) => {
-      const caller = await identifyCaller(context, request, access);
-      if (endpoint.formatVersion !== undefined) {
-        assertFormatVersion(request.body, endpoint.formatVersion);
-      }
-      response.json(await handleRequest(parseInput(requestSchema, request.body), caller));
-    },
-  );
+) => void;
+
+export function bindAddEndpoint(router: Router, context: ServerContext): AddEndpoint {
+  return (endpoint, handleRequest) => {
+    const { path, access, requestSchema, maxBodyBytes = DEFAULT_MAX_BODY_BYTES } = endpoint;
+    router.post(
+      path,
+      (request, _response, next) => {
+        assertBodySize(request, maxBodyBytes);
+        next();
+      },
+      json({ limit: maxBodyBytes }),
+      async (request, response) => {
+        const caller = await identifyCaller(context, request, access);
+        if (endpoint.formatVersion !== undefined) {
+          assertFormatVersion(request.body, endpoint.formatVersion);
+        }
+        response.json(await handleRequest(parseInput(requestSchema, request.body), caller));
+      },
+    );
+  };
 }

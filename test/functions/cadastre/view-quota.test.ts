@@ -4,7 +4,7 @@ import {
   DEMO_PARCELS,
   FRENCH_DEMO_PARCELS,
 } from '../../../dev/demo/demo-locations';
-import { PARCEL_REQUEST_LIMIT } from '../../../functions/src/cadastre/parcel-router';
+import { PARCEL_REQUEST_LIMIT } from '../../../functions/src/cadastre/parcel-routes';
 import { GUEST_VIEWS_PER_IP_ADDRESS } from '../../../functions/src/cadastre/view-quota';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';
 import {

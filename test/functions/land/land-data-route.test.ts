@@ -4,7 +4,7 @@ import { landDataEndpoint } from '@/domain/api/land-endpoints';
 import { closeRing } from '@/domain/geometry/positions';
 import { isLandDataComplete, landDataSchema } from '@/domain/land/land-data';
 import { LIMITS } from '@/domain/limits';
-import { LAND_DATA_LIMIT } from '../../../functions/src/land/land-data-router';
+import { LAND_DATA_LIMIT } from '../../../functions/src/land/land-data-routes';
 import { startTestServer } from '../../support/functions/test-server';
 import { createBoxGeometry } from '../../support/test-land-data';
 import { densifyRing } from '../../support/test-parcels';

@@ -5,7 +5,7 @@ import { AppError } from '@/domain/errors/app-error';
 import { CONTEXT_TILE_EXTENT } from '@/domain/plan/context-tile';
 import { PLAN_CONTEXT_COLORS } from '@/domain/tokens';
 import { DEMO_FARM_CENTER, DEMO_PARCELS } from '../../../dev/demo/demo-locations';
-import { PLAN_CONTEXT_LIMIT } from '../../../functions/src/plan-context/plan-context-router';
+import { PLAN_CONTEXT_LIMIT } from '../../../functions/src/plan-context/plan-context-routes';
 import { getTileAtPoint } from '../../../functions/src/raster/tile-math';
 import { createLinkOwner, visitLink } from '../../support/functions/test-links';
 import { startTestServer } from '../../support/functions/test-server';

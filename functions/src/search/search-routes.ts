@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { Router } from 'express';
 import { searchLocalitiesEndpoint } from '@/domain/api/locality-endpoints';
 import {
   searchAddressesEndpoint,
@@ -8,7 +7,7 @@ import {
 } from '@/domain/api/search-endpoints';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import { registerEndpoint } from '../http/register-endpoint';
+import type { AddEndpoint } from '../http/register-endpoint';
 import { applyTimeout } from '../upstream/deadline';
 import type { Requester } from '../upstream/requester';
 import { searchAddresses } from './search-addresses';
@@ -23,9 +22,8 @@ const SEARCH_RATE_LIMIT: RateLimit = {
 /** A search can query several sources in sequence, and must end before the app's 20 s timeout. */
 const SEARCH_TIMEOUT_MS = 17_000;
 
-export function createSearchRouter(dependencies: Dependencies): Router {
+export function addSearchRoutes(addEndpoint: AddEndpoint, dependencies: Dependencies): void {
   const { clock, localitySource, addressRegister, deedRegister } = dependencies;
-  const router = Router();
   const countRequest = createMemoryRateLimiter(clock, SEARCH_RATE_LIMIT);
 
   async function runSearch<Result>(
@@ -36,21 +34,20 @@ export function createSearchRouter(dependencies: Dependencies): Router {
     return applyTimeout(search(), SEARCH_TIMEOUT_MS);
   }
 
-  registerEndpoint(router, dependencies, searchLocalitiesEndpoint, (query, caller) =>
+  addEndpoint(searchLocalitiesEndpoint, (query, caller) =>
     runSearch(caller, async () => ({
       localities: await localitySource.searchLocalities(query.text, query.countryCode, caller),
     })),
   );
-  registerEndpoint(router, dependencies, searchAddressesEndpoint, (query, caller) =>
+  addEndpoint(searchAddressesEndpoint, (query, caller) =>
     runSearch(caller, async () => ({
       addresses: await searchAddresses(addressRegister, query, caller),
     })),
   );
-  registerEndpoint(router, dependencies, searchStreetsEndpoint, (query, caller) =>
+  addEndpoint(searchStreetsEndpoint, (query, caller) =>
     runSearch(caller, () => searchStreets(dependencies, query, caller)),
   );
-  registerEndpoint(router, dependencies, searchDeedReferenceEndpoint, (query, caller) =>
+  addEndpoint(searchDeedReferenceEndpoint, (query, caller) =>
     runSearch(caller, () => deedRegister.findParcels(query, caller)),
   );
-  return router;
 }

@@ -1,10 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { Router } from 'express';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import type { SyncRecord } from '@/domain/records/records';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import { registerEndpoint } from '../http/register-endpoint';
+import type { AddEndpoint } from '../http/register-endpoint';
 import { removeProjectLinks, removePublishedPhoto } from '../links/remove-published-content';
 import type { ServerContext } from '../server-context';
 import { eraseRecord } from './erase-expired-records';
@@ -26,27 +25,21 @@ async function unpublishRecord(
   }
 }
 
-export function createSyncRouter(dependencies: Dependencies): Router {
+export function addSyncRoutes(addEndpoint: AddEndpoint, dependencies: Dependencies): void {
   const { firestore, clock } = dependencies;
-  const router = Router();
   const countRequest = createMemoryRateLimiter(clock, SYNC_RATE_LIMIT);
 
-  registerEndpoint(router, dependencies, syncEndpoint, async (request, { account: { uid } }) => {
+  addEndpoint(syncEndpoint, async (request, { account: { uid } }) => {
     countRequest(uid);
     const { refusals, deletedRecords } = await pushChanges(dependencies, uid, request);
     // A failure here fails the request, so the device sends the deletion again.
     for (const record of deletedRecords) {
       await unpublishRecord(dependencies, uid, record);
       if (record.isErasureRequested) {
-        await eraseRecord(
-          firestore,
-          getRecordCollection(firestore, uid).doc(record.id),
-          clock.now(),
-        );
+        const reference = getRecordCollection(firestore, uid).doc(record.id);
+        await eraseRecord(firestore, reference, clock.now());
       }
     }
     return { refusals, ...(await pullChanges(dependencies, uid, request)) };
   });
-
-  return router;
 }

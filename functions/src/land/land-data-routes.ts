@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { Router } from 'express';
 import { landDataEndpoint, type LandDataRequest } from '@/domain/api/land-endpoints';
 import { AppError } from '@/domain/errors/app-error';
 import { assertLimit } from '@/domain/errors/assert-limit';
@@ -9,7 +8,7 @@ import { countVertices } from '@/domain/geometry/positions';
 import { LIMITS } from '@/domain/limits';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import { registerEndpoint } from '../http/register-endpoint';
+import type { AddEndpoint } from '../http/register-endpoint';
 import { measureBoxSizeM } from './compute-terrain';
 
 export const LAND_DATA_LIMIT: RateLimit = {
@@ -32,13 +31,11 @@ function assertGeometryWithinLimits({ geometry }: LandDataRequest): void {
   assertLimit('land-area-too-large', 'sizeKm', sizeKm, MAX_PARCEL_SIZE_KM);
 }
 
-export function createLandDataRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addLandDataRoutes(addEndpoint: AddEndpoint, dependencies: Dependencies): void {
   const countRequest = createMemoryRateLimiter(dependencies.clock, LAND_DATA_LIMIT);
-  registerEndpoint(router, dependencies, landDataEndpoint, async (request, caller) => {
+  addEndpoint(landDataEndpoint, async (request, caller) => {
     countRequest(caller.clientKey);
     assertGeometryWithinLimits(request);
     return dependencies.landDataSource.getLandData(request, caller);
   });
-  return router;
 }

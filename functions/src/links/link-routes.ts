@@ -1,5 +1,4 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { Router } from 'express';
 import { z } from 'zod';
 import {
   createLinkDraftEndpoint,
@@ -12,8 +11,8 @@ import {
 import { assertFeatureAllowed } from '../billing/entitlements';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import { registerEndpoint } from '../http/register-endpoint';
-import { createLinkPageRouter, LINK_PAGE_PATH } from './link-page-router';
+import type { AddEndpoint } from '../http/register-endpoint';
+import { LINK_PAGE_PATH } from './link-page-router';
 import { eraseLink, isLinkActive, queryProjectLinks, type StoredLink } from './link-store';
 import { createLinkDraft, findOwnLink, publishLink, storeLinkPhoto } from './manage-links';
 
@@ -23,10 +22,9 @@ const environmentSchema = z.object({
   PUBLIC_BASE_URL: z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, '')),
 });
 
-export function createLinkRouter(context: Dependencies): Router {
+export function addLinkRoutes(addEndpoint: AddEndpoint, context: Dependencies): void {
   const { PUBLIC_BASE_URL } = environmentSchema.parse(context.environment);
   const countDraft = createMemoryRateLimiter(context.clock, DRAFT_LIMIT);
-  const router = Router().use(createLinkPageRouter(context));
 
   function describeLink(
     id: string,
@@ -36,25 +34,25 @@ export function createLinkRouter(context: Dependencies): Router {
     return { id, url, createdAt, includesNotes, photoCount: photoIds.length };
   }
 
-  registerEndpoint(router, context, createLinkDraftEndpoint, async (draft, { account }) => {
+  addEndpoint(createLinkDraftEndpoint, async (draft, { account }) => {
     countDraft(account.uid);
     await assertFeatureAllowed(context, account.uid, 'public-links');
     return { linkId: await createLinkDraft(context, account.uid, draft) };
   });
 
-  registerEndpoint(router, context, uploadLinkPhotoEndpoint, async (upload, { account }) => {
+  addEndpoint(uploadLinkPhotoEndpoint, async (upload, { account }) => {
     const link = await findOwnLink(context, account.uid, upload.linkId);
     await storeLinkPhoto(link, upload.photoId, Buffer.from(upload.jpegBase64, 'base64'));
     return {};
   });
 
-  registerEndpoint(router, context, publishLinkEndpoint, async ({ linkId }, { account }) => {
+  addEndpoint(publishLinkEndpoint, async ({ linkId }, { account }) => {
     await assertFeatureAllowed(context, account.uid, 'public-links');
     const link = await findOwnLink(context, account.uid, linkId);
     return describeLink(linkId, await publishLink(context, link));
   });
 
-  registerEndpoint(router, context, listLinksEndpoint, async ({ projectId }, { account }) => {
+  addEndpoint(listLinksEndpoint, async ({ projectId }, { account }) => {
     const { docs } = await queryProjectLinks(context.firestore, account.uid, projectId).get();
     const links = docs
       .filter((document) => isLinkActive(document.data()))
@@ -63,10 +61,8 @@ export function createLinkRouter(context: Dependencies): Router {
     return { links };
   });
 
-  registerEndpoint(router, context, revokeLinkEndpoint, async ({ linkId }, { account }) => {
+  addEndpoint(revokeLinkEndpoint, async ({ linkId }, { account }) => {
     await eraseLink(await findOwnLink(context, account.uid, linkId), context.clock.now());
     return {};
   });
-
-  return router;
 }

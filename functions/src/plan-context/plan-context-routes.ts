@@ -1,9 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { Router } from 'express';
 import { planContextEndpoint } from '@/domain/api/plan-endpoints';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import { registerEndpoint } from '../http/register-endpoint';
+import type { AddEndpoint } from '../http/register-endpoint';
 
 /** Applies to background and other requests separately, so that a backlog never blocks an export. */
 export const PLAN_CONTEXT_LIMIT: RateLimit = {
@@ -12,18 +11,11 @@ export const PLAN_CONTEXT_LIMIT: RateLimit = {
   windowMs: millisecondsInHour,
 };
 
-export function createPlanContextRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addPlanContextRoutes(addEndpoint: AddEndpoint, dependencies: Dependencies): void {
   const countRequest = createMemoryRateLimiter(dependencies.clock, PLAN_CONTEXT_LIMIT);
-  registerEndpoint(
-    router,
-    dependencies,
-    planContextEndpoint,
-    async ({ tile, isBackground }, { clientKey }) => {
-      const purpose = isBackground ? 'pack' : 'screen';
-      countRequest(`${purpose}/${clientKey}`);
-      return dependencies.planContextSource.loadTile(tile, { clientKey, purpose });
-    },
-  );
-  return router;
+  addEndpoint(planContextEndpoint, async ({ tile, isBackground }, { clientKey }) => {
+    const purpose = isBackground ? 'pack' : 'screen';
+    countRequest(`${purpose}/${clientKey}`);
+    return dependencies.planContextSource.loadTile(tile, { clientKey, purpose });
+  });
 }

@@ -1,9 +1,8 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { Router } from 'express';
 import { sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import { registerEndpoint } from '../http/register-endpoint';
+import type { AddEndpoint } from '../http/register-endpoint';
 import { sendEmailReport } from './send-email-report';
 
 /** Bounds the failed attempts, which the daily limit does not count. */
@@ -13,13 +12,11 @@ const ATTEMPT_LIMIT: RateLimit = {
   windowMs: millisecondsInHour,
 };
 
-export function createReportRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addReportRoutes(addEndpoint: AddEndpoint, dependencies: Dependencies): void {
   const countAttempt = createMemoryRateLimiter(dependencies.clock, ATTEMPT_LIMIT);
-  registerEndpoint(router, dependencies, sendEmailReportEndpoint, async (request, { account }) => {
+  addEndpoint(sendEmailReportEndpoint, async (request, { account }) => {
     countAttempt(account.uid);
     await sendEmailReport(dependencies, account, request);
     return {};
   });
-  return router;
 }

@@ -1,5 +1,4 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { Router } from 'express';
 import {
   getViewQuotaEndpoint,
   lookupParcelEndpoint,
@@ -7,7 +6,7 @@ import {
 } from '@/domain/api/parcel-endpoints';
 import type { Dependencies } from '../dependencies';
 import { createMemoryRateLimiter, type RateLimit } from '../http/rate-limit';
-import { registerEndpoint } from '../http/register-endpoint';
+import type { AddEndpoint } from '../http/register-endpoint';
 import { lookUpParcel, searchParcels } from './lookup-parcel';
 import { readViewQuota, recordParcelView } from './view-quota';
 
@@ -17,25 +16,22 @@ export const PARCEL_REQUEST_LIMIT: RateLimit = {
   windowMs: millisecondsInMinute,
 };
 
-export function createParcelRouter(dependencies: Dependencies): Router {
-  const router = Router();
+export function addParcelRoutes(addEndpoint: AddEndpoint, dependencies: Dependencies): void {
   const countRequest = createMemoryRateLimiter(dependencies.clock, PARCEL_REQUEST_LIMIT);
 
-  registerEndpoint(router, dependencies, lookupParcelEndpoint, async (query, caller) => {
+  addEndpoint(lookupParcelEndpoint, async (query, caller) => {
     countRequest(caller.clientKey);
     const parcel = await lookUpParcel(dependencies, query, caller);
     return { parcel, quota: await recordParcelView(dependencies, caller, parcel) };
   });
 
-  registerEndpoint(router, dependencies, searchParcelsEndpoint, async (search, caller) => {
+  addEndpoint(searchParcelsEndpoint, async (search, caller) => {
     countRequest(caller.clientKey);
     return { parcels: await searchParcels(dependencies, search, caller) };
   });
 
-  registerEndpoint(router, dependencies, getViewQuotaEndpoint, async ({ countryCode }, caller) => {
+  addEndpoint(getViewQuotaEndpoint, async ({ countryCode }, caller) => {
     countRequest(caller.clientKey);
     return readViewQuota(dependencies, caller, countryCode);
   });
-
-  return router;
 }
