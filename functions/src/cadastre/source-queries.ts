@@ -8,6 +8,7 @@ import {
 import type { BoundingBox, LatLon, Ring } from '@/domain/geometry/geometry-types';
 import { parseFeatures } from '../formats/parse-features';
 import type { FeatureRequest } from '../protocols/feature-query';
+import { fetchText } from '../upstream/fetch-text';
 import { createBoxRequest, fetchBoxFeatures, retryEmptyResult } from './box-query';
 import type { CadastreParcel, ParcelAttributes } from './cadastre';
 import { readParcels, type ParcelList } from './read-parcels';
@@ -83,15 +84,14 @@ export async function queryIdentifier(
   if (!geocoder) {
     return null;
   }
-  const { features } = await connection.client.sendRequest(
+  const { features } = await fetchText(
+    connection.client,
     geocoder.source,
     geocoder.createRequest(identifier),
-    (bytes) => parseFeatures(bytes.toString()),
+    parseFeatures,
   );
-  return queryAroundParts(
-    connection,
-    features.flatMap(({ geometry }) => geometry?.coordinates ?? []),
-  );
+  const parts = features.flatMap(({ geometry }) => geometry?.coordinates ?? []);
+  return queryAroundParts(connection, parts);
 }
 
 /** Resolves to null if the source has neither a neighbour query nor a box query. */
@@ -113,7 +113,5 @@ export async function queryDetails(
   if (!details) {
     return {};
   }
-  return client.sendRequest(details.source, details.createRequest(parcel), (bytes) =>
-    details.parseResponse(bytes.toString()),
-  );
+  return fetchText(client, details.source, details.createRequest(parcel), details.parseResponse);
 }

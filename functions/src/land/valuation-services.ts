@@ -5,6 +5,7 @@ import { toLonLatPosition } from '@/domain/geometry/positions';
 import type { Valuation } from '@/domain/land/land-data';
 import type { MapSourceId } from '@/domain/tiles/map-sources';
 import { defineWfsLayer } from '../protocols/wfs';
+import { fetchText } from '../upstream/fetch-text';
 import type { UpstreamClient } from '../upstream/upstream-client';
 import type { UpstreamSource } from '../upstream/upstream-source';
 import {
@@ -49,7 +50,7 @@ export const VALUATION_SERVICES: ValuationService[] = [
       const request = layer.createFilterRequest({
         tunnus: extractFromId(inspireId, /\d{5}:\d{3}:\d{4}/),
       });
-      return client.sendRequest(this, request, (bytes) => parseEstonianValue(bytes.toString()));
+      return fetchText(client, this, request, parseEstonianValue);
     },
   },
   {
@@ -73,9 +74,7 @@ export const VALUATION_SERVICES: ValuationService[] = [
         FEATURE_COUNT: 10,
         INFO_FORMAT: 'application/geo+json',
       };
-      return client.sendRequest(this, { query }, (bytes) =>
-        parseNorthRhineValues(bytes.toString()),
-      );
+      return fetchText(client, this, { query }, parseNorthRhineValues);
     },
   },
   {
@@ -89,8 +88,8 @@ export const VALUATION_SERVICES: ValuationService[] = [
         boxEpsgCode: UTM_32_EPSG_CODE,
       });
       const request = layer.createBoxRequest([easting, northing, easting + 1, northing + 1]);
-      return client.sendRequest(this, request, (bytes) =>
-        parseLowerSaxonyValues(bytes.toString(), [easting, northing]),
+      return fetchText(client, this, request, (body) =>
+        parseLowerSaxonyValues(body, [easting, northing]),
       );
     },
   },
@@ -99,12 +98,11 @@ export const VALUATION_SERVICES: ValuationService[] = [
     defaultUrl: 'https://www1.agenziaentrate.gov.it/servizi/geopoi_omi/zoneomi.php',
     async findValuation({ client, inspireId, point }) {
       const municipalityCode = extractFromId(inspireId, /[A-Z]\d{3}(?=[A-Z_]\d{4})/);
-      const semester = await client.sendRequest(this, { query: { richiesta: 5 } }, (bytes) =>
-        parseLatestOmiSemester(bytes.toString()),
-      );
+      const semesterRequest = { query: { richiesta: 5 } };
+      const semester = await fetchText(client, this, semesterRequest, parseLatestOmiSemester);
       const query = { richiesta: 6, codcom: municipalityCode, semestre: semester };
-      return client.sendRequest(this, { query }, (bytes) =>
-        parseOmiZone(bytes.toString(), toLonLatPosition(point)),
+      return fetchText(client, this, { query }, (body) =>
+        parseOmiZone(body, toLonLatPosition(point)),
       );
     },
   },

@@ -39,12 +39,6 @@ const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 // Some services answer 403 to a request without a product User-Agent.
 const USER_AGENT = 'Merestone/1.0';
 
-export function assertSameOrigin(url: URL, expectedOrigin: string): void {
-  if (url.origin !== expectedOrigin) {
-    throw new Error(`origin=${url.origin} differs from expectedOrigin=${expectedOrigin}`);
-  }
-}
-
 async function fetchWithinOrigin(firstUrl: URL, init: RequestInit): Promise<Response> {
   let url = firstUrl;
   for (let redirectCount = 0; redirectCount <= MAX_REDIRECT_COUNT; redirectCount += 1) {
@@ -55,7 +49,9 @@ async function fetchWithinOrigin(firstUrl: URL, init: RequestInit): Promise<Resp
     }
     await response.body?.cancel();
     url = new URL(location, url);
-    assertSameOrigin(url, firstUrl.origin);
+    if (url.origin !== firstUrl.origin) {
+      throw new Error(`origin=${url.origin} differs from expectedOrigin=${firstUrl.origin}`);
+    }
   }
   throw new Error(`redirects exceed maxRedirectCount=${MAX_REDIRECT_COUNT}`);
 }

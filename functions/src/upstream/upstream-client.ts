@@ -1,9 +1,10 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { LRUCache } from 'lru-cache';
 import { AppError } from '@/domain/errors/app-error';
 import { BYTES_PER_MB } from '@/domain/limits';
 import type { ServerContext } from '../server-context';
 import { createCoalescer } from './create-coalescer';
-import { assertSameOrigin, type Download, type DownloadOptions } from './download';
+import type { Download, DownloadOptions } from './download';
 import { retryDroppedLoad, type Requester } from './requester';
 import { scheduleDownload, type SchedulingContext } from './schedule-download';
 import { getSourceTimeoutMs, getSourceUrl, type UpstreamSource } from './upstream-source';
@@ -13,8 +14,6 @@ export interface UpstreamRequest extends DownloadOptions {
   path?: string;
   /** Added to the query of the source's URL, and escaped here. A list repeats its parameter. */
   query?: Record<string, string | number | boolean | readonly string[]>;
-  /** Replaces the source's URL, as for a `next` link. It must have the source's origin. */
-  url?: string;
   /** Defaults to a lookup that shares one client's budget with every other such request. */
   requester?: Requester;
 }
@@ -45,12 +44,10 @@ export type UpstreamContext = SchedulingContext & Pick<ServerContext, 'environme
 const CACHE_SIZE_BYTES = 32 * BYTES_PER_MB;
 /** A small body retains the whole 8 KB pool buffer that it is a slice of. */
 const MAX_CACHE_ENTRY_COUNT = 4000;
-const DEFAULT_CACHE_TTL_MS = 60 * 60 * 1000;
 const ANONYMOUS_REQUESTER: Requester = { clientKey: 'anonymous' };
 
 function buildRequestUrl(sourceUrl: string, request: UpstreamRequest): URL {
-  const url = new URL(request.url ?? sourceUrl);
-  assertSameOrigin(url, new URL(sourceUrl).origin);
+  const url = new URL(sourceUrl);
   if (request.path) {
     url.pathname = `${url.pathname.replace(/\/$/, '')}${request.path}`;
   }
@@ -74,7 +71,7 @@ export function createUpstreamClient(context: UpstreamContext): UpstreamClient {
     max: MAX_CACHE_ENTRY_COUNT,
     maxSize: CACHE_SIZE_BYTES,
     sizeCalculation: ({ bytes }, key) => bytes.length + key.length,
-    ttl: DEFAULT_CACHE_TTL_MS,
+    ttl: millisecondsInHour,
   });
 
   return {
@@ -85,11 +82,8 @@ export function createUpstreamClient(context: UpstreamContext): UpstreamClient {
         const key = JSON.stringify([url.href, body, byteRange]);
         const cachedDownload = cache.get(key);
         if (cachedDownload) {
-          return await parseResponse(
-            cachedDownload.bytes,
-            cachedDownload.status,
-            cachedDownload.etag,
-          );
+          const { bytes, status, etag } = cachedDownload;
+          return await parseResponse(bytes, status, etag);
         }
         // The purpose is in the key, so that a lookup never waits in the queue as a tile.
         const download = await retryDroppedLoad(requester, () =>

@@ -98,13 +98,6 @@ test('does not follow a redirect to another origin', async () => {
   expect(otherServer.requests).toEqual([]);
 });
 
-test('does not request a link with another origin', async () => {
-  const sendRequest = createSender(() => ({ body: {} }));
-
-  await expect(sendRequest({ url: otherServer.url })).rejects.toMatchObject(UNAVAILABLE);
-  expect(otherServer.requests).toEqual([]);
-});
-
 test('retries a failed transfer up to retryCount times', async () => {
   const sendRequest = createSender(
     () => (sourceServer.requests.length < 3 ? { fault: 'error' } : { body: [1] }),

@@ -5,6 +5,7 @@ import type { LatLon } from '@/domain/geometry/geometry-types';
 import type { ConstraintKind } from '@/domain/land/planning-constraints';
 import { jsonPropertiesSchema } from '../../formats/json-properties';
 import { PAGE_SIZE } from '../../protocols/feature-query';
+import { fetchText } from '../../upstream/fetch-text';
 import type { UpstreamClient } from '../../upstream/upstream-client';
 import { appendDetail, definePlanningSource, type PlanningService } from './planning-source';
 
@@ -78,16 +79,13 @@ export const englishPlanningSource = definePlanningSource({
 });
 
 /** Rejects with `source-unavailable`. */
-export function checkIsInEngland(client: UpstreamClient, { lat, lon }: LatLon): Promise<boolean> {
+export async function isInEngland(client: UpstreamClient, { lat, lon }: LatLon): Promise<boolean> {
   const query = {
     dataset: 'border',
     latitude: lat,
     longitude: lon,
     exclude_field: 'geometry,point',
   };
-  return client.sendRequest(ENGLISH_SERVICE, { query }, (bytes) =>
-    parseEntityPage(bytes.toString()).features.some(
-      ({ properties }) => properties.name === 'England',
-    ),
-  );
+  const { features } = await fetchText(client, ENGLISH_SERVICE, { query }, parseEntityPage);
+  return features.some(({ properties }) => properties.name === 'England');
 }

@@ -6,8 +6,9 @@ import { mapRings } from '@/domain/geometry/positions';
 import { roundPosition } from '@/domain/round-decimal';
 import { fetchAllFeatures } from '../../protocols/feature-query';
 import { applyTimeout } from '../../upstream/deadline';
+import { fetchText } from '../../upstream/fetch-text';
 import type { UpstreamClient } from '../../upstream/upstream-client';
-import { checkIsInEngland, englishPlanningSource } from './england';
+import { englishPlanningSource, isInEngland } from './england';
 import type { Constraint, PlanningQuery, PlanningSource } from './planning-source';
 import { listQueryAreas } from './query-areas';
 import type { SourceAnswer } from './summarize-constraints';
@@ -44,7 +45,7 @@ export async function findSourceConstraints(
     return [];
   }
   const features = await fetchAllFeatures(firstRequest, (request) =>
-    client.sendRequest(source, request, (bytes) => source.parsePage(bytes.toString())),
+    fetchText(client, source, request, source.parsePage),
   );
   return source.readConstraints(features);
 }
@@ -53,7 +54,7 @@ export async function findSourceConstraints(
  * The regions of Britain's nations overlap, and the empty answer of another nation's service would
  * read as "none mapped".
  */
-async function checkIsResponsible(
+async function isSourceResponsible(
   client: UpstreamClient,
   source: PlanningSource,
   coveringSources: PlanningSource[],
@@ -63,7 +64,7 @@ async function checkIsResponsible(
     return true;
   }
   const isEnglishSource = source === englishPlanningSource;
-  return isEnglishSource === (await checkIsInEngland(client, point));
+  return isEnglishSource === (await isInEngland(client, point));
 }
 
 export async function queryPlanningSources(
@@ -78,7 +79,7 @@ export async function queryPlanningSources(
   const areas = listQueryAreas(geometry);
 
   async function querySource(source: PlanningSource): Promise<SourceAnswer[]> {
-    if (!(await checkIsResponsible(context.client, source, coveringSources, point))) {
+    if (!(await isSourceResponsible(context.client, source, coveringSources, point))) {
       return [];
     }
     const constraintLists = await Promise.all(

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { FeaturePage } from '@/domain/formats/feature';
 import { jsonPropertiesSchema } from '../../formats/json-properties';
 import { parseExtendedWkt } from '../../formats/wkt';
+import { fetchText } from '../../upstream/fetch-text';
 import { appendDetail, definePlanningSource, type PlanningService } from './planning-source';
 
 const SIGPAC_SERVICE: PlanningService = {
@@ -41,11 +42,8 @@ export const spanishPlanningSource = definePlanningSource({
   kinds: ['land-use'],
   // The enclosure at one point gives the codes with which to request all of the parcel's.
   async createRequest({ point }, client) {
-    const { features } = await client.sendRequest(
-      SIGPAC_SERVICE,
-      { path: `/recinfobypoint/4326/${point.lon.toFixed(7)}/${point.lat.toFixed(7)}.json` },
-      (bytes) => parseEnclosures(bytes.toString()),
-    );
+    const path = `/recinfobypoint/4326/${point.lon.toFixed(7)}/${point.lat.toFixed(7)}.json`;
+    const { features } = await fetchText(client, SIGPAC_SERVICE, { path }, parseEnclosures);
     if (features.length === 0) {
       return null;
     }
