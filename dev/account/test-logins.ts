@@ -1,5 +1,5 @@
-import type { AccountContext } from '@/application/account/account-services';
 import { startSession, type SessionContext } from '@/application/account/sign-in';
+import type { Services } from '@/application/services';
 import type { Account } from '@/domain/account/account';
 import { FREE_ENTITLEMENT, type Entitlement, type Plan } from '@/domain/billing/entitlement';
 import { findOrCreateEmulatorUser, writeEmulatorEntitlement } from './emulator-admin';
@@ -13,7 +13,7 @@ export interface TestLogin {
 
 /** Signs in without an emailed code, so that no rate limit applies, and resets the plan to `plan`. */
 export async function signInTestLogin(
-  context: SessionContext & AccountContext<'clock' | 'createUuid'>,
+  context: SessionContext & Pick<Services, 'clock' | 'createUuid'>,
   {
     email = `user-${context.createUuid().slice(0, 8)}@example.test`,
     plan = 'free',

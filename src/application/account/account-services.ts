@@ -1,7 +1,6 @@
 import type { Entitlement } from '@/domain/billing/entitlement';
 import type { Profile } from '@/domain/preferences';
 import type { GetCredentials } from '../core/api-client';
-import type { CoreServices } from '../core/core-services';
 import type { PersistedStore, ReadonlyStore } from '../core/persisted-store';
 import type { Billing } from './billing';
 import type { ScreenPrompt } from './screen-prompt';
@@ -51,8 +50,3 @@ export interface AccountServices {
   signInPrompt: ScreenPrompt;
   paywallPrompt: ScreenPrompt;
 }
-
-type AvailableServices = CoreServices & AccountAdapters & AccountServices;
-
-/** The services that an account use case names. */
-export type AccountContext<Name extends keyof AvailableServices> = Pick<AvailableServices, Name>;

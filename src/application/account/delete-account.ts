@@ -4,10 +4,11 @@ import {
   getAccountKeyPrefix,
   listStoredUids,
 } from '../core/account-namespace';
-import type { AccountContext } from './account-services';
+import type { Services } from '../services';
 import { GUEST_SESSION } from './session';
 
-export type DeletionContext = AccountContext<
+export type DeletionContext = Pick<
+  Services,
   | 'accountErasureHandlers'
   | 'api'
   | 'authenticator'

@@ -4,14 +4,14 @@ import {
   type SignInGrant,
 } from '@/domain/api/account-endpoints';
 import { hasErrorCode } from '@/domain/errors/app-error';
-import type { AccountContext } from './account-services';
+import type { Services } from '../services';
 import { GUEST_SESSION } from './session';
 
-export type SessionContext = AccountContext<'authenticator' | 'preferences' | 'session'>;
+export type SessionContext = Pick<Services, 'authenticator' | 'preferences' | 'session'>;
 
 /** Also resolves during the resend cooldown, provided that the previous code is still valid. */
 export async function requestSignInCode(
-  { api, preferences }: AccountContext<'api' | 'preferences'>,
+  { api, preferences }: Pick<Services, 'api' | 'preferences'>,
   email: string,
 ): Promise<void> {
   const { language } = preferences.getState();
@@ -46,7 +46,7 @@ export async function startSession(
  * call after a failure of a later step uses the grant again.
  */
 export function createCodeRedeemer(
-  context: SessionContext & AccountContext<'api'>,
+  context: SessionContext & Pick<Services, 'api'>,
   email: string,
 ): (code: string) => Promise<void> {
   let grant: SignInGrant | null = null;

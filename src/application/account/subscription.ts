@@ -2,10 +2,11 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { verifyPurchaseEndpoint } from '@/domain/api/billing-endpoints';
 import { getActivePlan, type Entitlement } from '@/domain/billing/entitlement';
 import { AppError, hasErrorCode } from '@/domain/errors/app-error';
-import type { AccountContext } from './account-services';
+import type { Services } from '../services';
 import type { Session } from './session';
 
-export type SubscriptionContext = AccountContext<
+export type SubscriptionContext = Pick<
+  Services,
   'accountDocuments' | 'api' | 'billing' | 'clock' | 'session'
 >;
 

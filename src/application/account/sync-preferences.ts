@@ -4,9 +4,9 @@ import {
   type Preferences,
   type Profile,
 } from '@/domain/preferences';
-import type { AccountContext } from './account-services';
+import type { Services } from '../services';
 
-export type PreferenceContext = AccountContext<'accountDocuments' | 'preferences' | 'session'>;
+export type PreferenceContext = Pick<Services, 'accountDocuments' | 'preferences' | 'session'>;
 
 /** Returns null when the profile needs no write. */
 function computeProfileWrite(local: Preferences, profile: Profile | null): Partial<Profile> | null {

@@ -48,8 +48,7 @@ export function useArchiveImport(): ArchiveImport {
         setArchive({ file, ...(await inspectArchive(services, file)) });
       }
     },
-    // The screen shows `pickError`.
-    onError: () => undefined,
+    meta: { showsOwnError: true },
   });
 
   return {

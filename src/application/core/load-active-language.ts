@@ -5,7 +5,7 @@ import type { CoreAdapters, CoreServices } from './core-services';
 
 /** Loads only the preferred language, and another one whenever that preference changes. */
 export async function loadActiveLanguage(
-  { loadLanguagePack, crashReporter }: CoreAdapters,
+  { loadLanguagePack, crashReporter }: Pick<CoreAdapters, 'loadLanguagePack' | 'crashReporter'>,
   preferences: CoreServices['preferences'],
 ): Promise<Pick<CoreServices, 'i18n' | 'guide'>> {
   const initialPack = await loadLanguagePack(preferences.getState().language);
@@ -23,7 +23,7 @@ export async function loadActiveLanguage(
 
   preferences.subscribe(({ language }, previous) => {
     if (language !== previous.language) {
-      switchLanguage(language).catch((error: unknown) => crashReporter.reportError(error));
+      switchLanguage(language).catch(crashReporter.reportError);
     }
   });
   return { i18n, guide };

@@ -11,17 +11,18 @@ export function createPackQueue(
   services: PackContext & TaskContext,
   store: PackStore,
 ): ChangeQueue {
+  const { crashReporter, shutdownSignal } = services;
   const runSerially = pLimit(1);
   let controller = new AbortController();
   let processing = Promise.resolve();
 
-  services.shutdownSignal.addEventListener('abort', () => controller.abort());
+  shutdownSignal.addEventListener('abort', () => controller.abort());
 
   function startProcessing(): void {
-    if (!services.shutdownSignal.aborted) {
+    if (!shutdownSignal.aborted) {
       controller = new AbortController();
-      processing = processPacks(services, store, controller.signal).catch((error: unknown) =>
-        services.crashReporter.reportError(error),
+      processing = processPacks(services, store, controller.signal).catch(
+        crashReporter.reportError,
       );
     }
   }

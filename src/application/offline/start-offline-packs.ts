@@ -21,9 +21,7 @@ export async function startOfflinePacks(
     const { account } = session.getState();
     store.clearPacks();
     if (account) {
-      await store
-        .loadPacks(account.uid)
-        .catch((error: unknown) => crashReporter.reportError(error));
+      await store.loadPacks(account.uid).catch(crashReporter.reportError);
     }
   }
 

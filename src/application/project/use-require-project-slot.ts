@@ -10,7 +10,10 @@ export function useRequireProjectSlot(): () => Promise<boolean> {
   const { projects } = useServices();
   const requireAccount = useRequireAccount();
   const requireFeature = useRequireFeature();
-  return async () =>
-    (await requireAccount()) &&
-    ((await projects.canCreateProject()) || requireFeature('unlimited-projects'));
+  return async () => {
+    if (!(await requireAccount())) {
+      return false;
+    }
+    return (await projects.canCreateProject()) ? true : requireFeature('unlimited-projects');
+  };
 }

@@ -1,24 +1,24 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { AppError } from '@/domain/errors/app-error';
-import type { AccountServices } from '../account/account-services';
-import type { CoreServices } from '../core/core-services';
 import type { ReadonlyStore } from '../core/persisted-store';
 import {
   createMediaQueue,
   type MediaQueueState,
   type TransferRepository,
 } from '../project/media-queue';
-import type { ProjectAdapters, RecordChange } from '../project/project-services';
+import type { RecordChange } from '../project/project-services';
+import type { Services } from '../services';
 import { createAccountSync, type AccountSync } from './account-sync';
-import type { BackgroundTask } from '../core/background-task';
+import type { BackgroundTask, TaskContext } from '../core/background-task';
 import type { SyncRepository } from './sync-repository';
 import type { SyncService, SyncState } from './sync-service';
 
 interface SyncWorkersContext
-  extends CoreServices, ProjectAdapters, Pick<AccountServices, 'session'> {
+  extends
+    TaskContext,
+    Pick<Services, 'api' | 'clock' | 'documentFiles' | 'mediaStore' | 'subscribeToProjectChanges'> {
   getSyncRepository(uid: string): SyncRepository;
   getTransferRepository(uid: string): TransferRepository;
-  subscribeToProjectChanges(listener: (changes: RecordChange[]) => void): () => void;
 }
 
 interface AccountWorkers {
