@@ -1,8 +1,8 @@
 import { hasErrorCode } from '@/domain/errors/app-error';
 import {
   runInBackground,
+  startAccountTask,
   startBackgroundTask,
-  type BackgroundTask,
   type TaskContext,
 } from '../core/background-task';
 import {
@@ -33,33 +33,19 @@ async function refreshAccount(context: AccountTaskContext, uid: string): Promise
   }
 }
 
-function startAccountTask(
-  context: AccountTaskContext,
-  runForAccount: (context: AccountTaskContext, uid: string) => Promise<void>,
-): BackgroundTask {
-  return startBackgroundTask(context, {
-    async runOnce() {
-      const { account } = context.session.getState();
-      if (account) {
-        await runForAccount(context, account.uid);
-      }
-    },
-  });
-}
-
 /**
  * Keeps the entitlement and the preferences current, and erases deleted accounts. Call it after
  * every erasure handler is added.
  */
 export function startAccountTasks(context: AccountTaskContext): void {
-  const accountRefresh = startAccountTask(context, refreshAccount);
+  const accountRefresh = startAccountTask(context, (uid) => refreshAccount(context, uid));
   context.session.subscribe(({ hasUnverifiedPurchase }, previous) => {
     if (hasUnverifiedPurchase && !previous.hasUnverifiedPurchase) {
       accountRefresh.scheduleRun(VERIFICATION_RETRY_DELAY_MS);
     }
   });
 
-  const preferenceSync = startAccountTask(context, syncPreferences);
+  const preferenceSync = startAccountTask(context, (uid) => syncPreferences(context, uid));
   context.preferences.subscribe(({ unsyncedFields }) => {
     if (unsyncedFields) {
       preferenceSync.scheduleRun();

@@ -103,3 +103,18 @@ export function startBackgroundTask(
   scheduleRun(startDelayMs);
   return { runNow, scheduleRun };
 }
+
+/** Like `startBackgroundTask`, for work that a guest does not have. */
+export function startAccountTask(
+  context: TaskContext,
+  runForAccount: (uid: string) => Promise<void>,
+  startDelayMs?: number,
+): BackgroundTask {
+  async function runOnce(): Promise<void> {
+    const { account } = context.session.getState();
+    if (account) {
+      await runForAccount(account.uid);
+    }
+  }
+  return startBackgroundTask(context, { runOnce, startDelayMs });
+}

@@ -3,7 +3,7 @@ import { hasErrorCode } from '@/domain/errors/app-error';
 import { isLandDataComplete, mergeLandData } from '@/domain/land/land-data';
 import type { ParcelReference } from '@/domain/parcel/parcel';
 import type { ProjectParcel } from '@/domain/project/entities';
-import { runInBackground, startBackgroundTask, type TaskContext } from '../core/background-task';
+import { runInBackground, startAccountTask, type TaskContext } from '../core/background-task';
 import type { CoreServices } from '../core/core-services';
 import type { PendingItemSet } from '../core/pending-item-set';
 import { reportUntypedError } from '../core/report-untyped-error';
@@ -94,11 +94,7 @@ export function startLandDataBackfill(
   /** The items that the current pass has tried. A long pass takes several runs. */
   const triedItemIds = new Set<string>();
 
-  async function runOnce(): Promise<void> {
-    const uid = getUid();
-    if (uid === undefined) {
-      return;
-    }
+  async function processPendingItems(uid: string): Promise<void> {
     await enqueueEarlierParcels(uid);
     const itemIds = (await pendingItems.listItemIds(uid)).filter((id) => !triedItemIds.has(id));
     for (const itemId of itemIds.slice(0, MAX_RUN_ITEM_COUNT)) {
@@ -112,7 +108,7 @@ export function startLandDataBackfill(
     }
   }
 
-  const task = startBackgroundTask(context, { runOnce, startDelayMs });
+  const task = startAccountTask(context, processPendingItems, startDelayMs);
 
   async function enqueueParcel(item: ProjectParcel | null): Promise<void> {
     const uid = getUid();
