@@ -3,7 +3,7 @@ import type { Account } from '@/domain/account/account';
 import type { EmailReportRequest } from '@/domain/api/sharing-endpoints';
 import { EXPORT_FORMATS } from '@/domain/export/export-format';
 import { markup, type Markup } from '@/domain/format/markup';
-import { loadImagery } from '@/domain/plan/load-imagery';
+import { loadImagery, type ReadImageryTile } from '@/domain/plan/load-imagery';
 import { createFittedFrame } from '@/domain/plan/plan-frame';
 import { describeCorners } from '@/domain/report/describe-corners';
 import { describeTotals, listAreaNotes } from '@/domain/report/describe-summary';
@@ -42,18 +42,9 @@ async function createInlineFigure(
 ): Promise<InlineFigure> {
   const cid = `plan-${index}`;
   const frame = createFittedFrame(computeFigureExtent(figure, 'true'), WEB_PLAN_SIZE);
-  const images =
-    index > 0
-      ? []
-      : await loadImagery(frame, async (tile) => {
-          const { bytes } = await tileSource.getTile({
-            layer: 'imagery',
-            tile,
-            purpose: 'screen',
-            clientKey,
-          });
-          return bytes;
-        });
+  const readTile: ReadImageryTile = async (tile) =>
+    (await tileSource.getTile({ layer: 'imagery', tile, purpose: 'screen', clientKey })).bytes;
+  const images = index > 0 ? [] : await loadImagery(frame, readTile);
   const { plan, notes } = await drawFigure(figure, frame, context, {
     fontSize: WEB_PLAN_FONT_SIZE,
     images,

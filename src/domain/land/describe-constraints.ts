@@ -27,14 +27,8 @@ function describeResult(
 /** One row for each kind that a source covers at the parcel, with those that are present first. */
 export function describeConstraints({ constraints = [] }: LandData, t: TFunction): ConstraintRow[] {
   if (constraints === UNAVAILABLE) {
-    return [
-      {
-        key: 'constraints',
-        label: t('land.planning'),
-        value: t('common.unavailable'),
-        status: UNAVAILABLE,
-      },
-    ];
+    const value = t('common.unavailable');
+    return [{ key: 'constraints', label: t('land.planning'), value, status: UNAVAILABLE }];
   }
   const rows = constraints.map((result) => ({
     key: result.kind,

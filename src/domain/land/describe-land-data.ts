@@ -4,7 +4,6 @@ import { getCompassPoint } from '../geometry/compass-point';
 import { formatCredits } from '../tiles/layer-attribution';
 import { MAP_SOURCE_IDS, MAP_SOURCES } from '../tiles/map-sources';
 import { STREET_CREDIT } from '../tiles/street-credit';
-import { describeConstraints } from './describe-constraints';
 import {
   getNearestStreetName,
   UNAVAILABLE,
@@ -127,19 +126,6 @@ export function describeLandCharacter(
     ...describeZones('woodland', landData, t, formatters),
     ...describeTerrain(landData, t, formatters),
     ...describeValuation(landData, t, formatters),
-  ];
-}
-
-/** Every row, in the order of the Parcel Panel. A section without a source has no row. */
-export function describeLandData(
-  landData: LandData,
-  t: TFunction,
-  formatters: Formatters,
-): LandDataRow[] {
-  return [
-    ...describeFloodZones(landData, t, formatters),
-    ...describeConstraints(landData, t),
-    ...describeLandCharacter(landData, t, formatters),
   ];
 }
 

@@ -2,7 +2,7 @@ import { mergeBoundingBoxes } from '../geometry/bounding-box';
 import { groupIntoSites, measureDiagonalM } from '../plan/group-sites';
 import { LOT_FILL_OPACITY } from '../plan/plan';
 import type { LegendEntry } from '../plan/plan-legend';
-import { getLotColor } from '../project/lots';
+import { getLotColor, type Lot } from '../project/lots';
 import { getShapeName, type Shape } from '../shape/shape';
 import type { PlanFigure, Report, ReportContext } from './report';
 import type { ScheduleGroup } from './schedule';
@@ -37,6 +37,10 @@ export function createFigure(
   };
 }
 
+function createLotSwatch(lot: Lot): LegendEntry['swatch'] {
+  return { fill: getLotColor(lot), fillOpacity: LOT_FILL_OPACITY };
+}
+
 /** A lot's area is shown only where the whole lot is on the site. */
 function describeLot(
   { lot, items, total }: ScheduleGroup,
@@ -49,14 +53,7 @@ function describeLot(
   const value = items.every(({ shape }) => site.has(shape))
     ? formatters.formatArea(total.areaM2)
     : '';
-  return [
-    {
-      text: lot.name,
-      value,
-      isBold: true,
-      swatch: { fill: getLotColor(lot), fillOpacity: LOT_FILL_OPACITY },
-    },
-  ];
+  return [{ text: lot.name, value, isBold: true, swatch: createLotSwatch(lot) }];
 }
 
 function describeItem(
@@ -69,7 +66,7 @@ function describeItem(
   return {
     text: joinParts([number?.toString(), getShapeName(shape)]),
     value: areaM2 === null ? length : formatters.formatArea(areaM2),
-    swatch: item?.lot && { fill: getLotColor(item.lot), fillOpacity: LOT_FILL_OPACITY },
+    swatch: item?.lot && createLotSwatch(item.lot),
   };
 }
 

@@ -108,11 +108,12 @@ export function describeCoordinateSystem(
 function createRingTable<Item>(
   title: string,
   columns: ColumnDefinition<Item>[],
-  rings: { title: string | null; items: readonly Item[] }[],
+  ringTitles: (string | null)[],
+  itemsByRing: Item[][],
 ): Table {
-  const rows = rings.flatMap((ring): TableRow[] => {
-    const itemRows = createTable(title, columns, ring.items).rows;
-    return ring.title ? [{ kind: 'heading', cells: [ring.title] }, ...itemRows] : itemRows;
+  const rows = ringTitles.flatMap((ringTitle, index): TableRow[] => {
+    const itemRows = createTable(title, columns, itemsByRing[index]).rows;
+    return ringTitle ? [{ kind: 'heading', cells: [ringTitle] }, ...itemRows] : itemRows;
   });
   return { title, hasColumnLabels: true, columns, rows };
 }
@@ -133,12 +134,10 @@ function describeMajorSides({ boundary }: Shape, context: ReportContext): Report
     return [];
   }
   const ringTitles = listRingTitles(boundary, context.t);
-  const rings = boundary.rings.map((ring, index) => ({
-    title: ringTitles[index],
-    items: listRingMajorSides(ring),
-  }));
+  const majorSides = boundary.rings.map(listRingMajorSides);
   const title = joinParts([context.t('common.sides'), context.t('shape.mainCorners')]);
-  return [{ type: 'tables', tables: [createRingTable(title, listSideColumns(context), rings)] }];
+  const table = createRingTable(title, listSideColumns(context), ringTitles, majorSides);
+  return [{ type: 'tables', tables: [table] }];
 }
 
 export function describeCorners(
@@ -151,18 +150,11 @@ export function describeCorners(
   const isAbridged = !listsAllCorners && hasLongCornerTable(shape);
   const isNational = shape.grid !== null && context.coordDisplay === 'national';
   const ringTitles = listRingTitles(boundary, t);
-  const cornerRings = boundary.rings.map((ring, index) => ({
-    title: ringTitles[index],
-    items: isAbridged ? listMajorCorners(ring) : ring.corners,
-  }));
-  const sideRings = boundary.rings.map((ring, index) => ({
-    title: ringTitles[index],
-    items: isAbridged ? listRingMajorSides(ring) : ring.sides,
-  }));
-  const counts = {
-    mainCount: cornerRings.flatMap(({ items }) => items).length,
-    totalCount: boundary.corners.length,
-  };
+  const corners = boundary.rings.map((ring) =>
+    isAbridged ? listMajorCorners(ring) : ring.corners,
+  );
+  const sides = boundary.rings.map((ring) => (isAbridged ? listRingMajorSides(ring) : ring.sides));
+  const counts = { mainCount: corners.flat().length, totalCount: boundary.corners.length };
   const notes = [
     ...(isAbridged ? [t('report.mainCornersNote', counts)] : []),
     ...describeCoordinateSystem(shape, context),
@@ -171,9 +163,10 @@ export function describeCorners(
     createRingTable(
       isNational ? t('common.corners') : t('report.cornersInWgs84'),
       listCornerColumns(shape, context),
-      cornerRings,
+      ringTitles,
+      corners,
     ),
-    createRingTable(t('common.sides'), listSideColumns(context), sideRings),
+    createRingTable(t('common.sides'), listSideColumns(context), ringTitles, sides),
   ];
   return [
     ...(isAbridged ? [] : describeMajorSides(shape, context)),

@@ -5,6 +5,7 @@ import type { LatLon } from '../geometry/geometry-types';
 import { getLocale } from '../language';
 import type { Shape } from '../shape/shape';
 import {
+  findRecordedCorner,
   summarizeInspection,
   type BoundaryInspection,
   type InspectionEntry,
@@ -62,7 +63,7 @@ export function listVisits(
 ): { record: CornerRecord; cornerName: string }[] {
   const formatPosition = createPositionFormatter(report, shape, context);
   return listShapeRecords(report, shape).map((record) => {
-    const [entry] = summarizeInspection(shape.boundary, [record]).entries;
+    const entry = { record, corner: findRecordedCorner(shape.boundary.corners, record) };
     return { record, cornerName: formatInspectedCorner(entry, formatPosition, context) };
   });
 }

@@ -13,7 +13,7 @@ import { joinParts } from './table';
 
 type OptionalFact = [label: string, value: string | false | null | undefined];
 
-function listPresentFacts(facts: OptionalFact[]): Fact[] {
+export function listPresentFacts(facts: OptionalFact[]): Fact[] {
   return facts.flatMap(([label, value]) => (value ? [{ label, value }] : []));
 }
 

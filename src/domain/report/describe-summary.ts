@@ -1,8 +1,8 @@
 import { isOutlineSimplified } from '../parcel/simplified-outline';
-import { getGeometryType } from '../shape/plan-shape';
 import { createEnlargements, createSiteFigures } from './create-figures';
+import { isPointShape } from './describe-points';
 import { createScheduleTable } from './describe-schedule';
-import { formatShapeArea } from './describe-shape';
+import { formatShapeArea, listPresentFacts } from './describe-shape';
 import type { Fact, Report, ReportBlock, ReportContext, ReportSection, Table } from './report';
 import { createTable, joinParts } from './table';
 
@@ -13,23 +13,13 @@ export function describeTotals(
   { t, formatters }: ReportContext,
 ): Fact[] {
   const parcelCount = shapes.filter((shape) => shape.parcel).length;
-  const totals: Fact[] = [];
-  if (parcelCount > 0) {
-    totals.push({ label: t('common.parcels'), value: formatters.formatNumber(parcelCount) });
-  }
-  if (schedule.groups.length > 0) {
-    totals.push({
-      label: t('common.totalArea'),
-      value: formatters.formatArea(schedule.total.areaM2),
-    });
-  }
-  if (shapes.length > parcelCount) {
-    totals.push({
-      label: t('common.drawings'),
-      value: formatters.formatNumber(shapes.length - parcelCount),
-    });
-  }
-  return totals;
+  const drawingCount = shapes.length - parcelCount;
+  const { groups, total } = schedule;
+  return listPresentFacts([
+    [t('common.parcels'), parcelCount > 0 && formatters.formatNumber(parcelCount)],
+    [t('common.totalArea'), groups.length > 0 && formatters.formatArea(total.areaM2)],
+    [t('common.drawings'), drawingCount > 0 && formatters.formatNumber(drawingCount)],
+  ]);
 }
 
 /** What must be said wherever the areas of a report are shown. */
@@ -53,7 +43,7 @@ function createDrawingTable({ shapes, schedule }: Report, context: ReportContext
   );
   const rows = shapes
     .map((shape, index) => ({ shape, number: index + 1 }))
-    .filter(({ shape }) => !scheduledShapes.has(shape) && getGeometryType(shape) !== 'points');
+    .filter(({ shape }) => !scheduledShapes.has(shape) && !isPointShape(shape));
   return createTable(
     t('common.drawings'),
     [

@@ -29,19 +29,15 @@ async function loadConverters(
 function listComparedPairs(
   shapes: readonly Shape[],
 ): Pick<ReportComparison, 'drawing' | 'parcel'>[] {
-  const parcelsByKey = new Map(
-    shapes
-      .filter((shape) => shape.parcel !== null)
-      .map((shape) => [getParcelKey(shape.parcel), shape]),
+  const parcels = shapes.filter((shape) => shape.parcel !== null);
+  const drawings = shapes.filter((shape) => shape.drawing !== null);
+  const parcelsByKey = new Map(parcels.map((shape) => [getParcelKey(shape.parcel), shape]));
+  return drawings.flatMap((drawing) =>
+    (drawing.drawing.comparedParcels ?? []).flatMap((reference) => {
+      const parcel = parcelsByKey.get(getParcelKey(reference));
+      return parcel ? [{ drawing, parcel }] : [];
+    }),
   );
-  return shapes
-    .filter((shape) => shape.drawing !== null)
-    .flatMap((drawing) =>
-      (drawing.drawing.comparedParcels ?? []).flatMap((reference) => {
-        const parcel = parcelsByKey.get(getParcelKey(reference));
-        return parcel ? [{ drawing, parcel }] : [];
-      }),
-    );
 }
 
 export async function loadReport(

@@ -1,3 +1,4 @@
+import { sumBy } from '../collections';
 import { splitIntoBatches } from '../export/file-encoder';
 import type { Markup } from '../format/markup';
 import { wrapText } from '../plan/text-metrics';
@@ -141,11 +142,8 @@ export async function measureFigure(
   context: DocumentContext,
 ): Promise<MeasuredBlock> {
   const { html, height, captions } = await renderScaledFigure(figure, context);
-  const totalHeight = captions.reduce(
-    (sum, caption) => sum + measureText(caption, TEXT_STYLES.small, CONTENT_WIDTH),
-    height + CAPTION_GAP,
-  );
-  return measureUnbreakable(html, totalHeight);
+  const textHeight = sumBy(captions, (text) => measureText(text, TEXT_STYLES.small, CONTENT_WIDTH));
+  return measureUnbreakable(html, height + CAPTION_GAP + textHeight);
 }
 
 /** Text heights are upper estimates, so a page may end early but does not overflow. */

@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { createFormatters } from '@/domain/format/formatters';
-import { describeLandData, getLandDataAttribution } from '@/domain/land/describe-land-data';
+import { describeConstraints } from '@/domain/land/describe-constraints';
+import {
+  describeFloodZones,
+  describeLandCharacter,
+  getLandDataAttribution,
+} from '@/domain/land/describe-land-data';
 import { listIncompleteSections, mergeLandData } from '@/domain/land/land-data';
 import { createTranslator } from '@/i18n/create-translator';
 import { createTestLandData } from '../../support/test-land-data';
@@ -9,7 +14,13 @@ const { terrain } = createTestLandData();
 
 function getValuesByLabel(overrides, lengthUnit = 'm') {
   const formatters = createFormatters({ language: 'en', lengthUnit, areaUnit: 'ha' });
-  const rows = describeLandData(createTestLandData(overrides), createTranslator('en'), formatters);
+  const landData = createTestLandData(overrides);
+  const t = createTranslator('en');
+  const rows = [
+    ...describeFloodZones(landData, t, formatters),
+    ...describeConstraints(landData, t),
+    ...describeLandCharacter(landData, t, formatters),
+  ];
   return Object.fromEntries(rows.map(({ label, value }) => [label, value]));
 }
 
