@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { getActivePlan, type Entitlement } from '@/domain/billing/entitlement';
 import { AppError } from '@/domain/errors/app-error';
 import type { ServerContext } from '../server-context';
@@ -22,19 +22,17 @@ export function applyPurchase(
   { purchaseId, expiresAt }: VerifiedPurchase,
 ): Promise<Entitlement> {
   const { firestore } = context;
-  const purchaseReference = firestore
-    .collection(PURCHASE_COLLECTION)
-    .doc(createHash('sha256').update(purchaseId).digest('hex'));
+  const reference = firestore.collection(PURCHASE_COLLECTION).doc(hash('sha256', purchaseId));
 
   return firestore.runTransaction(async (transaction) => {
-    const snapshot = await transaction.get(purchaseReference);
+    const snapshot = await transaction.get(reference);
     const storedPurchase = snapshot.data() as PurchaseDocument | undefined;
     if (storedPurchase && storedPurchase.uid !== uid) {
       throw new AppError('purchase-in-use', 'purchaseToken is bound to another account');
     }
     const storedEntitlement = await readEntitlement(context, uid, transaction);
     const purchase: PurchaseDocument = { uid, planExpiresAt: expiresAt };
-    transaction.set(purchaseReference, purchase);
+    transaction.set(reference, purchase);
 
     const isFromThisPurchase = storedEntitlement.planExpiresAt === storedPurchase?.planExpiresAt;
     const outlastsPurchase = getActivePlan(storedEntitlement, expiresAt) === 'pro';

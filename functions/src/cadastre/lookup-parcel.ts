@@ -84,16 +84,6 @@ async function findParcelsById(
   return [parcel, ...(lookupPoint ? parcels.filter((other) => other !== parcel) : [])];
 }
 
-async function findQueryMatches(
-  cadastre: Cadastre,
-  query: ParcelQuery,
-  requester: Requester,
-): Promise<CadastreParcel[]> {
-  return query.kind === 'point'
-    ? findParcelsAtPoint(cadastre, query.point, requester)
-    : findParcelsById(cadastre, query, requester);
-}
-
 /** A failed neighbour query does not withhold the parcel itself. */
 function loadSurroundings(query: Promise<CadastreParcel[] | null>): Promise<Surroundings> {
   const loading = query.then((nearbyParcels): Surroundings => ({
@@ -109,10 +99,11 @@ function findParcelWithSurroundings(
   requester: Requester,
 ): Promise<LookupResult> {
   return runWithDeadline(LOOKUP_TIMEOUT_MS, async (deadline) => {
-    const [parcel, ...parcelsAtPoint] = await Promise.race([
-      findQueryMatches(cadastre, query, requester),
-      deadline,
-    ]);
+    const matches =
+      query.kind === 'point'
+        ? findParcelsAtPoint(cadastre, query.point, requester)
+        : findParcelsById(cadastre, query, requester);
+    const [parcel, ...parcelsAtPoint] = await Promise.race([matches, deadline]);
     if (query.kind === 'point' && parcel.inspireId === query.knownId) {
       throw new AppError('parcel-unchanged', 'the parcel at point has knownId');
     }

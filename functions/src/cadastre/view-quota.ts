@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import { Timestamp, type DocumentReference, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { ViewQuota } from '@/domain/api/parcel-endpoints';
@@ -33,7 +33,7 @@ function listCounters(
   countryCode: CountryCode,
 ): ViewCounter[] {
   const getReference = (key: string): DocumentReference =>
-    firestore.doc(`viewCounters/${countryCode}-${createHash('sha256').update(key).digest('hex')}`);
+    firestore.doc(`viewCounters/${countryCode}-${hash('sha256', key)}`);
   const personalLimit = { maxViewCount: LIMITS.freeViewsPerDay, isShared: false };
   const sharedLimit = { maxViewCount: GUEST_VIEWS_PER_IP_ADDRESS, isShared: true };
   return [

@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { millisecondsInSecond } from 'date-fns/constants';
 import {
   FieldValue,
@@ -64,8 +64,7 @@ function getCounterReference(
   firestore: Firestore,
   { limit, key }: RateLimitUse,
 ): DocumentReference {
-  const counterId = createHash('sha256').update(`${limit.name}/${key}`).digest('hex');
-  return firestore.collection('rateLimits').doc(counterId);
+  return firestore.collection('rateLimits').doc(hash('sha256', `${limit.name}/${key}`));
 }
 
 function readCounter(snapshot: DocumentSnapshot): Counter | undefined {

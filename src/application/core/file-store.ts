@@ -1,3 +1,5 @@
+import type { ByteSource } from '@/domain/zip/read-zip';
+
 export interface FileWriter {
   writeChunk(bytes: Uint8Array): void;
   /** Moves the temporary file to its final path. */
@@ -6,10 +8,7 @@ export interface FileWriter {
   abort(): void;
 }
 
-export interface FileReader {
-  readonly sizeBytes: number;
-  /** Returns up to `byteCount` bytes from `offset`; fewer at the end of the file. */
-  readChunk(offset: number, byteCount: number): Uint8Array;
+export interface FileReader extends ByteSource {
   close(): void;
 }
 

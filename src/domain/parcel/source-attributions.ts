@@ -1,15 +1,9 @@
 import type { CountryCode } from '../country/country-code';
-import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL } from '../licences';
+import { CC_BY, DL_DE_BY, DL_DE_ZERO, OGL, type Credit } from '../licences';
 
-/** Names, licence titles and notices are the publisher's own wording and are not translated. */
-export interface SourceAttribution {
+export interface SourceAttribution extends Omit<Credit, 'notice'> {
   sourceId: string;
   countryCode: CountryCode;
-  name: string;
-  /** Null where the publisher names no licence, or its text is unconfirmed. */
-  licence: string | null;
-  /** The conditions page that the licence requires a link to. */
-  licenceUrl?: string;
   /** Mandatory wherever the source's parcels are shown or exported. */
   notices: string[];
 }

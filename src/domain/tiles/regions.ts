@@ -1,6 +1,6 @@
 import type { CountryCode } from '../country/country-code';
 import { findCountryAtPoint } from '../country/find-country';
-import { doBoundingBoxesIntersect } from '../geometry/bounding-box';
+import { doBoundingBoxesIntersect, getBoundingBoxCenter } from '../geometry/bounding-box';
 import type { BoundingBox } from '../geometry/geometry-types';
 
 /**
@@ -60,7 +60,7 @@ export function findCountryRegions(countryCode: CountryCode, box: BoundingBox): 
 export function findRegions(box: BoundingBox): Region[] {
   const [west, south, east, north] = box;
   const points = [
-    { lon: (west + east) / 2, lat: (south + north) / 2 },
+    getBoundingBoxCenter(box),
     ...[west, east].flatMap((lon) => [south, north].map((lat) => ({ lon, lat }))),
   ];
   const countryCodes = [...new Set(points.map(findCountryAtPoint))].filter((code) => code !== null);

@@ -1,5 +1,6 @@
 import { Inflate, strFromU8, ZipPassThrough } from 'fflate';
 import { AppError } from '../errors/app-error';
+import { createDataView } from '../formats/shapefile-layout';
 import { runSteps, type Steps } from '../steps';
 
 // fflate's streaming `Unzip` verifies no checksum, and ends an entry at the first ZIP signature in
@@ -7,6 +8,7 @@ import { runSteps, type Steps } from '../steps';
 
 export interface ByteSource {
   readonly sizeBytes: number;
+  /** Returns up to `byteCount` bytes from `offset`; fewer at the end of the source. */
   readChunk(offset: number, byteCount: number): Uint8Array;
 }
 
@@ -50,8 +52,7 @@ function readBytes(source: ByteSource, offset: number, byteCount: number): Uint8
 }
 
 function readView(source: ByteSource, offset: number, byteCount: number): DataView {
-  const bytes = readBytes(source, offset, byteCount);
-  return new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+  return createDataView(readBytes(source, offset, byteCount));
 }
 
 function readRecord(source: ByteSource, offset: number, format: typeof END_RECORD): DataView {

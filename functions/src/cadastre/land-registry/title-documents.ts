@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import type { CollectionReference, Firestore } from 'firebase-admin/firestore';
 import { computeGeometryBoundingBox } from '@/domain/geometry/bounding-box';
@@ -47,9 +47,7 @@ export function inflateJson<Value>(bytes: Buffer): Value {
 }
 
 export function computeTitleHash({ dataDate, geometry }: Title): string {
-  return createHash('sha256')
-    .update(JSON.stringify([dataDate, geometry.coordinates]))
-    .digest('base64url');
+  return hash('sha256', JSON.stringify([dataDate, geometry.coordinates]), 'base64url');
 }
 
 export function encodeTitle(title: Title): Omit<TitleDocument, 'authorityIds'> {

@@ -64,7 +64,7 @@ export function appendDetail(
 }
 
 /** Two authorities may publish one designation, in different letter case. */
-export function deduplicateConstraints(constraints: Constraint[]): Constraint[] {
+function deduplicateConstraints(constraints: Constraint[]): Constraint[] {
   const constraintsByKey = new Map<unknown, Constraint>();
   for (const constraint of constraints) {
     const key = constraint.geometry ?? `${constraint.kind}/${constraint.name.toLowerCase()}`;
@@ -79,13 +79,8 @@ export function definePlanningSource(definition: PlanningSourceDefinition): Plan
     deduplicateConstraints(
       features.flatMap(({ properties, geometry }) => {
         const constraint = readFeature(properties);
-        return constraint
-          ? {
-              kind: constraint.kind,
-              name: constraint.name?.trim() ?? '',
-              ...(geometry && { geometry }),
-            }
-          : [];
+        const name = constraint?.name?.trim() ?? '';
+        return constraint ? { kind: constraint.kind, name, ...(geometry && { geometry }) } : [];
       }),
     );
   return {
