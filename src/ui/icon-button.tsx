@@ -5,7 +5,7 @@ import { useTheme } from './theme';
 import { FLOATING_SHADOW, RADII } from './tokens';
 import { Touchable } from './touchable';
 
-interface IconButtonProps {
+export interface IconButtonProps {
   /** Read by screen readers. */
   label: string;
   glyph: Glyph;

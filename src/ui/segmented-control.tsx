@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { ChoiceTile } from './choice-tile';
 import type { Option } from './option';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { RADII, SPACING } from './tokens';
-import { Touchable } from './touchable';
+import { RADII } from './tokens';
 
-interface SegmentedControlProps<Value> {
+export interface RadioGroupProps<Value> {
   /** Read by screen readers. */
   label: string;
   options: readonly Option<Value>[];
@@ -19,7 +19,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-}: SegmentedControlProps<Value>): ReactElement {
+}: RadioGroupProps<Value>): ReactElement {
   const { colors } = useTheme();
   return (
     <View
@@ -30,21 +30,18 @@ export function SegmentedControl<Value extends string | number>({
       {options.map((option) => {
         const isChecked = option.value === value;
         return (
-          <Touchable
+          <ChoiceTile
             key={option.value}
             role="radio"
             aria-label={option.label}
-            aria-checked={isChecked}
+            isChecked={isChecked}
             onPress={() => onChange(option.value)}
-            style={[
-              styles.segment,
-              isChecked && { backgroundColor: colors.infoTint, borderColor: colors.info },
-            ]}
+            style={styles.segment}
           >
             <Text variant="secondaryStrong" color={isChecked ? 'info' : 'textSecondary'} isCentered>
               {option.label}
             </Text>
-          </Touchable>
+          </ChoiceTile>
         );
       })}
     </View>
@@ -53,13 +50,5 @@ export function SegmentedControl<Value extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADII.button },
-  segment: {
-    flexGrow: 1,
-    flexShrink: 1,
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.sm,
-    borderRadius: RADII.button,
-    borderWidth: 1.5,
-    borderColor: 'transparent',
-  },
+  segment: { backgroundColor: 'transparent', borderColor: 'transparent', borderWidth: 1.5 },
 });

@@ -12,7 +12,7 @@ import { acceptPress } from './double-tap';
 import { PRESSED_OPACITY, SIZES } from './tokens';
 import { SheetContext } from './use-sheet';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children' | 'onPress'> {
   onPress: () => void;
   /** Acts on each tap of a quick series, as Undo and Next do. Otherwise a double tap acts once. */
   isRepeatable?: boolean;

@@ -16,12 +16,11 @@ import {
   EXPORT_FORMATS,
   type ExportFormat,
 } from '@/domain/export/export-format';
+import { ChoiceTile } from '@/ui/choice-tile';
 import { Icon, type Glyph } from '@/ui/icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
-import { RADII, SPACING } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { SPACING } from '@/ui/tokens';
 
 const FORMAT_GLYPHS: Record<ExportFormat, Glyph> = {
   plan: MapGlyph,
@@ -47,23 +46,16 @@ interface FormatTileProps {
 
 function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
   const { name } = EXPORT_FORMATS[format];
   const description = t(`export.formats.${format}`);
   const isDocument = format === 'plan' || format === 'pdf' || format === 'schedule';
   return (
-    <Touchable
+    <ChoiceTile
       role="radio"
-      aria-checked={isChecked}
+      isChecked={isChecked}
       onPress={onPress}
-      style={[
-        styles.tile,
-        { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) },
-        isChecked
-          ? { backgroundColor: colors.infoTint, borderColor: colors.info }
-          : { backgroundColor: colors.surface, borderColor: colors.border },
-      ]}
+      style={[styles.tile, { flexBasis: MIN_TILE_WIDTH * Math.max(fontScale, 1) }]}
     >
       <Row canWrap>
         <Icon
@@ -83,7 +75,7 @@ function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): 
       <Text variant="secondary" color="textSecondary">
         {isDocument ? `${name} · ${description}` : description}
       </Text>
-    </Touchable>
+    </ChoiceTile>
   );
 }
 
@@ -118,11 +110,9 @@ export function FormatPicker({ value, isDxfLocked, onSelect }: FormatPickerProps
 const styles = StyleSheet.create({
   heading: { paddingHorizontal: SPACING.xs },
   tile: {
-    flexGrow: 1,
+    justifyContent: 'flex-start',
     gap: 2,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
-    borderRadius: RADII.button,
-    borderWidth: 1,
   },
 });

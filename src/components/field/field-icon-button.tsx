@@ -1,17 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Icon, type Glyph } from '@/ui/icon';
+import { Icon } from '@/ui/icon';
+import type { IconButtonProps } from '@/ui/icon-button';
 import { useTheme } from '@/ui/theme';
 import { RADII, SIZES } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
-
-interface FieldIconButtonProps {
-  /** Read by screen readers. */
-  label: string;
-  glyph: Glyph;
-  onPress: () => void;
-  isDisabled?: boolean;
-}
 
 /** A 64-point Previous, Next or Undo button beside the main action of a field screen. */
 export function FieldIconButton({
@@ -19,7 +12,7 @@ export function FieldIconButton({
   glyph,
   onPress,
   isDisabled,
-}: FieldIconButtonProps): ReactElement {
+}: Pick<IconButtonProps, 'label' | 'glyph' | 'onPress' | 'isDisabled'>): ReactElement {
   const { colors } = useTheme();
   return (
     <Touchable

@@ -7,12 +7,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useGuidanceSetting } from '@/application/field/use-guidance-setting';
+import { ChoiceTile } from '@/ui/choice-tile';
 import { Icon, type Glyph } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
-import { RADII, SPACING } from '@/ui/tokens';
-import { Touchable } from '@/ui/touchable';
+import { SPACING } from '@/ui/tokens';
 
 /** Four labels share one row, as in a tab bar. */
 const MAX_LABEL_FONT_SCALE = 1.3;
@@ -25,20 +25,14 @@ interface FieldToggleProps {
 }
 
 export function FieldToggle({ label, glyph, isChecked, onPress }: FieldToggleProps): ReactElement {
-  const { colors } = useTheme();
   const color = isChecked ? 'info' : 'textSecondary';
   return (
-    <Touchable
+    <ChoiceTile
       role="switch"
       aria-label={label}
-      aria-checked={isChecked}
+      isChecked={isChecked}
       onPress={onPress}
-      style={[
-        styles.toggle,
-        isChecked
-          ? { backgroundColor: colors.infoTint, borderColor: colors.info }
-          : { borderColor: colors.border },
-      ]}
+      style={styles.toggle}
     >
       <Icon glyph={glyph} color={color} size={18} />
       <Text
@@ -49,7 +43,7 @@ export function FieldToggle({ label, glyph, isChecked, onPress }: FieldTogglePro
       >
         {label}
       </Text>
-    </Touchable>
+    </ChoiceTile>
   );
 }
 
@@ -95,13 +89,5 @@ export function FieldToggleBar({ children }: { children: ReactNode }): ReactElem
 
 const styles = StyleSheet.create({
   bar: { padding: SPACING.xs },
-  toggle: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: SPACING.xs,
-    borderRadius: RADII.button,
-    borderWidth: 1,
-  },
+  toggle: { alignItems: 'center', paddingHorizontal: SPACING.xs },
 });
