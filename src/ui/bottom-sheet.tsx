@@ -76,11 +76,7 @@ export function BottomSheet({
               <Text role="heading" variant="section">
                 {title}
               </Text>
-              {subtitle !== undefined && (
-                <Text variant="secondary" color="textSecondary">
-                  {subtitle}
-                </Text>
-              )}
+              {subtitle !== undefined && <Text variant="secondary">{subtitle}</Text>}
             </Column>
             {headerActions}
             <IconButton label={t('common.close')} glyph={X} onPress={sheet.close} />

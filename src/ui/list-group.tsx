@@ -18,7 +18,7 @@ export function ListGroup({ title, footnote, children }: ListGroupProps): ReactE
   return (
     <Column gap="sm">
       {title !== undefined && (
-        <Text role="heading" variant="label" color="textSecondary" style={styles.caption}>
+        <Text role="heading" variant="label" style={styles.caption}>
           {title}
         </Text>
       )}

@@ -46,11 +46,7 @@ function RowContent({
         <Text variant="strong" color={isDestructive ? 'danger' : 'text'} isNumeric>
           {title}
         </Text>
-        {description !== undefined && (
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
-        )}
+        {description !== undefined && <Text variant="secondary">{description}</Text>}
         {Boolean(children) && (
           <Row canWrap gap="xs">
             {children}

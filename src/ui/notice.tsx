@@ -25,7 +25,9 @@ export function Notice({ message, title, tone = 'info', children }: NoticeProps)
           {title}
         </Text>
       )}
-      <Text variant="secondary">{message}</Text>
+      <Text variant="secondary" color="text">
+        {message}
+      </Text>
       {children}
     </View>
   );

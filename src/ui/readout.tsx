@@ -17,9 +17,7 @@ export function Readout({ label, value, detail, isDimmed }: ReadoutProps): React
   const { colors } = useTheme();
   return (
     <View accessible style={[styles.tile, { backgroundColor: colors.surfaceSunken }]}>
-      <Text variant="label" color="textSecondary">
-        {label}
-      </Text>
+      <Text variant="label">{label}</Text>
       <Text variant="readout" color={isDimmed ? 'textHint' : 'text'} isNumeric>
         {value}
       </Text>

@@ -70,7 +70,6 @@ export function ScreenHeader({
           {subtitle !== undefined && (
             <Text
               variant="secondary"
-              color="textSecondary"
               numberOfLines={1}
               maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             >

@@ -13,13 +13,20 @@ interface TextProps extends NativeTextProps {
   isNumeric?: boolean;
 }
 
+/** The other variants default to `text`. */
+const DEFAULT_COLORS: Partial<Record<TextVariant, ColorRole>> = {
+  secondary: 'textSecondary',
+  label: 'textSecondary',
+  metadata: 'textHint',
+};
+
 const MAX_FONT_SCALE = 2;
 /** `textTransform` ignores the app's language: these have their own rules for capitals. */
 const MIXED_CASE_LANGUAGES: readonly Language[] = ['el', 'ga', 'tr'];
 
 export function Text({
   variant = 'body',
-  color = 'text',
+  color = DEFAULT_COLORS[variant] ?? 'text',
   isCentered,
   isNumeric,
   style,

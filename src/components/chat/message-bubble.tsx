@@ -52,9 +52,7 @@ export function MessageBubble({ message }: { message: ChatMessage }): ReactEleme
             {t('support.title')}
           </Text>
         )}
-        <Text variant="metadata" color="textHint">
-          {formatDateTime(message.sentAt)}
-        </Text>
+        <Text variant="metadata">{formatDateTime(message.sentAt)}</Text>
         {!message.fromSupport && <DeliveryState state={message.state} />}
       </Row>
     </Column>

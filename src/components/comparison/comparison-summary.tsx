@@ -67,9 +67,7 @@ export function ComparisonSummary({
               <AreaReadout key={area.placement} area={area} isDimmed={isWithinAccuracy} />
             ))}
           </Row>
-          <Text variant="secondary" color="textSecondary">
-            {t('comparison.areaHint')}
-          </Text>
+          <Text variant="secondary">{t('comparison.areaHint')}</Text>
           {isWithinAccuracy && (
             <Notice tone="warning" message={t('comparison.allWithinAccuracy')} />
           )}

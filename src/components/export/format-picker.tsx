@@ -72,9 +72,7 @@ function FormatTile({ format, isChecked, isLocked, onPress }: FormatTileProps): 
           </Text>
         )}
       </Row>
-      <Text variant="secondary" color="textSecondary">
-        {isDocument ? `${name} · ${description}` : description}
-      </Text>
+      <Text variant="secondary">{isDocument ? `${name} · ${description}` : description}</Text>
     </ChoiceTile>
   );
 }
@@ -89,7 +87,7 @@ export function FormatPicker({ value, isDxfLocked, onSelect }: FormatPickerProps
   const { t } = useTranslation();
   return (
     <Column gap="sm">
-      <Text role="heading" variant="label" color="textSecondary" style={styles.heading}>
+      <Text role="heading" variant="label" style={styles.heading}>
         {t('export.format')}
       </Text>
       <Row role="radiogroup" aria-label={t('export.format')} canWrap align="stretch">

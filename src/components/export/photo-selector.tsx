@@ -65,11 +65,7 @@ export function PhotoSelector({
           )}
         />
       </View>
-      {photos.length > maxCount && (
-        <Text variant="secondary" color="textSecondary">
-          {limitMessage}
-        </Text>
-      )}
+      {photos.length > maxCount && <Text variant="secondary">{limitMessage}</Text>}
     </Column>
   );
 }

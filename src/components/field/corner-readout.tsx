@@ -55,7 +55,7 @@ function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps):
         </Text>
       </Row>
       {headingDeg === null && (
-        <Text variant="secondary" color="textSecondary" isCentered>
+        <Text variant="secondary" isCentered>
           {t('guidance.northUp')}
         </Text>
       )}

@@ -29,9 +29,7 @@ function TerrainView({ parcel, terrain }: { parcel: Parcel; terrain: Terrain }):
         <Text variant="secondaryStrong">
           {t('relief.exaggeration', { factor: model.verticalExaggeration })}
         </Text>
-        <Text variant="secondary" color="textSecondary">
-          {t('relief.hint')}
-        </Text>
+        <Text variant="secondary">{t('relief.hint')}</Text>
       </Row>
     </Column>
   );

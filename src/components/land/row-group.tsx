@@ -12,16 +12,12 @@ export function RowGroup({ title, footnote, children }: RowGroupProps): ReactEle
   return (
     <Column gap="sm">
       {title !== undefined && (
-        <Text role="heading" variant="label" color="textSecondary">
+        <Text role="heading" variant="label">
           {title}
         </Text>
       )}
       {children}
-      {footnote !== null && (
-        <Text variant="metadata" color="textHint">
-          {footnote}
-        </Text>
-      )}
+      {footnote !== null && <Text variant="metadata">{footnote}</Text>}
     </Column>
   );
 }

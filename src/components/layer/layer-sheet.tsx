@@ -73,11 +73,7 @@ function LayerRow({
             {t(`layers.${note}`)}
           </Text>
         )}
-        {sources.length > 0 && (
-          <Text variant="metadata" color="textHint">
-            {formatCredits(sources)}
-          </Text>
-        )}
+        {sources.length > 0 && <Text variant="metadata">{formatCredits(sources)}</Text>}
       </Column>
     </SwitchRow>
   );

@@ -44,7 +44,7 @@ function CreditRow({ credit }: { credit: LocatedCredit }): ReactElement {
       }
     >
       {credit.notice !== undefined && (
-        <Text variant="metadata" color="textHint" style={styles.flexible}>
+        <Text variant="metadata" style={styles.flexible}>
           {credit.notice}
         </Text>
       )}
@@ -68,7 +68,7 @@ function CreditSection({ group }: { group: CreditGroup }): ReactElement {
         <Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="info" size={20} />
       </Touchable>
       {isExpanded && group.footnote !== undefined && (
-        <Text variant="secondary" color="textSecondary" style={styles.footnote}>
+        <Text variant="secondary" style={styles.footnote}>
           {group.footnote}
         </Text>
       )}

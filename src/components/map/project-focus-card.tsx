@@ -49,11 +49,7 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
     title: name ?? t('common.loading'),
     description: figures.filter(Boolean).join(' · '),
   };
-  const noteText = notes.length > 0 && (
-    <Text variant="metadata" color="textHint">
-      {notes.join(' ')}
-    </Text>
-  );
+  const noteText = notes.length > 0 && <Text variant="metadata">{notes.join(' ')}</Text>;
   const lots = groupByLot([...listing.parcels, ...listing.drawings], ({ lot }) => lot).flatMap(
     ({ lot }) => lot ?? [],
   );

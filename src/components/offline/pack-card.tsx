@@ -39,7 +39,7 @@ export function PackProgress({ pack }: { pack: OfflinePack }): ReactElement {
   return (
     <Column gap="sm">
       <ProgressBar label={t('offline.progress')} fraction={pack.storedTileCount / pack.tileCount} />
-      <Text variant="secondary" color="textSecondary" isNumeric>
+      <Text variant="secondary" isNumeric>
         {t('offline.tileProgress', { stored: pack.storedTileCount, total: pack.tileCount })}
       </Text>
       {pack.errorCode && <Notice tone="danger" message={t(`errors.${pack.errorCode}`)} />}
@@ -110,7 +110,7 @@ export function PackCard({ pack }: { pack: OfflinePack }): ReactElement {
       <Row>
         <Column isFlexible gap="xs">
           <Text variant="section">{name}</Text>
-          <Text variant="secondary" color="textSecondary" isNumeric>
+          <Text variant="secondary" isNumeric>
             {[formatFileSize(pack.bytes), formatDate(pack.updatedAt)].join(' · ')}
           </Text>
         </Column>

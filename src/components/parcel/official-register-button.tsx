@@ -34,9 +34,7 @@ export function OfficialRegisterButton({ parcel }: { parcel: Parcel }): ReactEle
         onPress={() => openRegister(link)}
       />
       {link.searchText !== undefined && (
-        <Text variant="metadata" color="textHint">
-          {t('land.registerSearchHint')}
-        </Text>
+        <Text variant="metadata">{t('land.registerSearchHint')}</Text>
       )}
     </Column>
   );

@@ -29,7 +29,7 @@ export function ParcelSourceNotes({
       {parcel.countryCode === 'GB' && <Notice message={t('parcelPanel.generalBoundaries')} />}
       <ConversionAccuracyNotice grid={grid} />
       {attribution?.notices.map((notice) => (
-        <Text key={notice} variant="metadata" color="textHint">
+        <Text key={notice} variant="metadata">
           {notice}
         </Text>
       ))}

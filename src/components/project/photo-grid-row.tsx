@@ -35,7 +35,7 @@ function PhotoTile({ photo, number }: { photo: Attachment; number: number }): Re
         )}
       </Touchable>
       {Boolean(photo.caption) && (
-        <Text variant="secondary" numberOfLines={2}>
+        <Text variant="secondary" color="text" numberOfLines={2}>
           {photo.caption}
         </Text>
       )}

@@ -31,14 +31,8 @@ export function ProjectCard({ project, onPress }: ProjectCardProps): ReactElemen
         leading={<ProjectThumbnail parcels={listing.parcels} />}
         onPress={() => onPress(id)}
       >
-        {total?.hasOverlap && (
-          <Text variant="metadata" color="textHint">
-            {t('common.overlapNote')}
-          </Text>
-        )}
-        <Text variant="metadata" color="textHint">
-          {t('projects.edited', { date: formatDate(lastEditedAt) })}
-        </Text>
+        {total?.hasOverlap && <Text variant="metadata">{t('common.overlapNote')}</Text>}
+        <Text variant="metadata">{t('projects.edited', { date: formatDate(lastEditedAt) })}</Text>
         <OfflineBadge projectId={id} />
         <RefusalBadge recordId={id} />
       </ListRow>

@@ -61,15 +61,11 @@ function ProjectTotal({ listing, total }: ProjectOverviewProps): ReactElement {
   const { formatArea } = useFormatters();
   return (
     <Column accessible gap="xs" style={styles.total}>
-      <Text variant="label" color="textSecondary">
-        {t('common.totalArea')}
-      </Text>
+      <Text variant="label">{t('common.totalArea')}</Text>
       <Text variant="readout" isNumeric numberOfLines={1} adjustsFontSizeToFit>
         {total ? formatArea(total.areaM2) : '…'}
       </Text>
-      <Text variant="secondary" color="textSecondary">
-        {t('common.parcelCount', { count: listing.parcels.length })}
-      </Text>
+      <Text variant="secondary">{t('common.parcelCount', { count: listing.parcels.length })}</Text>
       {total?.hasOverlap && (
         <Text variant="metadata" color="textSecondary">
           {t('common.overlapNote')}

@@ -50,9 +50,7 @@ export function RecordCard({ record, description, children }: RecordCardProps): 
         )}
         <Column isFlexible gap="xs">
           <Text variant="strong">{getRecordTitle(t, record)}</Text>
-          <Text variant="secondary" color="textSecondary">
-            {description}
-          </Text>
+          <Text variant="secondary">{description}</Text>
         </Column>
       </Row>
       {children}

@@ -58,7 +58,6 @@ export function NumberedList<Item>({
           <Text
             role="heading"
             variant="label"
-            color="textSecondary"
             style={[styles.heading, { backgroundColor: colors.surfaceSunken }]}
           >
             {heading}

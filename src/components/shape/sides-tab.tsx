@@ -56,7 +56,7 @@ export function SidesTab(props: ShapeTabProps): ReactElement {
       getKey={({ side, isNested }) => `${side.number}/${isNested}`}
       isInSheet={props.isInSheet}
       footer={
-        <Text variant="secondary" color="textSecondary" style={styles.note}>
+        <Text variant="secondary" style={styles.note}>
           {t(boundary.epsgCode === null ? 'shape.trueBearings' : 'shape.gridBearings')}
         </Text>
       }

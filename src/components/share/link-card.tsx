@@ -58,7 +58,7 @@ export function LinkCard({
           <View style={[styles.url, { backgroundColor: colors.surfaceSunken }]}>
             <Text selectable>{link.url}</Text>
           </View>
-          <Text variant="secondary" color="textSecondary">
+          <Text variant="secondary">
             {t('publicLink.snapshotNotice', { date: formatDateTime(link.createdAt) })}
           </Text>
           <Row canWrap>

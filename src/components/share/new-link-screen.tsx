@@ -71,7 +71,9 @@ export function NewLinkScreen({ projectId, subject, onClose }: NewLinkScreenProp
       }
     >
       <Notice message={t('publicLink.snapshotNotice', { date: formatDate(clock.now()) })}>
-        <Text variant="secondary">{t('publicLink.accessNotice')}</Text>
+        <Text variant="secondary" color="text">
+          {t('publicLink.accessNotice')}
+        </Text>
       </Notice>
       <ContentSelector
         title={t('publicLink.preview')}

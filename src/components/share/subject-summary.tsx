@@ -30,7 +30,7 @@ export function SubjectSummary({ subject }: { subject: ExportSubject }): ReactEl
         ))}
       </Row>
       {data?.notes.map((note) => (
-        <Text key={note} variant="secondary" color="textSecondary">
+        <Text key={note} variant="secondary">
           {note}
         </Text>
       ))}
