@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Column, Row } from './layout';
 import { Text } from './text';
-import { useTheme } from './theme';
-import { RADII, SPACING, TONES, type Tone } from './tokens';
+import { SPACING, TONES, type Tone } from './tokens';
 
 interface BadgeProps {
   label: string;
@@ -10,28 +10,19 @@ interface BadgeProps {
 }
 
 export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
-  const { colors } = useTheme();
   const { color, tint } = TONES[tone];
   return (
-    <View style={[styles.badge, { backgroundColor: colors[tint] }]}>
-      <View style={[styles.dot, { backgroundColor: colors[color] }]} />
+    <Row radius="button" background={tint} style={styles.badge}>
+      <Column radius="full" background={color} style={styles.dot} />
       <Text variant="metadata" color={color} style={styles.label}>
         {label}
       </Text>
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexShrink: 1,
-    gap: 6,
-    paddingHorizontal: 10,
-    paddingVertical: SPACING.xs,
-    borderRadius: RADII.button,
-  },
-  dot: { width: 6, height: 6, borderRadius: RADII.full },
+  badge: { flexShrink: 1, gap: 6, paddingHorizontal: 10, paddingVertical: SPACING.xs },
+  dot: { width: 6, height: 6 },
   label: { flexShrink: 1 },
 });

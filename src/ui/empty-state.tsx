@@ -1,10 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { useTheme } from './theme';
-import { RADII, SPACING, TONES, type Tone } from './tokens';
+import { SPACING, TONES, type Tone } from './tokens';
 
 interface EmptyStateProps {
   glyph: Glyph;
@@ -23,13 +22,12 @@ export function EmptyState({
   tone = 'info',
   children,
 }: EmptyStateProps): ReactElement {
-  const { colors } = useTheme();
   const { color, tint } = TONES[tone];
   return (
     <Column align="center" justify="center" style={styles.container}>
-      <View style={[styles.tile, { backgroundColor: colors[tint] }]}>
+      <Column padding="lg" radius="card" background={tint}>
         <Icon glyph={glyph} color={color} size={32} />
-      </View>
+      </Column>
       <Text role="heading" variant="section" isCentered>
         {title}
       </Text>
@@ -47,6 +45,5 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, padding: SPACING.lg },
-  tile: { padding: SPACING.lg, borderRadius: RADII.card },
   actions: { alignSelf: 'stretch', marginTop: SPACING.sm },
 });

@@ -1,19 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from './theme';
-import { FLOATING_SHADOW, RADII, SPACING } from './tokens';
+import { StyleSheet } from 'react-native';
+import { Column } from './layout';
+import { FLOATING_SHADOW, SPACING } from './tokens';
 
 /** An unpadded surface over the map. */
 export function FloatingCard({ children }: { children: ReactNode }): ReactElement {
-  const { colors } = useTheme();
-  return <View style={[styles.card, { backgroundColor: colors.surface }]}>{children}</View>;
+  return (
+    <Column gap="none" radius="card" background="surface" style={styles.card}>
+      {children}
+    </Column>
+  );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    marginBottom: SPACING.sm,
-    overflow: 'hidden',
-    borderRadius: RADII.card,
-    boxShadow: FLOATING_SHADOW,
-  },
+  card: { marginBottom: SPACING.sm, overflow: 'hidden', boxShadow: FLOATING_SHADOW },
 });

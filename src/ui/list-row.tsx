@@ -9,7 +9,7 @@ import { Icon, type Glyph } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { useTheme } from './theme';
-import { LIGHT_COLORS, RADII, SPACING, TONES } from './tokens';
+import { LIGHT_COLORS, SPACING, TONES } from './tokens';
 import { Touchable } from './touchable';
 
 interface RowContentProps {
@@ -32,15 +32,14 @@ function RowContent({
   children,
   isDestructive,
 }: RowContentProps): ReactElement {
-  const { colors } = useTheme();
   const { color, tint } = isDestructive ? TONES.danger : TONES.neutral;
   return (
     <>
       {leading}
       {glyph && (
-        <View style={[styles.tile, { backgroundColor: colors[tint] }]}>
+        <Column padding="sm" radius="input" background={tint}>
           <Icon glyph={glyph} color={color} size={20} />
-        </View>
+        </Column>
       )}
       <Column isFlexible style={styles.texts}>
         <Text variant="strong" color={isDestructive ? 'danger' : 'text'} isNumeric>
@@ -65,9 +64,8 @@ interface ListRowProps extends RowContentProps {
 }
 
 export function ListRow({ onPress, trailing, isSelected, ...content }: ListRowProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <Row gap="none" style={isSelected && { backgroundColor: colors.infoTint }}>
+    <Row gap="none" background={isSelected ? 'infoTint' : undefined}>
       {onPress ? (
         <Touchable
           aria-selected={isSelected}
@@ -149,12 +147,5 @@ const styles = StyleSheet.create({
   },
   flexible: { flex: 1 },
   texts: { gap: 2 },
-  tile: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADII.input,
-  },
   trailing: { paddingRight: SPACING.md },
 });

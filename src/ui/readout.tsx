@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Column } from './layout';
 import { Text } from './text';
-import { useTheme } from './theme';
-import { RADII, SPACING } from './tokens';
 
 interface ReadoutProps {
   label: string;
@@ -14,9 +13,8 @@ interface ReadoutProps {
 
 /** A label-over-value tile. Tiles share the width of a wrapping `Row`. */
 export function Readout({ label, value, detail, isDimmed }: ReadoutProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <View accessible style={[styles.tile, { backgroundColor: colors.surfaceSunken }]}>
+    <Column accessible padding="md" radius="button" background="surfaceSunken" style={styles.tile}>
       <Text variant="label">{label}</Text>
       <Text variant="readout" color={isDimmed ? 'textHint' : 'text'} isNumeric>
         {value}
@@ -26,17 +24,10 @@ export function Readout({ label, value, detail, isDimmed }: ReadoutProps): React
           {detail}
         </Text>
       )}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignSelf: 'stretch',
-    gap: 2,
-    padding: SPACING.md,
-    borderRadius: RADII.button,
-  },
+  tile: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', gap: 2 },
 });

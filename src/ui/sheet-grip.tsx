@@ -2,8 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useScrollHandlers } from 'react-native-actions-sheet';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useTheme } from './theme';
-import { RADII, SPACING } from './tokens';
+import { Column } from './layout';
+import { SPACING } from './tokens';
 
 const SWIPE_DISTANCE = 24;
 
@@ -14,7 +14,6 @@ interface SheetGripProps {
 
 /** The handle and header of a sheet, which report a downward swipe. */
 export function SheetGrip({ onSwipeDown, children }: SheetGripProps): ReactElement {
-  const { colors } = useTheme();
   // ActionSheet's pan gesture activates even when `gestureEnabled` is false, and would cancel this one.
   const { simultaneousHandlers } = useScrollHandlers();
   const swipeGesture = Gesture.Pan()
@@ -26,7 +25,7 @@ export function SheetGrip({ onSwipeDown, children }: SheetGripProps): ReactEleme
   return (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false}>
-        <View style={[styles.indicator, { backgroundColor: colors.border }]} />
+        <Column radius="full" background="border" style={styles.indicator} />
         {children}
       </View>
     </GestureDetector>
@@ -34,11 +33,5 @@ export function SheetGrip({ onSwipeDown, children }: SheetGripProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  indicator: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginTop: SPACING.sm,
-    borderRadius: RADII.full,
-  },
+  indicator: { alignSelf: 'center', width: 40, height: 4, marginTop: SPACING.sm },
 });

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import type { AreaBetween, BoundaryComparison } from '@/domain/comparison/compare-with-boundary';
 import {
@@ -13,8 +12,6 @@ import { Column, Row } from '@/ui/layout';
 import { Notice } from '@/ui/notice';
 import { Readout } from '@/ui/readout';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
-import { RADII, SPACING } from '@/ui/tokens';
 import { SimplifiedOutlineNote } from '../field/simplified-outline-note';
 
 const SHADING_COLORS = { inside: 'success', outside: 'warning' } as const;
@@ -26,12 +23,11 @@ const AREA_LABEL_KEYS = {
 /** The stripe beside the figure has the colour of the area on the plan. */
 function AreaReadout({ area, isDimmed }: { area: AreaBetween; isDimmed: boolean }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { areaUnit } = usePreferences();
   const formatters = useFormatters();
   return (
     <Row isFlexible gap="xs" align="stretch">
-      <View style={[styles.stripe, { backgroundColor: colors[SHADING_COLORS[area.placement]] }]} />
+      <Column padding="xs" radius="full" background={SHADING_COLORS[area.placement]} />
       <Readout
         label={t(AREA_LABEL_KEYS[area.placement])}
         value={formatAreaBetween(area, formatters)}
@@ -78,5 +74,3 @@ export function ComparisonSummary({
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ stripe: { width: SPACING.sm, borderRadius: RADII.full } });

@@ -2,15 +2,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useProjectSaveTarget } from '@/application/project/use-save-target';
 import type { DrawingShape, Shape } from '@/domain/shape/shape';
 import type { Viewport } from '@/domain/map/viewport';
 import { IconButton } from '@/ui/icon-button';
+import { Column } from '@/ui/layout';
 import type { Option } from '@/ui/option';
 import { Screen } from '@/ui/screen';
 import { TabStrip } from '@/ui/tab-strip';
-import { useTheme } from '@/ui/theme';
 import { GuideButton } from '../guide/guide-button';
 import { createHighlightLines } from '../map/highlight-features';
 import type { Highlight } from '../shape/highlight';
@@ -28,7 +28,6 @@ type DrawingTab = 'data' | 'corners' | 'sides';
 
 function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { boundary, boundingBox, drawing } = shape;
   const { projectName } = useProjectSaveTarget(drawing.projectId);
   const params = useLocalSearchParams();
@@ -74,7 +73,7 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
         onViewportChange={setViewport}
         style={styles.map}
       />
-      <View style={[styles.details, { backgroundColor: colors.surface }]}>
+      <Column gap="none" background="surface" style={styles.details}>
         <TabStrip
           tabs={tabs.filter(({ value }) => value !== 'sides' || boundary.sides.length > 0)}
           value={tab}
@@ -83,7 +82,7 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
         {tab === 'data' && <DrawingDataTab {...tabProps} />}
         {tab === 'corners' && <CornersTab {...tabProps} />}
         {tab === 'sides' && <SidesTab {...tabProps} />}
-      </View>
+      </Column>
     </Screen>
   );
 }

@@ -7,7 +7,6 @@ import type { LocalPhoto } from '@/application/export/export-subject';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
 import { RADII, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
@@ -29,7 +28,6 @@ export function PhotoSelector({
   onChange,
 }: PhotoSelectorProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const limitMessage = t('publicLink.photoLimit', { limit: maxCount });
 
   function togglePhoto(photoId: string): void {
@@ -43,7 +41,7 @@ export function PhotoSelector({
   }
 
   return (
-    <Column gap="sm" style={styles.selector}>
+    <Column gap="sm" padding="md">
       <View style={styles.list}>
         <VirtualList
           horizontal
@@ -58,9 +56,9 @@ export function PhotoSelector({
               style={styles.photo}
             >
               <Image source={{ uri }} resizeMethod="resize" style={styles.thumbnail} />
-              <View style={[styles.checkbox, { backgroundColor: colors.surface }]}>
+              <Column background="surface" style={styles.checkbox}>
                 <Icon glyph={selectedIds.includes(id) ? SquareCheck : Square} color="info" />
-              </View>
+              </Column>
             </Touchable>
           )}
         />
@@ -71,7 +69,6 @@ export function PhotoSelector({
 }
 
 const styles = StyleSheet.create({
-  selector: { padding: SPACING.md },
   list: { height: THUMBNAIL_SIZE },
   photo: { marginRight: SPACING.sm },
   thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: RADII.input },

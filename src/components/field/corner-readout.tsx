@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useFormatters } from '@/application/core/use-preferences';
 import type { PositionTracker } from '@/application/field/position-tracker';
@@ -11,8 +10,6 @@ import { countDistanceDecimals } from '@/domain/positioning/format-uncertainty';
 import type { CornerRecord } from '@/domain/project/entities';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
-import { RADII, SPACING } from '@/ui/tokens';
 import { CornerStatusBadge } from './corner-status-badge';
 import { describeDirection } from './direction-dial';
 import { SignalAdvice } from './signal-advice';
@@ -42,7 +39,7 @@ function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps):
   const { eastM, northM } = guidance.offset;
   return (
     <Column gap="none">
-      <Row canWrap justify="space-evenly" style={styles.wrappingRow}>
+      <Row canWrap justify="space-evenly" style={{ rowGap: 0 }}>
         <Text variant="readout" color={color} isNumeric>
           {t(eastM < 0 ? 'guidance.west' : 'guidance.east', {
             distance: formatLength(Math.abs(eastM), decimalCount),
@@ -78,7 +75,6 @@ export function CornerReadout({
   record,
 }: CornerReadoutProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const position = useStore(tracker, (state) => state.estimate);
   const guidance = position && computeCornerGuidance(position, corner);
   const decimalCount = countDistanceDecimals(position);
@@ -98,15 +94,10 @@ export function CornerReadout({
       </TargetReadout>
       <SignalAdvice tracker={tracker} />
       {guidance && (
-        <View style={[styles.instruction, { backgroundColor: colors.surfaceSunken }]}>
+        <Column padding="xs" radius="button" background="surfaceSunken">
           <DirectionText tracker={tracker} guidance={guidance} decimalCount={decimalCount} />
-        </View>
+        </Column>
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  wrappingRow: { rowGap: 0 },
-  instruction: { padding: SPACING.xs, borderRadius: RADII.button },
-});

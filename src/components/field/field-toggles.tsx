@@ -11,7 +11,6 @@ import { ChoiceTile } from '@/ui/choice-tile';
 import { Icon, type Glyph } from '@/ui/icon';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 
 /** Four labels share one row, as in a tab bar. */
@@ -72,10 +71,9 @@ export function CueToggles(): ReactElement {
 /** The row below the map of a field screen: the map's toggle, and up to three further controls. */
 export function FieldToggleBar({ children }: { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const map = useGuidanceSetting('isMapEnabled');
   return (
-    <Row gap="xs" align="stretch" style={[styles.bar, { backgroundColor: colors.surface }]}>
+    <Row gap="xs" align="stretch" padding="xs" background="surface">
       <FieldToggle
         label={t('tabs.map')}
         glyph={MapIcon}
@@ -88,6 +86,5 @@ export function FieldToggleBar({ children }: { children: ReactNode }): ReactElem
 }
 
 const styles = StyleSheet.create({
-  bar: { padding: SPACING.xs },
   toggle: { alignItems: 'center', paddingHorizontal: SPACING.xs },
 });

@@ -1,19 +1,18 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { LinkButton } from '@/ui/button';
-import { useTheme } from '@/ui/theme';
-import { FLOATING_SHADOW, RADII, SPACING } from '@/ui/tokens';
+import { Column } from '@/ui/layout';
+import { FLOATING_SHADOW, SPACING } from '@/ui/tokens';
 
 /** Floats over the top left of the map. */
 export function NearestCornerButton({ onPress }: { onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   return (
-    <View style={[styles.pill, { backgroundColor: colors.surface }]}>
+    <Column radius="full" background="surface" style={styles.pill}>
       <LinkButton label={t('navigator.nearest')} glyph={Crosshair} onPress={onPress} />
-    </View>
+    </Column>
   );
 }
 
@@ -24,7 +23,6 @@ const styles = StyleSheet.create({
     left: SPACING.sm,
     maxWidth: '70%',
     paddingHorizontal: SPACING.md,
-    borderRadius: RADII.full,
     boxShadow: FLOATING_SHADOW,
   },
 });

@@ -13,9 +13,8 @@ import {
 import type { ReliefModel } from '@/domain/land/relief-model';
 import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
-import { Row } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { ReliefCanvas } from './relief-canvas';
 
@@ -33,7 +32,6 @@ interface ReliefSceneProps {
 
 export function ReliefScene({ model, description }: ReliefSceneProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [camera, setCamera] = useState(INITIAL_RELIEF_CAMERA);
   const [size, setSize] = useState({ width: 0, height: 0 });
 
@@ -50,7 +48,7 @@ export function ReliefScene({ model, description }: ReliefSceneProps): ReactElem
     );
 
   return (
-    <View style={[styles.scene, { backgroundColor: colors.surfaceSunken }]}>
+    <Column background="surfaceSunken" style={styles.scene}>
       <GestureDetector gesture={panGesture}>
         <View
           accessible
@@ -84,7 +82,7 @@ export function ReliefScene({ model, description }: ReliefSceneProps): ReactElem
           onPress={() => rotateCamera(-BUTTON_ROTATION_DEG)}
         />
       </View>
-    </View>
+    </Column>
   );
 }
 

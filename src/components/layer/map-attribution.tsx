@@ -2,13 +2,14 @@ import { router } from 'expo-router';
 import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useServices } from '@/application/core/use-services';
 import { useMapLayers } from '@/application/layer/use-map-layers';
 import type { LatLon } from '@/domain/geometry/geometry-types';
 import { formatCredits, listMapCredits } from '@/domain/tiles/layer-attribution';
+import { Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { MAP_COLORS, RADII, SPACING } from '@/ui/tokens';
+import { MAP_COLORS, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
 /** One line of credits for the layers around `center`. It opens their full notices. */
@@ -25,12 +26,12 @@ export function MapAttribution({ center }: { center: LatLon }): ReactElement {
       }
       style={styles.target}
     >
-      <View style={styles.background}>
+      <Row gap="xs" radius="input" style={styles.background}>
         <Info aria-hidden size={12} color={MAP_COLORS.label} style={styles.icon} />
         <Text variant="metadata" numberOfLines={1} style={styles.text}>
           {formatCredits(listMapCredits(center, visibleLayers, clock.now()))}
         </Text>
-      </View>
+      </Row>
     </Touchable>
   );
 }
@@ -38,12 +39,8 @@ export function MapAttribution({ center }: { center: LatLon }): ReactElement {
 const styles = StyleSheet.create({
   target: { alignSelf: 'flex-start', justifyContent: 'flex-end', maxWidth: '100%' },
   background: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.xs,
     paddingLeft: SPACING.xs,
     paddingRight: SPACING.sm,
-    borderRadius: RADII.input,
     backgroundColor: MAP_COLORS.scrim,
   },
   icon: { flexShrink: 0 },

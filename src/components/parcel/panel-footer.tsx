@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { isOutlineSimplified } from '@/domain/parcel/simplified-outline';
+import { Column } from '@/ui/layout';
 import { Text } from '@/ui/text';
-import { SPACING } from '@/ui/tokens';
 
 /** The footer never scrolls away, so at large text sizes it must leave space for the list. */
 const TEXT_PROPS = { variant: 'metadata', isCentered: true, maxFontSizeMultiplier: 1.3 } as const;
@@ -13,7 +12,7 @@ const TEXT_PROPS = { variant: 'metadata', isCentered: true, maxFontSizeMultiplie
 export function PanelFooter({ parcel }: { parcel: Parcel }): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={styles.footer}>
+    <Column gap="none" padding="xs">
       {isOutlineSimplified(parcel) && (
         <Text {...TEXT_PROPS} color="warning">
           {t('common.simplifiedOutline')}
@@ -22,8 +21,6 @@ export function PanelFooter({ parcel }: { parcel: Parcel }): ReactElement {
       <Text {...TEXT_PROPS} color="textHint">
         {t('common.disclaimer')}
       </Text>
-    </View>
+    </Column>
   );
 }
-
-const styles = StyleSheet.create({ footer: { padding: SPACING.xs } });

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import { shareAttachment } from '@/application/project/share-attachment';
@@ -15,11 +15,11 @@ import type { RecordOf } from '@/domain/records/records';
 import { Badge } from '@/ui/badge';
 import type { Glyph } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
+import { Column } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
 import { ListRow } from '@/ui/list-row';
 import { LotBadge } from '@/ui/lot-badge';
 import { NumberBadge } from '@/ui/number-badge';
-import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { AttachmentBadge } from './attachment-badge';
 import { getNoteTitle, getRecordGlyph, getRecordTitle, RECORD_GLYPHS } from './record-titles';
@@ -49,11 +49,10 @@ function ItemRow({
   ...rowProps
 }: ItemRowProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const name = rowProps.title;
   return (
     <>
-      <View style={[styles.row, { backgroundColor: colors.surface }]}>
+      <Column background="surface" style={styles.row}>
         <ListRow
           {...rowProps}
           trailing={
@@ -67,7 +66,7 @@ function ItemRow({
           {children}
           <RefusalBadge recordId={id} />
         </ListRow>
-      </View>
+      </Column>
       <Divider />
     </>
   );

@@ -12,7 +12,6 @@ import { IconButton } from '@/ui/icon-button';
 import { Column, Row } from '@/ui/layout';
 import { LotSwatch } from '@/ui/lot-badge';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 
 interface LotHeadingProps {
@@ -22,11 +21,10 @@ interface LotHeadingProps {
 
 export function LotHeading({ group: { lot, items }, subtotal }: LotHeadingProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const { formatArea } = useFormatters();
   const [{ id: itemId, projectId }] = items;
   return (
-    <Row gap="none" style={[styles.heading, { backgroundColor: colors.surfaceSunken }]}>
+    <Row gap="none" background="surfaceSunken" style={styles.heading}>
       <Row accessible role="heading" isFlexible style={styles.content}>
         {lot && <LotSwatch lot={lot} size={18} />}
         <Column isFlexible gap="none">

@@ -1,18 +1,18 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useProjectTotals } from '@/application/project/use-project-totals';
 import { useSyncOnFocus } from '@/application/sync/use-sync-on-focus';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
+import { Column } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
 import { Screen } from '@/ui/screen';
 import { TabStrip } from '@/ui/tab-strip';
 import { Text } from '@/ui/text';
-import { useTheme } from '@/ui/theme';
 import { SPACING } from '@/ui/tokens';
 import { useSheet } from '@/ui/use-sheet';
 import { VirtualList } from '@/ui/virtual-list';
@@ -39,7 +39,6 @@ function EmptyTab({ tab }: { tab: ProjectTab }): ReactElement {
 
 function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const [tab, setTab] = useState<ProjectTab>('parcels');
   const menuSheet = useSheet();
   const { requestDeletion, confirmationSheet } = useDeletionPrompt();
@@ -69,11 +68,11 @@ function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
         renderItem={({ item }) => item}
         maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
-          <View style={{ backgroundColor: colors.surface }}>
+          <Column gap="none" background="surface">
             <ProjectOverview listing={listing} total={totals?.total} />
             <Divider />
             <TabStrip tabs={tabs} value={tab} onChange={setTab} />
-          </View>
+          </Column>
         }
         ListEmptyComponent={<EmptyTab tab={tab} />}
         ListFooterComponent={

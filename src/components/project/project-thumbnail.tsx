@@ -5,7 +5,6 @@ import { usePlanShapes } from '@/application/project/use-plan-shapes';
 import type { RecordOf } from '@/domain/records/records';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
-import { useTheme } from '@/ui/theme';
 import { RADII } from '@/ui/tokens';
 import { PlanView } from '../plan/plan-view';
 
@@ -21,16 +20,11 @@ function ThumbnailPlan({ parcels }: ProjectThumbnailProps): ReactElement {
 }
 
 export function ProjectThumbnail({ parcels }: ProjectThumbnailProps): ReactElement {
-  const { colors } = useTheme();
   if (parcels.length > 0) {
     return <ThumbnailPlan parcels={parcels} />;
   }
   return (
-    <Column
-      align="center"
-      justify="center"
-      style={[styles.tile, { backgroundColor: colors.surfaceSunken }]}
-    >
+    <Column align="center" justify="center" background="surfaceSunken" style={styles.tile}>
       <Icon glyph={FolderOpen} color="textSecondary" />
     </Column>
   );

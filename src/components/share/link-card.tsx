@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import Unlink from 'lucide-react-native/icons/unlink';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useServices } from '@/application/core/use-services';
 import { useRevokePublicLink } from '@/application/share/use-public-links';
@@ -19,7 +19,6 @@ import { ListRow } from '@/ui/list-row';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { showToast } from '@/ui/toast';
-import { RADII, SPACING } from '@/ui/tokens';
 import { useSheet } from '@/ui/use-sheet';
 import { useCopyText } from '../shape/use-copy-text';
 
@@ -45,7 +44,7 @@ export function LinkCard({
   return (
     <>
       <ListGroup>
-        <Column style={styles.details}>
+        <Column padding="md">
           <Row canWrap gap="xs">
             <Badge tone="success" label={t('publicLink.active')} />
             <Badge
@@ -55,9 +54,9 @@ export function LinkCard({
               <Badge label={t('export.photoCount', { count: link.photoCount })} />
             )}
           </Row>
-          <View style={[styles.url, { backgroundColor: colors.surfaceSunken }]}>
+          <Column padding="md" radius="input" background="surfaceSunken">
             <Text selectable>{link.url}</Text>
-          </View>
+          </Column>
           <Text variant="secondary">
             {t('publicLink.snapshotNotice', { date: formatDateTime(link.createdAt) })}
           </Text>
@@ -92,8 +91,3 @@ export function LinkCard({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  details: { padding: SPACING.md },
-  url: { padding: SPACING.md, borderRadius: RADII.input },
-});

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { ExportSubject } from '@/application/export/export-subject';
 import { useReportQuery } from '@/application/export/use-report-query';
 import { describeTotals, listAreaNotes } from '@/domain/report/describe-summary';
 import { Column, Row } from '@/ui/layout';
 import { Readout } from '@/ui/readout';
 import { Text } from '@/ui/text';
-import { SPACING } from '@/ui/tokens';
 import { PlanView } from '../plan/plan-view';
 
 const PLAN_HEIGHT = 170;
@@ -18,7 +16,7 @@ export function SubjectSummary({ subject }: { subject: ExportSubject }): ReactEl
     notes: listAreaNotes(report, context),
   }));
   return (
-    <Column gap="sm" style={styles.summary}>
+    <Column gap="sm" padding="sm">
       <PlanView
         parcels={subject.parcels.map(({ snapshot, lot }) => ({ ...snapshot, lot }))}
         drawings={subject.drawings}
@@ -37,5 +35,3 @@ export function SubjectSummary({ subject }: { subject: ExportSubject }): ReactEl
     </Column>
   );
 }
-
-const styles = StyleSheet.create({ summary: { padding: SPACING.sm } });

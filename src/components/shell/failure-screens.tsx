@@ -5,7 +5,7 @@ import { createI18n } from '@/i18n/i18n-instance';
 import type { LanguagePack } from '@/i18n/language-pack';
 import { ErrorState } from '@/ui/error-state';
 import { Column } from '@/ui/layout';
-import { createTheme, ThemeContext, useTheme } from '@/ui/theme';
+import { createTheme, ThemeContext } from '@/ui/theme';
 
 interface FailureScreenProps {
   error: unknown;
@@ -13,9 +13,8 @@ interface FailureScreenProps {
 }
 
 export function FailureScreen({ error, onRetry }: FailureScreenProps): ReactElement {
-  const { colors } = useTheme();
   return (
-    <Column isFlexible style={{ backgroundColor: colors.canvas }}>
+    <Column isFlexible background="canvas">
       <ErrorState error={error} onRetry={onRetry} />
     </Column>
   );
