@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useChatMessages, useMarkThreadRead } from '@/application/chat/use-support-thread';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
-import { LoadingState } from '@/ui/loading-state';
+import { QueryFallback } from '@/ui/query-fallback';
 import { SPACING } from '@/ui/tokens';
 import { VirtualList } from '@/ui/virtual-list';
 import { MessageBubble } from './message-bubble';
@@ -15,16 +14,13 @@ const CHAT_SCROLL_BEHAVIOUR = { startRenderingFromBottom: true, autoscrollToBott
 
 export function MessageList({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation();
-  const { data: messages, error, refetch } = useChatMessages();
+  const query = useChatMessages();
   useMarkThreadRead(uid);
 
-  if (error) {
-    return <ErrorState error={error} onRetry={refetch} />;
+  if (!query.isSuccess) {
+    return <QueryFallback query={query} />;
   }
-  if (!messages) {
-    return <LoadingState />;
-  }
-  if (messages.length === 0) {
+  if (query.data.length === 0) {
     return (
       <ScrollView keyboardDismissMode="on-drag" contentContainerStyle={styles.emptyContent}>
         <EmptyState
@@ -37,7 +33,7 @@ export function MessageList({ uid }: { uid: string }): ReactElement {
   }
   return (
     <VirtualList
-      data={messages}
+      data={query.data}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => <MessageBubble message={item} />}
       maintainVisibleContentPosition={CHAT_SCROLL_BEHAVIOUR}

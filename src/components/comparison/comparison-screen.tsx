@@ -17,12 +17,11 @@ import type { Drawing } from '@/domain/project/entities';
 import { getParcelTitle, type DrawingShape } from '@/domain/shape/shape';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
 import { Column } from '@/ui/layout';
 import { Divider, ListGroup } from '@/ui/list-group';
 import { ListRow, SwitchRow } from '@/ui/list-row';
-import { LoadingState } from '@/ui/loading-state';
 import { NumberBadge } from '@/ui/number-badge';
+import { QueryFallback } from '@/ui/query-fallback';
 import { Screen } from '@/ui/screen';
 import { SelectRow } from '@/ui/select-row';
 import { SPACING } from '@/ui/tokens';
@@ -125,7 +124,8 @@ function ComparisonResult({
 function LoadedScreen({ shape: { drawing, title } }: { shape: DrawingShape }): ReactElement {
   const { t } = useTranslation();
   const [parcelItemId, setParcelItemId] = useState<string | null>(null);
-  const { data, error, refetch } = useComparison(drawing, parcelItemId);
+  const query = useComparison(drawing, parcelItemId);
+  const { data } = query;
   return (
     <Screen
       title={t('comparison.title')}
@@ -133,8 +133,7 @@ function LoadedScreen({ shape: { drawing, title } }: { shape: DrawingShape }): R
       isScrollable={!data}
       headerActions={<GuideButton article="measuring" />}
     >
-      {data === undefined &&
-        (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+      {data === undefined && <QueryFallback query={query} />}
       {data === null && (
         <EmptyState
           glyph={LandPlot}

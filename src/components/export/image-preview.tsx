@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import type Svg from 'react-native-svg';
 import { IMAGE_WIDTH_PX, type PlanImage } from '@/domain/report/plan-image';
-import { ErrorState } from '@/ui/error-state';
 import { ListGroup } from '@/ui/list-group';
-import { LoadingState } from '@/ui/loading-state';
+import { QueryFallback } from '@/ui/query-fallback';
 import { PlanSvg } from '../plan/plan-svg';
 
 interface ImagePreviewProps {
@@ -30,9 +29,9 @@ export function ImagePreview({
 }: ImagePreviewProps): ReactElement {
   const { t } = useTranslation();
   const [previewWidth, setPreviewWidth] = useState(INITIAL_WIDTH);
-  const { data: plan, error, refetch } = planQuery;
+  const plan = planQuery.data;
   if (!plan) {
-    return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
+    return <QueryFallback query={planQuery} />;
   }
   const aspectRatio = plan.width / plan.height;
   const width = Math.ceil(IMAGE_WIDTH_PX / PixelRatio.get());

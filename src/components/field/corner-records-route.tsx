@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useCornerRecords } from '@/application/field/use-boundary-inspection';
 import type { CornerRecord } from '@/domain/project/entities';
 import type { Shape } from '@/domain/shape/shape';
-import { QueryRoute } from '../shell/query-route';
+import { QueryRoute, type RouteProps } from '../shell/query-route';
 import { ShapeRoute } from '../shell/shape-route';
 
 export interface CornerRecordsProps {
@@ -10,17 +10,11 @@ export interface CornerRecordsProps {
   records: CornerRecord[];
 }
 
-interface CornerRecordsRouteProps {
-  /** The title of the loading and error states. */
-  title: string;
-  renderScreen: (props: CornerRecordsProps) => ReactElement;
-}
-
 function RecordsRoute({
   title,
   shape,
   renderScreen,
-}: CornerRecordsRouteProps & { shape: Shape }): ReactElement {
+}: RouteProps<CornerRecordsProps> & { shape: Shape }): ReactElement {
   const query = useCornerRecords(shape);
   return (
     <QueryRoute
@@ -32,7 +26,7 @@ function RecordsRoute({
 }
 
 /** Loads the shape that the route parameters name, and its corner records. */
-export function CornerRecordsRoute(props: CornerRecordsRouteProps): ReactElement {
+export function CornerRecordsRoute(props: RouteProps<CornerRecordsProps>): ReactElement {
   return (
     <ShapeRoute
       title={props.title}

@@ -9,8 +9,7 @@ import {
 } from '@/application/field/use-location-access';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
-import { LoadingState } from '@/ui/loading-state';
+import { QueryFallback } from '@/ui/query-fallback';
 import { Screen } from '@/ui/screen';
 
 function AccessExplanation({
@@ -50,15 +49,13 @@ interface LocationGateProps {
 }
 
 export function LocationGate({ title, footer, children }: LocationGateProps): ReactElement {
-  const { data: access, error, isPending, refetch } = useLocationAccess();
-  if (access === 'granted') {
+  const query = useLocationAccess();
+  if (query.data === 'granted') {
     return children;
   }
   return (
     <Screen title={title} footer={footer}>
-      {isPending && <LoadingState />}
-      {access && <AccessExplanation access={access} />}
-      {!access && error && <ErrorState error={error} onRetry={refetch} />}
+      {query.data ? <AccessExplanation access={query.data} /> : <QueryFallback query={query} />}
     </Screen>
   );
 }

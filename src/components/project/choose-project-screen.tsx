@@ -6,6 +6,7 @@ import { useServices } from '@/application/core/use-services';
 import { useProjects } from '@/application/project/use-projects';
 import { useIsFirstSyncPending } from '@/application/sync/use-is-first-sync-pending';
 import { Notice } from '@/ui/notice';
+import { QueryFallback } from '@/ui/query-fallback';
 import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
@@ -16,7 +17,6 @@ import { NewProjectButton } from './new-project-button';
 import { NewProjectSheet } from './new-project-sheet';
 import { ProjectCard } from './project-card';
 import { ProjectNameForm } from './project-name-form';
-import { QueryFallback } from './query-fallback';
 
 /** `projectIds` restricts the choice to the projects that hold one parcel. */
 const paramsSchema = z.object({ projectIds: z.string().transform((text) => text.split(',')) });

@@ -5,27 +5,21 @@ import { z } from 'zod';
 import { useProjectListing } from '@/application/project/use-projects';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import { NotFoundScreen } from '../shell/not-found-screen';
-import { QueryRoute } from '../shell/query-route';
-
-interface ProjectRouteProps {
-  /** The title of the loading and error states. */
-  title: string;
-  renderScreen: (listing: ProjectListing) => ReactElement;
-}
+import { QueryRoute, type RouteProps } from '../shell/query-route';
 
 const paramsSchema = z.object({ projectId: z.uuid() });
 
 function ProjectLoader({
   projectId,
   ...props
-}: ProjectRouteProps & { projectId: string }): ReactElement {
+}: RouteProps<ProjectListing> & { projectId: string }): ReactElement {
   const { t } = useTranslation();
   const query = useProjectListing(projectId);
   return <QueryRoute {...props} query={query} missingMessage={t('errors.project-not-found')} />;
 }
 
 /** Loads the project that the route's `projectId` names. */
-export function ProjectRoute(props: ProjectRouteProps): ReactElement {
+export function ProjectRoute(props: RouteProps<ProjectListing>): ReactElement {
   const { data: params } = paramsSchema.safeParse(useLocalSearchParams());
   return params ? <ProjectLoader {...props} projectId={params.projectId} /> : <NotFoundScreen />;
 }

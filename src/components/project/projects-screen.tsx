@@ -15,6 +15,7 @@ import { LinkButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
 import { IconButton } from '@/ui/icon-button';
 import { MenuSheet, type MenuAction } from '@/ui/menu-sheet';
+import { QueryFallback } from '@/ui/query-fallback';
 import { Screen } from '@/ui/screen';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
 import { ExpiredSignInNotice } from '../account/expired-sign-in-notice';
@@ -24,7 +25,6 @@ import { FirstSyncState } from './first-sync-state';
 import { NewProjectButton } from './new-project-button';
 import { NewProjectSheet } from './new-project-sheet';
 import { ProjectCard } from './project-card';
-import { QueryFallback } from './query-fallback';
 import { StorageNotices } from './storage-notices';
 import { SyncPill } from '../sync/sync-pill';
 

@@ -12,11 +12,11 @@ import { Button } from '@/ui/button';
 import { ConfirmSheet } from '@/ui/confirm-sheet';
 import { EmptyState } from '@/ui/empty-state';
 import { Row } from '@/ui/layout';
+import { QueryFallback } from '@/ui/query-fallback';
 import { Screen } from '@/ui/screen';
 import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
 import { CardList } from './card-list';
-import { QueryFallback } from './query-fallback';
 import { RecordCard } from './record-card';
 import { getRecordTitle } from './record-titles';
 

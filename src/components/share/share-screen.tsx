@@ -5,8 +5,7 @@ import { useIsOnline } from '@/application/core/use-is-online';
 import { usePublicLinks } from '@/application/share/use-public-links';
 import { hasShapes } from '@/domain/shape/load-shapes';
 import { LinkButton } from '@/ui/button';
-import { ErrorState } from '@/ui/error-state';
-import { LoadingState } from '@/ui/loading-state';
+import { QueryFallback } from '@/ui/query-fallback';
 import { Text } from '@/ui/text';
 import { NoShapesState } from '../export/no-shapes-state';
 import { LinkCard } from './link-card';
@@ -17,14 +16,15 @@ import { ShareScreenFrame } from './share-screen-frame';
 function ProjectLinks({ projectId, subject }: ProjectSubjectProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const { data: links, error, refetch } = usePublicLinks(projectId);
+  const query = usePublicLinks(projectId);
+  const links = query.data;
   const [isAddingLink, setIsAddingLink] = useState(false);
 
   // Offline, the form for a first link would suggest that nothing is public.
   if (!links) {
     return (
       <ShareScreenFrame subtitle={subject.title}>
-        {isOnline && (error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />)}
+        {isOnline && <QueryFallback query={query} />}
       </ShareScreenFrame>
     );
   }

@@ -4,37 +4,39 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { ErrorState } from '@/ui/error-state';
-import { LoadingState } from '@/ui/loading-state';
+import { QueryFallback } from '@/ui/query-fallback';
 import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
 
-interface QueryRouteProps<Data> {
+export interface RouteProps<Data> {
   /** The title of the loading and error states. */
   title: string;
+  renderScreen: (data: Data) => ReactElement;
+}
+
+interface QueryRouteProps<Data> extends RouteProps<Data> {
   /** Shown for null data. The default speaks of an item. */
   missingMessage?: string;
   /** Null data means that the route's subject does not exist. */
   query: UseQueryResult<Data | null>;
-  renderScreen: (data: Data) => ReactElement;
 }
 
 /** Shows the loading, error and not-found states of a screen that needs `query`. */
 export function QueryRoute<Data>({
   title,
   missingMessage,
-  query: { data, error, refetch },
+  query,
   renderScreen,
 }: QueryRouteProps<Data>): ReactElement {
   const { t } = useTranslation();
-  if (data === undefined) {
+  if (query.data === undefined) {
     return (
       <Screen title={title}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
+        <QueryFallback query={query} />
       </Screen>
     );
   }
-  if (data === null) {
+  if (query.data === null) {
     return (
       <Screen title={title}>
         <EmptyState
@@ -47,5 +49,5 @@ export function QueryRoute<Data>({
       </Screen>
     );
   }
-  return renderScreen(data);
+  return renderScreen(query.data);
 }
