@@ -4,7 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFieldTracker } from '@/application/field/use-position-tracker';
-import { useProximityCues } from '@/application/field/use-proximity-cues';
 import type { Side } from '@/domain/geometry/boundary';
 import { getShapeName, type Shape } from '@/domain/shape/shape';
 import type { LineGuide } from '@/domain/navigation/boundary-line-guidance';
@@ -38,7 +37,6 @@ export function BoundaryLineGuide({
   const tracker = useFieldTracker();
   const position = useStore(tracker, (state) => state.estimate);
   const guidance = position && computeGuidance(position, chosenSide);
-  useProximityCues(guidance?.distanceM, position?.signal);
 
   const { sides } = shape.boundary;
   const side = chosenSide ?? guidance?.side;

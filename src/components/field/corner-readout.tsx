@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useFormatters } from '@/application/core/use-preferences';
 import type { PositionTracker } from '@/application/field/position-tracker';
-import { useProximityCues } from '@/application/field/use-proximity-cues';
 import type { Corner } from '@/domain/geometry/boundary';
 import { computeCornerGuidance, type CornerGuidance } from '@/domain/navigation/corner-guidance';
 import { countDistanceDecimals } from '@/domain/positioning/format-uncertainty';
@@ -12,7 +11,6 @@ import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { CornerStatusBadge } from './corner-status-badge';
 import { describeDirection } from './direction-dial';
-import { SignalAdvice } from './signal-advice';
 import { TargetReadout } from './target-readout';
 
 interface DirectionTextProps {
@@ -37,18 +35,16 @@ function DirectionText({ tracker, guidance, decimalCount }: DirectionTextProps):
   }
 
   const { eastM, northM } = guidance.offset;
+  const eastDistance = formatLength(Math.abs(eastM), decimalCount);
+  const northDistance = formatLength(Math.abs(northM), decimalCount);
   return (
     <Column gap="none">
       <Row canWrap justify="space-evenly" style={{ rowGap: 0 }}>
         <Text variant="readout" color={color} isNumeric>
-          {t(eastM < 0 ? 'guidance.west' : 'guidance.east', {
-            distance: formatLength(Math.abs(eastM), decimalCount),
-          })}
+          {t(eastM < 0 ? 'guidance.west' : 'guidance.east', { distance: eastDistance })}
         </Text>
         <Text variant="readout" color={color} isNumeric>
-          {t(northM < 0 ? 'guidance.south' : 'guidance.north', {
-            distance: formatLength(Math.abs(northM), decimalCount),
-          })}
+          {t(northM < 0 ? 'guidance.south' : 'guidance.north', { distance: northDistance })}
         </Text>
       </Row>
       {headingDeg === null && (
@@ -67,7 +63,6 @@ interface CornerReadoutProps {
   record: CornerRecord | undefined;
 }
 
-/** The live guidance to `corner`: arrow, distance, accuracy, sound and vibration. */
 export function CornerReadout({
   tracker,
   title,
@@ -78,26 +73,22 @@ export function CornerReadout({
   const position = useStore(tracker, (state) => state.estimate);
   const guidance = position && computeCornerGuidance(position, corner);
   const decimalCount = countDistanceDecimals(position);
-  useProximityCues(guidance?.distanceM, position?.signal);
 
   return (
-    <Column gap="sm">
-      <TargetReadout
-        tracker={tracker}
-        title={title}
-        guidance={guidance}
-        position={position}
-        maxDecimalCount={decimalCount}
-        successLabel={guidance?.hasArrived ? t('navigator.arrived') : undefined}
-      >
-        {record && <CornerStatusBadge status={record.status} />}
-      </TargetReadout>
-      <SignalAdvice tracker={tracker} />
+    <TargetReadout
+      tracker={tracker}
+      title={title}
+      guidance={guidance}
+      position={position}
+      maxDecimalCount={decimalCount}
+      successLabel={guidance?.hasArrived ? t('navigator.arrived') : undefined}
+      status={record && <CornerStatusBadge status={record.status} />}
+    >
       {guidance && (
         <Column padding="xs" radius="button" background="surfaceSunken">
           <DirectionText tracker={tracker} guidance={guidance} decimalCount={decimalCount} />
         </Column>
       )}
-    </Column>
+    </TargetReadout>
   );
 }

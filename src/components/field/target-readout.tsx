@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { PositionTracker } from '@/application/field/position-tracker';
+import { useProximityCues } from '@/application/field/use-proximity-cues';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/text';
 import { DirectionDial } from './direction-dial';
 import { DistanceReadout, type DistanceReadoutProps } from './distance-readout';
+import { SignalAdvice } from './signal-advice';
 
 interface TargetReadoutProps extends Omit<DistanceReadoutProps, 'distanceM'> {
   tracker: PositionTracker;
@@ -11,33 +13,41 @@ interface TargetReadoutProps extends Omit<DistanceReadoutProps, 'distanceM'> {
   /** Null without a position. */
   guidance: { distanceM: number; bearingDeg: number } | null;
   /** A status beside the title. */
+  status: ReactNode;
+  /** Shown below the distance. */
   children: ReactNode;
 }
 
-/** The arrow and the distance to a corner or a side. */
+/** The live guidance to a corner or a side: arrow, distance, accuracy, sound and vibration. */
 export function TargetReadout({
   tracker,
   title,
   guidance,
+  status,
   children,
   ...distanceProps
 }: TargetReadoutProps): ReactElement {
+  useProximityCues(guidance?.distanceM, distanceProps.position?.signal);
   return (
-    <Row gap="md">
-      <DirectionDial
-        tracker={tracker}
-        bearingDeg={guidance?.bearingDeg}
-        hasArrived={distanceProps.successLabel !== undefined}
-      />
-      <Column isFlexible gap="none">
-        <Row canWrap style={{ rowGap: 0 }}>
-          <Text role="heading" variant="section" color="info" numberOfLines={2}>
-            {title}
-          </Text>
-          {children}
-        </Row>
-        <DistanceReadout {...distanceProps} distanceM={guidance?.distanceM} />
-      </Column>
-    </Row>
+    <Column gap="sm">
+      <Row gap="md">
+        <DirectionDial
+          tracker={tracker}
+          bearingDeg={guidance?.bearingDeg}
+          hasArrived={distanceProps.successLabel !== undefined}
+        />
+        <Column isFlexible gap="none">
+          <Row canWrap style={{ rowGap: 0 }}>
+            <Text role="heading" variant="section" color="info" numberOfLines={2}>
+              {title}
+            </Text>
+            {status}
+          </Row>
+          <DistanceReadout {...distanceProps} distanceM={guidance?.distanceM} />
+        </Column>
+      </Row>
+      <SignalAdvice tracker={tracker} />
+      {children}
+    </Column>
   );
 }

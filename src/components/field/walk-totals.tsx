@@ -13,37 +13,28 @@ interface WalkTotalsProps {
   measurement: DrawingMeasurement;
 }
 
-function AreaReadout({ points, measurement }: WalkTotalsProps): ReactElement {
-  const { t } = useTranslation();
-  const { areaUnit } = usePreferences();
-  const formatters = useFormatters();
-  const { areaM2, hasCrossingSides } = measurement;
-  const uncertaintyM2 = computeAreaUncertaintyM2(points);
-  if (areaM2 === null || uncertaintyM2 === null) {
-    return (
-      <Readout label={t('common.area')} value={hasCrossingSides ? t('walk.sidesCross') : '–'} />
-    );
-  }
-  return (
-    <Readout
-      label={t('common.area')}
-      value={formatters.formatArea(areaM2)}
-      detail={formatAreaUncertainty(uncertaintyM2, areaUnit, formatters)}
-    />
-  );
-}
-
 /** The area with its uncertainty, and the length with the corner count. */
 export function WalkTotals({ points, measurement }: WalkTotalsProps): ReactElement {
   const { t } = useTranslation();
-  const { formatLength } = useFormatters();
-  const isClosed = measurement.areaM2 !== null || measurement.hasCrossingSides;
+  const { areaUnit } = usePreferences();
+  const formatters = useFormatters();
+  const { areaM2, lengthM, hasCrossingSides } = measurement;
+  const uncertaintyM2 = computeAreaUncertaintyM2(points);
+  const isClosed = areaM2 !== null || hasCrossingSides;
   return (
     <Row canWrap>
-      <AreaReadout points={points} measurement={measurement} />
+      {areaM2 === null || uncertaintyM2 === null ? (
+        <Readout label={t('common.area')} value={hasCrossingSides ? t('walk.sidesCross') : '–'} />
+      ) : (
+        <Readout
+          label={t('common.area')}
+          value={formatters.formatArea(areaM2)}
+          detail={formatAreaUncertainty(uncertaintyM2, areaUnit, formatters)}
+        />
+      )}
       <Readout
         label={t(isClosed ? 'common.perimeter' : 'common.length')}
-        value={formatLength(measurement.lengthM)}
+        value={formatters.formatLength(lengthM)}
         detail={t('common.cornerCount', { count: points.length })}
       />
     </Row>
