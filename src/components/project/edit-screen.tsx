@@ -37,7 +37,7 @@ export function EditScreen({
       {children}
       <DiscardGuard
         hasUnsavedChanges={hasChanges && !isSuccess}
-        title={t('note.discardTitle')}
+        title={t('unsavedChanges.title')}
         message={t('common.unsavedChanges')}
       />
     </Screen>

@@ -71,7 +71,7 @@ describe('an item', () => {
 
     await pressButton('Close');
 
-    expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });
 });
 
