@@ -19,7 +19,7 @@ const DISABLED_COLORS: ButtonColors = {
   content: 'textHint',
 };
 
-interface ButtonProps {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof VARIANT_COLORS;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { TextField, type TextFieldProps } from './text-field';
 
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<
@@ -19,20 +19,16 @@ export function FormTextField<Values extends FieldValues, Output>({
   invalidMessage,
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  const { ref, value, onChange, onBlur } = field;
   return (
-    <Controller
-      control={control}
-      name={name}
-      render={({ field, fieldState }) => (
-        <TextField
-          {...fieldProps}
-          ref={field.ref}
-          value={field.value}
-          onChangeText={field.onChange}
-          onBlur={field.onBlur}
-          error={fieldState.error && (invalidMessage ?? fieldState.error.message)}
-        />
-      )}
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      value={value}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      error={fieldState.error && (invalidMessage ?? fieldState.error.message)}
     />
   );
 }

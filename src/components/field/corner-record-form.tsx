@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import Milestone from 'lucide-react-native/icons/milestone';
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -15,17 +15,13 @@ import { LIMITS } from '@/domain/limits';
 import { describeCorner } from '@/domain/navigation/describe-corner';
 import type { CornerRecord } from '@/domain/project/entities';
 import { getShapeName, type Shape } from '@/domain/shape/shape';
-import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form-text-field';
 import { Column } from '@/ui/layout';
 import { ListGroup } from '@/ui/list-group';
-import { Screen } from '@/ui/screen';
-import { closeScreen } from '@/ui/screen-header';
 import { SelectRow } from '@/ui/select-row';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
-import { DiscardGuard } from '../shell/discard-guard';
-import { SaveTargetLabel } from '../shell/save-target-label';
+import { EditScreen } from '../shell/edit-screen';
 import { OptionTiles } from './option-tiles';
 import { PhotoField } from './photo-field';
 
@@ -60,32 +56,20 @@ export function CornerRecordForm({
   const { field: markerType } = useController({ control, name: 'markerType' });
   const { field: photo } = useController({ control, name: 'photo' });
   const [saveFinding] = useState(createSaver);
-  const { mutate, isPending, isSuccess } = useMutation({
+  const saving = useMutation({
     mutationFn: saveFinding,
     onSuccess: () => showToast('success', t('cornerRecord.saved', { number: corner.number })),
   });
 
-  useEffect(() => {
-    if (isSuccess) {
-      closeScreen();
-    }
-  }, [isSuccess]);
-
   return (
-    <Screen
+    <EditScreen
       title={describeCorner(corner, t)}
       subtitle={getShapeName(shape)}
-      footer={
-        <>
-          <SaveTargetLabel target={target} />
-          <Button
-            isLarge
-            label={t('common.save')}
-            isBusy={isPending || isSuccess}
-            onPress={handleSubmit((finding) => mutate(finding))}
-          />
-        </>
-      }
+      hasChanges={formState.isDirty}
+      saving={saving}
+      target={target}
+      saveButtonProps={{ isLarge: true }}
+      onSave={handleSubmit((finding) => saving.mutate(finding))}
     >
       {children}
       <Column gap="xs">
@@ -120,11 +104,6 @@ export function CornerRecordForm({
         multiline
       />
       <PhotoField projectId={target.projectId} photo={photo.value} onChange={photo.onChange} />
-      <DiscardGuard
-        hasUnsavedChanges={formState.isDirty && !isSuccess}
-        title={t('unsavedChanges.title')}
-        message={t('common.unsavedChanges')}
-      />
-    </Screen>
+    </EditScreen>
   );
 }

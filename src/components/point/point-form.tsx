@@ -21,11 +21,9 @@ import type { LatLon } from '@/domain/geometry/geometry-types';
 import { LIMITS } from '@/domain/limits';
 import { isWeakAccuracy } from '@/domain/positioning/signal-quality';
 import { pointTypeSchema, type Drawing, type DrawingPoint } from '@/domain/project/entities';
-import { Button, LinkButton } from '@/ui/button';
+import { LinkButton } from '@/ui/button';
 import { FormTextField } from '@/ui/form-text-field';
 import { Column } from '@/ui/layout';
-import { Screen } from '@/ui/screen';
-import { closeScreen } from '@/ui/screen-header';
 import { Text } from '@/ui/text';
 import { showToast } from '@/ui/toast';
 import { useSheet } from '@/ui/use-sheet';
@@ -33,8 +31,7 @@ import { OptionTiles } from '../field/option-tiles';
 import { PhotoField } from '../field/photo-field';
 import { WeakSignalSheet } from '../field/weak-signal-sheet';
 import { POINT_GLYPHS } from '../shape/point-glyphs';
-import { DiscardGuard } from '../shell/discard-guard';
-import { SaveTargetLabel } from '../shell/save-target-label';
+import { EditScreen } from '../shell/edit-screen';
 
 function Coordinates({ position }: { position: LatLon }): ReactElement {
   const { coordDisplay } = usePreferences();
@@ -103,12 +100,6 @@ export function PointForm({
     () => subscribe({ formState: { values: true }, callback: () => onInput?.() }),
     [subscribe, onInput],
   );
-  useEffect(() => {
-    if (isSaved) {
-      closeScreen();
-    }
-  }, [isSaved]);
-
   function handleSavePress(): void {
     onInput?.();
     if (!savedPoint && isWeakAccuracy(position?.accuracyM ?? 0)) {
@@ -119,20 +110,13 @@ export function PointForm({
   }
 
   return (
-    <Screen
+    <EditScreen
       title={t(savedPoint ? 'point.edit' : 'point.add')}
-      footer={
-        <>
-          <SaveTargetLabel target={target} />
-          <Button
-            isLarge
-            label={t('common.save')}
-            isDisabled={!position}
-            isBusy={isPending || isSaved}
-            onPress={handleSavePress}
-          />
-        </>
-      }
+      hasChanges={formState.isDirty}
+      saving={{ isPending, isSuccess: isSaved }}
+      target={target}
+      saveButtonProps={{ isLarge: true, isDisabled: !position }}
+      onSave={handleSavePress}
     >
       <OptionTiles
         columnCount={3}
@@ -174,11 +158,6 @@ export function PointForm({
         <LinkButton label={t('projects.choose')} glyph={Folder} onPress={changeProject} />
       )}
       <WeakSignalSheet sheet={weakSheet} accuracyM={position?.accuracyM} onKeep={submitForm} />
-      <DiscardGuard
-        hasUnsavedChanges={formState.isDirty && !isSaved}
-        title={t('unsavedChanges.title')}
-        message={t('common.unsavedChanges')}
-      />
-    </Screen>
+    </EditScreen>
   );
 }

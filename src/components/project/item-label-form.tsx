@@ -19,7 +19,7 @@ import { FormTextField } from '@/ui/form-text-field';
 import { ListGroup } from '@/ui/list-group';
 import { ChoiceRow } from '@/ui/list-row';
 import { LotSwatch } from '@/ui/lot-badge';
-import { EditScreen } from './edit-screen';
+import { EditScreen } from '../shell/edit-screen';
 
 /** `lotName` is null for no lot. */
 const formSchema = z.object({
@@ -78,6 +78,7 @@ export function ItemLabelForm({
 
   return (
     <EditScreen
+      kind="modal"
       title={t('itemLabel.title')}
       subtitle={projectName}
       hasChanges={isDirty}

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useMutation } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { Controller, useForm, useFormState } from 'react-hook-form';
+import { useController, useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useServices } from '@/application/core/use-services';
@@ -18,7 +18,7 @@ import {
 } from '@/domain/project/lots';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import { FormTextField } from '@/ui/form-text-field';
-import { EditScreen } from './edit-screen';
+import { EditScreen } from '../shell/edit-screen';
 import { LotColorPicker } from './lot-color-picker';
 import { LotItemPicker } from './lot-item-picker';
 import { ProjectRoute } from './project-route';
@@ -54,6 +54,8 @@ function LotForm({ listing, itemId }: LotFormProps): ReactElement {
     defaultValues: { ...initialLot, itemIds: previousItemIds },
   });
   const { isDirty, errors } = useFormState({ control });
+  const { field: colorField } = useController({ control, name: 'colorIndex' });
+  const { field: itemsField } = useController({ control, name: 'itemIds' });
   const saving = useMutation({
     mutationFn: ({ itemIds, ...lot }: z.infer<typeof formSchema>) =>
       saveLot(records, { lot, itemIds, previousItemIds }),
@@ -62,6 +64,7 @@ function LotForm({ listing, itemId }: LotFormProps): ReactElement {
 
   return (
     <EditScreen
+      kind="modal"
       title={group ? t('lot.title') : t('lot.new')}
       subtitle={listing.project.name}
       hasChanges={isDirty}
@@ -79,23 +82,13 @@ function LotForm({ listing, itemId }: LotFormProps): ReactElement {
         }
         returnKeyType="done"
       />
-      <Controller
-        control={control}
-        name="colorIndex"
-        render={({ field }) => <LotColorPicker value={field.value} onChange={field.onChange} />}
-      />
-      <Controller
-        control={control}
-        name="itemIds"
-        render={({ field, fieldState }) => (
-          <LotItemPicker
-            items={items}
-            otherLots={otherLots}
-            value={field.value}
-            isInvalid={fieldState.invalid}
-            onChange={field.onChange}
-          />
-        )}
+      <LotColorPicker value={colorField.value} onChange={colorField.onChange} />
+      <LotItemPicker
+        items={items}
+        otherLots={otherLots}
+        value={itemsField.value}
+        isInvalid={errors.itemIds !== undefined}
+        onChange={itemsField.onChange}
       />
     </EditScreen>
   );

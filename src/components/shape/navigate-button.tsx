@@ -1,12 +1,12 @@
 import Navigation from 'lucide-react-native/icons/navigation';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
+import { Button, type ButtonProps } from '@/ui/button';
 import { getNavigatorHref } from './navigator-href';
 import type { ShapeTabProps } from './shape-tab-props';
 
 interface NavigateButtonProps extends ShapeTabProps {
-  variant?: ComponentProps<typeof Button>['variant'];
+  variant?: ButtonProps['variant'];
 }
 
 /** Opens the Corner Navigator, at the highlighted corner if there is one. */

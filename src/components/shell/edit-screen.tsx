@@ -1,15 +1,18 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/ui/button';
+import type { SaveTarget } from '@/application/project/use-save-target';
+import { Button, type ButtonProps } from '@/ui/button';
 import { Screen } from '@/ui/screen';
-import { closeScreen } from '@/ui/screen-header';
-import { DiscardGuard } from '../shell/discard-guard';
+import { closeScreen, type ScreenHeaderProps } from '@/ui/screen-header';
+import { DiscardGuard } from './discard-guard';
+import { SaveTargetLabel } from './save-target-label';
 
-interface EditScreenProps {
-  title: string;
-  subtitle?: string;
+interface EditScreenProps extends ScreenHeaderProps {
   hasChanges: boolean;
   saving: { isPending: boolean; isSuccess: boolean };
+  /** The project that is named above Save. */
+  target?: SaveTarget;
+  saveButtonProps?: Pick<ButtonProps, 'isLarge' | 'isDisabled'>;
   onSave: () => void;
   children: ReactNode;
 }
@@ -18,6 +21,8 @@ interface EditScreenProps {
 export function EditScreen({
   hasChanges,
   saving: { isPending, isSuccess },
+  target,
+  saveButtonProps,
   onSave,
   children,
   ...headerProps
@@ -31,8 +36,17 @@ export function EditScreen({
   return (
     <Screen
       {...headerProps}
-      kind="modal"
-      footer={<Button label={t('common.save')} isBusy={isPending || isSuccess} onPress={onSave} />}
+      footer={
+        <>
+          {target && <SaveTargetLabel target={target} />}
+          <Button
+            {...saveButtonProps}
+            label={t('common.save')}
+            isBusy={isPending || isSuccess}
+            onPress={onSave}
+          />
+        </>
+      }
     >
       {children}
       <DiscardGuard
