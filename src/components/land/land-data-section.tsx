@@ -4,39 +4,72 @@ import { useIsOnline } from '@/application/core/use-is-online';
 import { useFormatters } from '@/application/core/use-preferences';
 import { useLandData } from '@/application/land/use-land-data';
 import {
+  describeConstraints,
+  getConstraintCaveat,
+  type ConstraintRow,
+} from '@/domain/land/describe-constraints';
+import {
   describeFloodZones,
   describeLandCharacter,
   getLandDataAttribution,
 } from '@/domain/land/describe-land-data';
-import { isLandDataComplete, type LandData } from '@/domain/land/land-data';
+import { isLandDataComplete, type LandData, type LandDataRow } from '@/domain/land/land-data';
 import type { Parcel } from '@/domain/parcel/parcel';
 import { LinkButton } from '@/ui/button';
 import { DetailRow } from '@/ui/detail-row';
 import { Column } from '@/ui/layout';
-import { ConstraintRows } from './constraint-rows';
+import { Text } from '@/ui/text';
 import { LandDataStatus } from './land-data-status';
-import { RowGroup } from './row-group';
+
+interface RowGroupProps {
+  title?: string;
+  rows: (LandDataRow | ConstraintRow)[];
+  footnote: string | null;
+}
+
+function RowGroup({ title, rows, footnote }: RowGroupProps): ReactElement | null {
+  if (rows.length === 0) {
+    return null;
+  }
+  return (
+    <Column gap="sm">
+      {title !== undefined && (
+        <Text role="heading" variant="label">
+          {title}
+        </Text>
+      )}
+      {rows.map((row) => (
+        <DetailRow
+          key={row.key}
+          label={row.label}
+          value={row.value}
+          isMuted={'status' in row && row.status !== 'present'}
+        />
+      ))}
+      {footnote !== null && <Text variant="metadata">{footnote}</Text>}
+    </Column>
+  );
+}
 
 function LandDataRows({ landData }: { landData: LandData }): ReactElement {
   const { t } = useTranslation();
   const formatters = useFormatters();
-  const floodRows = describeFloodZones(landData, t, formatters);
-  const attribution = getLandDataAttribution(landData);
   return (
     <>
-      {floodRows.length > 0 && (
-        <RowGroup footnote={Array.isArray(landData.floodZones) ? t('land.floodCaveat') : null}>
-          {floodRows.map(({ key, label, value }) => (
-            <DetailRow key={key} label={label} value={value} />
-          ))}
-        </RowGroup>
-      )}
-      <ConstraintRows landData={landData} />
-      <RowGroup title={t('land.title')} footnote={attribution}>
-        {describeLandCharacter(landData, t, formatters).map(({ key, label, value }) => (
-          <DetailRow key={key} label={label} value={value} />
-        ))}
-      </RowGroup>
+      <RowGroup
+        rows={describeFloodZones(landData, t, formatters)}
+        footnote={Array.isArray(landData.floodZones) ? t('land.floodCaveat') : null}
+      />
+      <RowGroup
+        title={t('land.planning')}
+        rows={describeConstraints(landData, t)}
+        footnote={getConstraintCaveat(landData, t)}
+      />
+      <RowGroup
+        title={t('land.title')}
+        rows={describeLandCharacter(landData, t, formatters)}
+        footnote={getLandDataAttribution(landData)}
+      />
     </>
   );
 }
