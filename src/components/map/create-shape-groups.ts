@@ -10,8 +10,6 @@ interface ShapeStyle {
   width: number;
 }
 
-type GetStyle = (feature: MapOutline | MapLine) => ShapeStyle;
-
 const { casing, label, saved, savedFill, drawing, drawingFill, noFill } = MAP_COLORS;
 const { selection, selectionFill, highlight, accuracyFill, invalid } = MAP_COLORS;
 
@@ -36,55 +34,33 @@ function getFeatureStyle({ role, lotColor }: MapOutline | MapLine): ShapeStyle {
   return { color: lotColor, casingColor: label, fillColor: lotColor + LOT_FILL_ALPHA, width: 3 };
 }
 
-function getCasingStroke({
-  casingColor,
-  width,
-}: ShapeStyle): Pick<MapShape, 'strokeColor' | 'strokeWidth'> {
-  return { strokeColor: casingColor, strokeWidth: width + CASING_EXTRA_WIDTH };
+function createCasings(feature: MapOutline | MapLine, hasFills: boolean): MapShape[] {
+  const { casingColor, fillColor, width } = getFeatureStyle(feature);
+  const stroke = { strokeColor: casingColor, strokeWidth: width + CASING_EXTRA_WIDTH };
+  if ('points' in feature) {
+    const positions = feature.points.map(toLonLatPosition);
+    return [{ ...stroke, kind: 'line', id: feature.id, positions }];
+  }
+  return feature.geometry.coordinates.map((rings, partIndex) => ({
+    ...stroke,
+    kind: 'polygon',
+    id: `${feature.id}/${partIndex}`,
+    rings,
+    fillColor: hasFills ? fillColor : noFill,
+  }));
 }
 
-function getStroke({ color, width }: ShapeStyle): Pick<MapShape, 'strokeColor' | 'strokeWidth'> {
-  return { strokeColor: color, strokeWidth: width };
-}
-
-function createCasings(outlines: MapOutline[], lines: MapLine[], getStyle: GetStyle): MapShape[] {
-  return [
-    ...outlines.flatMap((outline) =>
-      outline.geometry.coordinates.map((rings, partIndex): MapShape => ({
-        ...getCasingStroke(getStyle(outline)),
-        kind: 'polygon',
-        id: `${outline.id}/${partIndex}`,
-        rings,
-        fillColor: getStyle(outline).fillColor,
-      })),
-    ),
-    ...lines.map((line): MapShape => ({
-      ...getCasingStroke(getStyle(line)),
-      kind: 'line',
-      id: line.id,
-      positions: line.points.map(toLonLatPosition),
-    })),
-  ];
-}
-
-function createStrokes(outlines: MapOutline[], lines: MapLine[], getStyle: GetStyle): MapShape[] {
-  return [
-    ...outlines.flatMap((outline) =>
-      outline.geometry.coordinates.flat().map((ring, ringIndex): MapShape => ({
-        ...getStroke(getStyle(outline)),
-        kind: 'line',
-        id: `${outline.id}/${ringIndex}`,
-        positions: ring,
-      })),
-    ),
-    ...lines.map((line): MapShape => ({
-      ...getStroke(getStyle(line)),
-      kind: 'line',
-      id: line.id,
-      positions: line.points.map(toLonLatPosition),
-      dashPattern: line.isDashed ? DASH_PATTERN : undefined,
-    })),
-  ];
+function createStrokes(feature: MapOutline | MapLine): MapShape[] {
+  const { color, width } = getFeatureStyle(feature);
+  const line = { kind: 'line', strokeColor: color, strokeWidth: width } as const;
+  if ('points' in feature) {
+    const positions = feature.points.map(toLonLatPosition);
+    const dashPattern = feature.isDashed ? DASH_PATTERN : undefined;
+    return [{ ...line, id: feature.id, positions, dashPattern }];
+  }
+  return feature.geometry.coordinates
+    .flat()
+    .map((positions, ringIndex) => ({ ...line, id: `${feature.id}/${ringIndex}`, positions }));
 }
 
 /** For each role, a group of fills with their casings and then a group of coloured strokes. */
@@ -93,14 +69,12 @@ export function createShapeGroups(
   lines: readonly MapLine[],
   { hasFills }: { hasFills: boolean },
 ): MapShape[][] {
-  const getStyle: GetStyle = (feature) =>
-    hasFills ? getFeatureStyle(feature) : { ...getFeatureStyle(feature), fillColor: noFill };
+  const features = [...outlines, ...lines.filter(({ points }) => points.length > 1)];
   return ROLES.flatMap((role) => {
-    const roleOutlines = outlines.filter((outline) => outline.role === role);
-    const roleLines = lines.filter((line) => line.role === role && line.points.length > 1);
+    const roleFeatures = features.filter((feature) => feature.role === role);
     return [
-      createCasings(roleOutlines, roleLines, getStyle),
-      createStrokes(roleOutlines, roleLines, getStyle),
+      roleFeatures.flatMap((feature) => createCasings(feature, hasFills)),
+      roleFeatures.flatMap(createStrokes),
     ];
   });
 }

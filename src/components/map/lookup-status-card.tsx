@@ -35,6 +35,7 @@ export function LookupStatusCard({ lookup }: { lookup: ParcelLookup }): ReactEle
   }
 
   const { error, request } = failure;
+  const isQuotaExceeded = hasErrorCode(error, 'quota-exceeded');
   return (
     <FloatingCard>
       <View role="alert" aria-live="polite">
@@ -50,17 +51,12 @@ export function LookupStatusCard({ lookup }: { lookup: ParcelLookup }): ReactEle
           <Button label={t('common.tryAgain')} onPress={() => lookup.requestParcel(request)} />
         </View>
       )}
-      {hasErrorCode(error, 'quota-exceeded') && (
+      {(isQuotaExceeded || hasErrorCode(error, 'guest-limit-reached')) && (
         <View style={styles.action}>
           <Button
-            label={t('map.getUnlimitedViews')}
+            label={t(isQuotaExceeded ? 'map.getUnlimitedViews' : 'signIn.title')}
             onPress={() => lookup.unlockAndRetry(failure)}
           />
-        </View>
-      )}
-      {hasErrorCode(error, 'guest-limit-reached') && (
-        <View style={styles.action}>
-          <Button label={t('signIn.title')} onPress={() => lookup.unlockAndRetry(failure)} />
         </View>
       )}
     </FloatingCard>

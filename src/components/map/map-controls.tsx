@@ -6,54 +6,40 @@ import Ruler from 'lucide-react-native/icons/ruler';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import type { ShapeReference } from '@/domain/shape/shape';
 import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
 import type { MapTab } from './use-map-tab';
-
-interface MapToolsProps {
-  /** The open parcel, whose corners Measure snaps to. */
-  shapeReference: ShapeReference | undefined;
-  /** The project that the map shows, into which the tools save. */
-  projectId: string | undefined;
-}
-
-function MapTools({ shapeReference, projectId }: MapToolsProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <>
-      <IconButton
-        variant="floating"
-        label={t('point.add')}
-        glyph={MapPinPlus}
-        onPress={() => router.push({ pathname: '/point', params: { projectId } })}
-      />
-      <IconButton
-        variant="floating"
-        label={t('map.measureByWalking')}
-        glyph={Footprints}
-        onPress={() => router.push({ pathname: '/walk', params: { projectId } })}
-      />
-      <IconButton
-        variant="floating"
-        label={t('measure.title')}
-        glyph={Ruler}
-        onPress={() =>
-          router.push({ pathname: '/measure', params: { ...shapeReference, projectId } })
-        }
-      />
-    </>
-  );
-}
 
 /** On a short screen the buttons continue in a second column. */
 export function MapControls({ mapTab }: { mapTab: MapTab }): ReactElement {
   const { t } = useTranslation();
   const { project, selection, isLocating, showPosition } = mapTab;
+  // The tools save into the project that the map shows, and Measure snaps to the open parcel.
+  const params = { projectId: project?.projectId };
+  const measureParams = { ...selection.shape?.reference, ...params };
   return (
     <Column isFlexible gap="sm" justify="flex-end" style={styles.controls}>
       {!project?.isAddingParcels && (
-        <MapTools shapeReference={selection.shape?.reference} projectId={project?.projectId} />
+        <>
+          <IconButton
+            variant="floating"
+            label={t('point.add')}
+            glyph={MapPinPlus}
+            onPress={() => router.push({ pathname: '/point', params })}
+          />
+          <IconButton
+            variant="floating"
+            label={t('map.measureByWalking')}
+            glyph={Footprints}
+            onPress={() => router.push({ pathname: '/walk', params })}
+          />
+          <IconButton
+            variant="floating"
+            label={t('measure.title')}
+            glyph={Ruler}
+            onPress={() => router.push({ pathname: '/measure', params: measureParams })}
+          />
+        </>
       )}
       <IconButton
         variant="floating"

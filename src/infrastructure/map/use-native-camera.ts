@@ -25,14 +25,8 @@ export function useNativeCamera(
   const [isReady, setIsReady] = useState(false);
   const pitchDeg = isTilted ? TILTED_PITCH_DEG : 0;
 
-  function applyBounds(): void {
-    // Moving to a region levels the camera. The pitch is restored when the move ends.
-    appliedPitchDegRef.current = 0;
-    mapRef.current?.animateToRegion(convertToRegion(cameraBounds), ANIMATION_MS);
-  }
-
   function applyPitch(): void {
-    if (appliedPitchDegRef.current !== pitchDeg) {
+    if (isReady && appliedPitchDegRef.current !== pitchDeg) {
       appliedPitchDegRef.current = pitchDeg;
       mapRef.current?.animateCamera({ pitch: pitchDeg }, { duration: ANIMATION_MS });
     }
@@ -40,18 +34,16 @@ export function useNativeCamera(
 
   const handleCameraChange = useEffectEvent(() => {
     if (isReady) {
-      applyBounds();
+      // Moving to a region levels the camera. The pitch is restored when the move ends.
+      appliedPitchDegRef.current = 0;
+      mapRef.current?.animateToRegion(convertToRegion(cameraBounds), ANIMATION_MS);
     }
   });
   useEffect(() => {
     handleCameraChange();
   }, [isReady, cameraKey]);
 
-  const handlePitchChange = useEffectEvent(() => {
-    if (isReady) {
-      applyPitch();
-    }
-  });
+  const handlePitchChange = useEffectEvent(applyPitch);
   useEffect(() => {
     handlePitchChange();
   }, [pitchDeg]);
