@@ -10,10 +10,10 @@ import { signInCodeSchema } from '@/domain/account/sign-in-code';
 import { hasErrorCode } from '@/domain/errors/app-error';
 import { translateError } from '@/i18n/translate-error';
 import { Button, LinkButton } from '@/ui/button';
+import { Introduction } from '@/ui/introduction';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { CodeInput } from './code-input';
-import { Introduction } from './introduction';
 
 interface ResendProps {
   request: CodeRequest;

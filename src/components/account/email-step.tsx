@@ -8,9 +8,9 @@ import { emailSchema } from '@/domain/account/account';
 import { translateError } from '@/i18n/translate-error';
 import { Button } from '@/ui/button';
 import { FormTextField } from '@/ui/form-text-field';
+import { Introduction } from '@/ui/introduction';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
-import { Introduction } from './introduction';
 
 interface EmailStepProps {
   initialEmail: string;

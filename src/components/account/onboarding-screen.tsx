@@ -6,17 +6,18 @@ import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useRequireAccount } from '@/application/account/use-require-account';
 import { useDeviceSettings, useUpdateDeviceSettings } from '@/application/core/use-device-settings';
-import { useUpdatePreferences } from '@/application/core/use-preferences';
+import { usePreferences, useUpdatePreferences } from '@/application/core/use-preferences';
 import { getDefaultUnits } from '@/domain/country/default-units';
 import { BrandMark } from '@/ui/brand-mark';
 import { Button, LinkButton } from '@/ui/button';
+import { Introduction } from '@/ui/introduction';
 import { Column, Row } from '@/ui/layout';
 import { ListGroup } from '@/ui/list-group';
 import { Text } from '@/ui/text';
 import { useTheme } from '@/ui/theme';
 import { SIZES, SPACING } from '@/ui/tokens';
-import { DefaultCountryRow, LanguageRow } from '../region/region-rows';
-import { Introduction } from './introduction';
+import { LanguageRow } from '../region/language-row';
+import { CountryRow } from '../search/country-row';
 import { ParcelIllustration } from './parcel-illustration';
 
 const BRAND_MARK_SIZE = 40;
@@ -29,6 +30,7 @@ export function OnboardingScreen(): ReactElement {
   const windowHeight = useWindowDimensions().height;
   const { hasCompletedOnboarding } = useDeviceSettings();
   const updateDeviceSettings = useUpdateDeviceSettings();
+  const preferences = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const requireAccount = useRequireAccount();
   const completeOnboarding = (): void => updateDeviceSettings({ hasCompletedOnboarding: true });
@@ -52,8 +54,13 @@ export function OnboardingScreen(): ReactElement {
         {windowHeight >= MIN_ILLUSTRATED_WINDOW_HEIGHT && <ParcelIllustration />}
         <Introduction title={t('onboarding.heading')} message={t('onboarding.message')} />
         <ListGroup>
-          <LanguageRow />
-          <DefaultCountryRow
+          <LanguageRow
+            value={preferences.language}
+            onChange={(language) => updatePreferences({ language })}
+          />
+          <CountryRow
+            title={t('settings.defaultCountry')}
+            value={preferences.defaultCountry}
             onChange={(defaultCountry) =>
               updatePreferences({ defaultCountry, ...getDefaultUnits(defaultCountry) })
             }

@@ -6,11 +6,11 @@ import { usePlanStatus, useRefreshEntitlement } from '@/application/account/use-
 import { useServices } from '@/application/core/use-services';
 import { PAID_FEATURES } from '@/domain/billing/entitlement';
 import { LIMITS } from '@/domain/limits';
+import { Introduction } from '@/ui/introduction';
 import { Screen } from '@/ui/screen';
 import { GuideButton } from '../guide/guide-button';
 import { NotFoundScreen } from '../shell/not-found-screen';
 import { BenefitList } from './benefit-list';
-import { Introduction } from './introduction';
 import { PurchaseActions } from './purchase-actions';
 import { usePlanDescription } from './use-plan-description';
 

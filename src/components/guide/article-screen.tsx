@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { useGuide } from '@/application/guide/use-guide';
 import { ARTICLE_IDS } from '@/domain/guide/guide';
 import { LinkButton } from '@/ui/button';
+import { Introduction } from '@/ui/introduction';
 import { Column } from '@/ui/layout';
 import { Screen } from '@/ui/screen';
 import { Text } from '@/ui/text';
@@ -23,12 +24,7 @@ export function ArticleScreen(): ReactElement {
   const { title, summary, sections } = guide[params.articleId];
   return (
     <Screen title={t('guide.title')}>
-      <Column gap="sm">
-        <Text role="heading" variant="page">
-          {title}
-        </Text>
-        <Text color="textSecondary">{summary}</Text>
-      </Column>
+      <Introduction title={title} message={summary} />
       {sections.map(({ heading, text }) => (
         <Column key={heading} gap="xs">
           <Text role="heading" variant="section">

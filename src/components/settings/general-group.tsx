@@ -3,22 +3,31 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { deviceSettingsSchema } from '@/application/core/device-settings';
 import { useDeviceSettings, useUpdateDeviceSettings } from '@/application/core/use-device-settings';
-import { useUpdatePreferences } from '@/application/core/use-preferences';
+import { usePreferences, useUpdatePreferences } from '@/application/core/use-preferences';
 import { ListGroup } from '@/ui/list-group';
 import { SelectRow } from '@/ui/select-row';
-import { DefaultCountryRow, LanguageRow } from '../region/region-rows';
+import { LanguageRow } from '../region/language-row';
+import { CountryRow } from '../search/country-row';
 
 const APPEARANCES = deviceSettingsSchema.shape.appearance.options;
 
 export function GeneralGroup(): ReactElement {
   const { t } = useTranslation();
+  const preferences = usePreferences();
   const updatePreferences = useUpdatePreferences();
   const deviceSettings = useDeviceSettings();
   const updateDeviceSettings = useUpdateDeviceSettings();
   return (
     <ListGroup title={t('settings.general')}>
-      <DefaultCountryRow onChange={(defaultCountry) => updatePreferences({ defaultCountry })} />
-      <LanguageRow />
+      <CountryRow
+        title={t('settings.defaultCountry')}
+        value={preferences.defaultCountry}
+        onChange={(defaultCountry) => updatePreferences({ defaultCountry })}
+      />
+      <LanguageRow
+        value={preferences.language}
+        onChange={(language) => updatePreferences({ language })}
+      />
       <SelectRow
         glyph={SunMoon}
         title={t('settings.appearance')}

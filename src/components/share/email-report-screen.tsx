@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import Languages from 'lucide-react-native/icons/languages';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import Send from 'lucide-react-native/icons/send';
 import { useState, type ReactElement } from 'react';
@@ -20,11 +19,10 @@ import { ListGroup } from '@/ui/list-group';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { closeScreen } from '@/ui/screen-header';
-import { SelectRow } from '@/ui/select-row';
 import { ContentSelector } from '../export/content-selector';
 import { NoShapesState } from '../export/no-shapes-state';
 import { GuideButton } from '../guide/guide-button';
-import { LANGUAGE_OPTIONS } from '../region/region-rows';
+import { LanguageRow } from '../region/language-row';
 import { ProjectSubjectRoute, type ProjectSubjectProps } from './project-subject-route';
 import { SubjectSummary } from './subject-summary';
 
@@ -94,13 +92,7 @@ function EmailReportForm({ projectId, subject }: ProjectSubjectProps): ReactElem
         autoCorrect={false}
       />
       <ListGroup>
-        <SelectRow
-          glyph={Languages}
-          title={t('emailReport.language')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={setLanguage}
-        />
+        <LanguageRow title={t('emailReport.language')} value={language} onChange={setLanguage} />
       </ListGroup>
       <ContentSelector
         title={t('emailReport.preview')}

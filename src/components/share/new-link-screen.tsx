@@ -1,4 +1,3 @@
-import Languages from 'lucide-react-native/icons/languages';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactElement } from 'react';
@@ -17,10 +16,9 @@ import { Button } from '@/ui/button';
 import { ListGroup } from '@/ui/list-group';
 import { Notice } from '@/ui/notice';
 import { ProgressBar } from '@/ui/progress-bar';
-import { SelectRow } from '@/ui/select-row';
 import { Text } from '@/ui/text';
 import { ContentSelector } from '../export/content-selector';
-import { LANGUAGE_OPTIONS } from '../region/region-rows';
+import { LanguageRow } from '../region/language-row';
 import { ShareScreenFrame } from './share-screen-frame';
 import { SubjectSummary } from './subject-summary';
 
@@ -85,13 +83,7 @@ export function NewLinkScreen({ projectId, subject, onClose }: NewLinkScreenProp
         preview={<SubjectSummary subject={content} />}
       />
       <ListGroup footnote={t('publicLink.languageHint')}>
-        <SelectRow
-          glyph={Languages}
-          title={t('common.language')}
-          options={LANGUAGE_OPTIONS}
-          value={language}
-          onChange={setLanguage}
-        />
+        <LanguageRow value={language} onChange={setLanguage} />
       </ListGroup>
     </ShareScreenFrame>
   );

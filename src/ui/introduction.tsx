@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Column } from '@/ui/layout';
-import { Text } from '@/ui/text';
+import { Column } from './layout';
+import { Text } from './text';
 
 interface IntroductionProps {
   title: string;
