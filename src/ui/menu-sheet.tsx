@@ -1,9 +1,12 @@
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { BottomSheet } from './bottom-sheet';
 import type { Glyph } from './icon';
+import { IconButton } from './icon-button';
 import { ListGroup } from './list-group';
 import { ListRow } from './list-row';
-import type { Sheet } from './use-sheet';
+import { useSheet, type Sheet } from './use-sheet';
 
 export interface MenuAction {
   title: string;
@@ -37,5 +40,17 @@ export function MenuSheet({ sheet, title, actions }: MenuSheetProps): ReactEleme
           ))}
       </ListGroup>
     </BottomSheet>
+  );
+}
+
+/** The header button that opens a screen's menu. */
+export function MenuButton(props: Omit<MenuSheetProps, 'sheet'>): ReactElement {
+  const { t } = useTranslation();
+  const sheet = useSheet();
+  return (
+    <>
+      <IconButton label={t('common.moreActions')} glyph={EllipsisVertical} onPress={sheet.open} />
+      <MenuSheet {...props} sheet={sheet} />
+    </>
   );
 }

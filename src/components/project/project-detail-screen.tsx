@@ -1,4 +1,3 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,14 +6,12 @@ import { useSyncOnFocus } from '@/application/sync/use-sync-on-focus';
 import { BYTES_PER_MB, LIMITS } from '@/domain/limits';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import { EmptyState } from '@/ui/empty-state';
-import { IconButton } from '@/ui/icon-button';
 import { Column } from '@/ui/layout';
 import { Divider } from '@/ui/list-group';
 import { Screen } from '@/ui/screen';
 import { TabStrip } from '@/ui/tab-strip';
 import { Text } from '@/ui/text';
 import { SPACING } from '@/ui/tokens';
-import { useSheet } from '@/ui/use-sheet';
 import { VirtualList } from '@/ui/virtual-list';
 import { AddItemActions } from './add-item-actions';
 import { ProjectMenu } from './project-menu';
@@ -40,7 +37,6 @@ function EmptyTab({ tab }: { tab: ProjectTab }): ReactElement {
 function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
   const { t } = useTranslation();
   const [tab, setTab] = useState<ProjectTab>('parcels');
-  const menuSheet = useSheet();
   const { requestDeletion, confirmationSheet } = useDeletionPrompt();
   const { openItemMenu, itemMenuSheet } = useItemMenu(requestDeletion);
   const { data: totals } = useProjectTotals(listing);
@@ -53,11 +49,7 @@ function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
       headerActions={
         <>
           <SyncPill />
-          <IconButton
-            label={t('common.moreActions')}
-            glyph={EllipsisVertical}
-            onPress={menuSheet.open}
-          />
+          <ProjectMenu listing={listing} onDelete={requestDeletion} />
         </>
       }
       footer={<AddItemActions projectId={listing.project.id} tab={tab} />}
@@ -84,7 +76,6 @@ function ProjectDetail({ listing }: { listing: ProjectListing }): ReactElement {
         }
         contentContainerStyle={styles.list}
       />
-      <ProjectMenu sheet={menuSheet} listing={listing} onDelete={requestDeletion} />
       {itemMenuSheet}
       {confirmationSheet}
     </Screen>

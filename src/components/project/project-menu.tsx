@@ -10,19 +10,18 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/application/core/use-services';
 import type { ProjectListing } from '@/domain/records/project-listing';
 import { BottomSheet } from '@/ui/bottom-sheet';
-import { MenuSheet, type MenuAction } from '@/ui/menu-sheet';
-import { useSheet, type Sheet } from '@/ui/use-sheet';
+import { MenuButton, type MenuAction } from '@/ui/menu-sheet';
+import { useSheet } from '@/ui/use-sheet';
 import { openGuideArticle } from '../guide/guide-button';
 import { ProjectNameForm } from './project-name-form';
 import type { DeletionTarget } from './use-deletion-prompt';
 
 interface ProjectMenuProps {
-  sheet: Sheet;
   listing: ProjectListing;
   onDelete: (target: DeletionTarget) => void;
 }
 
-export function ProjectMenu({ sheet, listing, onDelete }: ProjectMenuProps): ReactElement {
+export function ProjectMenu({ listing, onDelete }: ProjectMenuProps): ReactElement {
   const { t } = useTranslation();
   const { projects } = useServices();
   const renameSheet = useSheet();
@@ -67,7 +66,7 @@ export function ProjectMenu({ sheet, listing, onDelete }: ProjectMenuProps): Rea
   ];
   return (
     <>
-      <MenuSheet sheet={sheet} title={name} actions={actions} />
+      <MenuButton title={name} actions={actions} />
       <BottomSheet sheet={renameSheet} title={t('common.rename')} hasInput>
         <ProjectNameForm
           initialName={name}

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
@@ -13,8 +12,7 @@ import { useIsFirstSyncPending } from '@/application/sync/use-is-first-sync-pend
 import { useSyncOnFocus } from '@/application/sync/use-sync-on-focus';
 import { LinkButton } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
-import { IconButton } from '@/ui/icon-button';
-import { MenuSheet, type MenuAction } from '@/ui/menu-sheet';
+import { MenuButton, type MenuAction } from '@/ui/menu-sheet';
 import { QueryFallback } from '@/ui/query-fallback';
 import { Screen } from '@/ui/screen';
 import { useSheet, type Sheet } from '@/ui/use-sheet';
@@ -32,7 +30,7 @@ function openProject(projectId: string): void {
   router.navigate({ pathname: '/project/[projectId]', params: { projectId } });
 }
 
-function ProjectsMenu({ sheet }: { sheet: Sheet }): ReactElement {
+function ProjectsMenu(): ReactElement {
   const { t } = useTranslation();
   const account = useAccount();
   const actions: MenuAction[] = [
@@ -53,7 +51,7 @@ function ProjectsMenu({ sheet }: { sheet: Sheet }): ReactElement {
       onSelect: () => openGuideArticle('projects'),
     },
   ];
-  return <MenuSheet sheet={sheet} title={t('tabs.projects')} actions={actions} />;
+  return <MenuButton title={t('tabs.projects')} actions={actions} />;
 }
 
 function NoProjects({ newProjectSheet }: { newProjectSheet: Sheet }): ReactElement {
@@ -76,7 +74,6 @@ export function ProjectsScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useProjects();
   const newProjectSheet = useSheet();
-  const menuSheet = useSheet();
   const isFirstSyncPending = useIsFirstSyncPending();
   useSyncOnFocus();
   const projects = query.data;
@@ -90,11 +87,7 @@ export function ProjectsScreen(): ReactElement {
         headerActions={
           <>
             <SyncPill />
-            <IconButton
-              label={t('common.moreActions')}
-              glyph={EllipsisVertical}
-              onPress={menuSheet.open}
-            />
+            <ProjectsMenu />
           </>
         }
         footer={
@@ -127,7 +120,6 @@ export function ProjectsScreen(): ReactElement {
           />
         )}
       </Screen>
-      <ProjectsMenu sheet={menuSheet} />
       <NewProjectSheet sheet={newProjectSheet} />
     </>
   );
