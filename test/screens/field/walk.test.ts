@@ -28,6 +28,9 @@ async function storeWalk({ walk }, gridPositions = SQUARE_S, projectId = null) {
   await walk.updateDraft(projectId, () => ({ ...EMPTY_WALK, points }));
 }
 
+// The first conversion reads the datum grid from disk, during which a running app would render.
+beforeAll(() => convertGridPositions(SQUARE_S));
+
 describe('Walk Measure', () => {
   /** Presses "Mark corner", delivers `fix` if there is one, and skips the rest of the 5 s. */
   async function attemptMark({ location, clock }, fix, buttonName = 'Mark corner') {

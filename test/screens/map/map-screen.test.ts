@@ -48,8 +48,8 @@ test('starts without a response and reads only the geometry in view', async () =
   const { device, services, content } = await renderAppWithProject({ parcels });
   // A pending land data request or sync would read its parcel after the restart.
   await waitForLandData(services, content.parcels);
-  await services.sync.syncNow();
-  await services.lastCamera.updateState(() => ({ center, zoom: 17 }));
+  await act(() => services.sync.syncNow());
+  await act(() => services.lastCamera.updateState(() => ({ center, zoom: 17 })));
   device.network.intercept = () => new Promise(() => undefined);
   device.documentFiles.readPaths.length = 0;
 
