@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import type { Language } from '@/domain/language';
 import { getFontStyle } from './fonts';
+import { insertNoBreakSpaces } from './no-break-spaces';
 import { useTheme } from './theme';
 import { TYPE_SCALE, type ColorRole, type TextVariant } from './tokens';
 
@@ -30,10 +31,13 @@ export function Text({
   isCentered,
   isNumeric,
   style,
+  children,
   ...textProps
 }: TextProps): ReactElement {
   const { colors, language } = useTheme();
   const { fontSize, lineHeight, weight } = TYPE_SCALE[variant];
+  // The user can copy selectable text, so its characters must not change.
+  const isDisplayOnly = typeof children === 'string' && !textProps.selectable;
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -46,7 +50,9 @@ export function Text({
         style,
       ]}
       {...textProps}
-    />
+    >
+      {isDisplayOnly ? insertNoBreakSpaces(children) : children}
+    </NativeText>
   );
 }
 

@@ -40,7 +40,7 @@ export function CornerRow({
   return (
     <ListRow
       leading={<NumberBadge value={number} isSelected={isSelected} />}
-      title={keepAxisLettersWithValues(text)}
+      title={text}
       description={details.length > 0 ? details.join(' · ') : undefined}
       isSelected={isSelected}
       onPress={() => onHighlight(isSelected ? null : { kind: 'corner', number })}
@@ -63,9 +63,4 @@ export function CornerRow({
       }
     />
   );
-}
-
-/** No-break spaces make a narrow row wrap after the comma, not between `N` and its value. */
-function keepAxisLettersWithValues(coordinateText: string): string {
-  return coordinateText.replace(/([A-Z]) /g, '$1\u00A0');
 }
