@@ -21,24 +21,12 @@ const STATE_STYLES = {
   sent: { glyph: Check, color: 'textHint' },
 } as const;
 
-function DeliveryState({ state }: Pick<ChatMessage, 'state'>): ReactElement {
-  const { t } = useTranslation();
-  const { glyph, color } = STATE_STYLES[state];
-  return (
-    <Row gap="xs">
-      <Icon glyph={glyph} color={color} size={14} />
-      <Text variant="metadata" color={color}>
-        {t(`support.states.${state}`)}
-      </Text>
-    </Row>
-  );
-}
-
 export function MessageBubble({ message }: { message: ChatMessage }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { formatDateTime } = useFormatters();
   const { align, fill, border, text } = SENDER_STYLES[message.fromSupport ? 'support' : 'user'];
+  const { glyph, color } = STATE_STYLES[message.state];
   return (
     <Column gap="xs" align={align} style={styles.message}>
       <View style={[styles.bubble, { backgroundColor: colors[fill], borderColor: colors[border] }]}>
@@ -53,7 +41,14 @@ export function MessageBubble({ message }: { message: ChatMessage }): ReactEleme
           </Text>
         )}
         <Text variant="metadata">{formatDateTime(message.sentAt)}</Text>
-        {!message.fromSupport && <DeliveryState state={message.state} />}
+        {!message.fromSupport && (
+          <Row gap="xs">
+            <Icon glyph={glyph} color={color} size={14} />
+            <Text variant="metadata" color={color}>
+              {t(`support.states.${message.state}`)}
+            </Text>
+          </Row>
+        )}
       </Row>
     </Column>
   );

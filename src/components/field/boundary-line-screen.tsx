@@ -16,24 +16,6 @@ import { LocationGate } from './location-gate';
 /** Without `side`, the screen follows the nearest side. */
 const paramsSchema = z.object({ side: z.coerce.number().int().positive().optional() });
 
-function PointListScreen({ shape }: { shape: Shape }): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('boundaryLine.title')} subtitle={getShapeName(shape)}>
-      <EmptyState
-        glyph={Fence}
-        title={t('boundaryLine.noSidesTitle')}
-        message={t('boundaryLine.noSidesMessage')}
-      >
-        <Button
-          label={t('navigator.title')}
-          onPress={() => router.replace({ pathname: '/navigator', params: shape.reference })}
-        />
-      </EmptyState>
-    </Screen>
-  );
-}
-
 function LoadedScreen({ shape }: { shape: Shape }): ReactElement {
   const { t } = useTranslation();
   const params = paramsSchema.safeParse(useLocalSearchParams());
@@ -42,7 +24,20 @@ function LoadedScreen({ shape }: { shape: Shape }): ReactElement {
   const chosenSide = sideNumber === undefined ? null : boundary.sides.at(sideNumber - 1);
 
   if (boundary.sides.length === 0) {
-    return <PointListScreen shape={shape} />;
+    return (
+      <Screen title={t('boundaryLine.title')} subtitle={getShapeName(shape)}>
+        <EmptyState
+          glyph={Fence}
+          title={t('boundaryLine.noSidesTitle')}
+          message={t('boundaryLine.noSidesMessage')}
+        >
+          <Button
+            label={t('navigator.title')}
+            onPress={() => router.replace({ pathname: '/navigator', params: shape.reference })}
+          />
+        </EmptyState>
+      </Screen>
+    );
   }
   if (!params.success || chosenSide === undefined) {
     return <NotFoundScreen />;

@@ -17,29 +17,6 @@ import { WalkReview } from './walk-review';
 
 const paramsSchema = z.object({ projectId: z.uuid().optional() });
 
-interface WalkIntroProps {
-  projectName: string | undefined;
-  onStart: () => void;
-}
-
-function WalkIntro({ projectName, onStart }: WalkIntroProps): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen
-      title={t('walk.title')}
-      subtitle={projectName}
-      headerActions={<GuideButton article="measuring" />}
-      footer={<Button isLarge label={t('walk.start')} onPress={onStart} />}
-    >
-      <EmptyState
-        glyph={Footprints}
-        title={t('walk.introTitle')}
-        message={t('walk.introMessage')}
-      />
-    </Screen>
-  );
-}
-
 /** Starts or resumes the walk of `projectId`, or the one that has no project yet. */
 export function WalkScreen(): ReactElement {
   const { t } = useTranslation();
@@ -87,7 +64,18 @@ export function WalkScreen(): ReactElement {
           onCloseOutline={() => finishWalk({ closed: true })}
         />
       ) : (
-        <WalkIntro projectName={target.projectName} onStart={() => setHasStarted(true)} />
+        <Screen
+          title={t('walk.title')}
+          subtitle={target.projectName}
+          headerActions={<GuideButton article="measuring" />}
+          footer={<Button isLarge label={t('walk.start')} onPress={() => setHasStarted(true)} />}
+        >
+          <EmptyState
+            glyph={Footprints}
+            title={t('walk.introTitle')}
+            message={t('walk.introMessage')}
+          />
+        </Screen>
       )}
     </LocationGate>
   );
