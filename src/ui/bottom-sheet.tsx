@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import ActionSheet, { ScrollView } from 'react-native-actions-sheet';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
-import { SheetGrip } from './sheet-grip';
+import { SheetHandle } from './sheet-handle';
 import { Text } from './text';
 import { useTheme } from './theme';
 import { ToastHost } from './toast';
@@ -70,7 +70,7 @@ export function BottomSheet({
       ExtraOverlayComponent={<ToastHost />}
     >
       <SheetContext value={sheet}>
-        <SheetGrip onSwipeDown={hasInput ? undefined : sheet.close}>
+        <SheetHandle onSwipeDown={hasInput ? undefined : sheet.close}>
           <Row gap="xs" style={styles.header}>
             <Column isFlexible gap="none">
               <Text role="heading" variant="section">
@@ -81,7 +81,7 @@ export function BottomSheet({
             {headerActions}
             <IconButton label={t('common.close')} glyph={X} onPress={sheet.close} />
           </Row>
-        </SheetGrip>
+        </SheetHandle>
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}

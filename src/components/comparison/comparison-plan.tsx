@@ -38,8 +38,8 @@ export function ComparisonPlan({
   function listFocusPoints(): LatLon[] | undefined {
     if (zoomedOffset) {
       const radiusM = zoomedOffset.offsetM + ZOOM_MARGIN_M;
-      return [-radiusM, radiusM].map((reachM) =>
-        movePoint(zoomedOffset.point, { eastM: reachM, northM: reachM }),
+      return [-radiusM, radiusM].map((offsetM) =>
+        movePoint(zoomedOffset.point, { eastM: offsetM, northM: offsetM }),
       );
     }
     return areas

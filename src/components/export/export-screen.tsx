@@ -66,7 +66,7 @@ function ExportForm({ subject }: { subject: ExportSubject }): ReactElement {
   }
 
   async function requireFormat(requiredFormat: ExportFormat): Promise<boolean> {
-    return requiredFormat !== 'dxf' || requireFeature('dxf-export');
+    return requiredFormat === 'dxf' ? requireFeature('dxf-export') : true;
   }
 
   async function selectFormat(nextFormat: ExportFormat): Promise<void> {

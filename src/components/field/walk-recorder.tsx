@@ -20,7 +20,7 @@ import { GuideButton } from '../guide/guide-button';
 import { FieldMap } from './field-map';
 import { ReadoutPanel } from './readout-panel';
 import { SignalAdvice } from './signal-advice';
-import { useMarkQuestions } from './use-mark-questions';
+import { useMarkPrompts } from './use-mark-prompts';
 import { WalkControls } from './walk-controls';
 import { WalkCornerSheet } from './walk-corner-sheet';
 import { WalkReadout } from './walk-readout';
@@ -45,7 +45,7 @@ export function WalkRecorder({
   const tracker = useFieldTracker();
   const marker = useMarkCorner(tracker);
   const updateWalk = useUpdateWalk(projectId);
-  const { submitMark, questionSheets } = useMarkQuestions(projectId, points, onCloseOutline);
+  const { submitMark, promptSheets } = useMarkPrompts(projectId, points, onCloseOutline);
   const cornerSheet = useSheet();
   const deletionSheet = useSheet();
   const [cornerIndex, setCornerIndex] = useState(0);
@@ -59,7 +59,7 @@ export function WalkRecorder({
   const hasCorners = points.length > 0;
 
   function editCorner(cornerNumber: number): void {
-    // A mark can end with a question, and iOS presents one sheet at a time.
+    // A mark can end with a prompt, and iOS presents one sheet at a time.
     if (!marker.isMarking) {
       setCornerIndex(cornerNumber - 1);
       setIsCornerSheetOpen(true);
@@ -146,7 +146,7 @@ export function WalkRecorder({
         isDestructive
         onConfirm={() => updateWalk((walk) => removeCorner(walk, cornerIndex))}
       />
-      {questionSheets}
+      {promptSheets}
     </Screen>
   );
 }

@@ -22,8 +22,8 @@ export function useMapTabFeatures(
 
   const request = adder.pendingRequest ?? lookup.pendingRequest ?? lookup.failure?.request;
   // On an open parcel, the pin would displace the lengths of its sides.
-  const restingPoint = shape ? undefined : pin?.point;
-  const pinPoint = request?.kind === 'point' ? request.point : restingPoint;
+  const droppedPinPoint = shape ? undefined : pin?.point;
+  const pinPoint = request?.kind === 'point' ? request.point : droppedPinPoint;
   const pinMarker: MapMarker | undefined = pinPoint && {
     id: 'pin',
     kind: 'pin',

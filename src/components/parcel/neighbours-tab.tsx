@@ -34,7 +34,7 @@ export function NeighboursTab({
   const { neighbourStatus, overlappingIds, relatedParcels } = parcel;
   const neighbours = listNeighbours(parcel);
   const selectedId = highlight?.kind === 'neighbours' ? highlight.inspireId : undefined;
-  const requestAgain = (): void =>
+  const refetchParcel = (): void =>
     onRequestParcel({ kind: 'remote', query: createIdQuery(parcel) });
 
   const changeHighlight = useEffectEvent(onHighlight);
@@ -74,7 +74,7 @@ export function NeighboursTab({
         <LinkButton
           label={t('parcelPanel.loadSharedBoundaries')}
           isDisabled={!isOnline}
-          onPress={requestAgain}
+          onPress={refetchParcel}
         />
       )}
       {neighbourStatus === 'complete' && neighbours.length === 0 && (
@@ -85,7 +85,7 @@ export function NeighboursTab({
       )}
       {neighbourStatus === 'unavailable' && (
         <Notice tone="warning" message={t('parcelPanel.neighboursUnavailable')}>
-          <LinkButton label={t('common.tryAgain')} isDisabled={!isOnline} onPress={requestAgain} />
+          <LinkButton label={t('common.tryAgain')} isDisabled={!isOnline} onPress={refetchParcel} />
         </Notice>
       )}
     </PanelScrollView>

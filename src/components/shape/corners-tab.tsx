@@ -13,7 +13,7 @@ import { CornerRecordRow, FormerCornerRecords } from '../field/corner-record-row
 import { ConversionAccuracyNotice } from './conversion-accuracy-notice';
 import { CoordinateSystemControl } from './coordinate-system-control';
 import { CornerRow } from './corner-row';
-import { MainCornersToggle } from './main-corners-toggle';
+import { MajorCornersToggle } from './major-corners-toggle';
 import { getNavigatorHref } from './navigator-href';
 import { NumberedList } from './numbered-list';
 import type { ShapeTabProps } from './shape-tab-props';
@@ -51,8 +51,8 @@ export function CornersTab(props: ShapeTabProps): ReactElement {
             </View>
           )}
           {majorCorners.length < boundary.corners.length && (
-            <MainCornersToggle
-              mainCount={majorCorners.length}
+            <MajorCornersToggle
+              majorCount={majorCorners.length}
               totalCount={boundary.corners.length}
               isChecked={isMajorOnly}
               onChange={setIsMajorOnly}

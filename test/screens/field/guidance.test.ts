@@ -200,7 +200,7 @@ describe('location access', () => {
 });
 
 describe('boundary line', () => {
-  async function standInsideSouthSide(pathname) {
+  async function openSquareNearSouthSide(pathname) {
     const [point] = await convertGridPositions([[530_040, 180_003]]);
     const { device } = await openSquareOffline(pathname);
     device.location.setPosition({ ...point, accuracyM: 2 });
@@ -208,7 +208,7 @@ describe('boundary line', () => {
   }
 
   test('leads from the parcel panel to the offset from the nearest side, with cues', async () => {
-    const device = await standInsideSouthSide('/');
+    const device = await openSquareNearSouthSide('/');
 
     await pressButton('Follow boundary');
 
@@ -229,7 +229,7 @@ describe('boundary line', () => {
   });
 
   test('dims every figure and shows the advice once the signal is lost', async () => {
-    const device = await standInsideSouthSide('/boundary-line');
+    const device = await openSquareNearSouthSide('/boundary-line');
     await screen.findByText('Inside');
 
     device.location.setPosition(null);
@@ -243,7 +243,7 @@ describe('boundary line', () => {
 
   test('shows how far the user is past the end of a side', async () => {
     const [point] = await convertGridPositions([[530_165, 180_000]]);
-    const device = await standInsideSouthSide('/boundary-line');
+    const device = await openSquareNearSouthSide('/boundary-line');
     await screen.findByText('Side 3–4');
     await pressButton('Keep this side');
 
@@ -254,7 +254,7 @@ describe('boundary line', () => {
   });
 
   test('measures to a side that the user chooses', async () => {
-    await standInsideSouthSide('/boundary-line');
+    await openSquareNearSouthSide('/boundary-line');
     await screen.findByText('Side 3–4');
 
     await pressButton('Next side');

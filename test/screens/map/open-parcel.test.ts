@@ -21,7 +21,7 @@ import { convertGridPositions, createTestParcel } from '../../support/test-parce
 
 const { field, pondField, farmyard, orchard, meadow, cottage, paddock, barn } = DEMO_PARCELS;
 
-async function spendViews({ api }, viewCount) {
+async function consumeViewQuota({ api }, viewCount) {
   for (const { point } of [farmyard, orchard, meadow, cottage, pondField].slice(0, viewCount)) {
     await api.callEndpoint(lookupParcelEndpoint, { kind: 'point', point });
   }
@@ -46,7 +46,7 @@ function failNextLookup(device, code, status) {
 
 describe('view quota', () => {
   test('acceptance 1: displays the fifth new parcel and shows the Paywall for the sixth', async () => {
-    await renderApp({ prepare: (services) => spendViews(services, 4) });
+    await renderApp({ prepare: (services) => consumeViewQuota(services, 4) });
     await screen.findByText('1 free view left today');
 
     await tapDemoParcel(pondField);
@@ -58,7 +58,7 @@ describe('view quota', () => {
   });
 
   test('acceptance 2: displays a French parcel when the British quota is spent', async () => {
-    await renderApp({ prepare: (services) => spendViews(services, 5) });
+    await renderApp({ prepare: (services) => consumeViewQuota(services, 5) });
     await screen.findByText('0 free views left today');
 
     await tapMap(FRENCH_DEMO_PARCELS.field.point);
@@ -81,7 +81,7 @@ describe('view quota', () => {
     await renderApp({
       prepare: async (services) => {
         await signInTestUser(services);
-        await spendViews(services, 5);
+        await consumeViewQuota(services, 5);
       },
     });
     await tapMap(field.point);

@@ -15,7 +15,7 @@ const DOWNLOAD_WAIT = { timeout: 150_000, interval: 500 };
 const SMALLEST_JPEG = new Uint8Array([0xff, 0xd8, 0xff, 0xff, 0xd9]);
 
 /** Saves the emulator from rendering several hundred tiles where the test is not about them. */
-function answerTilesLocally(device) {
+function stubTileResponses(device) {
   device.network.intercept = (request, send) =>
     request.url.includes('/pack-tiles/') ? new Response(SMALLEST_JPEG) : send();
 }
@@ -44,7 +44,7 @@ async function completeDownload() {
 
 async function downloadProjectLocally() {
   const app = await openProjectDownload();
-  answerTilesLocally(app.device);
+  stubTileResponses(app.device);
   await completeDownload();
   return app;
 }
@@ -149,7 +149,7 @@ test('opens a parcel that was downloaded on its own by an offline tap on a later
   const { device, openUrl } = await renderApp({
     prepare: (services) => signInTestUser(services, { plan: 'pro' }),
   });
-  answerTilesLocally(device);
+  stubTileResponses(device);
   await tapMap(point);
   await screen.findByRole('tab', { name: 'Corners' });
   await pressButton('Close');

@@ -18,7 +18,7 @@ function renderWithProject(url, projectOptions, editProject) {
   });
 }
 
-function answerSyncWith(createResponse) {
+function stubSyncResponse(createResponse) {
   return ({ network }) => {
     network.intercept = (request, send) =>
       request.url.endsWith('/sync') ? createResponse() : send();
@@ -55,7 +55,7 @@ describe('sync summary', () => {
     await renderWithProject(
       '/sync',
       {},
-      answerSyncWith(() => Response.json({ error: UPDATE_ERROR }, { status: 426 })),
+      stubSyncResponse(() => Response.json({ error: UPDATE_ERROR }, { status: 426 })),
     );
 
     await pressButton('Sync now');
@@ -67,7 +67,7 @@ describe('sync summary', () => {
     await renderWithProject(
       '/sync',
       {},
-      answerSyncWith(() => new Response('Bad gateway', { status: 502 })),
+      stubSyncResponse(() => new Response('Bad gateway', { status: 502 })),
     );
 
     await pressButton('Sync now');

@@ -7,12 +7,12 @@ import { HeadingSmoother } from '@/domain/positioning/heading-smoother';
 import { classifySignal } from '@/domain/positioning/signal-quality';
 import { createTestFix, ORIGIN } from '../../support/field/synthetic-walk';
 
-function guideFrom(fields) {
+function computeGuidance(fields) {
   return computeCornerGuidance(createTestFix({ signal: 'good', ...fields }), ORIGIN);
 }
 
 test('gives distance, bearing and offsets from 3 m west and 4 m south of the target', () => {
-  expect(guideFrom({ eastM: -3, northM: -4 })).toMatchObject({
+  expect(computeGuidance({ eastM: -3, northM: -4 })).toMatchObject({
     distanceM: expect.closeTo(5, 1),
     bearingDeg: expect.closeTo(36.9, 0),
     offset: { eastM: expect.closeTo(3, 3), northM: expect.closeTo(4, 3) },
@@ -21,15 +21,15 @@ test('gives distance, bearing and offsets from 3 m west and 4 m south of the tar
 
 describe('arrival', () => {
   test('holds at 0.6 m with an accuracy of 8 m', () => {
-    expect(guideFrom({ eastM: 0.6, accuracyM: 8 }).hasArrived).toBe(true);
+    expect(computeGuidance({ eastM: 0.6, accuracyM: 8 }).hasArrived).toBe(true);
   });
 
   test('does not hold at 1.1 m', () => {
-    expect(guideFrom({ eastM: 1.1 }).hasArrived).toBe(false);
+    expect(computeGuidance({ eastM: 1.1 }).hasArrived).toBe(false);
   });
 
   test.each(['weak', 'stale'])('does not hold with a %s signal', (signal) => {
-    expect(guideFrom({ signal }).hasArrived).toBe(false);
+    expect(computeGuidance({ signal }).hasArrived).toBe(false);
   });
 });
 

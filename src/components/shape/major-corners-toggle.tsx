@@ -6,20 +6,20 @@ import { useTheme } from '@/ui/theme';
 import { RADII, SPACING } from '@/ui/tokens';
 import { Touchable } from '@/ui/touchable';
 
-interface MainCornersToggleProps {
-  mainCount: number;
+interface MajorCornersToggleProps {
+  majorCount: number;
   totalCount: number;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
 }
 
 /** Narrow enough to share one row with the other controls of the Corners tab. */
-export function MainCornersToggle({
-  mainCount,
+export function MajorCornersToggle({
+  majorCount,
   totalCount,
   isChecked,
   onChange,
-}: MainCornersToggleProps): ReactElement {
+}: MajorCornersToggleProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -39,7 +39,7 @@ export function MainCornersToggle({
         {t('shape.mainCorners')}
       </Text>
       <Text variant="metadata" color={isChecked ? 'onInfo' : 'textSecondary'} isCentered>
-        {t('shape.mainCornerShare', { mainCount, totalCount })}
+        {t('shape.mainCornerShare', { mainCount: majorCount, totalCount })}
       </Text>
     </Touchable>
   );

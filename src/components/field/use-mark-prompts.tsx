@@ -25,18 +25,18 @@ interface Mark {
   replacedIndex?: number;
 }
 
-interface MarkQuestions {
+interface MarkPrompts {
   /** Stores `mark` in the walk, after asking about a weak signal or a repeated corner. */
   submitMark(mark: Mark): void;
   /** Render this once in the screen. */
-  questionSheets: ReactElement;
+  promptSheets: ReactElement;
 }
 
-export function useMarkQuestions(
+export function useMarkPrompts(
   projectId: string | null,
   points: DrawingPoint[],
   onCloseOutline: () => void,
-): MarkQuestions {
+): MarkPrompts {
   const { t } = useTranslation();
   const { formatLength } = useFormatters();
   const updateWalk = useUpdateWalk(projectId);
@@ -72,7 +72,7 @@ export function useMarkQuestions(
     }
   }
 
-  function renderRepeatAnswers({
+  function renderRepeatActions({
     point,
     cornerIndex,
     distanceM,
@@ -108,7 +108,7 @@ export function useMarkQuestions(
 
   return {
     submitMark,
-    questionSheets: (
+    promptSheets: (
       <>
         <WeakSignalSheet
           sheet={weakSheet}
@@ -120,7 +120,7 @@ export function useMarkQuestions(
           title={t('walk.sameCornerTitle', { number: (repeat?.cornerIndex ?? 0) + 1 })}
           hasInput
         >
-          {repeat && renderRepeatAnswers(repeat)}
+          {repeat && renderRepeatActions(repeat)}
         </BottomSheet>
       </>
     ),

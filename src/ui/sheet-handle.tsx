@@ -7,13 +7,13 @@ import { SPACING } from './tokens';
 
 const SWIPE_DISTANCE = 24;
 
-interface SheetGripProps {
+interface SheetHandleProps {
   onSwipeDown?: () => void;
   children: ReactNode;
 }
 
 /** The handle and header of a sheet, which report a downward swipe. */
-export function SheetGrip({ onSwipeDown, children }: SheetGripProps): ReactElement {
+export function SheetHandle({ onSwipeDown, children }: SheetHandleProps): ReactElement {
   // ActionSheet's pan gesture activates even when `gestureEnabled` is false, and would cancel this one.
   const { simultaneousHandlers } = useScrollHandlers();
   const swipeGesture = Gesture.Pan()
