@@ -1,10 +1,10 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { AccountAdapters, AccountServices } from '@/application/account/account-services';
 import { createScreenPrompt } from '@/application/account/screen-prompt';
-import { GUEST_SESSION, sessionSchema } from '@/application/account/session';
 import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import type { CoreServices } from '@/application/core/core-services';
 import { refetchProjectQueries } from '@/application/project/project-queries';
+import { SESSION_STORE } from '@/database/device-stores';
 import { loadPersistedStore } from '@/database/load-persisted-store';
 import { RECORD_TYPES } from '@/domain/records/records';
 
@@ -24,11 +24,7 @@ function updateQueriesOnAccountChange(
 export async function createAccountServices(
   base: CoreServices & AccountAdapters,
 ): Promise<AccountServices> {
-  const session = await loadPersistedStore(base, {
-    key: 'device/session',
-    schema: sessionSchema,
-    defaultState: GUEST_SESSION,
-  });
+  const session = await loadPersistedStore(base, SESSION_STORE);
   if (!session.getState().account) {
     // Keychain entries outlast a reinstallation and an interrupted sign-out.
     base.authenticator.signOut().catch(base.crashReporter.reportError);

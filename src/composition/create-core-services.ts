@@ -1,11 +1,10 @@
 import type { CoreServices } from '@/application/core/core-services';
 import { createDefaultPreferences } from '@/application/core/default-preferences';
-import { DEFAULT_DEVICE_SETTINGS, deviceSettingsSchema } from '@/application/core/device-settings';
 import { loadActiveLanguage } from '@/application/core/load-active-language';
 import type { Adapters } from '@/application/services';
+import { DEVICE_SETTINGS_STORE, PREFERENCES_STORE } from '@/database/device-stores';
 import { loadInstallationId } from '@/database/installation-id';
 import { loadPersistedStore } from '@/database/load-persisted-store';
-import { preferencesSchema } from '@/domain/preferences';
 import { createAxiosApiClient } from '@/infrastructure/http/axios-api-client';
 import { createQueryClient } from './create-query-client';
 
@@ -16,15 +15,10 @@ export async function createCoreServices(
   const [installationId, preferences, deviceSettings] = await Promise.all([
     loadInstallationId(adapters),
     loadPersistedStore(adapters, {
-      key: 'device/preferences',
-      schema: preferencesSchema,
+      ...PREFERENCES_STORE,
       defaultState: createDefaultPreferences(adapters.deviceLocale),
     }),
-    loadPersistedStore(adapters, {
-      key: 'device/settings',
-      schema: deviceSettingsSchema,
-      defaultState: DEFAULT_DEVICE_SETTINGS,
-    }),
+    loadPersistedStore(adapters, DEVICE_SETTINGS_STORE),
   ]);
 
   const { i18n, guide } = await loadActiveLanguage(adapters, preferences);

@@ -1,12 +1,13 @@
 import { startAccountTasks } from '@/application/account/start-account-tasks';
 import type { Adapters, Services } from '@/application/services';
+import { LAYER_SETTINGS_STORE } from '@/database/device-stores';
+import { loadPersistedStore } from '@/database/load-persisted-store';
 import { upgradeStorageFormat } from '@/database/storage-format';
 import { createAccountServices } from './create-account-services';
 import { createChatServices } from './create-chat-services';
 import { createCoreServices } from './create-core-services';
 import { createFieldServices } from './create-field-services';
 import { createLandServices } from './create-land-services';
-import { createLayerServices } from './create-layer-services';
 import { createMapServices } from './create-map-services';
 import { createOfflineServices } from './create-offline-services';
 import { createPlanServices } from './create-plan-services';
@@ -22,14 +23,14 @@ export async function createServices(
   const withAccount = { ...withCore, ...(await createAccountServices(withCore)) };
   const withProjects = { ...withAccount, ...(await createProjectServices(withAccount)) };
   const withOffline = { ...withProjects, ...(await createOfflineServices(withProjects)) };
-  const [layerServices, mapServices, fieldServices] = await Promise.all([
-    createLayerServices(withOffline),
+  const [layerSettings, mapServices, fieldServices] = await Promise.all([
+    loadPersistedStore(withCore, LAYER_SETTINGS_STORE),
     createMapServices(withOffline),
     createFieldServices(withOffline),
   ]);
   const services = {
     ...withOffline,
-    ...layerServices,
+    layerSettings,
     ...mapServices,
     ...fieldServices,
     ...createChatServices(withAccount),
