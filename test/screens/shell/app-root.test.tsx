@@ -69,7 +69,12 @@ describe('a screen that throws', () => {
 
   async function crashMapScreen() {
     // React logs each error that a boundary catches.
-    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    const logError = console.error;
+    jest.spyOn(console, 'error').mockImplementation((...values) => {
+      if (!values.includes(renderError)) {
+        logError(...values);
+      }
+    });
     const MapView = jest.fn(() => {
       throw renderError;
     });
