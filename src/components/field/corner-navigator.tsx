@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useBoundaryInspection } from '@/application/field/use-boundary-inspection';
 import { useFieldTracker } from '@/application/field/use-position-tracker';
+import { useRecordCorner } from '@/application/field/use-record-corner';
 import type { Corner } from '@/domain/geometry/boundary';
 import { computePointsBoundingBox } from '@/domain/geometry/bounding-box';
 import { describeCorner } from '@/domain/navigation/describe-corner';
@@ -26,7 +27,6 @@ import { CueToggles, FieldToggle } from './field-toggles';
 import { NearestCornerButton } from './nearest-corner-button';
 import { ReadoutPanel } from './readout-panel';
 import { SimplifiedOutlineNote } from './simplified-outline-note';
-import { useRecordCorner } from './use-record-corner';
 
 interface CornerNavigatorProps {
   shape: Shape;

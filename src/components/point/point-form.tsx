@@ -5,16 +5,14 @@ import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { usePreferences } from '@/application/core/use-preferences';
-import { useServices } from '@/application/core/use-services';
 import { useDrawingMeasurement } from '@/application/drawing/use-drawing-measurement';
 import {
   createPointDetails,
-  createPointSaver,
   getDefaultPointName,
   pointDetailsSchema,
-  type PointDetails,
 } from '@/application/point/save-point';
 import { usePointTarget } from '@/application/point/use-point-target';
+import { useSavePoint } from '@/application/point/use-save-point';
 import { useChooseProject } from '@/application/project/use-choose-project';
 import { formatCorner } from '@/domain/geodesy/format-coordinate';
 import type { LatLon } from '@/domain/geometry/geometry-types';
@@ -64,7 +62,6 @@ export function PointForm({
   children,
 }: PointFormProps): ReactElement {
   const { t } = useTranslation();
-  const services = useServices();
   const chooseProject = useChooseProject();
   const [chosenProjectId, setChosenProjectId] = useState(projectId);
   const target = usePointTarget(chosenProjectId, position);
@@ -78,23 +75,10 @@ export function PointForm({
   });
   const { field: pointType } = useController({ control, name: 'pointType' });
   const { field: photo } = useController({ control, name: 'photo' });
-  const [savePoint] = useState(() => createPointSaver(services, savedPoint));
-  const {
-    mutate,
-    isPending,
-    data: isSaved = false,
-  } = useMutation({
-    mutationFn: async ({ details, point }: { details: PointDetails; point: DrawingPoint }) => {
-      const targetProjectId = await target.resolveProjectId();
-      if (targetProjectId === null) {
-        return false;
-      }
-      await savePoint(targetProjectId, point, details);
-      showToast('success', t('point.saved'));
-      return true;
-    },
-  });
-  const submitForm = handleSubmit((details) => position && mutate({ details, point: position }));
+  const saving = useSavePoint(target, savedPoint, () => showToast('success', t('point.saved')));
+  const submitForm = handleSubmit(
+    (details) => position && saving.mutate({ details, point: position }),
+  );
 
   useEffect(
     () => subscribe({ formState: { values: true }, callback: () => onInput?.() }),
@@ -113,7 +97,7 @@ export function PointForm({
     <EditScreen
       title={t(savedPoint ? 'point.edit' : 'point.add')}
       hasChanges={formState.isDirty}
-      saving={{ isPending, isSuccess: isSaved }}
+      saving={{ isPending: saving.isPending, isSuccess: saving.data === true }}
       target={target}
       saveButtonProps={{ isLarge: true, isDisabled: !position }}
       onSave={handleSavePress}

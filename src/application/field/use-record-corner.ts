@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import type { PositionTracker } from '@/application/field/position-tracker';
-import { useAddParcelToProject } from '@/application/project/use-add-parcel-to-project';
-import { useShapeSaveTarget } from '@/application/shape/use-shape-save-target';
 import type { Corner } from '@/domain/geometry/boundary';
 import { getCurrentPoint } from '@/domain/positioning/signal-quality';
 import type { Shape, ShapeItem } from '@/domain/shape/shape';
+import { useAddParcelToProject } from '../project/use-add-parcel-to-project';
+import { useShapeSaveTarget } from '../shape/use-shape-save-target';
+import type { PositionTracker } from './position-tracker';
 
 /** Opens the record form of a corner, after asking for the project if it is not known. */
 export function useRecordCorner(shape: Shape, tracker: PositionTracker): (corner: Corner) => void {
