@@ -60,8 +60,8 @@ describe('Add parcels', () => {
   });
 
   test('adds a parcel that Search has found in another project', async () => {
-    const { services } = await startAdding();
     const parcel = await createTestParcel();
+    const { services } = await startAdding();
     const { parcels } = await act(() =>
       createTestProject(services, { name: 'Other', parcels: [parcel] }),
     );

@@ -232,7 +232,7 @@ describe('sync', () => {
 
   it('moves the items of a refused project', async () => {
     const { services, account } = await renderProject({ plan: 'pro' });
-    await writeEmulatorEntitlement(account.uid, { plan: 'free', planExpiresAt: null });
+    await act(() => writeEmulatorEntitlement(account.uid, { plan: 'free', planExpiresAt: null }));
     await act(async () => {
       const { id } = await services.projects.createProject('Farm South');
       await services.notes.addNote(id, 'Gate is locked');

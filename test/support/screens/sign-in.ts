@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { signInTestLogin } from '../../../dev/account/test-logins';
 import { readSignInCode } from '../../../dev/account/read-sign-in-code';
 import { enterText, pressButton } from './user-actions';
@@ -21,7 +21,7 @@ export async function requestCode(email = createTestEmail()) {
   await enterText('Email address', email);
   await pressButton('Send code');
   await screen.findByText('Check your email');
-  return readSignInCode(email);
+  return act(() => readSignInCode(email));
 }
 
 /** Goes through the open Sign-in screen as a user does, and waits until it has closed. */
