@@ -21,7 +21,7 @@ function mergeRelations(snapshot: Parcel, lookedUp: Parcel): Parcel {
  */
 export function useOpenedShape(opened: OpenedParcel | null): ParcelShape | null {
   const { savedParcels } = useServices();
-  const { data: item = opened?.item ?? null } = useProjectQuery(
+  const { data } = useProjectQuery(
     ['opened-parcel', opened && getParcelKey(opened.parcel), opened?.item?.id],
     async () => {
       if (opened?.item) {
@@ -30,6 +30,9 @@ export function useOpenedShape(opened: OpenedParcel | null): ParcelShape | null 
       return opened && savedParcels.findByReference(opened.parcel);
     },
   );
+  // React Compiler skips a hook that has this as a destructuring default, and every render of the
+  // map would then compute the boundary again.
+  const item = data === undefined ? opened?.item : data;
   if (!opened || (opened.item && !item)) {
     return null;
   }

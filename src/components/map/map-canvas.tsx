@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useServices } from '@/application/core/use-services';
@@ -48,8 +48,8 @@ interface MapCanvasProps {
 /** The map of every screen: imagery, parcel outlines, overlays, offline packs and attribution. */
 export function MapCanvas({
   camera,
-  outlines = [],
-  lines = [],
+  outlines,
+  lines,
   markers = [],
   position,
   canTilt = false,
@@ -76,9 +76,12 @@ export function MapCanvas({
   }, [viewportKey]);
 
   // A fill would change the colours of an overlay.
-  const shapeGroups = createShapeGroups(outlines, lines, {
-    hasFills: visibleOverlays.length === 0,
-  });
+  const hasFills = visibleOverlays.length === 0;
+  // React Compiler does not memoize this call, and every fix and pan renders the map.
+  const shapeGroups = useMemo(
+    () => createShapeGroups(outlines ?? [], lines ?? [], { hasFills }),
+    [outlines, lines, hasFills],
+  );
   const backgroundColor = visibleLayers.includes('street-map')
     ? MAP_COLORS.streetMapBackground
     : MAP_COLORS.background;
