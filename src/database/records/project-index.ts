@@ -46,13 +46,23 @@ export class ProjectIndex {
     return currentRows;
   }
 
-  async invalidateProject(projectId: string): Promise<void> {
+  /** False once `removeStoredIndex` has finished, until the next `saveIndex`. */
+  mayBeStored(): boolean {
+    return this.rows === null || this.isSaved;
+  }
+
+  /** Keeps the rows in memory. */
+  async removeStoredIndex(): Promise<void> {
     this.rows ??= await this.readRows();
-    this.rows.set(projectId, null);
     if (this.isSaved) {
       await this.keyValueStore.removeItems([this.key]);
       this.isSaved = false;
     }
+  }
+
+  /** Must follow `removeStoredIndex`. */
+  invalidateProject(projectId: string): void {
+    this.rows?.set(projectId, null);
   }
 
   async saveIndex(): Promise<void> {

@@ -110,7 +110,8 @@ export class RecordFiles implements GeometryLoader {
       return null;
     }
     try {
-      const geometry = decodeGeometry(bytes);
+      // A plan and a total load the same files concurrently, and only the first decodes them.
+      const geometry = cache.get(record.geometryId) ?? decodeGeometry(bytes);
       cache.set(record.geometryId, geometry, { size: bytes.length });
       return geometry;
     } catch (error) {

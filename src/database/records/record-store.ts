@@ -144,8 +144,11 @@ export class RecordStore {
   }
 
   async putEntry(entry: RecordEntry, origin: RecordChange['origin']): Promise<void> {
-    const key = await this.prepareWrite(entry.record);
-    await this.context.keyValueStore.setItem(key, serializeValue(entry));
+    const table = this.getTable(entry.record.type);
+    if (!table.hasKey(entry.record.id) || this.index.mayBeStored()) {
+      await this.prepareWrite(table);
+    }
+    await this.context.keyValueStore.setItem(table.getKey(entry.record), serializeValue(entry));
     this.publishEntry(entry, origin);
   }
 
@@ -153,40 +156,38 @@ export class RecordStore {
   async insertEntries(entries: RecordEntry[]): Promise<void> {
     const valuesByKey = new Map<string, string>();
     for (const entry of entries) {
-      valuesByKey.set(await this.prepareWrite(entry.record), serializeValue(entry));
+      const table = this.getTable(entry.record.type);
+      await this.prepareWrite(table);
+      valuesByKey.set(table.getKey(entry.record), serializeValue(entry));
     }
     await insertBatch(this.context.keyValueStore, this.journalKey, valuesByKey);
     entries.forEach((entry) => this.publishEntry(entry, 'local'));
   }
 
   async removeEntry({ type, id, projectId }: RecordLocation): Promise<void> {
-    await this.prepareWrite({ type, id, projectId });
-    await this.getTable(type).removeEntry(id);
-    this.corruptIds.delete(id);
-    this.changeCount++;
-    this.unreportedChanges.push({ type, id, projectId, isDeleted: true, origin: 'sync' });
+    const table = this.getTable(type);
+    await this.prepareWrite(table);
+    await table.removeEntry(id);
+    this.registerChange({ type, id, projectId, isDeleted: true, origin: 'sync' });
   }
 
-  /** Resolves to the record's key. The keys are listed first, so no query sees a partial batch. */
-  private async prepareWrite(location: RecordLocation): Promise<string> {
-    const table = this.getTable(location.type);
+  /** The keys are listed first, so no query sees a partial batch. */
+  private async prepareWrite(table: RecordTable): Promise<void> {
     await table.loadKeys();
-    await this.index.invalidateProject(location.projectId);
-    return table.getKey(location);
+    await this.index.removeStoredIndex();
   }
 
   private publishEntry(entry: RecordEntry, origin: RecordChange['origin']): void {
     const { type, id, projectId } = entry.record;
     this.getTable(type).setEntry(entry);
-    this.corruptIds.delete(id);
+    this.registerChange({ type, id, projectId, isDeleted: !isActive(entry.record), origin });
+  }
+
+  private registerChange(change: RecordChange): void {
+    this.index.invalidateProject(change.projectId);
+    this.corruptIds.delete(change.id);
     this.changeCount++;
-    this.unreportedChanges.push({
-      type,
-      id,
-      projectId,
-      isDeleted: !isActive(entry.record),
-      origin,
-    });
+    this.unreportedChanges.push(change);
   }
 
   private reportCorruption(id: string, error: unknown): void {

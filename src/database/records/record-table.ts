@@ -29,6 +29,11 @@ export class RecordTable {
     return `${this.keyPrefix}${projectId}/${id}`;
   }
 
+  /** False for every id until `loadKeys` has finished. */
+  hasKey(id: string): boolean {
+    return this.rowsById.has(id);
+  }
+
   /** Lists the stored keys once. Afterwards the table learns of records only through `setEntry`. */
   loadKeys(): Promise<void> {
     this.keyLoad ??= this.keyValueStore.listKeys(this.keyPrefix).then(

@@ -83,6 +83,19 @@ describe('compressed JSON', () => {
     expect(() => decompressJson(compressed)).toThrow(/within maxBytes/);
   });
 
+  it('refuses truncated data after reading the complete data', () => {
+    const compressed = compressJson({ text: 'The stone at corner 3 is under the hedge.' });
+    decompressJson(compressed);
+
+    expect(() => decompressJson(compressed.slice(0, -4))).toThrow(/not deflated JSON/);
+  });
+
+  it('refuses an empty file after reading another one', () => {
+    decompressJson(compressJson({ text: 'Gate' }));
+
+    expect(() => decompressJson(new Uint8Array())).toThrow(/not deflated JSON/);
+  });
+
   it('refuses to compress a value that could not be expanded again', () => {
     expect(() => compressJson('x'.repeat(MAX_EXPANDED_BYTES))).toThrow(/expandedBytes/);
   });

@@ -42,6 +42,19 @@ describe('storage at scale', () => {
     expect(await measureNoteSaveBytes(100)).toBe(await measureNoteSaveBytes(1));
   });
 
+  it('decodes a geometry file once for concurrent reads', async () => {
+    const device = await startProjectDevice();
+    const { parcels } = await createTestProject(device, { parcels: await createParcelRow(1) });
+    await device.restart();
+
+    const [first, second] = await Promise.all([
+      device.savedParcels.getParcel(parcels[0].id),
+      device.savedParcels.getParcel(parcels[0].id),
+    ]);
+
+    expect(second.snapshot).toBe(first.snapshot);
+  });
+
   it('keeps every record out of the manifest that iOS rewrites for each short value', async () => {
     const device = await startProjectDevice();
 
