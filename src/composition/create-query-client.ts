@@ -3,11 +3,10 @@ import type { i18n as I18n } from 'i18next';
 import type { CoreAdapters } from '@/application/core/core-services';
 import { reportUntypedError } from '@/application/core/report-untyped-error';
 import { translateError } from '@/i18n/translate-error';
-import { showToast } from '@/ui/toast';
 
 /** A failed mutation shows a toast unless it has `meta.showsOwnError` or its own `onError`. */
 export function createQueryClient(
-  adapters: Pick<CoreAdapters, 'crashReporter'>,
+  adapters: Pick<CoreAdapters, 'crashReporter' | 'showErrorToast'>,
   i18n: I18n,
 ): QueryClient {
   const onError = (error: unknown): void => reportUntypedError(adapters, error);
@@ -21,7 +20,7 @@ export function createQueryClient(
         networkMode: 'always',
         onError: (error, _variables, _result, { meta }) => {
           if (!meta?.showsOwnError) {
-            showToast('danger', translateError(i18n.t, error));
+            adapters.showErrorToast(translateError(i18n.t, error));
           }
         },
       },

@@ -51,6 +51,7 @@ export interface CoreAdapters {
   shareSheet: ShareSheet;
   /** Resolves to null when the user cancels. */
   filePicker: { pickFile(): Promise<PickedFile | null> };
+  showErrorToast(message: string): void;
   crashReporter: { reportError(error: unknown): void };
 }
 

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
-import { strFromU8, unzipSync } from 'fflate';
 import type { CoreAdapters } from '@/application/core/core-services';
+import { unzipLanguagePack } from './unzip-language-pack';
 
 const gridAssets = require.context('../../../assets/grids', false, /\.gsb$/);
 /** Written by `packLanguages` when Metro starts. */
@@ -17,9 +17,7 @@ export function createAssetReaders(
 
   return {
     readGridFile: (fileName) => readAsset(gridAssets(`./${fileName}`)),
-    async loadLanguagePack(language) {
-      const archive = new Uint8Array(await readAsset(languageAssets(`./${language}.zip`)));
-      return JSON.parse(strFromU8(unzipSync(archive)['pack.json']));
-    },
+    loadLanguagePack: async (language) =>
+      unzipLanguagePack(new Uint8Array(await readAsset(languageAssets(`./${language}.zip`)))),
   };
 }

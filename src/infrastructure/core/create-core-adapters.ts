@@ -6,6 +6,7 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import type { CoreAdapters } from '@/application/core/core-services';
 import { systemClock } from '@/domain/clock';
+import { showToast } from '@/ui/toast';
 import { asyncStorageStore } from './async-storage-store';
 import { createAssetReaders } from './bundled-assets';
 import { readDeviceLocale } from './device-locale';
@@ -45,6 +46,7 @@ export function createCoreAdapters(supplied: SuppliedAdapters): CoreAdapters {
       },
     },
     filePicker: { pickFile },
+    showErrorToast: (message) => showToast('danger', message),
     ...supplied,
   };
 }

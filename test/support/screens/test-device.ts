@@ -1,3 +1,4 @@
+import { showToast } from '@/ui/toast';
 import { createTestAccountFakes } from '../adapters/account-adapters';
 import { createTestCoreAdapters } from '../adapters/core-adapters';
 import { createTestExportAdapters } from '../adapters/export-adapters';
@@ -11,6 +12,7 @@ export function createTestDevice(overrides = {}) {
   const core = { ...createTestCoreAdapters(), network: createTestNetwork(), ...overrides };
   return {
     ...core,
+    showErrorToast: (message) => showToast('danger', message),
     ...createTestAccountFakes(core),
     ...createTestProjectAdapters(core),
     ...createTestMapAdapters(core),

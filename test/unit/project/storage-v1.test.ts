@@ -11,9 +11,6 @@ import { installStoredFixture } from '../../support/stored-fixture';
 // The fixture is what release 1.0 wrote to a phone. Never edit it: when a test here fails, the change
 // would lose users' data and needs a migration.
 
-// The toast module imports React Native, which does not load in Node.
-vi.mock('@/ui/toast', () => ({}));
-
 const UID = 'user-1';
 let shutdown;
 let services;
