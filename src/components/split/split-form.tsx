@@ -14,6 +14,7 @@ import { Screen } from '@/ui/screen';
 import { GuideButton } from '../guide/guide-button';
 import { SaveTargetLabel } from '../shell/save-target-label';
 import { SidePicker } from './side-picker';
+import { SmallPartNotice } from './small-part-notice';
 import { SplitPlan } from './split-plan';
 import { SplitSummary } from './split-summary';
 import { TargetFields, useTargetForm } from './target-fields';
@@ -49,6 +50,7 @@ export function SplitForm({
       headerActions={<GuideButton article="survey-tools" />}
       footer={
         <>
+          {split && <SmallPartNotice parts={split.parts} />}
           <SaveTargetLabel target={target} />
           <Button
             label={t('split.save')}

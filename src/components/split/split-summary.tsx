@@ -11,20 +11,6 @@ function sumAreas(parts: SplitPart[]): number {
   return parts.reduce((totalM2, part) => totalM2 + part.areaM2, 0);
 }
 
-/** The smallest part can be too small to see on the plan, or to show in hectares or acres. */
-function ManyPartsNotice({ parts }: Pick<Split, 'parts'>): ReactElement {
-  const { t } = useTranslation();
-  const { formatArea } = useSplitFormatters('m2');
-  const minAreaM2 = Math.min(...parts.map(({ areaM2 }) => areaM2));
-  return (
-    <Notice
-      tone="warning"
-      title={t('split.manyParts', { count: parts.length })}
-      message={t('split.smallestPart', { area: formatArea(minAreaM2, minAreaM2 < 1 ? 2 : 0) })}
-    />
-  );
-}
-
 export function SplitSummary({
   split: { parts, offsetM },
   unit,
@@ -42,7 +28,9 @@ export function SplitSummary({
         <Readout label={t('split.remainder')} value={formatArea(sumAreas(parts) - cutAreaM2)} />
         <Readout label={t('split.offset')} value={formatLength(Math.abs(offsetM))} />
       </Row>
-      {parts.length > 2 && <ManyPartsNotice parts={parts} />}
+      {parts.length > 2 && (
+        <Notice tone="warning" message={t('split.manyParts', { count: parts.length })} />
+      )}
     </Column>
   );
 }
