@@ -53,7 +53,10 @@ export const scenes: Scenes = {
     await openUrl(projectPath);
     await pressControl(t('common.drawings'), 'tab');
     await page.getByText(SAMPLE_DRAWING_NAME, { exact: true }).last().click();
-    await page.getByText(t('common.unsavedChanges')).last().scrollIntoViewIfNeeded();
+    await page
+      .getByText(t('common.unsavedChanges'))
+      .filter({ visible: true })
+      .scrollIntoViewIfNeeded();
     await captureMap(tools, 'unsaved-edit-drawing');
 
     await pressControl(t('common.back'));

@@ -1,3 +1,4 @@
+import { doBoundingBoxesIntersect, expandBoundingBox } from '@/domain/geometry/bounding-box';
 import {
   canCopyParcelCorners,
   correctScottishDrawings,
@@ -9,6 +10,8 @@ import { encodeDrawing } from './encode-shapes';
 import { editEntryInBackground, putShape } from './record-edits';
 import { listVisibleRecords, requireVisibleEntry } from './record-queries';
 import type { RecordStore } from './record-store';
+
+const MAX_CORRECTION_M = 10;
 
 async function storeCorrectedDrawing(store: RecordStore, drawing: Drawing): Promise<void> {
   const entry = await requireVisibleEntry(store, 'drawing', drawing.id);
@@ -35,10 +38,13 @@ async function repairProjectDrawings(store: RecordStore, projectId: string): Pro
     parcelRecords.length > 0
       ? await listVisibleRecords(store, 'drawing', { projectId, isMatch: canCopyParcelCorners })
       : [];
-  if (drawingRecords.length === 0) {
-    return;
-  }
-  const snapshots = (await store.files.loadParcels(parcelRecords)).map(({ snapshot }) => snapshot);
+  const nearbyRecords = parcelRecords.filter((parcel) => {
+    const vicinity = expandBoundingBox(parcel.boundingBox, MAX_CORRECTION_M);
+    return drawingRecords.some(({ boundingBox }) =>
+      doBoundingBoxesIntersect(boundingBox, vicinity),
+    );
+  });
+  const snapshots = (await store.files.loadParcels(nearbyRecords)).map(({ snapshot }) => snapshot);
   if (!snapshots.some(isScottishParcel)) {
     return;
   }

@@ -39,8 +39,7 @@ function createReference(polygons: Ring[][]): Reference {
   };
 }
 
-/** Both ends of the side on which `position` lies, for each reference that has one. */
-function listSideEnds(position: Position, references: Reference[]): Position[] {
+function listNearbyReferences(position: Position, references: Reference[]): Reference[] {
   const [x, y] = position;
   const searchBox: BoundingBox = [
     x - SIDE_TOLERANCE_M,
@@ -48,21 +47,23 @@ function listSideEnds(position: Position, references: Reference[]): Position[] {
     x + SIDE_TOLERANCE_M,
     y + SIDE_TOLERANCE_M,
   ];
-  return references
-    .filter(({ boundingBox }) => doBoundingBoxesIntersect(boundingBox, searchBox))
-    .map(({ locatePosition }) => locatePosition(position))
-    .filter(({ distance }) => distance <= SIDE_TOLERANCE_M)
-    .flatMap(({ ring, sideIndex }) => ring.slice(sideIndex, sideIndex + 2));
+  return references.filter(({ boundingBox }) => doBoundingBoxesIntersect(boundingBox, searchBox));
 }
 
 function isOnSide(position: Position | null, references: Reference[]): boolean {
-  return position !== null && listSideEnds(position, references).length > 0;
+  return (
+    position !== null &&
+    listNearbyReferences(position, references).some(
+      ({ locatePosition }) => locatePosition(position).distance <= SIDE_TOLERANCE_M,
+    )
+  );
 }
 
 function findCorner(position: Position, references: Reference[]): Position | undefined {
-  return listSideEnds(position, references).find(
-    (corner) => computePlanarDistance(corner, position) <= CORNER_TOLERANCE_M,
-  );
+  return listNearbyReferences(position, references)
+    .map(({ locatePosition }) => locatePosition(position))
+    .flatMap(({ ring, sideIndex }) => ring.slice(sideIndex, sideIndex + 2))
+    .find((corner) => computePlanarDistance(corner, position) <= CORNER_TOLERANCE_M);
 }
 
 /** True when `projectPosition` puts every point of `drawing` on a side. */
