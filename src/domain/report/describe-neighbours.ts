@@ -1,4 +1,4 @@
-import type { Parcel, RelatedParcel } from '../parcel/parcel';
+import { getParcelKey, type Parcel, type RelatedParcel } from '../parcel/parcel';
 import { describeSharedBoundary } from '../shape/describe-neighbour';
 import { listNeighbours } from '../shape/list-neighbours';
 import { getParcelTitle, type Shape } from '../shape/shape';
@@ -25,7 +25,8 @@ export function describeNeighbours(
   }
 
   function formatName(related: RelatedParcel): string {
-    const savedShape = shapes.find((shape) => shape.parcel?.inspireId === related.inspireId);
+    const key = getParcelKey(related);
+    const savedShape = shapes.find((shape) => shape.parcel && getParcelKey(shape.parcel) === key);
     return joinParts([getParcelTitle(related), savedShape?.item?.name]);
   }
 

@@ -253,6 +253,24 @@ test('lists the neighbours with their shared boundaries', async () => {
   ]);
 });
 
+test('does not name a neighbour after a parcel with its ID in another country', async () => {
+  const neighbour = { countryCode: 'GB', inspireId: '1737318', areaM2: 2500 };
+  const parcels = [
+    await createTestParcel({ neighbourIds: ['1737318'], relatedParcels: [neighbour] }),
+    await createTestParcel({
+      countryCode: 'IE',
+      sourceEpsgCode: 2157,
+      ring: createRectangle(715_000, 733_000, 100),
+      inspireId: '1737318',
+      name: 'Dublin yard',
+    }),
+  ];
+
+  const sections = listSections(await loadTestReport({ parcels }));
+
+  expect(findTable(sections, 'Neighbours').rows).toEqual([['1737318', '', '2,500 m²']]);
+});
+
 test('gives distant parcels a plan for each site', async () => {
   const parcels = await Promise.all(
     [530_000, 530_100, 330_000].map((west) =>
