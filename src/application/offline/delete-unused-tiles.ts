@@ -1,10 +1,10 @@
-import type { OfflinePack } from '@/domain/offline/offline-pack';
 import { PACK_ZOOMS } from '@/domain/offline/plan-offline-pack';
 import { containsIndex, listTileRanges, type TileRange } from '@/domain/offline/tile-ranges';
 import { PACK_LAYERS } from '@/domain/tiles/tile-layers';
 import type { FileStore } from '../core/file-store';
 import { yieldToEventLoop } from '../core/yield-to-event-loop';
 import { getPlainMarkerDirectory, getTileDirectory } from './pack-paths';
+import type { PackStore } from './pack-store';
 
 async function pruneColumn(
   files: FileStore,
@@ -22,12 +22,13 @@ async function pruneColumn(
   }
 }
 
-/** Deletes every stored tile of the account that none of `packs` needs. */
-export async function deleteUnusedTiles(
-  files: FileStore,
-  uid: string,
-  packs: OfflinePack[],
-): Promise<void> {
+/** Deletes every stored tile that no remaining pack needs. Does nothing after a sign-out. */
+export async function deleteUnusedTiles(files: FileStore, store: PackStore): Promise<void> {
+  const { uid, packs: allPacks } = store.getState();
+  if (uid === null) {
+    return;
+  }
+  const packs = allPacks.filter(({ state }) => state !== 'deleting');
   const usedRegions = packs.flatMap((pack) => [
     ...pack.regions,
     ...(pack.contentBeforeUpdate?.regions ?? []),

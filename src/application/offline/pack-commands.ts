@@ -94,7 +94,7 @@ export function createPackCommands(
         state: 'ready',
         errorCode: null,
       });
-      await deleteUnusedTiles(services.documentFiles, uid, store.getState().packs);
+      await deleteUnusedTiles(services.documentFiles, store);
     } else if (pack.state !== 'ready') {
       await markDeleted(uid, pack);
     }

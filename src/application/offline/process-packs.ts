@@ -10,17 +10,6 @@ export type PackContext = DownloadServices & Pick<CoreServices, 'clock' | 'netwo
 
 const PROGRESS_INTERVAL_MS = 500;
 
-async function erasePack(
-  { documentFiles }: PackContext,
-  store: PackStore,
-  uid: string,
-  packId: string,
-): Promise<void> {
-  const otherPacks = store.getState().packs.filter(({ id }) => id !== packId);
-  await deleteUnusedTiles(documentFiles, uid, otherPacks);
-  await store.removePack(uid, packId);
-}
-
 async function downloadPack(
   services: PackContext,
   store: PackStore,
@@ -75,9 +64,14 @@ export async function processPacks(
     const deletedPack = packs.find(({ state }) => state === 'deleting');
     const queuedPack = packs.find(({ state }) => state === 'queued');
     if (uid !== null && deletedPack) {
-      await erasePack(services, store, uid, deletedPack.id);
+      await deleteUnusedTiles(services.documentFiles, store);
+      await store.removePack(uid, deletedPack.id);
     } else if (uid !== null && queuedPack && services.network.getState().isOnline) {
       await downloadPack(services, store, uid, queuedPack, signal);
+      // The regions of an updated pack can exclude tiles that it had stored.
+      if (queuedPack.bytes > 0 && !signal.aborted) {
+        await deleteUnusedTiles(services.documentFiles, store);
+      }
     } else {
       return;
     }

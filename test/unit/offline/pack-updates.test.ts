@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { AppError } from '@/domain/errors/app-error';
 import { getPackStatus } from '@/domain/offline/pack-status';
 import { PLAIN_IMAGERY_HEADER } from '@/domain/tiles/pack-tile-response';
@@ -91,6 +91,14 @@ describe('progress', () => {
   });
 });
 
+test('deletes the tiles that an updated pack no longer covers', async () => {
+  await queueUntil('ready', [FIELD_BOX]);
+
+  const pack = await queueUntil('ready', [ADJACENT_BOX]);
+
+  await vi.waitFor(() => expect(device.listTilePaths()).toHaveLength(pack.tileCount), 10_000);
+});
+
 describe('cancelling', () => {
   test('removes a first download with its tiles', async () => {
     loseSignalAfter(100);
@@ -111,6 +119,22 @@ describe('cancelling', () => {
     await offlinePacks.cancelDownload(expectedPack.id);
 
     expect(offlinePacks.getState().packs).toEqual([expectedPack]);
+    expect(device.listTilePaths()).toEqual(expectedPaths);
+  });
+
+  test('keeps the previous tiles when the account signs out meanwhile', async () => {
+    const { id } = await queueUntil('ready');
+    const expectedPaths = device.listTilePaths();
+    device.network.setState({ isOnline: false });
+    await queueUntil('queued', [FIELD_BOX, ADJACENT_BOX]);
+    const setItem = device.keyValueStore.setItem.bind(device.keyValueStore);
+    device.keyValueStore.setItem = (key, value) => {
+      device.session.setState({ account: null });
+      return setItem(key, value);
+    };
+
+    await offlinePacks.cancelDownload(id);
+
     expect(device.listTilePaths()).toEqual(expectedPaths);
   });
 });
