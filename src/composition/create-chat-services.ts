@@ -12,6 +12,6 @@ export function createChatServices(
   const supportChat = createSupportChat({ ...base, chatRepository });
   // A running pull would otherwise store messages after the erasure.
   base.accountErasureHandlers.add(supportChat.waitUntilIdle);
-  startChatSync({ ...base, chatRepository, supportChat });
-  return { chatRepository, supportChat };
+  const chatSync = startChatSync({ ...base, chatRepository, supportChat });
+  return { chatRepository, supportChat, chatSync };
 }

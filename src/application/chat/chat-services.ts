@@ -1,4 +1,5 @@
 import type { ChatMessage } from '@/domain/chat/chat-message';
+import type { BackgroundTask } from '../core/background-task';
 
 /** The device's copy of each account's support thread. */
 export interface ChatRepository {
@@ -24,4 +25,5 @@ export interface SupportChat {
 export interface ChatServices {
   chatRepository: ChatRepository;
   supportChat: SupportChat;
+  chatSync: BackgroundTask;
 }

@@ -26,6 +26,6 @@ export function useSendChatMessage(uid: string): UseMutationResult<void, Error, 
   const services = useServices();
   return useMutation({
     mutationFn: (body: string) => services.supportChat.queueMessage(uid, body),
-    onSuccess: () => runInBackground(services, services.supportChat.syncThread(uid)),
+    onSuccess: () => runInBackground(services, services.chatSync.runNow()),
   });
 }

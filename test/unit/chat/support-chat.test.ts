@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
+import { startChatSync } from '@/application/chat/start-chat-sync';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
 import { AppError } from '@/domain/errors/app-error';
 import {
@@ -77,6 +78,21 @@ test('pulls a reply while the rate limit holds a message back', async () => {
     { body: 'Reply', isRead: false },
     { body: 'Question', state: 'queued' },
   ]);
+});
+
+test('retries a failed send without a further trigger', async () => {
+  const context = await createContext();
+  const { api, supportChat } = context;
+  const shutdown = new AbortController();
+  onTestFinished(() => shutdown.abort());
+  await supportChat.queueMessage(TEST_UID, 'Question');
+  api.sendError = new AppError('server-unavailable', 'injected fault');
+  const chatSync = startChatSync({ ...context, shutdownSignal: shutdown.signal });
+  await expect(chatSync.runNow()).rejects.toBe(api.sendError);
+
+  api.sendError = null;
+
+  await vi.waitFor(() => expect(api.thread).toMatchObject([{ body: 'Question' }]), 10_000);
 });
 
 test('keeps a reply read after the next sync', async () => {
