@@ -23,12 +23,12 @@ const LOOKUP_TIMEOUT_MS = 17_000;
 
 type LookupContext = Pick<Dependencies, 'cadastre' | 'localitySource' | 'clock'>;
 
-interface Surroundings {
+interface NearbyResult {
   neighbourStatus: Parcel['neighbourStatus'];
   nearbyParcels: CadastreParcel[];
 }
 
-interface LookupResult extends Surroundings {
+interface LookupResult extends NearbyResult {
   parcel: CadastreParcel;
   /** The other titles that contain the point of the query. */
   parcelsAtPoint: CadastreParcel[];
@@ -85,15 +85,15 @@ async function findParcelsById(
 }
 
 /** A failed neighbour query does not withhold the parcel itself. */
-function loadSurroundings(query: Promise<CadastreParcel[] | null>): Promise<Surroundings> {
-  const loading = query.then((nearbyParcels): Surroundings => ({
+function loadNearbyParcels(query: Promise<CadastreParcel[] | null>): Promise<NearbyResult> {
+  const loading = query.then((nearbyParcels): NearbyResult => ({
     neighbourStatus: nearbyParcels ? 'complete' : 'unsupported',
     nearbyParcels: nearbyParcels ?? [],
   }));
   return applyFallback(loading, { neighbourStatus: 'unavailable', nearbyParcels: [] });
 }
 
-function findParcelWithSurroundings(
+function findParcelWithNeighbours(
   cadastre: Cadastre,
   query: ParcelQuery,
   requester: Requester,
@@ -110,7 +110,7 @@ function findParcelWithSurroundings(
     const vertexCount = countVertices(parcel.geometry);
     assertLimit('parcel-too-large', 'vertexCount', vertexCount, LIMITS.parcelVertexCount);
     const nearbyQuery = Promise.race([cadastre.findParcelsAround(parcel, requester), deadline]);
-    return { parcel, parcelsAtPoint, ...(await loadSurroundings(nearbyQuery)) };
+    return { parcel, parcelsAtPoint, ...(await loadNearbyParcels(nearbyQuery)) };
   });
 }
 
@@ -119,8 +119,11 @@ export async function lookUpParcel(
   query: ParcelQuery,
   requester: Requester,
 ): Promise<Parcel> {
-  const { parcel, parcelsAtPoint, neighbourStatus, nearbyParcels } =
-    await findParcelWithSurroundings(cadastre, query, requester);
+  const { parcel, parcelsAtPoint, neighbourStatus, nearbyParcels } = await findParcelWithNeighbours(
+    cadastre,
+    query,
+    requester,
+  );
   const overlappingParcels = sortByArea(
     listDistinctParcels([...findOverlappingParcels(parcel, nearbyParcels), ...parcelsAtPoint]),
   );

@@ -11,7 +11,7 @@ import { expandPlanarBox } from './planar-box';
 const CROP_MARGIN_M = 1;
 
 /** Leaves only a few vertices of a large parcel, which may have hundreds of small candidates. */
-function cropToSurroundings(geometry: MultiPolygon, other: MultiPolygon): Ring[][] {
+function cropToBoundingBox(geometry: MultiPolygon, other: MultiPolygon): Ring[][] {
   const box = expandPlanarBox(computeGeometryBoundingBox(other), CROP_MARGIN_M);
   const { coordinates } = bboxClip(geometry, box).geometry as MultiPolygon;
   return coordinates.filter((rings) => rings.length > 0);
@@ -35,7 +35,7 @@ export function findOverlappingParcels<Candidate extends ParcelGeometry>(
   const areaM2 = computePolygonsArea(geometry.coordinates);
   return listOthersInBox(parcel, candidates, parcel.boundingBox).filter((candidate) => {
     const other = projectGeometry(candidate.geometry);
-    const commonParts = intersectPolygons(cropToSurroundings(geometry, other), other.coordinates);
+    const commonParts = intersectPolygons(cropToBoundingBox(geometry, other), other.coordinates);
     const smallerAreaM2 = Math.min(areaM2, computePolygonsArea(other.coordinates));
     return (
       commonParts.some((rings) => computeMeanWidthM(rings) > ADJACENCY_TOLERANCE_M) ||

@@ -23,12 +23,16 @@ function containsWords(words: string[], text?: string | null): boolean {
 }
 
 /** "Paris" is also a word of Le Touquet-Paris-Plage, and "Madrid" the province of many towns. */
-function isSamePlace(placeWords: string[], match: AddressFields, ownWords: string[]): boolean {
+function isSameLocality(
+  localityWords: string[],
+  match: AddressFields,
+  ownWords: string[],
+): boolean {
   const { label, postcode, towns, regions } = match;
   const matchWords = listAddressWords([label, postcode, ...towns, regions].join(' '));
-  const unknownWords = subtractWords(placeWords, subtractWords(matchWords, ownWords));
-  const namesTown = placeWords.some((word) => /\D/.test(word));
-  const isTownConfirmed = [postcode, ...towns].some((name) => containsWords(placeWords, name));
+  const unknownWords = subtractWords(localityWords, subtractWords(matchWords, ownWords));
+  const namesTown = localityWords.some((word) => /\D/.test(word));
+  const isTownConfirmed = [postcode, ...towns].some((name) => containsWords(localityWords, name));
   return unknownWords.length === 0 && (isTownConfirmed || !namesTown);
 }
 
@@ -41,7 +45,7 @@ function classifyMatch(textWords: string[], match: AddressFields): Address['kind
   const hasStreet =
     streetWords.slice(-1).every((word) => textWords.includes(word)) ||
     (STREET_POSTCODE.test(postcode ?? '') && containsWords(textWords, postcode));
-  if (!hasStreet || !isSamePlace(subtractWords(textWords, ownWords), match, ownWords)) {
+  if (!hasStreet || !isSameLocality(subtractWords(textWords, ownWords), match, ownWords)) {
     return 'near-miss';
   }
   if (houseNumber === undefined) {

@@ -44,20 +44,20 @@ function splitByNearestRing(
 
 /**
  * The vertices that lead along `ring` from one side to another: forwards, backwards, and both with
- * a further lap, for a line that goes all the way round and passes its start.
+ * a further cycle, for a line that goes all the way round and passes its start.
  */
 function listRingPaths(ring: Ring, fromSideIndex: number, toSideIndex: number): Position[][] {
   const sideCount = ring.length - 1;
-  const forwardLap = [...ring.slice(fromSideIndex + 1, -1), ...ring.slice(0, fromSideIndex + 1)];
-  const backwardLap = [...forwardLap].reverse();
+  const forwardCycle = [...ring.slice(fromSideIndex + 1, -1), ...ring.slice(0, fromSideIndex + 1)];
+  const backwardCycle = [...forwardCycle].reverse();
   const forwardCount = (toSideIndex - fromSideIndex + sideCount) % sideCount;
-  const forwardPath = forwardLap.slice(0, forwardCount);
-  const backwardPath = backwardLap.slice(0, sideCount - forwardCount);
+  const forwardPath = forwardCycle.slice(0, forwardCount);
+  const backwardPath = backwardCycle.slice(0, sideCount - forwardCount);
   return [
     forwardPath,
     backwardPath,
-    [...forwardLap, ...forwardPath],
-    [...backwardLap, ...backwardPath],
+    [...forwardCycle, ...forwardPath],
+    [...backwardCycle, ...backwardPath],
   ];
 }
 

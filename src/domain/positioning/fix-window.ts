@@ -30,10 +30,10 @@ interface Entry {
 
 /** A least-squares line through `entries`. */
 function fitTrend(entries: readonly Entry[]): FixTrend {
-  const share = 1 / entries.length;
-  const meanTimeMs = entries.reduce((sum, entry) => sum + share * entry.timestampMs, 0);
+  const weight = 1 / entries.length;
+  const meanTimeMs = entries.reduce((sum, entry) => sum + weight * entry.timestampMs, 0);
   const centroid = entries.reduce(
-    (sum, entry) => addOffsets(sum, entry.position, share),
+    (sum, entry) => addOffsets(sum, entry.position, weight),
     ZERO_OFFSET,
   );
   const samples = entries.map((entry) => ({
@@ -48,7 +48,7 @@ function fitTrend(entries: readonly Entry[]): FixTrend {
   );
   const varianceM2 = samples.reduce(
     (sum, { timeS, offset }) =>
-      sum + share * measureOffsetM(addOffsets(offset, velocity, -timeS)) ** 2,
+      sum + weight * measureOffsetM(addOffsets(offset, velocity, -timeS)) ** 2,
     0,
   );
   const speedMps = measureOffsetM(velocity);

@@ -85,7 +85,7 @@ export class PositionTrack {
       measureOffsetM(residual) > MAX_DRIFT_RADII * fix.accuracyM ||
       hasWalkingVelocity(fix, activity.motion);
     const shortMoveM = measureShortMoveM(this.window.listSteps());
-    const isFrozen = fix.lat === this.lastFix.lat && fix.lon === this.lastFix.lon;
+    const isRepeatedPosition = fix.lat === this.lastFix.lat && fix.lon === this.lastFix.lon;
 
     if (isFixTrusted) {
       this.followFix(fix, Infinity);
@@ -94,7 +94,7 @@ export class PositionTrack {
       this.window.dropEarlierFixes();
     } else if (isUserMoving(trend, residual, activity)) {
       this.followFix(fix, this.computeMaxStepM(fix, trend));
-    } else if (!isFrozen) {
+    } else if (!isRepeatedPosition) {
       this.averageFix(fix, trend);
     }
     this.lastFix = fix;
