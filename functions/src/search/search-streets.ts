@@ -1,4 +1,5 @@
 import type { SearchQuery, Street, StreetResult } from '@/domain/api/search-endpoints';
+import { groupBy } from '@/domain/collections';
 import {
   computeBoundingBox,
   computePointsBoundingBox,
@@ -62,11 +63,8 @@ async function findStreetsInArea(
     zoom,
     ({ kind, name }) => kind !== 'rail' && name !== undefined && matchName(name) !== null,
   );
-  const pathsByName = new Map<string, Path[]>();
-  for (const { name = '', paths } of roads) {
-    pathsByName.set(name, [...(pathsByName.get(name) ?? []), ...paths]);
-  }
-  const matches = [...pathsByName].flatMap(([name, paths]) => {
+  const matches = [...groupBy(roads, ({ name = '' }) => name)].flatMap(([name, pieces]) => {
+    const paths = pieces.flatMap((piece) => piece.paths);
     const match = matchName(name);
     return match && (match.isWholeName || !area.needsWholeName)
       ? groupAdjacentPaths(paths).map((group) => ({ name, ...match, ...locateStreet(group, area) }))

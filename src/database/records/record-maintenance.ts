@@ -1,3 +1,4 @@
+import { groupBy } from '@/domain/collections';
 import { hasFile } from './record-files';
 import type { RecordStore } from './record-store';
 
@@ -41,13 +42,9 @@ async function selectOrphanPaths(
 export async function deleteOrphanFiles(store: RecordStore): Promise<void> {
   const { documentFiles } = store.context;
   const { directoryPath } = store.files;
-  const pathsByRecordId = new Map<string, string[]>();
-  for (const fileName of await documentFiles.listDirectory(directoryPath)) {
-    const [recordId] = fileName.split('.');
-    const paths = pathsByRecordId.get(recordId) ?? [];
-    pathsByRecordId.set(recordId, [...paths, `${directoryPath}/${fileName}`]);
-  }
-  for (const [recordId, paths] of pathsByRecordId) {
+  const fileNames = await documentFiles.listDirectory(directoryPath);
+  for (const [recordId, names] of groupBy(fileNames, (name) => name.split('.')[0])) {
+    const paths = names.map((name) => `${directoryPath}/${name}`);
     for (const path of await selectOrphanPaths(store, recordId, paths)) {
       await documentFiles.deleteFile(path);
     }

@@ -1,4 +1,4 @@
-import { sumBy } from '../collections';
+import { groupBy, sumBy } from '../collections';
 import type { CountryCode } from '../country/country-code';
 import { matchGridPoint } from '../geodesy/written-grid-values';
 import { computeBoundingBox } from '../geometry/bounding-box';
@@ -81,17 +81,15 @@ function nameShape(
 
 /** Joins the points that share a name and grids, and puts them after the lines and polygons. */
 function mergePointLists(shapes: readonly ImportedShape[]): ImportedShape[] {
-  const pointListsByKey = new Map<string, ImportedShape>();
-  for (const shape of shapes.filter(({ geometryType }) => geometryType === 'points')) {
-    const key = JSON.stringify([shape.name, shape.grids.map(({ epsgCode }) => epsgCode)]);
-    const pointList: ImportedShape = pointListsByKey.get(key) ?? { ...shape, points: [] };
-    shape.points.forEach((point) => pointList.points.push(point));
-    pointListsByKey.set(key, pointList);
-  }
-  return [
-    ...shapes.filter(({ geometryType }) => geometryType !== 'points'),
-    ...pointListsByKey.values(),
-  ];
+  const pointShapes = shapes.filter(({ geometryType }) => geometryType === 'points');
+  const groups = groupBy(pointShapes, ({ name, grids }) =>
+    JSON.stringify([name, grids.map(({ epsgCode }) => epsgCode)]),
+  );
+  const pointLists = [...groups.values()].map((group) => ({
+    ...group[0],
+    points: group.flatMap(({ points }) => points),
+  }));
+  return [...shapes.filter(({ geometryType }) => geometryType !== 'points'), ...pointLists];
 }
 
 /** `nameAttribute` applies to the layers that have it. */
