@@ -14,7 +14,7 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
   return (
     <Row radius="button" background={tint} style={styles.badge}>
       <Column radius="full" background={color} style={styles.dot} />
-      <Text variant="metadata" color={color} style={styles.label}>
+      <Text variant="metadata" color={color} canShrink>
         {label}
       </Text>
     </Row>
@@ -24,5 +24,4 @@ export function Badge({ label, tone = 'neutral' }: BadgeProps): ReactElement {
 const styles = StyleSheet.create({
   badge: { flexShrink: 1, gap: 6, paddingHorizontal: 10, paddingVertical: SPACING.xs },
   dot: { width: 6, height: 6 },
-  label: { flexShrink: 1 },
 });

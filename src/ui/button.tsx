@@ -55,6 +55,7 @@ export function Button({
       isRepeatable={isRepeatable}
       onPress={onPress}
       style={[
+        styles.content,
         styles.button,
         { backgroundColor: colors[fill], borderColor: colors[border] },
         isLarge && styles.large,
@@ -63,12 +64,7 @@ export function Button({
     >
       {isBusy && <ActivityIndicator color={colors[content]} />}
       {!isBusy && glyph && <Icon glyph={glyph} color={content} />}
-      <Text
-        variant={isLarge ? 'section' : 'strong'}
-        color={content}
-        isCentered
-        style={styles.label}
-      >
+      <Text variant={isLarge ? 'section' : 'strong'} color={content} isCentered canShrink>
         {label}
       </Text>
     </Touchable>
@@ -81,9 +77,14 @@ type LinkButtonProps = Pick<ButtonProps, 'label' | 'onPress' | 'glyph' | 'isDisa
 export function LinkButton({ label, onPress, glyph, isDisabled }: LinkButtonProps): ReactElement {
   const color = isDisabled ? 'textHint' : 'info';
   return (
-    <Touchable aria-label={label} disabled={isDisabled} onPress={onPress} style={styles.link}>
+    <Touchable
+      aria-label={label}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={[styles.content, styles.link]}
+    >
       {glyph && <Icon glyph={glyph} color={color} size={18} />}
-      <Text variant="strong" color={color} isCentered style={styles.label}>
+      <Text variant="strong" color={color} isCentered canShrink>
         {label}
       </Text>
     </Touchable>
@@ -91,24 +92,19 @@ export function LinkButton({ label, onPress, glyph, isDisabled }: LinkButtonProp
 }
 
 const styles = StyleSheet.create({
-  button: {
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.sm,
+  },
+  button: {
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.button,
     borderWidth: 1,
   },
-  link: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACING.sm,
-    flexShrink: 1,
-  },
+  link: { flexShrink: 1 },
   large: { minHeight: SIZES.fieldButton },
   flexible: { flexGrow: 1, flexShrink: 1 },
-  label: { flexShrink: 1 },
 });

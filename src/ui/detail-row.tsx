@@ -15,17 +15,14 @@ interface DetailRowProps {
 export function DetailRow({ label, value, isMuted = false }: DetailRowProps): ReactElement {
   return (
     <Row accessible canWrap justify="space-between" gap="none" style={styles.row}>
-      <Text color="textSecondary" style={styles.text}>
+      <Text color="textSecondary" canShrink>
         {label}
       </Text>
-      <Text variant={isMuted ? 'body' : 'strong'} isNumeric selectable style={styles.text}>
+      <Text variant={isMuted ? 'body' : 'strong'} isNumeric selectable canShrink>
         {value}
       </Text>
     </Row>
   );
 }
 
-const styles = StyleSheet.create({
-  row: { columnGap: SPACING.md },
-  text: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ row: { columnGap: SPACING.md } });

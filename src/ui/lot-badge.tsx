@@ -32,7 +32,7 @@ export function LotBadge({ lot }: { lot: Lot }): ReactElement {
   return (
     <Row gap="xs" style={styles.shrinking}>
       <LotSwatch lot={lot} />
-      <Text variant="metadata" color="textSecondary" numberOfLines={1} style={styles.shrinking}>
+      <Text variant="metadata" color="textSecondary" numberOfLines={1} canShrink>
         {lot.name}
       </Text>
     </Row>

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useTheme } from './theme';
-import { RADII } from './tokens';
+import { StyleSheet } from 'react-native';
+import { Column } from './layout';
 
 interface ProgressBarProps {
   /** Read by screen readers. */
@@ -11,24 +10,22 @@ interface ProgressBarProps {
 }
 
 export function ProgressBar({ label, fraction }: ProgressBarProps): ReactElement {
-  const { colors } = useTheme();
   const percent = Math.floor(fraction * 100);
   return (
-    <View
+    <Column
       accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      style={[styles.track, { backgroundColor: colors.border }]}
+      radius="full"
+      background="border"
+      style={styles.track}
     >
-      <View style={[styles.fill, { width: `${percent}%`, backgroundColor: colors.info }]} />
-    </View>
+      <Column isFlexible background="info" style={{ width: `${percent}%` }} />
+    </Column>
   );
 }
 
-const styles = StyleSheet.create({
-  track: { height: 8, borderRadius: RADII.full, overflow: 'hidden' },
-  fill: { height: '100%' },
-});
+const styles = StyleSheet.create({ track: { height: 8, overflow: 'hidden' } });

@@ -10,6 +10,8 @@ interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorRole;
   isCentered?: boolean;
+  /** Wraps or truncates instead of overflowing its `Row`. */
+  canShrink?: boolean;
   /** Gives all digits one width, so that changing or stacked numbers stay aligned. */
   isNumeric?: boolean;
 }
@@ -29,6 +31,7 @@ export function Text({
   variant = 'body',
   color = DEFAULT_COLORS[variant] ?? 'text',
   isCentered,
+  canShrink,
   isNumeric,
   style,
   children,
@@ -46,6 +49,7 @@ export function Text({
         getFontStyle(weight, language),
         variant === 'label' && !MIXED_CASE_LANGUAGES.includes(language) && styles.label,
         isCentered && styles.centered,
+        canShrink && styles.shrinking,
         isNumeric && styles.numeric,
         style,
       ]}
@@ -59,5 +63,6 @@ export function Text({
 const styles = StyleSheet.create({
   label: { letterSpacing: 0.5, textTransform: 'uppercase' },
   centered: { textAlign: 'center' },
+  shrinking: { flexShrink: 1 },
   numeric: { fontVariant: ['tabular-nums'] },
 });

@@ -32,7 +32,7 @@ function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): Re
   return (
     <Row style={[styles.card, { backgroundColor: colors[tint], borderColor: colors[color] }]}>
       <Icon glyph={TOAST_GLYPHS[tone]} color={color} />
-      <Text variant="strong" style={styles.message}>
+      <Text variant="strong" canShrink>
         {message}
       </Text>
     </Row>
@@ -59,5 +59,4 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexShrink: 1 },
 });

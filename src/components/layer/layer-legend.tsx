@@ -25,7 +25,7 @@ function LegendEntry({ label, children }: { label: string; children: ReactNode }
   return (
     <Row gap="xs" style={styles.shrinking}>
       <View style={[styles.swatch, { backgroundColor }]}>{children}</View>
-      <Text variant="secondary" style={styles.shrinking}>
+      <Text variant="secondary" canShrink>
         {label}
       </Text>
     </Row>

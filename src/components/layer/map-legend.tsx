@@ -29,7 +29,7 @@ function OverlayLegend({
       {hasName && <Text variant="secondaryStrong">{t(`layers.names.${layer}`)}</Text>}
       {isDrawn && <LegendEntries layer={layer} />}
       {note && (
-        <Text variant="secondary" color="warning" style={styles.note}>
+        <Text variant="secondary" color="warning" canShrink>
           {t(`layers.${note}`)}
         </Text>
       )}
@@ -56,7 +56,6 @@ export function MapLegend({ viewport }: { viewport: Viewport }): ReactElement | 
 
 const styles = StyleSheet.create({
   entries: { flexDirection: 'row', flexWrap: 'wrap', flexShrink: 1, columnGap: SPACING.sm },
-  note: { flexShrink: 1 },
   card: {
     alignSelf: 'flex-start',
     maxWidth: '100%',

@@ -82,7 +82,7 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
     <FloatingCard>
       <Row style={[styles.hint, { backgroundColor: colors.infoTint }]}>
         {adder.pendingRequest && <ActivityIndicator size={16} color={colors.info} />}
-        <Text variant="secondaryStrong" color="info" style={styles.hintText}>
+        <Text variant="secondaryStrong" color="info" canShrink>
           {t(adder.pendingRequest ? 'map.findingParcel' : 'map.addParcelsHint')}
         </Text>
       </Row>
@@ -111,5 +111,4 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
 
 const styles = StyleSheet.create({
   hint: { paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm },
-  hintText: { flexShrink: 1 },
 });

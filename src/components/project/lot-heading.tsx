@@ -29,7 +29,7 @@ export function LotHeading({ group: { lot, items }, subtotal }: LotHeadingProps)
         {lot && <LotSwatch lot={lot} size={18} />}
         <Column isFlexible gap="none">
           <Row justify="space-between">
-            <Text variant="strong" numberOfLines={2} style={styles.name}>
+            <Text variant="strong" numberOfLines={2} canShrink>
               {lot?.name ?? t('lot.none')}
             </Text>
             {subtotal && (
@@ -59,5 +59,4 @@ export function LotHeading({ group: { lot, items }, subtotal }: LotHeadingProps)
 const styles = StyleSheet.create({
   heading: { paddingLeft: SPACING.lg, paddingRight: SPACING.md },
   content: { paddingVertical: SPACING.xs },
-  name: { flexShrink: 1 },
 });

@@ -1,7 +1,6 @@
 import Folder from 'lucide-react-native/icons/folder';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import type { SaveTarget } from '@/application/project/use-save-target';
 import { Icon } from '@/ui/icon';
 import { Row } from '@/ui/layout';
@@ -16,11 +15,9 @@ export function SaveTargetLabel({ target }: { target: SaveTarget }): ReactElemen
   return (
     <Row gap="xs" justify="center">
       <Icon glyph={Folder} color="textSecondary" size={16} />
-      <Text variant="secondaryStrong" color="textSecondary" numberOfLines={1} style={styles.text}>
+      <Text variant="secondaryStrong" color="textSecondary" numberOfLines={1} canShrink>
         {t('saveTarget.label', { name: target.projectName })}
       </Text>
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ text: { flexShrink: 1 } });
