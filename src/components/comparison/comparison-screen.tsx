@@ -14,6 +14,7 @@ import type { PointOffset } from '@/domain/comparison/compare-with-boundary';
 import { describeOffset } from '@/domain/comparison/describe-offset';
 import { formatAccuracy } from '@/domain/positioning/format-uncertainty';
 import type { Drawing } from '@/domain/project/entities';
+import { joinParts } from '@/domain/report/table';
 import { getParcelTitle, type DrawingShape } from '@/domain/shape/shape';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -72,7 +73,7 @@ function ComparisonResult({
   const [zoomedOffset, setZoomedOffset] = useState<PointOffset | null>(null);
   const options = parcels.map((parcel) => ({
     value: parcel.itemId,
-    label: [parcel.name, getParcelTitle(parcel)].filter(Boolean).join(' · '),
+    label: joinParts([parcel.name, getParcelTitle(parcel)]),
   }));
 
   function handleReportChange(isReported: boolean): void {

@@ -4,6 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProjectSaveTarget } from '@/application/project/use-save-target';
+import { joinParts } from '@/domain/report/table';
 import type { DrawingShape, Shape } from '@/domain/shape/shape';
 import type { Viewport } from '@/domain/map/viewport';
 import { IconButton } from '@/ui/icon-button';
@@ -53,7 +54,7 @@ function DrawingDetail({ shape }: { shape: DrawingShape }): ReactElement {
   return (
     <Screen
       title={shape.title}
-      subtitle={[projectName, drawing.lot?.name].filter(Boolean).join(' · ')}
+      subtitle={joinParts([projectName, drawing.lot?.name])}
       isScrollable={false}
       headerActions={
         <>

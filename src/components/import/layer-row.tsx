@@ -2,6 +2,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { LayerSummary } from '@/domain/import/summarize-layers';
+import { joinParts } from '@/domain/report/table';
 import { SelectionRow } from '../export/selection-row';
 
 interface LayerRowProps {
@@ -18,12 +19,11 @@ export function LayerRow({ layers, selectedNames, onChange }: LayerRowProps): Re
     layers.map(({ name }) => name).filter((name) => !names.includes(name));
 
   function describeLayer({ outlineCount, lineCount, pointCount }: LayerSummary): string {
-    const counts = [
+    return joinParts([
       outlineCount > 0 && t('import.outlineCount', { count: outlineCount }),
       lineCount > 0 && t('import.lineCount', { count: lineCount }),
       pointCount > 0 && t('common.pointCount', { count: pointCount }),
-    ];
-    return counts.filter(Boolean).join(' · ');
+    ]);
   }
 
   return (

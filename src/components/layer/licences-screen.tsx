@@ -9,6 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '@/application/core/use-services';
 import { useMapLayers } from '@/application/layer/use-map-layers';
 import { pointParamsSchema } from '@/application/map/map-link';
+import { joinParts } from '@/domain/report/table';
 import { listMapCredits } from '@/domain/tiles/layer-attribution';
 import { LICENCE_URLS } from '@/domain/licences';
 import {
@@ -36,7 +37,7 @@ function CreditRow({ credit }: { credit: LocatedCredit }): ReactElement {
   return (
     <ListRow
       title={credit.name}
-      description={[credit.countryName, licence].filter(Boolean).join(' · ')}
+      description={joinParts([credit.countryName, licence])}
       trailing={
         licenceUrl && (
           <IconButton label={licence} glyph={ExternalLink} onPress={() => openUrl(licenceUrl)} />

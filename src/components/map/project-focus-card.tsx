@@ -11,6 +11,7 @@ import { useProjectTotals } from '@/application/project/use-project-totals';
 import { useShapeListing } from '@/application/project/use-projects';
 import { getParcelKey } from '@/domain/parcel/parcel';
 import { groupByLot } from '@/domain/project/lots';
+import { joinParts } from '@/domain/report/table';
 import { Button } from '@/ui/button';
 import { FloatingCard } from '@/ui/floating-card';
 import { IconButton } from '@/ui/icon-button';
@@ -47,7 +48,7 @@ export function ProjectFocusCard({ project, adder, onClose }: ProjectFocusCardPr
   ].filter(Boolean);
   const rowProps = {
     title: name ?? t('common.loading'),
-    description: figures.filter(Boolean).join(' · '),
+    description: joinParts(figures),
   };
   const noteText = notes.length > 0 && <Text variant="metadata">{notes.join(' ')}</Text>;
   const lots = groupByLot([...listing.parcels, ...listing.drawings], ({ lot }) => lot).flatMap(

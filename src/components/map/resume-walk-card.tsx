@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUnfinishedWalk } from '@/application/field/use-walk';
 import { useProjectSaveTarget } from '@/application/project/use-save-target';
+import { joinParts } from '@/domain/report/table';
 import { FloatingCard } from '@/ui/floating-card';
 import { ListRow } from '@/ui/list-row';
 
@@ -21,7 +22,7 @@ export function ResumeWalkCard(): ReactElement | null {
       <ListRow
         glyph={Footprints}
         title={t('map.resumeWalk')}
-        description={details.filter(Boolean).join(' · ')}
+        description={joinParts(details)}
         onPress={() =>
           router.push({ pathname: '/walk', params: { projectId: entry.projectId ?? undefined } })
         }

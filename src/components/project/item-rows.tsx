@@ -9,6 +9,7 @@ import { useServices } from '@/application/core/use-services';
 import { shareAttachment } from '@/application/project/share-attachment';
 import { useAttachmentFile } from '@/application/project/use-attachment-file';
 import { useProjectQuery } from '@/application/project/use-project-query';
+import { joinParts } from '@/domain/report/table';
 import { getParcelTitle } from '@/domain/shape/shape';
 import type { Attachment, Note } from '@/domain/project/entities';
 import type { RecordOf } from '@/domain/records/records';
@@ -89,7 +90,7 @@ export function ParcelRow({ number, isDuplicate, ...props }: ParcelRowProps): Re
       leading={<NumberBadge value={number} />}
       isShape
       title={getRecordTitle(t, props.item)}
-      description={details.filter(Boolean).join(' · ')}
+      description={joinParts(details)}
       onPress={() => router.dismissTo({ pathname: '/', params: { itemId: id } })}
     >
       {isDuplicate && <Badge tone="warning" label={t('projectDetail.duplicateParcel')} />}
@@ -111,7 +112,7 @@ export function DrawingRow({ hasLotBadge, ...props }: DrawingRowProps): ReactEle
     async () => (await drawings.getDrawing(id))?.points.length ?? null,
     { enabled: areaM2 === null && !pointType },
   );
-  const pointCountText = pointCount && t('common.pointCount', { count: pointCount });
+  const pointCountText = pointCount ? t('common.pointCount', { count: pointCount }) : null;
   const size = areaM2 === null ? pointCountText : formatArea(areaM2);
   const detail = pointType ? t(`point.types.${pointType}`) : size;
   return (
@@ -120,7 +121,7 @@ export function DrawingRow({ hasLotBadge, ...props }: DrawingRowProps): ReactEle
       isShape
       glyph={getRecordGlyph(props.item)}
       title={getRecordTitle(t, props.item)}
-      description={[t(`projectDetail.drawingKind.${kind}`), detail].filter(Boolean).join(' · ')}
+      description={joinParts([t(`projectDetail.drawingKind.${kind}`), detail])}
       onPress={() => router.navigate({ pathname: '/drawing', params: { itemId: id } })}
     >
       {hasLotBadge && lot && <LotBadge lot={lot} />}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import type { MajorSide } from '@/domain/geometry/major-sides';
+import { joinParts } from '@/domain/report/table';
 import { IconButton } from '@/ui/icon-button';
 import { Row } from '@/ui/layout';
 import { ListRow } from '@/ui/list-row';
@@ -41,7 +42,7 @@ export function SideRow({
     <ListRow
       leading={<NumberBadge value={formatSideNumbers(side)} isSelected={isSelected} />}
       title={formatLength(lengthM)}
-      description={details.filter(Boolean).join(' · ')}
+      description={joinParts(details)}
       isSelected={isSelected}
       onPress={() => onHighlight(isSelected ? null : sideHighlight)}
       trailing={

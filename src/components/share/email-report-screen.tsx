@@ -109,5 +109,10 @@ function EmailReportForm({ projectId, subject }: ProjectSubjectProps): ReactElem
 
 export function EmailReportScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ProjectSubjectRoute title={t('emailReport.title')} component={EmailReportForm} />;
+  return (
+    <ProjectSubjectRoute
+      title={t('emailReport.title')}
+      renderScreen={(props) => <EmailReportForm {...props} />}
+    />
+  );
 }

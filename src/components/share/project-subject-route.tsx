@@ -1,26 +1,20 @@
 import { useLocalSearchParams } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ExportSubject } from '@/application/export/export-subject';
 import { useExportSubject } from '@/application/export/use-export-subject';
 import { NotFoundScreen } from '../shell/not-found-screen';
-import { QueryRoute } from '../shell/query-route';
+import { QueryRoute, type RouteProps } from '../shell/query-route';
 
 export interface ProjectSubjectProps {
   projectId: string;
   subject: ExportSubject;
 }
 
-interface ProjectSubjectRouteProps {
-  /** The title of the loading and error states. */
-  title: string;
-  component: ComponentType<ProjectSubjectProps>;
-}
-
 /** Loads the project that the route parameters name. A single parcel has no link or email. */
 export function ProjectSubjectRoute({
   title,
-  component: Component,
-}: ProjectSubjectRouteProps): ReactElement {
+  renderScreen,
+}: RouteProps<ProjectSubjectProps>): ReactElement {
   const query = useExportSubject(useLocalSearchParams());
   return (
     <QueryRoute
@@ -28,7 +22,7 @@ export function ProjectSubjectRoute({
       query={query}
       renderScreen={(subject) =>
         subject.projectId ? (
-          <Component projectId={subject.projectId} subject={subject} />
+          renderScreen({ projectId: subject.projectId, subject })
         ) : (
           <NotFoundScreen />
         )

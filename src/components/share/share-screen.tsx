@@ -56,5 +56,10 @@ function ProjectLinks({ projectId, subject }: ProjectSubjectProps): ReactElement
 
 export function ShareScreen(): ReactElement {
   const { t } = useTranslation();
-  return <ProjectSubjectRoute title={t('publicLink.title')} component={ProjectLinks} />;
+  return (
+    <ProjectSubjectRoute
+      title={t('publicLink.title')}
+      renderScreen={(props) => <ProjectLinks {...props} />}
+    />
+  );
 }
