@@ -8,7 +8,7 @@ const TIME_SLICE_MS = 50;
 /** Publishes the progress and lets the screen update after each time slice of work. */
 export function createProgressReporter(
   clock: Clock,
-  signal: AbortSignal,
+  signal?: AbortSignal,
   onProgress?: (fraction: number) => void,
 ): ReportProgress {
   let sliceStartedAt = -Infinity;
@@ -18,7 +18,7 @@ export function createProgressReporter(
       await yieldToEventLoop();
       sliceStartedAt = clock.now();
     }
-    if (signal.aborted) {
+    if (signal?.aborted) {
       throw new AppError('export-cancelled', `signal was aborted at fraction=${fraction}`);
     }
   };

@@ -1,4 +1,5 @@
 import { doBoundingBoxesIntersect, expandBoundingBox } from '@/domain/geometry/bounding-box';
+import { createProgressReporter } from '@/application/core/progress';
 import {
   canCopyParcelCorners,
   correctScottishDrawings,
@@ -53,6 +54,7 @@ async function repairProjectDrawings(store: RecordStore, projectId: string): Pro
     drawings,
     snapshots,
     store.context.readGridFile,
+    createProgressReporter(store.context.clock),
   );
   for (const [index, drawing] of correctedDrawings.entries()) {
     if (drawing !== drawings[index]) {

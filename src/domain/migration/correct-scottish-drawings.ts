@@ -15,6 +15,7 @@ import {
   type ScottishConverter,
 } from '../parcel/scottish-correction';
 import type { Drawing, DrawingPoint } from '../project/entities';
+import type { ReportProgress } from '../shape/load-shapes';
 
 /** The correction reproduces a corner to 1 mm. */
 export const CORNER_TOLERANCE_M = 0.005;
@@ -150,6 +151,7 @@ export async function correctScottishDrawings(
   drawings: Drawing[],
   snapshots: Parcel[],
   readGridFile: ReadGridFile,
+  reportProgress?: ReportProgress,
 ): Promise<Drawing[]> {
   const references = snapshots
     .filter(isScottishParcel)
@@ -160,10 +162,12 @@ export async function correctScottishDrawings(
     return drawings;
   }
   const converter = await loadScottishConverter(readGridFile);
-  return drawings.map((drawing) => {
+  const correctedDrawings = [...drawings];
+  for (const [index, drawing] of drawings.entries()) {
     if (!canCopyParcelCorners(drawing)) {
-      return drawing;
+      continue;
     }
+    await reportProgress?.(index / drawings.length);
     const correctDrawing = drawing.kind === 'split' ? correctSplitPart : correctSnappedCorners;
     const corrected = correctDrawing(drawing, references, converter);
     if (corrected.closed && isOnSides(corrected, references, converter.projectPosition)) {
@@ -172,6 +176,7 @@ export async function correctScottishDrawings(
       );
       references.push(createReference([gridRings]));
     }
-    return corrected;
-  });
+    correctedDrawings[index] = corrected;
+  }
+  return correctedDrawings;
 }
