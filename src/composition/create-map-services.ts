@@ -3,12 +3,11 @@ import type { CoreServices } from '@/application/core/core-services';
 import type { MapServices } from '@/application/map/map-services';
 import { subscribeToSignOut } from '@/application/account/subscribe-to-sign-out';
 import type { SearchServices } from '@/application/search/search-services';
+import { DRAWING_EDIT_STORE, MEASURE_DRAFT_STORE } from '@/database/device-stores';
 import { loadDraftEntryStore, loadDraftStore } from '@/database/load-draft-store';
 import { loadLastCameraStore } from '@/database/map/last-camera-store';
 import { loadViewedParcelCache } from '@/database/map/viewed-parcel-cache';
 import { createRecentSearchRepository } from '@/database/recent-search-repository';
-import { drawingEditSchema } from '@/domain/drawing/drawing-edit';
-import { createEmptyDraft, measureDraftSchema } from '@/domain/drawing/measure-draft';
 
 export async function createMapServices(
   base: CoreServices & AccountServices,
@@ -16,12 +15,8 @@ export async function createMapServices(
   const [lastCamera, viewedParcels, measureDraft, drawingEdits] = await Promise.all([
     loadLastCameraStore(base),
     loadViewedParcelCache(base),
-    loadDraftStore(base, {
-      key: 'device/measure-drafts',
-      schema: measureDraftSchema,
-      defaultState: createEmptyDraft(),
-    }),
-    loadDraftEntryStore(base, { key: 'device/drawing-edits', schema: drawingEditSchema }),
+    loadDraftStore(base, MEASURE_DRAFT_STORE),
+    loadDraftEntryStore(base, DRAWING_EDIT_STORE),
   ]);
   const recentSearches = createRecentSearchRepository(base);
 

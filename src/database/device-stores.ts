@@ -5,6 +5,8 @@ import {
   guidanceSettingsSchema,
 } from '@/application/field/guidance-settings';
 import { layerSettingsSchema } from '@/application/layer/layer-services';
+import { drawingEditSchema } from '@/domain/drawing/drawing-edit';
+import { createEmptyDraft, measureDraftSchema } from '@/domain/drawing/measure-draft';
 import { DEFAULT_BASE_MAP } from '@/domain/map/base-maps';
 import { EMPTY_WALK, walkSchema } from '@/domain/navigation/walk';
 import { preferencesSchema } from '@/domain/preferences';
@@ -37,3 +39,11 @@ export const LAYER_SETTINGS_STORE = {
 };
 
 export const WALK_STORE = { key: 'device/walks', schema: walkSchema, defaultState: EMPTY_WALK };
+
+export const MEASURE_DRAFT_STORE = {
+  key: 'device/measure-drafts',
+  schema: measureDraftSchema,
+  defaultState: createEmptyDraft(),
+};
+
+export const DRAWING_EDIT_STORE = { key: 'device/drawing-edits', schema: drawingEditSchema };
