@@ -69,27 +69,24 @@ function createCorners(path: VertexPath, firstNumber: number, isClosed: boolean)
   return corners;
 }
 
-function createSide(from: Corner, to: Corner): Side {
-  if (!from.gridPoint || !to.gridPoint) {
-    return { number: from.number, from, to, ...measureGeodesic(from, to) };
-  }
-  const eastM = to.gridPoint.easting - from.gridPoint.easting;
-  const northM = to.gridPoint.northing - from.gridPoint.northing;
-  return {
-    number: from.number,
-    from,
-    to,
-    lengthM: computeVectorLength(eastM, northM),
-    bearingDeg: computeVectorBearing(eastM, northM),
-  };
-}
-
 function createSides(corners: Corner[], isClosed: boolean): Side[] {
   const cornerCount = corners.length;
   const sideCount = isClosed ? cornerCount : Math.max(0, cornerCount - 1);
   const sides = new Array<Side>(sideCount);
+  let from = corners[0];
   for (let index = 0; index < sideCount; index++) {
-    sides[index] = createSide(corners[index], corners[index + 1 < cornerCount ? index + 1 : 0]);
+    const to = corners[index + 1 < cornerCount ? index + 1 : 0];
+    const { number, gridPoint: start } = from;
+    const end = to.gridPoint;
+    if (start && end) {
+      const eastM = end.easting - start.easting;
+      const northM = end.northing - start.northing;
+      const lengthM = computeVectorLength(eastM, northM);
+      sides[index] = { number, from, to, lengthM, bearingDeg: computeVectorBearing(eastM, northM) };
+    } else {
+      sides[index] = { number, from, to, ...measureGeodesic(from, to) };
+    }
+    from = to;
   }
   return sides;
 }

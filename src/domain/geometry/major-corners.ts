@@ -2,6 +2,9 @@ import { clamp } from '../clamp';
 import type { GridPoint } from './geometry-types';
 import { computeVectorLength } from './planar';
 
+// On Hermes each `Math.x` is two property lookups.
+const { abs, max, sqrt } = Math;
+
 const MIN_TURN_DEG = 20;
 const MIN_TURN_TANGENT = Math.tan((MIN_TURN_DEG * Math.PI) / 180);
 const MIN_TOLERANCE_M = 0.1;
@@ -45,8 +48,8 @@ function findFarthestVertex(
 function simplifyPath(path: readonly GridPoint[]): number[] {
   const lastIndex = path.length - 1;
   const farthestOfPath = findFarthestVertex(path, 0, lastIndex);
-  const extentM = Math.max(
-    Math.sqrt(farthestOfPath.squaredDistanceM2),
+  const extentM = max(
+    sqrt(farthestOfPath.squaredDistanceM2),
     computeVectorLength(
       path[lastIndex].easting - path[0].easting,
       path[lastIndex].northing - path[0].northing,
@@ -81,13 +84,13 @@ function isMajorTurn(previous: GridPoint, vertex: GridPoint, next: GridPoint): b
   const inY = vertex.northing - previous.northing;
   const outX = next.easting - vertex.easting;
   const outY = next.northing - vertex.northing;
-  return Math.abs(inX * outY - inY * outX) >= MIN_TURN_TANGENT * (inX * outX + inY * outY);
+  return abs(inX * outY - inY * outX) >= MIN_TURN_TANGENT * (inX * outX + inY * outY);
 }
 
 /**
  * The indexes of the vertices at which the simplified boundary turns by `MIN_TURN_DEG` or more,
  * and of the ends of an open path. `vertices` have no closing vertex. They are points, because
- * Hermes reads a property several times faster than an array element.
+ * Hermes reads a property faster than an array element.
  */
 export function findMajorCornerIndexes(
   vertices: readonly GridPoint[],

@@ -21,12 +21,14 @@ function comparePaths(first: VertexPath, second: VertexPath): number {
 }
 
 function findNorthernmostIndex(ring: Ring): number {
+  const vertexCount = ring.length - 1;
   let northernmostIndex = 0;
-  for (let index = 1; index < ring.length - 1; index++) {
+  let maxNorth = ring[0][1];
+  for (let index = 1; index < vertexCount; index++) {
     const vertex = ring[index];
-    const northernmost = ring[northernmostIndex];
-    if (vertex[1] >= northernmost[1] && comparePositions(vertex, northernmost) < 0) {
+    if (vertex[1] >= maxNorth && comparePositions(vertex, ring[northernmostIndex]) < 0) {
       northernmostIndex = index;
+      maxNorth = vertex[1];
     }
   }
   return northernmostIndex;

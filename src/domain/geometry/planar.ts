@@ -22,7 +22,7 @@ export function normalizeAngleDeg(angleDeg: number): number {
 /** Degrees clockwise from grid north, in [0, 360). */
 export function computeVectorBearing(deltaX: number, deltaY: number): number {
   const angleDeg = atan2(deltaX, deltaY) * DEGREES_PER_RADIAN;
-  return angleDeg > 0 ? angleDeg : normalizeAngleDeg(angleDeg);
+  return angleDeg > 0 ? angleDeg : (angleDeg + 360) % 360;
 }
 
 export function computePlanarBearing(from: Position, to: Position): number {
