@@ -8,12 +8,16 @@ import {
 import type { GridReference } from '@/domain/geodesy/grids';
 import { useServices } from '../core/use-services';
 
-/** Measures a drawing in progress in `grid`, or geodesically until that has loaded. */
+/**
+ * Measures a drawing in progress in `fixedGrid`, by default the grid of its points, or geodesically
+ * until that has loaded.
+ */
 export function useDrawingMeasurement(
   drawing: DrawingGeometry,
-  grid: GridReference | null = selectDrawingGrid(drawing.points),
+  fixedGrid?: GridReference | null,
 ): DrawingMeasurement {
   const { readGridFile } = useServices();
+  const grid = fixedGrid === undefined ? selectDrawingGrid(drawing.points) : fixedGrid;
   const { data: converter = null } = useQuery({
     queryKey: ['drawing-converter', grid],
     queryFn: () => loadDrawingConverter({ points: [], grid }, readGridFile),

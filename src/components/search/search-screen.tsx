@@ -79,7 +79,7 @@ export function SearchScreen(): ReactElement {
         <SearchResultList
           query={query}
           results={results}
-          onSelect={(text = query.text) => addSearch({ text, countryCode })}
+          onSelect={(text) => addSearch({ text: text ?? query.text, countryCode })}
         />
       )}
     </Screen>
