@@ -17,9 +17,6 @@ import { installStoredFixture } from '../../support/stored-fixture';
 // Never edit the fixtures: when a test here fails, the change would lose users' data and needs a
 // migration.
 
-// The toast module imports React Native, which does not load in Node.
-vi.mock('@/ui/toast', () => ({}));
-
 const UID = 'user-1';
 const PROJECT_ID = expectedContent.project.id;
 
