@@ -14,7 +14,6 @@ import {
 import type { BoundaryStretch, SharedBoundary } from '@/domain/parcel/parcel';
 import { createPositionPlane } from '@/domain/positioning/position-plane';
 import type { CadastreParcel } from './cadastre';
-import { expandPlanarBox } from './planar-box';
 import { createBoundaryDescriber } from './shared-boundary';
 
 export type ParcelGeometry = Pick<CadastreParcel, 'inspireId' | 'geometry' | 'boundingBox'>;
@@ -57,8 +56,10 @@ function listSides({ coordinates }: MultiPolygon): Side[] {
 
 function indexSides(sides: readonly Side[]): Flatbush {
   const index = new Flatbush(sides.length);
+  const marginM = ADJACENCY_TOLERANCE_M;
   for (const { from, to } of sides) {
-    index.add(...expandPlanarBox(computeBoundingBox([from, to]), ADJACENCY_TOLERANCE_M));
+    const [west, south, east, north] = computeBoundingBox([from, to]);
+    index.add(west - marginM, south - marginM, east + marginM, north + marginM);
   }
   index.finish();
   return index;
