@@ -6,7 +6,7 @@ const INSTALLATION_ID_KEY = 'device/installation-id';
 export async function loadInstallationId({
   keyValueStore,
   createUuid,
-}: CoreAdapters): Promise<string> {
+}: Pick<CoreAdapters, 'keyValueStore' | 'createUuid'>): Promise<string> {
   const storedId = await keyValueStore.getItem(INSTALLATION_ID_KEY);
   if (storedId !== null) {
     return storedId;

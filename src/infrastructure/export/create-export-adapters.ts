@@ -28,7 +28,9 @@ async function printToTemporaryFile(html: string, pageSize: PlanSize): Promise<F
   }
 }
 
-export function createExportAdapters({ cacheFiles }: CoreAdapters): ExportAdapters {
+export function createExportAdapters({
+  cacheFiles,
+}: Pick<CoreAdapters, 'cacheFiles'>): ExportAdapters {
   return {
     printPdf: async (html, path, pageSize) => {
       const temporaryFile = await printToTemporaryFile(html, pageSize);

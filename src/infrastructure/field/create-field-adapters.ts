@@ -12,7 +12,7 @@ export function createFieldAdapters({
   clock,
   crashReporter,
   createUuid,
-}: CoreAdapters): FieldAdapters {
+}: Pick<CoreAdapters, 'clock' | 'crashReporter' | 'createUuid'>): FieldAdapters {
   const reportError = (error: unknown): void => crashReporter.reportError(error);
   return {
     location: createExpoLocationSource(clock),
