@@ -32,14 +32,18 @@ function createFeatureReply(features = []) {
   return { body: { type: 'FeatureCollection', features } };
 }
 
-/** The results for a 100 m square, by kind. */
-async function findConstraints({ countryCode, lat, lon }, handleRequest, environment) {
+/** The results for a square, by kind. */
+async function findConstraints(
+  { countryCode, lat, lon, widthM = 100 },
+  handleRequest,
+  environment,
+) {
   sourceServer.setHandler(handleRequest);
   const source = createLandDataSource(
     createSourceContext(sourceServer, environment),
     createTestStreetSource(),
   );
-  const geometry = createBoxGeometry(expandBoundingBox([lon, lat, lon, lat], 50));
+  const geometry = createBoxGeometry(expandBoundingBox([lon, lat, lon, lat], widthM / 2));
   const request = { countryCode, inspireId: '1', geometry, sections: ['constraints'] };
   const { constraints } = landDataSchema.parse(await source.getLandData(request));
   return Object.fromEntries(constraints.map(({ kind, ...result }) => [kind, result]));
@@ -239,6 +243,19 @@ describe('France', () => {
     );
 
     expect(zoning.names).toEqual(['Zone urbaine (UB), 30%']);
+  });
+
+  test('lists a zone of half a hectare on a parcel of 100 hectares', async () => {
+    const zone = createWesternZone(
+      { typezone: 'U', libelle: 'UB', libelong: 'Zone urbaine' },
+      -495,
+    );
+
+    const { zoning } = await findConstraints({ ...LYON, widthM: 1000 }, ({ path }) =>
+      createFeatureReply(path === '/zone-urba' ? [zone] : []),
+    );
+
+    expect(zoning.names).toEqual(['Zone urbaine (UB), <1%']);
   });
 
   test("omits a neighbour's crop that overlaps the boundary by a metre", async () => {

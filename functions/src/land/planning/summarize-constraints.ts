@@ -1,5 +1,6 @@
 import { groupBy } from '@/domain/collections';
 import type { MultiPolygon } from '@/domain/geometry/geometry-types';
+import { measureOutline } from '@/domain/geometry/measure-outline';
 import {
   CONSTRAINT_KINDS,
   MAX_CONSTRAINT_NAME_COUNT,
@@ -21,8 +22,23 @@ const MIN_FRACTIONS: Partial<Record<ConstraintKind, number>> = {
   'declared-crop': 0.03,
   'land-use': 0.01,
 };
+/** A larger overlap is listed, however small its share of the parcel. */
+const MAX_SLIVER_AREA_M2 = 2000;
 /** A larger share is the whole parcel, within the accuracy of the two maps. */
 const MAX_STATED_FRACTION = 0.95;
+
+function formatShare(fraction: number): string {
+  return fraction < 0.01 ? '<1%' : `${Math.round(100 * fraction)}%`;
+}
+
+function getMinFraction(kind: ConstraintKind, geometry: MultiPolygon): number {
+  const minFraction = MIN_FRACTIONS[kind];
+  if (minFraction === undefined) {
+    return 0;
+  }
+  const { areaM2 } = measureOutline({ geometry, nationalGeometry: null, epsgCode: null });
+  return Math.min(minFraction, MAX_SLIVER_AREA_M2 / areaM2);
+}
 
 /** The distinct names, largest share first. A name whose geometry covers a part states its share. */
 function listNames(
@@ -35,6 +51,7 @@ function listNames(
   const detailedKeys = new Set(
     [...groups.keys()].flatMap((key) => /^(.+) \(.+\)$/.exec(key)?.[1] ?? []),
   );
+  const minFraction = getMinFraction(kind, parcel);
   return [...groups]
     .filter(([key]) => !detailedKeys.has(key))
     .map(([, group]) => {
@@ -42,12 +59,10 @@ function listNames(
       const fraction = geometries.length > 0 ? computeCoveredFraction(parcel, geometries) : 1;
       return { name: group[0].name, fraction };
     })
-    .filter(({ fraction }) => fraction > (MIN_FRACTIONS[kind] ?? 0))
+    .filter(({ fraction }) => fraction > minFraction)
     .sort((first, second) => second.fraction - first.fraction)
     .map(({ name, fraction }) =>
-      name !== '' && fraction <= MAX_STATED_FRACTION
-        ? `${name}, ${Math.max(1, Math.round(100 * fraction))}%`
-        : name,
+      name !== '' && fraction <= MAX_STATED_FRACTION ? `${name}, ${formatShare(fraction)}` : name,
     );
 }
 
