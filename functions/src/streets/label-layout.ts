@@ -1,7 +1,11 @@
 // Lengths are in points, with y downwards.
 import { computeBoundingBox } from '@/domain/geometry/bounding-box';
 import type { BoundingBox, Position } from '@/domain/geometry/geometry-types';
-import { computeCrossProduct, computePlanarDistance } from '@/domain/geometry/planar';
+import {
+  computeAngleRad,
+  computeCrossProduct,
+  computePlanarDistance,
+} from '@/domain/geometry/planar';
 import { interpolatePosition } from '@/domain/geometry/segment-projection';
 import { measureText, measureTextWidth, type LabelFont } from './label-fonts';
 import { padBox } from './plane-boxes';
@@ -99,10 +103,6 @@ export function measureLine(line: Position[]): MeasuredLine {
       return interpolatePosition(line[index - 1], line[index], fraction);
     },
   };
-}
-
-function computeAngleRad(from: Position, to: Position): number {
-  return Math.atan2(to[1] - from[1], to[0] - from[0]);
 }
 
 /** Chaikin's corner cutting. The ends stay where they are. */

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters, usePreferences } from '@/application/core/use-preferences';
 import type { AreaBetween, BoundaryComparison } from '@/domain/comparison/compare-with-boundary';
 import {
+  AREA_LABEL_KEYS,
   describeOffset,
   describeOffsetLocation,
   formatAreaBetween,
@@ -15,11 +16,6 @@ import { Text } from '@/ui/text';
 import { SimplifiedOutlineNote } from '../field/simplified-outline-note';
 
 const SHADING_COLORS = { inside: 'success', outside: 'warning' } as const;
-const AREA_LABEL_KEYS = {
-  inside: 'comparison.areaInside',
-  outside: 'comparison.areaOutside',
-} as const;
-
 /** The stripe beside the figure has the colour of the area on the plan. */
 function AreaReadout({ area, isDimmed }: { area: AreaBetween; isDimmed: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -3,6 +3,11 @@ import type { Formatters } from '../format/formatters';
 import { AREA_UNITS } from '../format/units';
 import type { AreaBetween, PointOffset } from './compare-with-boundary';
 
+export const AREA_LABEL_KEYS = {
+  inside: 'comparison.areaInside',
+  outside: 'comparison.areaOutside',
+} as const;
+
 /** A smaller offset is displayed as 0.00 m, which has no side. */
 const MIN_VISIBLE_OFFSET_M = 0.005;
 const MIN_WHOLE_AREA_M2 = 1000;

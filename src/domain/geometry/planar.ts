@@ -73,3 +73,8 @@ export function computePolygonsArea(
     )
     .reduce((totalArea, ringArea) => totalArea + ringArea, 0);
 }
+
+/** From the x axis towards the y axis. */
+export function computeAngleRad(from: Position, to: Position): number {
+  return Math.atan2(to[1] - from[1], to[0] - from[0]);
+}

@@ -94,7 +94,7 @@ export async function convertToScottishDegrees(
  * them back misses the degrees. A marker field would not do: an older app strips unknown fields
  * from the server's corrected parcels, which would then be shifted twice.
  */
-export async function needsScottishCorrection(
+async function needsScottishCorrection(
   { sourceId, geometry, nationalGeometry }: Parcel,
   readGridFile: ReadGridFile,
 ): Promise<boolean> {

@@ -1,14 +1,9 @@
 import { applyToPoint } from 'transformation-matrix';
 import { isInBoundingBox } from '../geometry/bounding-box';
 import type { BoundingBox, Position } from '../geometry/geometry-types';
-import { computePlanarDistance } from '../geometry/planar';
-import {
-  computeAngleRad,
-  computeUprightRotationDeg,
-  interpolatePosition,
-  movePosition,
-  type Label,
-} from './label-geometry';
+import { computeAngleRad, computePlanarDistance } from '../geometry/planar';
+import { interpolatePosition } from '../geometry/segment-projection';
+import { computeUprightRotationDeg, movePosition, type Label } from './label-geometry';
 import type { LabelSpace } from './label-space';
 import type { VisibleRoad, VisibleTile } from './load-plan-context';
 import type { PlanSize } from './plan';

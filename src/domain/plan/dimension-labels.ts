@@ -2,12 +2,11 @@ import { abbreviateText } from '../format/abbreviate-text';
 import type { Corner } from '../geometry/boundary';
 import type { Position } from '../geometry/geometry-types';
 import { listRingMajorSides, type MajorSide } from '../geometry/major-sides';
-import { computeSignedArea } from '../geometry/planar';
+import { computeAngleRad, computeSignedArea } from '../geometry/planar';
+import { interpolatePosition } from '../geometry/segment-projection';
 import {
-  computeAngleRad,
   computeUprightRotationDeg,
   createLabelBeside,
-  interpolatePosition,
   LABEL_GAP,
   MAX_LABEL_LENGTH,
   movePosition,

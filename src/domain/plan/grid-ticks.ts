@@ -1,7 +1,8 @@
 import { applyToPoint } from 'transformation-matrix';
 import type { Position } from '../geometry/geometry-types';
+import { interpolatePosition } from '../geometry/segment-projection';
 import { selectRoundValue } from './draw-marginalia';
-import { interpolatePosition, movePosition, type Label } from './label-geometry';
+import { movePosition, type Label } from './label-geometry';
 import type { PlanFrame } from './plan-frame';
 
 interface GridTick {

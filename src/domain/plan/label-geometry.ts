@@ -1,4 +1,5 @@
 import type { Position } from '../geometry/geometry-types';
+import { computeAngleRad } from '../geometry/planar';
 import { estimateTextWidth } from './text-metrics';
 
 export interface Label {
@@ -15,16 +16,8 @@ export const MAX_LABEL_LENGTH = 30;
 /** The clearance between a label and its corner or side, in plan units. */
 export const LABEL_GAP = 3.5;
 
-export function computeAngleRad(from: Position, to: Position): number {
-  return Math.atan2(to[1] - from[1], to[0] - from[0]);
-}
-
 export function movePosition(position: Position, angleRad: number, distance: number): Position {
   return [position[0] + Math.cos(angleRad) * distance, position[1] + Math.sin(angleRad) * distance];
-}
-
-export function interpolatePosition(from: Position, to: Position, fraction: number): Position {
-  return [from[0] + fraction * (to[0] - from[0]), from[1] + fraction * (to[1] - from[1])];
 }
 
 /** The rotation, within ±90°, of text that runs along a side. */

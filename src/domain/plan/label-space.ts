@@ -1,6 +1,7 @@
 import type { BoundingBox, Position } from '../geometry/geometry-types';
 import { computePlanarDistance } from '../geometry/planar';
-import { interpolatePosition, type Label } from './label-geometry';
+import { interpolatePosition } from '../geometry/segment-projection';
+import { type Label } from './label-geometry';
 import type { PlanSize } from './plan';
 import { estimateTextWidth } from './text-metrics';
 

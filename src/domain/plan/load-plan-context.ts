@@ -2,11 +2,11 @@ import { applyToPoint, compose, inverse, scale, type Matrix } from 'transformati
 import { doBoundingBoxesIntersect } from '../geometry/bounding-box';
 import type { Position } from '../geometry/geometry-types';
 import { computePlanarDistance } from '../geometry/planar';
+import { interpolatePosition } from '../geometry/segment-projection';
 import type { Tile } from '../tiles/tile-layers';
 import { clipLines } from './clip-paths';
 import { CONTEXT_TILE_EXTENT, type ContextTile, type ReadContextTile } from './context-tile';
 import { getTileToPlan, listContextTiles, transformBox } from './frame-tiles';
-import { interpolatePosition } from './label-geometry';
 import type { PlanSize } from './plan';
 import type { PlanFrame } from './plan-frame';
 

@@ -6,12 +6,8 @@ import type { Position } from '../geometry/geometry-types';
 import { computeCentroid, findLabelPosition } from '../geometry/interior-point';
 import { computePlanarDistance } from '../geometry/planar';
 import { toLonLatPosition } from '../geometry/positions';
-import {
-  computeUprightRotationDeg,
-  interpolatePosition,
-  MAX_LABEL_LENGTH,
-  type Label,
-} from './label-geometry';
+import { interpolatePosition } from '../geometry/segment-projection';
+import { computeUprightRotationDeg, MAX_LABEL_LENGTH, type Label } from './label-geometry';
 import type { LabelSpace } from './label-space';
 import { reserveLeaderLabel } from './leader-labels';
 import { rasterizePolygons, type FindPolygon } from './polygon-raster';

@@ -1,4 +1,5 @@
 import {
+  AREA_LABEL_KEYS,
   describeOffset,
   describeOffsetLocation,
   formatAreaBetween,
@@ -11,11 +12,6 @@ import { createFigure } from './create-figures';
 import { hasLongCornerTable } from './describe-corners';
 import type { Report, ReportBlock, ReportComparison, ReportContext, ReportSection } from './report';
 import { createTable, joinParts } from './table';
-
-const AREA_LABEL_KEYS = {
-  inside: 'comparison.areaInside',
-  outside: 'comparison.areaOutside',
-} as const;
 
 /** An abridged table keeps the largest offset, also where that is not at a major corner. */
 function describeOffsets(
