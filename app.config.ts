@@ -62,7 +62,7 @@ const config: ExpoConfig = {
   name: 'Merestone',
   slug: 'merestone',
   scheme: 'merestone',
-  version: '1.1.0',
+  version: '1.2.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
