@@ -36,7 +36,7 @@ export interface ProjectFocus {
 
 /** What the Map tab's route parameters ask it to show. */
 export type MapLink =
-  | { kind: 'parcel'; request: ParcelRequest }
+  | { kind: 'parcel'; request: ParcelRequest; isSearchResult: boolean }
   | { kind: 'project'; focus: ProjectFocus }
   | { kind: 'point'; center: LatLon; zoom: number; pin: MapPin | null };
 
@@ -70,9 +70,10 @@ function createPointLink(
 }
 
 function parseMapLink(params: Record<string, unknown>): MapLink | null {
+  const isSearchResult = params.origin === 'search';
   const { data: item } = itemParamsSchema.safeParse(params);
   if (item) {
-    return { kind: 'parcel', request: { kind: 'item', ...item } };
+    return { kind: 'parcel', request: { kind: 'item', ...item }, isSearchResult };
   }
   const { data: project } = projectParamsSchema.safeParse(params);
   if (project) {
@@ -82,7 +83,11 @@ function parseMapLink(params: Record<string, unknown>): MapLink | null {
   const { data: point } = pointParamsSchema.safeParse(params);
   const { data: reference } = parcelReferenceSchema.safeParse(params);
   if (reference && params.pointKind === undefined) {
-    return { kind: 'parcel', request: { kind: 'id', ...reference, lookupPoint: point } };
+    return {
+      kind: 'parcel',
+      request: { kind: 'id', ...reference, lookupPoint: point },
+      isSearchResult,
+    };
   }
   return point ? createPointLink(point, reference, params) : null;
 }
@@ -96,17 +101,18 @@ function returnToMap(params: Record<string, string | number | undefined>): void 
   }
 }
 
+/** Opens a search result, or adds it while parcels are being added. */
 export function showParcelOnMap({
   countryCode,
   inspireId,
   lookupPoint,
 }: Omit<ParcelSummary, 'areaM2'>): void {
-  returnToMap({ countryCode, inspireId, ...lookupPoint });
+  returnToMap({ countryCode, inspireId, ...lookupPoint, origin: 'search' });
 }
 
-/** Opens a saved parcel. */
+/** Like `showParcelOnMap`, for a search result that is saved in a project. */
 export function showItemOnMap(itemId: string): void {
-  returnToMap({ itemId });
+  returnToMap({ itemId, origin: 'search' });
 }
 
 /** With `parcel`, the pin offers that parcel instead of the one at its point. */

@@ -86,11 +86,11 @@ export function useMapTab(): MapTab {
       selection.clearSelection();
       setPin(link.pin);
       moveCamera({ center: link.center, zoom: link.zoom });
-    } else if (link.request.kind === 'item' && !project?.isAddingParcels) {
+    } else if (link.isSearchResult && (project?.isAddingParcels || link.request.kind !== 'item')) {
+      requestParcel(link.request);
+    } else {
       clearFocus();
       selection.lookup.requestParcel(link.request);
-    } else {
-      requestParcel(link.request);
     }
   }
   useMapLink(followLink);

@@ -13,7 +13,7 @@ import { findParcelPanel, renderAppWithProject } from '../../support/screens/par
 import { renderApp } from '../../support/screens/render-app';
 import { signInTestUser } from '../../support/screens/sign-in';
 import { createTestProject } from '../../support/screens/test-projects';
-import { pressButton } from '../../support/screens/user-actions';
+import { pressButton, pressTab } from '../../support/screens/user-actions';
 import {
   convertGridPositions,
   createTestDrawingDraft,
@@ -70,6 +70,20 @@ describe('Add parcels', () => {
     await act(async () => showItemOnMap(parcels[0].id));
 
     expect(await screen.findByText(/^1 parcel/)).toBeOnTheScreen();
+  });
+
+  test('opens a parcel that is pressed in another project instead of adding it', async () => {
+    const parcel = await createTestParcel();
+    const { services, content } = await startAdding();
+    await act(() => createTestProject(services, { name: 'Other', parcels: [parcel] }));
+    await pressTab('Projects');
+    await pressButton(/^Other/);
+
+    await pressButton(parcel.inspireId);
+
+    await findParcelPanel(parcel);
+    const { parcels } = await act(() => services.projects.loadProjectContent(content.project.id));
+    expect(parcels).toEqual([]);
   });
 
   test('starts again from Project Detail after Done', async () => {
