@@ -24,7 +24,7 @@ import { useLocationText } from './use-location-text';
 import { usePanelActions } from './use-panel-actions';
 import { PANEL_HEADER_HEIGHT, usePanelHeight } from './use-panel-height';
 
-/** `actions` has no tab: the header's button shows it. */
+/** `actions` has no tab: the header's button shows it until the panel closes. */
 type PanelPage = 'data' | 'corners' | 'sides' | 'neighbours' | 'relief' | 'actions';
 
 interface ParcelPanelProps extends Pick<ShapeTabProps, 'highlight' | 'onHighlight'> {
@@ -56,6 +56,13 @@ export function ParcelPanel({
     isInSheet: true,
   };
 
+  function handleClosed(): void {
+    if (page === 'actions') {
+      setPage('data');
+    }
+    onClosed();
+  }
+
   return (
     <BottomSheet
       sheet={sheet}
@@ -70,7 +77,7 @@ export function ParcelPanel({
       }
       isScrollable={false}
       hasClearBackdrop
-      onClosed={onClosed}
+      onClosed={handleClosed}
     >
       <View style={{ height: contentHeight }}>
         <TabStrip<PanelPage>

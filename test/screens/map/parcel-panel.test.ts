@@ -323,6 +323,16 @@ describe('summary card', () => {
     expect(await findParcelPanel(field)).toBeOnTheScreen();
   });
 
+  test('reopens the Data tab after the panel was closed on its action list', async () => {
+    await openDemoParcel(field);
+    await pressButton('More actions');
+    await closeParcelPanel();
+
+    await pressButton(new RegExp(field.inspireId));
+
+    expect(await screen.findByRole('tab', { name: 'Data' })).toBeSelected();
+  });
+
   test('shows the coordinates of a corner that is tapped on the map', async () => {
     await openSavedParcel();
     await closeParcelPanel();
