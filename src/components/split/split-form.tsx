@@ -40,7 +40,8 @@ export function SplitForm({
   const [sideNumber, setSideNumber] = useState<number>();
   const side =
     boundary.sides.find(({ number }) => number === sideNumber) ?? findLongestSide(boundary.sides);
-  const { control, unit, targetAreaM2 } = useTargetForm(totalAreaM2);
+  const targetForm = useTargetForm(totalAreaM2);
+  const { unit, targetAreaM2 } = targetForm;
   const { data: split, error, refetch, isPlaceholderData } = useSplit(shape, side, targetAreaM2);
 
   return (
@@ -61,7 +62,7 @@ export function SplitForm({
         </>
       }
     >
-      <TargetFields control={control} totalAreaM2={totalAreaM2} />
+      <TargetFields form={targetForm} totalAreaM2={totalAreaM2} />
       <SidePicker
         boundary={boundary}
         side={side}

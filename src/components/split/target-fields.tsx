@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
-import { Controller, useForm, useWatch, type Control } from 'react-hook-form';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useForm, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '@/application/core/use-preferences';
 import {
   createSplitTargetSchema,
+  formatDefaultAmount,
   getSplitTargetRange,
   getSplitUnitSymbol,
   parseSplitTarget,
@@ -21,10 +22,12 @@ interface TargetForm {
   unit: SplitUnit;
   /** Null while the amount is invalid. */
   targetAreaM2: number | null;
+  /** Keeps a typed amount, and converts the default one. */
+  selectUnit(unit: SplitUnit): void;
 }
 
 interface TargetFieldsProps {
-  control: Control<SplitTarget>;
+  form: TargetForm;
   totalAreaM2: number;
 }
 
@@ -32,19 +35,51 @@ const DEFAULT_TARGET: SplitTarget = { amount: '50', unit: 'percent' };
 const UNIT_OPTIONS = SPLIT_UNITS.map((value) => ({ value, label: getSplitUnitSymbol(value) }));
 
 export function useTargetForm(totalAreaM2: number): TargetForm {
-  const { control } = useForm({
+  const formatters = useFormatters();
+  const { control, setValue, subscribe } = useForm({
     mode: 'onChange',
     defaultValues: DEFAULT_TARGET,
     resolver: zodResolver(createSplitTargetSchema(totalAreaM2)),
   });
   const [amount, unit] = useWatch({ control, name: ['amount', 'unit'] });
-  return { control, unit, targetAreaM2: parseSplitTarget({ amount, unit }, totalAreaM2) };
+  // The form's dirty flag would miss a typed amount that equals the default.
+  const [isAmountTyped, setIsAmountTyped] = useState(false);
+  useEffect(
+    () =>
+      subscribe({
+        name: 'amount',
+        formState: { values: true },
+        callback: ({ type }) => {
+          if (type === 'change') {
+            setIsAmountTyped(true);
+          }
+        },
+      }),
+    [subscribe],
+  );
+
+  function selectUnit(nextUnit: SplitUnit): void {
+    const nextAmount = isAmountTyped
+      ? amount
+      : formatDefaultAmount(nextUnit, totalAreaM2, formatters);
+    setValue('unit', nextUnit);
+    setValue('amount', nextAmount, { shouldValidate: true });
+  }
+
+  return {
+    control,
+    unit,
+    targetAreaM2: parseSplitTarget({ amount, unit }, totalAreaM2),
+    selectUnit,
+  };
 }
 
-export function TargetFields({ control, totalAreaM2 }: TargetFieldsProps): ReactElement {
+export function TargetFields({
+  form: { control, unit, selectUnit },
+  totalAreaM2,
+}: TargetFieldsProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const unit = useWatch({ control, name: 'unit' });
   const symbol = getSplitUnitSymbol(unit);
   const { min, max, decimalCount } = getSplitTargetRange(unit, totalAreaM2);
   return (
@@ -62,18 +97,11 @@ export function TargetFields({ control, totalAreaM2 }: TargetFieldsProps): React
           unit: symbol,
         })}
       />
-      <Controller
-        control={control}
-        name="unit"
-        rules={{ deps: 'amount' }}
-        render={({ field }) => (
-          <SegmentedControl
-            label={t('split.unit')}
-            options={UNIT_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+      <SegmentedControl
+        label={t('split.unit')}
+        options={UNIT_OPTIONS}
+        value={unit}
+        onChange={selectUnit}
       />
     </Column>
   );

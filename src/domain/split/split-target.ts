@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Formatters } from '../format/formatters';
 import { AREA_UNITS } from '../format/units';
 import { parseDecimal, parseGroupedDecimal } from '../geodesy/parse-decimal';
 import { areaUnitSchema } from '../preferences';
@@ -42,6 +43,16 @@ export function getSplitTargetRange(unit: SplitUnit, totalAreaM2: number): Split
     max: Math.floor((totalAreaM2 - MIN_PART_AREA_M2) / stepM2) / stepsPerUnit,
     decimalCount,
   };
+}
+
+/** Half of `totalAreaM2` in `unit`, as the user would type it. */
+export function formatDefaultAmount(
+  unit: SplitUnit,
+  totalAreaM2: number,
+  { formatNumber }: Pick<Formatters, 'formatNumber'>,
+): string {
+  const decimalCount = unit === 'percent' ? 0 : AREA_UNITS[unit].decimalCount;
+  return formatNumber(totalAreaM2 / 2 / getUnitAreaM2(unit, totalAreaM2), decimalCount);
 }
 
 /** Converts a typed amount to square metres; null unless it is a valid target. */

@@ -193,6 +193,22 @@ describe('Split', () => {
     expect(await screen.findByText('Smallest area: 0.25 m²')).toBeOnTheScreen();
   });
 
+  test('converts the default amount to the selected unit', async () => {
+    await openSplit();
+
+    expect(screen.getByLabelText('Area to cut off')).toHaveDisplayValue('1.2355');
+  });
+
+  test('keeps a typed amount when the unit changes', async () => {
+    await openSplit();
+    await enterText('Area to cut off', '50');
+
+    await pressControl('radio', 'm²');
+
+    expect(await screen.findByText('0.50 m')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Enter a value/)).not.toBeOnTheScreen();
+  });
+
   test('shows the saved parts in the unit that was typed', async () => {
     await openSplit();
     await pressControl('radio', 'm²');

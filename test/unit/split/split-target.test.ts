@@ -1,8 +1,15 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { createFormatters } from '@/domain/format/formatters';
 import { computeBoundary } from '@/domain/geometry/boundary';
+import { LANGUAGES } from '@/domain/language';
 import { listMainSides } from '@/domain/split/list-main-sides';
-import { getSplitTargetRange, parseSplitTarget, SPLIT_UNITS } from '@/domain/split/split-target';
+import {
+  formatDefaultAmount,
+  getSplitTargetRange,
+  parseSplitTarget,
+  SPLIT_UNITS,
+} from '@/domain/split/split-target';
 import { createTestParcel, densifyRing, SQUARE_S } from '../../support/test-parcels';
 
 it.each([
@@ -16,6 +23,16 @@ it.each([
 
 it.each(['', 'half', '0', '-5', '100'])('rejects the share %j', (amount) => {
   expect(parseSplitTarget({ amount, unit: 'percent' }, 10_000)).toBeNull();
+});
+
+it.each(LANGUAGES)('reads the default amount of every unit as half the area in %s', (language) => {
+  const totalAreaM2 = 30_000_000;
+  const formatters = createFormatters({ language, lengthUnit: 'm', areaUnit: 'ha' });
+
+  for (const unit of SPLIT_UNITS) {
+    const amount = formatDefaultAmount(unit, totalAreaM2, formatters);
+    expect(parseSplitTarget({ amount, unit }, totalAreaM2)).toBeCloseTo(totalAreaM2 / 2, 0);
+  }
 });
 
 it('accepts both limits of the range that it states', () => {
