@@ -24,12 +24,9 @@ function describeCause({ query, readings }: NoResultsProps, t: TFunction): strin
   const coordinate = parseCoordinate(text, countryCode);
   // A valid coordinate has no match when it is beyond the datum grid.
   const reason = coordinate.kind === 'invalid' ? coordinate.reason : 'outside-grid';
-  const streetHint =
-    countryCode === 'GB'
-      ? `${t('search.street')}: ${t('search.streetOrPostcodeHint')}.`
-      : t('search.addTownHint');
+  const townHint = t(countryCode === 'GB' ? 'search.addTownOrPostcodeHint' : 'search.addTownHint');
   return reason === 'unrecognised'
-    ? `${t('search.noResultsHint')} ${streetHint}`
+    ? `${t('search.noResultsHint')} ${townHint} ${t('search.largeCityHint')}`
     : t(`coordinateErrors.${reason}`);
 }
 

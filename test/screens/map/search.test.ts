@@ -109,6 +109,14 @@ describe('Search', () => {
     expect(await screen.findByText('No parcel or place found')).toBeOnTheScreen();
   });
 
+  test('says what to do when a street is not near the centre of its town', async () => {
+    await renderApp();
+
+    await searchFor('Guernsey Grove, London');
+
+    expect(await screen.findByText(/In a large city, move the map to the area/)).toBeOnTheScreen();
+  });
+
   test('names the limit for text that is too long', async () => {
     await renderApp();
 
