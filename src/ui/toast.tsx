@@ -4,7 +4,7 @@ import Info from 'lucide-react-native/icons/info';
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -23,14 +23,22 @@ export function showToast(tone: ToastTone, message: string): void {
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): ReactElement | null {
+interface ToastCardProps extends Pick<ToastConfigParams<unknown>, 'text1' | 'isVisible'> {
+  tone: ToastTone;
+}
+
+/** The library keeps the last toast mounted off screen, where a screen reader would still find it. */
+function ToastCard({ tone, text1: message, isVisible }: ToastCardProps): ReactElement | null {
   const { colors } = useTheme();
   const { color, tint } = TONES[tone];
   if (!message) {
     return null;
   }
   return (
-    <Row style={[styles.card, { backgroundColor: colors[tint], borderColor: colors[color] }]}>
+    <Row
+      aria-hidden={!isVisible}
+      style={[styles.card, { backgroundColor: colors[tint], borderColor: colors[color] }]}
+    >
       <Icon glyph={TOAST_GLYPHS[tone]} color={color} />
       <Text variant="strong" canShrink>
         {message}
@@ -40,9 +48,9 @@ function ToastCard({ tone, message }: { tone: ToastTone; message?: string }): Re
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  info: ({ text1 }) => <ToastCard tone="info" message={text1} />,
-  success: ({ text1 }) => <ToastCard tone="success" message={text1} />,
-  danger: ({ text1 }) => <ToastCard tone="danger" message={text1} />,
+  info: (params) => <ToastCard {...params} tone="info" />,
+  success: (params) => <ToastCard {...params} tone="success" />,
+  danger: (params) => <ToastCard {...params} tone="danger" />,
 };
 
 /** Mounted at the root and in each modal, which covers the root. The newest host shows the toast. */
