@@ -29,7 +29,7 @@ async function editPaddock() {
 
 async function restartAndResume(device, prepare) {
   const app = await renderApp({ device, prepare });
-  await pressButton(/Paddock/);
+  await pressButton(UNSAVED_MESSAGE);
   return app;
 }
 
@@ -110,6 +110,18 @@ test('keeps a name that was changed meanwhile', async () => {
     { name: 'Top field', areaM2: expect.closeTo(15_000, 0) },
     { name: 'Orchard' },
   ]);
+});
+
+test('offers the edits under a name that was changed meanwhile', async () => {
+  const { device, content } = await editPaddock();
+
+  await renderApp({
+    device,
+    prepare: ({ records }) => records.updateLabels([content.drawings[0].id], { name: 'Top field' }),
+  });
+
+  const card = await screen.findByRole('button', { name: UNSAVED_MESSAGE });
+  await waitFor(() => expect(card).toHaveTextContent(/^Top field/));
 });
 
 test('keeps both versions of a geometry that was changed meanwhile', async () => {
