@@ -14,9 +14,17 @@ const { casing, label, saved, savedFill, drawing, drawingFill, noFill } = MAP_CO
 const { selection, selectionFill, highlight, accuracyFill, invalid } = MAP_COLORS;
 
 /** From bottom to top. */
-const ROLES: readonly ShapeRole[] = ['saved', 'selection', 'drawing', 'highlight', 'invalid'];
+const ROLES: readonly ShapeRole[] = [
+  'saved',
+  'savedDrawing',
+  'selection',
+  'drawing',
+  'highlight',
+  'invalid',
+];
 const ROLE_STYLES: Record<ShapeRole, ShapeStyle> = {
   saved: { color: saved, casingColor: casing, fillColor: savedFill, width: 2 },
+  savedDrawing: { color: drawing, casingColor: casing, fillColor: drawingFill, width: 2 },
   selection: { color: selection, casingColor: casing, fillColor: selectionFill, width: 3 },
   drawing: { color: drawing, casingColor: casing, fillColor: drawingFill, width: 3 },
   highlight: { color: highlight, casingColor: label, fillColor: accuracyFill, width: 4 },

@@ -5,7 +5,8 @@ import type { PointType } from '@/domain/project/entities';
  * The open parcel is yellow, a saved parcel white, a drawing cyan, a highlight blue, and an invalid
  * part, such as a side that crosses another, red.
  */
-export type ShapeRole = 'saved' | 'drawing' | 'selection' | 'highlight' | 'invalid';
+export type ShapeRole =
+  'saved' | 'savedDrawing' | 'drawing' | 'selection' | 'highlight' | 'invalid';
 
 interface MapFeature {
   id: string;

@@ -4,7 +4,7 @@ import { closeRing, toLonLatPosition } from '@/domain/geometry/positions';
 import type { Drawing } from '@/domain/project/entities';
 import { getLotColor } from '@/domain/project/lots';
 import type { Shape } from '@/domain/shape/shape';
-import type { MapLine, MapOutline } from './map-features';
+import type { MapLine, MapOutline, ShapeRole } from './map-features';
 
 export interface ShapeFeatures {
   outlines: MapOutline[];
@@ -28,9 +28,12 @@ export function getDrawingGeometry({ points, holes = [] }: DrawnPath): MultiPoly
 }
 
 /** A point list has no outline or line; only its markers show it. */
-export function createDrawingFeatures(drawing: DrawnPath): ShapeFeatures {
+export function createDrawingFeatures(
+  drawing: DrawnPath,
+  role: ShapeRole = 'drawing',
+): ShapeFeatures {
   const { id, points, closed, connected = true, lot } = drawing;
-  const feature = { id, role: 'drawing', lotColor: lot && getLotColor(lot) } as const;
+  const feature = { id, role, lotColor: lot && getLotColor(lot) };
   if (!closed) {
     return { outlines: [], lines: connected ? [{ ...feature, points }] : [] };
   }
@@ -58,5 +61,6 @@ export function createSavedFeatures({
     role: 'saved',
     lotColor: lot && getLotColor(lot),
   }));
-  return mergeFeatures([{ outlines }, ...drawings.map(createDrawingFeatures)]);
+  const drawingFeatures = drawings.map((drawing) => createDrawingFeatures(drawing, 'savedDrawing'));
+  return mergeFeatures([{ outlines }, ...drawingFeatures]);
 }

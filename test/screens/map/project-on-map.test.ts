@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { showItemOnMap, showParcelOnMap } from '@/application/map/map-link';
-import { LOT_COLORS } from '@/ui/tokens';
+import { LOT_COLORS, MAP_COLORS } from '@/ui/tokens';
 import { DEMO_PARCELS } from '../../../dev/demo/demo-locations';
 import {
   findReadyMap,
@@ -158,6 +158,24 @@ describe('a project on the map', () => {
     await tapMarker('Long Acre · Lot 2');
 
     expect(await screen.findByRole('heading', { name: 'Long Acre' })).toBeOnTheScreen();
+  });
+
+  test('draws the open parcel above a saved drawing that covers it', async () => {
+    const parcel = await createTestParcel();
+    const { content, openUrl } = await showProject({
+      parcels: [parcel],
+      drawings: [await createTestDrawingDraft()],
+    });
+
+    await openUrl(`/?itemId=${content.parcels[0].id}`);
+    await findParcelPanel(parcel);
+
+    await waitFor(() =>
+      expect(getMapContent().polylines.slice(-2)).toMatchObject([
+        { strokeColor: MAP_COLORS.drawing },
+        { strokeColor: MAP_COLORS.selection },
+      ]),
+    );
   });
 
   test('draws each point of an imported list', async () => {
