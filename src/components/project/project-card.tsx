@@ -28,7 +28,7 @@ export function ProjectCard({ project, onPress }: ProjectCardProps): ReactElemen
       <ListRow
         title={name}
         description={total?.areaM2 ? `${countText} · ${formatArea(total.areaM2)}` : countText}
-        leading={<ProjectThumbnail parcels={listing.parcels} />}
+        leading={<ProjectThumbnail items={parcelCount > 0 ? listing.parcels : listing.drawings} />}
         onPress={() => onPress(id)}
       >
         {total?.hasOverlap && <Text variant="metadata">{t('common.overlapNote')}</Text>}

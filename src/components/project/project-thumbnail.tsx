@@ -2,7 +2,7 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { usePlanShapes } from '@/application/project/use-plan-shapes';
-import type { RecordOf } from '@/domain/records/records';
+import type { GeometryRecord } from '@/domain/records/records';
 import { Icon } from '@/ui/icon';
 import { Column } from '@/ui/layout';
 import { RADII } from '@/ui/tokens';
@@ -11,17 +11,17 @@ import { PlanView } from '../plan/plan-view';
 const SIZE = 64;
 
 interface ProjectThumbnailProps {
-  parcels: RecordOf<'parcel'>[];
+  items: GeometryRecord[];
 }
 
-function ThumbnailPlan({ parcels }: ProjectThumbnailProps): ReactElement {
-  const shapes = usePlanShapes(parcels, SIZE);
-  return <PlanView isThumbnail height={SIZE} parcels={shapes.parcels} />;
+function ThumbnailPlan({ items }: ProjectThumbnailProps): ReactElement {
+  const shapes = usePlanShapes(items, SIZE);
+  return <PlanView isThumbnail height={SIZE} {...shapes} />;
 }
 
-export function ProjectThumbnail({ parcels }: ProjectThumbnailProps): ReactElement {
-  if (parcels.length > 0) {
-    return <ThumbnailPlan parcels={parcels} />;
+export function ProjectThumbnail({ items }: ProjectThumbnailProps): ReactElement {
+  if (items.length > 0) {
+    return <ThumbnailPlan items={items} />;
   }
   return (
     <Column align="center" justify="center" background="surfaceSunken" style={styles.tile}>

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { PlanSvg } from '@/components/plan/plan-svg';
 import { lookupParcelEndpoint } from '@/domain/api/parcel-endpoints';
 import { syncEndpoint } from '@/domain/api/sync-endpoints';
 import { writeEmulatorEntitlement } from '../../../dev/account/emulator-admin';
@@ -8,6 +9,7 @@ import { renderApp } from '../../support/screens/render-app';
 import { renderProject, renderSecondDevice } from '../../support/screens/render-project';
 import { completeSignIn, signInTestUser } from '../../support/screens/sign-in';
 import { createTestDevice } from '../../support/screens/test-device';
+import { createTestProject } from '../../support/screens/test-projects';
 import {
   enterText,
   pressButton,
@@ -15,7 +17,11 @@ import {
   selectMenuAction,
 } from '../../support/screens/user-actions';
 import { createTestLandData } from '../../support/test-land-data';
-import { createRectangle, createTestParcel } from '../../support/test-parcels';
+import {
+  createRectangle,
+  createTestDrawingDraft,
+  createTestParcel,
+} from '../../support/test-parcels';
 
 const landData = createTestLandData();
 
@@ -31,6 +37,18 @@ describe('Projects', () => {
     expect(await screen.findByRole('button', { name: /Farm North/ })).toHaveTextContent(
       /0 parcels/,
     );
+  });
+
+  it('draws a thumbnail for a project that has only drawings', async () => {
+    await renderApp({
+      url: '/projects',
+      prepare: async (services) => {
+        await signInTestUser(services);
+        await createTestProject(services, { drawings: [await createTestDrawingDraft()] });
+      },
+    });
+
+    await waitFor(() => expect(screen.UNSAFE_queryAllByType(PlanSvg)).toHaveLength(1));
   });
 
   it('acceptance 5: blocks a 51st parcel with a limit message', async () => {
