@@ -1,3 +1,4 @@
+import { strToU8 } from 'fflate';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { CoreAdapters } from '@/application/core/core-services';
@@ -12,7 +13,7 @@ type StoreAdapters = Pick<CoreAdapters, 'keyValueStore' | 'crashReporter'>;
 const MAX_VALUE_BYTES = 2_000_000;
 
 function assertReadableSize(key: string, value: string): void {
-  const sizeBytes = new TextEncoder().encode(value).length;
+  const sizeBytes = strToU8(value).length;
   if (sizeBytes > MAX_VALUE_BYTES) {
     throw new AppError(
       'storage-full',
