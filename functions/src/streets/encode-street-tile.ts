@@ -1,9 +1,6 @@
 import { bufferSize, compressSync, FORMAT_RGBA, SAMP_420 } from '@julusian/jpeg-turbo';
 import { STREET_TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
 import {
-  ALPHA_OFFSET,
-  CHANNEL_COUNT,
-  createTransparentPixels,
   getPixelWords,
   getSizePx,
   MAX_LEVEL,
@@ -17,31 +14,31 @@ import {
 export const STREET_JPEG_QUALITY = 88;
 const JPEG_OPTIONS = { format: FORMAT_RGBA, subsampling: SAMP_420, quality: STREET_JPEG_QUALITY };
 /** The default level takes twice as long. */
-const PNG_OPTIONS = { compressionLevel: 3 };
-/** The distance between 16 evenly spaced levels. */
-const POSTERIZED_LEVEL_STEP = 17;
+const PNG_OPTIONS = { compressionLevel: 2 };
+const HIGH_NIBBLE_MASK = 0xf0f0f0f0;
 
 const jpegBuffer = Buffer.alloc(
   bufferSize({ width: STREET_TILE_SIZE_PX, height: STREET_TILE_SIZE_PX, subsampling: SAMP_420 }),
 );
 
-function posterizeLevel(level: number): number {
-  return (level >> 4) * POSTERIZED_LEVEL_STEP;
+/** Also removes the premultiplication. The alpha level is the highest byte. */
+function posterizeWord(word: number): number {
+  const alphaLevel = word >>> 24;
+  const inverseOpacity = MAX_LEVEL / alphaLevel;
+  const red = (word & MAX_LEVEL) * inverseOpacity;
+  const green = ((word >> 8) & MAX_LEVEL) * inverseOpacity;
+  const blue = ((word >> 16) & MAX_LEVEL) * inverseOpacity;
+  const highNibbles = (red | (green << 8) | (blue << 16) | (alphaLevel << 24)) & HIGH_NIBBLE_MASK;
+  return highNibbles | (highNibbles >>> 4);
 }
 
 /** Reduces each channel to 16 levels, which halves the PNG and is alike in every tile. */
 function posterizePixels(pixels: PremultipliedPixels): Pixels {
-  const posterized = createTransparentPixels(getSizePx(pixels));
-  const words = getPixelWords(pixels);
+  const posterized = Buffer.from(pixels);
+  const words = getPixelWords(posterized);
   for (let index = 0; index < words.length; index++) {
     if (words[index] !== 0) {
-      const offset = index * CHANNEL_COUNT;
-      const alphaLevel = pixels[offset + ALPHA_OFFSET];
-      const inverseOpacity = MAX_LEVEL / alphaLevel;
-      posterized[offset] = posterizeLevel(pixels[offset] * inverseOpacity);
-      posterized[offset + 1] = posterizeLevel(pixels[offset + 1] * inverseOpacity);
-      posterized[offset + 2] = posterizeLevel(pixels[offset + 2] * inverseOpacity);
-      posterized[offset + ALPHA_OFFSET] = posterizeLevel(alphaLevel);
+      words[index] = posterizeWord(words[index]);
     }
   }
   return posterized;

@@ -69,8 +69,9 @@ export function createShapePainter(
           .decodePaths()
           .filter((ring) => doBoundingBoxesIntersect(computeBoundingBox(ring), visibleBox));
         if (rings.length > 0) {
-          tracePaths(rings);
-          context.fill('evenodd');
+          // A fill closes each ring itself, and the data winds holes against their exterior ring.
+          tracePaths(outlineColor ? rings : rings.map((ring) => ring.slice(1)));
+          context.fill();
           if (outlineColor) {
             context.stroke();
           }

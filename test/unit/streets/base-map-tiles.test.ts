@@ -54,6 +54,17 @@ test('Hybrid draws buildings where the imagery is only Sentinel-2', async () => 
   expect(alpha.max).toBeGreaterThan(0);
 });
 
+test('a courtyard stays transparent', async () => {
+  const [building, courtyard] = [createArea([10, -90, 90, -10]), createArea([30, -70, 70, -30])];
+  building.geometry.coordinates.push(...courtyard.geometry.coordinates);
+  const getTile = createTileGetter(createTestStreetSource({ buildings: [building] }));
+
+  const { bytes } = await getTile('streets', getOriginTile(16));
+
+  const { alpha } = await readChannels({ bytes: await sharp(bytes).trim().toBuffer() });
+  expect(alpha.mean / alpha.max).toBeCloseTo(0.75, 1);
+});
+
 test('Hybrid draws no buildings over an orthophoto', async () => {
   const getTile = createTileGetter(createTestStreetSource(BUILDING_LAYERS), {
     environment: { IMAGERY_URL_GB: `${sourceServer.url}/licensed/{z}/{x}/{y}` },
