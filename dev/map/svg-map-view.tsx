@@ -84,7 +84,7 @@ function SizedMapView({
   );
 
   return (
-    <View ref={wheelTargetRef} style={StyleSheet.absoluteFill}>
+    <View ref={wheelTargetRef} style={[StyleSheet.absoluteFill, CLIP_STYLE]}>
       {loadableLayers.map((layer, layerIndex) => (
         <SvgTileLayer
           key={layer.id}
@@ -126,3 +126,5 @@ export function SvgMapView(props: MapViewProps): ReactElement {
 
 /** Stops a browser from selecting text, scrolling or zooming the page during a map gesture. */
 const GESTURE_STYLE = { userSelect: 'none', touchAction: 'none' } as ViewStyle;
+/** Tiles that overflow would let the browser scroll the map together with its controls. */
+const CLIP_STYLE: ViewStyle = { overflow: 'hidden' };
