@@ -1,4 +1,4 @@
-import { createTransport } from 'nodemailer';
+import { createTransport, type Transporter } from 'nodemailer';
 import { z } from 'zod';
 import { AppError } from '@/domain/errors/app-error';
 import type { ServerContext } from '../server-context';
@@ -18,26 +18,33 @@ const recipientRefusalSchema = z.object({
   responseCode: z.int().min(500),
 });
 
-/** The connection stalled or closed without a reply, so the server may have taken the message. */
-const lostReplySchema = z.union([
-  z.object({ timeoutType: z.literal('SOCKET_TIMEOUT') }),
-  z.object({ code: z.literal('ECONNECTION'), responseCode: z.undefined().optional() }),
-  z.object({ originalCode: z.literal('ECONNRESET') }),
-]);
+const errorReplySchema = z.object({ responseCode: z.int() });
+
+/** Nodemailer reads the message stream only after the server has accepted the `DATA` command. */
+function addTransmissionListener(transport: Transporter, listener: () => void): void {
+  transport.use('stream', (mail, done) => {
+    mail.message.processFunc((stream) => stream.once('end', listener));
+    done();
+  });
+}
 
 export function createSmtpMailer({ environment, logger }: ServerContext): Mailer {
   const { SMTP_URL, SMTP_TIMEOUT_MS, MAIL_FROM } = environmentSchema.parse(environment);
-  const transport = createTransport({
-    url: SMTP_URL,
-    dnsTimeout: SMTP_TIMEOUT_MS,
-    connectionTimeout: SMTP_TIMEOUT_MS,
-    greetingTimeout: SMTP_TIMEOUT_MS,
-    socketTimeout: SMTP_TIMEOUT_MS,
-    disableFileAccess: true,
-    disableUrlAccess: true,
-  });
   return {
     sendMail: async (message) => {
+      const transport = createTransport({
+        url: SMTP_URL,
+        dnsTimeout: SMTP_TIMEOUT_MS,
+        connectionTimeout: SMTP_TIMEOUT_MS,
+        greetingTimeout: SMTP_TIMEOUT_MS,
+        socketTimeout: SMTP_TIMEOUT_MS,
+        disableFileAccess: true,
+        disableUrlAccess: true,
+      });
+      let isTransmitted = false;
+      addTransmissionListener(transport, () => {
+        isTransmitted = true;
+      });
       try {
         await transport.sendMail({ ...message, from: { name: SENDER_NAME, address: MAIL_FROM } });
       } catch (cause) {
@@ -45,7 +52,8 @@ export function createSmtpMailer({ environment, logger }: ServerContext): Mailer
           throw new AppError('mail-recipient-refused', 'SMTP server refused message.to', { cause });
         }
         logger.warn('SMTP delivery failed', cause);
-        const delivery = lostReplySchema.safeParse(cause).success ? 'unknown' : 'failed';
+        const hasErrorReply = errorReplySchema.safeParse(cause).success;
+        const delivery = isTransmitted && !hasErrorReply ? 'unknown' : 'failed';
         throw new AppError('mail-unavailable', `SMTP session ended with delivery=${delivery}`, {
           details: { delivery },
           cause,

@@ -6,6 +6,8 @@ import { startTestServer } from '../../support/functions/test-server';
 
 const CONNECTION_FAULTS = {
   'never greets': () => undefined,
+  'disconnects before its greeting': (socket) => socket.end(),
+  'resets the connection': (socket) => socket.resetAndDestroy(),
   'stalls after its greeting': (socket) => socket.write('220 ready\r\n'),
   'disconnects within a reply': (socket) => {
     socket.write('220 ready\r\n');
@@ -34,13 +36,16 @@ function refuseFirstRecipient(responseCode) {
 }
 
 test.each(Object.entries(CONNECTION_FAULTS))(
-  'reports mail as unavailable when the SMTP server %s',
+  'reports the delivery as failed when the SMTP server %s',
   async (_description, handleConnection) => {
     const server = await startServer({
       environment: { SMTP_URL: await startRawSmtpServer(handleConnection), SMTP_TIMEOUT_MS: '200' },
     });
 
-    expect((await requestCode(server)).body.error.code).toBe('mail-unavailable');
+    expect((await requestCode(server)).body.error).toMatchObject({
+      code: 'mail-unavailable',
+      details: { delivery: 'failed' },
+    });
   },
 );
 
@@ -55,6 +60,15 @@ test.each([
     expect((await requestCode(server)).body.error.code).toBe(expectedCode);
   },
 );
+
+test('reports the delivery as failed when the SMTP server stalls at the recipient', async () => {
+  const server = await startServer({
+    environment: { SMTP_TIMEOUT_MS: '1000' },
+    smtpOptions: { onRcptTo: () => undefined },
+  });
+
+  expect((await requestCode(server)).body.error.details).toEqual({ delivery: 'failed' });
+});
 
 test('reports the delivery as unknown when the SMTP server does not confirm the message', async () => {
   const server = await startServer({

@@ -7,6 +7,7 @@ import { sendEmailReportEndpoint } from '@/domain/api/sharing-endpoints';
 import { LIMITS } from '@/domain/limits';
 import { createFakeTileSource } from '../../fakes/fake-tile-source';
 import { grantTestPlan } from '../../support/functions/grant-test-plan';
+import { createSmtpError } from '../../support/functions/smtp-faults';
 import { selectEverything } from '../../support/functions/test-links';
 import { syncTestProject } from '../../support/functions/test-projects';
 import { startTestServer } from '../../support/functions/test-server';
@@ -28,10 +29,6 @@ beforeEach(() => {
   server.sentMessages.length = 0;
   server.clock.offsetMs = 0;
 });
-
-function createSmtpError(responseCode) {
-  return Object.assign(new Error('injected fault'), { responseCode });
-}
 
 function refuseRecipient(responseCode) {
   answerRecipient = (callback) => callback(createSmtpError(responseCode));
