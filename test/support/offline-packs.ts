@@ -1,4 +1,4 @@
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { createStore } from 'zustand/vanilla';
 import { startOfflinePacks } from '@/application/offline/start-offline-packs';
 import { createPackRepository } from '@/database/offline-pack-repository';
@@ -40,9 +40,8 @@ export function createPackDevice() {
 }
 
 export async function waitForPackStates(offlinePacks, expectedStates) {
-  await vi.waitFor(
-    () => expect(offlinePacks.getState().packs.map(({ state }) => state)).toEqual(expectedStates),
-    { timeout: 20_000, interval: 5 },
-  );
+  await expect
+    .poll(() => offlinePacks.getState().packs.map(({ state }) => state), { interval: 5 })
+    .toEqual(expectedStates);
   return offlinePacks.getState().packs;
 }

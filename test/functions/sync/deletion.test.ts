@@ -1,5 +1,5 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { MemoryMediaStore } from '../../../dev/project/memory-media-store';
 import { eraseExpiredRecords } from '../../../functions/src/sync/erase-expired-records';
 import { isParcelSaved } from '../../../functions/src/sync/is-parcel-saved';
@@ -13,7 +13,6 @@ import { createParcelRow, listNoteTexts } from '../../support/project-fixtures';
 import { createTestProject } from '../../support/screens/test-projects';
 import { createTestDrawingDraft } from '../../support/test-parcels';
 
-const WAIT_OPTIONS = { timeout: 30_000 };
 const server = setUpSyncServer();
 
 async function deleteAndSync(device, recordId) {
@@ -172,10 +171,9 @@ describe('with a media store', () => {
       onTestFinished(device.stop);
     }
     const photoId = account.attachments[0].id;
-    await vi.waitUntil(
-      async () => (await account.deviceA.attachments.getAttachment(photoId)).remoteKey,
-      WAIT_OPTIONS,
-    );
+    await expect
+      .poll(async () => (await account.deviceA.attachments.getAttachment(photoId)).remoteKey)
+      .toBeTruthy();
     return { ...account, mediaStore, photoId };
   }
 
@@ -184,7 +182,8 @@ describe('with a media store', () => {
 
     await syncInOrder(deviceA, deviceB);
 
-    const path = await vi.waitUntil(() => deviceB.attachments.getLocalPath(photoId), WAIT_OPTIONS);
+    await expect.poll(() => deviceB.attachments.getLocalPath(photoId)).toBeTruthy();
+    const path = await deviceB.attachments.getLocalPath(photoId);
     expect(await deviceB.documentFiles.readBytes(path)).toEqual(
       await deviceA.documentFiles.readBytes(path),
     );
@@ -197,6 +196,6 @@ describe('with a media store', () => {
     await runCleanupOnDay(31);
     await deviceA.sync.syncNow();
 
-    await expect.poll(() => mediaStore.files.size, WAIT_OPTIONS).toBe(0);
+    await expect.poll(() => mediaStore.files.size).toBe(0);
   });
 });

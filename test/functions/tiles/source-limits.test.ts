@@ -126,10 +126,10 @@ test('aborts the request of a tile when its client disconnects', async () => {
   const connection = new AbortController();
   const path = getTilePath('imagery', getTileAtPoint({ lat: 56.4, lon: -3.43 }, 14));
   const response = client.sendRequest(path, { signal: connection.signal });
-  await vi.waitUntil(() => sources.requests.length > 0, 5000);
+  await expect.poll(() => sources.requests).not.toEqual([]);
 
   connection.abort();
 
   await expect(response).rejects.toThrow();
-  await vi.waitFor(() => expect(getTile.mock.calls[0][0].signal.aborted).toBe(true), 5000);
+  await expect.poll(() => getTile.mock.calls[0][0].signal.aborted).toBe(true);
 });

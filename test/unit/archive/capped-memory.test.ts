@@ -12,7 +12,6 @@ import { ARCHIVE_LIMITS, listRecordEntries } from '@/domain/archive/archive-form
 import { BYTES_PER_MB } from '@/domain/limits';
 
 const MAX_HEAP_MB = 256;
-const TEST_OPTIONS = { timeout: 60_000 };
 
 const directory = await mkdtemp(path.join(tmpdir(), 'merestone-capped-'));
 const worker = fork(path.join(import.meta.dirname, 'capped-memory-worker.ts'), [directory], {
@@ -81,7 +80,7 @@ function createZipBomb(entryPath, declaredBytes) {
   return zip;
 }
 
-describe('an archive', TEST_OPTIONS, () => {
+describe('an archive', () => {
   async function measureRoundTripMb(photoCount) {
     const photo = {
       type: 'photo',
@@ -144,7 +143,7 @@ describe('an archive', TEST_OPTIONS, () => {
   });
 });
 
-describe('an import file', TEST_OPTIONS, () => {
+describe('an import file', () => {
   it('is read at the limit of 50,000 points', async () => {
     const point =
       '<trkpt lat="51.507351" lon="-0.127758"><ele>12.5</ele><time>2026-06-15T12:00:00Z</time></trkpt>';

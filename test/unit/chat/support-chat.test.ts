@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { startChatSync } from '@/application/chat/start-chat-sync';
 import { sendChatMessageEndpoint } from '@/domain/api/chat-endpoints';
 import { AppError } from '@/domain/errors/app-error';
@@ -92,7 +92,7 @@ test('retries a failed send without a further trigger', async () => {
 
   api.sendError = null;
 
-  await vi.waitFor(() => expect(api.thread).toMatchObject([{ body: 'Question' }]), 10_000);
+  await expect.poll(() => api.thread).toMatchObject([{ body: 'Question' }]);
 });
 
 test('keeps a reply read after the next sync', async () => {

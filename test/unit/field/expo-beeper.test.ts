@@ -60,7 +60,7 @@ test('reports failing playback once instead of throwing', async () => {
 
   Array.from({ length: 3 }, player.playBeep);
 
-  await vi.waitFor(() => expect(onError).toHaveBeenCalledOnce());
+  await expect.poll(() => onError).toHaveBeenCalledOnce();
 });
 
 test('releases every native player', () => {

@@ -183,7 +183,7 @@ describe('subscription', () => {
   test('is removed when it is cancelled before it has started', async () => {
     startWatching().unsubscribe();
 
-    await vi.waitFor(() => expect(subscription.remove).toHaveBeenCalledOnce());
+    await expect.poll(() => subscription.remove).toHaveBeenCalledOnce();
   });
 
   test('reports a refusal', async () => {
@@ -191,7 +191,7 @@ describe('subscription', () => {
 
     const { onInterrupted } = startWatching();
 
-    await vi.waitFor(() => expect(onInterrupted).toHaveBeenCalledOnce());
+    await expect.poll(() => onInterrupted).toHaveBeenCalledOnce();
   });
 
   test('reports an error of the running stream', () => {

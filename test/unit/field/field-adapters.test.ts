@@ -50,6 +50,6 @@ test.each([
 
     callAdapter();
 
-    await vi.waitFor(() => expect(core.crashReporter.errors).toEqual([error]));
+    await expect.poll(() => core.crashReporter.errors).toEqual([error]);
   },
 );

@@ -14,7 +14,6 @@ import { createTestParcel } from '../../support/test-parcels';
 
 const LAND_DATA = createTestLandData();
 const PARTIAL_LAND_DATA = createTestLandData({ floodZones: 'unavailable' });
-const POLL_OPTIONS = { timeout: 30_000 };
 
 function createStorage({ keyValueStore }) {
   return {
@@ -74,7 +73,7 @@ async function saveParcel({
 test('adds land data to a parcel after it is saved', async () => {
   const { readLandData } = await saveParcel();
 
-  await expect.poll(readLandData, POLL_OPTIONS).toEqual(LAND_DATA);
+  await expect.poll(readLandData).toEqual(LAND_DATA);
 });
 
 test('makes no request for a parcel that has land data', async () => {
@@ -87,27 +86,27 @@ test('makes no request for a parcel that has land data', async () => {
 
 test('completes a parcel that was saved offline when the connection returns', async () => {
   const { network, readLandData, countPending } = await saveParcel({ isOnline: false });
-  await expect.poll(countPending, POLL_OPTIONS).toBe(1);
+  await expect.poll(countPending).toBe(1);
 
   network.setState({ isOnline: true });
 
-  await expect.poll(readLandData, POLL_OPTIONS).toEqual(LAND_DATA);
+  await expect.poll(readLandData).toEqual(LAND_DATA);
 });
 
 test('fills an unavailable section after a restart', async () => {
   const callEndpoint = vi.fn(async () => LAND_DATA).mockResolvedValueOnce(PARTIAL_LAND_DATA);
   const { readLandData, restartOnline } = await saveParcel({ callEndpoint });
-  await expect.poll(readLandData, POLL_OPTIONS).toEqual(PARTIAL_LAND_DATA);
+  await expect.poll(readLandData).toEqual(PARTIAL_LAND_DATA);
 
   await restartOnline();
 
-  await expect.poll(readLandData, POLL_OPTIONS).toEqual(LAND_DATA);
+  await expect.poll(readLandData).toEqual(LAND_DATA);
   expect(callEndpoint).toHaveBeenCalledTimes(2);
 });
 
 test('does not retry a pending parcel during start-up', async () => {
   const { callEndpoint, countPending, restartOnline } = await saveParcel({ isOnline: false });
-  await expect.poll(countPending, POLL_OPTIONS).toBe(1);
+  await expect.poll(countPending).toBe(1);
 
   await restartOnline(30_000);
   await yieldToEventLoop();
@@ -172,7 +171,7 @@ test('adds constraints and the street to a snapshot from an earlier release, kee
 test('stops retrying a parcel that is too large', async () => {
   const callEndpoint = vi.fn().mockRejectedValue(new AppError('land-area-too-large', 'sizeKm=40'));
   const { backfill } = await saveParcel({ callEndpoint });
-  await vi.waitFor(() => expect(callEndpoint).toHaveBeenCalled(), POLL_OPTIONS);
+  await expect.poll(() => callEndpoint).toHaveBeenCalled();
   await backfill.retryPending();
   callEndpoint.mockClear();
 
@@ -186,14 +185,14 @@ test.each([0, 1, 2, 3])(
   async (writeCount) => {
     const { device, network, backfill, readLandData, countPending, restartOnline } =
       await saveParcel({ isOnline: false });
-    await expect.poll(countPending, POLL_OPTIONS).toBe(1);
+    await expect.poll(countPending).toBe(1);
     device.disk.failAfterWrites(writeCount);
     network.setState({ isOnline: true });
     await Promise.allSettled([backfill.retryPending()]);
 
     await restartOnline();
 
-    await expect.poll(readLandData, POLL_OPTIONS).toEqual(LAND_DATA);
+    await expect.poll(readLandData).toEqual(LAND_DATA);
   },
 );
 

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { keepAwakeWhileDownloading } from '@/application/offline/keep-awake-while-downloading';
 import { AppError } from '@/domain/errors/app-error';
 import { computeGeometryBoundingBox, getBoundingBoxCenter } from '@/domain/geometry/bounding-box';
@@ -183,7 +183,7 @@ describe('interruption', () => {
     const pack = await downloadProject();
     device.disk.failAfterWrites(50);
     await offlinePacks.deletePack(pack.id);
-    await vi.waitFor(() => expect(device.crashReporter.errors).toHaveLength(1), 20_000);
+    await expect.poll(() => device.crashReporter.errors).toHaveLength(1);
     device.disk.clearFault();
 
     await waitForPackStates(await device.launch(), []);

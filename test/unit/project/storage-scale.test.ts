@@ -34,7 +34,9 @@ async function measureNoteSaveBytes(projectCount) {
 
 async function moveToBackground(device) {
   device.appState.setState({ isForeground: false });
-  await vi.waitUntil(() => device.keyValueStore.getItem('accounts/user-1/project-index'));
+  await expect
+    .poll(() => device.keyValueStore.getItem('accounts/user-1/project-index'))
+    .toBeTruthy();
 }
 
 describe('storage at scale', () => {

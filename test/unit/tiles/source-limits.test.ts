@@ -1,4 +1,4 @@
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { getTileAtPoint, getTileMercatorBox } from '../../../functions/src/raster/tile-math';
 import { createGeoJson } from '../../support/cadastre-fixtures';
 import { createPhotoImage, createTileImage } from '../../support/functions/tile-images';
@@ -51,7 +51,7 @@ describe('a cancelled view', () => {
     const outcomes = Promise.allSettled(
       tiles.map((tile) => getTile('outlines', tile, { signal: connection.signal })),
     );
-    await vi.waitUntil(() => requests.length === 6, 5000);
+    await expect.poll(() => requests).toHaveLength(6);
     async function cancelView() {
       connection.abort();
       endStall();
