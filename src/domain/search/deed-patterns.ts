@@ -18,8 +18,8 @@ export const LETTERS = String.raw`(?:0?[a-z]|[a-z]{2})(?=[ \d-])`;
 
 /** Captures: section, and the number if it follows. A French section may have a 3-digit prefix. */
 export const SECTION_PHRASE = new RegExp(
-  String.raw` (?:section \d{3}(?= (?!n[or]? |de )${LETTERS})|${SECTION_WORD}) (?:${NUMBER_SIGN})??(${LETTERS}|\d{1,4}(?= ))` +
-    String.raw`(?:[ -]?(?:, )?(?:(?:${PARCEL_WORD}|par[ct]?\.?) )?${NUMBER_SIGNS}(${NUMBER}))?(?= )`,
+  String.raw` (?:section \d{3}(?= (?!n[or]? |de )${LETTERS})|${SECTION_WORD}) (?:${NUMBER_SIGN})??(${LETTERS}|\d{1,4}(?=[ /-]))` +
+    String.raw`(?:[ /-]?(?:, )?(?:(?:${PARCEL_WORD}|par[ct]?\.?) )?${NUMBER_SIGNS}(${NUMBER}))?(?= )`,
   'i',
 );
 /** Captures: number. An Irish folio number starts with its county, as in `DN12345F`. */

@@ -35,14 +35,17 @@ const RANGE_WORD = '(?:[àa]|al|a la|hasta|t/m|tot en met|do|a[žz]|bis)';
 /** Captures: range word. */
 const SEPARATOR = `(?: ,)?(?: ${CONJUNCTION}| (${RANGE_WORD}))?`;
 const NOT_SECTION = '(?!(?:n[or]|d[euz]|l[ae]|te|op|st)[ .])';
+const AFTER_NUMBER = String.raw`(?= |[-–]\d)`;
+/** The hyphen of `12-14`, at the start of the text after a number. */
+const RANGE_HYPHEN = /^[-–](?=[\d/]+ )/;
 /** Captures: range word, labelled section, unlabelled section, number. */
 const LIST_ITEM = new RegExp(
   `^${SEPARATOR} (?:l[ae]s? )?` +
     String.raw`(?:(?:${SECTION_WORD} (${LETTERS}|\d{1,4}(?= ))|${NOT_SECTION}(${LETTERS}))[ -]?(?:, )?)?` +
-    String.raw`(?:(?:${PARCEL_WORD}) |st\.? ?|${NUMBER_SIGN}){0,4}(${NUMBER})\.?(?= )`,
+    String.raw`(?:(?:${PARCEL_WORD}) |st\.? ?|${NUMBER_SIGN}){0,4}(${NUMBER})\.?${AFTER_NUMBER}`,
   'i',
 );
-const NUMBER_END = /[1-9]\d*[a-z]?(?= )/gi;
+const NUMBER_END = new RegExp(String.raw`[1-9]\d*[a-z]?${AFTER_NUMBER}`, 'gi');
 /** At most a postcode, a municipality code, a prefix and a section precede the first parcel. */
 const MAX_LEADING_NUMBER_COUNT = 5;
 /** Captures: the parcels and the section of `parcelas 45 y 46 del polígono 12`. */
@@ -50,16 +53,21 @@ const TRAILING_SECTION = new RegExp(
   String.raw`( (?:${PARCEL_WORD}) ${NUMBER_SIGNS}(?:(?:${NUMBER}|,|${CONJUNCTION}|${RANGE_WORD}) )+)(?:del|de la)( ${SECTION_WORD} \w{1,4})(?= )`,
   'gi',
 );
+/** `HA` and `CA` are sections when a number without a unit follows. */
+const NOT_SECTION_HA_OR_CA = String.raw`(?![hc]a[ -]?(?:n[°o]s? ?)?\d+\b(?! ?c?a\b))`;
 /** `o pow. 0,25 ha`, `, 1 250 m²` or `2 ha 30 a 15 ca`. */
-const AREA =
-  /(?:, \d{1,3} (?=\d{3})|o pow\S+ |\b)\d+(?:[.,]\d+)? ?(?:ha|m[2²]|ca|a(?= ?\d+ ?ca\b))(?: ?\d+ ?c?a)*(?![a-zà-ž])/gi;
+const AREA = new RegExp(
+  String.raw`(?:, \d{1,3} (?=\d{3})|o pow\S+ |\b)\d+(?:[.,]\d+)? ?${NOT_SECTION_HA_OR_CA}` +
+    String.raw`(?:ha|m[2²]|ca|a(?= ?\d+ ?${NOT_SECTION_HA_OR_CA}ca\b))(?: ?\d+ ?c?a)*(?![a-zà-ž])`,
+  'gi',
+);
 /** A postcode or the code of a cadastral unit, at the start of the text after a number. */
 const PLACE_CODES: Partial<Record<CountryCode, RegExp>> = {
   CZ: /^[ ,]+(?:\d{6} |\d{3} ?\d{2} (?![avk][ .])[^\d,]{3})/i,
   ES: /^[ ,]+(?:en )?\d{5} (?!de|pol)[^\d,]{3}/i,
   FR: /^[ ,]+(?:[àa] )?\d{5} /i,
   NL: /^[ ,]+\d{4} ?(?!en |te |in |de )[a-z]{2} (?!\d)/i,
-  PL: /^[ ,]+0\d+ /,
+  PL: /^[ ,]+(?:0\d+|\d{2}-\d{3}) /,
 };
 
 export function formatParcelNumber({ section, number }: ParcelNumber): string {
@@ -74,14 +82,15 @@ function prepareWords(text: string): string {
   );
 }
 
-/** Reads the items at the start of `words`. */
+/** Reads the items at the start of `text`. */
 function readListItems(
-  words: string,
+  text: string,
   countryCode: CountryCode,
 ): { items: ListItem[]; remainder: string } {
+  const words = text.replace(RANGE_HYPHEN, ' à ');
   const match = LIST_ITEM.exec(words);
   if (!match || PLACE_CODES[countryCode]?.test(words)) {
-    return { items: [], remainder: words };
+    return { items: [], remainder: text };
   }
   const [phrase, rangeWord, labelledSection, section, number] = match;
   // "A" is a section, and "a" is "and" in Czech.

@@ -31,6 +31,7 @@ test.each([
     'parcelas 45 y 46 del polígono 12 y parcela 7 del polígono 13 de Baeza',
     'Baeza: 12 45, 12 46, 13 7',
   ],
+  ['ES', 'Baeza polígono 12/45 y 46', 'Baeza: 12 45, 12 46'],
   ['ES', 'Baeza 12/45, 46', 'Baeza: 12 45, 12 46'],
   ['NL', 'gemeente Veere, sectie N, nummers 1411, 1412 en 1413', 'Veere: N 1411, N 1412, N 1413'],
   ['NL', 'Veere N 1411 en 1412', 'Veere: N 1411, N 1412'],
@@ -53,6 +54,10 @@ test.each([
 test.each([
   ['FR', 'section ZA n° 16 à 18 à Blois', 'Blois: ZA 16, ZA 17, ZA 18'],
   ['ES', 'Baeza polígono 12 parcelas 45 a 47', 'Baeza: 12 45, 12 46, 12 47'],
+  ['FR', 'Blois ZA 16-18', 'Blois: ZA 16, ZA 17, ZA 18'],
+  ['FR', 'section ZA n° 3, 16–17 à Blois', 'Blois: ZA 3, ZA 16, ZA 17'],
+  ['ES', 'Baeza polígono 12 parcelas 45-47', 'Baeza: 12 45, 12 46, 12 47'],
+  ['PL', 'działki 12/3-12/5, obręb Lipki', 'Lipki: 12/3, 12/4, 12/5'],
   ['NL', 'Veere N 1411 t/m 1413', 'Veere: N 1411, N 1412, N 1413'],
   ['CZ', 'parc. č. 1960/1 až 1960/3, k.ú. Brušperk', 'Brušperk: 1960/1, 1960/2, 1960/3'],
 ])('expands the range of %s %j', (countryCode, text, expectedParcels) => {
@@ -66,6 +71,10 @@ test.each([
   ['ES', 'polígono 12 parcela 45, 23440 Baeza', 'Baeza: 12 45'],
   ['NL', 'Veere sectie N nummer 1411, 4351 AB', 'Veere: N 1411'],
   ['PL', 'działka nr 12/3, 0,25 ha, 07-104 Lipki', 'Lipki: 12/3'],
+  ['PL', 'działka nr 12/3, 41-500 Lipki', 'Lipki: 12/3'],
+  ['ES', 'Baeza polígono 12-45', 'Baeza: 12 45'],
+  ['FR', 'BLOIS SECTION ZA N° 16, 2 HA 30 A 15 CA', 'BLOIS: ZA 16'],
+  ['FR', 'Blois section ZA n° 16, 2ha30a15ca', 'Blois: ZA 16'],
   ['PL', 'obręb 5, działka 12', '5: 12'],
   ['PL', 'obręb 5 działki 12 i 13', '5: 12, 13'],
   ['PL', 'działka 12/3, 0005 Lipki', 'Lipki: 12/3'],
@@ -79,6 +88,15 @@ test.each([
     expect(describeParcels(text, countryCode)).toBe(expectedParcels);
   },
 );
+
+test.each([
+  ['Blois ZA 16 CA 5', 'Blois: ZA 16, CA 5'],
+  ['blois za 16 ha 5', 'blois: ZA 16, HA 5'],
+  ['Blois ZA 16 A 20 CA 5', 'Blois: ZA 16, A 20, CA 5'],
+  ['Blois section 000 CA n° 12', 'Blois: CA 12'],
+])('does not take the section of %j for an area unit', (text, expectedParcels) => {
+  expect(describeParcels(text, 'FR')).toBe(expectedParcels);
+});
 
 test.each([
   ['NL', 'Veere sectie N nummer 1411 en Middelburg sectie A nummer 12'],
