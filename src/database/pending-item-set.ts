@@ -13,6 +13,8 @@ export function createPendingItemSet(
       const keys = await keyValueStore.listKeys(getKeyPrefix(uid));
       return keys.map((key) => key.slice(getKeyPrefix(uid).length));
     },
+    hasItem: async (uid, itemId) =>
+      (await keyValueStore.getItem(getKeyPrefix(uid) + itemId)) !== null,
     addItem: (uid, itemId) => keyValueStore.setItem(getKeyPrefix(uid) + itemId, 'true'),
     removeItem: (uid, itemId) => keyValueStore.removeItems([getKeyPrefix(uid) + itemId]),
   };

@@ -1,22 +1,23 @@
 import pLimit from 'p-limit';
 import { hasErrorCode } from '@/domain/errors/app-error';
-import { isLandDataComplete, mergeLandData } from '@/domain/land/land-data';
+import { isLandDataComplete } from '@/domain/land/land-data';
 import type { ParcelReference } from '@/domain/parcel/parcel';
 import type { ProjectParcel } from '@/domain/project/entities';
 import { runInBackground, startAccountTask, type TaskContext } from '../core/background-task';
-import type { CoreServices } from '../core/core-services';
 import type { PendingItemSet } from '../core/pending-item-set';
 import { reportUntypedError } from '../core/report-untyped-error';
 import type { ProjectServices } from '../project/project-services';
-import { createLandDataQuery } from './land-data-query';
+import { completeLandData, reloadConstraints, type LandDataContext } from './update-land-data';
 import type { UpgradeMarker } from './upgrade-marker';
 
 export type BackfillContext = TaskContext &
-  Pick<CoreServices, 'api' | 'queryClient'> &
-  Pick<ProjectServices, 'savedParcels' | 'subscribeToProjectChanges'>;
+  LandDataContext &
+  Pick<ProjectServices, 'subscribeToProjectChanges'>;
 
-interface BackfillStorage {
+export interface BackfillStorage {
   pendingItems: PendingItemSet;
+  /** The pending items whose saved planning constraints must also be replaced. */
+  outdatedItems: PendingItemSet;
   upgradeMarker: UpgradeMarker;
 }
 
@@ -33,28 +34,10 @@ const START_DELAY_MS = 30_000;
 const MAX_RUN_ITEM_COUNT = 60;
 const NEXT_RUN_DELAY_MS = 60_000;
 
-/** Resolves to true when a later attempt could add more. */
-async function completeSnapshot(context: BackfillContext, itemId: string): Promise<boolean> {
-  const { api, queryClient, savedParcels } = context;
-  const snapshot = (await savedParcels.getParcel(itemId))?.snapshot;
-  if (!snapshot || isLandDataComplete(snapshot.landData)) {
-    return false;
-  }
-  const loaded = await queryClient.fetchQuery(createLandDataQuery(api, snapshot));
-  const landData = mergeLandData(snapshot.landData, loaded);
-  if (JSON.stringify(landData) !== JSON.stringify(snapshot.landData)) {
-    // A snapshot that was refreshed meanwhile may have another outline.
-    await savedParcels.updateSnapshot(itemId, (current) =>
-      current.fetchedAt === snapshot.fetchedAt ? { ...current, landData } : current,
-    );
-  }
-  return !isLandDataComplete(landData);
-}
-
 /** Adds land data to each parcel that is saved on this device, until every section has loaded. */
 export function startLandDataBackfill(
   context: BackfillContext,
-  { pendingItems, upgradeMarker }: BackfillStorage,
+  { pendingItems, outdatedItems, upgradeMarker }: BackfillStorage,
   startDelayMs: number = START_DELAY_MS,
 ): LandDataBackfill {
   const { savedParcels, network, session, shutdownSignal } = context;
@@ -62,11 +45,21 @@ export function startLandDataBackfill(
 
   const runSerially = pLimit(1);
 
+  /** Resolves to true when a later attempt could add more. */
+  async function updateLandData(uid: string, itemId: string): Promise<boolean> {
+    const isIncomplete = await completeLandData(context, itemId);
+    if (await outdatedItems.hasItem(uid, itemId)) {
+      await reloadConstraints(context, itemId);
+      await outdatedItems.removeItem(uid, itemId);
+    }
+    return isIncomplete;
+  }
+
   async function processParcel(uid: string, itemId: string): Promise<void> {
     if (shutdownSignal.aborted || !network.getState().isOnline || uid !== getUid()) {
       return;
     }
-    const isStillPending = await completeSnapshot(context, itemId).catch((error: unknown) => {
+    const isStillPending = await updateLandData(uid, itemId).catch((error: unknown) => {
       reportUntypedError(context, error);
       return !hasErrorCode(error, 'land-area-too-large');
     });

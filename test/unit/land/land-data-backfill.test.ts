@@ -1,26 +1,19 @@
 import { QueryClient } from '@tanstack/react-query';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { yieldToEventLoop } from '@/application/core/yield-to-event-loop';
 import { startLandDataBackfill } from '@/application/land/land-data-backfill';
-import { createLandDataUpgradeMarker } from '@/database/land-data-upgrade-marker';
-import { createPendingItemSet } from '@/database/pending-item-set';
+import { createBackfillStorage } from '@/database/backfill-storage';
+import { migrateToVersion3 } from '@/database/migrations/migrate-to-version-3';
 import { AppError } from '@/domain/errors/app-error';
 import { createStore } from 'zustand/vanilla';
 import { startProjectDevice } from '../../support/project-device';
 import { createParcelRow } from '../../support/project-fixtures';
 import { createTestProject } from '../../support/screens/test-projects';
 import { createTestLandData } from '../../support/test-land-data';
-import { createTestParcel } from '../../support/test-parcels';
+import { createRectangle, createTestParcel } from '../../support/test-parcels';
 
 const LAND_DATA = createTestLandData();
 const PARTIAL_LAND_DATA = createTestLandData({ floodZones: 'unavailable' });
-
-function createStorage({ keyValueStore }) {
-  return {
-    pendingItems: createPendingItemSet(keyValueStore, 'land-data'),
-    upgradeMarker: createLandDataUpgradeMarker(keyValueStore),
-  };
-}
 
 /** Saves a parcel on a device whose backfill is running. */
 async function saveParcel({
@@ -42,7 +35,7 @@ async function saveParcel({
         queryClient: new QueryClient(),
         shutdownSignal: shutdown.signal,
       },
-      createStorage(device),
+      createBackfillStorage(device.keyValueStore),
       firstRetryDelayMs,
     );
   }
@@ -134,9 +127,10 @@ async function startAfterSaving(parcels, callEndpoint = async () => LAND_DATA) {
       queryClient: new QueryClient(),
       shutdownSignal: shutdown.signal,
     },
-    createStorage(device),
+    createBackfillStorage(device.keyValueStore),
   );
   return {
+    device,
     backfill,
     readLandData: async (parcel) =>
       (await device.savedParcels.findByReference(parcel)).snapshot.landData,
@@ -166,6 +160,64 @@ test('adds constraints and the street to a snapshot from an earlier release, kee
   await backfill.retryPending();
 
   expect(await readLandData(parcel)).toEqual({ ...earlierLandData, ...newSections });
+});
+
+describe('planning constraints of store version 2', () => {
+  const createZoning = (names, status = 'present') =>
+    createTestLandData({ constraints: [{ kind: 'zoning', status, names }] });
+  const SAVED = createZoning(['A']);
+  const CURRENT = createZoning(['A', 'Ub, <1%']);
+
+  async function migrateSquare(sideM, callEndpoint) {
+    const ring = createRectangle(530_000, 180_000, sideM);
+    const parcel = await createTestParcel({ ring, landData: SAVED });
+    const { device, backfill, readLandData } = await startAfterSaving([parcel], callEndpoint);
+    await migrateToVersion3(device);
+    return { backfill, readLandData: () => readLandData(parcel) };
+  }
+
+  test('are replaced on a 100 ha parcel, whose other sections stay', async () => {
+    const { backfill, readLandData } = await migrateSquare(1000, async () => ({
+      constraints: CURRENT.constraints,
+      terrain: 'unavailable',
+      sourceIds: [],
+    }));
+
+    await backfill.retryPending();
+
+    expect(await readLandData()).toEqual(CURRENT);
+  });
+
+  test('stay while their source fails', async () => {
+    const { backfill, readLandData } = await migrateSquare(1000, async () =>
+      createZoning([], 'unavailable'),
+    );
+
+    await backfill.retryPending();
+
+    expect(await readLandData()).toEqual(SAVED);
+  });
+
+  test('are requested until their source has answered', async () => {
+    const callEndpoint = vi.fn(async () => CURRENT);
+    callEndpoint.mockResolvedValueOnce(createZoning([], 'unavailable'));
+    const { backfill } = await migrateSquare(1000, callEndpoint);
+
+    await backfill.retryPending();
+    await backfill.retryPending();
+    await backfill.retryPending();
+
+    expect(callEndpoint).toHaveBeenCalledTimes(2);
+  });
+
+  test('are not requested for a 1 ha parcel', async () => {
+    const callEndpoint = vi.fn(async () => CURRENT);
+    const { backfill } = await migrateSquare(100, callEndpoint);
+
+    await backfill.retryPending();
+
+    expect(callEndpoint).not.toHaveBeenCalled();
+  });
 });
 
 test('stops retrying a parcel that is too large', async () => {
@@ -212,7 +264,7 @@ test('completes earlier parcels in runs that stay below the rate limit', async (
       queryClient: new QueryClient(),
       shutdownSignal: shutdown.signal,
     },
-    createStorage(device),
+    createBackfillStorage(device.keyValueStore),
   );
 
   await backfill.retryPending();
