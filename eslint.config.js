@@ -79,7 +79,7 @@ module.exports = defineConfig([
   },
   { files: ['**/*.js'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
   {
-    files: ['**/*.{ts,mts,tsx}'],
+    files: ['**/*.{ts,tsx}'],
     ignores: ['test/**'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
