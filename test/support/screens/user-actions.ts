@@ -35,10 +35,9 @@ export function pressTab(name) {
 
 export async function enterText(label, text) {
   const elements = await screen.findAllByLabelText(label);
-  await fireEventAsync.changeText(
-    elements.findLast((element) => element.type === 'TextInput'),
-    text,
-  );
+  const input = elements.findLast((element) => element.type === 'TextInput');
+  // The library's own `act` does not await the handler, whose validation can read a file.
+  await act(() => fireEventAsync.changeText(input, text));
 }
 
 export async function selectMenuAction(name) {
