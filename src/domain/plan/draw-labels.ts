@@ -1,4 +1,5 @@
 import type { BoundingBox, Position } from '../geometry/geometry-types';
+import { scaleSteps, type Steps } from '../steps';
 import { layOutLocalityLabels, layOutRoadLabels } from './context-labels';
 import { layOutCornerLabels, layOutSideLabels } from './dimension-labels';
 import { getShapeColor, MARKER_RADIUS } from './draw-shapes';
@@ -140,18 +141,21 @@ function createLabelSpace(
 }
 
 /** Reserves the labels in their order of priority, so that none overlaps another. */
-export function drawLabels(
+export function* drawLabels(
   shapes: readonly ProjectedShape[],
   reservedBoxes: BoundingBox[],
   options: LabelOptions,
-): PlanElement[] {
+): Steps<PlanElement[]> {
   const { frame, style } = options;
   const space = createLabelSpace(shapes, reservedBoxes, frame);
+  yield 0.25;
   const gridTicks = drawGridTicks(space, options);
   const dimensions = shapes
     .filter((shape) => !shape.isBackground)
     .flatMap((shape) => drawDimensions(shape, space, options));
-  const shapeLabels = layOutShapeLabels(shapes, space, style.fontSize + FONT_SIZE_OFFSETS.shape);
+  yield 0.5;
+  const labelSteps = layOutShapeLabels(shapes, space, style.fontSize + FONT_SIZE_OFFSETS.shape);
+  const shapeLabels = yield* scaleSteps(labelSteps, 0.5, 1);
   return [
     ...gridTicks,
     ...drawContextLabels(space, options),

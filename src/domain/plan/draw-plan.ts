@@ -1,4 +1,5 @@
 import type { PlanShape } from '../shape/plan-shape';
+import { mapInSteps, runSteps, scaleSteps, type Steps } from '../steps';
 import { drawContext } from './draw-context';
 import { drawLabels, type LabelOptions } from './draw-labels';
 import { drawMarginalia, type MarginaliaOptions } from './draw-marginalia';
@@ -17,6 +18,7 @@ interface PlanOptions extends ShapeOptions, LabelOptions {
 const TILE_OVERLAP = 0.5;
 /** Lightens imagery until grey lines and dark text are legible on it. */
 const IMAGERY_OVERLAY_OPACITY = 0.55;
+const SHAPES_PER_STEP = 10;
 
 function drawImage({ x, y, width, height, href }: ImageAttributes): PlanElement {
   return {
@@ -46,16 +48,30 @@ function drawBackground({ frame, style, images = [], context }: PlanOptions): Pl
 }
 
 /** Draws the plan of every screen, image and report. */
-export function drawPlan(options: PlanOptions): Plan {
+export function* drawPlanInSteps(options: PlanOptions): Steps<Plan> {
   const { frame, style } = options;
-  const shapes = options.shapes.flatMap((shape) => projectShape(shape, frame) ?? []);
+  const background = drawBackground(options);
+  yield 0.25;
+  const projection = mapInSteps(
+    options.shapes,
+    (shape) => projectShape(shape, frame),
+    SHAPES_PER_STEP,
+  );
+  const shapes = (yield* scaleSteps(projection, 0.25, 0.5)).filter((shape) => shape !== null);
+  const paths = listShapePaths(shapes, options).map(drawPath);
+  yield 0.5;
   const marginalia = options.marginalia ? drawMarginalia(frame, options.marginalia, style) : [];
   const reservedBoxes = marginalia.map(({ box }) => box);
+  const labels = yield* scaleSteps(drawLabels(shapes, reservedBoxes, options), 0.5, 1);
   const elements = [
-    ...drawBackground(options),
-    ...listShapePaths(shapes, options).map(drawPath),
-    ...drawLabels(shapes, reservedBoxes, options),
+    ...background,
+    ...paths,
+    ...labels,
     ...marginalia.flatMap((marginal) => marginal.elements),
   ];
   return { width: frame.width, height: frame.height, elements };
+}
+
+export function drawPlan(options: PlanOptions): Plan {
+  return runSteps(drawPlanInSteps(options));
 }

@@ -7,6 +7,7 @@ import { computeCentroid, findLabelPosition } from '../geometry/interior-point';
 import { computePlanarDistance } from '../geometry/planar';
 import { toLonLatPosition } from '../geometry/positions';
 import { interpolatePosition } from '../geometry/segment-projection';
+import { mapInSteps, scaleSteps, type Steps } from '../steps';
 import { computeUprightRotationDeg, MAX_LABEL_LENGTH, type Label } from './label-geometry';
 import type { LabelSpace } from './label-space';
 import { reserveLeaderLabel } from './leader-labels';
@@ -19,6 +20,12 @@ export interface ShapeLabel {
   label: Label;
   /** From a position on the shape to the edge of the label. */
   leader?: Position[];
+}
+
+interface InteriorResult {
+  shape: ProjectedShape;
+  center: Position;
+  label: Label | null;
 }
 
 interface Layout {
@@ -38,6 +45,7 @@ const MAX_SAMPLE_COUNT = 12;
 const BACKGROUND_FONT_FACTOR = 0.75;
 /** A number stays upright, so that 6 and 9 are not confused. */
 const MIN_ROTATED_TEXT_LENGTH = 4;
+const LABELS_PER_STEP = 10;
 
 function listTexts({ label, shortLabel }: ProjectedShape): string[] {
   return [label, shortLabel].flatMap((text) =>
@@ -134,11 +142,11 @@ function findPolygonAnchor(shape: ProjectedShape, center: Position, layout: Layo
 }
 
 /** Identifies every shape that has a `label`: inside it where the text fits, or with a leader line. */
-export function layOutShapeLabels(
+export function* layOutShapeLabels(
   shapes: readonly ProjectedShape[],
   space: LabelSpace,
   fontSize: number,
-): ShapeLabel[] {
+): Steps<ShapeLabel[]> {
   const labelledShapes = [
     ...shapes.filter(({ label, isBackground }) => label && !isBackground),
     ...shapes.filter(({ label, isBackground }) => label && isBackground),
@@ -151,17 +159,18 @@ export function layOutShapeLabels(
   );
   const findPolygon = rasterizePolygons(polygons, space.size);
   const layout = { space, fontSize, polygons, findPolygon };
-  const interiorResults = labelledShapes.map((shape) => {
+
+  function reserveInteriorLabel(shape: ProjectedShape): InteriorResult {
     const center = shape.area > 0 ? findPolygonCenter(shape) : findPathAnchor(shape);
     return {
       shape,
       center,
       label: space.reserveLabel(generateInteriorCandidates(shape, center, layout)),
     };
-  });
+  }
 
   let failedSearchCount = 0;
-  return interiorResults.map(({ shape, center, label }) => {
+  function resolveLabel({ shape, center, label }: InteriorResult): ShapeLabel {
     if (label) {
       return { shape, label };
     }
@@ -180,5 +189,9 @@ export function layOutShapeLabels(
     // On a full plan a label stays on its own shape, even if it covers another label.
     failedSearchCount += 1;
     return { shape, label: { ...text, center: anchor } };
-  });
+  }
+
+  const interiorSteps = mapInSteps(labelledShapes, reserveInteriorLabel, LABELS_PER_STEP);
+  const interiorResults = yield* scaleSteps(interiorSteps, 0, 0.5);
+  return yield* scaleSteps(mapInSteps(interiorResults, resolveLabel, LABELS_PER_STEP), 0.5, 1);
 }

@@ -1,14 +1,16 @@
 import { doBoundingBoxesIntersect, mergeBoundingBoxes } from '../geometry/bounding-box';
-import { drawPlan } from '../plan/draw-plan';
+import { drawPlanInSteps } from '../plan/draw-plan';
 import { getFrameBoundingBox } from '../plan/frame-tiles';
 import { loadPlanContext, type PlanContext } from '../plan/load-plan-context';
 import { createLocationFrame, drawLocationMap } from '../plan/location-map';
 import { DOCUMENT_PLAN_STYLE, type ImageAttributes, type Plan } from '../plan/plan';
 import { computePlanExtent, type PlanExtent, type PlanFrame } from '../plan/plan-frame';
 import { appendLegend, layOutLegend, type LegendEntry } from '../plan/plan-legend';
+import type { ReportProgress } from '../shape/load-shapes';
 import { createPlanShape, listShapeCorners, type PlanShape } from '../shape/plan-shape';
 import { getShapeName, type Shape } from '../shape/shape';
 import { listAttributionNotices, listSourceNotices } from '../shape/source-notices';
+import { runStepsWithProgress } from '../steps';
 import { findRegionsAtPoint, formatCredits, listLayerSources } from '../tiles/layer-attribution';
 import { STREET_CREDIT } from '../tiles/street-credit';
 import { PLAN_CONTEXT_COLORS } from '../tokens';
@@ -148,6 +150,7 @@ export async function drawFigure(
   frame: PlanFrame,
   context: DocumentContext,
   { fontSize, images = [] }: { fontSize: number; images?: readonly ImageAttributes[] },
+  reportProgress: ReportProgress = async () => undefined,
 ): Promise<DrawnFigure> {
   const {
     lengthUnit,
@@ -157,8 +160,9 @@ export async function drawFigure(
     loadPlanContext(frame, context.readContextTile),
     figure.hasLocationMap ? loadLocationMap(figure, context) : null,
   ]);
+  await reportProgress(0);
   const style = { ...DOCUMENT_PLAN_STYLE, fontSize };
-  const plan = drawPlan({
+  const steps = drawPlanInSteps({
     frame,
     shapes: listPlanShapes(figure, frame, context),
     shadedAreas: figure.shadedAreas,
@@ -168,6 +172,7 @@ export async function drawFigure(
     formatSideLength: figure.isDetailed ? formatLength : undefined,
     marginalia: { lengthUnit, formatLength },
   });
+  const plan = await runStepsWithProgress(steps, reportProgress);
   const legend = locationMap ? addContextKey(figure, frame, fontSize, context) : figure.legend;
   return {
     plan: appendLegend(plan, locationMap, legend, style),

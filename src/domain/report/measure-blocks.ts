@@ -2,6 +2,7 @@ import { sumBy } from '../collections';
 import { splitIntoBatches } from '../export/file-encoder';
 import type { Markup } from '../format/markup';
 import { wrapText } from '../plan/text-metrics';
+import type { ReportProgress } from '../shape/load-shapes';
 import {
   BLOCK_GAP,
   CAPTION_GAP,
@@ -140,8 +141,9 @@ function measureUnbreakable(html: Markup, height: number): MeasuredBlock {
 export async function measureFigure(
   figure: PlanFigure,
   context: DocumentContext,
+  reportProgress: ReportProgress,
 ): Promise<MeasuredBlock> {
-  const { html, height, captions } = await renderScaledFigure(figure, context);
+  const { html, height, captions } = await renderScaledFigure(figure, context, reportProgress);
   const textHeight = sumBy(captions, (text) => measureText(text, TEXT_STYLES.small, CONTENT_WIDTH));
   return measureUnbreakable(html, height + CAPTION_GAP + textHeight);
 }

@@ -104,19 +104,18 @@ export async function createPlanImage(
     context,
   );
   const drawnFigures: DrawnFigure[] = [];
+  const reportFigureProgress: ReportProgress = async (fraction) =>
+    reportProgress?.((drawnFigures.length + fraction) / figures.length);
   let hasImagery = false;
   for (const figure of figures) {
     const frame = createFittedFrame(computeFigureExtent(figure, 'true'), FRAME_SIZE);
     const images =
       figures.length <= MAX_IMAGERY_SITE_COUNT ? await loadImagery(frame, readTile) : [];
     hasImagery ||= images.length > 0;
+    const options = { fontSize: LABEL_FONT_SIZE, images };
     drawnFigures.push(
-      await drawFigure({ ...figure, isDetailed }, frame, context, {
-        fontSize: LABEL_FONT_SIZE,
-        images,
-      }),
+      await drawFigure({ ...figure, isDetailed }, frame, context, options, reportFigureProgress),
     );
-    await reportProgress?.(drawnFigures.length / figures.length);
   }
   const facts = isDetailed
     ? describeMeasurements(shapes[0], context)

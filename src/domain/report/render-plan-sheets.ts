@@ -52,6 +52,7 @@ async function renderSheet(
   report: Report,
   { preparedBy = '', reference = '' }: SheetOptions,
   context: DocumentContext,
+  reportProgress: ReportProgress,
 ): Promise<Markup> {
   const { t, formatters } = context;
   const { plan, notes } = await drawFigure(
@@ -59,6 +60,7 @@ async function renderSheet(
     createScaledFrame(extent, size, scaleDenominator),
     context,
     TEXT_STYLES.small,
+    reportProgress,
   );
   const isWholeProject = figure.subjects.length === report.shapes.length;
   const { groups, total } = report.schedule;
@@ -100,9 +102,11 @@ export async function renderPlanSheets(
 ): Promise<{ html: string; pageSize: PlanSize }> {
   const { orientation, sheets } = layOutSheets(report, context, options.scaleDenominator);
   const body: Markup[] = [];
+  const reportSheetProgress: ReportProgress = async (fraction) =>
+    reportProgress?.((body.length + fraction) / sheets.length);
   for (const sheet of sheets) {
-    await reportProgress?.(body.length / sheets.length);
-    body.push(await renderSheet(sheet, report, options, context));
+    await reportSheetProgress(0);
+    body.push(await renderSheet(sheet, report, options, context, reportSheetProgress));
   }
   const html = renderDocument({
     language: context.language,

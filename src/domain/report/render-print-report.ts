@@ -37,14 +37,18 @@ export async function renderPrintReport(
   const hasSummary = shapes.length > 1 || title !== getShapeName(shapes[0]);
   const paginator = new Paginator();
   let sectionIndex = 0;
+  const reportSectionProgress = async (): Promise<void> =>
+    reportProgress?.(Math.min(sectionIndex / shapes.length, 1));
   for (const section of generateReportSections(report, context, { listsAllCorners })) {
     if (hasSummary || !section.isSummary) {
       const blocks: MeasuredBlock[] = [];
       for (const block of section.blocks) {
         blocks.push(
-          block.type === 'plan' ? await measureFigure(block.figure, context) : measureBlock(block),
+          block.type === 'plan'
+            ? await measureFigure(block.figure, context, reportSectionProgress)
+            : measureBlock(block),
         );
-        await reportProgress?.(Math.min(sectionIndex / shapes.length, 1));
+        await reportSectionProgress();
       }
       paginator.addSection(section, blocks);
     }

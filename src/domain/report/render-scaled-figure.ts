@@ -8,6 +8,7 @@ import {
 } from '../plan/plan-frame';
 import { roundUpPrintedHeight } from '../plan/plan-legend';
 import { renderPlanSvg } from '../plan/render-plan-svg';
+import type { ReportProgress } from '../shape/load-shapes';
 import { computeFigureExtent, drawFigure } from './draw-figure';
 import {
   LARGE_PLAN_SIZE,
@@ -34,6 +35,7 @@ function getPlanSize({ subjects, isDetailed }: PlanFigure): FrameSize {
 export async function renderScaledFigure(
   figure: PlanFigure,
   context: DocumentContext,
+  reportProgress?: ReportProgress,
 ): Promise<{ html: Markup; height: number; captions: string[] }> {
   const { t } = context;
   const { isDetailed, description } = figure;
@@ -43,7 +45,13 @@ export async function renderScaledFigure(
   const croppedHeight = measurePrintedHeight(extent, denominator) + 2 * CROPPED_MARGIN;
   const height = roundUpPrintedHeight(clamp(croppedHeight, MIN_PLAN_HEIGHT, size.height));
   const frame = createScaledFrame(extent, { ...size, height }, denominator);
-  const { plan, notes } = await drawFigure(figure, frame, context, TEXT_STYLES.small);
+  const { plan, notes } = await drawFigure(
+    figure,
+    frame,
+    context,
+    TEXT_STYLES.small,
+    reportProgress,
+  );
   const captions = [
     joinParts([
       !isDetailed && description,
