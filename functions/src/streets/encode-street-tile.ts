@@ -1,6 +1,7 @@
 import { bufferSize, compressSync, FORMAT_RGBA, SAMP_420 } from '@julusian/jpeg-turbo';
 import { STREET_TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
 import {
+  createTransparentPixels,
   getPixelWords,
   getSizePx,
   MAX_LEVEL,
@@ -21,6 +22,9 @@ const jpegBuffer = Buffer.alloc(
   bufferSize({ width: STREET_TILE_SIZE_PX, height: STREET_TILE_SIZE_PX, subsampling: SAMP_420 }),
 );
 
+/** Allocating 1 MB for each tile causes frequent garbage collection. Null while sharp reads it. */
+let spareBuffer: Pixels | null = null;
+
 /** Also removes the premultiplication. The alpha level is the highest byte. */
 function posterizeWord(word: number): number {
   const alphaLevel = word >>> 24;
@@ -33,15 +37,19 @@ function posterizeWord(word: number): number {
 }
 
 /** Reduces each channel to 16 levels, which halves the PNG and is alike in every tile. */
-function posterizePixels(pixels: PremultipliedPixels): Pixels {
-  const posterized = Buffer.from(pixels);
-  const words = getPixelWords(posterized);
+function posterizePixels(pixels: PremultipliedPixels, output: Pixels): void {
+  const words = getPixelWords(pixels);
+  const outputWords = getPixelWords(output);
+  let previousWord = 0;
+  let outputWord = 0;
   for (let index = 0; index < words.length; index++) {
-    if (words[index] !== 0) {
-      words[index] = posterizeWord(words[index]);
+    // Most pixels repeat the one before.
+    if (words[index] !== previousWord) {
+      previousWord = words[index];
+      outputWord = posterizeWord(previousWord);
     }
+    outputWords[index] = outputWord;
   }
-  return posterized;
 }
 
 /** libjpeg-turbo reads RGBA directly, and takes a quarter of the time of sharp. */
@@ -53,6 +61,11 @@ export function encodeOpaqueStreets(pixels: PremultipliedPixels): EncodedImage {
 
 /** Copies `pixels` before it returns its promise. */
 export async function encodeTransparentStreets(pixels: PremultipliedPixels): Promise<EncodedImage> {
-  const bytes = await openPixels(posterizePixels(pixels)).png(PNG_OPTIONS).toBuffer();
+  const buffer = spareBuffer ?? createTransparentPixels(STREET_TILE_SIZE_PX);
+  spareBuffer = null;
+  const posterized = buffer.subarray(0, pixels.length);
+  posterizePixels(pixels, posterized);
+  const bytes = await openPixels(posterized).png(PNG_OPTIONS).toBuffer();
+  spareBuffer = buffer;
   return { contentType: 'image/png', bytes };
 }
