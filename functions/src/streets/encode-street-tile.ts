@@ -1,29 +1,22 @@
 import { bufferSize, compressSync, FORMAT_RGBA, SAMP_420 } from '@julusian/jpeg-turbo';
 import { STREET_TILE_SIZE_PX } from '@/domain/tiles/tile-layers';
 import {
-  createTransparentPixels,
   getPixelWords,
   getSizePx,
   MAX_LEVEL,
-  openPixels,
   type EncodedImage,
-  type Pixels,
   type PremultipliedPixels,
 } from '../raster/tile-pixels';
+import { encodePng } from './encode-png';
 
 /** Tiles have two pixels for each point, so the artefacts around text are too small to see. */
 export const STREET_JPEG_QUALITY = 88;
 const JPEG_OPTIONS = { format: FORMAT_RGBA, subsampling: SAMP_420, quality: STREET_JPEG_QUALITY };
-/** The default level takes twice as long. */
-const PNG_OPTIONS = { compressionLevel: 2 };
 const HIGH_NIBBLE_MASK = 0xf0f0f0f0;
 
 const jpegBuffer = Buffer.alloc(
   bufferSize({ width: STREET_TILE_SIZE_PX, height: STREET_TILE_SIZE_PX, subsampling: SAMP_420 }),
 );
-
-/** Allocating 1 MB for each tile causes frequent garbage collection. Null while sharp reads it. */
-let spareBuffer: Pixels | null = null;
 
 /** Also removes the premultiplication. The alpha level is the highest byte. */
 function posterizeWord(word: number): number {
@@ -37,9 +30,8 @@ function posterizeWord(word: number): number {
 }
 
 /** Reduces each channel to 16 levels, which halves the PNG and is alike in every tile. */
-function posterizePixels(pixels: PremultipliedPixels, output: Pixels): void {
+function posterizePixels(pixels: PremultipliedPixels): void {
   const words = getPixelWords(pixels);
-  const outputWords = getPixelWords(output);
   let previousWord = 0;
   let outputWord = 0;
   for (let index = 0; index < words.length; index++) {
@@ -48,7 +40,7 @@ function posterizePixels(pixels: PremultipliedPixels, output: Pixels): void {
       previousWord = words[index];
       outputWord = posterizeWord(previousWord);
     }
-    outputWords[index] = outputWord;
+    words[index] = outputWord;
   }
 }
 
@@ -59,13 +51,8 @@ export function encodeOpaqueStreets(pixels: PremultipliedPixels): EncodedImage {
   return { contentType: 'image/jpeg', bytes: Buffer.from(jpeg) };
 }
 
-/** Copies `pixels` before it returns its promise. */
-export async function encodeTransparentStreets(pixels: PremultipliedPixels): Promise<EncodedImage> {
-  const buffer = spareBuffer ?? createTransparentPixels(STREET_TILE_SIZE_PX);
-  spareBuffer = null;
-  const posterized = buffer.subarray(0, pixels.length);
-  posterizePixels(pixels, posterized);
-  const bytes = await openPixels(posterized).png(PNG_OPTIONS).toBuffer();
-  spareBuffer = buffer;
-  return { contentType: 'image/png', bytes };
+/** Overwrites `pixels`. */
+export function encodeTransparentStreets(pixels: PremultipliedPixels): EncodedImage {
+  posterizePixels(pixels);
+  return { contentType: 'image/png', bytes: encodePng(pixels) };
 }
